@@ -1,0 +1,38 @@
+const PHONE_SUITES = ['screens', 'device'];
+
+// These ship modules or JSX that Jest's CommonJS loader cannot run as they are.
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@exodus',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'uuid',
+];
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      roots: ['<rootDir>/__tests__'],
+      testMatch: ['**/*.test.js'],
+      testPathIgnorePatterns: PHONE_SUITES.map(name => `/__tests__/${name}/`),
+      transform: {},
+    },
+    {
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      roots: ['<rootDir>/__tests__'],
+      testMatch: PHONE_SUITES.map(name => `**/${name}/**/*.test.js?(x)`),
+      transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      ],
+    },
+  ],
+};
