@@ -1,0 +1,52 @@
+import { withoutSeparators, withoutSymbologyPrefix } from './barcodeText.js';
+
+const GS1_PRODUCT_ELEMENT = /^(?:\(01\)|01)(\d{14})/;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+?\d+$/i;
+
+function hasValidCheckDigit(digits) {
+  const sum = [...digits]
+    .reverse()
+    .reduce((total, digit, index) => total + digit * (index % 2 ? 3 : 1), 0);
+  return sum % 10 === 0;
+}
+
+// UPC-E leaves out a run of zeros; its sixth digit says where they go.
+function expandUpcE(code) {
+  const body = code.slice(1, 6);
+  const rule = Number(code[6]);
+  let middle = `${body}0000${rule}`;
+  if (rule <= 2) {
+    middle = `${body.slice(0, 2)}${rule}0000${body.slice(2)}`;
+  } else if (rule <= 4) {
+    middle = `${body.slice(0, rule)}00000${body.slice(rule)}`;
+  }
+  return code[0] + middle + code[7];
+}
+
+function productNumber(text, symbology) {
+  if (symbology === 'upc-e' && /^[01]\d{7}$/.test(text)) {
+    return expandUpcE(text);
+  }
+  return GS1_PRODUCT_ELEMENT.exec(text)?.[1] ?? text;
+}
+
+const refused = reason => ({ ok: false, reason });
+
+export function readBatteryCode(text, symbology) {
+  const given = withoutSymbologyPrefix(text);
+  if (SCIENTIFIC_NOTATION.test(given)) {
+    return refused('battery_code_rounded');
+  }
+  const digits = productNumber(withoutSeparators(given), symbology);
+  if (/\D/.test(digits)) {
+    return refused('battery_code_characters');
+  }
+  // Leading zeros only pad a UPC-A to 13 digits, or either kind to 14.
+  const code = digits.replace(/^0{1,2}(?=\d{12}$)|^0(?=\d{13}$)/, '');
+  if (code.length !== 12 && code.length !== 13) {
+    return refused('battery_code_length');
+  }
+  return hasValidCheckDigit(code)
+    ? { ok: true, code }
+    : refused('battery_code_check_digit');
+}

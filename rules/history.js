@@ -1,0 +1,124 @@
+import { isSample } from './samples.js';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+const CLOCK_AHEAD_MS = DAY_MS;
+const CLOCK_BEHIND_MS = 30 * DAY_MS;
+
+const SEVERITY = { good: 0, charge_retest: 1, replace: 2, bad_cell: 3 };
+
+function inDoubt(testedMs, savedMs) {
+  return (
+    testedMs - savedMs > CLOCK_AHEAD_MS || savedMs - testedMs > CLOCK_BEHIND_MS
+  );
+}
+
+export function clockInDoubt({ testedAt, createdAt }) {
+  return inDoubt(Date.parse(testedAt), Date.parse(createdAt));
+}
+
+// When a test happened, in milliseconds: the tester's time, unless its clock is in doubt.
+export function effectiveTime({ testedAt, createdAt }) {
+  const testedMs = Date.parse(testedAt);
+  const savedMs = Date.parse(createdAt);
+  return inDoubt(testedMs, savedMs) ? savedMs : testedMs;
+}
+
+// A test with no position is of the first battery, so history holds when an asset gains batteries.
+export function positionOf(test) {
+  return test.position ?? 1;
+}
+
+// A flat or shorted battery's health figure is provisional.
+export function wasCharged({ batteryVerdict }) {
+  return batteryVerdict === 'good' || batteryVerdict === 'replace';
+}
+
+// The tester's times have no seconds, so the time saved breaks a tie.
+function compareTimed(first, second) {
+  return (
+    first.time - second.time ||
+    Date.parse(first.test.createdAt) - Date.parse(second.test.createdAt)
+  );
+}
+
+const timed = test => ({ test, time: effectiveTime(test) });
+
+export function oldestFirst(tests) {
+  return tests
+    .map(timed)
+    .sort(compareTimed)
+    .map(({ test }) => test);
+}
+
+// One entry for each battery that a position has held, by position and then age: [{position, tests}].
+export function batteryLives(tests) {
+  const lives = [];
+  const current = new Map();
+  for (const test of oldestFirst(tests.filter(each => !isSample(each)))) {
+    const position = positionOf(test);
+    if (test.newBattery || !current.has(position)) {
+      current.set(position, { position, tests: [] });
+      lives.push(current.get(position));
+    }
+    current.get(position).tests.push(test);
+  }
+  return lives.sort((first, second) => first.position - second.position);
+}
+
+// The tests of this test's battery, oldest first, ending with the test itself.
+export function trendUpTo(test, testsOfAsset) {
+  const isThisTest = each => each.id === test.id;
+  const life = batteryLives(
+    testsOfAsset.filter(each => positionOf(each) === positionOf(test)),
+  ).find(({ tests }) => tests.some(isThisTest));
+  return life
+    ? life.tests.slice(0, life.tests.findIndex(isThisTest) + 1)
+    : [test];
+}
+
+function isWeaker(test, other) {
+  const worseBy =
+    SEVERITY[test.batteryVerdict] - SEVERITY[other.batteryVerdict];
+  return worseBy > 0 || (worseBy === 0 && test.sohPct < other.sohPct);
+}
+
+// Where an asset stands now. `latest` has each position's latest test, or null.
+// `stalestTime` is the oldest of those, and null while any battery is untested.
+export function assetStanding(asset, testsOfAsset) {
+  const slots = new Array(asset.batteryCount ?? 1).fill(null);
+  for (const test of testsOfAsset) {
+    const slot = positionOf(test) - 1;
+    if (slot < slots.length && !isSample(test)) {
+      const candidate = timed(test);
+      if (!slots[slot] || compareTimed(candidate, slots[slot]) > 0) {
+        slots[slot] = candidate;
+      }
+    }
+  }
+  const tested = slots.filter(Boolean);
+  const times = tested.map(({ time }) => time);
+  const weakest = tested.reduce(
+    (worst, { test }) => (!worst || isWeaker(test, worst) ? test : worst),
+    null,
+  );
+  return {
+    latest: slots.map(slot => slot?.test ?? null),
+    weakest,
+    verdict: weakest?.batteryVerdict ?? null,
+    lastTestedTime: tested.length ? Math.max(...times) : null,
+    stalestTime: tested.length === slots.length ? Math.min(...times) : null,
+  };
+}
+
+// Which work lists an asset belongs on. One with several batteries can be on all three.
+export function workNeeded(standing, testIntervalDays, nowMs) {
+  return {
+    replace: SEVERITY[standing.verdict] >= SEVERITY.replace,
+    retest: standing.latest.some(
+      test => test?.batteryVerdict === 'charge_retest',
+    ),
+    due:
+      standing.stalestTime === null ||
+      nowMs - standing.stalestTime > testIntervalDays * DAY_MS,
+  };
+}
