@@ -1,0 +1,27 @@
+import account from './account.js';
+import battery from './battery.js';
+import capture from './capture.js';
+import common from './common.js';
+import device from './device.js';
+import fleet from './fleet.js';
+import home from './home.js';
+import photo from './photo.js';
+import records from './records.js';
+import report from './report.js';
+import signIn from './signIn.js';
+import sync from './sync.js';
+
+export default {
+  account,
+  battery,
+  capture,
+  common,
+  device,
+  fleet,
+  home,
+  photo,
+  records,
+  report,
+  signIn,
+  sync,
+};
