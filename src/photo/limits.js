@@ -1,0 +1,3 @@
+// The picker shrinks a photo natively, which is far quicker than decoding it whole in JavaScript.
+export const PICKER_MAX_SIDE = 1280;
+export const PICKER_QUALITY = 0.9;
