@@ -1,0 +1,149 @@
+import { DAY_MS, effectiveTime, wasCharged } from '../../rules/history.js';
+import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
+import { timeTicks } from './timeAxis.js';
+
+// Past this many batteries, lines cannot be told apart, and bars take over.
+export const MOST_LINES = 6;
+
+// Room for 12-point labels around the plot.
+const INSET = { left: 40, top: 12, right: 0, bottom: 24 };
+const DOT_ROOM = 10;
+const TIME_LABEL_WIDTH = 60;
+const TIME_LABEL_GAP = 80;
+const POSITION_LABEL_GAP = 26;
+const POSITION_STEPS = [1, 2, 5, 10, 20, 40, 60, 120];
+const WIDEST_BAR = 28;
+
+const round = value => Math.round(value * 10) / 10;
+
+function plotOf({ width, height, inset }) {
+  const { left, top, right, bottom } = { ...INSET, ...inset };
+  return { left, top, right: width - right, bottom: height - bottom };
+}
+
+// Steps of 15 and 30 down from 100 both land on the limit.
+function healthAxis(plot, floorPct) {
+  const yOf = pct =>
+    round(
+      plot.top + ((100 - pct) / (100 - floorPct)) * (plot.bottom - plot.top),
+    );
+  const step = (100 - GOOD_HEALTH_PCT) / (floorPct > 25 ? 2 : 1);
+  const healthTicks = [];
+  for (let pct = 100; pct >= floorPct; pct -= step) {
+    healthTicks.push({ pct, y: yOf(pct), isLimit: pct === GOOD_HEALTH_PCT });
+  }
+  return { yOf, healthTicks, limitY: yOf(GOOD_HEALTH_PCT) };
+}
+
+// One round of several batteries is one moment: stretched out, it would look like a trend.
+function timeRange(series) {
+  const from = Math.min(...series.map(({ points }) => points[0].time));
+  const to = Math.max(...series.map(({ points }) => points.at(-1).time));
+  const oneRound =
+    to - from < DAY_MS && series.every(({ points }) => points.length === 1);
+  return { from, to: oneRound ? from : to };
+}
+
+function timeAxis(plot, { from, to }, width) {
+  const span = plot.right - plot.left - 2 * DOT_ROOM;
+  const shareOf = time => (to === from ? 0.5 : (time - from) / (to - from));
+  const xOf = time => round(plot.left + DOT_ROOM + shareOf(time) * span);
+  const most = Math.max(2, span / TIME_LABEL_GAP);
+  const ticks = timeTicks(from, to, most).map(tick => {
+    const x = xOf(tick.time);
+    if (to !== from && ['date', 'dayTime'].includes(tick.style)) {
+      return tick.time === from
+        ? { ...tick, x, labelX: plot.left, anchor: 'start' }
+        : { ...tick, x, labelX: plot.right, anchor: 'end' };
+    }
+    const labelX = Math.min(x, width - TIME_LABEL_WIDTH / 2);
+    return { ...tick, x, labelX, anchor: 'middle' };
+  });
+  return { xOf, ticks };
+}
+
+// Places series of `points: [{time, pct}]`, oldest first. There must be at least one point.
+export function lineChart(series, size) {
+  const plot = plotOf(size);
+  const lowestPct = series
+    .flatMap(({ points }) => points)
+    .reduce((lowest, { pct }) => Math.min(lowest, pct), GOOD_HEALTH_PCT - 10);
+  const { yOf, ...health } = healthAxis(plot, Math.max(0, lowestPct - 8));
+  const { xOf, ticks } = timeAxis(plot, timeRange(series), size.width);
+  const lines = series.map(line => {
+    const points = line.points.map(point => ({
+      ...point,
+      x: xOf(point.time),
+      y: yOf(point.pct),
+    }));
+    const dotsFit = points.length * DOT_ROOM <= plot.right - plot.left;
+    return {
+      ...line,
+      points,
+      dots: dotsFit ? points : points.slice(-1),
+      path: `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`,
+    };
+  });
+  return { plot, ...health, timeTicks: ticks, lines };
+}
+
+// One line for each entry of batteryLives().
+export function healthChart(lives, size) {
+  const series = lives.map(({ position, tests }) => ({
+    key: tests[0].id,
+    position,
+    points: tests.map(test => ({
+      test,
+      time: effectiveTime(test),
+      pct: test.sohPct,
+      provisional: !wasCharged(test),
+    })),
+  }));
+  return lineChart(series, size);
+}
+
+export function nearestPoint({ lines }, x, y) {
+  const distance = point => Math.hypot(point.x - x, point.y - y);
+  return lines
+    .flatMap(({ points }) => points)
+    .reduce((best, point) =>
+      distance(point) <= distance(best) ? point : best,
+    );
+}
+
+// One bar for each position of an assetStanding(). An untested one has no test and no height.
+export function healthBars({ latest, weakest }, size) {
+  const plot = plotOf(size);
+  const { yOf, ...health } = healthAxis(plot, 0);
+  const slot = (plot.right - plot.left - DOT_ROOM) / latest.length;
+  const width = round(Math.min(WIDEST_BAR, slot * 0.72));
+  const bars = latest.map((test, index) => {
+    const centre = round(plot.left + (index + 0.5) * slot);
+    // A dead battery keeps a stub, so that it differs from an untested one.
+    const y = test ? Math.min(yOf(test.sohPct), plot.bottom - 2) : plot.bottom;
+    return {
+      position: index + 1,
+      test,
+      isWeakest: test !== null && test === weakest,
+      centre,
+      x: round(centre - width / 2),
+      y,
+      width,
+      height: round(plot.bottom - y),
+    };
+  });
+  const step = POSITION_STEPS.find(each => each * slot >= POSITION_LABEL_GAP);
+  const positionTicks = bars
+    .filter(
+      ({ position }) => position % step === 0 || (position === 1 && step > 2),
+    )
+    .map(({ position, centre }) => ({ position, x: centre }));
+  return { plot, ...health, bars, positionTicks };
+}
+
+export function nearestBar({ bars }, x) {
+  const distance = bar => Math.abs(bar.centre - x);
+  return bars.reduce((best, bar) =>
+    distance(bar) < distance(best) ? bar : best,
+  );
+}
