@@ -38,6 +38,11 @@ function startingAdvice({ startingVerdict, batteryVerdict }) {
   return batteryVerdict === 'good' ? 'checkStarter' : 'fixBatteryFirst';
 }
 
+function chargingAdvice({ chargingVerdict }) {
+  const outOfRange = chargingVerdict === 'low' || chargingVerdict === 'high';
+  return outOfRange ? 'outOfRange' : chargingVerdict;
+}
+
 function voltageSettingInDoubt({ nominalV, ocv }) {
   return nominalV === 6
     ? ocv > TOO_HIGH_FOR_6_V
@@ -60,7 +65,7 @@ export function advise(test, assetKind) {
   return {
     battery: batteryAdvice(test),
     starting: startingAdvice(test),
-    charging: test.chargingVerdict,
+    charging: chargingAdvice(test),
     cautions: [
       voltageCaution(test, assetKind),
       !isSample(test) && clockInDoubt(test) && 'testerClock',

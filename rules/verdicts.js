@@ -30,11 +30,6 @@ function stateOfHealth({ measuredCca, ratedCca }) {
   return Math.min(100, rounded);
 }
 
-// The lowest measured CCA that rounds to a good state of health.
-export function lowestGoodCca(ratedCca) {
-  return Math.ceil(((2 * GOOD_HEALTH_PCT - 1) * ratedCca) / 200);
-}
-
 function judgeBattery(ocv, sohPct, limits) {
   if (ocv < limits.badCellBelow) {
     return 'bad_cell';

@@ -1,1 +1,128 @@
-export default {};
+export default {
+  battery: 'Battery',
+  starting: 'Starting',
+  charging: 'Charging',
+  startingSystem: 'Starting system',
+  chargingSystem: 'Charging system',
+  stateOfHealth: 'State of health',
+  stateOfCharge: 'State of charge',
+  health: 'health',
+  healthFigure: '{{percent}} health',
+  about: 'about {{percent}}',
+  readings: 'Readings',
+  cca: '{{cca}} CCA',
+  rating: '{{kind}}, rated {{cca}} CCA',
+  position: 'Battery {{position}}',
+  newBattery: 'New battery',
+  noAsset: 'No asset',
+  sample: 'Sample',
+  vin: 'VIN',
+  batteryCode: 'Battery code',
+  types: { flooded: 'flooded', agm: 'AGM' },
+  kinds: {
+    car: 'Car',
+    heavy_duty: 'Heavy duty',
+    marine: 'Marine',
+    rv: 'RV',
+    equipment: 'Equipment',
+    ev: 'EV',
+    ups: 'UPS',
+    telecom: 'Telecom',
+  },
+  verdicts: {
+    good: 'Good',
+    charge_retest: 'Charge and retest',
+    replace: 'Replace',
+    bad_cell: 'Bad cell',
+    ok: 'OK',
+    low: 'Low',
+    high: 'High',
+    not_tested: 'Not tested',
+  },
+  fields: {
+    testerSerial: 'Tester',
+    testedAt: 'Test time',
+    nominalV: 'Nominal voltage',
+    batteryType: 'Battery type',
+    ratedCca: 'Rated',
+    measuredCca: 'Measured',
+    ocv: 'Open circuit',
+    crankV: 'Cranking',
+    chargeV: 'Charging',
+  },
+  limits: {
+    ofRated: 'needs {{percent}} of rated',
+    atLeast: '{{volts}} V or more',
+    between: '{{from}} to {{to}} V',
+  },
+  interval: {
+    days_one: 'in {{count}} day',
+    days_other: 'in {{count}} days',
+    months_one: 'in about {{count}} month',
+    months_other: 'in about {{count}} months',
+    unknown: 'at the next service',
+  },
+  advice: {
+    battery: {
+      good: 'Keep it in service. Test again {{interval}}.',
+      ageing:
+        'It is ageing, so plan a replacement before very hot or cold weather.',
+      topUp: 'Its charge is a little low for an AGM battery, so top it up.',
+      tooFlat: 'It is too flat to judge, so the health figure is provisional.',
+      chargeRetest: 'Charge it, test again and look for a drain.',
+      shortedCell:
+        '{{volts}} is typical of a shorted cell: replace it if it still reads so after charging.',
+      weak: 'It gives {{measured}} of its rated {{rated}} CCA and may fail when it is needed.',
+      confirmAndReplace:
+        'If it was tested in the vehicle, confirm at its posts. Then replace it.',
+      badCell:
+        'It reads under {{badCellLimit}} V, which points to a failed cell.',
+      doNotCharge:
+        'Replace it. Do not charge a hot, swollen or frozen battery.',
+    },
+    starting: {
+      ok: 'The voltage held up while cranking.',
+      fixBatteryFirst:
+        'A weak or flat battery causes this too. Fix the battery first, then repeat the starting test.',
+      checkStarter:
+        'The battery is good, so check the cables, grounds and starter draw. Allow for cold weather.',
+      not_tested: 'No cranking voltage was measured.',
+    },
+    charging: {
+      ok: 'The charging voltage is in range.',
+      outOfRange:
+        'Retest with electrical loads on: smart alternators run from {{smartFrom}} to {{smartTo}} V by design. Then check the belt, connections and regulator.',
+      not_tested: 'No charging voltage was measured.',
+    },
+  },
+  cautions: {
+    voltageSetting: {
+      title: 'Check the tester’s 6/12 V setting',
+      body: '{{volts}} does not fit a {{nominal}} V battery. With the wrong setting, these verdicts are wrong too.',
+    },
+    surfaceCharge: {
+      title: 'Surface charge',
+      body: 'Recent charging has raised the voltage. Turn the headlamps on for 15 s, wait five minutes and test again.',
+    },
+    floatCharge: {
+      title: 'On float charge',
+      body: 'The charger holds the voltage up, so it does not show the state of charge.',
+    },
+    testerClock: {
+      title: 'The tester’s clock may be wrong',
+      body: 'History and due dates use the time that the test was saved.',
+    },
+  },
+  errors: {
+    vin_length: 'A VIN has 17 characters.',
+    vin_characters: 'A VIN has only letters and digits.',
+    vin_look_alike: 'A VIN never has I, O or Q. Try 1 for I, and 0 for O or Q.',
+    vin_not_found: 'That barcode holds no VIN.',
+    battery_code_length: 'A battery code has 12 or 13 digits.',
+    battery_code_characters: 'A battery code has only digits.',
+    battery_code_check_digit:
+      'The check digit doesn’t match. Compare each digit with the label.',
+    battery_code_rounded:
+      'A spreadsheet has rounded this code. Enter all of its digits, as text.',
+  },
+};

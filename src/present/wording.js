@@ -1,0 +1,103 @@
+import { advise } from '../../rules/advice.js';
+import { positionOf } from '../../rules/history.js';
+import { scaleVolts, voltageLimits } from '../../rules/verdicts.js';
+import { VERDICT_TONES } from '../look/tokens.js';
+
+const SMART_ALTERNATOR_VOLTS = { from: 12.5, to: 15.5 };
+const DAYS_IN_MONTH = 30.4;
+const SAY_MONTHS_FROM_DAYS = 60;
+
+export function verdictWord(t, verdict) {
+  return t(`battery:verdicts.${verdict}`);
+}
+
+// "12 V AGM"
+export function batteryKindText(t, { nominalV, batteryType }) {
+  return `${nominalV} V ${t(`battery:types.${batteryType}`)}`;
+}
+
+// "12 V AGM, rated 700 CCA"
+export function batteryRatingText(t, test) {
+  return t('battery:rating', {
+    kind: batteryKindText(t, test),
+    cca: test.ratedCca,
+  });
+}
+
+// "2020 Peterbilt 579", or an empty string.
+export function vehicleText({ year, make, model }) {
+  return [year, make, model].filter(Boolean).join(' ');
+}
+
+// "Battery 2", or null where the asset has only one.
+export function positionText(t, test, asset) {
+  const position = positionOf(test);
+  // A shared asset comes without its number of batteries.
+  const several = asset?.sharedBy ? test.position : asset?.batteryCount > 1;
+  return asset && (several || position > 1)
+    ? t('battery:position', { position })
+    : null;
+}
+
+// "Truck 14 · Battery 2"
+export function batteryLabel(t, test, asset) {
+  return [asset?.name ?? t('battery:noAsset'), positionText(t, test, asset)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function intervalText(t, days) {
+  return days < SAY_MONTHS_FROM_DAYS
+    ? t('battery:interval.days', { count: days })
+    : t('battery:interval.months', { count: Math.round(days / DAYS_IN_MONTH) });
+}
+
+// The three verdicts in words, with advice and cautions, for the screens and the report alike.
+// Leave out `testIntervalDays` for another organization's test.
+export function describeTest(test, { t, format, testIntervalDays, assetKind }) {
+  const advice = advise(test, assetKind);
+  const scaled = volts => format.limit(scaleVolts(volts, test.nominalV));
+  const replace = {
+    measured: test.measuredCca,
+    rated: test.ratedCca,
+    nominal: test.nominalV,
+    volts: format.volts(test.ocv),
+    badCellLimit: format.limit(voltageLimits(test.nominalV).badCellBelow),
+    smartFrom: scaled(SMART_ALTERNATOR_VOLTS.from),
+    smartTo: scaled(SMART_ALTERNATOR_VOLTS.to),
+    interval: testIntervalDays
+      ? intervalText(t, testIntervalDays)
+      : t('battery:interval.unknown'),
+  };
+  const say = key => t(`battery:${key}`, { replace });
+  const verdictPart = (verdict, sentences) => ({
+    verdict,
+    tone: VERDICT_TONES[verdict],
+    word: verdictWord(t, verdict),
+    sentences,
+    advice: sentences.join(' '),
+  });
+
+  return {
+    battery: verdictPart(
+      test.batteryVerdict,
+      advice.battery.map(key => say(`advice.battery.${key}`)),
+    ),
+    starting: verdictPart(test.startingVerdict, [
+      say(`advice.starting.${advice.starting}`),
+    ]),
+    charging: verdictPart(test.chargingVerdict, [
+      say(`advice.charging.${advice.charging}`),
+    ]),
+    cautions: advice.cautions.map(key => ({
+      key,
+      title: say(`cautions.${key}.title`),
+      body: say(`cautions.${key}.body`),
+      prominent: key === 'voltageSetting',
+    })),
+    charge:
+      advice.chargePct === null
+        ? null
+        : t('battery:about', { percent: format.percent(advice.chargePct) }),
+  };
+}
