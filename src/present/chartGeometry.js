@@ -51,7 +51,7 @@ function timeAxis(plot, { from, to }, width) {
   const most = Math.max(2, span / TIME_LABEL_GAP);
   const ticks = timeTicks(from, to, most).map(tick => {
     const x = xOf(tick.time);
-    if (to !== from && ['date', 'dayTime'].includes(tick.style)) {
+    if (to !== from && ['date', 'dateAndTime'].includes(tick.style)) {
       return tick.time === from
         ? { ...tick, x, labelX: plot.left, anchor: 'start' }
         : { ...tick, x, labelX: plot.right, anchor: 'end' };

@@ -9,7 +9,7 @@ function dayTicks(from, to, leastGapMs) {
   const step = DAY_STEPS.find(days => days * DAY_MS >= leastGapMs) * DAY_MS;
   const ticks = [];
   for (let time = from; time <= to; time += step) {
-    ticks.push({ time, style: 'dayMonth' });
+    ticks.push({ time, style: 'dayAndMonth' });
   }
   return ticks;
 }
@@ -26,14 +26,14 @@ function monthTicks(from, to, leastGapMs) {
   for (let month = 0; timeOf(month) <= to; month += step) {
     if (timeOf(month) >= from) {
       const withYear = ticks.length === 0 || month % 12 === 0;
-      const style = withYear ? 'monthYear' : 'month';
+      const style = withYear ? 'shortMonthAndYear' : 'month';
       ticks.push({ time: timeOf(month), style: step < 12 ? style : 'year' });
     }
   }
   return ticks;
 }
 
-// At most `most` + 1 ticks: [{time, style}], where the style says how much of the date to write.
+// At most `most` + 1 ticks: [{time, style}], where the style names one of format.js's dates.
 export function timeTicks(from, to, most) {
   const span = to - from;
   const ends = style => [from, to].map(time => ({ time, style }));
@@ -41,7 +41,7 @@ export function timeTicks(from, to, most) {
     return [{ time: from, style: 'date' }];
   }
   if (span < 2 * DAY_MS) {
-    return ends('dayTime');
+    return ends('dateAndTime');
   }
   const ticksOver = span < BY_DAY_BELOW_MS ? dayTicks : monthTicks;
   const ticks = ticksOver(from, to, span / most);
