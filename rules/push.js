@@ -1,0 +1,153 @@
+import { LIMITS } from './limits.js';
+import { mergeAdditions, readingKey } from './merge.js';
+import { checkAsset, checkDelete, checkTest } from './records.js';
+import { mayChangeTest } from './roles.js';
+
+const APPLIED = { status: 'applied' };
+const SUPERSEDED = { status: 'superseded' };
+const refused = reason => ({ status: 'refused', reason });
+
+// Why a whole push is turned away, as {status, code}, or null.
+export function pushRefusal(body, member) {
+  const { memberId, assets = [], tests = [] } = body ?? {};
+  if (!memberId || !Array.isArray(assets) || !Array.isArray(tests)) {
+    return { status: 400, code: 'bad_request' };
+  }
+  if (memberId !== member.id) {
+    return { status: 403, code: 'push_of_another_member' };
+  }
+  return assets.length + tests.length > LIMITS.pushBatch
+    ? { status: 413, code: 'push_too_large' }
+    : null;
+}
+
+const checkedWith = checkLive => given => ({
+  id: typeof given?.id === 'string' ? given.id : null,
+  ...(given?.deletedAt ? checkDelete(given) : checkLive(given)),
+});
+
+// Needs nothing that is stored, so it runs before the organization is locked.
+export function checkPush({ assets = [], tests = [] }) {
+  return {
+    assets: assets.map(checkedWith(checkAsset)),
+    tests: tests.map(checkedWith(checkTest)).map(offer => ({
+      ...offer,
+      key: offer.record?.rawCode && readingKey(offer.record.rawCode),
+    })),
+  };
+}
+
+// Later records of a push see what its earlier ones wrote.
+function createDraft(storedRecords, orgId) {
+  const records = new Map(storedRecords.map(record => [record.id, record]));
+  const writes = new Map();
+  return {
+    get: id => records.get(id),
+    put(fields) {
+      const record = { ...fields, orgId };
+      records.set(record.id, record);
+      writes.set(record.id, record);
+    },
+    settle(offers, decide) {
+      const outcomeOf = offer => {
+        if (!offer.ok) {
+          return refused(offer.reason);
+        }
+        const stored = records.get(offer.record.id);
+        return stored && stored.orgId !== orgId
+          ? refused('record_of_another_organization')
+          : decide(offer, stored);
+      };
+      const results = offers.map(each => ({ id: each.id, ...outcomeOf(each) }));
+      return { results, writes: [...writes.values()] };
+    },
+  };
+}
+
+// A delete always wins, and otherwise the last update. A merge is no delete: its author may still edit.
+function isSuperseded(record, stored) {
+  if (stored.deletedAt && !stored.mergedInto) {
+    return true;
+  }
+  return !record.deletedAt && record.updatedAt <= stored.updatedAt;
+}
+
+// `storedAssets` holds every asset with an offered id. Gives {results, writes}.
+export function planAssets(offers, storedAssets, member) {
+  const draft = createDraft(storedAssets, member.orgId);
+  return draft.settle(offers, ({ record }, stored) => {
+    if (stored && isSuperseded(record, stored)) {
+      return SUPERSEDED;
+    }
+    draft.put({ ...stored, ...record });
+    return APPLIED;
+  });
+}
+
+// Only the author adds coordinates, so nobody's stale copy brings erased ones back.
+function editedTest(stored, record, member) {
+  const addsPlace = stored.authorId === member.id && record.lat !== null;
+  const { lat, lng } = addsPlace ? record : stored;
+  const { rawCode, createdAt, authorId } = stored;
+  return { ...record, rawCode, createdAt, authorId, lat, lng };
+}
+
+// `storedTests` holds every test with an offered id, and the organization's live tests with an
+// offered key, in the order they arrived. Gives {results, writes}.
+export function planTests(offers, storedTests, member) {
+  const draft = createDraft(storedTests, member.orgId);
+  const idsByKey = new Map();
+  const remember = (key, id) =>
+    idsByKey.get(key)?.push(id) ?? idsByKey.set(key, [id]);
+  storedTests
+    .filter(test => test.orgId === member.orgId && !test.deletedAt)
+    .forEach(test => remember(readingKey(test.rawCode), test.id));
+
+  function markMerged({ id, updatedAt, authorId }, mergedInto) {
+    draft.put({ id, deletedAt: updatedAt, updatedAt, authorId, mergedInto });
+    return { status: 'merged', mergedInto };
+  }
+
+  function addOrMerge(test, key) {
+    for (const twin of (idsByKey.get(key) ?? []).map(draft.get)) {
+      const additions = !twin.deletedAt && mergeAdditions(twin, test);
+      if (additions) {
+        // The twin keeps its stamp, so an edit that its author has under way still wins.
+        if (Object.keys(additions).length > 0) {
+          draft.put({ ...twin, ...additions });
+        }
+        return markMerged(test, twin.id);
+      }
+    }
+    draft.put(test);
+    remember(key, test.id);
+    return APPLIED;
+  }
+
+  return draft.settle(offers, ({ record, key }, stored) => {
+    if (stored && isSuperseded(record, stored)) {
+      return stored.mergedInto
+        ? { status: 'merged', mergedInto: stored.mergedInto }
+        : SUPERSEDED;
+    }
+    if (stored && !mayChangeTest(member, stored)) {
+      return refused('test_of_another_member');
+    }
+    const test = { ...record, authorId: stored?.authorId ?? member.id };
+    if (record.deletedAt) {
+      draft.put({ ...stored, ...test, mergedInto: null });
+      return APPLIED;
+    }
+    if (!stored) {
+      return addOrMerge(test, key);
+    }
+    if (stored.mergedInto) {
+      const twin = draft.get(stored.mergedInto);
+      return twin && !twin.deletedAt
+        ? addOrMerge(test, key)
+        : markMerged(test, stored.mergedInto);
+    }
+    draft.put(editedTest(stored, record, member));
+    return APPLIED;
+  });
+}

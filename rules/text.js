@@ -1,0 +1,23 @@
+// The first group keeps whole surrogate pairs, so only half an emoji is dropped.
+const UNSTORABLE =
+  // eslint-disable-next-line no-control-regex
+  /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\ufeff]/g;
+const LINE_BREAK = /\r\n?|[\v\f\u2028\u2029]/g;
+
+// Drops what a paste or a cut-off emoji leaves behind, which PostgreSQL would refuse.
+export function cleanParagraphs(text) {
+  return text
+    .replace(UNSTORABLE, '$1')
+    .replace(LINE_BREAK, '\n')
+    .normalize('NFC')
+    .trim();
+}
+
+export function cleanLine(text) {
+  return cleanParagraphs(text).replace(/\s+/g, ' ');
+}
+
+// An emoji counts as one character, as it does in PostgreSQL.
+export function isLongerThan(text, limit) {
+  return text.length > limit && [...text].length > limit;
+}
