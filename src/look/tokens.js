@@ -114,3 +114,13 @@ export const VERDICT_TONES = {
   bad_cell: 'bad',
   not_tested: 'neutral',
 };
+
+export const GUTTER = 16;
+
+// A field's own border shows focus, so its text needs no outline.
+export const INPUT_FACE = {
+  fontFamily: FONTS.regular,
+  fontSize: TYPE_SIZES.md[0],
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+};

@@ -1,1 +1,43 @@
-export default {};
+export default {
+  today: 'Today',
+  yesterday: 'Yesterday',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  undo: 'Undo',
+  search: 'Search',
+  clearSearch: 'Clear search',
+  nothingMatches: 'Nothing matches that search.',
+  copy: 'Copy {{what}}',
+  copied: 'Copied',
+  pending: 'Pending',
+  failed: 'Failed',
+  loading: 'Loading',
+  tabs: {
+    home: 'Home',
+    assets: 'Assets',
+    connections: 'Connections',
+    settings: 'Settings',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    body: 'What you entered has not been saved.',
+    stay: 'Keep editing',
+    leave: 'Discard',
+  },
+  breakdown: {
+    crash: {
+      title: 'Something went wrong',
+      hint: 'Your saved tests are safe. Retry, or close Voltmark and open it again.',
+    },
+    storage: {
+      title: 'Voltmark can’t read its data',
+      hint: 'Nothing was erased. Unlock the phone, free some space if it is full, and retry.',
+    },
+  },
+  errors: { unexpected: 'Something went wrong. Try again.' },
+};

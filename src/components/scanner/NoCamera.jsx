@@ -1,0 +1,28 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../context/DeviceContext.jsx';
+import Button from '../Button.jsx';
+import EmptyState from '../EmptyState.jsx';
+
+// `cause` is 'denied' or 'missing'.
+export default function NoCamera({ cause }) {
+  const { t } = useTranslation('capture');
+  const { permissions } = useDevice();
+  return (
+    <EmptyState
+      onDark
+      icon={CameraOff}
+      title={t(`camera.${cause}.title`)}
+      hint={t(`camera.${cause}.hint`)}
+    >
+      {cause === 'denied' && (
+        <Button
+          icon={Settings}
+          label={t('camera.openSettings')}
+          onPress={() => permissions.openSettings()}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,6 @@
+export function requireContext(value, hookName) {
+  if (!value) {
+    throw new Error(`${hookName} was called outside its provider`);
+  }
+  return value;
+}
