@@ -1,0 +1,73 @@
+import { LIMITS } from './limits.js';
+import { cleanLine, isLongerThan } from './text.js';
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
+export const DEFAULT_TEST_INTERVAL_DAYS = 90;
+export const MAX_TEST_INTERVAL_DAYS = 730;
+
+const MAILBOX = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
+const DOMAIN = /^([a-z\d\u00df-\u024f-]+\.)+[a-z][a-z\d-]+$/;
+const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
+// As copied from a mail program: "Service desk <desk@example.com>".
+const IN_BRACKETS = /^[^<>]*<([^<>]*)>$/;
+
+const accept = value => ({ ok: true, value });
+const reject = reason => ({ ok: false, reason });
+
+export function readEmail(text) {
+  const email = cleanLine(text ?? '')
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(DIRECTION_MARKS, '')
+    .replace(IN_BRACKETS, '$1')
+    .replace(/^mailto:/, '')
+    .replace(/’/g, "'")
+    .trim();
+  if (!email) {
+    return reject('email_missing');
+  }
+  const [mailbox, domain = '', ...more] = email.split('@');
+  const valid =
+    email.length <= LIMITS.email &&
+    more.length === 0 &&
+    MAILBOX.test(mailbox) &&
+    DOMAIN.test(domain);
+  return valid ? accept(email) : reject('email_invalid');
+}
+
+export function readSignInCode(text) {
+  const code = text.normalize('NFKC').replace(/[\s-]/g, '');
+  return code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code)
+    ? accept(code)
+    : reject('sign_in_code_length');
+}
+
+export function readOrganizationName(text) {
+  const name = cleanLine(text ?? '');
+  if (!isLongerThan(name, 1)) {
+    return reject('organization_name_too_short');
+  }
+  return isLongerThan(name, LIMITS.organizationName)
+    ? reject('organization_name_too_long')
+    : accept(name);
+}
+
+function readOptionalLine(text, limit, reason) {
+  const line = cleanLine(text ?? '');
+  return isLongerThan(line, limit) ? reject(reason) : accept(line || null);
+}
+
+export const readContactLine = text =>
+  readOptionalLine(text, LIMITS.contactLine, 'contact_line_too_long');
+
+export const readDisplayName = text =>
+  readOptionalLine(text, LIMITS.displayName, 'display_name_too_long');
+
+export function readTestInterval(text) {
+  const digits = String(text).normalize('NFKC').trim();
+  const days = Number(digits);
+  return /^\d+$/.test(digits) && days >= 1 && days <= MAX_TEST_INTERVAL_DAYS
+    ? accept(days)
+    : reject('test_interval_invalid');
+}

@@ -1,0 +1,67 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { counter, moment } from './columns.js';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique(),
+  createdAt: moment().notNull(),
+});
+
+const owningUser = () =>
+  uuid().references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: owningUser().notNull(),
+    lastUsedAt: moment().notNull(),
+    // The row outlives a removal so that the phone can be told why it was signed out.
+    memberRemovedAt: moment(),
+  },
+  table => [index('sessions_user').on(table.userId)],
+);
+
+export const signInCodes = pgTable(
+  'sign_in_codes',
+  {
+    id: uuid().primaryKey(),
+    email: text().notNull(),
+    codeHmac: text().notNull(),
+    tries: integer().notNull().default(0),
+    expiresAt: moment().notNull(),
+  },
+  table => [index('sign_in_codes_email').on(table.email)],
+);
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owningUser().notNull(),
+    credentialId: text().notNull().unique('passkeys_credential'),
+    publicKey: text().notNull(),
+    signCount: counter().notNull(),
+    transports: text().array().notNull(),
+    // Names the password manager or security key model that holds it.
+    aaguid: uuid().notNull(),
+    createdAt: moment().notNull(),
+    lastUsedAt: moment(),
+  },
+  table => [index('passkeys_user').on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  id: uuid().primaryKey().defaultRandom(),
+  challenge: text().notNull(),
+  // Set when adding a passkey, and null when signing in with one.
+  userId: owningUser(),
+  expiresAt: moment().notNull(),
+});
+
+export const throttles = pgTable('throttles', {
+  // An HMAC, so that this table holds no e-mail or network address.
+  key: text().primaryKey(),
+  spent: integer().notNull(),
+  expiresAt: moment().notNull(),
+});

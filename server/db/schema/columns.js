@@ -1,0 +1,5 @@
+import { bigint, timestamp } from 'drizzle-orm/pg-core';
+
+export const moment = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const counter = () => bigint({ mode: 'number' });

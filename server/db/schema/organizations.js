@@ -1,0 +1,106 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { DEFAULT_TEST_INTERVAL_DAYS } from '../../../rules/accounts.js';
+import { ROLES } from '../../../rules/roles.js';
+import { users } from './accounts.js';
+import { counter, moment } from './columns.js';
+
+export const memberRole = pgEnum('member_role', ROLES);
+export const memberStatus = pgEnum('member_status', ['active', 'removed']);
+export const connectionStatus = pgEnum('connection_status', [
+  'pending',
+  'accepted',
+  'declined',
+  'revoked',
+]);
+
+export const organizations = pgTable('organizations', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  contactLine: text(),
+  testIntervalDays: integer().notNull().default(DEFAULT_TEST_INTERVAL_DAYS),
+  connectionCode: text().notNull().unique('organizations_connection_code'),
+  // The last version given to one of its tests or assets.
+  version: counter().notNull().default(0),
+  // A restore from backup changes it, which tells phones that their cursors are void.
+  epoch: uuid().notNull().defaultRandom(),
+  createdAt: moment().notNull(),
+});
+
+export const owningOrganization = () =>
+  uuid()
+    .notNull()
+    .references(() => organizations.id, { onDelete: 'cascade' });
+
+export const members = pgTable(
+  'members',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    orgId: owningOrganization(),
+    // Null once the account is deleted: the row stays as the author of its tests.
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    role: memberRole().notNull(),
+    status: memberStatus().notNull().default('active'),
+    displayName: text(),
+    joinedAt: moment().notNull(),
+  },
+  table => [
+    index('members_organization').on(table.orgId),
+    uniqueIndex('members_user_organization').on(table.userId, table.orgId),
+    uniqueIndex('members_one_active')
+      .on(table.userId)
+      .where(sql`${table.status} = 'active'`),
+  ],
+);
+
+const actingMember = () =>
+  uuid().references(() => members.id, { onDelete: 'cascade' });
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    code: text().notNull().unique(),
+    orgId: owningOrganization(),
+    createdBy: actingMember().notNull(),
+    usedBy: actingMember(),
+    expiresAt: moment().notNull(),
+  },
+  table => [index('invites_organization').on(table.orgId)],
+);
+
+export const connections = pgTable(
+  'connections',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    fromOrgId: owningOrganization(),
+    toOrgId: owningOrganization(),
+    status: connectionStatus().notNull().default('pending'),
+    // Each side's version counter at the acceptance, where its sharing window opens.
+    fromVersion: counter(),
+    toVersion: counter(),
+    acceptedAt: moment(),
+    revokedAt: moment(),
+    updatedAt: moment().notNull(),
+  },
+  table => [
+    index('connections_from').on(table.fromOrgId),
+    index('connections_to').on(table.toOrgId),
+    uniqueIndex('connections_one_open')
+      .on(
+        sql`least(${table.fromOrgId}, ${table.toOrgId})`,
+        sql`greatest(${table.fromOrgId}, ${table.toOrgId})`,
+      )
+      .where(sql`${table.status} in ('pending', 'accepted')`),
+    check('connections_not_self', sql`${table.fromOrgId} <> ${table.toOrgId}`),
+  ],
+);

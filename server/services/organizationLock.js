@@ -1,0 +1,51 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { isAdmin } from '../../rules/roles.js';
+import { inTransaction } from '../db/connect.js';
+import { members, organizations } from '../db/schema/organizations.js';
+import { adminOnly, memberRemoved, signedOut } from '../refusal.js';
+
+// Every writer holds its organization's row until it commits, so versions become visible in order.
+// Locking in id order keeps two writers from waiting on each other. Do no other I/O under the lock.
+export const lockOrganizations = (tx, ids) =>
+  tx
+    .select()
+    .from(organizations)
+    .where(inArray(organizations.id, ids))
+    .orderBy(organizations.id)
+    .for('no key update');
+
+// Returns the first of `count` new versions in a row.
+export async function takeVersions(tx, orgId, count) {
+  const [{ version }] = await tx
+    .update(organizations)
+    .set({ version: sql`${organizations.version} + ${count}` })
+    .where(eq(organizations.id, orgId))
+    .returning({ version: organizations.version });
+  return version - count + 1;
+}
+
+// Runs work(tx, {member, organization, locked}) under the lock. The member is read again,
+// because they may have been removed or demoted while waiting for it.
+export const asMember = (db, { id, orgId }, work, alsoLock = []) =>
+  inTransaction(db, async tx => {
+    const locked = await lockOrganizations(tx, [orgId, ...alsoLock]);
+    const [member] = await tx.select().from(members).where(eq(members.id, id));
+    if (member?.status !== 'active') {
+      throw member?.userId ? memberRemoved() : signedOut();
+    }
+    const organization = locked.find(row => row.id === orgId);
+    return work(tx, { member, organization, locked });
+  });
+
+export const asAdmin = (db, caller, work, alsoLock) =>
+  asMember(
+    db,
+    caller,
+    (tx, held) => {
+      if (!isAdmin(held.member)) {
+        throw adminOnly();
+      }
+      return work(tx, held);
+    },
+    alsoLock,
+  );

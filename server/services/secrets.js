@@ -1,0 +1,9 @@
+import { createHmac, randomInt } from 'node:crypto';
+
+export const randomCode = (alphabet, length) =>
+  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
+
+export const hmac = ({ authSecret }, ...parts) =>
+  createHmac('sha256', authSecret)
+    .update(JSON.stringify(parts))
+    .digest('base64url');

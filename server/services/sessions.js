@@ -1,0 +1,61 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { and, eq, gt } from 'drizzle-orm';
+import { addSeconds, DAY, MINUTE } from '../clock.js';
+import { sessions, users } from '../db/schema/accounts.js';
+import { members } from '../db/schema/organizations.js';
+import { memberRemoved, signedOut } from '../refusal.js';
+
+export const SESSION_IDLE_SECONDS = 30 * DAY;
+
+// A phone polls every few seconds, and noting each use would make every read a write.
+const NOTE_USE_SECONDS = 10 * MINUTE;
+
+const hashToken = token =>
+  createHash('sha256').update(token).digest('base64url');
+
+export async function openSession({ db, clock }, userId) {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, lastUsedAt: clock.now() });
+  return token;
+}
+
+export async function identifyCaller({ db, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const thisSession = eq(sessions.tokenHash, tokenHash);
+  const [found] = await db
+    .select({
+      lastUsedAt: sessions.lastUsedAt,
+      memberRemovedAt: sessions.memberRemovedAt,
+      user: { id: users.id, email: users.email },
+      member: members,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      members,
+      and(eq(members.userId, users.id), eq(members.status, 'active')),
+    )
+    .where(
+      and(
+        thisSession,
+        gt(sessions.lastUsedAt, addSeconds(now, -SESSION_IDLE_SECONDS)),
+      ),
+    );
+  if (!found) {
+    throw signedOut();
+  }
+  if (found.memberRemovedAt) {
+    throw memberRemoved();
+  }
+  if (found.lastUsedAt < addSeconds(now, -NOTE_USE_SECONDS)) {
+    await db.update(sessions).set({ lastUsedAt: now }).where(thisSession);
+  }
+  return { tokenHash, user: found.user, member: found.member };
+}
+
+export async function closeSession({ db }, { tokenHash }) {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}

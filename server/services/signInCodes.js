@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_MINUTES,
+} from '../../rules/accounts.js';
+import { addSeconds, DAY, HOUR, MINUTE } from '../clock.js';
+import { signInCodes, users } from '../db/schema/accounts.js';
+import { signInMail } from '../mail/signInMail.js';
+import { Refusal } from '../refusal.js';
+import { hmac, randomCode } from './secrets.js';
+import { openSession } from './sessions.js';
+import { limitGuesses, refund, spend } from './throttle.js';
+
+const TRIES_FOR_A_CODE = 5;
+
+const CODES_TO_AN_ADDRESS = {
+  name: 'codes to an address',
+  limit: 5,
+  seconds: 15 * MINUTE,
+  code: 'too_many_codes',
+};
+// Wide, because a mobile carrier puts many phones behind one network address.
+const CODES_FROM_A_NETWORK = {
+  name: 'codes from a network',
+  limit: 100,
+  seconds: HOUR,
+  code: 'too_many_codes',
+};
+const WRONG_CODES = [
+  { name: 'wrong codes in an hour', limit: 10, seconds: HOUR },
+  { name: 'wrong codes in a day', limit: 30, seconds: DAY },
+].map(allowance => ({ ...allowance, code: 'too_many_guesses' }));
+
+const codeHmac = (settings, requestId, code) =>
+  hmac(settings, 'sign-in code', requestId, code);
+
+// Never looks at the users table, so known and unknown addresses get the same answer.
+export async function sendSignInCode(context, { email, language, network }) {
+  const { db, clock, mailer, settings, log } = context;
+  await spend(context, CODES_FROM_A_NETWORK, network);
+  await spend(context, CODES_TO_AN_ADDRESS, email);
+
+  const id = randomUUID();
+  const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
+  await db.insert(signInCodes).values({
+    id,
+    email,
+    codeHmac: codeHmac(settings, id, code),
+    expiresAt: addSeconds(clock.now(), SIGN_IN_CODE_MINUTES * MINUTE),
+  });
+  try {
+    await mailer.send({ to: email, ...signInMail(code, language) });
+  } catch (err) {
+    log.error({ err }, 'could not send a sign-in code');
+    await db.delete(signInCodes).where(eq(signInCodes.id, id));
+    await refund(context, CODES_TO_AN_ADDRESS, email);
+    throw err.command === 'RCPT TO' && err.responseCode >= 500
+      ? new Refusal(
+          400,
+          'email_undeliverable',
+          'The mail server refused this address.',
+        )
+      : new Refusal(
+          503,
+          'mail_unavailable',
+          'The code could not be sent. Try again.',
+        );
+  }
+  return id;
+}
+
+export async function signInWithCode(context, { requestId, code, network }) {
+  const { db, clock, settings } = context;
+  const thisRequest = eq(signInCodes.id, requestId);
+  const [request] = await db
+    .update(signInCodes)
+    .set({ tries: sql`${signInCodes.tries} + 1` })
+    .where(
+      and(
+        thisRequest,
+        lt(signInCodes.tries, TRIES_FOR_A_CODE),
+        gt(signInCodes.expiresAt, clock.now()),
+      ),
+    )
+    .returning();
+  if (!request) {
+    throw new Refusal(400, 'sign_in_code_expired', 'Ask for a new code.');
+  }
+
+  const { id, email, tries } = request;
+  const matches = eq(signInCodes.codeHmac, codeHmac(settings, id, code));
+  const redeemed = await limitGuesses(
+    context,
+    WRONG_CODES.map(allowance => [allowance, email]),
+    async () =>
+      (await db.delete(signInCodes).where(and(thisRequest, matches))).rowCount,
+  );
+  if (!redeemed) {
+    throw tries < TRIES_FOR_A_CODE
+      ? new Refusal(400, 'sign_in_code_wrong', 'The code is wrong.')
+      : new Refusal(
+          400,
+          'sign_in_code_spent',
+          'The code is wrong. Ask for a new one.',
+        );
+  }
+
+  // A code that was used was wanted, so only unused ones count against sending.
+  await refund(context, CODES_TO_AN_ADDRESS, email);
+  await refund(context, CODES_FROM_A_NETWORK, network);
+  const [user] = await db
+    .insert(users)
+    .values({ email, createdAt: clock.now() })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning();
+  return openSession(context, user.id);
+}

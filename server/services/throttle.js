@@ -1,0 +1,60 @@
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { addSeconds } from '../clock.js';
+import { throttles } from '../db/schema/accounts.js';
+import { Refusal } from '../refusal.js';
+import { hmac } from './secrets.js';
+
+// An allowance is {name, limit, seconds, code?}: each subject may spend `limit` in `seconds`.
+const keyOf = (settings, allowance, subject) =>
+  hmac(settings, 'throttle', allowance.name, subject);
+
+// Spend before the attempt, and outside its transaction: then parallel attempts all count,
+// and a rollback doesn't undo the count.
+export async function spend({ db, clock, settings }, allowance, subject) {
+  const now = clock.now();
+  const lapsed = lte(throttles.expiresAt, now);
+  const [{ spent, expiresAt }] = await db
+    .insert(throttles)
+    .values({
+      key: keyOf(settings, allowance, subject),
+      spent: 1,
+      expiresAt: addSeconds(now, allowance.seconds),
+    })
+    .onConflictDoUpdate({
+      target: throttles.key,
+      set: {
+        spent: sql`case when ${lapsed} then 1 else ${throttles.spent} + 1 end`,
+        expiresAt: sql`case when ${lapsed} then excluded.expires_at else ${throttles.expiresAt} end`,
+      },
+    })
+    .returning();
+  if (spent > allowance.limit) {
+    const retryAfterSeconds = Math.ceil((expiresAt - now) / 1000);
+    throw new Refusal(
+      429,
+      allowance.code ?? 'too_many_requests',
+      `Too many requests. Try again in ${retryAfterSeconds} s.`,
+      { retryAfterSeconds },
+    );
+  }
+}
+
+export async function refund({ db, settings }, allowance, subject) {
+  const key = keyOf(settings, allowance, subject);
+  await db
+    .update(throttles)
+    .set({ spent: sql`${throttles.spent} - 1` })
+    .where(and(eq(throttles.key, key), gt(throttles.spent, 0)));
+}
+
+// Runs a guess at a secret. Only one that finds nothing stays counted against each [allowance, subject].
+export async function limitGuesses(context, charges, guess) {
+  for (const [allowance, subject] of charges) {
+    await spend(context, allowance, subject);
+  }
+  const found = await guess();
+  if (found) {
+    await Promise.all(charges.map(charge => refund(context, ...charge)));
+  }
+  return found;
+}
