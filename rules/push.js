@@ -58,7 +58,13 @@ function createDraft(storedRecords, orgId) {
           ? refused('record_of_another_organization')
           : decide(offer, stored);
       };
-      const results = offers.map(each => ({ id: each.id, ...outcomeOf(each) }));
+      // Deletes go first, so that a new scan is not merged into a test that the same push deletes.
+      const deletes = offers.filter(offer => offer.record?.deletedAt);
+      const early = new Map(deletes.map(offer => [offer, outcomeOf(offer)]));
+      const results = offers.map(offer => ({
+        id: offer.id,
+        ...(early.get(offer) ?? outcomeOf(offer)),
+      }));
       return { results, writes: [...writes.values()] };
     },
   };

@@ -1,0 +1,91 @@
+import { LIMITS } from './limits.js';
+import { isInWindow, ownAsset, ownTest, sharedView } from './sharing.js';
+
+const OWN = 'own';
+const PLACE = /^(\w+)-(\d{1,15})$/;
+
+// A pull follows one stream of versions for the organization, and one for each connection.
+function streamsOf(organization, windows) {
+  return [
+    { name: OWN, orgId: organization.id, start: 0, end: organization.version },
+    ...windows.map(window => ({
+      name: window.connectionId.slice(-12),
+      orgId: window.orgId,
+      start: window.acceptedVersion,
+      end: window.version,
+      window,
+    })),
+  ];
+}
+
+function writeCursor(epoch, streams) {
+  return [epoch, ...streams.map(({ name, at }) => `${name}-${at}`)].join('.');
+}
+
+// The streams with the place that the cursor holds in each, or null if this database never gave it.
+function resume(streams, cursor, epoch) {
+  const [cursorEpoch, ...parts] = cursor.split('.');
+  const matches = parts.map(part => PLACE.exec(part));
+  if (cursorEpoch !== epoch || matches.includes(null)) {
+    return null;
+  }
+  const places = new Map(matches.map(([, name, at]) => [name, Number(at)]));
+  const resumed = streams.map(stream => ({
+    ...stream,
+    at: places.get(stream.name) ?? stream.start,
+  }));
+  return resumed.every(({ at, start, end }) => at >= start && at <= end)
+    ? resumed
+    : null;
+}
+
+// An asset travels with each of its shared tests, since it may be older than the connection.
+async function sharedChanges(changes, window, source) {
+  const tests = changes.tests.filter(test => isInWindow(test, window));
+  const changedIds = changes.assets.map(asset => asset.id);
+  const assetIds = new Set([
+    ...tests.filter(test => !test.deletedAt).map(test => test.assetId),
+    ...(await source.idsWithSharedTests(changedIds, window)),
+  ]);
+  const assets = await source.assetsWithIds([...assetIds].filter(Boolean));
+  return sharedView({ assets, tests }, window);
+}
+
+function progressOf(streams) {
+  const total = field => streams.reduce((sum, each) => sum + each[field], 0);
+  const length = total('end') - total('start');
+  return length ? (total('at') - total('start')) / length : 1;
+}
+
+// One page of changes. `source` reads one snapshot of the stored records:
+//   changes(stream, limit) -> {assets, tests, upTo}: the next records after `stream.at`
+//   idsWithSharedTests(assetIds, window) -> those that a live test in the window names
+//   assetsWithIds(assetIds) -> those assets, whoever owns them
+export async function pullPage({ since, organization, windows }, source) {
+  const { epoch } = organization;
+  const known = streamsOf(organization, windows);
+  const resumed = resume(known, since || epoch, epoch);
+  const streams = resumed ?? resume(known, epoch, epoch);
+  const parts = [];
+  let room = LIMITS.pullPage;
+  for (const stream of streams) {
+    if (room > 0 && stream.at < stream.end) {
+      const { upTo, assets, tests } = await source.changes(stream, room);
+      stream.at = upTo;
+      room -= assets.length + tests.length;
+      parts.push(
+        stream.window
+          ? await sharedChanges({ assets, tests }, stream.window, source)
+          : { assets: assets.map(ownAsset), tests: tests.map(ownTest) },
+      );
+    }
+  }
+  return {
+    assets: parts.flatMap(part => part.assets),
+    tests: parts.flatMap(part => part.tests),
+    cursor: writeCursor(epoch, streams),
+    more: streams.some(({ at, end }) => at < end),
+    progress: progressOf(streams),
+    ...(!resumed && { reset: true }),
+  };
+}
