@@ -9,17 +9,21 @@ const REGION_OF_LOCALE = /^[a-z]{2,3}(?:[-_][a-z]{4})?[-_]([a-z]{2})(?![a-z])/i;
 const PIXELS_PER_POINT = 96 / 72;
 // A sheet exactly as tall as its paper can round over into a blank page.
 const SPARE_PIXELS = 6;
+const SIDE_MARGIN = 44;
 
 export function paperFor(locale) {
   const region = REGION_OF_LOCALE.exec(locale)?.[1] ?? '';
   return LETTER_REGIONS.test(region) ? 'letter' : 'a4';
 }
 
-// A whole page in CSS pixels, margins included.
+// A whole page in CSS pixels. Its margins are part of it, because web views disagree about page margins.
 export function sheetOf(paper) {
-  const { width, height } = PAPER_POINTS[paper];
+  const points = PAPER_POINTS[paper];
+  const width = Math.floor(points.width * PIXELS_PER_POINT);
   return {
-    width: Math.floor(width * PIXELS_PER_POINT),
-    height: Math.floor(height * PIXELS_PER_POINT) - SPARE_PIXELS,
+    width,
+    height: Math.floor(points.height * PIXELS_PER_POINT) - SPARE_PIXELS,
+    sideMargin: SIDE_MARGIN,
+    textWidth: width - 2 * SIDE_MARGIN,
   };
 }

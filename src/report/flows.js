@@ -1,0 +1,14 @@
+const HAND_OVER = {
+  share: (file, { sharing }) => sharing.shareFile(file),
+  mail: (file, { sharing }, mail) => sharing.composeMail({ file, ...mail }),
+  print: (file, { printer }) => printer.print(file),
+  save: (file, { files }) => files.save(file),
+};
+
+// Makes the PDF and hands it to the system. Only a save has an outcome that both platforms report.
+export async function deliverReport(way, report, device) {
+  const { html, name, paper, mail } = report;
+  const file = await device.files.makePdf({ html, name, paper });
+  const outcome = await HAND_OVER[way](file, device, mail);
+  return { saved: way === 'save' && outcome };
+}

@@ -1,0 +1,17 @@
+import { oneLine } from './naming.js';
+
+// A plain-text message: a summary, signed as the report is. A paragraph is a list of lines.
+export function mailOf({ asset, maker, subject, paragraphs }) {
+  return {
+    to: asset?.customerEmail ?? undefined,
+    subject: oneLine(subject),
+    body: [...paragraphs, [maker.name, maker.contactLine]]
+      .map(lines => lines.filter(Boolean).join('\n'))
+      .filter(Boolean)
+      .join('\n\n'),
+  };
+}
+
+export function labelled(t, label, text) {
+  return t('report:labelled', { replace: { label, text } });
+}

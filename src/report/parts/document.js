@@ -1,0 +1,178 @@
+import { css, html, render } from '../markup.js';
+import { PAPER_POINTS } from '../paper.js';
+import { TABLE_STYLES } from './batteryTable.js';
+import { CHART_STYLES } from './charts.js';
+import { CLOSING_STYLES } from './closing.js';
+import { FACTS_STYLES } from './facts.js';
+import { ICON_STYLES } from './icons.js';
+import { MASTHEAD_STYLES } from './masthead.js';
+import { NOTICE_STYLES } from './notices.js';
+import { colors, tones } from './palette.js';
+import { READINGS_STYLES } from './readings.js';
+import { REASONING_STYLES } from './reasoning.js';
+import { USER_TEXT_STYLES } from './userText.js';
+import { VERDICT_CARD_STYLES } from './verdictCard.js';
+
+const SCREEN_MARGIN = 24;
+
+// Sections start at their most compact, and then they and the gaps grow to fill the page.
+const PAGE_STYLES = css`
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  body {
+    color: ${colors.ink};
+    font:
+      12px/1.3 Inter,
+      -apple-system,
+      Roboto,
+      Arial,
+      sans-serif;
+    font-variant-ligatures: none;
+    -webkit-text-size-adjust: none;
+  }
+  article,
+  section {
+    display: flex;
+    flex-direction: column;
+  }
+  article + article {
+    page-break-before: always;
+  }
+  .gap {
+    flex: 1 0 7px;
+    max-height: 26px;
+  }
+  h2 {
+    color: ${colors.brand};
+    font-size: 10px;
+    letter-spacing: 0.06em;
+    text-transform: uppercase;
+  }
+  .body {
+    flex-grow: 1;
+    display: flex;
+    flex-direction: column;
+  }
+  footer {
+    display: flex;
+    justify-content: space-between;
+    gap: 24px;
+    margin-top: 10px;
+    padding-top: 6px;
+    border-top: 1px solid ${colors.line};
+    color: ${colors.muted};
+    font-size: 10px;
+  }
+  .folio {
+    flex: none;
+    text-align: right;
+  }
+  .folio b {
+    display: block;
+    color: ${colors.brand};
+  }
+`;
+
+const STYLES = html`${[
+  PAGE_STYLES,
+  Object.entries(tones).map(
+    ([name, { ink, ground }]) => css`
+      .${name} {
+        --ink: ${ink};
+        --ground: ${ground};
+      }
+    `,
+  ),
+  USER_TEXT_STYLES,
+  ICON_STYLES,
+  MASTHEAD_STYLES,
+  FACTS_STYLES,
+  VERDICT_CARD_STYLES,
+  NOTICE_STYLES,
+  READINGS_STYLES,
+  REASONING_STYLES,
+  CHART_STYLES,
+  TABLE_STYLES,
+  CLOSING_STYLES,
+]}`;
+
+// iOS scales a page of fixed width to its paper, which gives the same size as Android and Chromium.
+function paperStyles({ paper, sheet, backdrop = colors.line }) {
+  const { width, height } = PAPER_POINTS[paper];
+  return css`
+    @page {
+      size: ${width}pt ${height}pt;
+      margin: 0;
+    }
+    body {
+      width: ${sheet.width}px;
+    }
+    article {
+      min-height: ${sheet.height}px;
+      padding: 34px ${sheet.sideMargin}px 24px;
+      background: ${colors.white};
+    }
+    @media screen {
+      html {
+        background: ${backdrop};
+      }
+      body {
+        margin: 0 auto;
+      }
+      article {
+        margin: ${SCREEN_MARGIN}px 0;
+        border-radius: 8px;
+      }
+    }
+  `;
+}
+
+function page({ sections, footnote }, folio) {
+  const gap = html`<div class="gap"></div>`;
+  return html`<article>
+    <div class="body">
+      ${sections.filter(Boolean).map((section, index) => [index > 0 && gap, section])}
+    </div>
+    <footer>
+      <p>${footnote}</p>
+      <p class="folio"><b>Voltmark</b> ${folio}</p>
+    </footer>
+  </article>`;
+}
+
+// Pages of {sections, footnote} as one HTML text, which can load nothing and run nothing.
+export function reportDocument({ title, pages }, context) {
+  const { t, sheet } = context;
+  const styles = [STYLES, paperStyles(context)];
+  const folio = index =>
+    t('report:page', { page: index + 1, pages: pages.length });
+  return render(
+    html`<!doctype html>
+      <html lang="${t('report:language')}">
+        <head>
+          <meta charset="utf-8" />
+          <meta
+            http-equiv="Content-Security-Policy"
+            content="default-src 'none'; style-src 'unsafe-inline'"
+          />
+          <meta
+            name="viewport"
+            content="width=${sheet.width + 2 * SCREEN_MARGIN}"
+          />
+          <meta name="format-detection" content="telephone=no" />
+          <meta name="color-scheme" content="only light" />
+          <title>${title}</title>
+          <style>
+            ${styles}
+          </style>
+        </head>
+        <body>
+          ${pages.map((each, index) => page(each, folio(index)))}
+        </body>
+      </html>`,
+  );
+}

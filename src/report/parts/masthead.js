@@ -1,0 +1,48 @@
+import { css, html } from '../markup.js';
+import { colors } from './palette.js';
+import { userText } from './userText.js';
+
+const TITLE_WIDTH = 250;
+
+export const MASTHEAD_STYLES = css`
+  header {
+    display: flex;
+    align-items: flex-end;
+    padding-bottom: 10px;
+    border-bottom: 3px solid ${colors.brand};
+    color: ${colors.slate};
+  }
+  .maker {
+    flex: 1;
+    min-width: 0;
+  }
+  .maker-name {
+    color: ${colors.ink};
+    font-weight: 700;
+  }
+  .title {
+    width: ${TITLE_WIDTH}px;
+    text-align: right;
+  }
+  h1 {
+    color: ${colors.brand};
+    font-size: 16px;
+    line-height: 24px;
+  }
+`;
+
+export function masthead({ maker, title, subtitle }, { sheet }) {
+  const width = sheet.textWidth - TITLE_WIDTH;
+  return html`<header>
+    <div class="maker">
+      <div class="maker-name">
+        ${userText(maker.name, { width, height: 37, size: 24 })}
+      </div>
+      ${maker.contactLine && userText(maker.contactLine, { width, height: 36, size: 12 })}
+    </div>
+    <div class="title">
+      <h1>${title}</h1>
+      <p>${subtitle}</p>
+    </div>
+  </header>`;
+}

@@ -1,0 +1,105 @@
+import { GAUGE_ZONES } from '../../look/tokens.js';
+import { gaugesOf } from '../../present/gauges.js';
+import { css, html } from '../markup.js';
+import { colors, tones } from './palette.js';
+
+const GAUGE_WIDTH = 320;
+const BAR_MIDDLE = 9;
+
+export const READINGS_STYLES = css`
+  .readings {
+    flex-grow: 4;
+    max-height: 236px;
+  }
+  .readings h2 {
+    margin-bottom: 3px;
+  }
+  .reading {
+    flex-grow: 1;
+    display: flex;
+    align-items: center;
+    border-top: 1px solid ${colors.line};
+  }
+  .reading > div {
+    flex: 1;
+  }
+  .reading h3 {
+    font-size: 13px;
+  }
+  .reading p {
+    color: ${colors.muted};
+    font-size: 11px;
+  }
+  .reading svg {
+    overflow: visible;
+    margin-top: 2px;
+  }
+  .reading b {
+    width: 116px;
+    font-size: 17px;
+    text-align: right;
+  }
+  .untested b {
+    color: ${colors.muted};
+    font-size: 13px;
+    font-weight: 400;
+  }
+`;
+
+const xOf = share => Math.round(share * GAUGE_WIDTH * 10) / 10;
+
+// The passing zone is thicker and outlined, so that it stands out without colour.
+function zone({ tone, from, to }, tested) {
+  const passes = tone === 'good';
+  const height = passes ? 10 : 4;
+  const outline = tested ? tones.good.ink : colors.edge;
+  return html`<rect
+    x="${xOf(from) + 1}"
+    y="${BAR_MIDDLE - height / 2}"
+    width="${xOf(to - from) - 2}"
+    height="${height}"
+    rx="2"
+    fill="${tested ? GAUGE_ZONES[tone] : colors.line}"
+    stroke="${passes ? outline : 'none'}"
+  />`;
+}
+
+function gauge({ zones, marker, limit }) {
+  const passing = zones.find(({ tone }) => tone === 'good');
+  const tested = marker !== null;
+  return html`<svg width="${GAUGE_WIDTH}" height="30">
+    ${zones.map(each => zone(each, tested))}
+    <text
+      x="${xOf((passing.from + passing.to) / 2)}"
+      y="28"
+      text-anchor="middle"
+      font-size="10"
+      fill="${colors.slate}"
+    >
+      ${limit}
+    </text>
+    ${tested && html`<circle cx="${xOf(marker)}" cy="${BAR_MIDDLE}" r="7" fill="${colors.ink}" stroke="${colors.white}" stroke-width="2" />`}
+  </svg>`;
+}
+
+export function readings({ test, charge }, context) {
+  const { t } = context;
+  const meaningOf = key =>
+    key === 'ocv' && charge
+      ? t('report:meanings.ocvWithCharge', { charge })
+      : t(`report:meanings.${key}`, { rated: test.ratedCca });
+  return html`<section class="readings">
+    <h2>${t('battery:readings')}</h2>
+    ${gaugesOf(test, context).map(
+      reading =>
+        html`<div class="reading ${reading.marker === null && 'untested'}">
+          <div>
+            <h3>${reading.label}</h3>
+            <p>${meaningOf(reading.key)}</p>
+          </div>
+          ${gauge(reading)}
+          <b>${reading.value}</b>
+        </div>`,
+    )}
+  </section>`;
+}

@@ -1,0 +1,77 @@
+import { GOOD_HEALTH_PCT, voltageLimits } from '../../../rules/verdicts.js';
+import { VERDICT_TONES } from '../../look/tokens.js';
+import { css, html } from '../markup.js';
+import { icon } from './icons.js';
+import { colors } from './palette.js';
+
+export const REASONING_STYLES = css`
+  .checks {
+    display: flex;
+    gap: 8px;
+    margin-top: 6px;
+  }
+  .check {
+    flex: 1;
+    padding: 9px 12px;
+    border: 1px solid ${colors.line};
+    border-radius: 10px;
+    background: ${colors.page};
+  }
+  .check h3 {
+    display: flex;
+    align-items: flex-start;
+    justify-content: space-between;
+    gap: 6px;
+    margin-bottom: 3px;
+    font-size: 12px;
+  }
+  .check p {
+    color: ${colors.slate};
+    font-size: 11px;
+  }
+`;
+
+// The checks in the order that they are made, each named by the verdict for failing it.
+const CHECKS = ['bad_cell', 'charge_retest', 'replace'];
+
+function outcomeOf(check, verdict) {
+  if (check === verdict) {
+    return { outcome: 'failed', sign: verdict };
+  }
+  const passed =
+    verdict === 'good' || CHECKS.indexOf(check) < CHECKS.indexOf(verdict);
+  return passed
+    ? { outcome: 'passed', sign: 'good' }
+    : { outcome: 'skipped', sign: 'not_tested' };
+}
+
+// How the readings led to the battery's verdict, for a customer who has never seen a tester.
+export function reasoning(test, { t, format }) {
+  const limits = voltageLimits(test.nominalV);
+  const replace = {
+    volts: format.volts(test.ocv),
+    badCell: format.limit(limits.badCellBelow),
+    charged: format.limit(limits.chargedFrom),
+    health: format.percent(test.sohPct),
+    needed: format.percent(GOOD_HEALTH_PCT),
+  };
+  function step(check, index) {
+    const { outcome, sign } = outcomeOf(check, test.batteryVerdict);
+    const say = key => t(`report:checks.${check}.${key}`, { replace });
+    return html`<div class="check">
+      <h3>
+        ${format.integer(index + 1)}. ${say('question')}
+        <span class="verdict ${VERDICT_TONES[sign]}"
+          >${icon(sign)}${t(`report:checks.${outcome}`)}</span
+        >
+      </h3>
+      <p>
+        ${outcome === 'skipped' ? t('report:checks.notReached') : say('rule')}
+      </p>
+    </div>`;
+  }
+  return html`<section>
+    <h2>${t('report:checks.heading')}</h2>
+    <div class="checks">${CHECKS.map(step)}</div>
+  </section>`;
+}

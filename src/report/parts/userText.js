@@ -1,0 +1,24 @@
+import { fitText, LINE_HEIGHT } from '../fitText.js';
+import { css, html } from '../markup.js';
+
+export const USER_TEXT_STYLES = css`
+  .user-text {
+    line-height: ${LINE_HEIGHT};
+    overflow-wrap: break-word;
+  }
+  .splits-words {
+    word-break: break-all;
+    line-break: anywhere;
+  }
+`;
+
+// Text that someone typed, sized to its box. Each line keeps its own writing direction.
+export function userText(text, box) {
+  const { lines, size, splitsWords } = fitText(text, box);
+  return html`<div
+    class="user-text ${splitsWords && 'splits-words'}"
+    style="font-size: ${size}px"
+  >
+    ${lines.map(line => html`<p><bdi>${line}</bdi></p>`)}
+  </div>`;
+}
