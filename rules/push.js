@@ -7,18 +7,22 @@ const APPLIED = { status: 'applied' };
 const SUPERSEDED = { status: 'superseded' };
 const refused = reason => ({ status: 'refused', reason });
 
-// Why a whole push is turned away, as {status, code}, or null.
+// Why a whole push is turned away, as {status, code, message}, or null.
 export function pushRefusal(body, member) {
   const { memberId, assets = [], tests = [] } = body ?? {};
   if (!memberId || !Array.isArray(assets) || !Array.isArray(tests)) {
-    return { status: 400, code: 'bad_request' };
+    const message = 'Send a memberId, with assets and tests as lists.';
+    return { status: 400, code: 'bad_request', message };
   }
   if (memberId !== member.id) {
-    return { status: 403, code: 'push_of_another_member' };
+    const message = 'The memberId is not yours.';
+    return { status: 403, code: 'push_of_another_member', message };
   }
-  return assets.length + tests.length > LIMITS.pushBatch
-    ? { status: 413, code: 'push_too_large' }
-    : null;
+  if (assets.length + tests.length > LIMITS.pushBatch) {
+    const message = `Send at most ${LIMITS.pushBatch} records at once.`;
+    return { status: 413, code: 'push_too_large', message };
+  }
+  return null;
 }
 
 const checkedWith = checkLive => given => ({

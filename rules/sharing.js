@@ -39,8 +39,23 @@ export const ownAsset = viewOf(OWN_ASSET, TOMBSTONE);
 const sharedTest = viewOf(SHARED_TEST, TOMBSTONE);
 const sharedAsset = viewOf(SHARED_ASSET, TOMBSTONE);
 
-// A window is one side of an accepted connection: {connectionId, orgId, acceptedAt, acceptedVersion}.
-// It holds the tests that were both saved and first received after the acceptance.
+// An accepted connection opens a window on the organization at its other end.
+export function windowsOf(connections) {
+  return connections
+    .filter(({ connection }) => connection.status === 'accepted')
+    .map(({ connection, other }) => ({
+      connectionId: connection.id,
+      orgId: other.id,
+      version: other.version,
+      acceptedAt: new Date(connection.acceptedAt).toISOString(),
+      acceptedVersion:
+        connection.fromOrgId === other.id
+          ? connection.fromVersion
+          : connection.toVersion,
+    }));
+}
+
+// Both saved and first received after the acceptance. The tester's own clock plays no part.
 export function isInWindow(test, window) {
   return (
     test.orgId === window.orgId &&

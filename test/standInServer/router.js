@@ -1,0 +1,63 @@
+import { isAdmin } from '../../rules/roles.js';
+import { ACCOUNT_ROUTES } from './accounts.js';
+import { CONNECTION_ROUTES } from './connections.js';
+import { Refusal, refuse } from './refusal.js';
+import { SYNC_ROUTES } from './sync.js';
+import { TEAM_ROUTES } from './team.js';
+import { isActive } from './views.js';
+
+const ROUTES = [
+  ...ACCOUNT_ROUTES,
+  ...TEAM_ROUTES,
+  ...CONNECTION_ROUTES,
+  ...SYNC_ROUTES,
+];
+const ID = /[\da-f-]{36}/;
+
+function identify(data, token, access) {
+  const { email, removed } = data.sessions[token] ?? refuse(401, 'signed_out');
+  if (removed) {
+    refuse(401, 'member_removed');
+  }
+  const member = data.members.find(
+    each => each.email === email && isActive(each),
+  );
+  if (access !== 'user' && !member) {
+    refuse(403, 'no_organization');
+  }
+  if (access === 'admin' && !isAdmin(member)) {
+    refuse(403, 'admin_only');
+  }
+  return { user: data.users[email], member };
+}
+
+export const refusalAnswer = (status, code) => ({
+  status,
+  text: JSON.stringify({ error: { code, message: code } }),
+});
+
+// Gives {status, text}. `world` is {data, now, newId, newCode}.
+export async function route(world, { method, path, query, token, text }) {
+  try {
+    const [, access, handle] =
+      ROUTES.find(
+        ([name]) => name === `${method} ${path.replace(ID, ':id')}`,
+      ) ?? refuse(404, 'not_found');
+    const answer = await handle({
+      ...world,
+      ...(access !== 'anyone' && identify(world.data, token, access)),
+      id: ID.exec(path)?.[0],
+      body: JSON.parse(text ?? '{}') ?? {},
+      query,
+      token,
+    });
+    return answer
+      ? { status: 200, text: JSON.stringify(answer) }
+      : { status: 204, text: '' };
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return refusalAnswer(error.status, error.code);
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,101 @@
+import { pullPage } from '../../rules/pull.js';
+import {
+  checkPush,
+  planAssets,
+  planTests,
+  pushRefusal,
+} from '../../rules/push.js';
+import { isInWindow, windowsOf } from '../../rules/sharing.js';
+import { refuse } from './refusal.js';
+import {
+  connectionsOf,
+  connectionView,
+  isOpen,
+  membershipView,
+  memberView,
+  organizationOf,
+  otherSideOf,
+  teamOf,
+} from './views.js';
+
+export function store(data, table, record) {
+  const version = (organizationOf(data, record.orgId).version += 1);
+  const firstVersion = data[table][record.id]?.firstVersion ?? version;
+  data[table][record.id] = { ...record, version, firstVersion };
+}
+
+function push({ data, member, body, now }) {
+  const refusal = pushRefusal(body, member);
+  if (refusal) {
+    refuse(refusal.status, refusal.code);
+  }
+  const offers = checkPush(body);
+  const apply = (table, plan) => {
+    const stored = Object.values(data[table]);
+    const { results, writes } = plan(offers[table], stored, member);
+    writes.forEach(record => store(data, table, record));
+    return results;
+  };
+  return {
+    serverTime: now,
+    assets: apply('assets', planAssets),
+    tests: apply('tests', planTests),
+  };
+}
+
+function snapshotOf(data) {
+  const assets = Object.values(data.assets);
+  const tests = Object.values(data.tests);
+  return {
+    changes({ orgId, at, end }, limit) {
+      const between = (records, upTo) =>
+        records
+          .filter(each => each.orgId === orgId)
+          .filter(({ version }) => version > at && version <= upTo)
+          .sort((first, second) => first.version - second.version);
+      const last = between([...assets, ...tests], end)[limit - 1];
+      const upTo = last?.version ?? end;
+      return {
+        assets: between(assets, upTo),
+        tests: between(tests, upTo),
+        upTo,
+      };
+    },
+    idsWithSharedTests: (ids, window) =>
+      tests
+        .filter(test => !test.deletedAt && isInWindow(test, window))
+        .map(test => test.assetId)
+        .filter(id => ids.includes(id)),
+    assetsWithIds: ids => assets.filter(asset => ids.includes(asset.id)),
+  };
+}
+
+async function pull({ data, member, query, now }) {
+  const { orgId } = member;
+  const open = connectionsOf(data, orgId).filter(isOpen);
+  const windows = windowsOf(
+    open.map(connection => ({
+      connection,
+      other: otherSideOf(data, connection, orgId),
+    })),
+  );
+  const organization = organizationOf(data, orgId);
+  return {
+    serverTime: now,
+    ...membershipView(data, member),
+    members: teamOf(data, orgId).map(each => ({
+      ...memberView(each),
+      status: each.status,
+    })),
+    connections: open.map(each => connectionView(data, each, orgId)),
+    ...(await pullPage(
+      { since: query.since, organization, windows },
+      snapshotOf(data),
+    )),
+  };
+}
+
+export const SYNC_ROUTES = [
+  ['POST /sync', 'member', push],
+  ['GET /sync', 'member', pull],
+];
