@@ -1,0 +1,26 @@
+import { createRoot } from 'react-dom/client';
+import App from '../App.jsx';
+import { createAppStore } from '../src/Store/store.js';
+import { browserDevice } from './device/index.js';
+import { sendOverRadio } from './device/network.js';
+import { keepAppInFrame } from './phone/frame.js';
+import SystemLayer from './phone/SystemLayer.jsx';
+import { switchSession } from './switchSession.js';
+import Workbench from './workbench/Workbench.jsx';
+import { world } from './world.js';
+
+const server = { url: `${location.origin}/api`, adapter: sendOverRadio };
+const store = createAppStore({ device: browserDevice, server });
+const signIn = token => switchSession(store, token);
+
+const part = id => document.getElementById(id);
+
+keepAppInFrame(part('phone'), [part('system'), part('workbench')]);
+createRoot(part('phone')).render(
+  <App device={browserDevice} server={server} store={store} />,
+);
+createRoot(part('system')).render(<SystemLayer />);
+createRoot(part('workbench')).render(<Workbench onToken={signIn} />);
+
+// Browser tests and screenshot scripts work the bench through this.
+window.voltmarkBench = { signIn, change: world.change };

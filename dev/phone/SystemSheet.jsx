@@ -1,0 +1,19 @@
+export default function SystemSheet({ title, footnote, onClose, children }) {
+  return (
+    <div
+      className="system-sheet"
+      role="dialog"
+      aria-label={title}
+      onKeyDown={event => event.key === 'Escape' && onClose()}
+    >
+      <header>
+        <h2>{title}</h2>
+        <button type="button" autoFocus onClick={() => onClose()}>
+          Done
+        </button>
+      </header>
+      {children}
+      <p className="footnote">{footnote}</p>
+    </div>
+  );
+}
