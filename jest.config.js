@@ -14,6 +14,19 @@ const UNCOMPILED_PACKAGES = [
   'uuid',
 ];
 
+function onPhone(displayName, suites) {
+  return {
+    displayName,
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/__tests__'],
+    testMatch: suites.map(name => `**/${name}/**/*.test.js?(x)`),
+    transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
 export default {
   testTimeout: 60_000,
   projects: [
@@ -24,15 +37,11 @@ export default {
       testPathIgnorePatterns: PHONE_SUITES.map(name => `/__tests__/${name}/`),
       transform: {},
     },
+    onPhone('phone', PHONE_SUITES),
+    // The preset resolves iOS files, so the adapters run again with Android's.
     {
-      displayName: 'phone',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/__tests__'],
-      testMatch: PHONE_SUITES.map(name => `**/${name}/**/*.test.js?(x)`),
-      transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
-      transformIgnorePatterns: [
-        `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
-      ],
+      ...onPhone('android', ['device']),
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
     },
   ],
 };

@@ -1,0 +1,74 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDispatch, useSelector } from 'react-redux';
+import Breakdown from './components/Breakdown.jsx';
+import { useLook } from './context/LookContext.jsx';
+import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
+import EditAssetScreen from './SignedIn/Assets/EditAssetScreen.jsx';
+import ImportAssetsScreen from './SignedIn/Assets/ImportAssetsScreen.jsx';
+import CaptureScreen from './SignedIn/Capture/CaptureScreen.jsx';
+import SampleCodesScreen from './SignedIn/Capture/SampleCodesScreen.jsx';
+import ReportHeaderScreen from './SignedIn/Reports/ReportHeaderScreen.jsx';
+import ReportPreviewScreen from './SignedIn/Reports/ReportPreviewScreen.jsx';
+import EditTestScreen from './SignedIn/Review/EditTestScreen.jsx';
+import ReviewScreen from './SignedIn/Review/ReviewScreen.jsx';
+import RoundScreen from './SignedIn/Rounds/RoundScreen.jsx';
+import RoundSummaryScreen from './SignedIn/Rounds/RoundSummaryScreen.jsx';
+import TestDetailScreen from './SignedIn/TestDetail/TestDetailScreen.jsx';
+import Launching from './SignedOut/Launching.jsx';
+import OrganizationScreen from './SignedOut/OrganizationScreen.jsx';
+import SignInScreen from './SignedOut/SignInScreen.jsx';
+import { selectStage, startApp } from './Store/session.js';
+import TabShell from './TabShell.jsx';
+
+const Stack = createNativeStackNavigator();
+const FULL_SCREEN = { headerShown: false };
+
+export default function RootStack() {
+  const { stackOptions } = useLook();
+  const dispatch = useDispatch();
+  const stage = useSelector(selectStage);
+
+  if (stage === 'starting') {
+    return <Launching />;
+  }
+  if (stage === 'storageFailed') {
+    return <Breakdown cause="storage" onRetry={() => dispatch(startApp())} />;
+  }
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      {stage === 'signedOut' && (
+        <Stack.Screen
+          name="SignIn"
+          component={SignInScreen}
+          options={FULL_SCREEN}
+        />
+      )}
+      {stage === 'noOrganization' && (
+        <Stack.Screen
+          name="Organization"
+          component={OrganizationScreen}
+          options={FULL_SCREEN}
+        />
+      )}
+      {stage === 'signedIn' && (
+        <>
+          <Stack.Group screenOptions={FULL_SCREEN}>
+            <Stack.Screen name="Tabs" component={TabShell} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+            <Stack.Screen name="Round" component={RoundScreen} />
+          </Stack.Group>
+          <Stack.Screen name="SampleCodes" component={SampleCodesScreen} />
+          <Stack.Screen name="Review" component={ReviewScreen} />
+          <Stack.Screen name="TestDetail" component={TestDetailScreen} />
+          <Stack.Screen name="EditTest" component={EditTestScreen} />
+          <Stack.Screen name="ReportPreview" component={ReportPreviewScreen} />
+          <Stack.Screen name="ReportHeader" component={ReportHeaderScreen} />
+          <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
+          <Stack.Screen name="EditAsset" component={EditAssetScreen} />
+          <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />
+          <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+        </>
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import Button from '../components/Button.jsx';
+import ErrorNotice from '../components/ErrorNotice.jsx';
+import { useLook } from '../context/LookContext.jsx';
+import { useToast } from '../context/ToastContext.jsx';
+import { useAction } from '../hooks/useAction.js';
+import { verifyCode } from '../Store/session.js';
+import CodeBoxes from './CodeBoxes.jsx';
+import WelcomePage from './WelcomePage.jsx';
+
+const CODE_LENGTH = 6;
+
+export default function CodeStep({
+  email,
+  requestId,
+  onResend,
+  onChangeAddress,
+}) {
+  const { t } = useTranslation('signIn');
+  const { tw } = useLook();
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const [typed, setTyped] = useState('');
+  const verify = useAction(code => dispatch(verifyCode({ requestId, code })));
+  const resend = useAction(async () => {
+    verify.clearError();
+    await onResend();
+    toast({ message: t('code.resent') });
+  });
+
+  return (
+    <WelcomePage title={t('code.title')} lead={t('code.lead', { email })}>
+      <CodeBoxes
+        label={t('code.label')}
+        length={CODE_LENGTH}
+        onChange={setTyped}
+        onFilled={verify.run}
+      />
+      <ErrorNotice error={verify.error ?? resend.error} />
+      <Button
+        variant="onBrand"
+        label={t('code.verify')}
+        busy={verify.busy}
+        disabled={typed.length < CODE_LENGTH}
+        onPress={() => verify.run(typed)}
+      />
+      <View style={tw`-mx-3 flex-row flex-wrap justify-around`}>
+        <Button
+          variant="onBrandQuiet"
+          label={t('code.resend')}
+          busy={resend.busy}
+          onPress={resend.run}
+        />
+        <Button
+          variant="onBrandQuiet"
+          label={t('code.changeAddress')}
+          onPress={onChangeAddress}
+        />
+      </View>
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,42 @@
+import { useForm } from 'react-hook-form';
+import Button from '../components/Button.jsx';
+import ErrorNotice from '../components/ErrorNotice.jsx';
+import FormField from '../components/FormField.jsx';
+import { useAction } from '../hooks/useAction.js';
+
+// A field on the teal panel with its own button. `onSubmit` gets the value that `rule` cleaned.
+export default function OneFieldForm({
+  rule,
+  initial = '',
+  onSubmit,
+  submitLabel,
+  variant = 'onBrand',
+  ...field
+}) {
+  const { control, handleSubmit } = useForm({
+    defaultValues: { typed: initial },
+  });
+  const submit = useAction(
+    handleSubmit(({ typed }) => onSubmit(rule(typed).value)),
+  );
+  return (
+    <>
+      <FormField
+        control={control}
+        name="typed"
+        rule={rule}
+        skin="brand"
+        enterKeyHint="go"
+        onSubmitEditing={() => submit.run()}
+        {...field}
+      />
+      <ErrorNotice error={submit.error} />
+      <Button
+        variant={variant}
+        label={submitLabel}
+        busy={submit.busy}
+        onPress={submit.run}
+      />
+    </>
+  );
+}
