@@ -1,1 +1,12 @@
-export default {};
+export default {
+  errors: {
+    offline: 'You’re offline. Check the connection and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    bad_answer:
+      'This network isn’t reaching Voltmark. Sign in to the Wi-Fi or use mobile data, then try again.',
+    server_error: 'The server had a problem. Try again in a moment.',
+    test_deleted: 'This test has been deleted.',
+    asset_deleted: 'This asset has been deleted. Add it again as a new asset.',
+    undo_expired: 'It’s too late to undo this delete.',
+  },
+};

@@ -1,1 +1,14 @@
-export default {};
+export default {
+  errors: {
+    offline: 'No tienes conexión. Revísala e inténtalo de nuevo.',
+    timeout: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',
+    bad_answer:
+      'Esta red no llega a Voltmark. Inicia sesión en la red wifi o usa datos móviles, e inténtalo de nuevo.',
+    server_error:
+      'El servidor tuvo un problema. Inténtalo de nuevo en un momento.',
+    test_deleted: 'Esta prueba se ha eliminado.',
+    asset_deleted:
+      'Este equipo se ha eliminado. Añádelo otra vez como equipo nuevo.',
+    undo_expired: 'Ya es tarde para deshacer esta eliminación.',
+  },
+};

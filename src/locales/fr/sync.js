@@ -1,1 +1,14 @@
-export default {};
+export default {
+  errors: {
+    offline: 'Vous êtes hors ligne. Vérifiez la connexion et réessayez.',
+    timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
+    bad_answer:
+      'Ce réseau ne permet pas de joindre Voltmark. Identifiez-vous sur le Wi-Fi ou utilisez les données mobiles, puis réessayez.',
+    server_error:
+      'Le serveur a rencontré un problème. Réessayez dans un instant.',
+    test_deleted: 'Ce test a été supprimé.',
+    asset_deleted:
+      'Cet équipement a été supprimé. Ajoutez-le comme nouvel équipement.',
+    undo_expired: 'Il est trop tard pour annuler cette suppression.',
+  },
+};

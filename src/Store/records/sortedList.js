@@ -1,0 +1,44 @@
+// Past this many changes, sorting again is quicker than finding a place for each.
+const FEW_CHANGES = 32;
+
+export function compareText(first, second) {
+  if (first === second) {
+    return 0;
+  }
+  return first < second ? -1 : 1;
+}
+
+// How many items pass, in a list where those that pass come first.
+export function countLeading(list, passes) {
+  let low = 0;
+  let high = list.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (passes(list[middle])) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+// `compare` must tell any two items apart. With no changes, the list itself is returned.
+export function updateSorted(list, removed, added, compare) {
+  const changes = removed.length + added.length;
+  if (changes === 0) {
+    return list;
+  }
+  if (changes > FEW_CHANGES) {
+    const gone = new Set(removed);
+    return list
+      .filter(item => !gone.has(item))
+      .concat(added)
+      .sort(compare);
+  }
+  const next = [...list];
+  const placeOf = item => countLeading(next, each => compare(each, item) < 0);
+  removed.forEach(item => next.splice(placeOf(item), 1));
+  added.forEach(item => next.splice(placeOf(item), 0, item));
+  return next;
+}

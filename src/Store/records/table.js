@@ -1,0 +1,33 @@
+const BUCKETS = 256;
+
+// An immutable map from ids, cut into buckets so that a change copies only a small part of it.
+export const EMPTY_TABLE = new Array(BUCKETS).fill(new Map());
+
+// Ids end in random hex digits.
+const bucketOf = id =>
+  (id.charCodeAt(id.length - 1) * 41 + id.charCodeAt(id.length - 2)) &
+  (BUCKETS - 1);
+
+export const lookUp = (table, id) => table[bucketOf(id)].get(id);
+
+export const valuesOf = table =>
+  [].concat(...table.map(bucket => [...bucket.values()]));
+
+export function editTable(table) {
+  let edited = table;
+
+  function ownBucket(id) {
+    const number = bucketOf(id);
+    if (edited[number] === table[number]) {
+      edited = edited === table ? [...table] : edited;
+      edited[number] = new Map(table[number]);
+    }
+    return edited[number];
+  }
+
+  return {
+    set: (id, value) => ownBucket(id).set(id, value),
+    remove: id => ownBucket(id).delete(id),
+    done: () => edited,
+  };
+}

@@ -1,0 +1,46 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { createApi } from '../api/client.js';
+import { systemClock } from '../sync/clock.js';
+import { createDisk } from '../sync/disk.js';
+import { createQueue } from '../sync/queue.js';
+import { recordsChanged } from './actions.js';
+import { preferencesSlice } from './preferences.js';
+import { recordsReducer } from './records/reducer.js';
+import { sessionSlice } from './sessionSlice.js';
+import { endSession } from './sessionSteps.js';
+import { syncStatusSlice } from './syncStatus.js';
+
+export function createAppStore({ device, server, clock = systemClock }) {
+  const services = {
+    device,
+    clock,
+    api: createApi({
+      server,
+      clock,
+      onSignedOut: reason => store.dispatch(endSession(reason)),
+    }),
+    disk: createDisk(device.storage),
+    inTurn: createQueue(),
+    // What a sign-in holds that is not state: its sync engine, and a token on its way to the keychain.
+    live: { engine: null, verified: null },
+  };
+  const store = configureStore({
+    reducer: {
+      session: sessionSlice.reducer,
+      preferences: preferencesSlice.reducer,
+      syncStatus: syncStatusSlice.reducer,
+      records: recordsReducer,
+    },
+    // The development checks would walk every test on every action.
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: { ignoredPaths: ['records'] },
+        serializableCheck: {
+          ignoredPaths: ['records'],
+          ignoredActions: [recordsChanged.type],
+        },
+      }),
+  });
+  return store;
+}

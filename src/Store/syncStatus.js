@@ -1,0 +1,49 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { memberClosed, recordsChanged } from './actions.js';
+
+const initialState = {
+  online: true,
+  syncing: false,
+  progress: null,
+  waitingCount: 0,
+  waitingTestCount: 0,
+  failedCount: 0,
+  recordFailure: null,
+  syncFailure: null,
+  lastBackedUpAt: null,
+};
+
+export const syncStatusSlice = createSlice({
+  name: 'syncStatus',
+  initialState,
+  reducers: {
+    statusChanged: (state, { payload }) => Object.assign(state, payload),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(recordsChanged, (state, { payload }) =>
+        Object.assign(state, payload.counts),
+      )
+      .addCase(memberClosed, () => initialState),
+});
+
+export const { statusChanged } = syncStatusSlice.actions;
+
+export const selectSyncStatus = createSelector(
+  [state => state.syncStatus],
+  ({ recordFailure, syncFailure, ...status }) => ({
+    ...status,
+    failure: recordFailure ?? syncFailure,
+  }),
+);
+
+// Resolves when the sync has ended. How it went is in the status.
+export const syncNow =
+  () =>
+  async (dispatch, getState, { live }) =>
+    live.engine?.syncNow();
+
+export const retryFailed =
+  () =>
+  async (dispatch, getState, { live }) =>
+    live.engine?.retryFailed();

@@ -1,0 +1,165 @@
+import { AppError } from '../../rules/appError.js';
+import { mayChangeTest } from '../../rules/roles.js';
+import { assetMatcher, batteryCodeMatcher } from '../../rules/search.js';
+import { isLive } from '../sync/rows.js';
+import { selectAllAssets, selectAssetById } from './assets.js';
+import { createListSelector } from './listSelector.js';
+import { lookUp } from './records/table.js';
+import { newestTests, testsOf } from './records/testIndex.js';
+import { selectPreferences } from './preferences.js';
+import { selectMember } from './session.js';
+import { checkedAsset, checkedTest, engineOf } from './writing.js';
+
+export { UNDO_MS } from '../sync/edits.js';
+
+const EDITABLE_FIELDS = ['assetId', 'position', 'newBattery', 'notes'];
+const NONE = [];
+
+const selectIndex = state => state.records.tests;
+
+// A test that was merged into another is found as that one.
+export function selectTestById(state, id) {
+  const { byId } = selectIndex(state);
+  const row = id ? lookUp(byId, id) : undefined;
+  const test = row?.mergedInto ? lookUp(byId, row.mergedInto) : row;
+  return isLive(test) ? test : undefined;
+}
+
+export function selectTestsOfAsset(state, assetId) {
+  const asset = selectAssetById(state, assetId);
+  return asset ? testsOf(selectIndex(state), asset) : NONE;
+}
+
+function testMatcher(query, assets) {
+  const assetIds = new Set(
+    assets.filter(assetMatcher(query)).map(({ id }) => id),
+  );
+  const matchesCode = batteryCodeMatcher(query);
+  return test => assetIds.has(test.assetId) || matchesCode?.(test.batteryCode);
+}
+
+const queryOf = (state, options) => options.query?.trim() ?? '';
+
+export const selectRecentTests = createListSelector(
+  [
+    selectIndex,
+    (state, options) =>
+      queryOf(state, options) ? selectAllAssets(state) : NONE,
+    queryOf,
+    (state, { sharedBy }) => sharedBy,
+    (state, { limit }) => limit,
+  ],
+  (index, assets, query, sharedBy, limit) => {
+    const matches = query ? testMatcher(query, assets) : () => true;
+    return newestTests(
+      index,
+      sharedBy ? test => test.sharedBy === sharedBy && matches(test) : matches,
+      limit,
+    );
+  },
+);
+
+export const selectTestsWithSameStamp = createListSelector(
+  [
+    selectIndex,
+    (state, reading) => reading.testedAt,
+    (state, reading) => reading.testerSerial,
+  ],
+  (index, testedAt, testerSerial) =>
+    newestTests(
+      index,
+      test =>
+        test.testedAt === testedAt &&
+        test.testerSerial === testerSerial &&
+        !test.sharedBy,
+    ),
+);
+
+export const selectOwnTests = createListSelector([selectIndex], index =>
+  newestTests(index, test => !test.sharedBy),
+);
+
+function changeableTest(state, id) {
+  const test = selectTestById(state, id);
+  if (!test) {
+    throw new AppError('test_deleted');
+  }
+  if (!mayChangeTest(selectMember(state), test)) {
+    throw new AppError(
+      test.sharedBy
+        ? 'record_of_another_organization'
+        : 'test_of_another_member',
+    );
+  }
+  return test;
+}
+
+// A new asset and its test reach the disk together or not at all.
+const writeTest =
+  (fieldsAt, newAsset) => async (dispatch, getState, services) => {
+    const { tests } = await engineOf(services).save(now => {
+      const assets = newAsset ? [checkedAsset(newAsset, now)] : [];
+      const { authorId, assetId, ...fields } = fieldsAt(now);
+      const test = checkedTest(
+        { ...fields, assetId: assets[0]?.id ?? assetId },
+        now,
+      );
+      return { assets, tests: [{ ...test, authorId }] };
+    });
+    return selectTestById(getState(), tests[0].id);
+  };
+
+const stampLocation =
+  id =>
+  async (dispatch, getState, { device }) => {
+    const place = await device.location.locate();
+    // By now the test may be deleted or merged, or someone else may have signed in.
+    const test = selectTestById(getState(), id);
+    if (
+      place &&
+      test?.id === id &&
+      test.authorId === selectMember(getState())?.id
+    ) {
+      await dispatch(
+        writeTest(() => ({ ...changeableTest(getState(), id), ...place })),
+      );
+    }
+  };
+
+export const saveTest =
+  ({ newAsset, ...fields }) =>
+  async (dispatch, getState, { device }) => {
+    const authorId = selectMember(getState())?.id;
+    const test = await dispatch(
+      writeTest(now => ({ ...fields, authorId, createdAt: now }), newAsset),
+    );
+    if (selectPreferences(getState()).stampLocation) {
+      dispatch(stampLocation(test?.id)).catch(error =>
+        device.crashes.record('location_stamp_failed', error),
+      );
+    }
+    return test;
+  };
+
+// A field that is left out keeps its value, and null clears it.
+export const editTest = (id, changes) => (dispatch, getState) => {
+  const given = EDITABLE_FIELDS.filter(field => changes[field] !== undefined);
+  const edits = Object.fromEntries(given.map(field => [field, changes[field]]));
+  return dispatch(
+    writeTest(
+      () => ({ ...changeableTest(getState(), id), ...edits }),
+      changes.newAsset,
+    ),
+  );
+};
+
+export const deleteTest = id => async (dispatch, getState, services) => {
+  if (selectTestById(getState(), id)) {
+    await engineOf(services).deleteTest(changeableTest(getState(), id).id);
+  }
+};
+
+export const undoDelete = id => async (dispatch, getState, services) => {
+  const { mergedInto } = lookUp(selectIndex(getState()).byId, id) ?? {};
+  await engineOf(services).undoDelete(mergedInto ?? id);
+};

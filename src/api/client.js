@@ -1,0 +1,77 @@
+import axios from 'axios';
+import { AppError } from '../../rules/appError.js';
+
+export const TIMEOUT_MS = 10_000;
+const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
+
+function refusal({ status, data }) {
+  const { code, details } = data?.error ?? {};
+  const ourCode = typeof code === 'string' ? code : 'bad_answer';
+  return new AppError(status >= 500 ? 'server_error' : ourCode, details);
+}
+
+function readAnswer(response) {
+  if (response.status === 204) {
+    return undefined;
+  }
+  if (response.status >= 300) {
+    throw refusal(response);
+  }
+  // A captive portal answers 200 with a page of its own.
+  if (!response.data || typeof response.data !== 'object') {
+    throw new AppError('bad_answer');
+  }
+  return response.data;
+}
+
+export function createApi({ server, clock, onSignedOut }) {
+  const client = axios.create({
+    baseURL: server.url,
+    adapter: server.adapter,
+    timeout: TIMEOUT_MS,
+    validateStatus: null,
+  });
+  let currentToken = null;
+
+  async function send(config) {
+    // Android reports its own time-out as a lost connection, and iOS restarts it with every byte.
+    const limit = new AbortController();
+    const cancelLimit = clock.after(TIMEOUT_MS, () => limit.abort());
+    try {
+      return await client.request({ ...config, signal: limit.signal });
+    } catch (error) {
+      const timedOut =
+        limit.signal.aborted || TIMEOUT_CODES.includes(error.code);
+      throw new AppError(timedOut ? 'timeout' : 'offline');
+    } finally {
+      cancelLimit();
+    }
+  }
+
+  const call = method => async (url, data) => {
+    const token = currentToken;
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
+    const response = await send({ method, url, data, headers });
+    // The answer belongs to an earlier sign-in.
+    if (token && token !== currentToken) {
+      throw new AppError('signed_out');
+    }
+    if (token && response.status === 401) {
+      const removed = response.data?.error?.code === 'member_removed';
+      const reason = removed ? 'member_removed' : 'signed_out';
+      await onSignedOut(reason);
+      throw new AppError(reason);
+    }
+    return readAnswer(response);
+  };
+
+  return {
+    get: call('get'),
+    post: call('post'),
+    patch: call('patch'),
+    delete: call('delete'),
+    setToken(token) {
+      currentToken = token;
+    },
+  };
+}

@@ -1,0 +1,41 @@
+export const systemClock = {
+  now: () => Date.now(),
+  // Returns a function that cancels the wait.
+  after(delayMs, action) {
+    const timer = setTimeout(action, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
+
+const toIso = time => new Date(time).toISOString();
+
+// The phone's clock corrected by the server's, so that "last update wins" is fair between phones.
+export function createServerClock(clock, storedOffsetMs) {
+  let offsetMs = storedOffsetMs;
+  let lastStamp = 0;
+
+  // The server read its clock between `sentAt` and now. An offset that agrees with that stays.
+  function correct(serverTime, sentAt) {
+    const most = Date.parse(serverTime) - sentAt;
+    const least = Date.parse(serverTime) - clock.now();
+    if (offsetMs < least || offsetMs > most) {
+      offsetMs = Math.round((least + most) / 2);
+      lastStamp = 0;
+    }
+  }
+
+  // Two saves never share a time, so their order is kept.
+  function stamp() {
+    lastStamp = Math.max(clock.now() + offsetMs, lastStamp + 1);
+    return toIso(lastStamp);
+  }
+
+  return { correct, stamp, offsetMs: () => offsetMs };
+}
+
+// An edit must win over the version that it was made on, whatever the clocks say.
+export function stampAbove(stamp, edited) {
+  return edited?.updatedAt >= stamp
+    ? toIso(Date.parse(edited.updatedAt) + 1)
+    : stamp;
+}

@@ -1,0 +1,186 @@
+import { AppError } from '../../rules/appError.js';
+import { createServerClock } from './clock.js';
+import { createEdits } from './edits.js';
+import { pull } from './pull.js';
+import { entriesToSend, push, renewTries } from './push.js';
+import { openReplica } from './replica.js';
+import { createScheduler } from './scheduler.js';
+
+const toMinute = time => `${time.slice(0, 16)}:00.000Z`;
+
+// Keeps one member's records in step with the server. The listener has
+// onRecords({assets, tests, counts}), onStatus(changes), onPage(page) and onMembershipLost().
+export async function openEngine({
+  device,
+  api,
+  disk,
+  clock,
+  keys,
+  memberId,
+  listener,
+}) {
+  const { crashes } = device;
+  let [stored] = await disk.read([keys.clock]);
+  const replica = await openReplica(
+    { disk, keys, crashes },
+    listener.onRecords,
+  );
+  const sync = {
+    api,
+    clock,
+    memberId,
+    replica,
+    serverClock: createServerClock(clock, stored?.offsetMs ?? 0),
+    // Entries that the server has taken, and that wait for a pull.
+    accepted: new Set(),
+    // Deleted tests that can still be brought back, by id.
+    held: new Map(),
+  };
+  const scheduler = createScheduler(clock, run);
+  let subscriptions = [];
+  let networkOnline = null;
+  let pullFailed = false;
+  let retryDue = true;
+  let closed = false;
+
+  function report(changes) {
+    if (!closed) {
+      listener.onStatus(changes);
+    }
+  }
+
+  // To the minute, so that most idle syncs change nothing on disk or on screen.
+  async function noteBackup(serverTime) {
+    const allSent = replica.outbox.all().length === 0;
+    const next = {
+      offsetMs: sync.serverClock.offsetMs(),
+      lastBackedUpAt: allSent
+        ? toMinute(serverTime)
+        : (stored?.lastBackedUpAt ?? null),
+    };
+    if (JSON.stringify(next) !== JSON.stringify(stored)) {
+      await replica.change(() => disk.write([[keys.clock, next]]));
+      stored = next;
+      report({ lastBackedUpAt: next.lastBackedUpAt });
+    }
+  }
+
+  async function pushThenPull() {
+    if (retryDue) {
+      await renewTries(sync, { includeRefused: false });
+      retryDue = false;
+    }
+    if (entriesToSend(sync).length > 0 || !replica.cache.cursor()) {
+      report({ syncing: true });
+    }
+    // A push that keeps failing must not hide the team's new tests.
+    const pushError = await push(sync, () => networkOnline === false).catch(
+      error => error,
+    );
+    if (closed || pushError?.code === 'offline') {
+      pullFailed = true;
+      throw pushError ?? new AppError('signed_out');
+    }
+    const reconnecting = pullFailed;
+    let serverTime;
+    pullFailed = true;
+    const complete = await pull(sync, async page => {
+      serverTime = page.serverTime;
+      report(
+        page.more
+          ? { online: true, syncing: true, progress: page.progress }
+          : { online: true },
+      );
+      if (!closed) {
+        await listener.onPage(page);
+      }
+    });
+    pullFailed = false;
+    if (!complete || reconnecting) {
+      retryDue = true;
+      return pushThenPull();
+    }
+    await noteBackup(serverTime);
+    if (pushError) {
+      throw pushError;
+    }
+  }
+
+  async function run() {
+    const error = closed ? null : await pushThenPull().catch(thrown => thrown);
+    if (
+      error &&
+      (!(error instanceof AppError) || error.code === 'storage_failed')
+    ) {
+      crashes.record('sync_failed', error);
+    }
+    report({
+      syncing: false,
+      progress: null,
+      syncFailure: error ? (error.code ?? 'unexpected') : null,
+      ...(error?.code === 'offline' && { online: false }),
+    });
+    if (error?.code === 'no_organization' && !closed) {
+      listener.onMembershipLost();
+    }
+    return !error;
+  }
+
+  // Also gives another chance to records that failed for a passing reason.
+  function syncAfresh() {
+    retryDue = true;
+    return scheduler.request();
+  }
+
+  function onNetwork(online) {
+    const changed = online !== networkOnline;
+    networkOnline = online;
+    if (changed && online !== null) {
+      report({ online });
+    }
+    if (changed && online) {
+      syncAfresh();
+    }
+  }
+
+  function onLifecycle(inForeground) {
+    scheduler.setForeground(inForeground);
+    if (inForeground) {
+      syncAfresh();
+    }
+  }
+
+  function start() {
+    listener.onRecords(replica.snapshot());
+    report({
+      lastBackedUpAt: stored?.lastBackedUpAt ?? null,
+      syncing: !replica.cache.cursor(),
+    });
+    scheduler.request();
+    subscriptions = [
+      device.network.subscribe(onNetwork),
+      device.lifecycle.subscribe(onLifecycle),
+    ];
+  }
+
+  async function retryFailed() {
+    await renewTries(sync, { includeRefused: true });
+    await scheduler.request();
+  }
+
+  function close() {
+    closed = true;
+    scheduler.stop();
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    sync.held.forEach(({ cancel }) => cancel());
+    return replica.close();
+  }
+
+  return {
+    ...createEdits(sync, scheduler.request),
+    start,
+    syncNow: syncAfresh,
+    retryFailed,
+    close,
+  };
+}

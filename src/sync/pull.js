@@ -1,0 +1,84 @@
+import { AppError } from '../../rules/appError.js';
+import { mayChangeTest } from '../../rules/roles.js';
+import { newEntry } from './outbox.js';
+import { isDeleted, KINDS, toRecord } from './rows.js';
+
+function isPage(answer) {
+  return (
+    [...KINDS, 'members', 'connections'].every(list =>
+      Array.isArray(answer?.[list]),
+    ) &&
+    typeof answer.cursor === 'string' &&
+    Boolean(answer.member && answer.organization) &&
+    Date.parse(answer.serverTime) > 0
+  );
+}
+
+async function fetchPage({ api, clock, serverClock, replica, memberId }) {
+  const sentAt = clock.now();
+  const page = await api.get(
+    `/sync?since=${encodeURIComponent(replica.cache.cursor() ?? '')}`,
+  );
+  if (!isPage(page)) {
+    throw new AppError('bad_answer');
+  }
+  // The account has moved to another organization since this phone last asked.
+  if (page.member.id !== memberId) {
+    throw new AppError('no_organization');
+  }
+  serverClock.correct(page.serverTime, sentAt);
+  return page;
+}
+
+// True once the cache shows the entry applied or superseded.
+function isSettled({ kind, record }, cache) {
+  const row = cache.get(kind, record.id);
+  return (
+    isDeleted(row) || (!record.deletedAt && row?.updatedAt >= record.updatedAt)
+  );
+}
+
+// The server was restored from a backup, so this phone may hold records that it has lost.
+async function offerCacheAgain({ outbox, cache }, member) {
+  const mayWrite = (kind, row) =>
+    !row.sharedBy &&
+    !row.mergedInto &&
+    (kind === 'assets' || row.deletedAt || mayChangeTest(member, row));
+  await outbox.put(
+    KINDS.flatMap(kind =>
+      cache
+        .all(kind)
+        .filter(row => mayWrite(kind, row) && !outbox.get(kind, row.id))
+        .map(row => ({
+          ...newEntry(kind, toRecord(kind, row)),
+          offeredAgain: true,
+        })),
+    ),
+  );
+  await cache.clear();
+}
+
+// Resolves to false when the server was restored, and the sync has to start again.
+export async function pull(sync, onPage) {
+  const { replica, accepted } = sync;
+  const { cache, outbox } = replica;
+  let page;
+  do {
+    page = await fetchPage(sync);
+    if (page.reset) {
+      accepted.clear();
+      await replica.change(() => offerCacheAgain(replica, page.member));
+      return false;
+    }
+    await replica.change(async () => {
+      await cache.addPage(page);
+      await outbox.remove(
+        outbox.all().filter(entry => isSettled(entry, cache)),
+      );
+    });
+    await onPage(page);
+  } while (page.more);
+  // Whatever the server accepted and this pull did not show is sent again.
+  accepted.clear();
+  return true;
+}

@@ -1,0 +1,115 @@
+import { AppError } from '../../rules/appError.js';
+import { LIMITS } from '../../rules/limits.js';
+import { chunksOf } from './chunks.js';
+import { hasFailed } from './outbox.js';
+import { byKind, KINDS } from './rows.js';
+
+// These say nothing about the records that were sent.
+const NOT_TRIES = [
+  'offline',
+  'signed_out',
+  'member_removed',
+  'no_organization',
+];
+
+const isTestDelete = ({ kind, record }) =>
+  kind === 'tests' && Boolean(record.deletedAt);
+
+// Assets, then deletes, then tests. A deleted test's code may have been scanned again, and a new
+// test that overtook the delete would be merged into the old one and go with it.
+export function entriesToSend({ replica, accepted, held }) {
+  const unsent = replica.outbox
+    .all()
+    .filter(entry => !accepted.has(entry) && !entry.refused);
+  const due = unsent.filter(entry => !hasFailed(entry));
+  const assets = due.filter(({ kind }) => kind === 'assets');
+  if (held.size > 0 || assets.length === due.length) {
+    return assets;
+  }
+  const tests = due
+    .filter(entry => entry.kind === 'tests' && !isTestDelete(entry))
+    .sort((first, second) =>
+      first.record.createdAt < second.record.createdAt ? -1 : 1,
+    );
+  return [...assets, ...unsent.filter(isTestDelete), ...tests];
+}
+
+async function send({ api, memberId }, batch) {
+  const answer = await api.post('/sync', {
+    memberId,
+    ...byKind(kind =>
+      batch.filter(entry => entry.kind === kind).map(({ record }) => record),
+    ),
+  });
+  if (!KINDS.every(kind => Array.isArray(answer?.[kind]))) {
+    throw new AppError('bad_answer');
+  }
+  const byId = byKind(
+    kind => new Map(answer[kind].map(result => [result.id, result])),
+  );
+  const results = batch.map(({ kind, record }) => byId[kind].get(record.id));
+  if (!results.every(Boolean)) {
+    throw new AppError('bad_answer');
+  }
+  return results;
+}
+
+function countTry({ replica }, batch, failure) {
+  const { outbox } = replica;
+  return replica.change(() =>
+    outbox.put(
+      batch
+        .filter(outbox.holds)
+        .map(entry => ({ ...entry, tries: entry.tries + 1, failure })),
+    ),
+  );
+}
+
+function noteResults({ replica, accepted }, batch, results) {
+  const { outbox } = replica;
+  return replica.change(async () => {
+    const refused = [];
+    batch.forEach((entry, index) => {
+      const { status, reason } = results[index];
+      if (status !== 'refused') {
+        accepted.add(entry);
+      } else if (outbox.holds(entry)) {
+        refused.push({ ...entry, refused: true, failure: reason });
+      }
+    });
+    // What was only offered again after a restore is nobody's unsaved work.
+    await outbox.remove(refused.filter(entry => entry.offeredAgain));
+    await outbox.put(refused.filter(entry => !entry.offeredAgain));
+  });
+}
+
+// An entry stays in the outbox when the server accepts it: only a pull clears it.
+export async function push(sync, isOffline) {
+  for (const batch of chunksOf(entriesToSend(sync), LIMITS.pushBatch)) {
+    const results = await send(sync, batch).catch(async error => {
+      if (!NOT_TRIES.includes(error.code) && !isOffline()) {
+        await countTry(sync, batch, error.code);
+      }
+      throw error;
+    });
+    await noteResults(sync, batch, results);
+  }
+}
+
+// Gives failed entries their tries back.
+export function renewTries({ replica }, { includeRefused }) {
+  const { outbox } = replica;
+  return replica.change(() =>
+    outbox.put(
+      outbox
+        .all()
+        .filter(entry => hasFailed(entry) && (includeRefused || !entry.refused))
+        .map(({ kind, record, offeredAgain }) => ({
+          kind,
+          record,
+          tries: 0,
+          offeredAgain,
+        })),
+    ),
+  );
+}

@@ -1,0 +1,95 @@
+import { AppError } from '../../rules/appError.js';
+import { openCache } from './cache.js';
+import { hasFailed, openOutbox } from './outbox.js';
+import { createQueue } from './queue.js';
+import { byKind, goneRow, isDeleted, KINDS, toRow } from './rows.js';
+
+function countEntries(entries) {
+  const failed = entries.filter(hasFailed);
+  return {
+    waitingCount: entries.length,
+    waitingTestCount: entries.filter(
+      ({ kind, record }) => kind === 'tests' && !record.deletedAt,
+    ).length,
+    failedCount: failed.length,
+    recordFailure: failed[0]?.failure ?? null,
+  };
+}
+
+// One member's records on this phone: the outbox laid over the cache.
+// `onChange` gets the rows that changed and the outbox's counts.
+export async function openReplica(storage, onChange) {
+  const changedIds = byKind(() => new Set());
+  const outbox = await openOutbox(storage, (kind, id) =>
+    changedIds[kind].add(id),
+  );
+  const cache = await openCache(storage, (kind, id) =>
+    changedIds[kind].add(id),
+  );
+  const inTurn = createQueue();
+  let closed = false;
+
+  function rowOf(kind, id) {
+    const entry = outbox.get(kind, id);
+    const cached = cache.get(kind, id);
+    if (!entry || isDeleted(cached)) {
+      return cached ?? goneRow(id);
+    }
+    if (!hasFailed(entry)) {
+      return toRow(kind, entry.record, 'local');
+    }
+    // A refused delete brings the record back, with the reason.
+    const comesBack = entry.refused && entry.record.deletedAt && cached;
+    return {
+      ...toRow(kind, comesBack ? cached : entry.record, 'failed'),
+      failure: entry.failure,
+    };
+  }
+
+  function snapshot() {
+    const entries = outbox.all();
+    const rows = byKind(kind => {
+      const ids = entries
+        .filter(entry => entry.kind === kind)
+        .map(({ record }) => record.id);
+      const waiting = new Set(ids);
+      const cached = ids.length
+        ? cache.all(kind).filter(({ id }) => !waiting.has(id))
+        : cache.all(kind);
+      return cached.concat(ids.map(id => rowOf(kind, id)));
+    });
+    return { ...rows, counts: countEntries(entries) };
+  }
+
+  function announce() {
+    if (closed || KINDS.every(kind => changedIds[kind].size === 0)) {
+      return;
+    }
+    const rows = byKind(kind =>
+      [...changedIds[kind]].map(id => rowOf(kind, id)),
+    );
+    KINDS.forEach(kind => changedIds[kind].clear());
+    onChange({ ...rows, counts: countEntries(outbox.all()) });
+  }
+
+  // Every write goes through here, so that none decides on what another is about to change.
+  const change = work =>
+    inTurn(async () => {
+      if (closed) {
+        throw new AppError('signed_out');
+      }
+      try {
+        return await work();
+      } finally {
+        announce();
+      }
+    });
+
+  // Resolves once the write in progress has ended.
+  function close() {
+    closed = true;
+    return inTurn(() => {});
+  }
+
+  return { outbox, cache, rowOf, snapshot, change, close };
+}

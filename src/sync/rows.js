@@ -1,0 +1,77 @@
+import { readTesterCode } from '../../rules/testerCode.js';
+import { judge } from '../../rules/verdicts.js';
+
+// In the order in which they are uploaded.
+export const KINDS = ['assets', 'tests'];
+
+export const byKind = valueFor => ({
+  assets: valueFor('assets'),
+  tests: valueFor('tests'),
+});
+
+const RECORD_FIELDS = {
+  assets: [
+    'id',
+    'updatedAt',
+    'deletedAt',
+    'name',
+    'kind',
+    'vin',
+    'make',
+    'model',
+    'year',
+    'batteryCode',
+    'notes',
+    'customerEmail',
+    'batteryCount',
+  ],
+  tests: [
+    'id',
+    'updatedAt',
+    'deletedAt',
+    'rawCode',
+    'createdAt',
+    'authorId',
+    'assetId',
+    'position',
+    'newBattery',
+    'batteryCode',
+    'notes',
+    'lat',
+    'lng',
+  ],
+};
+
+// A row is a record as screens show it. The cache stores rows, because decoding
+// every test again would take several times as long as the rest of a cold start.
+export function toRow(kind, record, syncState) {
+  if (record.deletedAt) {
+    return record;
+  }
+  if (kind === 'assets') {
+    return { ...record, syncState };
+  }
+  const { reading } = readTesterCode(record.rawCode);
+  // A newer release may accept codes that this one cannot read. They must not block the rest.
+  return reading
+    ? { ...record, ...reading, ...judge(reading), syncState }
+    : goneRow(record.id);
+}
+
+export function toRecord(kind, row) {
+  const record = {};
+  for (const field of RECORD_FIELDS[kind]) {
+    if ((row[field] ?? null) !== null) {
+      record[field] = row[field];
+    }
+  }
+  return record;
+}
+
+// Tells screens of a row that left the phone without being deleted.
+export const goneRow = id => ({ id, gone: true });
+
+export const isLive = row => row !== undefined && !row.deletedAt && !row.gone;
+
+// A merged test also leaves a tombstone, but a later edit can bring that one back.
+export const isDeleted = row => Boolean(row?.deletedAt) && !row.mergedInto;
