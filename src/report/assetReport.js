@@ -7,6 +7,7 @@ import {
 } from '../present/wording.js';
 import { surveyAsset } from './assetSurvey.js';
 import { labelled, mailOf } from './mail.js';
+import { technicianOf } from './maker.js';
 import { pdfName } from './naming.js';
 import { sheetOf } from './paper.js';
 import { batteryTables } from './parts/batteryTable.js';
@@ -27,7 +28,7 @@ function common(tests, valueOf) {
   return values.size === 1 ? [...values][0] : null;
 }
 
-function surveyFacts({ asset, survey, namesById }, context) {
+function surveyFacts({ asset, survey, maker }, context) {
   const { t, format } = context;
   const { rows, latestTests, standing } = survey;
   const alike = common(
@@ -50,7 +51,7 @@ function surveyFacts({ asset, survey, namesById }, context) {
     lines: [
       {
         label: t('report:technician'),
-        text: common(latestTests, test => namesById.get(test.authorId)),
+        text: common(latestTests, test => technicianOf(test, maker)),
       },
       {
         label: t('battery:fields.testerSerial'),
@@ -182,8 +183,7 @@ function summary({ survey, describe }, { t, format }) {
   ];
 }
 
-// Records are {asset, testsOfAsset, maker, namesById}, the last a Map of members' display names.
-// The maker and the settings are as for a test's report.
+// Records are {asset, testsOfAsset, maker}, and the settings are as for a test's report.
 export function assetReport(records, settings) {
   const { asset, testsOfAsset, maker } = records;
   const { t, format, paper } = settings;

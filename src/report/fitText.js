@@ -1,3 +1,5 @@
+import { cleanLine } from '../../rules/text.js';
+
 // The page runs no script, so long text is sized here, from generous guesses at its width.
 export const LINE_HEIGHT = 1.3;
 const SMALLEST_SIZE = 9;
@@ -55,10 +57,7 @@ function largestFit(lines, { width, height, size: largest }, smallest) {
 // Fits text in a box {width, height, size} and drops none of it: smaller type comes first,
 // then lines are run together, and last words are split.
 export function fitText(text, box) {
-  const lines = text
-    .split(/[\n\r\u2028\u2029]/)
-    .map(line => line.replace(/\s{2,}|\t/g, ' ').trim())
-    .filter(Boolean);
+  const lines = text.split('\n').map(cleanLine).filter(Boolean);
   const joined = [lines.join(LINE_JOINER)];
   const packed = [lines.join(' ')];
   return (

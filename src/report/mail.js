@@ -1,10 +1,10 @@
-import { oneLine } from './naming.js';
+import { cleanLine } from '../../rules/text.js';
 
 // A plain-text message: a summary, signed as the report is. A paragraph is a list of lines.
 export function mailOf({ asset, maker, subject, paragraphs }) {
   return {
     to: asset?.customerEmail ?? undefined,
-    subject: oneLine(subject),
+    subject: cleanLine(subject),
     body: [...paragraphs, [maker.name, maker.contactLine]]
       .map(lines => lines.filter(Boolean).join('\n'))
       .filter(Boolean)

@@ -1,16 +1,13 @@
-// Control and direction marks, and what a file system or a file address gives a meaning to.
-// eslint-disable-next-line no-control-regex
+import { cleanLine } from '../../rules/text.js';
+
+// Direction marks, and what a file system or a file address gives a meaning to.
 const UNFIT_FOR_FILE_NAMES =
-  /[\x00-\x1f\x7f-\x9f"#%*/:<>?\\|\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+  /["#%*/:<>?\\|\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 // At four bytes a letter, the whole name stays under the 255 bytes that phones allow.
 const LONGEST_PART = 40;
 
-export function oneLine(text) {
-  return text.replace(/\s+/g, ' ').trim();
-}
-
 function namePart(text) {
-  const letters = [...oneLine(text.replace(UNFIT_FOR_FILE_NAMES, ' '))];
+  const letters = [...cleanLine(text.replace(UNFIT_FOR_FILE_NAMES, ' '))];
   return letters
     .slice(0, LONGEST_PART)
     .join('')

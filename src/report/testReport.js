@@ -14,6 +14,7 @@ import {
   positionText,
 } from '../present/wording.js';
 import { labelled, mailOf } from './mail.js';
+import { technicianOf } from './maker.js';
 import { pdfName, reportNumber } from './naming.js';
 import { sheetOf } from './paper.js';
 import { closing } from './parts/closing.js';
@@ -51,12 +52,12 @@ function batteryFacts({ test, asset }, { t }) {
   };
 }
 
-function testFacts({ test, technician }, { t, format }) {
+function testFacts({ test, maker }, { t, format }) {
   return {
     heading: t('report:test'),
     lead: t('report:number', { number: reportNumber(test) }),
     lines: [
-      { label: t('report:technician'), text: technician },
+      { label: t('report:technician'), text: technicianOf(test, maker) },
       { label: t('battery:fields.testerSerial'), text: test.testerSerial },
       {
         label: t('report:testerClock'),
@@ -141,7 +142,7 @@ function summary(
   ];
 }
 
-// Records are {test, asset?, testsOfAsset, maker: {name, contactLine?, testIntervalDays?}, technician?}.
+// Records are {test, asset?, testsOfAsset?, maker}.
 // Settings are {t, format, paper, backdrop?}, the last being the colour behind the pages on a screen.
 export function testReport(records, settings) {
   const { test, asset, maker } = records;

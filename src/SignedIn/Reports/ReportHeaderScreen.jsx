@@ -1,3 +1,118 @@
-export default function ReportHeaderScreen() {
-  return null;
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  readContactLine,
+  readDisplayName,
+  readOrganizationName,
+} from '../../../rules/accounts.js';
+import { isAdmin } from '../../../rules/roles.js';
+import Button from '../../components/Button.jsx';
+import Chips from '../../components/Chips.jsx';
+import DiscardDialog from '../../components/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import FormField from '../../components/FormField.jsx';
+import Notice from '../../components/Notice.jsx';
+import Screen from '../../components/Screen.jsx';
+import Text from '../../components/Text.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useToast } from '../../context/ToastContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { PAPER_POINTS } from '../../report/paper.js';
+import { selectMember } from '../../Store/session.js';
+import HeaderPreview from './HeaderPreview.jsx';
+import { useHeaderForm } from './useHeaderForm.js';
+
+function OrganizationFields({ control }) {
+  const { t } = useTranslation('report');
+  const mayEdit = isAdmin(useSelector(selectMember));
+  if (!mayEdit) {
+    return <Notice tone="neutral" title={t('header.adminsOnly')} />;
+  }
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        rule={readOrganizationName}
+        label={t('header.organizationName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="contactLine"
+        rule={readContactLine}
+        label={t('header.contactLine')}
+        hint={t('header.contactHint')}
+        autoCorrect={false}
+      />
+    </>
+  );
+}
+
+function PaperChoice({ control }) {
+  const { t } = useTranslation('report');
+  const { tw } = useLook();
+  const { field } = useController({ control, name: 'paper' });
+  const options = Object.keys(PAPER_POINTS).map(value => ({
+    value,
+    label: t(`header.papers.${value}`),
+  }));
+  return (
+    <View style={tw`gap-1.5`}>
+      <Text weight="semibold">{t('header.paper')}</Text>
+      <Chips
+        label={t('header.paper')}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+      <Text size="xs" color="muted">
+        {t('header.paperHint')}
+      </Text>
+    </View>
+  );
+}
+
+export default function ReportHeaderScreen({ navigation }) {
+  const { t } = useTranslation('report');
+  const toast = useToast();
+  const { control, handleSubmit, isDirty, saveChanges } = useHeaderForm();
+  const guard = useLeaveGuard(isDirty);
+  const { run, busy, error } = useAction(async values => {
+    await saveChanges(values);
+    toast({ message: t('header.saved') });
+    guard.release();
+    navigation.goBack();
+  });
+  const submit = handleSubmit(run);
+  useHeader({ title: t('header.title') });
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Button label={t('common:save')} busy={busy} onPress={submit} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      <HeaderPreview control={control} />
+      <OrganizationFields control={control} />
+      <FormField
+        control={control}
+        name="displayName"
+        rule={readDisplayName}
+        label={t('header.displayName')}
+        hint={t('header.displayNameHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <PaperChoice control={control} />
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
 }

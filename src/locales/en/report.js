@@ -88,4 +88,32 @@ export default {
     testAttached: 'The report of the battery test on {{date}} is attached.',
     assetAttached: 'The report with each battery’s latest result is attached.',
   },
+  actions: { share: 'Share', mail: 'E-mail', print: 'Print', save: 'Save PDF' },
+  saved: 'PDF saved',
+  preview: {
+    title: 'Report',
+    label: 'Preview of the report',
+    gone: {
+      title: 'This report is no longer available',
+      hint: 'Its test or asset was deleted, or is no longer shared with you.',
+      back: 'Go back',
+    },
+  },
+  header: {
+    title: 'Report header',
+    edit: 'Edit the report header',
+    preview: 'Preview',
+    organizationName: 'Organization name',
+    contactLine: 'Contact line',
+    contactHint:
+      'An address, phone number or web site. It is on everyone’s reports.',
+    adminsOnly:
+      'Only an admin can change the organization’s name and contact line.',
+    displayName: 'Your display name',
+    displayNameHint: 'Shown as the technician on the reports of your tests.',
+    paper: 'Paper size',
+    papers: { letter: 'Letter', a4: 'A4' },
+    paperHint: 'For reports made on this phone.',
+    saved: 'Report header saved',
+  },
 };
