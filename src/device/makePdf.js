@@ -1,0 +1,42 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+import { PAPER_POINTS } from '../report/paper.js';
+import { failAs } from './failAs.js';
+import { removeFile, reserveOutgoingFile } from './localFiles.js';
+import { withTimeLimit } from './withTimeLimit.js';
+
+// iOS never answers when the page stalls. Android gives up by itself after 30 s.
+const TIME_LIMIT_MS = 35_000;
+
+let lastConversion = Promise.resolve();
+
+// The library has one web view, and overlapping calls can crash it on iOS.
+export function makePdf(request) {
+  const conversion = lastConversion.then(() =>
+    failAs('pdf_failed', () => convert(request)),
+  );
+  lastConversion = conversion.catch(() => {});
+  return conversion;
+}
+
+async function convert({ html, name, paper }) {
+  const { filePath } = await withTimeLimit(
+    generatePDF({
+      html,
+      ...PAPER_POINTS[paper],
+      // The report draws its own margins. These three are for iOS, whose default page is beige.
+      padding: 0,
+      bgColor: '#FFFFFF',
+      shouldPrintBackgrounds: true,
+    }),
+    TIME_LIMIT_MS,
+  );
+  try {
+    const file = await reserveOutgoingFile(name, 'application/pdf');
+    await moveFile(filePath, file.path);
+    return file;
+  } catch (error) {
+    await removeFile(filePath);
+    throw error;
+  }
+}
