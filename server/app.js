@@ -7,11 +7,13 @@ import { authRoutes } from './routes/auth.js';
 import { healthRoutes } from './routes/health.js';
 import { organizationRoutes } from './routes/organization.js';
 import { connectionRoutes } from './routes/connections.js';
+import { passkeyRoutes } from './routes/passkeys.js';
 import { teamRoutes } from './routes/team.js';
 
 const ROUTES = [
   healthRoutes,
   authRoutes,
+  passkeyRoutes,
   accountRoutes,
   organizationRoutes,
   teamRoutes,
