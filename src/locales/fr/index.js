@@ -2,6 +2,7 @@ import account from './account.js';
 import battery from './battery.js';
 import capture from './capture.js';
 import common from './common.js';
+import csv from './csv.js';
 import device from './device.js';
 import fleet from './fleet.js';
 import home from './home.js';
@@ -16,6 +17,7 @@ export default {
   battery,
   capture,
   common,
+  csv,
   device,
   fleet,
   home,
