@@ -8,6 +8,7 @@ export const MOST_LINES = 6;
 // Room for 12-point labels around the plot.
 const INSET = { left: 40, top: 12, right: 0, bottom: 24 };
 const DOT_ROOM = 10;
+const TIME_MARGIN_SHARE = 0.035;
 const TIME_LABEL_WIDTH = 60;
 const TIME_LABEL_GAP = 80;
 const POSITION_LABEL_GAP = 26;
@@ -45,9 +46,10 @@ function timeRange(series) {
 }
 
 function timeAxis(plot, { from, to }, width) {
-  const span = plot.right - plot.left - 2 * DOT_ROOM;
+  const margin = Math.max(DOT_ROOM, width * TIME_MARGIN_SHARE);
+  const span = plot.right - plot.left - 2 * margin;
   const shareOf = time => (to === from ? 0.5 : (time - from) / (to - from));
-  const xOf = time => round(plot.left + DOT_ROOM + shareOf(time) * span);
+  const xOf = time => round(plot.left + margin + shareOf(time) * span);
   const most = Math.max(2, span / TIME_LABEL_GAP);
   const ticks = timeTicks(from, to, most).map(tick => {
     const x = xOf(tick.time);

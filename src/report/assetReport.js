@@ -149,9 +149,10 @@ function pagesOf(subject, context) {
       : []),
   ];
   const tables = batteryTables(survey.rows, context);
-  const tableNote = t('report:footnotes.table');
+  const healthNote = t('report:footnotes.health');
+  const footnotes = [healthNote, t('report:footnotes.table')];
   if (survey.rows.length <= MOST_LINES) {
-    return [{ sections: [...overview, ...tables], footnote: tableNote }];
+    return [{ sections: [...overview, ...tables], footnotes }];
   }
   // A loose page must still say whose it is, and of which asset.
   const runningHead = masthead(
@@ -159,10 +160,10 @@ function pagesOf(subject, context) {
     context,
   );
   return [
-    { sections: overview, footnote: t('report:footnotes.health') },
+    { sections: overview, footnotes: [healthNote] },
     ...tables.map(table => ({
       sections: [runningHead, table],
-      footnote: tableNote,
+      footnotes,
     })),
   ];
 }

@@ -162,7 +162,7 @@ export function testReport(records, settings) {
   );
   const page = {
     sections: sections(records, described, context),
-    footnote: `${t('report:footnotes.health')} ${t('report:footnotes.code')}`,
+    footnotes: [t('report:footnotes.health'), t('report:footnotes.code')],
   };
   return {
     paper,

@@ -41,15 +41,15 @@ export default {
     skipped: 'Unknown',
     notReached: 'This can be judged only when the check before it passes.',
     bad_cell: {
-      question: 'Holds voltage?',
+      question: 'Does it hold its voltage?',
       rule: 'It rests at {{volts}}. Under {{badCell}} V points to a failed cell.',
     },
     charge_retest: {
-      question: 'Charged?',
+      question: 'Is it charged?',
       rule: 'A fair test needs {{charged}} V or more, because a flat battery reads weak.',
     },
     replace: {
-      question: 'Strong enough?',
+      question: 'Is it strong enough?',
       rule: 'It gives {{health}} of its rated current, and needs at least {{needed}}.',
     },
   },
@@ -82,7 +82,7 @@ export default {
       'State of health is measured cold-cranking amps (CCA) as a share of the rating, at the time of the test.',
     code: 'Scan the code with Voltmark to open these readings.',
     table:
-      'Health is measured cold-cranking amps (CCA) as a share of the rating; in brackets, it is provisional. Change is in points since the battery was last tested while charged.',
+      'In brackets, it is provisional. Change is in points since the battery’s previous test while charged.',
   },
   mail: {
     testAttached: 'The report of the battery test on {{date}} is attached.',

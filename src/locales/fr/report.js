@@ -1,1 +1,126 @@
-export default {};
+export default {
+  language: 'fr',
+  labelled: '{{label}} : {{text}}',
+  testTitle: 'Rapport de test de batterie',
+  assetTitle: 'Rapport de santé des batteries',
+  asset: 'Équipement',
+  test: 'Test',
+  number: 'Rapport {{number}}',
+  positionOf: 'Batterie {{position}} sur {{total}}',
+  rated: '{{cca}} CCA nominaux',
+  code: 'Code',
+  technician: 'Technicien',
+  testerClock: 'Son horloge',
+  testerCode: 'Le code du testeur',
+  provisionalHealth: 'Santé provisoire',
+  notes: 'Notes',
+  page: 'Page {{page}} sur {{pages}}',
+  batteries: 'Batteries',
+  batteryCount_one: '{{count}} batterie',
+  batteryCount_other: '{{count}} batteries',
+  positions_one: 'Batterie {{positions}}',
+  positions_other: 'Batteries {{positions}}',
+  lastTested: 'Dernier test',
+  weakest: 'La plus faible : batterie {{position}}',
+  healthOfEach: 'Santé de chaque batterie',
+  sample: {
+    title: 'Exemple de rapport',
+    body: 'Ces mesures viennent d’un code d’exemple. Aucune batterie n’a été testée.',
+  },
+  meanings: {
+    measuredCca: 'Courant à froid, sur {{rated}} nominaux',
+    ocv: 'Tension au repos',
+    ocvWithCharge: 'Tension au repos : chargée à {{charge}}',
+    crankV: 'Tension au lancement du moteur',
+    chargeV: 'Tension pendant la recharge',
+  },
+  checks: {
+    heading: 'Comment la batterie a été jugée',
+    passed: 'Oui',
+    failed: 'Non',
+    skipped: 'Indéterminé',
+    notReached: 'Ce point ne se juge que si le précédent est validé.',
+    bad_cell: {
+      question: 'Tient-elle la tension ?',
+      rule: 'Elle affiche {{volts}} au repos. Moins de {{badCell}} V indique un élément défectueux.',
+    },
+    charge_retest: {
+      question: 'Est-elle chargée ?',
+      rule: 'Un test fiable exige {{charged}} V ou plus : une batterie déchargée paraît faible.',
+    },
+    replace: {
+      question: 'Est-elle assez puissante ?',
+      rule: 'Elle fournit {{health}} de son courant nominal ; il faut au moins {{needed}}.',
+    },
+  },
+  trend: {
+    ofBattery: 'Évolution de cette batterie',
+    ofAsset: 'Évolution de la santé',
+    down_one: 'En baisse de {{count}} point depuis le {{date}}',
+    down_other: 'En baisse de {{count}} points depuis le {{date}}',
+    up_one: 'En hausse de {{count}} point depuis le {{date}}',
+    up_other: 'En hausse de {{count}} points depuis le {{date}}',
+    level: 'Comme le {{date}}',
+    forecast:
+      'À ce rythme, elle atteindra {{limit}} vers {{month}}. C’est une estimation.',
+    hollowDot: 'Un point creux est une valeur provisoire.',
+    average: 'Moyenne',
+    lowest: 'Minimum',
+  },
+  table: {
+    heading: 'Dernier résultat de chaque batterie',
+    position: 'N°',
+    verdict: 'Verdict',
+    health: 'Santé',
+    change: 'Écart',
+    cca: 'CCA / nominal',
+    tested: 'Date',
+    new: 'Neuve',
+  },
+  footnotes: {
+    health:
+      'L’état de santé est le courant de démarrage à froid (CCA) mesuré lors du test, en pourcentage du nominal.',
+    code: 'Scannez le code avec Voltmark pour ouvrir ces mesures.',
+    table:
+      'Entre parenthèses, il est provisoire. L’écart est en points depuis le test précédent, batterie chargée.',
+  },
+  mail: {
+    testAttached:
+      'Le rapport du test de batterie du {{date}} est en pièce jointe.',
+    assetAttached:
+      'Le rapport avec le dernier résultat de chaque batterie est en pièce jointe.',
+  },
+  actions: {
+    share: 'Partager',
+    mail: 'E-mail',
+    print: 'Imprimer',
+    save: 'Enregistrer',
+  },
+  saved: 'PDF enregistré',
+  preview: {
+    title: 'Rapport',
+    label: 'Aperçu du rapport',
+    gone: {
+      title: 'Ce rapport n’est plus disponible',
+      hint: 'Son test ou son équipement a été supprimé, ou n’est plus partagé avec vous.',
+      back: 'Retour',
+    },
+  },
+  header: {
+    title: 'En-tête du rapport',
+    edit: 'Modifier l’en-tête du rapport',
+    preview: 'Aperçu',
+    organizationName: 'Nom de l’organisation',
+    contactLine: 'Coordonnées',
+    contactHint:
+      'Une adresse, un téléphone ou un site web. Elles figurent sur les rapports de toute l’équipe.',
+    adminsOnly:
+      'Seul un administrateur peut modifier le nom et les coordonnées de l’organisation.',
+    displayName: 'Votre nom affiché',
+    displayNameHint: 'Il désigne le technicien sur les rapports de vos tests.',
+    paper: 'Format du papier',
+    papers: { letter: 'Lettre US', a4: 'A4' },
+    paperHint: 'Pour les rapports créés sur ce téléphone.',
+    saved: 'En-tête enregistré',
+  },
+};

@@ -32,6 +32,7 @@ const PAGE_STYLES = css`
       Arial,
       sans-serif;
     font-variant-ligatures: none;
+    text-rendering: geometricPrecision;
     -webkit-text-size-adjust: none;
   }
   article,
@@ -131,20 +132,20 @@ function paperStyles({ paper, sheet, backdrop = colors.line }) {
   `;
 }
 
-function page({ sections, footnote }, folio) {
+function page({ sections, footnotes }, folio) {
   const gap = html`<div class="gap"></div>`;
   return html`<article>
     <div class="body">
       ${sections.filter(Boolean).map((section, index) => [index > 0 && gap, section])}
     </div>
     <footer>
-      <p>${footnote}</p>
+      <div>${footnotes.map(footnote => html`<p>${footnote}</p>`)}</div>
       <p class="folio"><b>Voltmark</b> ${folio}</p>
     </footer>
   </article>`;
 }
 
-// Pages of {sections, footnote} as one HTML text, which can load nothing and run nothing.
+// Pages of {sections, footnotes} as one HTML text, which can load nothing and run nothing.
 export function reportDocument({ title, pages }, context) {
   const { t, sheet } = context;
   const styles = [STYLES, paperStyles(context)];

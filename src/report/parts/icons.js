@@ -55,8 +55,14 @@ export function icon(name) {
   </svg>`;
 }
 
-export function verdictMark(t, verdict) {
+// Any words, in a verdict's colour and after its sign.
+export function signed(verdict, words) {
+  const content = [icon(verdict), words];
   return html`<span class="verdict ${VERDICT_TONES[verdict]}"
-    >${icon(verdict)}${verdictWord(t, verdict)}</span
+    >${content}</span
   >`;
+}
+
+export function verdictMark(t, verdict) {
+  return signed(verdict, verdictWord(t, verdict));
 }

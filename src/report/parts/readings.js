@@ -1,6 +1,8 @@
+import { wasCharged } from '../../../rules/history.js';
 import { GAUGE_ZONES } from '../../look/tokens.js';
 import { gaugesOf } from '../../present/gauges.js';
 import { css, html } from '../markup.js';
+import { signed } from './icons.js';
 import { colors, tones } from './palette.js';
 
 const GAUGE_WIDTH = 320;
@@ -30,14 +32,18 @@ export const READINGS_STYLES = css`
     color: ${colors.muted};
     font-size: 11px;
   }
-  .reading svg {
+  .reading > svg {
     overflow: visible;
     margin-top: 2px;
   }
   .reading b {
-    width: 116px;
+    width: 104px;
+    margin-right: 9px;
     font-size: 17px;
     text-align: right;
+  }
+  .reading .verdict {
+    font-size: 14px;
   }
   .untested b {
     color: ${colors.muted};
@@ -82,8 +88,20 @@ function gauge({ zones, marker, limit }) {
   </svg>`;
 }
 
+// Which verdict's sign each reading gets. A flat battery's current is not judged.
+function signsOf(test) {
+  const charged = wasCharged(test);
+  return {
+    measuredCca: charged ? test.batteryVerdict : 'not_tested',
+    ocv: charged ? 'ok' : test.batteryVerdict,
+    crankV: test.startingVerdict,
+    chargeV: test.chargingVerdict,
+  };
+}
+
 export function readings({ test, charge }, context) {
   const { t } = context;
+  const signs = signsOf(test);
   const meaningOf = key =>
     key === 'ocv' && charge
       ? t('report:meanings.ocvWithCharge', { charge })
@@ -99,6 +117,7 @@ export function readings({ test, charge }, context) {
           </div>
           ${gauge(reading)}
           <b>${reading.value}</b>
+          ${signed(signs[reading.key])}
         </div>`,
     )}
   </section>`;

@@ -1,7 +1,6 @@
 import { GOOD_HEALTH_PCT, voltageLimits } from '../../../rules/verdicts.js';
-import { VERDICT_TONES } from '../../look/tokens.js';
 import { css, html } from '../markup.js';
-import { icon } from './icons.js';
+import { signed } from './icons.js';
 import { colors } from './palette.js';
 
 export const REASONING_STYLES = css`
@@ -18,12 +17,11 @@ export const REASONING_STYLES = css`
     background: ${colors.page};
   }
   .check h3 {
-    display: flex;
-    align-items: flex-start;
-    justify-content: space-between;
-    gap: 6px;
-    margin-bottom: 3px;
-    font-size: 12px;
+    font-size: 13px;
+  }
+  .check .verdict {
+    margin: 5px 0 4px;
+    font-size: 16px;
   }
   .check p {
     color: ${colors.slate};
@@ -59,12 +57,8 @@ export function reasoning(test, { t, format }) {
     const { outcome, sign } = outcomeOf(check, test.batteryVerdict);
     const say = key => t(`report:checks.${check}.${key}`, { replace });
     return html`<div class="check">
-      <h3>
-        ${format.integer(index + 1)}. ${say('question')}
-        <span class="verdict ${VERDICT_TONES[sign]}"
-          >${icon(sign)}${t(`report:checks.${outcome}`)}</span
-        >
-      </h3>
+      <h3>${format.integer(index + 1)}. ${say('question')}</h3>
+      ${signed(sign, t(`report:checks.${outcome}`))}
       <p>
         ${outcome === 'skipped' ? t('report:checks.notReached') : say('rule')}
       </p>

@@ -5,13 +5,13 @@ import { colors } from './palette.js';
 
 export const VERDICT_CARD_STYLES = css`
   .card {
-    flex-grow: 4;
-    max-height: 272px;
+    flex-grow: 7;
+    max-height: 280px;
     border: 1.5px solid var(--ink);
     border-radius: 14px;
   }
   .hero {
-    flex-grow: 3;
+    flex-grow: 5;
     display: flex;
     gap: 24px;
     padding: 8px 20px;

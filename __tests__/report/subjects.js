@@ -1,0 +1,186 @@
+import { DAY_MS } from '../../rules/history.js';
+import { LIMITS } from '../../rules/limits.js';
+import {
+  MAX_CODE_LENGTH,
+  MAX_SERIAL_LENGTH,
+  readTesterCode,
+  withChecksum,
+} from '../../rules/testerCode.js';
+import { judge } from '../../rules/verdicts.js';
+import { createTranslator } from '../../src/locales/index.js';
+import { createFormat } from '../../src/present/format.js';
+import { paperFor } from '../../src/report/paper.js';
+import {
+  buildAsset,
+  buildId,
+  buildTest,
+  seededRandom,
+} from '../../test/records.js';
+
+const TESTED_MS = Date.parse('2027-01-07T14:40:00Z');
+const AUTHOR = { id: buildId(), displayName: 'Bay 2' };
+
+export const MAKER = {
+  name: 'Harbor Fleet Service',
+  contactLine: '12 Dock Road · 555-0142 · service@example.com',
+  testIntervalDays: 90,
+  members: [AUTHOR],
+};
+
+export const TRUCK = buildAsset({
+  name: 'Truck 14',
+  kind: 'heavy_duty',
+  vin: '1XPBD49X3LD900505',
+  year: 2020,
+  make: 'Peterbilt',
+  model: '579',
+  batteryCode: '614141900312',
+  batteryCount: 2,
+});
+
+export const daysBefore = days =>
+  new Date(TESTED_MS - days * DAY_MS).toISOString();
+
+export function settingsFor(
+  locale = 'en-US',
+  { timeZone = 'America/Chicago', paper = paperFor(locale) } = {},
+) {
+  const { t } = createTranslator(locale);
+  return { t, format: createFormat({ locale, timeZone }, t), paper };
+}
+
+// A test as the store's selectors give it.
+export function judged(reading, fields) {
+  const test = buildTest({
+    reading: { testedAt: daysBefore(0), ...reading },
+    authorId: AUTHOR.id,
+    ...fields,
+  });
+  const read = readTesterCode(test.rawCode).reading;
+  return { ...test, ...read, ...judge(read) };
+}
+
+// One battery's tests, a quarter apart, with these health figures.
+export function quarterly(figures, { reading, ...fields } = {}) {
+  return figures.map((pct, index) =>
+    judged(
+      {
+        testedAt: daysBefore(91 * (figures.length - 1 - index)),
+        batteryType: 'flooded',
+        ratedCca: 950,
+        measuredCca: Math.round(9.5 * pct),
+        ocv: 12.52,
+        ...reading,
+      },
+      fields,
+    ),
+  );
+}
+
+export function aloneOn(asset, test) {
+  return { test, asset, testsOfAsset: asset && [test], maker: MAKER };
+}
+
+export function wornTruck() {
+  const worn = quarterly([94, 88, 80, 69, 58], {
+    position: 2,
+    reading: { crankV: 9.2, chargeV: 14.1 },
+    notes: 'Terminals cleaned. Tested with the parallel cable off.',
+  });
+  const sound = quarterly([97, 95, 91, 88, 84], { position: 1 });
+  return {
+    test: worn.at(-1),
+    asset: TRUCK,
+    testsOfAsset: [...worn, ...sound],
+    maker: MAKER,
+  };
+}
+
+// A standby string in which the battery in the middle has worn out.
+export function upsString(batteryCount, rounds = 4) {
+  const random = seededRandom(batteryCount);
+  const weakPosition = Math.ceil(batteryCount / 2);
+  const testsOfAsset = Array.from({ length: batteryCount }, (_, index) => {
+    const position = index + 1;
+    const lastPct =
+      position === weakPosition ? 52 : 78 + Math.floor(random() * 18);
+    const figures = Array.from(
+      { length: rounds },
+      (__, round) => 100 - ((100 - lastPct) * (round + 1)) / rounds,
+    );
+    return quarterly(figures, {
+      position,
+      reading: { batteryType: 'agm', ocv: 12.84, crankV: null, chargeV: null },
+    });
+  }).flat();
+  const asset = buildAsset({
+    name: 'Server room UPS',
+    kind: 'ups',
+    batteryCount,
+  });
+  return { asset, testsOfAsset, maker: MAKER, weakPosition };
+}
+
+export const filled = (pattern, length) =>
+  [...pattern.repeat(length)].slice(0, length).join('');
+
+function longestCode({ rawCode }) {
+  const body = `${rawCode.slice(0, rawCode.indexOf('|ck='))}|x=`;
+  return withChecksum(body.padEnd(MAX_CODE_LENGTH - '|ck=00'.length, 'q7z'));
+}
+
+// Every text at its limit, with the wordiest advice, two cautions and a trend.
+export function longest(
+  pattern,
+  { notesPattern = pattern, batteryCount = LIMITS.batteryCount, reading } = {},
+) {
+  const text = field => filled(pattern, LIMITS[field]);
+  const fields = { position: batteryCount };
+  const latest = judged(
+    {
+      testerSerial: filled('W', MAX_SERIAL_LENGTH),
+      testedAt: '2020-09-28T04:58:00.000Z',
+      ratedCca: 3000,
+      measuredCca: 2150,
+      nominalV: 6,
+      ocv: 12.5,
+      crankV: 4.1,
+      chargeV: 29.99,
+      ...reading,
+    },
+    {
+      ...fields,
+      createdAt: daysBefore(100),
+      notes: filled(notesPattern, LIMITS.notes),
+    },
+  );
+  const test = { ...latest, rawCode: longestCode(latest) };
+  const earlier = [
+    [660, 12.7],
+    [600, 12.1],
+    [590, 12.7],
+  ].map(([measuredCca, ocv], index) =>
+    judged(
+      { measuredCca, ocv, testedAt: daysBefore(400 - 90 * index) },
+      fields,
+    ),
+  );
+  return {
+    test,
+    testsOfAsset: [...earlier, test],
+    asset: {
+      ...TRUCK,
+      name: text('assetName'),
+      make: text('make'),
+      model: text('model'),
+      vin: filled('W', TRUCK.vin.length),
+      batteryCount,
+    },
+    maker: {
+      ...MAKER,
+      name: text('organizationName'),
+      contactLine: text('contactLine'),
+      members: [{ ...AUTHOR, displayName: text('displayName') }],
+    },
+  };
+}
