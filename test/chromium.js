@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import dotenv from 'dotenv';
 import { chromium } from 'playwright-core';
 
 const PROGRAM_NAMES = [
@@ -18,7 +19,9 @@ const MAC_PROGRAMS = [
 
 export class MissingChromium extends Error {}
 
-export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
+export function findChromium() {
+  dotenv.config({ quiet: true });
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
   const onPath = PROGRAM_NAMES.flatMap(name =>
     PATH.split(delimiter).map(folder => join(folder, name)),
   );
