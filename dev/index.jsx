@@ -1,17 +1,21 @@
 import { createRoot } from 'react-dom/client';
 import App from '../App.jsx';
+import { beginSession, startApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { browserDevice } from './device/index.js';
 import { sendOverRadio } from './device/network.js';
 import { keepAppInFrame } from './phone/frame.js';
 import SystemLayer from './phone/SystemLayer.jsx';
-import { switchSession } from './switchSession.js';
 import Workbench from './workbench/Workbench.jsx';
 import { world } from './world.js';
 
 const server = { url: `${location.origin}/api`, adapter: sendOverRadio };
 const store = createAppStore({ device: browserDevice, server });
-const signIn = token => switchSession(store, token);
+
+async function signIn(token) {
+  await store.dispatch(startApp());
+  await store.dispatch(beginSession(token));
+}
 
 const part = id => document.getElementById(id);
 

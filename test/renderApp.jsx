@@ -1,0 +1,88 @@
+import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import App from '../App.jsx';
+import { beginSession, startApp, stopApp } from '../src/Store/session.js';
+import { createAppStore } from '../src/Store/store.js';
+import { syncNow } from '../src/Store/syncStatus.js';
+import { createStandInDevice } from './standInDevice.jsx';
+import { createStandInServer } from './standInServer/index.js';
+import { uploadRecords } from './uploadRecords.js';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+const runningStores = [];
+
+afterEach(() =>
+  Promise.all(runningStores.splice(0).map(store => store.dispatch(stopApp()))),
+);
+
+function storeOn(device, server) {
+  const adapter = config =>
+    device.world.online
+      ? server.adapter(config)
+      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+  const store = createAppStore({ device, server: { ...server, adapter } });
+  runningStores.push(store);
+  return store;
+}
+
+// The real App on an in-memory device and server. By default it opens on Home, for the admin of
+// a new organization that holds `assets` and `tests`. With `signedInAs: null` it opens on Sign in.
+export async function renderApp({
+  device = createStandInDevice(),
+  server = createStandInServer(),
+  signedInAs = server.createAdmin(),
+  ...records
+} = {}) {
+  const me = await signedInAs;
+
+  async function launch(prepare) {
+    const store = storeOn(device, server);
+    await store.dispatch(startApp());
+    await prepare?.(store);
+    render(
+      <SafeAreaProvider initialMetrics={METRICS}>
+        <App device={device} store={store} />
+      </SafeAreaProvider>,
+    );
+    await act(() => store.dispatch(startApp()));
+    return store;
+  }
+
+  async function signIn(store) {
+    await uploadRecords(me, records);
+    await store.dispatch(beginSession(me.token));
+    await store.dispatch(syncNow());
+  }
+
+  const app = {
+    device,
+    server,
+    me,
+    user: userEvent.setup(),
+    store: await launch(me && signIn),
+
+    sync: () => act(() => app.store.dispatch(syncNow())),
+    setOnline: online => act(async () => device.world.setOnline(online)),
+
+    // Waits for the camera, and then holds the code in view for a few frames.
+    async showCode(text, { symbology = 'qr', frames = 3 } = {}) {
+      await screen.findByTestId('viewfinder');
+      for (let frame = 0; frame < frames; frame += 1) {
+        await act(async () => device.world.emitFrame([{ text, symbology }]));
+      }
+    },
+
+    // Only storage and the keychain carry over.
+    async restart() {
+      screen.unmount();
+      await app.store.dispatch(stopApp());
+      app.store = await launch();
+    },
+  };
+  return app;
+}
