@@ -10,7 +10,7 @@ const MAILBOX = /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*$/;
 const DOMAIN = /^([a-z\d\u00df-\u024f-]+\.)+[a-z][a-z\d-]+$/;
 const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 // As copied from a mail program: "Service desk <desk@example.com>".
-const IN_BRACKETS = /^[^<>]*<([^<>]*)>$/;
+const IN_BRACKETS = /^[^<>@]*<([^<>]*)>$/;
 
 const accept = value => ({ ok: true, value });
 const reject = reason => ({ ok: false, reason });

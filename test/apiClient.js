@@ -82,3 +82,15 @@ export function accountHelpers(url, readCode) {
     connect,
   };
 }
+
+// "ok", or a refusal's status and code, such as "403 admin_only".
+export async function outcomeOf(call) {
+  const { status, body } = await call;
+  return status < 300 ? 'ok' : `${status} ${body.error.code}`;
+}
+
+export const outcomesOf = async calls =>
+  (await Promise.all(calls.map(outcomeOf))).sort();
+
+export const times = (count, make) =>
+  Array.from({ length: count }, (_, index) => make(index));

@@ -39,10 +39,15 @@ export function accountRoutes(context) {
     },
   );
 
-  router.delete('/me', requireSignIn(context), async ({ caller }, response) => {
-    await deleteAccount(context, caller.user);
-    response.sendStatus(204);
-  });
+  router.delete(
+    '/me',
+    requireSignIn(context),
+    async ({ caller, query }, response) => {
+      const keepOrganization = query.keepOrganization === 'true';
+      await deleteAccount(context, caller.user, { keepOrganization });
+      response.sendStatus(204);
+    },
+  );
 
   return router;
 }

@@ -4,10 +4,11 @@ import { inTransaction } from '../db/connect.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { tests } from '../db/schema/records.js';
+import { Refusal } from '../refusal.js';
 import { findActiveMembers, lockMembership } from './membership.js';
 import { lockOrganizations, takeVersions } from './organizationLock.js';
 import { findConnections } from './organizationSummary.js';
-import { lastAdmin, updateMember } from './team.js';
+import { giveUpAdminRights, updateMember } from './team.js';
 
 // The tests get new versions, so that every phone pulls them again without the coordinates.
 async function eraseCoordinates(tx, { id, orgId }) {
@@ -38,20 +39,23 @@ async function eraseCoordinates(tx, { id, orgId }) {
     .where(and(inOrganization, eq(tests.id, numbered.id)));
 }
 
-async function leaveOrganization(tx, { id, orgId }) {
+async function leaveOrganization(tx, { id, orgId }, keepOrganization) {
   const team = await findActiveMembers(tx, orgId);
   const member = team.find(row => row.id === id);
-  const outcome = accountDeletionOutcome(member, team);
-  if (outcome === 'blocked') {
-    throw lastAdmin();
-  }
-  if (outcome === 'endsOrganization') {
+  if (accountDeletionOutcome(member, team) !== 'endsOrganization') {
+    await giveUpAdminRights(tx, member, team);
+  } else if (keepOrganization) {
+    const message =
+      'You are the last member, so the organization would go too.';
+    throw new Refusal(409, 'last_member', message);
+  } else {
     // Its members, invites, connections, assets and tests go with it.
     await tx.delete(organizations).where(eq(organizations.id, orgId));
   }
 }
 
-export const deleteAccount = ({ db }, user) =>
+// The app sets keepOrganization when its dialog promised that the organization would stay.
+export const deleteAccount = ({ db }, user, { keepOrganization }) =>
   inTransaction(db, async tx => {
     const active = await lockMembership(tx, user.id);
     // Organizations that removed this user still hold their name and coordinates.
@@ -66,7 +70,7 @@ export const deleteAccount = ({ db }, user) =>
     ]);
 
     if (active) {
-      await leaveOrganization(tx, active);
+      await leaveOrganization(tx, active, keepOrganization);
     }
     for (const member of memberships) {
       await eraseCoordinates(tx, member);

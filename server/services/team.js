@@ -1,13 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { isOnlyAdmin } from '../../rules/roles.js';
+import { isAdmin, isOnlyAdmin } from '../../rules/roles.js';
 import { sessions, users } from '../db/schema/accounts.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { Refusal } from '../refusal.js';
 import { findActiveMembers, isActive } from './membership.js';
 import { asAdmin, asMember } from './organizationLock.js';
-
-export const lastAdmin = () =>
-  new Refusal(409, 'last_admin', 'Make another member an admin first.');
 
 export const listMembers = ({ db }, { orgId }) =>
   db
@@ -44,11 +41,24 @@ async function findTeammate(tx, orgId, id) {
 export const setDisplayName = ({ db }, member, displayName) =>
   asMember(db, member, tx => updateMember(tx, member.id, { displayName }));
 
+// Call under the lock before a member is demoted, removed or deleted.
+export async function giveUpAdminRights(tx, member, team) {
+  if (isOnlyAdmin(member, team)) {
+    throw new Refusal(409, 'last_admin', 'Make another member an admin first.');
+  }
+  // An admin has seen every open invite, and could come back with one.
+  if (isAdmin(member)) {
+    await tx
+      .delete(invites)
+      .where(and(eq(invites.orgId, member.orgId), isNull(invites.usedBy)));
+  }
+}
+
 export const changeRole = ({ db }, admin, id, role) =>
   asAdmin(db, admin, async tx => {
     const { member, team } = await findTeammate(tx, admin.orgId, id);
-    if (role !== member.role && isOnlyAdmin(member, team)) {
-      throw lastAdmin();
+    if (!isAdmin({ role })) {
+      await giveUpAdminRights(tx, member, team);
     }
     return updateMember(tx, id, { role });
   });
@@ -56,16 +66,10 @@ export const changeRole = ({ db }, admin, id, role) =>
 export const removeMember = ({ db, clock }, admin, id) =>
   asAdmin(db, admin, async tx => {
     const { member, team } = await findTeammate(tx, admin.orgId, id);
-    if (isOnlyAdmin(member, team)) {
-      throw lastAdmin();
-    }
+    await giveUpAdminRights(tx, member, team);
     await updateMember(tx, id, { status: 'removed' });
     await tx
       .update(sessions)
       .set({ memberRemovedAt: clock.now() })
       .where(eq(sessions.userId, member.userId));
-    // Otherwise a removed admin could come back with an invite of their own making.
-    await tx
-      .delete(invites)
-      .where(and(eq(invites.createdBy, id), isNull(invites.usedBy)));
   });
