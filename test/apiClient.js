@@ -39,8 +39,8 @@ export async function bodyOf(call) {
 }
 
 // Sets people up the way the app does. `readCode(email)` gives the last code mailed to an address.
-export function accountHelpers(url, readCode) {
-  const stranger = apiClient(url);
+export function accountHelpers(url, readCode, createClient = apiClient) {
+  const stranger = createClient(url);
 
   async function signIn(email = newAddress()) {
     const { requestId } = await bodyOf(stranger.post('/auth/code', { email }));
@@ -48,7 +48,7 @@ export function accountHelpers(url, readCode) {
     const { token } = await bodyOf(
       stranger.post('/auth/verify', { requestId, code }),
     );
-    return { ...apiClient(url, token), email };
+    return { ...createClient(url, token), email };
   }
 
   async function createAdmin(name = 'Dockside Garage', email) {
