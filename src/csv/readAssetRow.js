@@ -7,6 +7,7 @@ import { kindOfWord } from './vocabulary.js';
 const STILL_QUOTED = /^(?:=|\s+)"((?:[^"]|"")*)"\s*$/;
 const NO_VALUE = /^(?:[-–—?]+|#?n\/a|null|none|unknown)$/i;
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
+const SCIENTIFIC = /^\d(?:[.,]|(?=e))(\d*)e\+?(\d+)$/i;
 const SHORTENED_UPC = /^\d{10,11}$/;
 // What an earlier program put in place of a letter that it could not read.
 const LOST_LETTER = '\ufffd';
@@ -18,9 +19,17 @@ function textOf(cell) {
 
 const orNoValue = read => text => read(NO_VALUE.test(text) ? '' : text);
 
-// These fields hold whole numbers, so 2,021 and 2021.00 both mean 2021.
-const unformatted = read => text =>
-  read(FORMATTED_NUMBER.exec(text)?.[1].replace(/\D/g, '') ?? text);
+// These fields hold whole numbers, so 2,021 and 2021.00 and 2.021E+03 all mean 2021.
+// An exponent that hides digits, as in 6.14E+11, stays for the field's rule to refuse.
+function plainDigits(text) {
+  const [, decimals, exponent] = SCIENTIFIC.exec(text) ?? [];
+  if (decimals?.length >= Number(exponent)) {
+    return String(Number(text.replace(',', '.')));
+  }
+  return FORMATTED_NUMBER.exec(text)?.[1].replace(/\D/g, '') ?? text;
+}
+
+const unformatted = read => text => read(plainDigits(text));
 
 function readBatteryCode(text) {
   const restored =

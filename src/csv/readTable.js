@@ -7,6 +7,8 @@ import { fieldOfHeading } from './vocabulary.js';
 const SEPARATORS = [',', ';', '\t', '|'];
 // The headings may come after a title and some remarks.
 const HEADINGS_WITHIN = { rows: 30, characters: 20_000 };
+// A row of dashes or other punctuation is only a divider.
+const CONTENT = /[^\s!-/:-@[-`{-~]/;
 
 function decode(bytes) {
   try {
@@ -68,7 +70,7 @@ function rowsBelow(text, { delimiter, headingRow, headings }) {
       }
       const isData =
         row > headingRow &&
-        cells.some(cell => cell.trim()) &&
+        cells.some(cell => CONTENT.test(cell)) &&
         cells.some((cell, index) => cell !== headings[index]);
       if (isData && rows.push({ row, cells }) > MOST_ROWS) {
         throw new AppError('csv_too_many_rows', { most: MOST_ROWS });
