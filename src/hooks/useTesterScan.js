@@ -8,7 +8,8 @@ export function useTesterScan(onRead) {
   const { t } = useTranslation();
   const [status, showStatus] = usePassingStatus();
 
-  function onCodes(codes) {
+  // A photo is reported only once, so its rejection is `lasting`.
+  function onCodes(codes, { lasting } = {}) {
     const results = codes.map(({ text }) => readTesterCode(text));
     const valid = results.find(result => result.ok);
     if (valid) {
@@ -16,7 +17,7 @@ export function useTesterScan(onRead) {
       onRead(valid);
     } else if (results.length) {
       const rejection = results.find(each => each.checksumValid) ?? results[0];
-      showStatus({ tone: 'bad', ...rejectionText(t, rejection) });
+      showStatus({ tone: 'bad', lasting, ...rejectionText(t, rejection) });
     }
   }
 

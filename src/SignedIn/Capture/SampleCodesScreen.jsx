@@ -1,3 +1,25 @@
-export default function SampleCodesScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { SAMPLE_CODES } from '../../../rules/samples.js';
+import List from '../../components/List.jsx';
+import Screen from '../../components/Screen.jsx';
+import Text from '../../components/Text.jsx';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import SampleCard from './SampleCard.jsx';
+import { useCodeDestination } from './useCodeDestination.js';
+
+export default function SampleCodesScreen({ navigation }) {
+  const { t } = useTranslation('capture');
+  const destinationOf = useCodeDestination();
+  const open = code => navigation.navigate(...destinationOf(code));
+  useHeader({ title: t('samples.title') });
+  return (
+    <Screen scroll={false}>
+      <List
+        data={SAMPLE_CODES}
+        keyExtractor={sample => sample.name}
+        renderItem={({ item }) => <SampleCard sample={item} onRead={open} />}
+        header={<Text color="muted">{t('samples.lead')}</Text>}
+      />
+    </Screen>
+  );
 }

@@ -1,4 +1,10 @@
 export default {
+  title: 'New test',
+  hint: 'Fit the tester’s code in the frame',
+  gallery: 'Gallery',
+  pickImage: 'Pick image from gallery',
+  takeStill: 'Take a still photo',
+  readingPhoto: 'Reading the picture',
   holdSteady: 'Hold steady',
   unreadable: 'Code unreadable – recapture',
   torch: 'Torch',
@@ -47,5 +53,134 @@ export default {
       placeholder: '12 or 13 digits',
       use: 'Use this code',
     },
+  },
+  tips: {
+    title: 'Not reading?',
+    glare: 'Tilt the tester away from glare.',
+    distance: 'Move back, and use 2× zoom.',
+    focus: 'Wipe its screen, then tap to focus.',
+  },
+  spokenVerdicts:
+    'Battery: {{battery}}, {{percent}} health. Starting: {{starting}}. Charging: {{charging}}.',
+  samples: {
+    title: 'Sample codes',
+    lead: 'These codes stand in for a tester. Scan one from another screen, or tap “Try it”.',
+    tryIt: 'Try it',
+    picture: 'QR code: {{title}}',
+    notCounted:
+      'Made from a sample code. It never counts toward an asset’s verdict or trend.',
+    good: { title: 'Healthy battery', detail: 'All three checks pass.' },
+    chargeRetest: {
+      title: 'Flat battery',
+      detail: 'Too low on charge to judge.',
+    },
+    replace: {
+      title: 'Worn battery',
+      detail: 'Charged, but short of cranking power.',
+    },
+    badCell: { title: 'Failed battery', detail: 'Its voltage has collapsed.' },
+    startingLow: {
+      title: 'Slow cranking',
+      detail: 'The voltage sags while starting.',
+    },
+    chargingLow: {
+      title: 'Undercharging',
+      detail: 'The alternator gives too little.',
+    },
+    chargingHigh: {
+      title: 'Overcharging',
+      detail: 'The alternator gives too much.',
+    },
+    sixVolt: { title: '6 V battery', detail: 'Every voltage limit is halved.' },
+    badChecksum: {
+      title: 'Damaged code',
+      detail: 'Its checksum fails, so no test is made.',
+    },
+  },
+  review: {
+    title: 'Review test',
+    saved: 'Test saved',
+    discardTitle: 'Discard this test?',
+    discardBody:
+      'It has not been saved. You would have to scan the code again.',
+  },
+  edit: {
+    title: 'Edit test',
+    lead: 'Change the asset or the notes. The readings stay as the tester gave them.',
+  },
+  notes: {
+    label: 'Notes',
+    placeholder: 'Add notes',
+    hint: 'Notes appear on the report.',
+  },
+  attach: {
+    choose: 'Choose asset',
+    newAsset: 'New asset',
+    addedOnSave: 'Joins your assets when you save',
+    sameBatteryCode: 'Same battery code',
+    edit: 'Edit new asset',
+    remove: 'Remove asset',
+    removeCode: 'Remove battery code',
+    position: 'Which battery?',
+    positionRange: 'Choose a number from 1 to {{last}}.',
+    positionMissing: 'Say which battery you tested.',
+    newBatteryHint: 'Its trend starts with this test',
+    checkDigit: {
+      title: 'The VIN’s check digit doesn’t match',
+      body: 'Compare it with the label. You can still save: only North America requires a check digit.',
+    },
+    fields: {
+      name: 'Name',
+      kind: 'Kind',
+      make: 'Make',
+      model: 'Model',
+      year: 'Year',
+      batteryCount: 'Batteries',
+    },
+  },
+  duplicate: {
+    title: 'Already saved',
+    body: 'This is the test that was made from that code.',
+    differsTitle: 'Same tester and time, different readings',
+    differsBody:
+      'Below is the test saved earlier. The code that you just scanned says: {{verdict}}, {{percent}} health.',
+    saveSeparately: 'Save as a separate test',
+  },
+  detail: {
+    title: 'Test detail',
+    history: 'Asset history',
+    attachHint: 'Attach one to build its history',
+    report: 'Report',
+    previewReport: 'Preview the PDF',
+    testedBy: 'Tested by {{name}}',
+    testedByYou: 'Tested by you',
+    testedByMember: 'Tested by a team member',
+    location: 'Location',
+    sharedBy: 'Shared by {{name}}',
+    readOnly: 'This test is read-only.',
+    notBackedUp: 'This test could not be backed up',
+    backup: {
+      synced: 'backed up',
+      local: 'waiting to sync',
+      failed: 'only on this phone',
+    },
+    trend: {
+      down_one: 'Down {{count}} point since {{date}}',
+      down_other: 'Down {{count}} points since {{date}}',
+      up_one: 'Up {{count}} point since {{date}}',
+      up_other: 'Up {{count}} points since {{date}}',
+      level: 'Unchanged since {{date}}',
+    },
+    deleteTitle: 'Delete this test?',
+    deleteBody:
+      'It goes for everyone in your organization, and from its asset’s history.',
+    deleted: 'Test deleted',
+    goneTitle: 'This test is no longer here',
+    goneHint: 'It was deleted, or it is no longer shared with you.',
+    goBack: 'Go back',
+  },
+  errors: {
+    no_code_in_photo:
+      'No tester code was found in that picture. Try a closer, sharper one.',
   },
 };

@@ -1,0 +1,76 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import ProgressBar from '../../components/ProgressBar.jsx';
+import Text from '../../components/Text.jsx';
+import { useDevice } from '../../context/DeviceContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import CaptureTips from './CaptureTips.jsx';
+
+export default function CaptureControls({ photo, struggling, onSamples }) {
+  const { t } = useTranslation('capture');
+  const { tw } = useLook();
+  const { photos } = useDevice();
+  const pickImage = () => photo.run(() => photos.pickFromGallery());
+  const takeStill = () => photo.run(() => photos.takeStill());
+
+  if (photo.progress !== null) {
+    return (
+      <Card>
+        <Text size="md" weight="semibold">
+          {t('readingPhoto')}
+        </Text>
+        <ProgressBar label={t('readingPhoto')} progress={photo.progress} />
+        <Button
+          variant="secondary"
+          label={t('common:cancel')}
+          onPress={photo.cancel}
+        />
+      </Card>
+    );
+  }
+  return (
+    <>
+      <ErrorNotice error={photo.error} />
+      {struggling ? (
+        <Card style={tw`gap-2`}>
+          <CaptureTips />
+          <Button
+            icon={ImageIcon}
+            label={t('pickImage')}
+            onPress={pickImage}
+            style={tw`mt-1`}
+          />
+          <Button
+            variant="secondary"
+            icon={Camera}
+            label={t('takeStill')}
+            onPress={takeStill}
+          />
+        </Card>
+      ) : (
+        <View style={tw`flex-row flex-wrap gap-3`}>
+          <Button
+            variant="onCamera"
+            icon={ImageIcon}
+            label={t('gallery')}
+            onPress={pickImage}
+            style={tw`shrink grow`}
+          />
+          <Button
+            variant="onCamera"
+            icon={QrCode}
+            label={t('samples.title')}
+            onPress={onSamples}
+            style={tw`shrink grow`}
+          />
+        </View>
+      )}
+    </>
+  );
+}

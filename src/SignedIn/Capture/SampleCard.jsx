@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { readTesterCode } from '../../../rules/testerCode.js';
+import { judge } from '../../../rules/verdicts.js';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import Notice from '../../components/Notice.jsx';
+import Text from '../../components/Text.jsx';
+import VerdictPill from '../../components/VerdictPill.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useTesterScan } from '../../hooks/useTesterScan.js';
+
+// The verdict that the sample is there to show.
+function showcasedVerdict(code) {
+  const { ok, reading } = readTesterCode(code);
+  if (!ok) {
+    return null;
+  }
+  const { batteryVerdict, startingVerdict, chargingVerdict } = judge(reading);
+  const fault = [startingVerdict, chargingVerdict].find(
+    verdict => verdict === 'low' || verdict === 'high',
+  );
+  return fault ?? batteryVerdict;
+}
+
+export default function SampleCard({ sample: { name, code }, onRead }) {
+  const { t } = useTranslation('capture');
+  const { tw } = useLook();
+  const { onCodes, status } = useTesterScan(onRead);
+  const title = t(`samples.${name}.title`);
+  const verdict = showcasedVerdict(code);
+  return (
+    <Card role="group" aria-label={title}>
+      <View style={tw`flex-row flex-wrap justify-center gap-4`}>
+        <View
+          accessible
+          role="img"
+          aria-label={t('samples.picture', { title })}
+          style={tw`rounded-xl border border-line bg-white p-3`}
+        >
+          <QRCode value={code} size={148} ecl="L" />
+        </View>
+        <View style={tw`shrink grow basis-28 gap-1`}>
+          <Text role="heading" aria-level={2} size="md" weight="semibold">
+            {title}
+          </Text>
+          <View style={tw`flex-row`}>
+            {verdict && <VerdictPill verdict={verdict} />}
+          </View>
+          <Text size="xs" color="muted" style={tw`grow pb-1`}>
+            {t(`samples.${name}.detail`)}
+          </Text>
+          <Button
+            variant="secondary"
+            label={t('samples.tryIt')}
+            onPress={() => onCodes([{ text: code }], { lasting: true })}
+          />
+        </View>
+      </View>
+      {status && <Notice role="alert" tone="bad" title={status.text} />}
+    </Card>
+  );
+}

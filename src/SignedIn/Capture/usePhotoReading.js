@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
+import { AppError } from '../../../rules/appError.js';
+import {
+  looksLikeTesterCode,
+  readTesterCode,
+} from '../../../rules/testerCode.js';
+import { useAction } from '../../hooks/useAction.js';
+import { readPhoto } from '../../photo/readPhoto.js';
+
+// A valid code wins. Failing that, a rejected one is returned, so that the user hears why.
+async function testerTextIn(bytes, options) {
+  let rejected = null;
+  const accept = text => {
+    rejected = looksLikeTesterCode(text) ? text : rejected;
+    return readTesterCode(text).ok;
+  };
+  const text = (await readPhoto(bytes, accept, options)) ?? rejected;
+  if (text === null) {
+    throw new AppError('no_code_in_photo');
+  }
+  return text;
+}
+
+// `run(getPhoto)` reads the photo that `getPhoto` resolves. `progress` is null except while it is being read.
+export function usePhotoReading(onCodes) {
+  const [progress, setProgress] = useState(null);
+  const controller = useRef(null);
+  const cancel = () => controller.current?.abort();
+  useEffect(() => cancel, []);
+
+  const reading = useAction(async getPhoto => {
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    try {
+      const bytes = await getPhoto();
+      if (bytes) {
+        setProgress(0);
+        const text = await testerTextIn(bytes, {
+          signal,
+          onProgress: setProgress,
+        });
+        onCodes([{ text }]);
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        throw error;
+      }
+    } finally {
+      setProgress(null);
+    }
+  });
+
+  return { ...reading, progress, cancel };
+}
