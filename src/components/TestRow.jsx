@@ -38,7 +38,7 @@ function badgesOf(t, test, sharerName) {
 }
 
 // Opens the test. `title`, `detail` and `icon` replace the ones that name its asset.
-function TestRow({ test, title, detail, icon }) {
+function TestRow({ test, title, detail, icon, now }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -51,7 +51,7 @@ function TestRow({ test, title, detail, icon }) {
       title={title ?? batteryLabel(t, test, asset)}
       detail={
         detail ??
-        `${batteryKindText(t, test)} · ${format.when(effectiveTime(test))}`
+        `${batteryKindText(t, test)} · ${format.when(effectiveTime(test), now)}`
       }
       pill={<VerdictPill verdict={test.batteryVerdict} />}
       note={t('battery:healthFigure', { percent: format.percent(test.sohPct) })}

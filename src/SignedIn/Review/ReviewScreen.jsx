@@ -1,3 +1,54 @@
-export default function ReviewScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { readTesterCode } from '../../../rules/testerCode.js';
+import { judge } from '../../../rules/verdicts.js';
+import TestResults from '../../components/TestResults.jsx';
+import { useToast } from '../../context/ToastContext.jsx';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import { saveTest } from '../../Store/tests.js';
+import Attachments from './Attachments.jsx';
+import TestFormPage from './TestFormPage.jsx';
+import { useTestForm } from './useTestForm.js';
+
+function unsavedTest(scan) {
+  const { reading } = readTesterCode(scan.rawCode);
+  return {
+    ...scan,
+    ...reading,
+    ...judge(reading),
+    createdAt: new Date().toISOString(),
+  };
+}
+
+export default function ReviewScreen({ navigation, route }) {
+  const { t } = useTranslation('capture');
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const [test] = useState(() => unsavedTest(route.params));
+  const form = useTestForm(test);
+  const { newAsset, batteryCode } = form.values;
+  useHeader({ title: t('review.title') });
+
+  return (
+    <TestFormPage
+      unsaved
+      form={form}
+      discard={{
+        title: t('review.discardTitle'),
+        body: t('review.discardBody'),
+      }}
+      onSave={changes =>
+        dispatch(saveTest({ ...changes, rawCode: test.rawCode, batteryCode }))
+      }
+      onSaved={saved => {
+        toast({ message: t('review.saved') });
+        navigation.replace('TestDetail', { testId: saved.id });
+      }}
+    >
+      <TestResults test={test} assetKind={(newAsset ?? form.asset)?.kind}>
+        <Attachments form={form} takesBatteryCode />
+      </TestResults>
+    </TestFormPage>
+  );
 }

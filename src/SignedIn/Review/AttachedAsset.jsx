@@ -1,0 +1,103 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { readVin } from '../../../rules/vin.js';
+import Card from '../../components/Card.jsx';
+import CopyButton from '../../components/CopyButton.jsx';
+import IconButton from '../../components/IconButton.jsx';
+import { kindIcon } from '../../components/icons.js';
+import MenuRow from '../../components/MenuRow.jsx';
+import Notice from '../../components/Notice.jsx';
+import Text from '../../components/Text.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { vehicleText } from '../../present/wording.js';
+import NewAssetFields from './NewAssetFields.jsx';
+import PositionField from './PositionField.jsx';
+import { draftName } from './testForm.js';
+
+function VinLine({ vin }) {
+  const { t } = useTranslation('capture');
+  const { tw } = useLook();
+  return (
+    <>
+      <View style={tw`-mt-2 flex-row items-center pl-4 pr-1`}>
+        <Text style={tw`flex-1`}>
+          <Text color="muted">{`${t('battery:vin')} `}</Text>
+          <Text weight="medium">{vin}</Text>
+        </Text>
+        <CopyButton text={vin} what={t('battery:vin')} />
+      </View>
+      {!readVin(vin).checkDigitValid && (
+        <View style={tw`px-4 pb-3`}>
+          <Notice
+            role="alert"
+            title={t('attach.checkDigit.title')}
+            body={t('attach.checkDigit.body')}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export default function AttachedAsset({ form }) {
+  const { t } = useTranslation('capture');
+  const { tw } = useLook();
+  const [opened, setOpened] = useState(false);
+  const draft = form.values.newAsset;
+  const asset = draft ?? form.asset;
+  // With a VIN there is nothing that has to be filled in.
+  const editing = draft && (opened || !draft.vin);
+  return (
+    <Card flush>
+      <MenuRow
+        icon={kindIcon(asset.kind)}
+        title={draft ? draftName(draft) || t('attach.newAsset') : asset.name}
+        subtitle={
+          draft
+            ? t('attach.addedOnSave')
+            : vehicleText(asset) || t(`battery:kinds.${asset.kind}`)
+        }
+        trailing={
+          <View style={tw`-mx-3 flex-row`}>
+            {draft && !editing && (
+              <IconButton
+                icon={Pencil}
+                color="link"
+                label={t('attach.edit')}
+                onPress={() => setOpened(true)}
+              />
+            )}
+            <IconButton
+              icon={X}
+              color="muted"
+              label={t('attach.remove')}
+              onPress={() => form.attach({})}
+            />
+          </View>
+        }
+      />
+      {asset.vin ? <VinLine vin={asset.vin} /> : null}
+      {editing && <NewAssetFields form={form} />}
+      {form.asksPosition && (
+        <PositionField
+          control={form.control}
+          batteryCount={form.batteryCount}
+        />
+      )}
+      {form.offersNewBattery && (
+        <MenuRow
+          icon={Sparkles}
+          tone="neutral"
+          title={t('battery:newBattery')}
+          subtitle={t('attach.newBatteryHint')}
+          value={form.values.newBattery}
+          onToggle={isNew => form.setValue('newBattery', isNew)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ASSET_KINDS } from '../../../rules/assetKinds.js';
+import { ASSET_FIELDS } from '../../../rules/records.js';
+import Chips from '../../components/Chips.jsx';
+import FormField from '../../components/FormField.jsx';
+import { kindIcon } from '../../components/icons.js';
+import { useLook } from '../../context/LookContext.jsx';
+import { draftName } from './testForm.js';
+
+export default function NewAssetFields({
+  form: { control, values, setValue },
+}) {
+  const { t } = useTranslation('capture');
+  const { tw } = useLook();
+  const draft = values.newAsset;
+  const field = name => ({
+    control,
+    name: `newAsset.${name}`,
+    rule: ASSET_FIELDS[name],
+    label: t(`attach.fields.${name}`),
+    style: tw`shrink grow basis-[40%]`,
+  });
+  return (
+    <View style={tw`gap-3 px-4 pb-3 pt-1`}>
+      <FormField
+        {...field('name')}
+        rule={name => ASSET_FIELDS.name(draftName({ ...draft, name }))}
+        placeholder={draftName({ ...draft, name: '' })}
+        style={undefined}
+      />
+      <Chips
+        scroll
+        label={t('attach.fields.kind')}
+        options={ASSET_KINDS.map(value => ({
+          value,
+          label: t(`battery:kinds.${value}`),
+          icon: kindIcon(value),
+        }))}
+        value={draft.kind}
+        onChange={kind => setValue('newAsset.kind', kind)}
+      />
+      <View style={tw`flex-row flex-wrap gap-3`}>
+        <FormField {...field('make')} autoCapitalize="words" />
+        <FormField {...field('model')} autoCapitalize="words" />
+        <FormField {...field('year')} inputMode="numeric" />
+        <FormField {...field('batteryCount')} inputMode="numeric" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '../../../rules/limits.js';
+import { TEST_FIELDS } from '../../../rules/records.js';
+import Button from '../../components/Button.jsx';
+import DiscardDialog from '../../components/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import FormField from '../../components/FormField.jsx';
+import Notice from '../../components/Notice.jsx';
+import Screen from '../../components/Screen.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+
+const COUNT_FROM = 0.8 * LIMITS.notes;
+
+// The frame that Review and editing share: notes, Save, and the question before leaving unsaved.
+export default function TestFormPage({
+  form,
+  unsaved,
+  discard,
+  onSave,
+  onSaved,
+  children,
+}) {
+  const { t } = useTranslation('capture');
+  const guard = useLeaveGuard(unsaved);
+  const save = useAction(() =>
+    form.submit(async changes => {
+      const saved = await onSave(changes);
+      guard.release();
+      onSaved(saved);
+    }),
+  );
+  const length = [...form.values.notes].length;
+  // The chips cannot take focus, and may be scrolled out of sight.
+  const positionMissing = form.asksPosition && form.errors.position;
+
+  return (
+    <Screen
+      footer={
+        <>
+          {positionMissing && (
+            <Notice tone="bad" title={t('attach.positionMissing')} />
+          )}
+          <ErrorNotice error={save.error} />
+          <Button
+            label={t('common:save')}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      {children}
+      <FormField
+        multiline
+        control={form.control}
+        name="notes"
+        rule={TEST_FIELDS.notes}
+        label={t('notes.label')}
+        placeholder={t('notes.placeholder')}
+        hint={
+          length > COUNT_FROM ? `${length} / ${LIMITS.notes}` : t('notes.hint')
+        }
+      />
+      <DiscardDialog guard={guard} {...discard} />
+    </Screen>
+  );
+}
