@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { SIGN_IN_CODE_LENGTH } from '../../rules/accounts.js';
 import Button from '../components/Button.jsx';
 import ErrorNotice from '../components/ErrorNotice.jsx';
 import { useLook } from '../context/LookContext.jsx';
@@ -10,8 +11,6 @@ import { useAction } from '../hooks/useAction.js';
 import { verifyCode } from '../Store/session.js';
 import CodeBoxes from './CodeBoxes.jsx';
 import WelcomePage from './WelcomePage.jsx';
-
-const CODE_LENGTH = 6;
 
 export default function CodeStep({
   email,
@@ -35,7 +34,7 @@ export default function CodeStep({
     <WelcomePage title={t('code.title')} lead={t('code.lead', { email })}>
       <CodeBoxes
         label={t('code.label')}
-        length={CODE_LENGTH}
+        length={SIGN_IN_CODE_LENGTH}
         onChange={setTyped}
         onFilled={verify.run}
       />
@@ -44,7 +43,7 @@ export default function CodeStep({
         variant="onBrand"
         label={t('code.verify')}
         busy={verify.busy}
-        disabled={typed.length < CODE_LENGTH}
+        disabled={typed.length < SIGN_IN_CODE_LENGTH}
         onPress={() => verify.run(typed)}
       />
       <View style={tw`-mx-3 flex-row flex-wrap justify-around`}>

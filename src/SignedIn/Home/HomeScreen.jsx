@@ -1,3 +1,75 @@
-export default function HomeScreen() {
-  return null;
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import List from '../../components/List.jsx';
+import Screen from '../../components/Screen.jsx';
+import SearchBox from '../../components/SearchBox.jsx';
+import SectionTitle from '../../components/SectionTitle.jsx';
+import TestRow from '../../components/TestRow.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useRecentTests } from '../../hooks/useRecentTests.js';
+import { selectAssets } from '../../Store/assets.js';
+import { syncNow } from '../../Store/syncStatus.js';
+import HomeHeader from './HomeHeader.jsx';
+import NoTests from './NoTests.jsx';
+import SyncNotices from './SyncNotices.jsx';
+import WorkTiles from './WorkTiles.jsx';
+
+export default function HomeScreen({ navigation }) {
+  const { t } = useTranslation('home');
+  const { tw } = useLook();
+  const dispatch = useDispatch();
+  const now = useNow();
+  const [typed, setTyped] = useState('');
+  const query = useDeferredValue(typed.trim());
+  const { tests, showMore } = useRecentTests({ query });
+  const hasFleet = useSelector(state => selectAssets(state).length > 1);
+  const refresh = useAction(() => dispatch(syncNow()));
+  const searching = typed !== '' || query !== '';
+
+  const header = (
+    <>
+      <SyncNotices />
+      <Button
+        icon={ScanLine}
+        label={t('capture:title')}
+        onPress={() => navigation.navigate('Capture')}
+        style={tw`min-h-14`}
+      />
+      {hasFleet && <WorkTiles now={now} />}
+      {(searching || tests.length > 0) && (
+        <SearchBox
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('searchHint')}
+        />
+      )}
+      {tests.length > 0 && (
+        <SectionTitle style={tw`pt-1`}>
+          {t(query ? 'matching' : 'recent')}
+        </SectionTitle>
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <HomeHeader now={now} />
+      <Screen scroll={false}>
+        <List
+          data={tests}
+          renderItem={({ item }) => <TestRow test={item} now={now} />}
+          header={header}
+          empty={<NoTests query={query} onClear={() => setTyped('')} />}
+          refreshing={refresh.busy}
+          onRefresh={refresh.run}
+          onEndReached={showMore}
+        />
+      </Screen>
+    </>
+  );
 }

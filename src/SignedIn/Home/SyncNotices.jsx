@@ -1,0 +1,58 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import Notice from '../../components/Notice.jsx';
+import ProgressBar from '../../components/ProgressBar.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useErrorText } from '../../hooks/useErrorText.js';
+import { retryFailed, selectSyncStatus } from '../../Store/syncStatus.js';
+
+export default function SyncNotices() {
+  const { t } = useTranslation('home');
+  const dispatch = useDispatch();
+  const errorText = useErrorText();
+  const { online, progress, waitingTestCount, failedCount, failure } =
+    useSelector(selectSyncStatus);
+  const retry = useAction(() => dispatch(retryFailed()));
+  return (
+    <>
+      {online === false && (
+        <Notice
+          role="status"
+          icon={WifiOff}
+          title={t('offline.title')}
+          body={
+            waitingTestCount
+              ? t('offline.waiting', { count: waitingTestCount })
+              : t('offline.nothingWaiting')
+          }
+        />
+      )}
+      {failedCount > 0 && (
+        <Notice
+          role="alert"
+          tone="bad"
+          icon={CloudAlert}
+          title={t('failed', { count: failedCount })}
+          body={errorText({ code: failure })}
+          action={{
+            label: t('common:retry'),
+            busy: retry.busy,
+            onPress: retry.run,
+          }}
+        />
+      )}
+      {progress !== null && (
+        <Notice tone="info" icon={CloudDownload} title={t('downloading')}>
+          <ProgressBar
+            label={t('downloading')}
+            progress={progress}
+            track="card"
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import Link2 from 'lucide-react-native/icons/link-2';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { readTesterCode } from '../../../rules/testerCode.js';
+import { judge } from '../../../rules/verdicts.js';
+import Notice from '../../components/Notice.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useErrorText } from '../../hooks/useErrorText.js';
+import { useSharerName } from '../../hooks/useSharerName.js';
+import { verdictWord } from '../../present/wording.js';
+import { retryFailed } from '../../Store/syncStatus.js';
+
+function DifferingScan({ scan }) {
+  const { t } = useTranslation('capture');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { batteryVerdict, sohPct } = judge(
+    readTesterCode(scan.rawCode).reading,
+  );
+  return (
+    <Notice
+      role="alert"
+      title={t('duplicate.differsTitle')}
+      body={t('duplicate.differsBody', {
+        verdict: verdictWord(t, batteryVerdict),
+        percent: format.percent(sohPct),
+      })}
+      action={{
+        label: t('duplicate.saveSeparately'),
+        onPress: () => navigation.replace('Review', scan),
+      }}
+    />
+  );
+}
+
+export default function TestNotices({ test, rescanned, differingScan }) {
+  const { t } = useTranslation('capture');
+  const dispatch = useDispatch();
+  const errorText = useErrorText();
+  const sharerName = useSharerName(test);
+  const retry = useAction(() => dispatch(retryFailed()));
+  return (
+    <>
+      {differingScan && <DifferingScan scan={differingScan} />}
+      {rescanned && (
+        <Notice
+          tone="info"
+          title={t('duplicate.title')}
+          body={t('duplicate.body')}
+        />
+      )}
+      {sharerName ? (
+        <Notice
+          tone="info"
+          icon={Link2}
+          title={t('detail.sharedBy', { name: sharerName })}
+          body={t('detail.readOnly')}
+        />
+      ) : null}
+      {test.syncState === 'failed' && (
+        <Notice
+          tone="bad"
+          title={t('detail.notBackedUp')}
+          body={errorText({ code: test.failure })}
+          action={{
+            label: t('common:retry'),
+            busy: retry.busy,
+            onPress: retry.run,
+          }}
+        />
+      )}
+    </>
+  );
+}
