@@ -1,1 +1,43 @@
-export default {};
+export default {
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  dismiss: 'Ocultar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  search: 'Buscar',
+  clearSearch: 'Borrar la búsqueda',
+  nothingMatches: 'Nada coincide con esa búsqueda.',
+  copy: 'Copiar {{what}}',
+  copied: 'Copiado',
+  pending: 'Pendiente',
+  failed: 'Fallida',
+  loading: 'Cargando',
+  tabs: {
+    home: 'Inicio',
+    assets: 'Equipos',
+    connections: 'Conexiones',
+    settings: 'Ajustes',
+  },
+  discard: {
+    title: '¿Descartar los cambios?',
+    body: 'Lo que escribiste no se ha guardado.',
+    stay: 'Seguir editando',
+    leave: 'Descartar',
+  },
+  breakdown: {
+    crash: {
+      title: 'Algo salió mal',
+      hint: 'Tus pruebas guardadas están a salvo. Reintenta, o cierra Voltmark y vuelve a abrirlo.',
+    },
+    storage: {
+      title: 'Voltmark no puede leer sus datos',
+      hint: 'No se borró nada. Desbloquea el teléfono, libera espacio si está lleno y reintenta.',
+    },
+  },
+  errors: { unexpected: 'Algo salió mal. Inténtalo de nuevo.' },
+};

@@ -66,14 +66,14 @@ export default {
     battery: {
       good: 'Gardez-la en service. Refaites un test {{interval}}.',
       ageing:
-        'Elle vieillit : prévoyez son remplacement avant les fortes chaleurs ou les grands froids.',
-      topUp: 'Sa charge est un peu basse pour une batterie AGM : complétez-la.',
+        'Elle vieillit : prévoyez son remplacement avant les fortes chaleurs ou les grands froids.',
+      topUp: 'Sa charge est un peu basse pour une batterie AGM : complétez-la.',
       tooFlat:
         'Elle est trop déchargée pour être jugée ; l’état de santé est provisoire.',
       chargeRetest:
         'Chargez-la, refaites le test et cherchez une fuite de courant.',
       shortedCell:
-        '{{volts}} est typique d’un élément en court-circuit : remplacez-la si cela persiste après la charge.',
+        '{{volts}} est typique d’un élément en court-circuit : remplacez-la si cela persiste après la charge.',
       weak: 'Elle fournit {{measured}} de ses {{rated}} CCA nominaux et peut lâcher au mauvais moment.',
       confirmAndReplace:
         'Si elle a été testée sur le véhicule, confirmez aux bornes. Puis remplacez-la.',
@@ -87,13 +87,13 @@ export default {
       fixBatteryFirst:
         'Une batterie faible ou déchargée peut en être la cause. Traitez-la d’abord, puis refaites le test de démarrage.',
       checkStarter:
-        'La batterie est bonne : vérifiez câbles, masses et intensité du démarreur. Tenez compte du froid.',
+        'La batterie est bonne : vérifiez câbles, masses et intensité du démarreur. Tenez compte du froid.',
       not_tested: 'La tension de démarrage n’a pas été mesurée.',
     },
     charging: {
       ok: 'La tension de charge est dans la plage.',
       outOfRange:
-        'Retestez, consommateurs allumés : un alternateur piloté varie normalement de {{smartFrom}} à {{smartTo}} V. Puis vérifiez courroie, connexions et régulateur.',
+        'Retestez, consommateurs allumés : un alternateur piloté varie normalement de {{smartFrom}} à {{smartTo}} V. Puis vérifiez courroie, connexions et régulateur.',
       not_tested: 'La tension de charge n’a pas été mesurée.',
     },
   },

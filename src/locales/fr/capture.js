@@ -1,1 +1,196 @@
-export default {};
+export default {
+  title: 'Nouveau test',
+  hint: 'Cadrez le code du testeur',
+  gallery: 'Galerie',
+  pickImage: 'Choisir dans la galerie',
+  takeStill: 'Prendre une photo',
+  readingPhoto: 'Lecture de l’image',
+  holdSteady: 'Ne bougez pas',
+  unreadable: 'Code illisible – recommencez',
+  torch: 'Lampe',
+  zoom: 'Zoom 2×',
+  fixedFocus:
+    'Cet appareil ne fait pas le point de près. Tenez-le à environ 30 cm.',
+  causes: {
+    not_a_tester_code: { any: 'Ce n’est pas le code d’un testeur de batterie' },
+    unknown_version: {
+      any: 'La version de code « {{value}} » n’est pas prise en charge',
+    },
+    malformed: { any: 'Le testeur a écrit une entrée sans valeur' },
+    repeated_key: { any: 'Le testeur a écrit « {{value}} » deux fois' },
+    missing_field: { any: 'Le testeur a omis une valeur : {{field}}' },
+    bad_value: {
+      any: '{{field}} : « {{value}} » n’est pas une valeur possible',
+      nominalV: 'Les batteries de {{value}} V ne sont pas prises en charge',
+      batteryType:
+        'Les batteries « {{value}} » ne sont pas prises en charge, seulement les ouvertes et les AGM',
+      ratedCca:
+        'Une valeur nominale de {{value}} CCA n’est pas prise en charge',
+      testedAt: 'La date du testeur n’existe pas. Réglez son horloge',
+    },
+  },
+  camera: {
+    denied: {
+      title: 'L’accès à la caméra est désactivé',
+      hint: 'Voltmark n’utilise la caméra que pour lire des codes et ne garde aucune image. Autorisez-la dans les réglages du téléphone.',
+    },
+    missing: {
+      title: 'Aucune caméra disponible',
+      hint: 'Cet appareil n’a pas de caméra arrière, ou une autre app l’utilise.',
+    },
+    openSettings: 'Ouvrir les réglages',
+  },
+  barcode: {
+    vin: {
+      title: 'Scanner le VIN',
+      hint: 'Voyez le montant de porte ou le tableau de bord',
+      wrongKind: 'Ce code ne contient pas de VIN',
+      typeIt: 'Ou saisissez le VIN',
+      placeholder: '17 lettres et chiffres',
+      use: 'Utiliser ce VIN',
+    },
+    battery: {
+      title: 'Scanner la batterie',
+      hint: 'Utilisez le code-barres de son étiquette',
+      wrongKind: 'Ce n’est pas un code batterie',
+      typeIt: 'Ou saisissez le code batterie',
+      placeholder: '12 ou 13 chiffres',
+      use: 'Utiliser ce code',
+    },
+  },
+  tips: {
+    title: 'Rien ne se lit ?',
+    glare: 'Inclinez le testeur pour éviter les reflets.',
+    distance: 'Reculez et utilisez le zoom 2×.',
+    focus: 'Essuyez son écran, puis touchez pour faire le point.',
+  },
+  spokenVerdicts:
+    'Batterie : {{battery}}, santé {{percent}}. Démarrage : {{starting}}. Charge : {{charging}}.',
+  samples: {
+    title: 'Codes d’exemple',
+    lead: 'Ces codes remplacent un testeur. Scannez-en un depuis un autre écran, ou touchez « Essayer ».',
+    tryIt: 'Essayer',
+    picture: 'Code QR : {{title}}',
+    notCounted:
+      'Issu d’un code d’exemple. Il ne compte jamais dans le verdict ni la tendance d’un équipement.',
+    good: {
+      title: 'Batterie saine',
+      detail: 'Les trois contrôles sont réussis.',
+    },
+    chargeRetest: {
+      title: 'Batterie déchargée',
+      detail: 'Trop peu chargée pour être jugée.',
+    },
+    replace: {
+      title: 'Batterie usée',
+      detail: 'Chargée, mais trop faible au démarrage.',
+    },
+    badCell: {
+      title: 'Batterie en panne',
+      detail: 'Sa tension s’est effondrée.',
+    },
+    startingLow: {
+      title: 'Démarrage lent',
+      detail: 'La tension chute au démarrage.',
+    },
+    chargingLow: {
+      title: 'Sous-charge',
+      detail: 'L’alternateur fournit trop peu.',
+    },
+    chargingHigh: { title: 'Surcharge', detail: 'L’alternateur fournit trop.' },
+    sixVolt: {
+      title: 'Batterie de 6 V',
+      detail: 'Chaque seuil de tension est divisé par deux.',
+    },
+    badChecksum: {
+      title: 'Code abîmé',
+      detail: 'Sa somme de contrôle est fausse : aucun test n’est créé.',
+    },
+  },
+  review: {
+    title: 'Vérifier le test',
+    saved: 'Test enregistré',
+    discardTitle: 'Abandonner ce test ?',
+    discardBody:
+      'Il n’a pas été enregistré. Il faudrait scanner le code à nouveau.',
+  },
+  edit: {
+    title: 'Modifier le test',
+    lead: 'Modifiez l’équipement ou les notes. Les mesures restent celles du testeur.',
+  },
+  notes: {
+    label: 'Notes',
+    placeholder: 'Ajouter des notes',
+    hint: 'Les notes figurent sur le rapport.',
+  },
+  attach: {
+    choose: 'Choisir l’équipement',
+    newAsset: 'Nouvel équipement',
+    addedOnSave: 'Rejoint votre parc à l’enregistrement',
+    sameBatteryCode: 'Même code batterie',
+    edit: 'Modifier le nouvel équipement',
+    remove: 'Retirer l’équipement',
+    removeCode: 'Retirer le code batterie',
+    position: 'Quelle batterie ?',
+    positionRange: 'Choisissez un numéro de 1 à {{last}}.',
+    positionMissing: 'Indiquez la batterie testée.',
+    newBatteryHint: 'Sa tendance commence à ce test',
+    checkDigit: {
+      title: 'La clé de contrôle du VIN ne correspond pas',
+      body: 'Comparez-le à l’étiquette. Vous pouvez tout de même enregistrer : seule l’Amérique du Nord impose cette clé.',
+    },
+    fields: {
+      name: 'Nom',
+      kind: 'Type',
+      make: 'Marque',
+      model: 'Modèle',
+      year: 'Année',
+      batteryCount: 'Batteries',
+    },
+  },
+  duplicate: {
+    title: 'Déjà enregistré',
+    body: 'Voici le test créé à partir de ce code.',
+    differsTitle: 'Même testeur, même heure, mesures différentes',
+    differsBody:
+      'Ci-dessous, le test déjà enregistré. Le code que vous venez de scanner indique : {{verdict}}, santé {{percent}}.',
+    saveSeparately: 'Enregistrer comme test distinct',
+  },
+  detail: {
+    title: 'Détail du test',
+    history: 'Historique de l’équipement',
+    attachHint: 'Associez-en un pour suivre son historique',
+    report: 'Rapport',
+    previewReport: 'Aperçu du PDF',
+    testedBy: 'Testé par {{name}}',
+    testedByYou: 'Testé par vous',
+    testedByMember: 'Testé par un membre de l’équipe',
+    location: 'Position',
+    sharedBy: 'Partagé par {{name}}',
+    readOnly: 'Ce test est en lecture seule.',
+    notBackedUp: 'Ce test n’a pas pu être sauvegardé',
+    backup: {
+      synced: 'sauvegardé',
+      local: 'en attente de synchronisation',
+      failed: 'sur ce téléphone seulement',
+    },
+    trend: {
+      down_one: '{{count}} point de moins depuis le {{date}}',
+      down_other: '{{count}} points de moins depuis le {{date}}',
+      up_one: '{{count}} point de plus depuis le {{date}}',
+      up_other: '{{count}} points de plus depuis le {{date}}',
+      level: 'Inchangé depuis le {{date}}',
+    },
+    deleteTitle: 'Supprimer ce test ?',
+    deleteBody:
+      'Il disparaît pour toute votre organisation, et de l’historique de son équipement.',
+    deleted: 'Test supprimé',
+    goneTitle: 'Ce test n’est plus là',
+    goneHint: 'Il a été supprimé, ou n’est plus partagé avec vous.',
+    goBack: 'Retour',
+  },
+  errors: {
+    no_code_in_photo:
+      'Aucun code de testeur dans cette image. Essayez-en une plus proche et plus nette.',
+  },
+};

@@ -1,1 +1,43 @@
-export default {};
+export default {
+  today: 'Aujourd’hui',
+  yesterday: 'Hier',
+  cancel: 'Annuler',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  dismiss: 'Masquer',
+  done: 'Terminé',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  undo: 'Annuler',
+  search: 'Rechercher',
+  clearSearch: 'Effacer la recherche',
+  nothingMatches: 'Rien ne correspond à cette recherche.',
+  copy: 'Copier : {{what}}',
+  copied: 'Copié',
+  pending: 'En attente',
+  failed: 'Échec',
+  loading: 'Chargement',
+  tabs: {
+    home: 'Accueil',
+    assets: 'Parc',
+    connections: 'Connexions',
+    settings: 'Réglages',
+  },
+  discard: {
+    title: 'Abandonner vos modifications ?',
+    body: 'Votre saisie n’a pas été enregistrée.',
+    stay: 'Continuer',
+    leave: 'Abandonner',
+  },
+  breakdown: {
+    crash: {
+      title: 'Un problème est survenu',
+      hint: 'Vos tests enregistrés sont intacts. Réessayez, ou fermez Voltmark puis rouvrez-le.',
+    },
+    storage: {
+      title: 'Voltmark ne peut pas lire ses données',
+      hint: 'Rien n’a été effacé. Déverrouillez le téléphone, libérez de l’espace s’il est plein, puis réessayez.',
+    },
+  },
+  errors: { unexpected: 'Un problème est survenu. Réessayez.' },
+};

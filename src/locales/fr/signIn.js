@@ -1,1 +1,43 @@
-export default {};
+export default {
+  tagline: 'Scannez le testeur. Connaissez la batterie.',
+  address: {
+    title: 'Se connecter',
+    lead: 'Recevez un code à 6 chiffres par e-mail. Sans mot de passe.',
+    label: 'Adresse e-mail',
+    placeholder: 'vous@example.com',
+    send: 'Envoyer le code',
+    passkey: 'Utiliser une clé d’accès',
+  },
+  code: {
+    title: 'Consultez vos e-mails',
+    lead: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
+    label: 'Code à 6 chiffres',
+    verify: 'Se connecter',
+    resend: 'Renvoyer le code',
+    resent: 'Un nouveau code est en route',
+    changeAddress: 'Changer d’adresse',
+  },
+  signedOut: {
+    signed_out: {
+      title: 'Votre session a pris fin',
+      body: 'Reconnectez-vous. Les tests en attente sont toujours sur ce téléphone.',
+    },
+    member_removed: {
+      title: 'Vous ne faites plus partie de votre organisation',
+      body: 'Elle conserve vos tests. Connectez-vous pour en créer ou en rejoindre une autre.',
+    },
+  },
+  organization: {
+    title: 'Créer ou rejoindre une organisation',
+    lead: 'Elle regroupe vos tests et équipements. Une personne suffit.',
+    name: 'Nom de l’organisation',
+    namePlaceholder: 'Votre atelier, flotte ou nom',
+    create: 'Créer l’organisation',
+    invite: 'Code d’invitation',
+    invitePlaceholder: '8 caractères',
+    join: 'Rejoindre l’organisation',
+    signedInAs: 'Compte : {{email}}',
+    signOut: 'Se déconnecter',
+    deleteAccount: 'Supprimer le compte',
+  },
+};
