@@ -114,7 +114,7 @@ function readBody(body) {
       return unsupported('malformed');
     }
     const key = parts[index].slice(0, equals);
-    if (values.has(key)) {
+    if (values.has(key) || key === 'ck') {
       return unsupported('repeated_key', { value: key });
     }
     values.set(key, parts[index].slice(equals + 1));

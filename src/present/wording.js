@@ -32,9 +32,7 @@ export function vehicleText({ year, make, model }) {
 // "Battery 2", or null where the asset has only one.
 export function positionText(t, test, asset) {
   const position = positionOf(test);
-  // A shared asset comes without its number of batteries.
-  const several = asset?.sharedBy ? test.position : asset?.batteryCount > 1;
-  return asset && (several || position > 1)
+  return asset && (asset.batteryCount > 1 || position > 1)
     ? t('battery:position', { position })
     : null;
 }
