@@ -42,6 +42,7 @@ async function buildBundle(platform) {
         '--minify=false',
         `--bundle-output=${script}`,
         `--sourcemap-output=${sourceMap}`,
+        `--assets-dest=${path.join(OUTPUT, platform)}`,
       ],
       {
         env: { ...process.env, VOLTMARK_API_URL: API_URL },
