@@ -1,3 +1,101 @@
-export default function RoundScreen() {
-  return null;
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import Scanner from '../../components/Scanner.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useAssetOrLeave } from '../../hooks/useAssetOrLeave.js';
+import { selectRoundSteps } from '../../Store/rounds.js';
+import BatteryPicker from './BatteryPicker.jsx';
+import RoundProgress from './RoundProgress.jsx';
+import { useRound } from './useRound.js';
+
+function Round({ asset, navigation }) {
+  const { t } = useTranslation('fleet');
+  const { tw } = useLook();
+  const store = useStore();
+  const [choosing, setChoosing] = useState(false);
+  const round = useRound(asset.id, { held: choosing });
+  const { position, batteries, scans, testedCount } = round.progress;
+
+  const finish = useCallback(() => {
+    const steps = selectRoundSteps(store.getState(), asset.id);
+    navigation.replace('RoundSummary', { assetId: asset.id, steps });
+  }, [navigation, store, asset.id]);
+
+  useEffect(() => {
+    if (position === null) {
+      finish();
+    }
+  }, [position, finish]);
+
+  const lastPosition = scans.at(-1)?.position;
+  const isRetest = Boolean(batteries[position - 1]?.test);
+  const controls = [
+    {
+      label: t('round.retest'),
+      disabled: !lastPosition || lastPosition === position,
+      onPress: () => round.goTo(lastPosition),
+    },
+    { label: t(isRetest ? 'round.keep' : 'round.skip'), onPress: round.skip },
+    { label: t('round.finish'), disabled: !testedCount, onPress: finish },
+  ];
+
+  return (
+    <>
+      <Scanner
+        kind="tester"
+        title={t(isRetest ? 'round.retestTitle' : 'round.title', {
+          position: position ?? batteries.length,
+          all: batteries.length,
+        })}
+        hint={asset.name}
+        status={round.status}
+        onCodes={round.onCodes}
+        onClose={() => navigation.goBack()}
+      >
+        <View style={tw`gap-2`}>
+          <ErrorNotice error={round.error} onRetry={round.retry} />
+          {round.saveSameReadings ? (
+            <Button
+              icon={CopyPlus}
+              variant="onCamera"
+              label={t('round.sameReadings')}
+              onPress={round.saveSameReadings}
+            />
+          ) : null}
+          <RoundProgress
+            progress={round.progress}
+            onPress={() => setChoosing(true)}
+          />
+          <View style={tw`flex-row flex-wrap gap-2`}>
+            {controls.map((control, index) => (
+              <Button
+                key={index}
+                variant="onCamera"
+                style={tw`min-w-[30%] grow`}
+                {...control}
+              />
+            ))}
+          </View>
+        </View>
+      </Scanner>
+      {choosing && (
+        <BatteryPicker
+          batteries={batteries}
+          value={position}
+          onPick={round.goTo}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export default function RoundScreen({ route, navigation }) {
+  const asset = useAssetOrLeave(route.params.assetId);
+  return asset ? <Round asset={asset} navigation={navigation} /> : null;
 }

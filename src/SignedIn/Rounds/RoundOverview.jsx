@@ -1,0 +1,84 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { assetStanding, positionOf } from '../../../rules/history.js';
+import Card from '../../components/Card.jsx';
+import ChosenTest from '../../components/charts/ChosenTest.jsx';
+import HealthBars from '../../components/charts/HealthBars.jsx';
+import { VERDICT_ICONS } from '../../components/icons.js';
+import SectionTitle from '../../components/SectionTitle.jsx';
+import StatTile from '../../components/StatTile.jsx';
+import Text from '../../components/Text.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { VERDICT_TONES } from '../../look/tokens.js';
+import { MOST_LINES } from '../../present/chartGeometry.js';
+
+const TILES = [
+  { verdict: 'good', labelKey: 'battery:verdicts.good' },
+  { verdict: 'charge_retest', labelKey: 'work.retest.title' },
+  { verdict: 'replace', labelKey: 'work.replace.title' },
+];
+
+function RoundBars({ standing }) {
+  const { t } = useTranslation('fleet');
+  const [tapped, setTapped] = useState(null);
+  const weakest = positionOf(standing.weakest);
+  const position = tapped ?? weakest;
+  return (
+    <Card>
+      <SectionTitle>{t('battery:stateOfHealth')}</SectionTitle>
+      <HealthBars standing={standing} chosen={position} onChoose={setTapped} />
+      <ChosenTest
+        test={standing.latest[position - 1]}
+        title={t(position === weakest ? 'chart.weakest' : 'battery:position', {
+          position,
+        })}
+      />
+    </Card>
+  );
+}
+
+export default function RoundOverview({ asset, progress }) {
+  const { t } = useTranslation('fleet');
+  const { tw } = useLook();
+  const tests = useMemo(
+    () => progress.batteries.map(({ test }) => test).filter(Boolean),
+    [progress],
+  );
+  const standing = useMemo(() => assetStanding(asset, tests), [asset, tests]);
+  return (
+    <>
+      <View>
+        <Text size="xl" weight="bold">
+          {asset.name}
+        </Text>
+        <Text color="muted">
+          {t('summary.tested', {
+            tested: tests.length,
+            all: asset.batteryCount,
+          })}
+        </Text>
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {TILES.map(({ verdict, labelKey }) => {
+          const tone = VERDICT_TONES[verdict];
+          const count = tests.filter(
+            test => VERDICT_TONES[test.batteryVerdict] === tone,
+          ).length;
+          return (
+            <StatTile
+              key={verdict}
+              tone={count ? tone : 'neutral'}
+              icon={VERDICT_ICONS[verdict]}
+              figure={count}
+              label={t(labelKey)}
+            />
+          );
+        })}
+      </View>
+      {asset.batteryCount > MOST_LINES && standing.weakest && (
+        <RoundBars standing={standing} />
+      )}
+    </>
+  );
+}

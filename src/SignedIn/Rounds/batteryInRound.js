@@ -1,0 +1,16 @@
+import { VERDICT_ICONS } from '../../components/icons.js';
+import { VERDICT_TONES } from '../../look/tokens.js';
+import { verdictWord } from '../../present/wording.js';
+
+// How one battery of a round looks in a row.
+export function batteryInRound(t, format, { position, test, skipped }) {
+  const verdict = test?.batteryVerdict ?? 'not_tested';
+  const word =
+    skipped && !test ? t('fleet:round.skipped') : verdictWord(t, verdict);
+  return {
+    title: t('battery:position', { position }),
+    subtitle: test ? `${word} · ${format.percent(test.sohPct)}` : word,
+    icon: VERDICT_ICONS[verdict],
+    tone: VERDICT_TONES[verdict],
+  };
+}

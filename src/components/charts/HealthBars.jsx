@@ -1,0 +1,73 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { G, Path, Rect } from 'react-native-svg';
+import { positionOf } from '../../../rules/history.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { VERDICT_TONES } from '../../look/tokens.js';
+import { healthBars, nearestBar } from '../../present/chartGeometry.js';
+import ChartCanvas from './ChartCanvas.jsx';
+import ChartLabel from './ChartLabel.jsx';
+
+const HEIGHT = 168;
+const QUIET_OPACITY = 0.4;
+
+function Bar({ bar, plot, chosen }) {
+  const { colors, tones } = useLook();
+  const { test, x, width, centre } = bar;
+  const y = test ? bar.y : plot.top;
+  const isQuiet = test?.batteryVerdict === 'good' && !bar.isWeakest && !chosen;
+  return (
+    <G>
+      <Rect
+        x={x}
+        y={y}
+        width={width}
+        height={plot.bottom - y}
+        rx={Math.min(3, width / 2)}
+        fill={
+          test ? tones[VERDICT_TONES[test.batteryVerdict]].ink : colors.well
+        }
+        opacity={isQuiet ? QUIET_OPACITY : 1}
+      />
+      {chosen && <Path d={`M${centre} ${y - 3}l-5 -7h10z`} fill={colors.ink} />}
+    </G>
+  );
+}
+
+// Each battery's latest health, from an assetStanding() that has a test. `chosen` is a position.
+export default function HealthBars({ standing, chosen, onChoose }) {
+  const { t } = useTranslation('fleet');
+  const format = useFormat();
+  const layOut = useCallback(size => healthBars(standing, size), [standing]);
+
+  const draw = ({ plot, bars, positionTicks }) => [
+    ...bars.map(bar => (
+      <Bar
+        key={bar.position}
+        bar={bar}
+        plot={plot}
+        chosen={bar.position === chosen}
+      />
+    )),
+    ...positionTicks.map(({ position, x }) => (
+      <ChartLabel key={`tick${position}`} x={x} y={HEIGHT - 6}>
+        {position}
+      </ChartLabel>
+    )),
+  ];
+
+  return (
+    <ChartCanvas
+      height={HEIGHT}
+      label={t('chart.barsLabel', {
+        all: standing.latest.length,
+        position: positionOf(standing.weakest),
+        percent: format.percent(standing.weakest.sohPct),
+      })}
+      layOut={layOut}
+      draw={draw}
+      onTap={(chart, x) => onChoose(nearestBar(chart, x).position)}
+    />
+  );
+}
