@@ -19,8 +19,8 @@ export function accountDeletionOutcome(member, team) {
   if (!member) {
     return 'accountOnly';
   }
-  if (activeOthers(member, team).length === 0) {
-    return 'endsOrganization';
+  if (!isOnlyAdmin(member, team)) {
+    return 'leavesOrganization';
   }
-  return isOnlyAdmin(member, team) ? 'blocked' : 'leavesOrganization';
+  return activeOthers(member, team).length > 0 ? 'blocked' : 'endsOrganization';
 }

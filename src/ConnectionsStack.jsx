@@ -1,3 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLook } from './context/LookContext.jsx';
+import ConnectionsScreen from './SignedIn/Connections/ConnectionsScreen.jsx';
+import SharedTestsScreen from './SignedIn/Connections/SharedTestsScreen.jsx';
+
+const Stack = createNativeStackNavigator();
+
 export default function ConnectionsStack() {
-  return null;
+  const { stackOptions } = useLook();
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Connections" component={ConnectionsScreen} />
+      <Stack.Screen name="SharedTests" component={SharedTestsScreen} />
+    </Stack.Navigator>
+  );
 }

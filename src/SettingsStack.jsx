@@ -1,3 +1,20 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLook } from './context/LookContext.jsx';
+import { useIsAdmin } from './hooks/useIsAdmin.js';
+import PasskeysScreen from './SignedIn/Settings/PasskeysScreen.jsx';
+import SettingsScreen from './SignedIn/Settings/SettingsScreen.jsx';
+import TeamScreen from './SignedIn/Team/TeamScreen.jsx';
+
+const Stack = createNativeStackNavigator();
+
 export default function SettingsStack() {
-  return null;
+  const { stackOptions } = useLook();
+  const admin = useIsAdmin();
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      {admin && <Stack.Screen name="Team" component={TeamScreen} />}
+    </Stack.Navigator>
+  );
 }

@@ -2,6 +2,7 @@ import account from './account.js';
 import battery from './battery.js';
 import capture from './capture.js';
 import common from './common.js';
+import connections from './connections.js';
 import csv from './csv.js';
 import device from './device.js';
 import fleet from './fleet.js';
@@ -11,12 +12,14 @@ import records from './records.js';
 import report from './report.js';
 import signIn from './signIn.js';
 import sync from './sync.js';
+import team from './team.js';
 
 export default {
   account,
   battery,
   capture,
   common,
+  connections,
   csv,
   device,
   fleet,
@@ -26,4 +29,5 @@ export default {
   report,
   signIn,
   sync,
+  team,
 };

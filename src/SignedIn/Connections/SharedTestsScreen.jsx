@@ -1,0 +1,133 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Link2 from 'lucide-react-native/icons/link-2';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import EmptyState from '../../components/EmptyState.jsx';
+import List from '../../components/List.jsx';
+import MenuRow from '../../components/MenuRow.jsx';
+import Screen from '../../components/Screen.jsx';
+import SearchBox from '../../components/SearchBox.jsx';
+import SectionTitle from '../../components/SectionTitle.jsx';
+import TestRow from '../../components/TestRow.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { selectConnectionById } from '../../Store/connections.js';
+import { syncNow } from '../../Store/syncStatus.js';
+import { selectRecentTests } from '../../Store/tests.js';
+import ConnectionDialog from './ConnectionDialog.jsx';
+
+const PAGE_SIZE = 100;
+
+const renderTest = ({ item }) => <TestRow test={item} />;
+
+function SharedTests({ connection, onRevoke }) {
+  const { t } = useTranslation('connections');
+  const { tw } = useLook();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const admin = useIsAdmin();
+  const [query, setQuery] = useState('');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const tests = useSelector(state =>
+    selectRecentTests(state, { sharedBy: connection.id, query, limit }),
+  );
+  const refresh = useAction(() => dispatch(syncNow()));
+  const name = connection.organizationName;
+  const whyEmpty = query ? 'noMatch' : 'noTests';
+
+  return (
+    <List
+      data={tests}
+      renderItem={renderTest}
+      onEndReached={() => setLimit(tests.length + PAGE_SIZE)}
+      refreshing={refresh.busy}
+      onRefresh={refresh.run}
+      header={
+        <>
+          <Card flush>
+            <MenuRow
+              icon={Link2}
+              tone="good"
+              title={name}
+              subtitle={t('since', {
+                date: format.date(connection.acceptedAt),
+              })}
+            />
+            {admin && (
+              <Button
+                variant="dangerOutline"
+                icon={Unlink}
+                label={t('revoke.action')}
+                onPress={onRevoke}
+                style={tw`mx-4 mb-3 mt-1`}
+              />
+            )}
+          </Card>
+          {(query !== '' || tests.length > 0) && (
+            <>
+              <SearchBox
+                value={query}
+                onChangeText={setQuery}
+                placeholder={t('tests.search')}
+              />
+              <SectionTitle>{t('tests.heading')}</SectionTitle>
+            </>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          icon={query ? SearchX : ClipboardList}
+          title={t(`tests.${whyEmpty}.title`)}
+          hint={t(`tests.${whyEmpty}.hint`, { name })}
+        />
+      }
+    />
+  );
+}
+
+export default function SharedTestsScreen({ navigation, route }) {
+  const { t } = useTranslation('connections');
+  const connection = useSelector(state =>
+    selectConnectionById(state, route.params.connectionId),
+  );
+  const [revoking, setRevoking] = useState(null);
+  const leave = () => navigation.popTo('Connections');
+  useHeader({ title: t('tests.title') });
+
+  return (
+    <Screen scroll={!connection}>
+      {connection ? (
+        <SharedTests
+          connection={connection}
+          onRevoke={() => setRevoking(connection)}
+        />
+      ) : (
+        <EmptyState
+          icon={Unlink}
+          tone="neutral"
+          title={t('ended.title')}
+          hint={t('ended.hint')}
+        >
+          <Button label={t('ended.action')} onPress={leave} />
+        </EmptyState>
+      )}
+      {revoking && (
+        <ConnectionDialog
+          step="revoke"
+          connection={revoking}
+          onDone={leave}
+          onClose={() => setRevoking(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { DAY_MS } from '../../../rules/history.js';
+import { kindIcon } from '../../components/icons.js';
+import Pill from '../../components/Pill.jsx';
+import RecordRow from '../../components/RecordRow.jsx';
+import Text from '../../components/Text.jsx';
+import VerdictPill from '../../components/VerdictPill.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { selectPreferences } from '../../Store/preferences.js';
+import { selectOrganization } from '../../Store/session.js';
+
+const EXAMPLE_HEALTH_PCT = 87;
+
+// A test saved today, under the chosen theme, interval and location setting.
+export default function LivePreview() {
+  const { t } = useTranslation('account');
+  const { tw } = useLook();
+  const format = useFormat();
+  const { stampLocation } = useSelector(selectPreferences);
+  const { testIntervalDays } = useSelector(selectOrganization);
+  const date = format.date(Date.now() + testIntervalDays * DAY_MS);
+  return (
+    <View
+      role="group"
+      aria-label={t('preview.title')}
+      style={tw`gap-2 rounded-xl border border-dashed border-edge bg-page p-2`}
+    >
+      <Text size="xs" weight="medium" color="muted" style={tw`px-1`}>
+        {t('preview.title')}
+      </Text>
+      <RecordRow
+        icon={kindIcon('car')}
+        tone="good"
+        title={t('preview.asset')}
+        detail={t('battery:healthFigure', {
+          percent: format.percent(EXAMPLE_HEALTH_PCT),
+        })}
+        pill={<VerdictPill verdict="good" />}
+      >
+        <Pill icon={CalendarClock} label={t('preview.due', { date })} />
+        {stampLocation && (
+          <Pill icon={MapPin} tone="info" label={t('preview.located')} />
+        )}
+      </RecordRow>
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import Trash from 'lucide-react-native/icons/trash';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button.jsx';
+import Card from '../../components/Card.jsx';
+import DeleteAccountDialog from '../../components/DeleteAccountDialog.jsx';
+import MenuRow from '../../components/MenuRow.jsx';
+import Screen from '../../components/Screen.jsx';
+import SectionTitle from '../../components/SectionTitle.jsx';
+import SignOutDialog from '../../components/SignOutDialog.jsx';
+import Text from '../../components/Text.jsx';
+import { useDevice } from '../../context/DeviceContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import BackupCard from './BackupCard.jsx';
+import LocationRow from './LocationRow.jsx';
+import ProfileCard from './ProfileCard.jsx';
+import TestIntervalRow from './TestIntervalRow.jsx';
+import ThemeChoice from './ThemeChoice.jsx';
+
+function Section({ title, children }) {
+  const { tw } = useLook();
+  return (
+    <>
+      <SectionTitle style={tw`pt-2`}>{title}</SectionTitle>
+      <Card flush>{children}</Card>
+    </>
+  );
+}
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation('account');
+  const { tw } = useLook();
+  const { version } = useDevice().about;
+  const admin = useIsAdmin();
+  const [dialog, setDialog] = useState(null);
+  const closeDialog = () => setDialog(null);
+  useHeader({ title: t('common:tabs.settings') });
+
+  return (
+    <Screen>
+      <ProfileCard />
+      <BackupCard />
+
+      <Section title={t('settings.organization')}>
+        {admin && (
+          <MenuRow
+            icon={Users}
+            title={t('team:title')}
+            subtitle={t('settings.teamHint')}
+            onPress={() => navigation.navigate('Team')}
+          />
+        )}
+        <MenuRow
+          icon={FileText}
+          title={t('settings.reportHeader')}
+          subtitle={t('settings.reportHeaderHint')}
+          onPress={() => navigation.navigate('ReportHeader')}
+        />
+        <TestIntervalRow />
+      </Section>
+
+      <Section title={t('settings.testing')}>
+        <LocationRow />
+        <MenuRow
+          icon={QrCode}
+          title={t('settings.samples')}
+          subtitle={t('settings.samplesHint')}
+          onPress={() => navigation.navigate('SampleCodes')}
+        />
+      </Section>
+
+      <Section title={t('theme.title')}>
+        <ThemeChoice />
+      </Section>
+
+      <Section title={t('settings.account')}>
+        <MenuRow
+          icon={KeyRound}
+          title={t('passkeys.title')}
+          subtitle={t('settings.passkeysHint')}
+          onPress={() => navigation.navigate('Passkeys')}
+        />
+        <MenuRow
+          icon={Trash}
+          tone="bad"
+          title={t('deletion.action')}
+          subtitle={t('settings.deletionHint')}
+          onPress={() => setDialog('delete')}
+        />
+      </Section>
+
+      <Button
+        variant="danger"
+        icon={LogOut}
+        label={t('signOut.action')}
+        onPress={() => setDialog('signOut')}
+        style={tw`mt-2`}
+      />
+      <Text size="xs" color="muted" style={tw`text-center`}>
+        {t('settings.version', { version })}
+      </Text>
+
+      <SignOutDialog visible={dialog === 'signOut'} onClose={closeDialog} />
+      <DeleteAccountDialog
+        visible={dialog === 'delete'}
+        onOpenTeam={() => navigation.navigate('Team')}
+        onClose={closeDialog}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { readTestInterval } from '../../../rules/accounts.js';
+import Button from '../../components/Button.jsx';
+import Chips from '../../components/Chips.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import FormField from '../../components/FormField.jsx';
+import MenuRow from '../../components/MenuRow.jsx';
+import Sheet from '../../components/Sheet.jsx';
+import Text from '../../components/Text.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { selectOrganization, updateOrganization } from '../../Store/session.js';
+
+const USUAL_INTERVALS = [30, 90, 180, 365];
+
+// The form outlives the sheet, so closing it keeps what was typed.
+export default function TestIntervalRow() {
+  const { t } = useTranslation('account');
+  const dispatch = useDispatch();
+  const admin = useIsAdmin();
+  const { testIntervalDays } = useSelector(selectOrganization);
+  const [editing, setEditing] = useState(false);
+  const { control, handleSubmit, setValue } = useForm({
+    values: { days: String(testIntervalDays) },
+  });
+  const typed = useWatch({ control, name: 'days' });
+
+  const save = useAction(
+    handleSubmit(async ({ days }) => {
+      await dispatch(
+        updateOrganization({ testIntervalDays: readTestInterval(days).value }),
+      );
+      setEditing(false);
+    }),
+  );
+
+  function open() {
+    save.clearError();
+    setEditing(true);
+  }
+
+  return (
+    <>
+      <MenuRow
+        icon={CalendarClock}
+        title={t('interval.title')}
+        subtitle={[
+          t('interval.every', { count: testIntervalDays }),
+          !admin && t('interval.setByAdmin'),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+        onPress={admin ? open : undefined}
+      />
+      <Sheet
+        visible={editing}
+        title={t('interval.title')}
+        onClose={() => save.busy || setEditing(false)}
+      >
+        <Text color="muted">{t('interval.lead')}</Text>
+        <Chips
+          scroll
+          label={t('interval.usual')}
+          options={USUAL_INTERVALS.map(count => ({
+            value: String(count),
+            label: t('interval.days', { count }),
+          }))}
+          value={typed}
+          onChange={days => setValue('days', days, { shouldValidate: true })}
+        />
+        <FormField
+          control={control}
+          name="days"
+          rule={readTestInterval}
+          label={t('interval.label')}
+          inputMode="numeric"
+          enterKeyHint="done"
+          onSubmitEditing={() => save.run()}
+        />
+        <ErrorNotice error={save.error} />
+        <Button label={t('common:save')} busy={save.busy} onPress={save.run} />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import Ticket from 'lucide-react-native/icons/ticket';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { isAdmin, isOnlyAdmin } from '../../../rules/roles.js';
+import Dialog from '../../components/Dialog.jsx';
+import MenuRow from '../../components/MenuRow.jsx';
+import Notice from '../../components/Notice.jsx';
+import Sheet from '../../components/Sheet.jsx';
+import Text from '../../components/Text.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useToast } from '../../context/ToastContext.jsx';
+import { selectMember, selectMembers } from '../../Store/session.js';
+import { changeRole, removeMember } from '../../Store/team.js';
+import { ROLE_LOOKS } from './roleLooks.js';
+
+const CHANGES = {
+  promote: { ...ROLE_LOOKS.admin, thunk: id => changeRole(id, 'admin') },
+  demote: {
+    ...ROLE_LOOKS.technician,
+    thunk: id => changeRole(id, 'technician'),
+  },
+  stepDown: {
+    ...ROLE_LOOKS.technician,
+    thunk: id => changeRole(id, 'technician'),
+  },
+  remove: { icon: UserMinus, tone: 'bad', thunk: removeMember },
+};
+
+function changesFor(member, me, team) {
+  if (member.id !== me?.id) {
+    return [isAdmin(member) ? 'demote' : 'promote', 'remove'];
+  }
+  return isOnlyAdmin(member, team) ? [] : ['stepDown'];
+}
+
+// Lists what can be done to a member, and gives way to a dialog that confirms the choice.
+export default function MemberSheet({ member, onChanged, onClose }) {
+  const { t } = useTranslation('team');
+  const { tw } = useLook();
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const toast = useToast();
+  const changes = changesFor(
+    member,
+    useSelector(selectMember),
+    useSelector(selectMembers),
+  );
+  const [chosen, setChosen] = useState(null);
+  const name = member.displayName ?? member.email;
+
+  async function confirm() {
+    await dispatch(CHANGES[chosen].thunk(member.id));
+    // Stepping down closes Team, so there is nothing to load again.
+    if (chosen !== 'stepDown') {
+      await onChanged();
+    }
+    toast({ message: t(`${chosen}.done`, { name }) });
+  }
+
+  return chosen ? (
+    <Dialog
+      visible
+      icon={CHANGES[chosen].icon}
+      tone={CHANGES[chosen].tone}
+      title={t(`${chosen}.title`)}
+      body={t(`${chosen}.body`, { name })}
+      confirmLabel={t(`${chosen}.confirm`)}
+      onConfirm={confirm}
+      onClose={onClose}
+    >
+      {isAdmin(member) && <Notice icon={Ticket} title={t('invitesEnd')} />}
+    </Dialog>
+  ) : (
+    <Sheet
+      visible
+      title={member.displayName ?? t(`account:roles.${member.role}`)}
+      onClose={onClose}
+    >
+      <View>
+        <Text size="md" weight="medium">
+          {member.email}
+        </Text>
+        <Text color="muted">
+          {t('joined', { date: format.date(member.joinedAt) })}
+        </Text>
+      </View>
+      {changes.length === 0 ? (
+        <Notice
+          tone="info"
+          icon={ROLE_LOOKS.admin.icon}
+          title={t('onlyAdmin.title')}
+          body={t('onlyAdmin.body')}
+        />
+      ) : (
+        <View style={tw`-mx-4 border-t border-line pt-2`}>
+          {changes.map(change => (
+            <MenuRow
+              key={change}
+              icon={CHANGES[change].icon}
+              tone={CHANGES[change].tone}
+              title={t(`${change}.action`)}
+              subtitle={t(`${change}.hint`)}
+              onPress={() => setChosen(change)}
+            />
+          ))}
+        </View>
+      )}
+    </Sheet>
+  );
+}

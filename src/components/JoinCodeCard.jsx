@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { spaceJoinCode } from '../../rules/joinCodes.js';
+import { useLook } from '../context/LookContext.jsx';
+import CopyButton from './CopyButton.jsx';
+import Gradient from './Gradient.jsx';
+import Text from './Text.jsx';
+
+// An invite or connection code, large enough to read across a counter. Children are more buttons.
+export default function JoinCodeCard({ label, code, what, hint, children }) {
+  const { tw } = useLook();
+  return (
+    <Gradient tone="info" style={tw`rounded-2xl`}>
+      <View style={tw`gap-2 p-4`}>
+        <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+          <View style={tw`shrink gap-0.5`}>
+            <Text
+              size="xs"
+              weight="semibold"
+              color="white"
+              style={tw`uppercase tracking-[0.6px]`}
+            >
+              {label}
+            </Text>
+            <Text size="verdict" weight="bold" color="white">
+              {spaceJoinCode(code)}
+            </Text>
+          </View>
+          <View style={tw`flex-row gap-2`}>
+            <CopyButton
+              text={code}
+              what={what}
+              color="white"
+              style={tw`bg-glass`}
+            />
+            {children}
+          </View>
+        </View>
+        <Text color="white">{hint}</Text>
+      </View>
+    </Gradient>
+  );
+}

@@ -1,0 +1,102 @@
+import { LIMITS } from '../../../rules/limits.js';
+
+export default {
+  code: {
+    label: 'Your connection code',
+    what: 'connection code',
+    hint: 'Another organization needs it to send you a request.',
+    share: 'Share connection code',
+    message:
+      'To share battery tests with {{name}} on Voltmark, open Connections and enter the code {{code}}.',
+  },
+  groups: { incoming: 'Requests', accepted: 'Connected', outgoing: 'Sent' },
+  waiting: {
+    incoming: 'Wants to share tests with you',
+    outgoing: 'Waiting for their answer',
+    admin: 'Waiting for your admin’s answer',
+  },
+  since: 'Sharing tests since {{date}}',
+  empty: {
+    title: 'No connections yet',
+    hint: 'Connect with a customer or a service provider to see each other’s new tests.',
+    technicianHint:
+      'An admin can connect with another organization, so that you see each other’s new tests.',
+  },
+  shared: {
+    title: 'Shared both ways, read-only',
+    body: 'Every test saved once you’re connected, with its asset’s name, kind, VIN, make, model, year and battery code.',
+  },
+  private: {
+    title: 'Never shared',
+    body: 'Earlier tests, notes, locations, members’ names and e-mail addresses.',
+  },
+  request: {
+    open: 'New connection',
+    label: 'Their connection code',
+    hint: '10 characters, at the top of their Connections tab.',
+    send: 'Send request',
+    done: 'Request sent to {{name}}',
+  },
+  accept: {
+    action: 'Accept',
+    title: 'Connect with {{name}}?',
+    body: 'Either side can revoke it at any time.',
+    confirm: 'Connect',
+    done: 'Connected with {{name}}',
+  },
+  decline: {
+    action: 'Decline',
+    title: 'Decline this request?',
+    body: 'Nothing will be shared with {{name}}. They can ask again.',
+    confirm: 'Decline',
+    done: 'Request declined',
+  },
+  withdraw: {
+    action: 'Withdraw request',
+    title: 'Withdraw your request?',
+    body: '{{name}} will no longer see it. Nothing has been shared.',
+    confirm: 'Withdraw',
+    done: 'Request withdrawn',
+  },
+  revoke: {
+    action: 'Revoke connection',
+    title: 'Revoke this connection?',
+    body: 'You and {{name}} will stop seeing each other’s tests, including those already shared. Connecting again won’t bring them back.',
+    confirm: 'Revoke',
+    done: 'Connection revoked',
+  },
+  tests: {
+    title: 'Shared tests',
+    heading: 'Their tests · read-only',
+    search: 'VIN, battery code or asset name',
+    noTests: {
+      title: 'Nothing shared yet',
+      hint: 'Tests that {{name}} saves from now on will appear here and on Home.',
+    },
+    noMatch: {
+      title: 'No tests match',
+      hint: 'Try part of a VIN, a battery code or an asset’s name.',
+    },
+  },
+  ended: {
+    title: 'This connection has ended',
+    hint: 'You no longer see each other’s tests.',
+    action: 'Back to Connections',
+  },
+  errors: {
+    connection_code_length: 'A connection code has 10 letters and digits.',
+    connection_code_is_invite_code:
+      'That has 8 characters, like an invite code. A connection code has 10.',
+    connection_code_not_found:
+      'No organization has that code. Check it with them.',
+    own_connection_code:
+      'That’s your own code. Enter the other organization’s.',
+    already_connected: 'You’re already connected with that organization.',
+    request_already_sent: 'You already sent them a request.',
+    request_already_received:
+      'They already sent you a request. Accept it under Requests.',
+    too_many_connections: `An organization can have ${LIMITS.connections} connections, and one of you has that many.`,
+    connection_changed: 'That request was already answered or withdrawn.',
+    connection_not_found: 'That organization no longer exists.',
+  },
+};

@@ -1,0 +1,81 @@
+export default {
+  title: 'Team',
+  unavailable: 'Can’t load your team',
+  members_one: '{{count}} member',
+  members_other: '{{count}} members',
+  joined: 'Joined {{date}}',
+  you: 'You',
+  alone: {
+    title: 'It’s just you so far',
+    hint: 'Invite a technician, and you’ll both see the same assets and tests.',
+  },
+  onlyAdmin: {
+    title: 'You’re the only admin',
+    body: 'To step down, make another member an admin first.',
+  },
+  invitesEnd: 'Any open invites will be cancelled.',
+  promote: {
+    action: 'Make admin',
+    hint: 'Manages the team and connections',
+    title: 'Make this member an admin?',
+    body: '{{name}} will be able to manage the team and connections, and to edit or delete any test.',
+    confirm: 'Change role',
+    done: '{{name}} is now an admin',
+  },
+  demote: {
+    action: 'Make technician',
+    hint: 'Sees every test, and changes only their own',
+    title: 'Make this admin a technician?',
+    body: '{{name}} will no longer manage the team or connections, and can change only their own tests.',
+    confirm: 'Change role',
+    done: '{{name}} is now a technician',
+  },
+  stepDown: {
+    action: 'Step down',
+    hint: 'Stay in the team as a technician',
+    title: 'Step down as admin?',
+    body: 'You’ll no longer manage the team or connections. Only another admin can give you the role back.',
+    confirm: 'Step down',
+    done: 'You’re now a technician',
+  },
+  remove: {
+    action: 'Remove from team',
+    hint: 'Their tests stay with you',
+    title: 'Remove this member?',
+    body: '{{name}} will be signed out at their next sync. The tests they have backed up stay with you.',
+    confirm: 'Remove',
+    done: '{{name}} was removed',
+  },
+  invite: {
+    create: 'Invite a technician',
+    label: 'Invite code',
+    what: 'invite code',
+    open_one: '{{count}} open invite',
+    open_other: '{{count}} open invites',
+    expires: 'Expires {{date}}',
+    lifetime: 'Works once, until {{date}}',
+    steps:
+      'They sign in to Voltmark with their own e-mail address, then enter this code to join {{name}}.',
+    message:
+      'Join {{name}} on Voltmark. Sign in with your e-mail address, then enter the invite code {{code}}. It works once, until {{date}}.',
+    share: 'Share invite',
+    cancel: 'Cancel invite',
+    cancelled: 'Invite cancelled',
+  },
+  errors: {
+    invite_code_length: 'An invite code has 8 letters and digits.',
+    invite_code_is_connection_code:
+      'That looks like a connection code. Ask an admin for an invite code, which has 8 characters.',
+    join_code_characters:
+      'Check the code. It has only letters and digits, and never 0, 1, I, L or O.',
+    invite_not_found:
+      'That invite is mistyped, used or expired. An admin can make a new one.',
+    too_many_invites: 'Cancel an open invite before you make another.',
+    already_in_organization: 'You already belong to an organization.',
+    no_organization: 'Create or join an organization first.',
+    admin_only: 'Only an admin can do this.',
+    last_admin: 'Make another member an admin first.',
+    member_not_found: 'That member is no longer in the team.',
+    member_removed: 'An admin removed you from the team.',
+  },
+};
