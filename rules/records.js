@@ -108,7 +108,8 @@ export const ASSET_FIELDS = {
 export const TEST_FIELDS = {
   rawCode: readRawCode,
   createdAt: readTime,
-  assetId: optional(readId),
+  // A test is never refused over its asset.
+  assetId: value => accepted(readId(value).value ?? null),
   position: optional(wholeNumberIn(1, LIMITS.batteryCount, 'position_invalid')),
   newBattery: optional(readFlag, false),
   batteryCode: ASSET_FIELDS.batteryCode,

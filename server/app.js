@@ -8,6 +8,7 @@ import { healthRoutes } from './routes/health.js';
 import { organizationRoutes } from './routes/organization.js';
 import { connectionRoutes } from './routes/connections.js';
 import { passkeyRoutes } from './routes/passkeys.js';
+import { syncRoutes } from './routes/sync.js';
 import { teamRoutes } from './routes/team.js';
 
 const ROUTES = [
@@ -18,6 +19,7 @@ const ROUTES = [
   organizationRoutes,
   teamRoutes,
   connectionRoutes,
+  syncRoutes,
 ];
 
 function forbidCaching(_request, response, next) {

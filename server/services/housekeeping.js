@@ -8,6 +8,7 @@ import {
 } from '../db/schema/accounts.js';
 import { invites } from '../db/schema/organizations.js';
 import { SESSION_IDLE_SECONDS } from './sessions.js';
+import { purgeDeleted } from './sync/purge.js';
 
 const INTERVAL_MS = 10 * MINUTE * 1000;
 
@@ -22,7 +23,7 @@ async function deleteExpired({ db, clock }) {
 }
 
 // Each is safe to run in several server processes at once.
-const CHORES = [deleteExpired];
+const CHORES = [deleteExpired, purgeDeleted];
 
 export async function keepHouse(context) {
   for (const chore of CHORES) {

@@ -1,0 +1,51 @@
+import compression from 'compression';
+import express, { Router } from 'express';
+import { LIMITS } from '../../rules/limits.js';
+import { pushRefusal } from '../../rules/push.js';
+import { MINUTE } from '../clock.js';
+import { requireMember } from '../middleware/guards.js';
+import { Refusal } from '../refusal.js';
+import { pull } from '../services/sync/pull.js';
+import { push } from '../services/sync/push.js';
+import { spend } from '../services/throttle.js';
+
+export function syncRoutes(context) {
+  const router = Router();
+  const memberAtRate = (name, limit) => [
+    ...requireMember(context),
+    async ({ caller }, _response, next) => {
+      await spend(context, { name, limit, seconds: MINUTE }, caller.member.id);
+      next();
+    },
+    compression(),
+  ];
+
+  router.post(
+    '/sync',
+    memberAtRate('pushes', LIMITS.pushesPerMinute),
+    express.json({ limit: LIMITS.pushBytes }),
+    async ({ caller, body }, response) => {
+      const refusal = pushRefusal(body, caller.member);
+      if (refusal) {
+        throw new Refusal(refusal.status, refusal.code, refusal.message);
+      }
+      const results = await push(context, caller.member, body);
+      response.json({ serverTime: context.clock.now(), ...results });
+    },
+  );
+
+  router.get(
+    '/sync',
+    memberAtRate('pulls', LIMITS.pullsPerMinute),
+    async ({ caller, query }, response) => {
+      const page = await pull(
+        context,
+        caller.member,
+        String(query.since ?? ''),
+      );
+      response.json({ serverTime: context.clock.now(), ...page });
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,34 @@
+import { bodyOf } from './apiClient.js';
+
+// `user` is a member from accountHelpers, on either server.
+export const push = (user, records) =>
+  bodyOf(user.post('/sync', { memberId: user.member.id, ...records }));
+
+// What became of each test: its status, or the reason for a refusal.
+export async function pushTests(user, ...tests) {
+  const answer = await push(user, { tests });
+  return answer.tests.map(({ status, reason }) => reason ?? status);
+}
+
+export const pullPage = (user, since = '') =>
+  bodyOf(user.get(`/sync?since=${since}`));
+
+// The last page, holding the records of every page.
+export async function pullAll(user, since) {
+  const pages = [await pullPage(user, since)];
+  while (pages.at(-1).more) {
+    pages.push(await pullPage(user, pages.at(-1).cursor));
+  }
+  return {
+    ...pages.at(-1),
+    assets: pages.flatMap(page => page.assets),
+    tests: pages.flatMap(page => page.tests),
+    pages,
+  };
+}
+
+export const idsOf = records => records.map(({ id }) => id);
+
+export async function pulledTest(user, { id }) {
+  return (await pullAll(user)).tests.find(test => test.id === id);
+}
