@@ -8,11 +8,11 @@ import Presets from './Presets.jsx';
 import { useHoldUp } from './useHoldUp.js';
 
 const PRESETS = [
-  ['Known vehicle', 'good', 'code-39', TRUCK_14.vin],
-  ['Unknown vehicle', 'good', 'code-128', '1HGCM82633A004352'],
-  ['Misprinted vehicle', 'warn', 'code-39', '1HGCM82643A004352'],
-  ['American product', 'neutral', 'upc-a', TRUCK_14.batteryCode],
-  ['European product', 'neutral', 'ean-13', '2004815162340'],
+  ['Fleet vehicle', 'good', 'code-39', TRUCK_14.vin],
+  ['Walk-in', 'good', 'code-128', '1HGCM82633A004352'],
+  ['Misprinted', 'warn', 'code-39', '1HGCM82643A004352'],
+  ['US product', 'neutral', 'upc-a', TRUCK_14.batteryCode],
+  ['EU product', 'neutral', 'ean-13', '2004815162340'],
 ].map(([name, tone, symbology, text]) => ({ name, tone, symbology, text }));
 
 const SYMBOLOGY_NAMES = Object.fromEntries(

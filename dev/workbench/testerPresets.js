@@ -33,10 +33,10 @@ export const TESTER_PRESETS = [
     measuredCca: '530',
     ocv: '12.20',
   }),
-  preset('Slow starter', 'warn', { crankV: '8.9' }),
-  preset('Weak alternator', 'warn', { chargeV: '12.7' }),
-  preset('Overvoltage', 'warn', { chargeV: '15.6' }),
-  preset('Worn out', 'bad', {
+  preset('Weak start', 'warn', { crankV: '8.9' }),
+  preset('Undervolt', 'warn', { chargeV: '12.7' }),
+  preset('Overvolt', 'warn', { chargeV: '15.6' }),
+  preset('Worn', 'bad', {
     measuredCca: '385',
     ocv: '12.62',
     crankV: '9.7',

@@ -14,7 +14,6 @@ export const test = base.extend({
   baseURL: process.env.PREVIEW_URL,
 
   // Playwright reads a fixture's needs from its first parameter, even when it has none.
-  // eslint-disable-next-line no-empty-pattern
   async consoleErrors({}, provide) {
     const errors = [];
     await provide(errors);
