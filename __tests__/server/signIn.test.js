@@ -134,7 +134,7 @@ describe('a sign-in code', () => {
   test.each([
     [undefined, 'en', 'is your Voltmark sign-in code'],
     ['es-MX', 'es', 'es tu código de acceso a Voltmark'],
-    ['fr_CA', 'fr', 'est votre code de connexion Voltmark'],
+    ['fr_CA', 'fr', 'est votre code d’accès Voltmark'],
     ['constructor', 'en', 'is your Voltmark sign-in code'],
   ])(
     'asked for in %s is mailed in %s, as text and HTML',

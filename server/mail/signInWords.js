@@ -20,8 +20,8 @@ export const SIGN_IN_WORDS = {
       '¿No pediste un código? Puedes ignorar este correo. Nadie puede iniciar sesión solo con tu dirección.',
   },
   fr: {
-    subject: code => `${code} est votre code de connexion Voltmark`,
-    heading: 'Votre code de connexion',
+    subject: code => `${code} est votre code d’accès Voltmark`,
+    heading: 'Votre code d’accès',
     instruction: 'Saisissez ce code dans l’application Voltmark.',
     lifetime: `Il est valable une seule fois, pendant ${SIGN_IN_CODE_MINUTES} minutes, sur le téléphone qui l’a demandé.`,
     caution:

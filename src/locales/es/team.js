@@ -1,1 +1,81 @@
-export default {};
+export default {
+  title: 'Personal',
+  unavailable: 'No se puede cargar tu personal',
+  members_one: '{{count}} miembro',
+  members_other: '{{count}} miembros',
+  joined: 'Se unió el {{date}}',
+  you: 'Tú',
+  alone: {
+    title: 'Por ahora solo estás tú',
+    hint: 'Invita a un técnico para compartir los mismos equipos y pruebas.',
+  },
+  onlyAdmin: {
+    title: 'No hay otro administrador',
+    body: 'Para dejar el rol, haz antes administrador a otro miembro.',
+  },
+  invitesEnd: 'Se cancelarán las invitaciones abiertas.',
+  promote: {
+    action: 'Hacer administrador',
+    hint: 'Gestiona el personal y las conexiones',
+    title: '¿Hacer administrador a este miembro?',
+    body: '{{name}} podrá gestionar el personal y las conexiones, y editar o eliminar cualquier prueba.',
+    confirm: 'Cambiar rol',
+    done: '{{name}} ahora es administrador',
+  },
+  demote: {
+    action: 'Hacer técnico',
+    hint: 'Ve todas las pruebas y solo cambia las suyas',
+    title: '¿Hacer técnico a este administrador?',
+    body: '{{name}} ya no gestionará el personal ni las conexiones, y solo podrá cambiar sus propias pruebas.',
+    confirm: 'Cambiar rol',
+    done: '{{name}} ahora es técnico',
+  },
+  stepDown: {
+    action: 'Dejar el rol',
+    hint: 'Sigues en el personal como técnico',
+    title: '¿Dejar de ser administrador?',
+    body: 'Ya no gestionarás el personal ni las conexiones. Solo otro administrador puede devolverte el rol.',
+    confirm: 'Dejar el rol',
+    done: 'Ahora eres técnico',
+  },
+  remove: {
+    action: 'Quitar del personal',
+    hint: 'Conservas sus pruebas',
+    title: '¿Quitar a este miembro?',
+    body: 'La sesión de {{name}} se cerrará en su próxima sincronización. Conservas las pruebas que ya haya subido.',
+    confirm: 'Quitar',
+    done: 'Se quitó a {{name}}',
+  },
+  invite: {
+    create: 'Invitar a un técnico',
+    label: 'Código de invitación',
+    what: 'código de invitación',
+    open_one: '{{count}} invitación abierta',
+    open_other: '{{count}} invitaciones abiertas',
+    expires: 'Caduca el {{date}}',
+    lifetime: 'Sirve una vez, hasta el {{date}}',
+    steps:
+      'La persona inicia sesión en Voltmark con su propio correo y escribe este código para unirse a {{name}}.',
+    message:
+      'Únete a {{name}} en Voltmark. Inicia sesión con tu correo y escribe el código de invitación {{code}}. Sirve una vez, hasta el {{date}}.',
+    share: 'Compartir invitación',
+    cancel: 'Cancelar invitación',
+    cancelled: 'Invitación cancelada',
+  },
+  errors: {
+    invite_code_length: 'Un código de invitación tiene 8 letras y dígitos.',
+    invite_code_is_connection_code:
+      'Parece un código de conexión. Pide a un administrador un código de invitación, que tiene 8 caracteres.',
+    join_code_characters:
+      'Revisa el código. Solo lleva letras y dígitos, y nunca 0, 1, I, L ni O.',
+    invite_not_found:
+      'Esa invitación está mal escrita, usada o caducada. Un administrador puede crear otra.',
+    too_many_invites: 'Cancela una invitación abierta antes de crear otra.',
+    already_in_organization: 'Ya perteneces a una organización.',
+    no_organization: 'Crea una organización o únete a una primero.',
+    admin_only: 'Solo un administrador puede hacerlo.',
+    last_admin: 'Haz antes administrador a otro miembro.',
+    member_not_found: 'Ese miembro ya no está en el personal.',
+    member_removed: 'Un administrador te quitó del personal.',
+  },
+};

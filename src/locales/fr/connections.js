@@ -1,1 +1,108 @@
-export default {};
+import { LIMITS } from '../../../rules/limits.js';
+
+export default {
+  code: {
+    label: 'Code de connexion',
+    what: 'le code de connexion',
+    hint: 'Une autre organisation en a besoin pour vous envoyer une demande.',
+    share: 'Partager le code de connexion',
+    message:
+      'Pour partager des tests de batteries avec {{name}} sur Voltmark, ouvrez Connexions et saisissez le code {{code}}.',
+  },
+  groups: {
+    incoming: 'Demandes',
+    accepted: 'Connectées',
+    outgoing: 'Envoyées',
+  },
+  waiting: {
+    incoming: 'Veut partager ses tests avec vous',
+    outgoing: 'En attente de sa réponse',
+    admin: 'En attente de votre administrateur',
+  },
+  since: 'Tests partagés depuis le {{date}}',
+  empty: {
+    title: 'Aucune connexion',
+    hint: 'Connectez-vous à un client ou à un prestataire pour partager vos nouveaux tests.',
+    technicianHint:
+      'Un administrateur peut vous connecter à une autre organisation pour partager vos nouveaux tests.',
+  },
+  shared: {
+    title: 'Dans les deux sens, en lecture seule',
+    body: 'Chaque test enregistré après la connexion, avec le nom, le type, le VIN, la marque, le modèle, l’année et le code de batterie de son équipement.',
+  },
+  private: {
+    title: 'Jamais partagés',
+    body: 'Les tests antérieurs, les notes, les lieux, les noms des membres et les adresses e-mail.',
+  },
+  request: {
+    open: 'Nouvelle connexion',
+    label: 'Son code de connexion',
+    hint: '10 caractères, en haut de son onglet Connexions.',
+    send: 'Envoyer la demande',
+    done: 'Demande envoyée à {{name}}',
+  },
+  accept: {
+    action: 'Accepter',
+    title: 'Vous connecter à {{name}}\u00a0?',
+    body: 'Chaque partie peut révoquer la connexion à tout moment.',
+    confirm: 'Connecter',
+    done: 'Connexion établie avec {{name}}',
+  },
+  decline: {
+    action: 'Refuser',
+    title: 'Refuser cette demande\u00a0?',
+    body: 'Rien ne sera partagé avec {{name}}, qui pourra refaire une demande.',
+    confirm: 'Refuser',
+    done: 'Demande refusée',
+  },
+  withdraw: {
+    action: 'Retirer la demande',
+    title: 'Retirer votre demande\u00a0?',
+    body: '{{name}} ne la verra plus. Rien n’a été partagé.',
+    confirm: 'Retirer',
+    done: 'Demande retirée',
+  },
+  revoke: {
+    action: 'Révoquer la connexion',
+    title: 'Révoquer cette connexion\u00a0?',
+    body: '{{name}} ne verra plus vos tests, ni vous les siens, même ceux déjà partagés. Une nouvelle connexion ne les rétablira pas.',
+    confirm: 'Révoquer',
+    done: 'Connexion révoquée',
+  },
+  tests: {
+    title: 'Tests partagés',
+    heading: 'Ses tests · lecture seule',
+    search: 'VIN, code de batterie ou nom',
+    noTests: {
+      title: 'Aucun test partagé',
+      hint: 'Les prochains tests de {{name}} apparaîtront ici et sur l’accueil.',
+    },
+    noMatch: {
+      title: 'Aucun test ne correspond',
+      hint: 'Essayez une partie du VIN, un code de batterie ou le nom d’un équipement.',
+    },
+  },
+  ended: {
+    title: 'Cette connexion a pris fin',
+    hint: 'Vos tests ne sont plus partagés.',
+    action: 'Retour aux connexions',
+  },
+  errors: {
+    connection_code_length:
+      'Un code de connexion compte 10 lettres et chiffres.',
+    connection_code_is_invite_code:
+      'Ce code a 8 caractères, comme une invitation. Un code de connexion en a 10.',
+    connection_code_not_found:
+      'Aucune organisation n’a ce code. Faites-le vérifier.',
+    own_connection_code:
+      'C’est votre propre code. Saisissez celui de l’autre organisation.',
+    already_connected: 'Vous avez déjà une connexion avec cette organisation.',
+    request_already_sent: 'Vous lui avez déjà envoyé une demande.',
+    request_already_received:
+      'Elle vous a déjà envoyé une demande. Acceptez-la sous Demandes.',
+    too_many_connections: `Une organisation peut avoir ${LIMITS.connections} connexions, et l’une des deux les a déjà.`,
+    connection_changed:
+      'Cette demande a déjà reçu une réponse ou a été retirée.',
+    connection_not_found: 'Cette organisation n’existe plus.',
+  },
+};

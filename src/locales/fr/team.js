@@ -1,1 +1,81 @@
-export default {};
+export default {
+  title: 'Équipe',
+  unavailable: 'Impossible de charger votre équipe',
+  members_one: '{{count}} membre',
+  members_other: '{{count}} membres',
+  joined: 'Membre depuis le {{date}}',
+  you: 'Vous',
+  alone: {
+    title: 'Il n’y a que vous pour l’instant',
+    hint: 'Invitez un technicien\u00a0: vous verrez les mêmes équipements et les mêmes tests.',
+  },
+  onlyAdmin: {
+    title: 'Il n’y a pas d’autre administrateur',
+    body: 'Pour quitter ce rôle, nommez d’abord un autre administrateur.',
+  },
+  invitesEnd: 'Les invitations en cours seront annulées.',
+  promote: {
+    action: 'Nommer administrateur',
+    hint: 'Gère l’équipe et les connexions',
+    title: 'Nommer ce membre administrateur\u00a0?',
+    body: '{{name}} pourra gérer l’équipe et les connexions, et modifier ou supprimer tout test.',
+    confirm: 'Nommer',
+    done: '{{name}} est maintenant administrateur',
+  },
+  demote: {
+    action: 'Nommer technicien',
+    hint: 'Voit tous les tests et ne modifie que les siens',
+    title: 'Nommer cet administrateur technicien\u00a0?',
+    body: '{{name}} ne gérera plus l’équipe ni les connexions, et ne pourra modifier que ses propres tests.',
+    confirm: 'Nommer',
+    done: '{{name}} est maintenant technicien',
+  },
+  stepDown: {
+    action: 'Quitter ce rôle',
+    hint: 'Vous restez dans l’équipe comme technicien',
+    title: 'Quitter le rôle d’administrateur\u00a0?',
+    body: 'Vous ne gérerez plus l’équipe ni les connexions. Seul un autre administrateur pourra vous rendre ce rôle.',
+    confirm: 'Quitter',
+    done: 'Vous êtes maintenant technicien',
+  },
+  remove: {
+    action: 'Retirer de l’équipe',
+    hint: 'Vous gardez ses tests',
+    title: 'Retirer ce membre\u00a0?',
+    body: 'La session de {{name}} prendra fin à sa prochaine synchronisation. Vous gardez ses tests déjà sauvegardés.',
+    confirm: 'Retirer',
+    done: '{{name}} ne fait plus partie de l’équipe',
+  },
+  invite: {
+    create: 'Inviter un technicien',
+    label: 'Code d’invitation',
+    what: 'le code d’invitation',
+    open_one: '{{count}} invitation en cours',
+    open_other: '{{count}} invitations en cours',
+    expires: 'Expire le {{date}}',
+    lifetime: 'Valable une fois, jusqu’au {{date}}',
+    steps:
+      'La personne se connecte à Voltmark avec sa propre adresse e-mail, puis saisit ce code pour rejoindre {{name}}.',
+    message:
+      'Rejoignez {{name}} sur Voltmark. Connectez-vous avec votre adresse e-mail, puis saisissez le code d’invitation {{code}}. Il est valable une fois, jusqu’au {{date}}.',
+    share: 'Partager l’invitation',
+    cancel: 'Annuler l’invitation',
+    cancelled: 'Invitation annulée',
+  },
+  errors: {
+    invite_code_length: 'Un code d’invitation compte 8 lettres et chiffres.',
+    invite_code_is_connection_code:
+      'Cela ressemble à un code de connexion. Demandez à un administrateur un code d’invitation, de 8 caractères.',
+    join_code_characters:
+      'Vérifiez le code. Il n’a que des lettres et des chiffres, et jamais 0, 1, I, L ni O.',
+    invite_not_found:
+      'Cette invitation est mal saisie, utilisée ou expirée. Un administrateur peut en créer une autre.',
+    too_many_invites: 'Annulez une invitation avant d’en créer une autre.',
+    already_in_organization: 'Vous faites déjà partie d’une organisation.',
+    no_organization: 'Créez ou rejoignez d’abord une organisation.',
+    admin_only: 'Seul un administrateur peut le faire.',
+    last_admin: 'Nommez d’abord un autre administrateur.',
+    member_not_found: 'Ce membre ne fait plus partie de l’équipe.',
+    member_removed: 'Un administrateur vous a retiré de l’équipe.',
+  },
+};
