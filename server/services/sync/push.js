@@ -39,8 +39,8 @@ const TESTS = {
     const condition = or(hasOfferedId(tests, offers), isTwin);
     return readRecords(tx, tests, condition, tests.firstVersion);
   },
-  ownColumns: ({ firstVersion, rawCode }, version) => ({
-    firstVersion: firstVersion ?? version,
+  ownColumns: ({ rawCode }, version) => ({
+    firstVersion: version,
     readingHash: rawCode && hashOf(readingKey(rawCode)),
   }),
 };

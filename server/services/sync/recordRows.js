@@ -2,6 +2,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 const BOOKKEEPING = ['version', 'purgeAt', 'readingHash'];
+const SET_ONCE = ['id', 'orgId', 'firstVersion'];
 
 // One array parameter, where inArray() would bind one for each value.
 export const isAnyOf = (column, values) =>
@@ -32,7 +33,7 @@ export async function writeRows(tx, table, rows) {
   const columns = Object.entries(getTableColumns(table));
   const shape = columns.map(([name, each]) => `"${name}" ${each.getSQLType()}`);
   const replaced = columns
-    .filter(([name]) => name !== 'id' && name !== 'orgId')
+    .filter(([name]) => !SET_ONCE.includes(name))
     .map(([name]) => [name, sql.raw(`excluded."${toSnakeCase(name)}"`)]);
   const { rowCount } = await tx
     .insert(table)
