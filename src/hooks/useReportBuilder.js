@@ -39,13 +39,15 @@ export function useReportBuilder(subject) {
 
   return useMemo(() => {
     const { test, asset, testsOfAsset } = records;
-    if (!test && !asset) {
+    const record = test ?? asset;
+    const maker = record && makerOf(record, records);
+    if (!maker) {
       return null;
     }
     const build = test ? testReport : assetReport;
     return settings =>
       build(
-        { test, asset, testsOfAsset, maker: makerOf(test ?? asset, records) },
+        { test, asset, testsOfAsset, maker },
         { t, format, paper, ...settings },
       );
   }, [records, t, format, paper]);

@@ -7,11 +7,13 @@ export const MOST_LINES = 6;
 
 // Room for 12-point labels around the plot.
 const INSET = { left: 40, top: 12, right: 0, bottom: 24 };
+const CLOSE_TICKS = [100, 85, GOOD_HEALTH_PCT, 55, 40];
+const WIDE_TICKS = [100, GOOD_HEALTH_PCT, 35, 0];
 const DOT_ROOM = 10;
 const TIME_MARGIN_SHARE = 0.035;
 const TIME_LABEL_WIDTH = 60;
 const TIME_LABEL_GAP = 80;
-const POSITION_LABEL_GAP = 26;
+const POSITION_LABEL_GAP = 32;
 const POSITION_STEPS = [1, 2, 5, 10, 20, 40, 60, 120];
 const WIDEST_BAR = 28;
 
@@ -22,17 +24,14 @@ function plotOf({ width, height, inset }) {
   return { left, top, right: width - right, bottom: height - bottom };
 }
 
-// Steps of 15 and 30 down from 100 both land on the limit.
 function healthAxis(plot, floorPct) {
   const yOf = pct =>
     round(
       plot.top + ((100 - pct) / (100 - floorPct)) * (plot.bottom - plot.top),
     );
-  const step = (100 - GOOD_HEALTH_PCT) / (floorPct > 25 ? 2 : 1);
-  const healthTicks = [];
-  for (let pct = 100; pct >= floorPct; pct -= step) {
-    healthTicks.push({ pct, y: yOf(pct), isLimit: pct === GOOD_HEALTH_PCT });
-  }
+  const healthTicks = (floorPct > 25 ? CLOSE_TICKS : WIDE_TICKS)
+    .filter(pct => pct >= floorPct)
+    .map(pct => ({ pct, y: yOf(pct), isLimit: pct === GOOD_HEALTH_PCT }));
   return { yOf, healthTicks, limitY: yOf(GOOD_HEALTH_PCT) };
 }
 

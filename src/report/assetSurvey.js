@@ -1,18 +1,20 @@
 import { advise } from '../../rules/advice.js';
+import { forecastAsset } from '../../rules/forecast.js';
 import {
   assetStanding,
   batteryLives,
   wasCharged,
 } from '../../rules/history.js';
 
+const LOWEST_LISTED = 5;
 const TALLIED = ['good', 'charge_retest', 'replace', 'bad_cell', 'not_tested'];
 
 function tallyOf(rows) {
   return TALLIED.map(verdict => ({
     verdict,
-    count: rows.filter(
+    rows: rows.filter(
       ({ test }) => (test?.batteryVerdict ?? 'not_tested') === verdict,
-    ).length,
+    ),
   }));
 }
 
@@ -32,15 +34,13 @@ function cautionsOf(testedRows, assetKind) {
 
 // The figures of an asset's report, with no words yet.
 export function surveyAsset(asset, testsOfAsset) {
-  const allLives = batteryLives(testsOfAsset);
-  // A shared asset comes without its number of batteries.
-  const batteryCount = asset.sharedBy
-    ? (allLives.at(-1)?.position ?? 1)
-    : asset.batteryCount;
-  const lives = allLives.filter(({ position }) => position <= batteryCount);
+  const { batteryCount } = asset;
+  const lives = batteryLives(testsOfAsset).filter(
+    ({ position }) => position <= batteryCount,
+  );
   const fitted = new Map(lives.map(({ position, tests }) => [position, tests]));
   const standing = assetStanding(
-    { batteryCount },
+    asset,
     [...fitted.values()].map(tests => tests.at(-1)),
   );
   const rows = standing.latest.map((test, index) => ({
@@ -49,7 +49,7 @@ export function surveyAsset(asset, testsOfAsset) {
     previous: fitted
       .get(index + 1)
       ?.findLast(each => each !== test && wasCharged(each)),
-    isWeakest: batteryCount > 1 && test !== null && test === standing.weakest,
+    isWeakest: test !== null && test === standing.weakest,
   }));
   const testedRows = rows.filter(({ test }) => test);
   return {
@@ -57,7 +57,11 @@ export function surveyAsset(asset, testsOfAsset) {
     lives,
     rows,
     latestTests: testedRows.map(({ test }) => test),
+    lowestRows: [...testedRows]
+      .sort((first, second) => first.test.sohPct - second.test.sohPct)
+      .slice(0, LOWEST_LISTED),
     tally: tallyOf(rows),
+    forecast: forecastAsset(asset, testsOfAsset)[0],
     cautions: cautionsOf(testedRows, asset.kind),
   };
 }

@@ -1,8 +1,9 @@
 // Whose report it is. Of a connected organization we know only the name, and lend it nothing of ours.
+// A revoked connection's records have no maker, while they wait for the next sync to drop them.
 export function makerOf({ sharedBy }, { organization, members, connections }) {
   if (sharedBy) {
-    const { organizationName } = connections.find(({ id }) => id === sharedBy);
-    return { name: organizationName, members: [] };
+    const connection = connections.find(({ id }) => id === sharedBy);
+    return connection && { name: connection.organizationName, members: [] };
   }
   const { name, contactLine, testIntervalDays } = organization;
   return { name, contactLine, testIntervalDays, members };

@@ -52,17 +52,13 @@ function batteryFacts({ test, asset }, { t }) {
   };
 }
 
-function testFacts({ test, maker }, { t, format }) {
+function testFacts({ test, maker }, { t }) {
   return {
     heading: t('report:test'),
     lead: t('report:number', { number: reportNumber(test) }),
     lines: [
       { label: t('report:technician'), text: technicianOf(test, maker) },
       { label: t('battery:fields.testerSerial'), text: test.testerSerial },
-      {
-        label: t('report:testerClock'),
-        text: clockInDoubt(test) && format.dateAndTime(test.testedAt),
-      },
     ],
   };
 }
@@ -81,13 +77,17 @@ function sections(records, described, context) {
   const { t, format } = context;
   const trend = asset ? trendUpTo(test, testsOfAsset) : [test];
   const title = t('report:testTitle');
-  const subtitle = format.timestamp(effectiveTime(test));
+  const times = [
+    format.timestamp(effectiveTime(test)),
+    clockInDoubt(test) &&
+      t('report:testerClock', { time: format.dateAndTime(test.testedAt) }),
+  ];
   const cells = [
     systemCell(t, t('battery:startingSystem'), starting),
     systemCell(t, t('battery:chargingSystem'), charging),
   ];
   return [
-    masthead({ maker, title, subtitle }, context),
+    masthead({ maker, title, times }, context),
     facts(
       [
         assetFacts(t, asset),

@@ -19,40 +19,37 @@ function changeText(tests, { t, format }) {
   });
 }
 
-function forecastText(tests, { t, format }) {
-  const forecast = forecastBattery(tests);
-  return (
+function remarksOn({ lines }, forecast, { t, format }) {
+  const estimate =
     forecast &&
-    t('report:trend.forecast', {
+    t(forecast.position ? 'report:trend.forecastOf' : 'report:trend.forecast', {
+      position: forecast.position,
       limit: format.percent(GOOD_HEALTH_PCT),
       month: format.monthAndYear(forecast.limitTime),
-    })
-  );
-}
-
-function hollowDotText({ lines }, t) {
-  const any = lines.some(({ dots }) => dots.some(dot => dot.provisional));
-  return any && t('report:trend.hollowDot');
+    });
+  const anyHollow = lines.some(({ dots }) => dots.some(dot => dot.provisional));
+  return [estimate, anyHollow && t('report:trend.hollowDot')]
+    .filter(Boolean)
+    .join(' ');
 }
 
 // One battery's tests, oldest first.
 export function trendOfBattery(tests, context) {
   const { t } = context;
   const chart = healthChart([{ tests }], chartSize(context));
-  const remarks = [forecastText(tests, context), hollowDotText(chart, t)];
   return trendChart(
     {
       chart,
       penOf: () => ({ color: colors.brand, index: 0 }),
       heading: t('report:trend.ofBattery'),
       caption: changeText(tests, context),
-      remark: remarks.filter(Boolean).join(' '),
+      remark: remarksOn(chart, forecastBattery(tests), context),
     },
     context,
   );
 }
 
-export function trendOfEach(lives, context) {
+export function trendOfEach({ lives, forecast }, context) {
   const { t } = context;
   const chart = healthChart(lives, chartSize(context));
   const pens = new Map(
@@ -70,15 +67,15 @@ export function trendOfEach(lives, context) {
       chart,
       penOf: ({ position }) => pens.get(position),
       heading: t('report:trend.ofAsset'),
-      caption: pens.size > 1 && legend([...pens.values()]),
-      remark: hollowDotText(chart, t),
+      caption: legend([...pens.values()]),
+      remark: remarksOn(chart, forecast, context),
     },
     context,
   );
 }
 
 // Too many batteries for a line each: their average and their lowest. Nothing after a single round.
-export function trendOfString(lives, context) {
+export function trendOfString({ lives, forecast }, context) {
   const { t } = context;
   const rounds = stringTrend(lives.flatMap(({ tests }) => tests));
   if (rounds.length < 2) {
@@ -90,12 +87,14 @@ export function trendOfString(lives, context) {
     label: t(`report:trend.${figure}`),
     points: rounds.map(round => ({ time: round.time, pct: round[figure] })),
   }));
+  const chart = lineChart(series, chartSize(context));
   return trendChart(
     {
-      chart: lineChart(series, chartSize(context)),
+      chart,
       penOf: line => line,
       heading: t('report:trend.ofAsset'),
       caption: legend(series),
+      remark: remarksOn(chart, forecast, context),
     },
     context,
   );

@@ -10,7 +10,7 @@ export default {
   rated: 'Rated {{cca}} CCA',
   code: 'Code',
   technician: 'Technician',
-  testerClock: 'Its clock',
+  testerClock: 'Tester’s clock: {{time}}',
   testerCode: 'The tester’s code',
   provisionalHealth: 'Provisional health',
   notes: 'Notes',
@@ -41,7 +41,7 @@ export default {
     skipped: 'Unknown',
     notReached: 'This can be judged only when the check before it passes.',
     bad_cell: {
-      question: 'Does it hold its voltage?',
+      question: 'Above minimum voltage?',
       rule: 'It rests at {{volts}}. Under {{badCell}} V points to a failed cell.',
     },
     charge_retest: {
@@ -63,12 +63,15 @@ export default {
     level: 'The same as on {{date}}',
     forecast:
       'At this rate it will reach {{limit}} around {{month}}. This is an estimate.',
+    forecastOf:
+      'At its present rate, battery {{position}} will reach {{limit}} around {{month}}. This is an estimate.',
     hollowDot: 'A hollow dot is a provisional figure.',
     average: 'Average',
     lowest: 'Lowest',
   },
   table: {
     heading: 'Latest result of each battery',
+    lowest: 'Lowest health',
     position: 'No.',
     verdict: 'Verdict',
     health: 'Health',

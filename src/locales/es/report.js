@@ -10,7 +10,7 @@ export default {
   rated: '{{cca}} CCA nominales',
   code: 'Código',
   technician: 'Técnico',
-  testerClock: 'Su reloj',
+  testerClock: 'Reloj del probador: {{time}}',
   testerCode: 'El código del probador',
   provisionalHealth: 'Salud provisional',
   notes: 'Notas',
@@ -41,7 +41,7 @@ export default {
     skipped: 'No se sabe',
     notReached: 'Solo se puede evaluar si se supera el paso anterior.',
     bad_cell: {
-      question: '¿Mantiene la tensión?',
+      question: '¿Tiene la tensión mínima?',
       rule: 'Marca {{volts}} en reposo. Menos de {{badCell}} V indica una celda dañada.',
     },
     charge_retest: {
@@ -63,12 +63,15 @@ export default {
     level: 'Igual que el {{date}}',
     forecast:
       'A este ritmo llegará al {{limit}} hacia {{month}}. Es una estimación.',
+    forecastOf:
+      'A su ritmo actual, la batería {{position}} llegará al {{limit}} hacia {{month}}. Es una estimación.',
     hollowDot: 'Un punto hueco es una cifra provisional.',
     average: 'Media',
     lowest: 'Mínima',
   },
   table: {
     heading: 'Último resultado de cada batería',
+    lowest: 'Las de menor salud',
     position: 'N.º',
     verdict: 'Resultado',
     health: 'Salud',

@@ -10,7 +10,7 @@ export default {
   rated: '{{cca}} CCA nominaux',
   code: 'Code',
   technician: 'Technicien',
-  testerClock: 'Son horloge',
+  testerClock: 'Horloge du testeur : {{time}}',
   testerCode: 'Le code du testeur',
   provisionalHealth: 'Santé provisoire',
   notes: 'Notes',
@@ -41,7 +41,7 @@ export default {
     skipped: 'Indéterminé',
     notReached: 'Ce point ne se juge que si le précédent est validé.',
     bad_cell: {
-      question: 'Tient-elle la tension ?',
+      question: 'Tension minimale atteinte ?',
       rule: 'Elle affiche {{volts}} au repos. Moins de {{badCell}} V indique un élément défectueux.',
     },
     charge_retest: {
@@ -63,12 +63,15 @@ export default {
     level: 'Comme le {{date}}',
     forecast:
       'À ce rythme, elle atteindra {{limit}} vers {{month}}. C’est une estimation.',
+    forecastOf:
+      'À son rythme actuel, la batterie {{position}} atteindra {{limit}} vers {{month}}. C’est une estimation.',
     hollowDot: 'Un point creux est une valeur provisoire.',
     average: 'Moyenne',
     lowest: 'Minimum',
   },
   table: {
     heading: 'Dernier résultat de chaque batterie',
+    lowest: 'États de santé les plus bas',
     position: 'N°',
     verdict: 'Verdict',
     health: 'Santé',

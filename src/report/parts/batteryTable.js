@@ -6,6 +6,7 @@ import { verdictMark } from './icons.js';
 import { colors } from './palette.js';
 
 const MOST_ROWS_ON_A_PAGE = 40;
+const MOST_ROOMY_ROWS = 30;
 
 export const TABLE_STYLES = css`
   table {
@@ -21,6 +22,9 @@ export const TABLE_STYLES = css`
     padding: 0 5px;
     border-bottom: 1px solid ${colors.line};
     text-align: right;
+  }
+  .roomy td {
+    height: 26px;
   }
   thead th {
     border-color: ${colors.slate};
@@ -95,7 +99,10 @@ function columnsFor(rows, marks, { t, format }) {
   }));
   return [
     { heading: t('report:table.health'), cell: health },
-    { heading: t('report:table.change'), cell: row => change(row, t) },
+    rows.some(row => row.test && change(row, t)) && {
+      heading: t('report:table.change'),
+      cell: row => change(row, t),
+    },
     {
       heading: t('report:table.cca'),
       cell: ({ test }) => `${test.measuredCca} / ${test.ratedCca}`,
@@ -109,7 +116,7 @@ function columnsFor(rows, marks, { t, format }) {
       heading: t('report:table.tested'),
       cell: ({ test }) => format.date(effectiveTime(test)),
     },
-  ];
+  ].filter(Boolean);
 }
 
 function tableRow(row, columns, marks) {
@@ -125,7 +132,7 @@ function tableRow(row, columns, marks) {
 
 // One table for each page, because iOS neither repeats a header nor keeps a row whole.
 // A row is {position, test, previous, isWeakest}.
-export function batteryTables(rows, context) {
+export function batteryTables({ title, rows }, context) {
   const { t } = context;
   const marks = Object.fromEntries(
     Object.keys(VERDICT_TONES).map(verdict => [
@@ -140,8 +147,8 @@ export function batteryTables(rows, context) {
     { length: pageCount },
     (_, page) =>
       html`<section>
-        <h2>${t('report:table.heading')}</h2>
-        <table>
+        <h2>${title}</h2>
+        <table class="${rows.length <= MOST_ROOMY_ROWS && 'roomy'}">
           <thead>
             <tr>
               <th>${t('report:table.position')}</th>

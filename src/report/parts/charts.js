@@ -1,15 +1,15 @@
-import { GAUGE_ZONES, VERDICT_TONES } from '../../look/tokens.js';
+import { VERDICT_TONES } from '../../look/tokens.js';
 import { css, html } from '../markup.js';
 import { colors, tones } from './palette.js';
 
-const FIGURE_WIDTH = 34;
+const FIGURE_WIDTH = 40;
 // Dashes tell lines apart in black and white.
 const DASHES = ['none', '8 4', '2 4', '12 4 2 4', '5 7', '16 5'];
 
 export const CHART_STYLES = css`
   .chart {
-    flex-grow: 8;
-    max-height: 280px;
+    flex-grow: 7.5;
+    max-height: 320px;
   }
   .caption {
     display: flex;
@@ -43,6 +43,10 @@ export const CHART_STYLES = css`
   .plot svg {
     overflow: visible;
   }
+  .limit {
+    fill: ${colors.alert};
+    font-weight: 700;
+  }
   .figure {
     fill: ${colors.ink};
     font-size: 11px;
@@ -60,33 +64,37 @@ export function chartSize({ sheet }) {
   };
 }
 
-function grid({ plot, healthTicks, limitY }, format) {
+function belowLimit({ plot, limitY }) {
   return html`<rect
-      x="${plot.left}"
-      y="${limitY}%"
-      width="${plot.right - plot.left}"
-      height="${plot.bottom - limitY}%"
-      fill="${colors['alert-wash']}"
-    />
-    ${healthTicks.map(
-      ({ pct, y, isLimit }) =>
-        html` <line
-            x1="${plot.left}"
-            x2="${plot.right}"
-            y1="${y}%"
-            y2="${y}%"
-            stroke="${colors.line}"
-          />
-          <text
-            x="${plot.left - 7}"
-            y="${y}%"
-            dy="3.5"
-            text-anchor="end"
-            fill="${isLimit ? colors.alert : colors.muted}"
-            font-weight="${isLimit ? 700 : 400}"
-            >${format.percent(pct)}</text
-          >`,
-    )}`;
+    x="${plot.left}"
+    y="${limitY}%"
+    width="${plot.right - plot.left}"
+    height="${plot.bottom - limitY}%"
+    fill="${colors['alert-wash']}"
+  />`;
+}
+
+function grid({ plot, healthTicks }, format) {
+  return healthTicks.map(
+    ({ pct, y, isLimit }) => html`
+      <line
+        x1="${plot.left}"
+        x2="${plot.right}"
+        y1="${y}%"
+        y2="${y}%"
+        stroke="${colors.line}"
+      />
+      <text
+        class="${isLimit && 'limit'}"
+        x="${plot.left - 7}"
+        y="${y}%"
+        dy="3.5"
+        text-anchor="end"
+      >
+        ${format.percent(pct)}
+      </text>
+    `,
+  );
 }
 
 function limitLine({ plot, limitY }) {
@@ -171,6 +179,7 @@ export function trendChart({ chart, penOf, ...words }, { format, sheet }) {
     />`;
   const figures = lines.length === 1 ? dotsWithRoom(lines[0].dots) : [];
   return chartSection(words, [
+    belowLimit(chart),
     grid(chart, format),
     limitLine(chart),
     timeTicks.map(({ labelX, style, time, anchor }) =>
@@ -184,36 +193,43 @@ export function trendChart({ chart, penOf, ...words }, { format, sheet }) {
   ]);
 }
 
-// Good batteries are pale and the rest dark, and a pointer hangs over the weakest.
-function bar({ test, isWeakest, x, y, width, height, centre }, format) {
+// Good batteries are pale and the rest dark, which holds in black and white.
+function bar({ test, x, y, width, height }) {
   const tone = VERDICT_TONES[test.batteryVerdict];
   return html`<rect
-      x="${x}"
-      y="${y}%"
-      width="${width}"
-      height="${height}%"
-      rx="1"
-      fill="${tone === 'good' ? GAUGE_ZONES.good : tones[tone].ink}"
-    />
-    ${
-      isWeakest &&
-      html`<line
-          x1="${centre}"
-          x2="${centre}"
-          y2="${y}%"
-          stroke="${colors.ink}"
-          stroke-width="0.75"
-        />
-        <path d="M${centre} 1l-4-6h8z" fill="${colors.ink}" />
-        ${figure(centre, 0, format.percent(test.sohPct))}`
-    }`;
+    x="${x}"
+    y="${y}%"
+    width="${width}"
+    height="${height}%"
+    rx="1"
+    fill="${tones[tone].ink}"
+    fill-opacity="${tone === 'good' ? 0.35 : 1}"
+  />`;
 }
 
+function pointer({ centre, y }) {
+  return html`<line
+      x1="${centre}"
+      x2="${centre}"
+      y2="${y}%"
+      stroke="${colors.ink}"
+    /><path d="M${centre} 1l-5-8h10z" fill="${colors.ink}" />`;
+}
+
+// Each bar has its figure where they fit. Otherwise a pointer hangs over the weakest.
 export function barChart({ chart, ...words }, { format }) {
+  const { plot, bars, positionTicks } = chart;
+  const tested = bars.filter(({ test }) => test);
+  const figuresFit = bars.length * FIGURE_WIDTH <= plot.right - plot.left;
   return chartSection(words, [
     grid(chart, format),
-    chart.bars.filter(({ test }) => test).map(each => bar(each, format)),
+    tested.map(bar),
     limitLine(chart),
-    chart.positionTicks.map(({ position, x }) => axisLabel(x, position)),
+    figuresFit
+      ? tested.map(({ centre, y, test }) =>
+          figure(centre, y, format.percent(test.sohPct)),
+        )
+      : pointer(bars.find(({ isWeakest }) => isWeakest)),
+    positionTicks.map(({ position, x }) => axisLabel(x, position)),
   ]);
 }

@@ -3,7 +3,7 @@ import { css, html } from '../markup.js';
 import { colors } from './palette.js';
 import { userText } from './userText.js';
 
-const COLUMN_SHARES = [0.38, 0.3, 0.32];
+const COLUMN_SHARES = [0.37, 0.3, 0.33];
 const GUTTER = 14;
 const LABEL_WIDTH = 66;
 

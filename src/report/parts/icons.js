@@ -17,6 +17,14 @@ export const ICON_STYLES = css`
     fill: none;
     stroke: ${colors.white};
   }
+  .sign-not_tested {
+    fill: none;
+    stroke: ${colors.muted};
+    stroke-width: 2;
+  }
+  .sign-not_tested .cut {
+    stroke: inherit;
+  }
   .verdict {
     display: flex;
     align-items: center;
@@ -49,7 +57,11 @@ const SHAPES = {
 
 export function icon(name) {
   const [outline, sign] = SHAPES[name];
-  return html`<svg class="icon" viewBox="0 0 24 24" aria-hidden="true">
+  return html`<svg
+    class="icon sign-${name}"
+    viewBox="0 0 24 24"
+    aria-hidden="true"
+  >
     <path d="${outline}" />
     <path class="cut" d="${sign}" />
   </svg>`;

@@ -2,7 +2,7 @@ import { css, html } from '../markup.js';
 import { colors } from './palette.js';
 import { userText } from './userText.js';
 
-const TITLE_WIDTH = 250;
+const TITLE_WIDTH = 280;
 
 export const MASTHEAD_STYLES = css`
   header {
@@ -31,7 +31,7 @@ export const MASTHEAD_STYLES = css`
   }
 `;
 
-export function masthead({ maker, title, subtitle }, { sheet }) {
+export function masthead({ maker, title, times }, { sheet }) {
   const width = sheet.textWidth - TITLE_WIDTH;
   return html`<header>
     <div class="maker">
@@ -42,7 +42,7 @@ export function masthead({ maker, title, subtitle }, { sheet }) {
     </div>
     <div class="title">
       <h1>${title}</h1>
-      <p>${subtitle}</p>
+      ${times.map(time => html`<p>${time}</p>`)}
     </div>
   </header>`;
 }

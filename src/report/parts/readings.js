@@ -10,7 +10,7 @@ const BAR_MIDDLE = 9;
 
 export const READINGS_STYLES = css`
   .readings {
-    flex-grow: 4;
+    flex-grow: 4.5;
     max-height: 236px;
   }
   .readings h2 {

@@ -4,23 +4,30 @@ import { signed } from './icons.js';
 import { colors } from './palette.js';
 
 export const REASONING_STYLES = css`
+  .reasoning {
+    flex-grow: 3;
+    max-height: 140px;
+  }
   .checks {
+    flex-grow: 1;
     display: flex;
     gap: 8px;
-    margin-top: 6px;
+    margin-top: 5px;
   }
   .check {
     flex: 1;
-    padding: 9px 12px;
+    display: flex;
+    flex-direction: column;
+    justify-content: space-evenly;
+    padding: 3px 12px;
     border: 1px solid ${colors.line};
     border-radius: 10px;
     background: ${colors.page};
   }
   .check h3 {
-    font-size: 13px;
+    font-size: 12px;
   }
   .check .verdict {
-    margin: 5px 0 4px;
     font-size: 16px;
   }
   .check p {
@@ -64,7 +71,7 @@ export function reasoning(test, { t, format }) {
       </p>
     </div>`;
   }
-  return html`<section>
+  return html`<section class="reasoning">
     <h2>${t('report:checks.heading')}</h2>
     <div class="checks">${CHECKS.map(step)}</div>
   </section>`;

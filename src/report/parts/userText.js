@@ -7,6 +7,7 @@ export const USER_TEXT_STYLES = css`
     overflow-wrap: break-word;
   }
   .splits-words {
+    line-height: 1.15;
     word-break: break-all;
     line-break: anywhere;
   }

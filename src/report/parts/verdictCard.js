@@ -5,7 +5,7 @@ import { colors } from './palette.js';
 
 export const VERDICT_CARD_STYLES = css`
   .card {
-    flex-grow: 7;
+    flex-grow: 5.5;
     max-height: 280px;
     border: 1.5px solid var(--ink);
     border-radius: 14px;
@@ -48,19 +48,15 @@ export const VERDICT_CARD_STYLES = css`
   }
   .cells {
     flex-grow: 1;
-    display: flex;
-  }
-  .cells > div {
-    flex: 1 1 0;
-    display: flex;
-    flex-direction: column;
-    padding: 6px 20px;
+    display: grid;
+    grid-auto-flow: column;
+    grid-auto-columns: 1fr;
+    align-content: center;
+    padding: 6px 0;
     color: ${colors.slate};
   }
-  .cells > div::before {
-    content: '';
-    flex-grow: 1;
-    max-height: 6px;
+  .cells > div {
+    padding: 0 20px;
   }
   .cells > div + div {
     border-left: 1px solid ${colors.line};
@@ -73,9 +69,15 @@ export const VERDICT_CARD_STYLES = css`
     font-size: 14px;
   }
   .cells .tally {
-    flex-basis: auto;
+    display: flex;
+    flex-direction: column;
     align-items: center;
-    padding: 6px 8px 10px;
+    padding: 0 6px;
+    text-align: center;
+  }
+  .tally p {
+    margin-top: 2px;
+    font-size: 10px;
   }
   .tally b {
     color: ${colors.ink};
@@ -110,8 +112,9 @@ export function systemCell(t, name, { verdict, advice }) {
   </div>`;
 }
 
-export function tallyCell({ verdict, count }, { t, format }) {
+export function tallyCell(t, { verdict, count, which }) {
   return html`<div class="tally ${count === 0 && 'none'}">
-    <b>${format.integer(count)}</b> ${verdictMark(t, verdict)}
+    <b>${count}</b> ${verdictMark(t, verdict)}
+    <p>${count > 0 && which}</p>
   </div>`;
 }
