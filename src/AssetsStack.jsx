@@ -1,3 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useLook } from './context/LookContext.jsx';
+import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
+import AssetsScreen from './SignedIn/Assets/AssetsScreen.jsx';
+
+const Stack = createNativeStackNavigator();
+
 export default function AssetsStack() {
-  return null;
+  const { stackOptions } = useLook();
+  return (
+    <Stack.Navigator screenOptions={stackOptions}>
+      <Stack.Screen name="Assets" component={AssetsScreen} />
+      <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
+    </Stack.Navigator>
+  );
 }

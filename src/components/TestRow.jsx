@@ -1,6 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Link2 from 'lucide-react-native/icons/link-2';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -17,20 +15,12 @@ import { selectAssetById } from '../Store/assets.js';
 import { kindIcon } from './icons.js';
 import Pill from './Pill.jsx';
 import RecordRow from './RecordRow.jsx';
+import { syncBadge } from './syncBadge.js';
 import VerdictPill from './VerdictPill.jsx';
 
 function badgesOf(t, test, sharerName) {
   return [
-    test.syncState === 'local' && {
-      label: t('pending'),
-      icon: CloudUpload,
-      tone: 'info',
-    },
-    test.syncState === 'failed' && {
-      label: t('failed'),
-      icon: CloudAlert,
-      tone: 'bad',
-    },
+    syncBadge(t, test),
     isSample(test) && { label: t('battery:sample'), icon: FlaskConical },
     test.newBattery && { label: t('battery:newBattery'), icon: Sparkles },
     sharerName && { label: sharerName, icon: Link2, tone: 'info' },

@@ -1,3 +1,66 @@
-export default function EditAssetScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import DiscardDialog from '../../components/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
+import Notice from '../../components/Notice.jsx';
+import Screen from '../../components/Screen.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useHeader } from '../../hooks/useHeader.jsx';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { saveAsset, selectAssetById } from '../../Store/assets.js';
+import AssetFields from './form/AssetFields.jsx';
+import DeleteAsset from './form/DeleteAsset.jsx';
+import { useAssetForm } from './form/useAssetForm.js';
+
+export default function EditAssetScreen({ route, navigation }) {
+  const { t } = useTranslation('fleet');
+  const dispatch = useDispatch();
+  const assetId = route.params?.assetId;
+  const asset = useSelector(state => selectAssetById(state, assetId));
+  const form = useAssetForm(asset);
+  const guard = useLeaveGuard(form.isDirty);
+  useHeader({ title: t(assetId ? 'form.editTitle' : 'form.addTitle') });
+
+  const save = useAction(() =>
+    form.submit(async fields => {
+      const saved = await dispatch(saveAsset(fields));
+      guard.release();
+      if (asset) {
+        navigation.goBack();
+      } else {
+        navigation.replace('AssetHistory', { assetId: saved.id });
+      }
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          {assetId && !asset && navigation.isFocused() ? (
+            <Notice title={t('form.goneTitle')} body={t('form.goneBody')} />
+          ) : null}
+          <ErrorNotice error={save.error} />
+          <Button
+            label={t('common:save')}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      <AssetFields form={form} asset={asset} />
+      {asset && (
+        <DeleteAsset
+          asset={asset}
+          onDeleted={() => {
+            guard.release();
+            navigation.goBack();
+          }}
+        />
+      )}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
 }

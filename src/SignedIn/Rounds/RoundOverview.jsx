@@ -1,12 +1,9 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { assetStanding, positionOf } from '../../../rules/history.js';
-import Card from '../../components/Card.jsx';
-import ChosenTest from '../../components/charts/ChosenTest.jsx';
-import HealthBars from '../../components/charts/HealthBars.jsx';
+import { assetStanding } from '../../../rules/history.js';
+import BarsCard from '../../components/charts/BarsCard.jsx';
 import { VERDICT_ICONS } from '../../components/icons.js';
-import SectionTitle from '../../components/SectionTitle.jsx';
 import StatTile from '../../components/StatTile.jsx';
 import Text from '../../components/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -15,32 +12,14 @@ import { MOST_LINES } from '../../present/chartGeometry.js';
 
 const TILES = [
   { verdict: 'good', labelKey: 'battery:verdicts.good' },
-  { verdict: 'charge_retest', labelKey: 'work.retest.title' },
-  { verdict: 'replace', labelKey: 'work.replace.title' },
+  { verdict: 'charge_retest', labelKey: 'home:tiles.retest' },
+  { verdict: 'replace', labelKey: 'home:tiles.replace' },
 ];
-
-function RoundBars({ standing }) {
-  const { t } = useTranslation('fleet');
-  const [tapped, setTapped] = useState(null);
-  const weakest = positionOf(standing.weakest);
-  const position = tapped ?? weakest;
-  return (
-    <Card>
-      <SectionTitle>{t('battery:stateOfHealth')}</SectionTitle>
-      <HealthBars standing={standing} chosen={position} onChoose={setTapped} />
-      <ChosenTest
-        test={standing.latest[position - 1]}
-        title={t(position === weakest ? 'chart.weakest' : 'battery:position', {
-          position,
-        })}
-      />
-    </Card>
-  );
-}
 
 export default function RoundOverview({ asset, progress }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
+  const [tapped, setTapped] = useState(null);
   const tests = useMemo(
     () => progress.batteries.map(({ test }) => test).filter(Boolean),
     [progress],
@@ -77,7 +56,7 @@ export default function RoundOverview({ asset, progress }) {
         })}
       </View>
       {asset.batteryCount > MOST_LINES && standing.weakest && (
-        <RoundBars standing={standing} />
+        <BarsCard standing={standing} chosen={tapped} onChoose={setTapped} />
       )}
     </>
   );

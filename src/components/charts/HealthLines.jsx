@@ -8,6 +8,8 @@ import { healthChart, nearestPoint } from '../../present/chartGeometry.js';
 import ChartCanvas from './ChartCanvas.jsx';
 import ChartLabel from './ChartLabel.jsx';
 
+const HEIGHT = 176;
+
 // A hollow dot is a provisional figure, from a battery that was not charged.
 function Dot({ point, color, radius }) {
   const { colors } = useLook();
@@ -65,13 +67,7 @@ function lifeInWords(t, format, { position, tests }) {
 }
 
 // One line for each of batteryLives(), which must not be empty.
-export default function HealthLines({
-  lives,
-  height,
-  colorOf,
-  chosenId,
-  onChoose,
-}) {
+export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
   const { t } = useTranslation('fleet');
   const format = useFormat();
   const layOut = useCallback(size => healthChart(lives, size), [lives]);
@@ -86,7 +82,7 @@ export default function HealthLines({
       />
     )),
     ...timeTicks.map(({ time, style, labelX, anchor }) => (
-      <ChartLabel key={time} x={labelX} y={height - 6} anchor={anchor}>
+      <ChartLabel key={time} x={labelX} y={HEIGHT - 6} anchor={anchor}>
         {format[style](time)}
       </ChartLabel>
     )),
@@ -94,7 +90,7 @@ export default function HealthLines({
 
   return (
     <ChartCanvas
-      height={height}
+      height={HEIGHT}
       label={[
         t('chart.linesLabel'),
         ...lives.map(life => lifeInWords(t, format, life)),

@@ -6,7 +6,6 @@ export default {
     shared: '{{name}} is no longer shared with you',
   },
   list: {
-    add: 'Add asset',
     search: 'Name, VIN or battery code',
     all: 'All',
     count_one: '{{count, number}} asset',
@@ -25,6 +24,7 @@ export default {
     name: 'Name',
     namePlaceholder: 'Such as Truck 14',
     kind: 'Kind',
+    optional: 'Optional details',
     make: 'Make',
     model: 'Model',
     year: 'Year',
@@ -41,6 +41,8 @@ export default {
     customerEmailHint: 'E-mailed reports are addressed to it.',
     notes: 'Notes',
     notesHint: 'Only your organization sees them. They are not on reports.',
+    goneTitle: 'This asset has been deleted',
+    goneBody: 'Saving adds it again, without its tests.',
     delete: 'Delete asset',
     deleteTitle: 'Delete {{name}}?',
     deleteNoTests: 'It has no tests. This can’t be undone.',
@@ -78,10 +80,14 @@ export default {
       'Battery {{position}}: {{count}} tests, from {{first}} to {{last}}.',
   },
   forecast: {
-    around: 'May reach {{limit}} around {{month}}',
-    byNow: 'May be down to {{limit}} by now',
-    positionAround: 'Battery {{position}} may reach {{limit}} around {{month}}',
-    positionByNow: 'Battery {{position}} may be down to {{limit}} by now',
+    only: {
+      around: 'May reach {{limit}} around {{month}}',
+      byNow: 'May be down to {{limit}} by now',
+    },
+    named: {
+      around: 'Battery {{position}} may reach {{limit}} around {{month}}',
+      byNow: 'Battery {{position}} may be down to {{limit}} by now',
+    },
     basis_one:
       'An estimate from {{tests}} tests, which fall about {{count}} point a year.',
     basis_other:
@@ -96,19 +102,16 @@ export default {
     untested: '{{some}} of {{all}} never tested',
     testedOn: 'Tested {{date}}',
     replace: {
-      title: 'Replace',
       hint: 'A battery failed its latest test. The weakest come first.',
       emptyTitle: 'Nothing to replace',
       emptyHint: 'An asset shows here when one of its batteries fails a test.',
     },
     retest: {
-      title: 'Retest',
       hint: 'A battery was too flat to judge. Charge it, then test it again.',
       emptyTitle: 'Nothing to retest',
       emptyHint: 'An asset shows here when a battery is too flat to judge.',
     },
     due: {
-      title: 'Due',
       hint_one: 'Not tested in the last day. Settings has the interval.',
       hint_other:
         'Not tested in the last {{count}} days. Settings has the interval.',

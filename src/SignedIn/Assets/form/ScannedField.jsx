@@ -1,0 +1,40 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import BarcodeScan from '../../../components/BarcodeScan.jsx';
+import FormField from '../../../components/FormField.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+
+// A field for a barcode of `kind` 'vin' or 'battery', with a button that scans it.
+export default function ScannedField({ kind, onScanned, ...props }) {
+  const { t } = useTranslation('capture');
+  const [scanning, setScanning] = useState(false);
+  return (
+    <>
+      <FormField
+        placeholder={t(`barcode.${kind}.placeholder`)}
+        autoCorrect={false}
+        autoComplete="off"
+        trailing={
+          <IconButton
+            icon={ScanBarcode}
+            color="link"
+            label={t(`barcode.${kind}.title`)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setScanning(true);
+            }}
+          />
+        }
+        {...props}
+      />
+      <BarcodeScan
+        visible={scanning}
+        kind={kind}
+        onValue={onScanned}
+        onClose={() => setScanning(false)}
+      />
+    </>
+  );
+}

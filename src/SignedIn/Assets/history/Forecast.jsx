@@ -1,0 +1,26 @@
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { useTranslation } from 'react-i18next';
+import { GOOD_HEALTH_PCT } from '../../../../rules/verdicts.js';
+import Notice from '../../../components/Notice.jsx';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+
+// `named` is for an asset with several batteries.
+export default function Forecast({ forecast, named }) {
+  const { t } = useTranslation('fleet');
+  const format = useFormat();
+  const now = useNow();
+  const { position, limitTime, pointsPerYear, testCount } = forecast;
+  const when = limitTime > now ? 'around' : 'byNow';
+  return (
+    <Notice
+      icon={TrendingDown}
+      title={t(`forecast.${named ? 'named' : 'only'}.${when}`, {
+        position,
+        limit: format.percent(GOOD_HEALTH_PCT),
+        month: format.monthAndYear(limitTime),
+      })}
+      body={t('forecast.basis', { tests: testCount, count: pointsPerYear })}
+    />
+  );
+}

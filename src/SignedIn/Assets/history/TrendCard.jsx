@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Card from '../../../components/Card.jsx';
+import ChosenTest from '../../../components/charts/ChosenTest.jsx';
+import HealthLines from '../../../components/charts/HealthLines.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import Text from '../../../components/Text.jsx';
+import { useLook } from '../../../context/LookContext.jsx';
+import { positionText } from '../../../present/wording.js';
+
+function Legend({ positions, colorOf }) {
+  const { t } = useTranslation('battery');
+  const { tw } = useLook();
+  return (
+    <View style={tw`shrink flex-row flex-wrap gap-x-3 gap-y-1`}>
+      {positions.map(position => (
+        <View key={position} style={tw`flex-row items-center gap-1`}>
+          <View
+            style={[
+              tw`h-2 w-2 rounded-full`,
+              { backgroundColor: colorOf(position) },
+            ]}
+          />
+          <Text size="xs" color="muted">
+            {t('position', { position })}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+// The lines of `lives`, above the test that was tapped, which at first is `firstChoice`.
+export default function TrendCard({ title, asset, lives, firstChoice }) {
+  const { t } = useTranslation();
+  const { tw, series } = useLook();
+  const [tappedId, setTappedId] = useState(null);
+  const positions = [...new Set(lives.map(({ position }) => position))];
+  const colorOf = position => series[positions.indexOf(position)];
+  const chosen =
+    lives.flatMap(({ tests }) => tests).find(({ id }) => id === tappedId) ??
+    firstChoice;
+  return (
+    <Card>
+      <View
+        style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2`}
+      >
+        <SectionTitle>{title}</SectionTitle>
+        {positions.length > 1 && (
+          <Legend positions={positions} colorOf={colorOf} />
+        )}
+      </View>
+      <HealthLines
+        lives={lives}
+        colorOf={colorOf}
+        chosenId={chosen.id}
+        onChoose={setTappedId}
+      />
+      <ChosenTest test={chosen} title={positionText(t, chosen, asset)} />
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ASSET_FIELDS } from '../../../../rules/records.js';
+import Card from '../../../components/Card.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import Pill from '../../../components/Pill.jsx';
+import SectionTitle from '../../../components/SectionTitle.jsx';
+import Text from '../../../components/Text.jsx';
+import { useLook } from '../../../context/LookContext.jsx';
+import { MOST_ROWS } from '../../../csv/limits.js';
+
+export default function ImportIntro() {
+  const { t } = useTranslation('csv');
+  const { tw } = useLook();
+  return (
+    <>
+      <EmptyState
+        icon={FileSpreadsheet}
+        title={t('import.introTitle')}
+        hint={t('import.introHint')}
+      />
+      <Card>
+        <SectionTitle>{t('import.columnsTitle')}</SectionTitle>
+        <View style={tw`flex-row flex-wrap gap-2`}>
+          {Object.keys(ASSET_FIELDS).map(field => (
+            <Pill
+              key={field}
+              label={t(`columns.${field}`)}
+              tone={field === 'name' ? 'info' : 'neutral'}
+            />
+          ))}
+        </View>
+        <Text color="muted">
+          {t('import.columnsHint', { most: MOST_ROWS })}
+        </Text>
+      </Card>
+    </>
+  );
+}

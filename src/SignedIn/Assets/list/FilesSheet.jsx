@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import BatteryFull from 'lucide-react-native/icons/battery-full';
+import Download from 'lucide-react-native/icons/download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Truck from 'lucide-react-native/icons/truck';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../../components/Button.jsx';
+import Card from '../../../components/Card.jsx';
+import ErrorNotice from '../../../components/ErrorNotice.jsx';
+import MenuRow from '../../../components/MenuRow.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import { useDevice } from '../../../context/DeviceContext.jsx';
+import { useLook } from '../../../context/LookContext.jsx';
+import { useToast } from '../../../context/ToastContext.jsx';
+import { useAction } from '../../../hooks/useAction.js';
+import { selectAssets } from '../../../Store/assets.js';
+import { exportCsv } from '../../../Store/csvFiles.js';
+import { selectOwnTests } from '../../../Store/tests.js';
+
+function Export({ what, icon, selectRecords, onSaved }) {
+  const { t } = useTranslation('csv');
+  const { tw } = useLook();
+  const { files, sharing } = useDevice();
+  const dispatch = useDispatch();
+  const count = useSelector(state => selectRecords(state).length);
+
+  async function writeFile() {
+    // Lets the button show that it is busy before a long export holds the thread.
+    await new Promise(resolve => setTimeout(resolve));
+    return dispatch(exportCsv(what, t));
+  }
+  const share = useAction(async () => sharing.shareFile(await writeFile()));
+  const save = useAction(async () => {
+    if (await files.save(await writeFile())) {
+      onSaved();
+    }
+  });
+
+  const button = (way, action, wayIcon) => (
+    <Button
+      variant="secondary"
+      icon={wayIcon}
+      label={t(`export.${way}`)}
+      aria-label={t(`export.${what}.${way}`)}
+      busy={action.busy}
+      onPress={action.run}
+      style={tw`min-w-[45%] shrink grow`}
+    />
+  );
+
+  return (
+    <Card flush>
+      <MenuRow
+        icon={icon}
+        tone={count ? 'info' : 'neutral'}
+        title={t(`export.${what}.title`)}
+        subtitle={t(`export.${what}.${count ? 'count' : 'none'}`, { count })}
+      />
+      {count > 0 && (
+        <View style={tw`gap-2 px-4 pb-3 pt-1`}>
+          <ErrorNotice error={share.error ?? save.error} />
+          <View style={tw`flex-row flex-wrap gap-2`}>
+            {button('share', share, Share2)}
+            {button('save', save, Download)}
+          </View>
+        </View>
+      )}
+    </Card>
+  );
+}
+
+export default function FilesSheet({ visible, onClose }) {
+  const { t } = useTranslation('csv');
+  const navigation = useNavigation();
+  const toast = useToast();
+
+  function onSaved() {
+    onClose();
+    toast({ message: t('export.saved') });
+  }
+
+  return (
+    <Sheet visible={visible} title={t('title')} onClose={onClose}>
+      <Card flush>
+        <MenuRow
+          icon={FileUp}
+          title={t('import.title')}
+          subtitle={t('import.hint')}
+          onPress={() => {
+            onClose();
+            navigation.navigate('ImportAssets');
+          }}
+        />
+      </Card>
+      <Export
+        what="tests"
+        icon={BatteryFull}
+        selectRecords={selectOwnTests}
+        onSaved={onSaved}
+      />
+      <Export
+        what="assets"
+        icon={Truck}
+        selectRecords={selectAssets}
+        onSaved={onSaved}
+      />
+    </Sheet>
+  );
+}
