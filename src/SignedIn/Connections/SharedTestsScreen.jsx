@@ -19,12 +19,10 @@ import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { useRecentTests } from '../../hooks/useRecentTests.js';
 import { selectConnectionById } from '../../Store/connections.js';
 import { syncNow } from '../../Store/syncStatus.js';
-import { selectRecentTests } from '../../Store/tests.js';
 import ConnectionDialog from './ConnectionDialog.jsx';
-
-const PAGE_SIZE = 100;
 
 const renderTest = ({ item }) => <TestRow test={item} />;
 
@@ -35,19 +33,19 @@ function SharedTests({ connection, onRevoke }) {
   const format = useFormat();
   const admin = useIsAdmin();
   const [query, setQuery] = useState('');
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const tests = useSelector(state =>
-    selectRecentTests(state, { sharedBy: connection.id, query, limit }),
-  );
+  const { tests, showMore } = useRecentTests({
+    query,
+    sharedBy: connection.id,
+  });
   const refresh = useAction(() => dispatch(syncNow()));
   const name = connection.organizationName;
-  const whyEmpty = query ? 'noMatch' : 'noTests';
+  const whyEmpty = query ? 'home:noMatch' : 'tests.empty';
 
   return (
     <List
       data={tests}
       renderItem={renderTest}
-      onEndReached={() => setLimit(tests.length + PAGE_SIZE)}
+      onEndReached={showMore}
       refreshing={refresh.busy}
       onRefresh={refresh.run}
       header={
@@ -76,7 +74,7 @@ function SharedTests({ connection, onRevoke }) {
               <SearchBox
                 value={query}
                 onChangeText={setQuery}
-                placeholder={t('tests.search')}
+                placeholder={t('home:searchHint')}
               />
               <SectionTitle>{t('tests.heading')}</SectionTitle>
             </>
@@ -86,8 +84,8 @@ function SharedTests({ connection, onRevoke }) {
       empty={
         <EmptyState
           icon={query ? SearchX : ClipboardList}
-          title={t(`tests.${whyEmpty}.title`)}
-          hint={t(`tests.${whyEmpty}.hint`, { name })}
+          title={t(`${whyEmpty}.title`)}
+          hint={t(`${whyEmpty}.hint`, { name })}
         />
       }
     />

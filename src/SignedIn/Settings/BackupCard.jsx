@@ -37,11 +37,11 @@ export default function BackupCard() {
   const status = useSelector(selectSyncStatus);
   const backUp = useAction(() => dispatch(retryFailed()));
   const { icon, tone } = lookOf(status);
-  const code = status.online ? status.failure : 'offline';
+  const failure = status.failure && errorText({ code: status.failure });
   const [title, body] = [
     status.waitingCount > 0 &&
       t('backup.waiting', { count: status.waitingCount }),
-    code && errorText({ code }),
+    status.online ? failure : t('backup.offline'),
   ].filter(Boolean);
 
   return (

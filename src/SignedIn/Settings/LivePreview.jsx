@@ -1,5 +1,4 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -11,17 +10,15 @@ import Text from '../../components/Text.jsx';
 import VerdictPill from '../../components/VerdictPill.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { selectPreferences } from '../../Store/preferences.js';
 import { selectOrganization } from '../../Store/session.js';
 
 const EXAMPLE_HEALTH_PCT = 87;
 
-// A test saved today, under the chosen theme, interval and location setting.
+// A test saved today, under the chosen theme and test interval.
 export default function LivePreview() {
   const { t } = useTranslation('account');
   const { tw } = useLook();
   const format = useFormat();
-  const { stampLocation } = useSelector(selectPreferences);
   const { testIntervalDays } = useSelector(selectOrganization);
   const date = format.date(Date.now() + testIntervalDays * DAY_MS);
   return (
@@ -43,9 +40,6 @@ export default function LivePreview() {
         pill={<VerdictPill verdict="good" />}
       >
         <Pill icon={CalendarClock} label={t('preview.due', { date })} />
-        {stampLocation && (
-          <Pill icon={MapPin} tone="info" label={t('preview.located')} />
-        )}
       </RecordRow>
     </View>
   );

@@ -15,7 +15,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useIsAdmin } from '../../hooks/useIsAdmin.js';
 import { selectOrganization, updateOrganization } from '../../Store/session.js';
 
-const USUAL_INTERVALS = [30, 90, 180, 365];
+const USUAL_INTERVALS = [30, 90, 180];
 
 // The form outlives the sheet, so closing it keeps what was typed.
 export default function TestIntervalRow() {
@@ -63,7 +63,6 @@ export default function TestIntervalRow() {
       >
         <Text color="muted">{t('interval.lead')}</Text>
         <Chips
-          scroll
           label={t('interval.usual')}
           options={USUAL_INTERVALS.map(count => ({
             value: String(count),

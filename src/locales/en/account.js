@@ -21,6 +21,7 @@ export default {
     never: 'Not yet',
     now: 'Back up now',
     busy: 'Backing up',
+    offline: 'You’re offline. Backup resumes by itself.',
     waiting_one: '{{count}} change is not backed up',
     waiting_other: '{{count}} changes are not backed up',
   },
@@ -49,7 +50,6 @@ export default {
     title: 'Preview',
     asset: 'Example van',
     due: 'Due {{date}}',
-    located: 'With location',
   },
   signOut: {
     action: 'Sign out',

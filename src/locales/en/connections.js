@@ -68,14 +68,9 @@ export default {
   tests: {
     title: 'Shared tests',
     heading: 'Their tests · read-only',
-    search: 'VIN, battery code or asset name',
-    noTests: {
+    empty: {
       title: 'Nothing shared yet',
       hint: 'Tests that {{name}} saves from now on will appear here and on Home.',
-    },
-    noMatch: {
-      title: 'No tests match',
-      hint: 'Try part of a VIN, a battery code or an asset’s name.',
     },
   },
   ended: {

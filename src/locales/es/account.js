@@ -21,6 +21,7 @@ export default {
     never: 'Aún no hay',
     now: 'Hacer copia ahora',
     busy: 'Haciendo copia',
+    offline: 'Sin conexión. La copia se reanudará sola.',
     waiting_one: '{{count}} cambio sin copia de seguridad',
     waiting_other: '{{count}} cambios sin copia de seguridad',
   },
@@ -49,7 +50,6 @@ export default {
     title: 'Vista previa',
     asset: 'Furgoneta',
     due: 'Próxima: {{date}}',
-    located: 'Con ubicación',
   },
   signOut: {
     action: 'Cerrar sesión',

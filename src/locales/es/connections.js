@@ -72,14 +72,9 @@ export default {
   tests: {
     title: 'Pruebas compartidas',
     heading: 'Sus pruebas · solo lectura',
-    search: 'VIN, código de batería o equipo',
-    noTests: {
+    empty: {
       title: 'Aún no hay nada compartido',
       hint: 'Las pruebas que {{name}} guarde desde ahora aparecerán aquí y en Inicio.',
-    },
-    noMatch: {
-      title: 'Ninguna prueba coincide',
-      hint: 'Prueba con parte de un VIN, un código de batería o el nombre de un equipo.',
     },
   },
   ended: {

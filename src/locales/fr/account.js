@@ -21,6 +21,7 @@ export default {
     never: 'Pas encore',
     now: 'Sauvegarder maintenant',
     busy: 'Sauvegarde en cours',
+    offline: 'Hors ligne. La sauvegarde reprendra toute seule.',
     waiting_one: '{{count}} modification non sauvegardée',
     waiting_other: '{{count}} modifications non sauvegardées',
   },
@@ -49,7 +50,6 @@ export default {
     title: 'Aperçu',
     asset: 'Fourgon',
     due: 'À tester le {{date}}',
-    located: 'Avec le lieu',
   },
   signOut: {
     action: 'Se déconnecter',

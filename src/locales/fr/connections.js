@@ -72,14 +72,9 @@ export default {
   tests: {
     title: 'Tests partagés',
     heading: 'Ses tests · lecture seule',
-    search: 'VIN, code de batterie ou nom',
-    noTests: {
+    empty: {
       title: 'Aucun test partagé',
       hint: 'Les prochains tests de {{name}} apparaîtront ici et sur l’accueil.',
-    },
-    noMatch: {
-      title: 'Aucun test ne correspond',
-      hint: 'Essayez une partie du VIN, un code de batterie ou le nom d’un équipement.',
     },
   },
   ended: {
