@@ -1,11 +1,11 @@
 import { AppError } from '../../rules/appError.js';
 import { accountPrefix } from '../sync/keys.js';
-import { storageFailed } from './sessionSlice.js';
 import {
   changeMembership,
   checkMembership,
   closeEngine,
   endSession,
+  orStorageFailed,
   restoreSession,
   storeSession,
   updateProfile,
@@ -24,14 +24,8 @@ export const startApp =
   () =>
   async (dispatch, getState, { device, inTurn }) => {
     await inTurn(async () => {
-      if (!['starting', 'storageFailed'].includes(selectStage(getState()))) {
-        return;
-      }
-      try {
-        await dispatch(restoreSession());
-      } catch (error) {
-        device.crashes.record('storage_unreadable', error);
-        dispatch(storageFailed());
+      if (['starting', 'storageFailed'].includes(selectStage(getState()))) {
+        await dispatch(orStorageFailed(restoreSession()));
       }
     });
     if (selectStage(getState()) === 'noOrganization') {
@@ -60,18 +54,9 @@ export const requestCode =
 export const beginSession =
   token =>
   async (dispatch, getState, { api }) => {
-    if (selectAccount(getState())) {
-      await dispatch(endSession(null));
-    }
-    api.setToken(token);
-    try {
-      const answer = await api.get('/me');
-      required(answer?.account);
-      await dispatch(storeSession(token, answer));
-    } catch (error) {
-      api.setToken(null);
-      throw error;
-    }
+    const answer = await api.getWith(token, '/me');
+    required(answer?.account);
+    await dispatch(storeSession(token, answer));
   };
 
 // A code works once, so its token is kept for another try if the rest of the sign-in fails.
@@ -147,6 +132,9 @@ export const deleteAccount =
   async (dispatch, getState, { api, disk }) => {
     const { id } = selectAccount(getState());
     await api.delete('/me');
-    await dispatch(endSession(null));
+    // A sync may have met the 401 first, and someone else may have signed in since.
+    if ([id, undefined].includes(selectAccount(getState())?.id)) {
+      await dispatch(endSession(null));
+    }
     await disk.remove(await disk.keysUnder(accountPrefix(id)));
   };

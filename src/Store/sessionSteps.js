@@ -16,6 +16,7 @@ import {
   profileChanged,
   signedIn,
   signedOut,
+  storageFailed,
 } from './sessionSlice.js';
 import { statusChanged } from './syncStatus.js';
 
@@ -94,6 +95,16 @@ async function eraseCaches(disk) {
   await disk.remove((await disk.keysUnder(ACCOUNTS_PREFIX)).filter(isCacheKey));
 }
 
+// A read error is never taken for empty storage: the app stops, and offers to try again.
+export const orStorageFailed =
+  step =>
+  (dispatch, getState, { device }) =>
+    dispatch(step).catch(error => {
+      device.crashes.record('storage_unreadable', error);
+      dispatch(storageFailed());
+      dispatch(memberClosed());
+    });
+
 export const restoreSession =
   () =>
   async (dispatch, getState, { device, api, disk }) => {
@@ -125,18 +136,60 @@ export const restoreSession =
     }
   };
 
+// Keeps the member's outbox, which uploads when they sign in again.
+const clearSession =
+  reason =>
+  async (dispatch, getState, { device, api, disk }) => {
+    api.setToken(null);
+    await dispatch(closeEngine());
+    const steps = await Promise.allSettled([
+      disk.remove([PROFILE_KEY]),
+      device.keychain.clear(),
+      eraseCaches(disk),
+      device.files.clear(),
+    ]);
+    steps
+      .filter(({ status }) => status === 'rejected')
+      .forEach(step =>
+        device.crashes.record('sign_out_incomplete', step.reason),
+      );
+    dispatch(signedOut(reason));
+    dispatch(memberClosed());
+  };
+
+export const endSession =
+  reason =>
+  (dispatch, getState, { api, inTurn }) => {
+    // At once, so that answers still on their way are dropped.
+    api.setToken(null);
+    return inTurn(() => dispatch(clearSession(reason)));
+  };
+
 export const storeSession =
   (token, answer) =>
-  (dispatch, getState, { device, disk, inTurn }) =>
+  (dispatch, getState, { device, api, disk, inTurn }) =>
     inTurn(async () => {
+      if (getState().session.account) {
+        await dispatch(clearSession(null));
+      }
       const profile = profileIn(answer);
       // Interrupted at any point, this never pairs one account's token with another's profile.
       await disk.remove([PROFILE_KEY]);
       await eraseCaches(disk);
       await device.keychain.write(token);
       await disk.write([[PROFILE_KEY, profile]]);
-      await dispatch(openProfile(profile));
+      api.setToken(token);
+      await dispatch(orStorageFailed(openProfile(profile)));
     });
+
+const moveTo =
+  profile =>
+  async (dispatch, getState, { disk }) => {
+    await dispatch(closeEngine());
+    await eraseCaches(disk);
+    await disk.write([[PROFILE_KEY, profile]]);
+    await dispatch(openProfile(profile));
+  };
 
 export const changeMembership =
   ({ member, organization }) =>
@@ -149,9 +202,7 @@ export const changeMembership =
           member,
           organization,
         });
-        await disk.write([[PROFILE_KEY, profile]]);
-        await eraseCaches(disk);
-        await dispatch(openProfile(profile));
+        await dispatch(orStorageFailed(moveTo(profile)));
       }
     });
 
@@ -166,27 +217,4 @@ export const checkMembership =
         device.crashes.record('membership_check_failed', error);
       }
     }
-  };
-
-// Keeps the member's outbox, which uploads when they sign in again.
-export const endSession =
-  reason =>
-  (dispatch, getState, { device, api, disk, inTurn }) => {
-    api.setToken(null);
-    return inTurn(async () => {
-      await dispatch(closeEngine());
-      const steps = await Promise.allSettled([
-        disk.remove([PROFILE_KEY]),
-        device.keychain.clear(),
-        eraseCaches(disk),
-        device.files.clear(),
-      ]);
-      steps
-        .filter(({ status }) => status === 'rejected')
-        .forEach(step =>
-          device.crashes.record('sign_out_incomplete', step.reason),
-        );
-      dispatch(signedOut(reason));
-      dispatch(memberClosed());
-    });
   };

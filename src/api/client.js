@@ -33,12 +33,13 @@ export function createApi({ server, clock, onSignedOut }) {
   });
   let currentToken = null;
 
-  async function send(config) {
+  async function send(token, config) {
+    const headers = token ? { Authorization: `Bearer ${token}` } : {};
     // Android reports its own time-out as a lost connection, and iOS restarts it with every byte.
     const limit = new AbortController();
     const cancelLimit = clock.after(TIMEOUT_MS, () => limit.abort());
     try {
-      return await client.request({ ...config, signal: limit.signal });
+      return await client.request({ ...config, headers, signal: limit.signal });
     } catch (error) {
       const timedOut =
         limit.signal.aborted || TIMEOUT_CODES.includes(error.code);
@@ -50,10 +51,9 @@ export function createApi({ server, clock, onSignedOut }) {
 
   const call = method => async (url, data) => {
     const token = currentToken;
-    const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const response = await send({ method, url, data, headers });
-    // The answer belongs to an earlier sign-in.
-    if (token && token !== currentToken) {
+    const response = await send(token, { method, url, data });
+    // An answer to an earlier sign-in is dropped, unless all that it says is "done".
+    if (token && token !== currentToken && response.status !== 204) {
       throw new AppError('signed_out');
     }
     if (token && response.status === 401) {
@@ -70,6 +70,8 @@ export function createApi({ server, clock, onSignedOut }) {
     post: call('post'),
     patch: call('patch'),
     delete: call('delete'),
+    // Tries a token that is not yet the phone's.
+    getWith: async (token, url) => readAnswer(await send(token, { url })),
     setToken(token) {
       currentToken = token;
     },

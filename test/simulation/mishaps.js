@@ -1,0 +1,62 @@
+import { AxiosError } from 'axios';
+import { DAY_MS } from '../../rules/history.js';
+import { signOut } from '../../src/Store/session.js';
+
+const never = () => new Promise(() => {});
+const answer = (status, data) => ({ status, data, headers: {} });
+
+function cutOff() {
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+}
+
+// Loses, repeats and delays about four requests in ten.
+export function unreliableLink({ time, dice }) {
+  const later = send => time.after(dice.below(60_000), send);
+  const faults = [
+    cutOff,
+    never,
+    send => send().then(cutOff),
+    send => send().then(never),
+    send => later(send) && never(),
+    send => later(send) && send(),
+    send => time.sleep(dice.below(9000)).then(send),
+    send => send().finally(() => time.sleep(dice.below(9000))),
+    () => answer(500, ''),
+    () => answer(200, '<html>Guest Wi-Fi</html>'),
+  ];
+  return async send => (dice.chance(0.4) ? dice.pick(faults)(send) : send());
+}
+
+function faultSoon(phone, dice, fault) {
+  let callsLeft = dice.below(4);
+  phone.fault = () => (callsLeft-- === 0 ? fault : null);
+}
+
+// What happens to a phone, as [weight, act].
+export const MISHAPS = [
+  [6, (phone, { dice }) => phone.setOnline(dice.chance(0.65))],
+  [2, (phone, { dice }) => phone.setForeground(dice.chance(0.7))],
+  [
+    2,
+    (phone, { dice }) =>
+      (phone.skewMs =
+        dice.pick([1, -1]) * dice.pick([0, 3000, DAY_MS, 400 * DAY_MS])),
+  ],
+  [2, phone => phone.start()],
+  [
+    4,
+    (phone, { dice }) => faultSoon(phone, dice, dice.pick(['before', 'after'])),
+  ],
+  [2, (phone, { dice }) => faultSoon(phone, dice, 'fail')],
+  [1, phone => phone.dispatch(signOut())],
+  [
+    1,
+    phone => {
+      const { link } = phone;
+      phone.link = async () => {
+        phone.link = link;
+        return answer(401, { error: { code: 'signed_out' } });
+      };
+    },
+  ],
+];
