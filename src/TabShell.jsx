@@ -11,7 +11,7 @@ import ConnectionsStack from './ConnectionsStack.jsx';
 import { useLook } from './context/LookContext.jsx';
 import HomeStack from './HomeStack.jsx';
 import SettingsStack from './SettingsStack.jsx';
-import { selectConnections } from './Store/session.js';
+import { selectIncomingRequestCount } from './Store/connections.js';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 52;
@@ -25,12 +25,7 @@ export default function TabShell() {
   const { t } = useTranslation();
   const { tw, colors } = useLook();
   const { bottom } = useSafeAreaInsets();
-  const requestCount = useSelector(
-    state =>
-      selectConnections(state).filter(
-        each => each.status === 'pending' && each.direction === 'incoming',
-      ).length,
-  );
+  const requestCount = useSelector(selectIncomingRequestCount);
   return (
     <Tab.Navigator
       screenOptions={{

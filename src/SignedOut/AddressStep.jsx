@@ -1,8 +1,14 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { readEmail } from '../../rules/accounts.js';
+import Button from '../components/Button.jsx';
+import ErrorNotice from '../components/ErrorNotice.jsx';
 import Notice from '../components/Notice.jsx';
+import { useDevice } from '../context/DeviceContext.jsx';
+import { useAction } from '../hooks/useAction.js';
+import { signInWithPasskey } from '../Store/passkeys.js';
 import { selectSignOutReason } from '../Store/session.js';
 import OneFieldForm from './OneFieldForm.jsx';
 import WelcomePage from './WelcomePage.jsx';
@@ -10,6 +16,9 @@ import WelcomePage from './WelcomePage.jsx';
 export default function AddressStep({ email, onSend }) {
   const { t } = useTranslation('signIn');
   const signOutReason = useSelector(selectSignOutReason);
+  const { passkeys } = useDevice();
+  const dispatch = useDispatch();
+  const passkey = useAction(() => dispatch(signInWithPasskey()));
   return (
     <WelcomePage title={t('address.title')} lead={t('address.lead')}>
       {signOutReason && (
@@ -31,6 +40,16 @@ export default function AddressStep({ email, onSend }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <ErrorNotice error={passkey.error} />
+      {passkeys.isSupported() && (
+        <Button
+          variant="onBrandOutline"
+          icon={KeyRound}
+          label={t('address.passkey')}
+          busy={passkey.busy}
+          onPress={passkey.run}
+        />
+      )}
     </WelcomePage>
   );
 }

@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { readOrganizationName } from '../../rules/accounts.js';
 import { readInviteCode } from '../../rules/joinCodes.js';
 import { createOrganization, joinOrganization } from '../Store/session.js';
+import AccountExits from './AccountExits.jsx';
 import OneFieldForm from './OneFieldForm.jsx';
 import WelcomePage from './WelcomePage.jsx';
 
@@ -37,6 +38,7 @@ export default function OrganizationScreen() {
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <AccountExits />
     </WelcomePage>
   );
 }

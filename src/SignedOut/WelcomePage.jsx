@@ -13,9 +13,19 @@ const CRAMPED_BELOW = 560;
 function Masthead({ small }) {
   const { t } = useTranslation('signIn');
   const { tw } = useLook();
+  if (small) {
+    return (
+      <View style={tw`grow flex-row items-center justify-center gap-3 py-5`}>
+        <BatteryMark width={52} />
+        <Text size="verdict" weight="bold" color="brand-ink">
+          Voltmark
+        </Text>
+      </View>
+    );
+  }
   return (
     <View style={tw`grow items-center justify-center gap-1 px-6 py-5`}>
-      <BatteryMark width={small ? 64 : 160} />
+      <BatteryMark width={160} />
       <Text
         weight="bold"
         color="brand-ink"
@@ -60,7 +70,12 @@ export default function WelcomePage({
         >
           <View style={tw`w-full max-w-md gap-4 self-center px-7 pb-6 pt-9`}>
             <View style={tw`gap-1 pb-1`}>
-              <Text role="heading" size="verdict" weight="bold" color="white">
+              <Text
+                role="heading"
+                size={compact ? 'xl' : 'verdict'}
+                weight="bold"
+                color="white"
+              >
                 {title}
               </Text>
               <Text color="white">{lead}</Text>

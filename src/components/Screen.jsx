@@ -7,7 +7,12 @@ import { GUTTER } from '../look/tokens.js';
 
 // A page under a header. `footer` stays within thumb reach, above the keyboard.
 // With `scroll={false}` the children fill the page, as a <List> does.
-export default function Screen({ children, footer, scroll = true }) {
+export default function Screen({
+  children,
+  footer,
+  scroll = true,
+  scrollProps,
+}) {
   const { tw } = useLook();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   const inset = useBottomInset();
@@ -20,6 +25,7 @@ export default function Screen({ children, footer, scroll = true }) {
     >
       {scroll ? (
         <ScrollView
+          {...scrollProps}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[tw`grow gap-3 px-4 pt-4`, contentEnd]}
         >

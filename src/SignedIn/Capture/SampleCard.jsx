@@ -32,6 +32,12 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
   const verdict = showcasedVerdict(code);
   return (
     <Card role="group" aria-label={title}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
+        <Text role="heading" aria-level={2} size="md" weight="semibold">
+          {title}
+        </Text>
+        {verdict && <VerdictPill verdict={verdict} />}
+      </View>
       <View style={tw`flex-row flex-wrap justify-center gap-4`}>
         <View
           accessible
@@ -42,13 +48,7 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
           <QRCode value={code} size={148} ecl="L" />
         </View>
         <View style={tw`shrink grow basis-28 gap-1`}>
-          <Text role="heading" aria-level={2} size="md" weight="semibold">
-            {title}
-          </Text>
-          <View style={tw`flex-row`}>
-            {verdict && <VerdictPill verdict={verdict} />}
-          </View>
-          <Text size="xs" color="muted" style={tw`grow pb-1`}>
+          <Text color="muted" style={tw`grow pb-1`}>
             {t(`samples.${name}.detail`)}
           </Text>
           <Button

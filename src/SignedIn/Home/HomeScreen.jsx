@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import List from '../../components/List.jsx';
+import OpenRoundNotice from '../../components/OpenRoundNotice.jsx';
+import PasskeyOffer from '../../components/PasskeyOffer.jsx';
 import Screen from '../../components/Screen.jsx';
 import SearchBox from '../../components/SearchBox.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
@@ -34,6 +36,7 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <SyncNotices />
+      <OpenRoundNotice />
       <Button
         icon={ScanLine}
         label={t('capture:title')}
@@ -41,6 +44,7 @@ export default function HomeScreen({ navigation }) {
         style={tw`min-h-14`}
       />
       {hasFleet && <WorkTiles now={now} />}
+      <PasskeyOffer />
       {(searching || tests.length > 0) && (
         <SearchBox
           value={typed}

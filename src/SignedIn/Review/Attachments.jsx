@@ -16,7 +16,11 @@ import AttachedAsset from './AttachedAsset.jsx';
 import { draftAsset } from './testForm.js';
 
 // A battery code is part of the record as tested, so only Review passes `takesBatteryCode`.
-export default function Attachments({ form, takesBatteryCode = false }) {
+export default function Attachments({
+  form,
+  takesBatteryCode = false,
+  onLayout,
+}) {
   const { t } = useTranslation('capture');
   const { tw } = useLook();
   const [open, setOpen] = useState(null);
@@ -24,7 +28,7 @@ export default function Attachments({ form, takesBatteryCode = false }) {
   const close = () => setOpen(null);
   const setBatteryCode = code => form.setValue('batteryCode', code);
   return (
-    <>
+    <View onLayout={onLayout} style={tw`gap-3`}>
       <View style={tw`flex-row flex-wrap gap-2`}>
         <ActionTile
           icon={ScanBarcode}
@@ -84,6 +88,6 @@ export default function Attachments({ form, takesBatteryCode = false }) {
           onClose={close}
         />
       )}
-    </>
+    </View>
   );
 }

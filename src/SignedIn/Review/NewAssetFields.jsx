@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ASSET_KINDS } from '../../../rules/assetKinds.js';
 import { ASSET_FIELDS } from '../../../rules/records.js';
-import Chips from '../../components/Chips.jsx';
 import FormField from '../../components/FormField.jsx';
-import { kindIcon } from '../../components/icons.js';
+import KindChips from '../../components/KindChips.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { draftName } from './testForm.js';
 
@@ -29,14 +27,8 @@ export default function NewAssetFields({
         placeholder={draftName({ ...draft, name: '' })}
         style={undefined}
       />
-      <Chips
+      <KindChips
         scroll
-        label={t('attach.fields.kind')}
-        options={ASSET_KINDS.map(value => ({
-          value,
-          label: t(`battery:kinds.${value}`),
-          icon: kindIcon(value),
-        }))}
         value={draft.kind}
         onChange={kind => setValue('newAsset.kind', kind)}
       />

@@ -9,6 +9,7 @@ import { useHeader } from '../../hooks/useHeader.jsx';
 import { saveTest } from '../../Store/tests.js';
 import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
+import { useKeepInView } from './useKeepInView.js';
 import { useTestForm } from './useTestForm.js';
 
 function unsavedTest(scan) {
@@ -28,12 +29,14 @@ export default function ReviewScreen({ navigation, route }) {
   const [test] = useState(() => unsavedTest(route.params));
   const form = useTestForm(test);
   const { newAsset, batteryCode } = form.values;
+  const attachments = useKeepInView();
   useHeader({ title: t('review.title') });
 
   return (
     <TestFormPage
       unsaved
       form={form}
+      scrollProps={attachments.scrollProps}
       discard={{
         title: t('review.discardTitle'),
         body: t('review.discardBody'),
@@ -47,7 +50,11 @@ export default function ReviewScreen({ navigation, route }) {
       }}
     >
       <TestResults test={test} assetKind={(newAsset ?? form.asset)?.kind}>
-        <Attachments form={form} takesBatteryCode />
+        <Attachments
+          form={form}
+          takesBatteryCode
+          onLayout={attachments.onLayout}
+        />
       </TestResults>
     </TestFormPage>
   );

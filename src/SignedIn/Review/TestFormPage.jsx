@@ -19,6 +19,7 @@ export default function TestFormPage({
   discard,
   onSave,
   onSaved,
+  scrollProps,
   children,
 }) {
   const { t } = useTranslation('capture');
@@ -36,6 +37,7 @@ export default function TestFormPage({
 
   return (
     <Screen
+      scrollProps={scrollProps}
       footer={
         <>
           {positionMissing && (

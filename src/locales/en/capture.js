@@ -116,7 +116,7 @@ export default {
   attach: {
     choose: 'Choose asset',
     newAsset: 'New asset',
-    addedOnSave: 'Joins your assets when you save',
+    addedOnSave: 'Added when you save',
     sameBatteryCode: 'Same battery code',
     edit: 'Edit new asset',
     remove: 'Remove asset',
@@ -131,7 +131,6 @@ export default {
     },
     fields: {
       name: 'Name',
-      kind: 'Kind',
       make: 'Make',
       model: 'Model',
       year: 'Year',

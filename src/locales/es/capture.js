@@ -123,7 +123,7 @@ export default {
   attach: {
     choose: 'Elegir equipo',
     newAsset: 'Nuevo equipo',
-    addedOnSave: 'Se añade a tus equipos al guardar',
+    addedOnSave: 'Se añade al guardar',
     sameBatteryCode: 'Mismo código de batería',
     edit: 'Editar el nuevo equipo',
     remove: 'Quitar equipo',
@@ -138,7 +138,6 @@ export default {
     },
     fields: {
       name: 'Nombre',
-      kind: 'Tipo',
       make: 'Marca',
       model: 'Modelo',
       year: 'Año',

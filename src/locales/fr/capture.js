@@ -126,7 +126,7 @@ export default {
   attach: {
     choose: 'Choisir l’équipement',
     newAsset: 'Nouvel équipement',
-    addedOnSave: 'Rejoint votre parc à l’enregistrement',
+    addedOnSave: 'Créé avec ce test',
     sameBatteryCode: 'Même code batterie',
     edit: 'Modifier le nouvel équipement',
     remove: 'Retirer l’équipement',
@@ -141,7 +141,6 @@ export default {
     },
     fields: {
       name: 'Nom',
-      kind: 'Type',
       make: 'Marque',
       model: 'Modèle',
       year: 'Année',
