@@ -5,6 +5,8 @@ import { countLeading } from './records/sortedList.js';
 
 const selectStalestFirst = state => state.records.fleet.stalestFirst;
 
+export const selectAssetCount = state => selectStalestFirst(state).length;
+
 export const selectAssetStandings = createSelector(
   [selectStalestFirst],
   entries =>

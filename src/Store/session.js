@@ -127,11 +127,12 @@ export const signOut =
     await dispatch(endSession(null));
   };
 
+// With `keepOrganization`, the server refuses if the organization would go too.
 export const deleteAccount =
-  () =>
+  ({ keepOrganization } = {}) =>
   async (dispatch, getState, { api, disk }) => {
     const { id } = selectAccount(getState());
-    await api.delete('/me');
+    await api.delete(keepOrganization ? '/me?keepOrganization=true' : '/me');
     // A sync may have met the 401 first, and someone else may have signed in since.
     if ([id, undefined].includes(selectAccount(getState())?.id)) {
       await dispatch(endSession(null));

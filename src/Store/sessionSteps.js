@@ -211,7 +211,12 @@ export const checkMembership =
   () =>
   async (dispatch, getState, { device, api }) => {
     try {
-      await dispatch(changeMembership(await api.get('/me')));
+      const { stage } = getState().session;
+      const answer = await api.get('/me');
+      // A slow answer is out of date once the user has created or joined an organization.
+      if (answer?.account && getState().session.stage === stage) {
+        await dispatch(changeMembership(answer));
+      }
     } catch (error) {
       if (!(error instanceof AppError)) {
         device.crashes.record('membership_check_failed', error);

@@ -8,6 +8,7 @@ const initialState = {
   waitingCount: 0,
   waitingTestCount: 0,
   failedCount: 0,
+  discardableCount: 0,
   recordFailure: null,
   syncFailure: null,
   lastBackedUpAt: null,
@@ -47,3 +48,9 @@ export const retryFailed =
   () =>
   async (dispatch, getState, { live }) =>
     live.engine?.retryFailed();
+
+// Goes back to the server's version of each record whose change it refused.
+export const discardRefused =
+  () =>
+  async (dispatch, getState, { live }) =>
+    live.engine?.discardRefused();

@@ -1,6 +1,7 @@
 import { AppError } from '../../rules/appError.js';
 import { stampAbove } from './clock.js';
 import { newEntry } from './outbox.js';
+import { isDiscardable } from './replica.js';
 import { isDeleted, isLive, KINDS, toRecord } from './rows.js';
 
 export const UNDO_MS = 6000;
@@ -83,5 +84,12 @@ export function createEdits(
       }
     });
 
-  return { save, deleteTest, undoDelete };
+  const discardRefused = () =>
+    replica.change(() =>
+      outbox.remove(
+        outbox.all().filter(entry => isDiscardable(entry, replica.cache)),
+      ),
+    );
+
+  return { save, deleteTest, undoDelete, discardRefused };
 }

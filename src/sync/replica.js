@@ -4,7 +4,11 @@ import { hasFailed, openOutbox } from './outbox.js';
 import { createQueue } from './queue.js';
 import { byKind, goneRow, isDeleted, KINDS, toRow } from './rows.js';
 
-function countEntries(entries) {
+// A refused change to a record that the server has. The only copy of a record never is.
+export const isDiscardable = ({ kind, record, refused }, cache) =>
+  Boolean(refused && (record.deletedAt || cache.get(kind, record.id)));
+
+function countEntries(entries, cache) {
   const failed = entries.filter(hasFailed);
   return {
     waitingCount: entries.length,
@@ -12,6 +16,8 @@ function countEntries(entries) {
       ({ kind, record }) => kind === 'tests' && !record.deletedAt,
     ).length,
     failedCount: failed.length,
+    discardableCount: failed.filter(entry => isDiscardable(entry, cache))
+      .length,
     recordFailure: failed[0]?.failure ?? null,
   };
 }
@@ -58,7 +64,7 @@ export async function openReplica(storage, onChange) {
         : cache.all(kind);
       return cached.concat(ids.map(id => rowOf(kind, id)));
     });
-    return { ...rows, counts: countEntries(entries) };
+    return { ...rows, counts: countEntries(entries, cache) };
   }
 
   function announce() {
@@ -69,7 +75,7 @@ export async function openReplica(storage, onChange) {
       [...changedIds[kind]].map(id => rowOf(kind, id)),
     );
     KINDS.forEach(kind => changedIds[kind].clear());
-    onChange({ ...rows, counts: countEntries(outbox.all()) });
+    onChange({ ...rows, counts: countEntries(outbox.all(), cache) });
   }
 
   // Every write goes through here, so that none decides on what another is about to change.

@@ -1,0 +1,244 @@
+import { DAY_MS } from '../../rules/history.js';
+import {
+  saveAsset,
+  selectAssetById,
+  selectAssets,
+} from '../../src/Store/assets.js';
+import { selectAssetStandings } from '../../src/Store/fleet.js';
+import { applyConnection, selectConnections } from '../../src/Store/session.js';
+import {
+  deleteTest,
+  editTest,
+  selectOwnTests,
+  selectTestsWithSameStamp,
+} from '../../src/Store/tests.js';
+import { bodyOf } from '../../test/apiClient.js';
+import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import {
+  buildAsset,
+  buildCode,
+  buildTest,
+  deleted,
+} from '../../test/records.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
+import { settle } from '../../test/virtualTime.js';
+
+let time, server, admin, phone, phoneOf, onServer;
+
+beforeEach(async () => {
+  ({ time, server, admin, phone, phoneOf, onServer } =
+    await createHeadlessTeam());
+});
+
+const inDays = days => new Date(time.now() + days * DAY_MS).toISOString();
+
+describe('two phones', () => {
+  let other, shared;
+
+  beforeEach(async () => {
+    shared = buildTest();
+    await uploadRecords(admin, { tests: [shared] });
+    other = await phoneOf(admin);
+    await phone.sync();
+  });
+
+  const setBothOnline = online =>
+    phone.setOnline(online).then(() => other.setOnline(online));
+
+  test('keep the edit that was really last, though one clock is a day ahead', async () => {
+    phone.skewMs = DAY_MS;
+    await phone.sync();
+    await setBothOnline(false);
+    await phone.start();
+
+    await phone.dispatch(editTest(shared.id, { notes: 'Earlier' }));
+    await time.advance(1000);
+    await other.dispatch(editTest(shared.id, { notes: 'Later' }));
+    await setBothOnline(true);
+    await phone.sync();
+
+    expect(phone.test(shared.id)).toMatchObject({
+      notes: 'Later',
+      syncState: 'synced',
+    });
+    expect(other.test(shared.id)).toEqual(phone.test(shared.id));
+  });
+
+  test('let an edit win over a version stamped in the future', async () => {
+    await uploadRecords(admin, {
+      tests: [{ ...shared, updatedAt: inDays(400) }],
+    });
+    await phone.sync();
+    await phone.dispatch(editTest(shared.id, { notes: 'Mine' }));
+    await phone.sync();
+
+    expect((await onServer()).tests).toMatchObject([{ notes: 'Mine' }]);
+  });
+
+  test('let a delete win over a later edit', async () => {
+    await setBothOnline(false);
+    await other.dispatch(deleteTest(shared.id));
+    await time.advance(60_000);
+    await phone.dispatch(editTest(shared.id, { notes: 'Later' }));
+    await phone.setOnline(true);
+    // The deleting phone pulls the later edit before its own push gets through.
+    server.fail(500, { only: 'POST /sync', times: 2 });
+    await other.setOnline(true);
+    await time.advance(60_000);
+
+    expect([phone.tests(), other.tests()]).toEqual([[], []]);
+    expect(other.status().waitingCount).toBe(0);
+  });
+
+  test('say so when a form is saved for an asset that was deleted meanwhile', async () => {
+    const asset = buildAsset();
+    await uploadRecords(admin, { assets: [deleted(asset)] });
+    await phone.sync();
+
+    await expect(phone.dispatch(saveAsset(asset))).rejects.toThrow(
+      'asset_deleted',
+    );
+  });
+
+  test('make one test of one code, which is still found by either id', async () => {
+    const rawCode = buildCode();
+    await setBothOnline(false);
+    const first = await phone.save({ rawCode });
+    const second = await other.save({ rawCode, notes: 'From the second' });
+    await setBothOnline(true);
+
+    expect(other.tests()).toHaveLength(2);
+    expect(other.test(second.id)).toMatchObject({
+      id: first.id,
+      notes: 'From the second',
+    });
+    expect(other.status().waitingCount).toBe(0);
+  });
+
+  test('keep an edit made while the test was being merged', async () => {
+    const first = await phone.save();
+    await phone.sync();
+    other.link = send => time.sleep(1000).then(send);
+    const second = await other.save({ rawCode: first.rawCode });
+    await settle();
+    await other.dispatch(editTest(second.id, { notes: 'Typed meanwhile' }));
+    await time.advance(20_000);
+
+    expect(phone.test(first.id).notes).toBe('Typed meanwhile');
+  });
+});
+
+describe('after the server is restored from a backup', () => {
+  test('a phone offers again what its member may write, then pulls from the start', async () => {
+    const technician = await server.addTechnician(admin);
+    const bay = await phoneOf(technician);
+    const [kept, deletedByAdmin, lostWithAdmin] = [
+      buildTest(),
+      buildTest(),
+      buildTest(),
+    ];
+    await uploadRecords(admin, { tests: [kept, deletedByAdmin] });
+    const deletedSince = await bay.save();
+    await bay.sync();
+    await phone.setOnline(false);
+    const backup = server.backUp();
+
+    await uploadRecords(admin, {
+      tests: [lostWithAdmin, deleted(deletedByAdmin)],
+    });
+    const savedSince = await bay.save({
+      newAsset: { name: 'Van 1', kind: 'car' },
+    });
+    await bay.dispatch(deleteTest(deletedSince.id));
+    await time.advance(20_000);
+    expect(bay.status().waitingCount).toBe(0);
+
+    server.restore(backup);
+    await bay.sync();
+
+    const { assets, tests } = await onServer();
+    const idsOf = list => list.map(({ id }) => id).sort();
+    expect(assets).toMatchObject([{ name: 'Van 1' }]);
+    expect(idsOf(tests.filter(test => !test.deletedAt))).toEqual(
+      idsOf([kept, deletedByAdmin, savedSince]),
+    );
+    expect(idsOf(bay.tests())).toEqual(
+      idsOf([kept, deletedByAdmin, savedSince]),
+    );
+    expect(bay.status()).toMatchObject({ waitingCount: 0, failure: null });
+  });
+
+  test('a test that was accepted just before is sent again', async () => {
+    const backup = server.backUp();
+    server.fail(500, { only: 'GET /sync', times: 1 });
+    const { id } = await phone.save();
+    await settle();
+    server.restore(backup);
+    await phone.sync();
+
+    expect((await onServer()).tests).toMatchObject([{ id }]);
+  });
+});
+
+describe('a connected organization’s records', () => {
+  let partner, connection, asset, theirs;
+
+  beforeEach(async () => {
+    partner = await server.createAdmin('Harbour Marine');
+    connection = await server.connect(partner, admin);
+    asset = buildAsset({ name: 'Ferry', batteryCount: 4 });
+    theirs = buildTest({
+      createdAt: inDays(0),
+      assetId: asset.id,
+      position: 3,
+    });
+    await uploadRecords(partner, { assets: [asset], tests: [theirs] });
+    await phone.save();
+    await phone.sync();
+  });
+
+  test('are listed and found, but are not ours', async () => {
+    expect(phone.tests({ sharedBy: connection.id })).toMatchObject([
+      { id: theirs.id },
+    ]);
+    expect(phone.tests({ query: 'ferry' })).toHaveLength(1);
+    expect(phone.select(selectAssetById, asset.id).batteryCount).toBe(3);
+
+    expect(phone.select(selectOwnTests)).toHaveLength(1);
+    expect(phone.select(selectAssets)).toEqual([]);
+    expect(phone.select(selectAssetStandings).size).toBe(0);
+    expect(
+      phone.select(selectTestsWithSameStamp, phone.test(theirs.id)),
+    ).toEqual([]);
+  });
+
+  test('are read-only', async () => {
+    for (const change of [
+      editTest(theirs.id, { notes: 'Mine' }),
+      deleteTest(theirs.id),
+      saveAsset(asset),
+    ]) {
+      await expect(phone.dispatch(change)).rejects.toThrow(
+        'record_of_another_organization',
+      );
+    }
+  });
+
+  test('leave screen and disk when the connection ends, and a new one does not bring them back', async () => {
+    const ended = await bodyOf(
+      admin.post(`/connections/${connection.id}/revoke`),
+    );
+    await phone.dispatch(applyConnection(ended.connection));
+    expect(phone.select(selectConnections)).toEqual([]);
+
+    await time.advance(1000);
+    await server.connect(partner, admin);
+    const later = buildTest({ createdAt: inDays(0), assetId: asset.id });
+    await uploadRecords(partner, { tests: [later] });
+    await phone.sync();
+
+    expect(phone.tests({ query: 'ferry' })).toMatchObject([{ id: later.id }]);
+    expect(phone.tests()).toHaveLength(2);
+    expect([...phone.stored.values()].join()).not.toContain(theirs.id);
+  });
+});
