@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import App from './App.jsx';
 import app from './app.json';
+import { followThemeChoice } from './src/device/appearance.js';
 import { createDevice } from './src/device/createDevice.js';
 import { createAppStore } from './src/Store/store.js';
 
@@ -13,6 +14,7 @@ const device = createDevice(server.url);
 
 // Made here, because Android mounts App again in the same process and two stores would both sync.
 const store = createAppStore({ device, server });
+followThemeChoice(store);
 
 // Reports and exports from the last run have been handed over by now.
 device.files.clear();

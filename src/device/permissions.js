@@ -8,7 +8,7 @@ import {
 
 const { ANDROID, IOS } = PERMISSIONS;
 
-export const SYSTEM_PERMISSIONS = Platform.select({
+const SYSTEM_PERMISSIONS = Platform.select({
   ios: { camera: [IOS.CAMERA], location: [IOS.LOCATION_WHEN_IN_USE] },
   android: {
     camera: [ANDROID.CAMERA],

@@ -1,0 +1,144 @@
+import {
+  native,
+  nativeError,
+  onAndroid,
+  refusal,
+} from './support/nativeModules.js';
+import { printer } from '../../src/device/printer.js';
+import { sharing } from '../../src/device/sharing.js';
+
+const { RNPrint, RNShare } = native;
+const FILE = {
+  name: 'Grúa no. 3 50%.pdf',
+  mimeType: 'application/pdf',
+  path: '/c/Grúa no. 3 50%.pdf',
+};
+const FILE_URL = 'file:///c/Gr%C3%BAa%20no.%203%2050%25.pdf';
+const ATTACHED = {
+  type: FILE.mimeType,
+  ...(onAndroid ? { url: FILE_URL } : { urls: [FILE_URL] }),
+};
+const sent = method => method.mock.lastCall[0];
+
+beforeEach(() =>
+  RNShare.open.mockResolvedValue({ success: true, message: 'OK' }),
+);
+
+describe('the share sheet', () => {
+  test('gets the file by an encoded address', async () => {
+    expect(await sharing.shareFile(FILE)).toBeUndefined();
+    expect(sent(RNShare.open)).toMatchObject(ATTACHED);
+  });
+
+  test('gets text', async () => {
+    await sharing.shareText('Join with ABCD2345');
+    expect(sent(RNShare.open).message).toBe('Join with ABCD2345');
+  });
+
+  test('can be cancelled', async () => {
+    RNShare.open.mockResolvedValue({
+      success: false,
+      message: onAndroid ? 'CANCELED' : '',
+    });
+    await expect(sharing.shareFile(FILE)).resolves.toBeUndefined();
+  });
+
+  test('reports a failure', async () => {
+    RNShare.open.mockRejectedValue(
+      nativeError('EUNSPECIFIED', 'not_available'),
+    );
+    await expect(sharing.shareFile(FILE)).rejects.toMatchObject(
+      refusal('share_failed'),
+    );
+  });
+});
+
+describe('the mail composer', () => {
+  const MAIL = {
+    file: FILE,
+    to: 'desk@example.com',
+    subject: 'Report',
+    body: 'Good',
+  };
+  const FILLED = {
+    ...ATTACHED,
+    email: MAIL.to,
+    subject: 'Report',
+    message: 'Good',
+  };
+  const NO_MAIL_APP = onAndroid
+    ? nativeError('EUNSPECIFIED', 'No Activity found to handle Intent')
+    : nativeError('com.rnshare', 'Mail services are not available.');
+
+  beforeEach(() =>
+    RNShare.shareSingle.mockResolvedValue(
+      onAndroid
+        ? { success: true, message: 'com.google.android.gm' }
+        : [true, ''],
+    ),
+  );
+
+  test('opens filled in, with the attachment under its readable name', async () => {
+    await sharing.composeMail(MAIL);
+    expect(sent(RNShare.shareSingle)).toMatchObject({
+      ...FILLED,
+      social: 'email',
+      filename: 'Grúa no. 3 50%',
+    });
+    expect(RNShare.open).not.toHaveBeenCalled();
+  });
+
+  test('always gets a message, and no recipient when there is none', async () => {
+    await sharing.composeMail({ file: FILE, to: null, subject: 'Report' });
+    expect(sent(RNShare.shareSingle).message).toBe('');
+    expect(sent(RNShare.shareSingle)).not.toHaveProperty('email');
+  });
+
+  test('gives way to the share sheet when there is no mail account', async () => {
+    RNShare.shareSingle.mockRejectedValue(NO_MAIL_APP);
+    await sharing.composeMail(MAIL);
+    expect(sent(RNShare.open)).toMatchObject(FILLED);
+  });
+
+  test('fails when the share sheet fails too', async () => {
+    RNShare.shareSingle.mockRejectedValue(NO_MAIL_APP);
+    RNShare.open.mockRejectedValue(nativeError('EUNSPECIFIED'));
+    await expect(sharing.composeMail(MAIL)).rejects.toMatchObject(
+      refusal('mail_failed'),
+    );
+  });
+
+  test('fails when the attachment cannot be read', async () => {
+    RNShare.shareSingle.mockRejectedValue(nativeError('no data'));
+    await expect(sharing.composeMail(MAIL)).rejects.toMatchObject(
+      refusal('mail_failed'),
+    );
+  });
+});
+
+describe('the print dialog', () => {
+  test('gets a bare path', async () => {
+    RNPrint.print.mockResolvedValue(FILE.name);
+    expect(await printer.print(FILE)).toBeUndefined();
+    expect(sent(RNPrint.print)).toEqual({
+      filePath: FILE.path,
+      jobName: FILE.name,
+    });
+  });
+
+  test('can be cancelled', async () => {
+    RNPrint.print.mockResolvedValue(onAndroid ? FILE.name : undefined);
+    await expect(printer.print(FILE)).resolves.toBeUndefined();
+  });
+
+  test('reports a failure', async () => {
+    RNPrint.print.mockRejectedValue(
+      onAndroid
+        ? nativeError('RNPrint', 'File not found')
+        : nativeError('EUNSPECIFIED', 'Unable to print this filePath'),
+    );
+    await expect(printer.print(FILE)).rejects.toMatchObject(
+      refusal('print_failed'),
+    );
+  });
+});
