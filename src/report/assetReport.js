@@ -49,9 +49,9 @@ function summary({ survey, describe }, { t, format }) {
   return [
     [t('report:mail.assetAttached')],
     tally.map(
-      ({ verdict, count }) =>
-        count > 0 &&
-        labelled(t, verdictWord(t, verdict), format.integer(count)),
+      ({ verdict, rows }) =>
+        rows.length > 0 &&
+        labelled(t, verdictWord(t, verdict), format.integer(rows.length)),
     ),
     battery
       ? [`${weakestText(t, survey)} (${battery.word})`, battery.advice]

@@ -1,23 +1,11 @@
 import { forecastBattery } from '../../rules/forecast.js';
-import { effectiveTime, wasCharged } from '../../rules/history.js';
+import { wasCharged } from '../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
 import { healthChart, lineChart } from '../present/chartGeometry.js';
+import { healthChangeText } from '../present/healthChange.js';
 import { chartSize, legend, trendChart } from './parts/charts.js';
 import { colors, seriesColors } from './parts/palette.js';
 import { stringTrend } from './stringTrend.js';
-
-function changeText(tests, { t, format }) {
-  const charged = tests.filter(wasCharged);
-  if (charged.length < 2 || !wasCharged(tests.at(-1))) {
-    return null;
-  }
-  const points = charged.at(-1).sohPct - charged[0].sohPct;
-  const direction = ['down', 'level', 'up'][Math.sign(points) + 1];
-  return t(`report:trend.${direction}`, {
-    count: Math.abs(points),
-    date: format.date(effectiveTime(charged[0])),
-  });
-}
 
 function remarksOn({ lines }, forecast, { t, format }) {
   const estimate =
@@ -36,13 +24,14 @@ function remarksOn({ lines }, forecast, { t, format }) {
 // One battery's tests, oldest first.
 export function trendOfBattery(tests, context) {
   const { t } = context;
+  const first = tests.slice(0, -1).find(wasCharged);
   const chart = healthChart([{ tests }], chartSize(context));
   return trendChart(
     {
       chart,
       penOf: () => ({ color: colors.brand, index: 0 }),
       heading: t('report:trend.ofBattery'),
-      caption: changeText(tests, context),
+      caption: healthChangeText(tests.at(-1), first, context),
       remark: remarksOn(chart, forecastBattery(tests), context),
     },
     context,

@@ -1,13 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 import {
   readContactLine,
   readDisplayName,
   readOrganizationName,
 } from '../../../rules/accounts.js';
-import { isAdmin } from '../../../rules/roles.js';
 import Button from '../../components/Button.jsx';
 import Chips from '../../components/Chips.jsx';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
@@ -20,15 +18,15 @@ import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
+import { useIsAdmin } from '../../hooks/useIsAdmin.js';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
 import { PAPER_POINTS } from '../../report/paper.js';
-import { selectMember } from '../../Store/session.js';
 import HeaderPreview from './HeaderPreview.jsx';
 import { useHeaderForm } from './useHeaderForm.js';
 
 function OrganizationFields({ control }) {
   const { t } = useTranslation('report');
-  const mayEdit = isAdmin(useSelector(selectMember));
+  const mayEdit = useIsAdmin();
   if (!mayEdit) {
     return <Notice tone="neutral" title={t('header.adminsOnly')} />;
   }

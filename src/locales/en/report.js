@@ -60,7 +60,7 @@ export default {
     down_other: 'Down {{count}} points since {{date}}',
     up_one: 'Up {{count}} point since {{date}}',
     up_other: 'Up {{count}} points since {{date}}',
-    level: 'The same as on {{date}}',
+    level: 'Unchanged since {{date}}',
     forecast:
       'At this rate it will reach {{limit}} around {{month}}. This is an estimate.',
     forecastOf:

@@ -60,7 +60,7 @@ export default {
     down_other: 'Ha bajado {{count}} puntos desde el {{date}}',
     up_one: 'Ha subido {{count}} punto desde el {{date}}',
     up_other: 'Ha subido {{count}} puntos desde el {{date}}',
-    level: 'Igual que el {{date}}',
+    level: 'Sin cambios desde el {{date}}',
     forecast:
       'A este ritmo llegará al {{limit}} hacia {{month}}. Es una estimación.',
     forecastOf:

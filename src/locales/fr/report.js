@@ -60,7 +60,7 @@ export default {
     down_other: 'En baisse de {{count}} points depuis le {{date}}',
     up_one: 'En hausse de {{count}} point depuis le {{date}}',
     up_other: 'En hausse de {{count}} points depuis le {{date}}',
-    level: 'Comme le {{date}}',
+    level: 'Inchangé depuis le {{date}}',
     forecast:
       'À ce rythme, elle atteindra {{limit}} vers {{month}}. C’est une estimation.',
     forecastOf:
