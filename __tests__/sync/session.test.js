@@ -5,6 +5,7 @@ import {
   setPreference,
 } from '../../src/Store/preferences.js';
 import {
+  beginSession,
   createOrganization,
   deleteAccount,
   joinOrganization,
