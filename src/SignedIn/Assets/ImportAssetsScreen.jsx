@@ -45,29 +45,31 @@ export default function ImportAssetsScreen({ navigation }) {
   const footer = (
     <>
       <ErrorNotice error={choose.error ?? confirm.error} />
-      {newCount > 0 && (
+      {newCount > 0 && !choose.busy ? (
         <Button
           label={t('import.confirm', { count: newCount })}
           busy={confirm.busy}
-          disabled={choose.busy}
           onPress={confirm.run}
         />
+      ) : (
+        <Button
+          icon={FileUp}
+          label={t(preview ? 'import.chooseAnother' : 'import.choose')}
+          busy={choose.busy}
+          onPress={choose.run}
+        />
       )}
-      <Button
-        variant={newCount ? 'quiet' : 'primary'}
-        icon={FileUp}
-        label={t(preview ? 'import.chooseAnother' : 'import.choose')}
-        busy={choose.busy}
-        disabled={confirm.busy}
-        onPress={choose.run}
-      />
     </>
   );
 
   return (
     <Screen scroll={!preview} footer={footer}>
       {preview ? (
-        <ImportPreview key={turn} preview={preview} />
+        <ImportPreview
+          key={turn}
+          preview={preview}
+          onChooseAnother={newCount > 0 && !confirm.busy && choose.run}
+        />
       ) : (
         <ImportIntro />
       )}

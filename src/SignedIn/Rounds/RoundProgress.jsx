@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Text from '../../components/Text.jsx';
@@ -11,7 +12,7 @@ import { batteryInRound } from './batteryInRound.js';
 const MOST_WITH_GAPS = 60;
 
 // One segment for each battery, in its verdict's colour. It opens the list of batteries.
-export default function RoundProgress({ progress, onPress }) {
+function RoundProgress({ progress, onPress }) {
   const { t } = useTranslation('fleet');
   const { tw, colors } = useLook();
   const format = useFormat();
@@ -65,3 +66,6 @@ export default function RoundProgress({ progress, onPress }) {
     </Touchable>
   );
 }
+
+// The screen renders for every frame with a code in it.
+export default memo(RoundProgress);

@@ -18,6 +18,7 @@ function Round({ asset, navigation }) {
   const { tw } = useLook();
   const store = useStore();
   const [choosing, setChoosing] = useState(false);
+  const choose = useCallback(() => setChoosing(true), []);
   const round = useRound(asset.id, { held: choosing });
   const { position, batteries, scans, testedCount } = round.progress;
 
@@ -67,10 +68,7 @@ function Round({ asset, navigation }) {
               onPress={round.saveSameReadings}
             />
           ) : null}
-          <RoundProgress
-            progress={round.progress}
-            onPress={() => setChoosing(true)}
-          />
+          <RoundProgress progress={round.progress} onPress={choose} />
           <View style={tw`flex-row flex-wrap gap-2`}>
             {controls.map((control, index) => (
               <Button

@@ -97,7 +97,7 @@ export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
       ].join(' ')}
       layOut={layOut}
       draw={draw}
-      onTap={(chart, x, y) => onChoose(nearestPoint(chart, x, y).test.id)}
+      onTap={(chart, x, y) => onChoose(nearestPoint(chart, x, y).test)}
     />
   );
 }

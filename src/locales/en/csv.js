@@ -92,7 +92,7 @@ export default {
       'Every asset in this file is in your list already, and stays as it is.',
     unread_one: '{{count}} column is not imported',
     unread_other: '{{count}} columns are not imported',
-    cell: '{{heading}} “{{value}}”: {{cause}}',
+    cell: '{{heading}} “{{value}}”',
     kinds: 'Use one of {{kinds}}.',
     zeroRestored: 'Battery code’s leading 0 restored',
     vinCheckDigit: 'VIN check digit doesn’t match',

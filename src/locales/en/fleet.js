@@ -1,6 +1,6 @@
 export default {
-  batteries_one: '{{count}} battery',
-  batteries_other: '{{count}} batteries',
+  batteries_one: '{{count}}\u00a0battery',
+  batteries_other: '{{count}}\u00a0batteries',
   gone: {
     own: '{{name}} was deleted',
     shared: '{{name}} is no longer shared with you',
@@ -67,7 +67,9 @@ export default {
     notBackedUp: 'This asset is not backed up',
   },
   chart: {
-    latest: 'Latest health of each battery',
+    latest: 'Latest health by battery',
+    previous: 'Previous battery',
+    next: 'Next battery',
     trendOf: 'Battery {{position}} over time',
     weakest: 'Battery {{position}} is the weakest',
     provisional: 'provisional figure',
@@ -88,10 +90,8 @@ export default {
       around: 'Battery {{position}} may reach {{limit}} around {{month}}',
       byNow: 'Battery {{position}} may be down to {{limit}} by now',
     },
-    basis_one:
-      'An estimate from {{tests}} tests, which fall about {{count}} point a year.',
-    basis_other:
-      'An estimate from {{tests}} tests, which fall about {{count}} points a year.',
+    basis_one: 'Estimate from {{tests}} tests: {{count}} point lost a year',
+    basis_other: 'Estimate from {{tests}} tests: {{count}} points lost a year',
   },
   work: {
     title: 'Work list',

@@ -41,14 +41,25 @@ export default function AssetCard({ asset, verdict }) {
       </View>
       {details.length > 0 && (
         <View style={tw`-mb-1 mt-1 flex-row border-t border-line pl-4 pr-1`}>
-          <View style={tw`flex-1 justify-center gap-1 py-2.5 pr-3`}>
+          <View style={tw`flex-1 justify-center gap-1 py-2.5 pr-1`}>
             {details.map(([label, value]) => (
-              <Text key={label} size="xs" color="muted" selectable>
-                {`${label}  `}
-                <Text size="xs" weight="medium">
+              <View key={label} style={tw`flex-row flex-wrap gap-x-2`}>
+                <Text
+                  size="xs"
+                  color="muted"
+                  style={details.length > 1 && tw`min-w-24`}
+                >
+                  {label}
+                </Text>
+                <Text
+                  selectable
+                  size="xs"
+                  weight="medium"
+                  style={tw`shrink grow basis-38`}
+                >
                   {value}
                 </Text>
-              </Text>
+              </View>
             ))}
           </View>
           {asset.vin ? (

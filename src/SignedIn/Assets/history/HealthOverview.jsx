@@ -7,35 +7,52 @@ import { MOST_LINES } from '../../../present/chartGeometry.js';
 import Forecast from './Forecast.jsx';
 import TrendCard from './TrendCard.jsx';
 
-// The charts and the soonest estimate, for an asset whose `standing` has a test.
+// The charts and an estimate, for an asset whose `standing` has a test. They start at the weakest battery.
 // A long string shows bars, and the trend of the one battery chosen among them.
 export default function HealthOverview({ asset, tests, standing }) {
   const { t } = useTranslation('fleet');
-  const [tapped, setTapped] = useState(null);
+  const [tapped, setTapped] = useState({});
+  const position = tapped.position ?? positionOf(standing.weakest);
+  const latest = standing.latest[position - 1];
   const isString = asset.batteryCount > MOST_LINES;
-  const position = (isString && tapped) || positionOf(standing.weakest);
-  const [forecast] = useMemo(() => forecastAsset(asset, tests), [asset, tests]);
+  const onlyDrawn = isString && position;
+
   const lives = useMemo(() => {
     const isDrawn = test =>
-      isString
-        ? positionOf(test) === position
+      onlyDrawn
+        ? positionOf(test) === onlyDrawn
         : positionOf(test) <= asset.batteryCount;
     return batteryLives(tests.filter(isDrawn));
-  }, [tests, isString, position, asset.batteryCount]);
+  }, [tests, onlyDrawn, asset.batteryCount]);
+
+  const forecasts = useMemo(() => forecastAsset(asset, tests), [asset, tests]);
+  const forecast =
+    forecasts.find(each => each.position === tapped.position) ?? forecasts[0];
 
   return (
     <>
       {isString && (
-        <BarsCard standing={standing} chosen={position} onChoose={setTapped} />
+        <BarsCard
+          standing={standing}
+          chosen={position}
+          onChoose={chosen => setTapped({ position: chosen })}
+        />
       )}
-      {standing.latest[position - 1] ? (
+      {latest || !isString ? (
         <TrendCard
           title={t(isString ? 'chart.trendOf' : 'battery:stateOfHealth', {
             position,
           })}
           asset={asset}
           lives={lives}
-          firstChoice={standing.latest[position - 1]}
+          chosen={
+            tests.find(({ id }) => id === tapped.testId) ??
+            latest ??
+            standing.weakest
+          }
+          onChoose={test =>
+            setTapped({ position: positionOf(test), testId: test.id })
+          }
         />
       ) : null}
       {forecast && (

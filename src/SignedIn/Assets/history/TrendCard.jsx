@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Card from '../../../components/Card.jsx';
@@ -31,16 +30,12 @@ function Legend({ positions, colorOf }) {
   );
 }
 
-// The lines of `lives`, above the test that was tapped, which at first is `firstChoice`.
-export default function TrendCard({ title, asset, lives, firstChoice }) {
+// The lines of `lives`, above the `chosen` test.
+export default function TrendCard({ title, asset, lives, chosen, onChoose }) {
   const { t } = useTranslation();
   const { tw, series } = useLook();
-  const [tappedId, setTappedId] = useState(null);
   const positions = [...new Set(lives.map(({ position }) => position))];
   const colorOf = position => series[positions.indexOf(position)];
-  const chosen =
-    lives.flatMap(({ tests }) => tests).find(({ id }) => id === tappedId) ??
-    firstChoice;
   return (
     <Card>
       <View
@@ -55,7 +50,7 @@ export default function TrendCard({ title, asset, lives, firstChoice }) {
         lives={lives}
         colorOf={colorOf}
         chosenId={chosen.id}
-        onChoose={setTappedId}
+        onChoose={onChoose}
       />
       <ChosenTest test={chosen} title={positionText(t, chosen, asset)} />
     </Card>

@@ -1,8 +1,10 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card.jsx';
 import Chips from '../../../components/Chips.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import List from '../../../components/List.jsx';
 import MenuRow from '../../../components/MenuRow.jsx';
 import Notice from '../../../components/Notice.jsx';
@@ -12,7 +14,7 @@ import ReadRow from './ReadRow.jsx';
 
 const GROUPS = ['problems', 'added', 'known'];
 
-export default function ImportPreview({ preview }) {
+export default function ImportPreview({ preview, onChooseAnother }) {
   const { t } = useTranslation('csv');
   const format = useFormat();
   const { fileName, added, known, problems, unreadHeadings } = preview;
@@ -28,6 +30,16 @@ export default function ImportPreview({ preview }) {
           subtitle={t('import.rowCount', {
             count: added.length + known.length + problems.length,
           })}
+          trailing={
+            onChooseAnother && (
+              <IconButton
+                icon={FileUp}
+                color="link"
+                label={t('import.chooseAnother')}
+                onPress={onChooseAnother}
+              />
+            )
+          }
         />
       </Card>
       {problems.length > 0 && (

@@ -1,8 +1,10 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ASSET_KINDS } from '../../../../rules/assetKinds.js';
 import { TONE_ICONS } from '../../../components/icons.js';
 import Pill from '../../../components/Pill.jsx';
 import RecordRow from '../../../components/RecordRow.jsx';
+import Text from '../../../components/Text.jsx';
 import { useErrorText } from '../../../hooks/useErrorText.js';
 
 const LONGEST_QUOTE = 30;
@@ -14,19 +16,25 @@ export default function ProblemRow({ problem }) {
   const { t } = useTranslation('csv');
   const errorText = useErrorText();
 
-  function causeText({ reason, details, heading, value }) {
-    const cause =
-      reason === 'asset_kind_unknown'
-        ? t('import.kinds', {
-            kinds: ASSET_KINDS.map(kind => t(`battery:kinds.${kind}`)).join(
-              ', ',
-            ),
-          })
-        : errorText({ code: reason, details });
-    return value
-      ? t('import.cell', { heading, value: shortened(value), cause })
-      : cause;
+  function causeText({ reason, details }) {
+    if (reason !== 'asset_kind_unknown') {
+      return errorText({ code: reason, details });
+    }
+    const kinds = ASSET_KINDS.map(kind => t(`battery:kinds.${kind}`));
+    return t('import.kinds', { kinds: kinds.join(', ') });
   }
+
+  const lines = problem.causes.map(({ heading, value, ...cause }, index) => (
+    <Fragment key={index}>
+      {index > 0 && '\n'}
+      {value ? (
+        <Text size="xs" weight="semibold">
+          {`${t('import.cell', { heading, value: shortened(value) })}\n`}
+        </Text>
+      ) : null}
+      {causeText(cause)}
+    </Fragment>
+  ));
 
   return (
     <RecordRow
@@ -34,7 +42,7 @@ export default function ProblemRow({ problem }) {
       tone="bad"
       title={problem.name ?? t('import.noName')}
       pill={<Pill tone="bad" label={t('import.row', { row: problem.row })} />}
-      detail={problem.causes.map(causeText).join('\n')}
+      detail={lines}
     />
   );
 }

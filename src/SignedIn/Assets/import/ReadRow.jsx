@@ -3,7 +3,6 @@ import { readVin } from '../../../../rules/vin.js';
 import { kindIcon } from '../../../components/icons.js';
 import Pill from '../../../components/Pill.jsx';
 import RecordRow from '../../../components/RecordRow.jsx';
-import { vehicleText } from '../../../present/wording.js';
 import { assetFacts } from '../assetFacts.js';
 
 const joined = parts => parts.filter(Boolean).join(' · ');
@@ -14,7 +13,8 @@ export default function ReadRow({
   isNew,
 }) {
   const { t } = useTranslation('csv');
-  const kind = vehicleText(fields) && t(`battery:kinds.${fields.kind}`);
+  const kind =
+    (fields.make || fields.model) && t(`battery:kinds.${fields.kind}`);
   const lines = [
     joined([kind, ...assetFacts(t, fields)]),
     joined([fields.vin, fields.batteryCode, fields.customerEmail]),
