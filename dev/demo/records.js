@@ -21,6 +21,12 @@ function readingOf({ battery, hasEngine }, health) {
   };
 }
 
+// Today's visits are just past, and the others fall in working hours.
+function endOfVisit(daysAgo) {
+  const time = new Date(Date.now() - daysAgo * DAY_MS);
+  return daysAgo < 1 ? time.getTime() : time.setHours(9, (daysAgo * 977) % 420);
+}
+
 function testsOfBattery(plan, asset, position, testerSerial) {
   const healths = plan.health[position - 1].split(' ').map(Number);
   const { position: changed = 1, notes, ...changes } = plan.latest ?? {};
@@ -29,8 +35,7 @@ function testsOfBattery(plan, asset, position, testerSerial) {
     const visitsSince = healths.length - 1 - visit;
     const isChanged = visitsSince === 0 && position === changed;
     const savedMs =
-      Date.now() -
-      (plan.daysAgo + visitsSince * DAYS_BETWEEN_VISITS) * DAY_MS -
+      endOfVisit(plan.daysAgo + visitsSince * DAYS_BETWEEN_VISITS) -
       (asset.batteryCount - position) * MINUTE_MS;
     const createdAt = new Date(savedMs).toISOString();
     return {

@@ -13,19 +13,22 @@ async function film({ canvas, inView, kind, optics, signal, onFrame }) {
   const context = canvas.getContext('2d', { willReadFrequently: true });
   const feed = await openFeed(inView);
   let codes = null;
-  while (!signal.aborted) {
-    // A still scene has the same pixels in every frame, so it is decoded once.
-    if (feed.moving || !codes) {
-      feed.paint(context, optics);
-      const pixels = context.getImageData(0, 0, FRAME.width, FRAME.height);
-      codes = inView ? await readCodes(pixels, kind) : [];
+  try {
+    while (!signal.aborted) {
+      // A still scene has the same pixels in every frame, so it is decoded once.
+      if (feed.moving || !codes) {
+        feed.paint(context, optics);
+        const pixels = context.getImageData(0, 0, FRAME.width, FRAME.height);
+        codes = inView ? await readCodes(pixels, kind) : [];
+      }
+      await pause(FRAME_MS);
+      if (!signal.aborted) {
+        onFrame(codes);
+      }
     }
-    await pause(FRAME_MS);
-    if (!signal.aborted) {
-      onFrame(codes);
-    }
+  } finally {
+    feed.close();
   }
-  feed.close();
 }
 
 export default function Viewfinder({

@@ -18,13 +18,13 @@ export default function SystemBars() {
 
   return (
     <>
-      <div className="over-screen system-bars" aria-hidden>
+      <div className="over-screen status-layer" aria-hidden>
         <div className="status-bar" data-time={time}>
           <Radio size={17} color="currentColor" strokeWidth={2.4} />
           <BatteryFull size={23} color="currentColor" />
         </div>
-        <div className="home-bar" />
       </div>
+      <i className="home-bar" />
       <div className="over-screen island">
         <button type="button" onClick={() => bringIntoView('workbench')}>
           Workbench

@@ -1,4 +1,5 @@
 import { world } from '../world.js';
+import { scrollByDragging } from './dragScroll.js';
 
 // react-native-web takes the root element's size for the window's.
 function reportFrameAsWindow(screen) {
@@ -30,6 +31,7 @@ export function keepAppInFrame(screen, outsiders) {
   world.subscribe(applySize);
   reportFrameAsWindow(screen);
   exemptFromFocusTrap(outsiders);
+  scrollByDragging();
 }
 
 // In a narrow window the phone and the workbench take turns.

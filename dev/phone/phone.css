@@ -51,7 +51,8 @@ body > div[style*='safe-area-inset'] {
 #phone {
   display: flex;
   flex-direction: column;
-  background: var(--panel);
+  outline: 2px solid #0b0d11;
+  outline-offset: -0.5px;
   box-shadow:
     0 0 0 9px #0b0d11,
     0 0 0 11px #59616d,
@@ -63,11 +64,16 @@ body > :not(#workbench) * {
   scrollbar-width: none;
 }
 
-.system-bars {
+.status-layer {
   z-index: 3;
   color: white;
   mix-blend-mode: difference;
   pointer-events: none;
+}
+
+/* The inverse of a scrim's grey is the same grey. */
+body:has([aria-modal], .system-scrim) .status-layer {
+  mix-blend-mode: normal;
 }
 
 .status-bar {
@@ -88,10 +94,14 @@ body > :not(#workbench) * {
 
 .home-bar {
   position: absolute;
-  inset: auto 33% 7px;
+  z-index: 3;
+  top: calc(var(--screen-top) + var(--screen-height) - 12px);
+  left: calc(var(--screen-left) + var(--screen-width) / 2 - 64px);
+  width: 128px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
+  backdrop-filter: grayscale(1) contrast(20) invert(1);
+  pointer-events: none;
 }
 
 .island {
@@ -184,6 +194,7 @@ body > :not(#workbench) * {
   }
 
   #phone {
+    outline: none;
     box-shadow: none;
   }
 

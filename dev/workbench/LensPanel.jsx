@@ -41,7 +41,7 @@ export default function LensPanel() {
         <a
           className="snapshot"
           href={picture}
-          download={`${inView.kind}.jpg`}
+          download="in-view.jpg"
           title="Download this picture"
         >
           <img src={picture} alt="Download this picture" />

@@ -46,6 +46,7 @@ export default function TesterPanel() {
       title="Simulated tester"
       trouble={trouble}
     >
+      <p className="hint">Each click on a preset runs a fresh test.</p>
       <Presets
         presets={TESTER_PRESETS}
         chosen={name}
@@ -61,7 +62,7 @@ export default function TesterPanel() {
           />
         ))}
       </div>
-      <Entry label="Code text" rows={3} value={text} onChange={typeCode} />
+      <Entry label="Code text" rows={2} value={text} onChange={typeCode} />
       <button
         type="button"
         className="action main"

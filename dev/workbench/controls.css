@@ -35,8 +35,8 @@
 }
 
 .presets {
-  display: flex;
-  flex-wrap: wrap;
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(106px, 1fr));
   gap: 6px;
 
   button {
@@ -46,7 +46,8 @@
     height: 28px;
     padding: 0 10px;
     border: 1px solid var(--rule);
-    border-radius: 14px;
+    border-radius: 8px;
+    white-space: nowrap;
     background: none;
     color: inherit;
     font:
@@ -119,6 +120,7 @@
     Menlo,
     'DejaVu Sans Mono',
     monospace;
+  field-sizing: content;
   resize: none;
   word-break: break-all;
 }
