@@ -5,7 +5,7 @@ import CopyButton from './CopyButton.jsx';
 import Gradient from './Gradient.jsx';
 import Text from './Text.jsx';
 
-// An invite or connection code, large enough to read across a counter. Children are more buttons.
+// An invite or connection code, large enough to read across a counter. A child is a second button.
 export default function JoinCodeCard({ label, code, what, hint, children }) {
   const { tw } = useLook();
   return (
@@ -25,17 +25,19 @@ export default function JoinCodeCard({ label, code, what, hint, children }) {
               {spaceJoinCode(code)}
             </Text>
           </View>
-          <View style={tw`flex-row gap-2`}>
-            <CopyButton
-              text={code}
-              what={what}
-              color="white"
-              style={tw`bg-glass`}
-            />
-            {children}
-          </View>
+          <CopyButton
+            text={code}
+            what={what}
+            color="white"
+            style={tw`bg-glass`}
+          />
         </View>
-        <Text color="white">{hint}</Text>
+        <View style={tw`flex-row items-center gap-3`}>
+          <Text color="white" style={tw`flex-1`}>
+            {hint}
+          </Text>
+          {children}
+        </View>
       </View>
     </Gradient>
   );

@@ -41,7 +41,7 @@ export default function ConnectionDialog({
       visible
       icon={icon}
       tone={tone}
-      title={t(`${step}.title`, { name })}
+      title={t(`${step}.title`)}
       body={t(`${step}.body`, { name })}
       confirmLabel={t(`${step}.confirm`)}
       onConfirm={confirm}

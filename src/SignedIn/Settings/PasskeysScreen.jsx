@@ -67,6 +67,7 @@ export default function PasskeysScreen() {
 
   async function remove() {
     await dispatch(removePasskey(removingId)).finally(reload);
+    add.clearError();
     toast({ message: t('passkeys.remove.done') });
   }
 

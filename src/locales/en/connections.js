@@ -4,7 +4,7 @@ export default {
   code: {
     label: 'Your connection code',
     what: 'connection code',
-    hint: 'Another organization needs it to send you a request.',
+    hint: 'Give it to an organization that wants to connect.',
     share: 'Share connection code',
     message:
       'To share battery tests with {{name}} on Voltmark, open Connections and enter the code {{code}}.',
@@ -39,8 +39,8 @@ export default {
   },
   accept: {
     action: 'Accept',
-    title: 'Connect with {{name}}?',
-    body: 'Either side can revoke it at any time.',
+    title: 'Accept this request?',
+    body: 'You’ll be connected with {{name}} until either side revokes it.',
     confirm: 'Connect',
     done: 'Connected with {{name}}',
   },

@@ -4,7 +4,7 @@ export default {
   code: {
     label: 'Tu código de conexión',
     what: 'código de conexión',
-    hint: 'Otra organización lo necesita para enviarte una solicitud.',
+    hint: 'Dáselo a la organización que quiera conectar.',
     share: 'Compartir código de conexión',
     message:
       'Para compartir pruebas de baterías con {{name}} en Voltmark, abre Conexiones y escribe el código {{code}}.',
@@ -43,8 +43,8 @@ export default {
   },
   accept: {
     action: 'Aceptar',
-    title: '¿Conectar con {{name}}?',
-    body: 'Cualquiera de las partes puede revocar la conexión cuando quiera.',
+    title: '¿Aceptar esta solicitud?',
+    body: 'La conexión con {{name}} durará hasta que una de las partes la revoque.',
     confirm: 'Conectar',
     done: 'Conexión activa con {{name}}',
   },

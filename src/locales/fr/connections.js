@@ -4,7 +4,7 @@ export default {
   code: {
     label: 'Code de connexion',
     what: 'le code de connexion',
-    hint: 'Une autre organisation en a besoin pour vous envoyer une demande.',
+    hint: 'À donner à l’organisation qui veut se connecter.',
     share: 'Partager le code de connexion',
     message:
       'Pour partager des tests de batteries avec {{name}} sur Voltmark, ouvrez Connexions et saisissez le code {{code}}.',
@@ -43,8 +43,8 @@ export default {
   },
   accept: {
     action: 'Accepter',
-    title: 'Vous connecter à {{name}}\u00a0?',
-    body: 'Chaque partie peut révoquer la connexion à tout moment.',
+    title: 'Accepter cette demande\u00a0?',
+    body: 'La connexion avec {{name}} durera jusqu’à ce qu’une des parties la révoque.',
     confirm: 'Connecter',
     done: 'Connexion établie avec {{name}}',
   },
