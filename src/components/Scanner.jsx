@@ -35,12 +35,14 @@ function guideSize(kind, { width, height }) {
 
 // The full-screen camera. `status` is {tone?, text, detail?}, by default "Hold steady".
 // Children are the controls at the foot, or a function from {noCamera} to them.
+// `footHeight` reserves their room, so that the frame stays still while they change.
 export default function Scanner({
   kind,
   title,
   hint,
   status,
   paused = false,
+  footHeight = 'auto',
   onCodes,
   onClose,
   children,
@@ -95,7 +97,7 @@ export default function Scanner({
       )}
       <ScrollView
         alwaysBounceVertical={false}
-        style={tw`bg-smoke`}
+        style={[tw`bg-smoke`, { flexBasis: footHeight }]}
         contentContainerStyle={[tw`grow gap-3 px-4 pt-5`, { paddingBottom }]}
       >
         {noCamera && <NoCamera cause={noCamera} />}

@@ -13,6 +13,9 @@ import BatteryPicker from './BatteryPicker.jsx';
 import RoundProgress from './RoundProgress.jsx';
 import { useRound } from './useRound.js';
 
+// The status and three rows of controls.
+const FOOT_HEIGHT = 300;
+
 function Round({ asset, navigation }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
@@ -55,6 +58,7 @@ function Round({ asset, navigation }) {
         })}
         hint={asset.name}
         status={round.status}
+        footHeight={FOOT_HEIGHT}
         onCodes={round.onCodes}
         onClose={() => navigation.goBack()}
       >
