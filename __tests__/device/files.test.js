@@ -47,7 +47,6 @@ describe('makePdf', () => {
       height,
       padding: 0,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     });
   });
 

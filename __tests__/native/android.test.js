@@ -57,9 +57,6 @@ test('with the packages’ manifests merged in, it asks only for what the adapte
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
-    // The keychain library looks for a fingerprint reader even when it does not use one.
-    'USE_BIOMETRIC',
-    'USE_FINGERPRINT',
     'VIBRATE',
   ]);
 });

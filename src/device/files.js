@@ -71,7 +71,7 @@ async function pickCsv({ maxBytes }) {
 function refuseOver(maxBytes, size) {
   if (size > maxBytes) {
     throw new AppError('file_too_large', {
-      megabytes: Math.floor(maxBytes / 1e6),
+      megabytes: Math.round(maxBytes / 2 ** 20),
     });
   }
 }

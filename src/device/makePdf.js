@@ -24,10 +24,10 @@ async function convert({ html, name, paper }) {
     generatePDF({
       html,
       ...PAPER_POINTS[paper],
-      // The report draws its own margins. These three are for iOS, whose default page is beige.
+      // iOS defaults to a padded beige page. Backgrounds are left to the report's CSS,
+      // because shouldPrintBackgrounds touches the web view off the main thread.
       padding: 0,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     }),
     TIME_LIMIT_MS,
   );
