@@ -14,8 +14,3 @@ export function describeBothServers(defineTests) {
     defineTests(server);
   });
 }
-
-export async function refusalOf(call) {
-  const { status, body } = await call;
-  return `${status} ${body?.error?.code}`;
-}

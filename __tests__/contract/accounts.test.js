@@ -1,5 +1,5 @@
-import { bodyOf, newAddress } from '../../test/apiClient.js';
-import { describeBothServers, refusalOf } from '../../test/bothServers.js';
+import { bodyOf, newAddress, outcomeOf } from '../../test/apiClient.js';
+import { describeBothServers } from '../../test/bothServers.js';
 import { pullPage } from '../../test/syncCalls.js';
 
 const id = expect.stringMatching(/^[\da-f-]{36}$/);
@@ -15,11 +15,11 @@ describeBothServers(server => {
       stranger.post('/auth/verify', { requestId, code: typed });
 
     expect(
-      await refusalOf(verify(code === '000000' ? '111111' : '000000')),
+      await outcomeOf(verify(code === '000000' ? '111111' : '000000')),
     ).toBe('400 sign_in_code_wrong');
     expect(await bodyOf(verify(code))).toEqual({ token: expect.any(String) });
-    expect(await refusalOf(verify(code))).toBe('400 sign_in_code_expired');
-    expect(await refusalOf(stranger.post('/auth/code', { email: 'x' }))).toBe(
+    expect(await outcomeOf(verify(code))).toBe('400 sign_in_code_expired');
+    expect(await outcomeOf(stranger.post('/auth/code', { email: 'x' }))).toBe(
       '400 email_invalid',
     );
   });
@@ -28,11 +28,11 @@ describeBothServers(server => {
     const newcomer = await server.signIn();
     const technician = await server.addTechnician(await server.createAdmin());
 
-    expect(await refusalOf(server.stranger.get('/sync'))).toBe(
+    expect(await outcomeOf(server.stranger.get('/sync'))).toBe(
       '401 signed_out',
     );
-    expect(await refusalOf(newcomer.get('/sync'))).toBe('403 no_organization');
-    expect(await refusalOf(technician.post('/org/invites'))).toBe(
+    expect(await outcomeOf(newcomer.get('/sync'))).toBe('403 no_organization');
+    expect(await outcomeOf(technician.post('/org/invites'))).toBe(
       '403 admin_only',
     );
     expect(await bodyOf(newcomer.get('/me'))).toEqual({
@@ -41,7 +41,7 @@ describeBothServers(server => {
       organization: null,
     });
     expect((await newcomer.post('/auth/signout')).status).toBe(204);
-    expect(await refusalOf(newcomer.get('/me'))).toBe('401 signed_out');
+    expect(await outcomeOf(newcomer.get('/me'))).toBe('401 signed_out');
   });
 
   test('a pull carries the organization, its members’ names and the caller’s role', async () => {
@@ -83,11 +83,11 @@ describeBothServers(server => {
     expect(await bodyOf(admin.get('/org/invites'))).toEqual({
       invites: [{ id, code: invite.code, expiresAt: time }],
     });
-    expect(await refusalOf(admin.post('/org/join', invite))).toBe(
+    expect(await outcomeOf(admin.post('/org/join', invite))).toBe(
       '409 already_in_organization',
     );
     await bodyOf(admin.delete(`/org/invites/${invite.id}`));
-    expect(await refusalOf(newcomer.post('/org/join', invite))).toBe(
+    expect(await outcomeOf(newcomer.post('/org/join', invite))).toBe(
       '404 invite_not_found',
     );
   });
@@ -97,7 +97,7 @@ describeBothServers(server => {
     const technician = await server.addTechnician(admin);
     await bodyOf(admin.delete(`/org/members/${technician.member.id}`));
 
-    expect(await refusalOf(technician.get('/sync'))).toBe('401 member_removed');
+    expect(await outcomeOf(technician.get('/sync'))).toBe('401 member_removed');
     expect(await bodyOf(admin.get('/org/members'))).toEqual({
       members: [{ ...admin.member, email: admin.email, joinedAt: time }],
     });
@@ -115,20 +115,20 @@ describeBothServers(server => {
       () => admin.delete(self),
       () => admin.patch(self, { role: 'technician' }),
     ]) {
-      expect(await refusalOf(leave())).toBe('409 last_admin');
+      expect(await outcomeOf(leave())).toBe('409 last_admin');
     }
     expect(
       await bodyOf(admin.patch(`/org/members/${member.id}`, { role: 'admin' })),
     ).toEqual({ member: { ...member, role: 'admin' } });
     expect((await admin.delete('/me')).status).toBe(204);
-    expect(await refusalOf(admin.get('/me'))).toBe('401 signed_out');
+    expect(await outcomeOf(admin.get('/me'))).toBe('401 signed_out');
   });
 
   test('a connection is requested, accepted and revoked', async () => {
     const shop = await server.createAdmin('Dockside Garage');
     const fleet = await server.createAdmin('Ridgeline Haulage');
     const ask = (from, to) =>
-      refusalOf(
+      outcomeOf(
         from.post('/connections', { code: to.organization.connectionCode }),
       );
     const sent = await server.requestConnection(shop, fleet);
@@ -149,14 +149,14 @@ describeBothServers(server => {
     expect(await ask(shop, shop)).toBe('400 own_connection_code');
     expect(await ask(shop, fleet)).toBe('409 request_already_sent');
     expect(await ask(fleet, shop)).toBe('409 request_already_received');
-    expect(await refusalOf(act(shop, 'accept'))).toBe('403 not_your_request');
+    expect(await outcomeOf(act(shop, 'accept'))).toBe('403 not_your_request');
 
     await bodyOf(act(fleet, 'accept'));
     expect((await pullPage(shop)).connections).toEqual([
       { ...sent, status: 'accepted', acceptedAt: time, updatedAt: time },
     ]);
     expect(await ask(shop, fleet)).toBe('409 already_connected');
-    expect(await refusalOf(act(fleet, 'decline'))).toBe(
+    expect(await outcomeOf(act(fleet, 'decline'))).toBe(
       '409 connection_changed',
     );
 

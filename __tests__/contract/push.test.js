@@ -1,5 +1,6 @@
 import { LIMITS } from '../../rules/limits.js';
-import { describeBothServers, refusalOf } from '../../test/bothServers.js';
+import { outcomeOf } from '../../test/apiClient.js';
+import { describeBothServers } from '../../test/bothServers.js';
 import {
   buildAsset,
   buildCode,
@@ -137,7 +138,7 @@ describeBothServers(server => {
   });
 
   test('a push under another member’s id, or of the wrong shape, is refused whole', async () => {
-    const send = body => refusalOf(admin.post('/sync', body));
+    const send = body => outcomeOf(admin.post('/sync', body));
     const memberId = admin.member.id;
     const tests = Array.from({ length: LIMITS.pushBatch }, () => buildTest());
 

@@ -1,0 +1,102 @@
+import pg from 'pg';
+import {
+  accountHelpers,
+  newAddress,
+  outcomeOf,
+  times,
+} from '../../test/apiClient.js';
+import { holdTestWrites } from '../../test/databaseLocks.js';
+import { startRealServer } from '../../test/realServer.js';
+import { buildTest } from '../../test/records.js';
+import { startRelay } from '../../test/relay.js';
+import { startServerProcess } from '../../test/serverProcess.js';
+import { idsOf, pullAll, pushTests } from '../../test/syncCalls.js';
+
+// More than the pool holds, so that a connection lost for good would show.
+const CALLS_AT_ONCE = 12;
+
+let server;
+const running = [];
+beforeAll(async () => {
+  server = await startRealServer();
+});
+afterAll(async () => {
+  await Promise.all(running.map(({ stop }) => stop('SIGKILL')));
+  await server.stop();
+});
+
+// A server process that reaches PostgreSQL and SMTP through relays.
+async function startBehindRelays() {
+  const { host, port, user, password, database } = new pg.Client(
+    server.environment.DATABASE_URL,
+  );
+  const postgres = await startRelay(
+    host.startsWith('/')
+      ? { path: `${host}/.s.PGSQL.${port}` }
+      : { host, port },
+  );
+  const smtp = await startRelay({ host: '127.0.0.1', port: server.inbox.port });
+  const login = [user, password ?? ''].map(encodeURIComponent).join(':');
+  const serving = await startServerProcess({
+    ...server.environment,
+    DATABASE_URL: `postgres://${login}@${postgres.host}/${database}`,
+    SMTP_URL: `smtp://${smtp.host}`,
+  });
+  running.push(serving, postgres, smtp);
+  const { stranger, createAdmin, signIn } = accountHelpers(
+    serving.url,
+    email => server.inbox.lastTo(email).code,
+  );
+  const admin = await createAdmin();
+  return { postgres, smtp, serving, stranger, signIn, admin };
+}
+
+const post = (user, ...tests) =>
+  outcomeOf(user.post('/sync', { memberId: user.member.id, tests }));
+
+const distinctOutcomes = async call => [
+  ...new Set(await Promise.all(times(CALLS_AT_ONCE, () => outcomeOf(call())))),
+];
+
+test('while PostgreSQL is down the answer is a 500, never a 401, and the server recovers by itself', async () => {
+  const { postgres, serving, stranger, admin } = await startBehindRelays();
+  const saved = buildTest({ notes: 'Private words' });
+  const lock = await holdTestWrites(server);
+  const interrupted = post(admin, saved);
+  await lock.untilWaiting(1);
+
+  postgres.cut();
+  await lock.release();
+
+  expect(await interrupted).toBe('500 server_error');
+  expect(await distinctOutcomes(() => admin.get('/sync'))).toEqual([
+    '500 server_error',
+  ]);
+  expect((await stranger.get('/health')).status).toBe(503);
+  expect((await stranger.get('/ping')).status).toBe(204);
+
+  postgres.mend();
+
+  expect((await stranger.get('/health')).status).toBe(200);
+  expect(await pushTests(admin, saved)).toEqual(['applied']);
+  expect(idsOf((await pullAll(admin)).tests)).toEqual([saved.id]);
+  expect(serving.output.join()).not.toContain('Private words');
+});
+
+test('while SMTP is down sign-in says so, sync goes on, and the tries don’t count', async () => {
+  const { smtp, stranger, signIn, admin } = await startBehindRelays();
+  const email = newAddress();
+
+  smtp.cut();
+
+  for (let tries = 0; tries < 6; tries += 1) {
+    expect(await outcomeOf(stranger.post('/auth/code', { email }))).toBe(
+      '503 mail_unavailable',
+    );
+  }
+  expect(await pushTests(admin, buildTest())).toEqual(['applied']);
+
+  smtp.mend();
+
+  expect((await signIn(email)).token).toEqual(expect.any(String));
+});
