@@ -92,7 +92,7 @@ export default function Viewfinder({
   }
 
   return (
-    <div className="viewfinder" data-running={running} aria-hidden>
+    <div className="viewfinder" aria-hidden>
       {running && (
         <canvas
           ref={canvas}

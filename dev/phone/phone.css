@@ -64,16 +64,14 @@ body > :not(#workbench) * {
   scrollbar-width: none;
 }
 
-.status-layer {
+.system-bars {
   z-index: 3;
-  color: white;
-  mix-blend-mode: difference;
+  color: #0b0d11;
   pointer-events: none;
-}
 
-/* The inverse of a scrim's grey is the same grey. */
-body:has([aria-modal], .system-scrim) .status-layer {
-  mix-blend-mode: normal;
+  &[data-on-dark='true'] {
+    color: white;
+  }
 }
 
 .status-bar {
@@ -94,35 +92,28 @@ body:has([aria-modal], .system-scrim) .status-layer {
 
 .home-bar {
   position: absolute;
-  z-index: 3;
-  top: calc(var(--screen-top) + var(--screen-height) - 12px);
-  left: calc(var(--screen-left) + var(--screen-width) / 2 - 64px);
-  width: 128px;
+  inset: auto 33% 7px;
   height: 5px;
   border-radius: 3px;
-  backdrop-filter: grayscale(1) contrast(20) invert(1);
-  pointer-events: none;
+  background: #98a1ae;
 }
 
 .island {
-  z-index: 4;
-  pointer-events: none;
-
-  &::before,
-  button {
-    position: absolute;
-    top: calc(var(--inset-top) / 2 - 14px);
-    left: calc(50% - 52px);
-    width: 104px;
-    height: 28px;
-    border: 0;
-    border-radius: 14px;
-    background: #0b0d11;
-    content: '';
-  }
+  position: absolute;
+  top: calc(var(--inset-top) / 2 - 14px);
+  left: calc(50% - 52px);
+  width: 104px;
+  height: 28px;
+  border-radius: 14px;
+  background: #0b0d11;
 
   button {
     display: none;
+    width: 100%;
+    height: 100%;
+    border: 0;
+    border-radius: inherit;
+    background: var(--brand);
     color: white;
     font:
       12px Inter-SemiBold,
