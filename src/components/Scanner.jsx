@@ -35,12 +35,13 @@ function guideSize(kind, { width, height }) {
 
 // The full-screen camera. `status` is {tone?, text, detail?}, by default "Hold steady".
 // Children are the controls at the foot, or a function from {noCamera} to them.
-// `footHeight` reserves their room, so that the frame stays still while they change.
+// `footHeight` reserves their room, so that the frame stays still while they change. `banner` goes under the title.
 export default function Scanner({
   kind,
   title,
   hint,
   status,
+  banner,
   paused = false,
   footHeight = 'auto',
   onCodes,
@@ -87,7 +88,13 @@ export default function Scanner({
       />
       {!noCamera && (
         <>
-          <View style={[tw`grow items-end bg-smoke px-4 pb-3`, PASS_TOUCHES]}>
+          <View
+            style={[
+              tw`grow flex-row items-start justify-end gap-2 bg-smoke px-4 pb-3`,
+              PASS_TOUCHES,
+            ]}
+          >
+            {banner}
             {camera.canZoom && (
               <ZoomSwitch zoomed={zoomed} onPress={() => setZoomed(!zoomed)} />
             )}

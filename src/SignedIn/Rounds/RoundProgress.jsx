@@ -4,10 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Text from '../../components/Text.jsx';
 import Touchable from '../../components/Touchable.jsx';
-import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { GAUGE_ZONES, VERDICT_TONES } from '../../look/tokens.js';
-import { batteryInRound } from './batteryInRound.js';
 
 const MOST_WITH_GAPS = 60;
 
@@ -15,9 +13,7 @@ const MOST_WITH_GAPS = 60;
 function RoundProgress({ progress, onPress }) {
   const { t } = useTranslation('fleet');
   const { tw, colors } = useLook();
-  const format = useFormat();
-  const { batteries, scans, testedCount } = progress;
-  const last = scans.length > 0 && batteryInRound(t, format, scans.at(-1));
+  const { batteries, testedCount } = progress;
 
   function colorOf({ position, test }) {
     if (position === progress.position) {
@@ -32,22 +28,12 @@ function RoundProgress({ progress, onPress }) {
     <Touchable
       accessibilityHint={t('round.choose')}
       onPress={onPress}
-      style={tw`min-h-13 justify-center gap-1.5 rounded-xl bg-slate px-3 py-2`}
+      style={tw`min-h-12 flex-1 justify-center gap-1 rounded-xl bg-slate px-3 pb-2.5 pt-1.5`}
     >
       <View style={tw`flex-row items-center gap-1`}>
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2`}>
-          <Text weight="semibold" color="white" style={tw`shrink grow`}>
-            {t('round.progress', {
-              tested: testedCount,
-              all: batteries.length,
-            })}
-          </Text>
-          {last && (
-            <Text size="xs" color="white" style={tw`shrink`}>
-              {`${last.title} · ${last.subtitle}`}
-            </Text>
-          )}
-        </View>
+        <Text weight="semibold" color="white" style={tw`flex-1`}>
+          {t('round.progress', { tested: testedCount, all: batteries.length })}
+        </Text>
         <ChevronRight size={16} color={colors.white} />
       </View>
       <View

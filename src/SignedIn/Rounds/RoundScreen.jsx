@@ -13,8 +13,8 @@ import BatteryPicker from './BatteryPicker.jsx';
 import RoundProgress from './RoundProgress.jsx';
 import { useRound } from './useRound.js';
 
-// The status and three rows of controls.
-const FOOT_HEIGHT = 300;
+// The status and two rows of controls.
+const FOOT_HEIGHT = 236;
 
 function Round({ asset, navigation }) {
   const { t } = useTranslation('fleet');
@@ -58,6 +58,7 @@ function Round({ asset, navigation }) {
         })}
         hint={asset.name}
         status={round.status}
+        banner={<RoundProgress progress={round.progress} onPress={choose} />}
         footHeight={FOOT_HEIGHT}
         onCodes={round.onCodes}
         onClose={() => navigation.goBack()}
@@ -72,7 +73,6 @@ function Round({ asset, navigation }) {
               onPress={round.saveSameReadings}
             />
           ) : null}
-          <RoundProgress progress={round.progress} onPress={choose} />
           <View style={tw`flex-row flex-wrap gap-2`}>
             {controls.map((control, index) => (
               <Button

@@ -6,7 +6,6 @@ import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useTesterScan } from '../../hooks/useTesterScan.js';
-import { VERDICT_TONES } from '../../look/tokens.js';
 import { batteryLabel, describeTest } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import {
@@ -15,6 +14,7 @@ import {
   selectRepeatOf,
   selectRoundProgress,
 } from '../../Store/rounds.js';
+import { batteryInRound } from './batteryInRound.js';
 
 // The saved code is still in view, so its result needs a moment before "Already saved" takes over.
 const RESULT_MS = 1500;
@@ -23,7 +23,7 @@ function resultStatus(t, format, test) {
   const { battery, cautions } = describeTest(test, { t, format });
   const percent = format.percent(test.sohPct);
   return {
-    tone: VERDICT_TONES[test.batteryVerdict],
+    tone: battery.tone,
     text: t('round.result', { position: test.position, verdict: battery.word }),
     detail:
       cautions.find(({ prominent }) => prominent)?.title ??
@@ -31,14 +31,16 @@ function resultStatus(t, format, test) {
   };
 }
 
-function repeatStatus(t, test, itsAsset, assetId) {
-  return test.assetId === assetId
-    ? { text: t('round.alreadySaved', { position: positionOf(test) }) }
-    : {
-        tone: 'warn',
-        text: t('round.savedElsewhere'),
-        detail: batteryLabel(t, test, itsAsset),
-      };
+function repeatStatus(t, format, { test, itsAsset, isOfThisAsset }) {
+  if (!isOfThisAsset) {
+    const detail = batteryLabel(t, test, itsAsset);
+    return { tone: 'warn', text: t('round.savedElsewhere'), detail };
+  }
+  const position = positionOf(test);
+  return {
+    text: t('round.alreadySaved', { position }),
+    detail: batteryInRound(t, format, { position, test }).subtitle,
+  };
 }
 
 // Saves each new code to the round's next battery. While `held`, codes are ignored.
@@ -78,10 +80,12 @@ export function useRound(assetId, { held }) {
       step.run(saveRoundScan(assetId, rawCode));
       return;
     }
-    const itsAsset = selectAssetById(state, repeat.test.assetId);
+    const { test, inRound } = repeat;
+    const itsAsset = selectAssetById(state, test.assetId);
+    const isOfThisAsset = test.assetId === assetId;
     scan.showStatus({
-      ...repeatStatus(t, repeat.test, itsAsset, assetId),
-      twin: repeat.inRound && repeat.test,
+      ...repeatStatus(t, format, { test, itsAsset, isOfThisAsset }),
+      twin: inRound && test,
     });
   });
 

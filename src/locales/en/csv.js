@@ -67,7 +67,7 @@ export default {
     hint: 'Add many at once from a CSV file',
     introTitle: 'Bring in your list',
     introHint:
-      'Save your spreadsheet as “CSV UTF-8”, with one asset a row. You see every row before anything is added.',
+      'Put one asset on each row, and save as “CSV UTF-8”. You see every row before anything is added.',
     columnsTitle: 'Columns',
     columnsHint:
       'Only Name is needed. Any order works, and so do headings such as “Unit number”. Up to {{most, number}} rows.',

@@ -26,7 +26,7 @@ export default function AssetCard({ asset, verdict }) {
         <View
           style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
         >
-          <View style={tw`shrink grow basis-28`}>
+          <View style={tw`shrink grow basis-22`}>
             <Text size="md" weight="semibold">
               {description}
             </Text>

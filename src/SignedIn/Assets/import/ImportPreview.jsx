@@ -1,5 +1,5 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Card from '../../../components/Card.jsx';
@@ -33,7 +33,7 @@ export default function ImportPreview({ preview, onChooseAnother }) {
           trailing={
             onChooseAnother && (
               <IconButton
-                icon={FileUp}
+                icon={FolderOpen}
                 color="link"
                 label={t('import.chooseAnother')}
                 onPress={onChooseAnother}
