@@ -4,7 +4,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDevice } from '../context/DeviceContext.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import { useToast } from '../context/ToastContext.jsx';
@@ -15,11 +15,14 @@ import ActionTile from './ActionTile.jsx';
 import ErrorNotice from './ErrorNotice.jsx';
 
 const ICONS = { share: Share2, mail: Mail, print: Printer, save: Download };
+// Narrower than this, or with larger text, the four labels go two to a row.
+const ONE_ROW_WIDTH = 320;
 
 // Share, E-mail, Print and Save PDF, for the report of `testId` or of `assetId`.
 export default function ReportActions({ testId, assetId }) {
   const { t } = useTranslation('report');
   const { tw } = useLook();
+  const { width, fontScale } = useWindowDimensions();
   const device = useDevice();
   const toast = useToast();
   const buildReport = useReportBuilder({ testId, assetId });
@@ -33,11 +36,12 @@ export default function ReportActions({ testId, assetId }) {
     }
   });
 
+  const basis = width >= ONE_ROW_WIDTH * fontScale ? 'basis-0' : 'basis-2/5';
   return (
     buildReport && (
       <View style={tw`gap-2`}>
         <ErrorNotice error={error} onRetry={() => run(lastWay)} />
-        <View style={tw`flex-row flex-wrap gap-2`}>
+        <View style={tw`flex-row flex-wrap gap-1.5`}>
           {Object.entries(ICONS).map(([way, icon]) => (
             <ActionTile
               key={way}
@@ -46,6 +50,7 @@ export default function ReportActions({ testId, assetId }) {
               busy={busy && way === lastWay}
               disabled={busy}
               onPress={() => run(way)}
+              style={tw`px-0 ${basis}`}
             />
           ))}
         </View>

@@ -108,8 +108,7 @@ export default {
     preview: 'Preview',
     organizationName: 'Organization name',
     contactLine: 'Contact line',
-    contactHint:
-      'An address, phone number or web site. It is on everyone’s reports.',
+    contactHint: 'An address or phone number, for everyone’s reports.',
     adminsOnly:
       'Only an admin can change the organization’s name and contact line.',
     displayName: 'Your display name',

@@ -96,7 +96,7 @@ export default {
     share: 'Compartir',
     mail: 'Correo',
     print: 'Imprimir',
-    save: 'Guardar PDF',
+    save: 'Guardar',
   },
   saved: 'PDF guardado',
   preview: {

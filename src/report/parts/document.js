@@ -148,6 +148,7 @@ function page({ sections, footnotes }, folio) {
 // Pages of {sections, footnotes} as one HTML text, which can load nothing and run nothing.
 export function reportDocument({ title, pages }, context) {
   const { t, sheet } = context;
+  const screenWidth = sheet.width + 2 * SCREEN_MARGIN;
   const styles = [STYLES, paperStyles(context)];
   const folio = index =>
     t('report:page', { page: index + 1, pages: pages.length });
@@ -160,10 +161,7 @@ export function reportDocument({ title, pages }, context) {
             http-equiv="Content-Security-Policy"
             content="default-src 'none'; style-src 'unsafe-inline'"
           />
-          <meta
-            name="viewport"
-            content="width=${sheet.width + 2 * SCREEN_MARGIN}"
-          />
+          <meta name="viewport" content="width=${screenWidth}" />
           <meta name="format-detection" content="telephone=no" />
           <meta name="color-scheme" content="only light" />
           <title>${title}</title>
