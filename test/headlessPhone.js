@@ -65,7 +65,7 @@ const sourceOf = listeners => ({
 });
 
 // Once `run.on` is false, this store's timers, requests and writes do nothing more.
-function storeOf(phone, run, { server, time }) {
+function storeOf(phone, run, { server, time, adapters }) {
   const adapter = async config => {
     if (!run.on) {
       return never();
@@ -92,6 +92,7 @@ function storeOf(phone, run, { server, time }) {
       location: { locate: () => phone.locate() },
       files: { clear: async () => (phone.filesCleared = true) },
       crashes: { record: (code, error) => phone.crashes.push({ code, error }) },
+      ...adapters,
     },
   });
 }

@@ -4,13 +4,14 @@ import { createStandInServer } from './standInServer/index.js';
 import { createVirtualTime } from './virtualTime.js';
 
 // An organization on the stand-in server, in virtual time, with its admin's phone signed in.
-export async function createHeadlessTeam() {
+// `adapters` are added to each phone's own.
+export async function createHeadlessTeam(adapters) {
   const time = createVirtualTime();
   const server = createStandInServer({ clock: time });
   const admin = await server.createAdmin();
 
   async function phoneOf({ email }) {
-    const phone = createHeadlessPhone({ server, time });
+    const phone = createHeadlessPhone({ server, time, adapters });
     await phone.start();
     await phone.signIn(email);
     return phone;
