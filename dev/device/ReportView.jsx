@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const SEALED = `<meta http-equiv="Content-Security-Policy" content="default-src data:; style-src 'unsafe-inline'; script-src 'none'">`;
-const VIEWPORT_WIDTH = /<meta name="viewport" content="width=(\d+)/;
+const VIEWPORT_WIDTH = /name="viewport"\s+content="width=(\d+)/;
 
 // A frame ignores the viewport tag that a phone's web view obeys, so it is scaled here.
 export default function ReportView({ html, accessibilityLabel }) {

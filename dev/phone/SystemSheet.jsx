@@ -1,3 +1,6 @@
+// The sheet starts below the screen, where autoFocus would scroll the page to reach it.
+const focusInPlace = button => button?.focus({ preventScroll: true });
+
 export default function SystemSheet({ title, footnote, onClose, children }) {
   return (
     <div
@@ -8,7 +11,7 @@ export default function SystemSheet({ title, footnote, onClose, children }) {
     >
       <header>
         <h2>{title}</h2>
-        <button type="button" autoFocus onClick={() => onClose()}>
+        <button type="button" ref={focusInPlace} onClick={() => onClose()}>
           Done
         </button>
       </header>

@@ -36,7 +36,7 @@
 
 .presets {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(106px, 1fr));
+  grid-template-columns: repeat(3, 1fr);
   gap: 6px;
 
   button {
@@ -44,7 +44,7 @@
     gap: 6px;
     align-items: center;
     height: 28px;
-    padding: 0 10px;
+    padding: 0 8px;
     border: 1px solid var(--rule);
     border-radius: 8px;
     white-space: nowrap;

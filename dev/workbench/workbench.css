@@ -92,6 +92,7 @@
 
 .logins {
   display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(250px, 1fr));
   gap: 6px;
 
   button {
