@@ -1,3 +1,5 @@
+import { positionOf } from '../../rules/history.js';
+
 // The first battery after `position` that is neither tested nor skipped, going round to the start.
 function nextOpen(batteries, position) {
   const isOpen = ({ test, skipped }) => !test && !skipped;
@@ -7,9 +9,9 @@ function nextOpen(batteries, position) {
   return next?.position ?? null;
 }
 
-// A round is the list of its steps: {scan: position, testId}, {skip: position} or {goTo: position}.
-// A scan counts only while its test exists, so a failed save or a delete opens that battery again.
-// `position` is the battery to test now, and null when none is left.
+// A round is the list of its steps: {testId}, {skip: position} or {goTo: position}.
+// A scan counts where its test is now, so a failed save, a delete or a move opens that battery again.
+// `position` is the battery to test next, and null when none is left.
 export function roundProgress(batteryCount, steps, testOf) {
   const batteries = Array.from({ length: batteryCount }, (_, index) => ({
     position: index + 1,
@@ -17,25 +19,25 @@ export function roundProgress(batteryCount, steps, testOf) {
     skipped: false,
   }));
   const scans = [];
-  let lastStep = {};
-  for (const step of steps) {
-    const battery = batteries[(step.scan ?? step.skip ?? step.goTo) - 1];
-    const test = step.scan && testOf(step.testId);
-    if (!battery || (step.scan && !test)) {
+  let last = { position: 0 };
+  for (const { testId, skip, goTo } of steps) {
+    const test = testId && testOf(testId);
+    const position = test ? positionOf(test) : (skip ?? goTo);
+    const battery = batteries[position - 1];
+    if (!battery) {
       continue;
     }
-    lastStep = step;
-    battery.skipped ||= Boolean(step.skip);
+    last = { position, goTo };
+    battery.skipped ||= Boolean(skip);
     if (test) {
       battery.test = test;
-      scans.push({ position: step.scan, test });
+      scans.push(test);
     }
   }
   return {
     batteries,
     scans,
     testedCount: batteries.filter(({ test }) => test).length,
-    position:
-      lastStep.goTo ?? nextOpen(batteries, lastStep.scan ?? lastStep.skip ?? 0),
+    position: last.goTo ?? nextOpen(batteries, last.position),
   };
 }

@@ -26,7 +26,10 @@ export const selectRoundProgress = createSelector(
     roundProgress(
       selectAssetById({ records }, assetId)?.batteryCount ?? 0,
       steps,
-      testId => selectTestById({ records }, testId),
+      testId => {
+        const test = selectTestById({ records }, testId);
+        return test?.assetId === assetId && test;
+      },
     ),
   { memoize: lruMemoize, memoizeOptions: { maxSize: 8 } },
 );
@@ -62,16 +65,14 @@ export const saveRoundScan =
       return null;
     }
     const id = newId();
-    await dispatch(addRoundStep(assetId, { scan: position, testId: id }));
+    await dispatch(addRoundStep(assetId, { testId: id }));
     return dispatch(saveTest({ id, rawCode, assetId, position }));
   };
 
 // The newest saved test with these very readings, and whether the asset's open round saved it.
 export function selectRepeatOf(state, assetId, reading) {
   const isSame = test => sameReading(test, reading);
-  const inRound = selectRoundProgress(state, assetId).scans.findLast(scan =>
-    isSame(scan.test),
-  )?.test;
+  const inRound = selectRoundProgress(state, assetId).scans.findLast(isSame);
   const test = inRound ?? selectTestsWithSameStamp(state, reading).find(isSame);
   return test && { test, inRound: Boolean(inRound) };
 }

@@ -28,7 +28,7 @@ function Offer({ asset, named }) {
         tone="info"
         icon={ListChecks}
         title={t('round.open')}
-        body={named ? `${asset.name} · ${progress}` : progress}
+        body={named ? `${asset.name}\n${progress}` : progress}
         action={
           named && {
             label: t('round.resume'),

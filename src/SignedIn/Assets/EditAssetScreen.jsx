@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
@@ -8,7 +9,7 @@ import Screen from '../../components/Screen.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
-import { saveAsset, selectAssetById } from '../../Store/assets.js';
+import { deleteAsset, saveAsset, selectAssetById } from '../../Store/assets.js';
 import AssetFields from './form/AssetFields.jsx';
 import DeleteAsset from './form/DeleteAsset.jsx';
 import { useAssetForm } from './form/useAssetForm.js';
@@ -20,6 +21,7 @@ export default function EditAssetScreen({ route, navigation }) {
   const asset = useSelector(state => selectAssetById(state, assetId));
   const form = useAssetForm(asset);
   const guard = useLeaveGuard(form.isDirty);
+  const [deletedHere, setDeletedHere] = useState(false);
   useHeader({ title: t(assetId ? 'form.editTitle' : 'form.addTitle') });
 
   const save = useAction(() =>
@@ -34,11 +36,18 @@ export default function EditAssetScreen({ route, navigation }) {
     }),
   );
 
+  async function remove() {
+    setDeletedHere(true);
+    await dispatch(deleteAsset(assetId));
+    guard.release();
+    navigation.goBack();
+  }
+
   return (
     <Screen
       footer={
         <>
-          {assetId && !asset && navigation.isFocused() ? (
+          {assetId && !asset && !deletedHere ? (
             <Notice title={t('form.goneTitle')} body={t('form.goneBody')} />
           ) : null}
           <ErrorNotice error={save.error} />
@@ -51,15 +60,7 @@ export default function EditAssetScreen({ route, navigation }) {
       }
     >
       <AssetFields form={form} asset={asset} />
-      {asset && (
-        <DeleteAsset
-          asset={asset}
-          onDeleted={() => {
-            guard.release();
-            navigation.goBack();
-          }}
-        />
-      )}
+      {asset && <DeleteAsset asset={asset} onDelete={remove} />}
       <DiscardDialog guard={guard} />
     </Screen>
   );

@@ -24,11 +24,16 @@ function Round({ asset, navigation }) {
   const choose = useCallback(() => setChoosing(true), []);
   const round = useRound(asset.id, { held: choosing });
   const { position, batteries, scans, testedCount } = round.progress;
+  const hasTests = testedCount > 0;
 
   const finish = useCallback(() => {
     const steps = selectRoundSteps(store.getState(), asset.id);
-    navigation.replace('RoundSummary', { assetId: asset.id, steps });
-  }, [navigation, store, asset.id]);
+    if (hasTests) {
+      navigation.replace('RoundSummary', { assetId: asset.id, steps });
+    } else {
+      navigation.goBack();
+    }
+  }, [navigation, store, asset.id, hasTests]);
 
   useEffect(() => {
     if (position === null) {
@@ -45,7 +50,7 @@ function Round({ asset, navigation }) {
       onPress: () => round.goTo(lastPosition),
     },
     { label: t(isRetest ? 'round.keep' : 'round.skip'), onPress: round.skip },
-    { label: t('round.finish'), disabled: !testedCount, onPress: finish },
+    { label: t('round.finish'), disabled: !hasTests, onPress: finish },
   ];
 
   return (

@@ -10,7 +10,7 @@ import ChartCanvas from './ChartCanvas.jsx';
 import ChartLabel from './ChartLabel.jsx';
 
 const HEIGHT = 168;
-const QUIET_OPACITY = 0.4;
+const QUIET_OPACITY = 0.55;
 
 function Bar({ bar, plot, chosen }) {
   const { colors, tones } = useLook();

@@ -1,1 +1,162 @@
-export default {};
+export default {
+  batteries_one: '{{count}}\u00a0batería',
+  batteries_other: '{{count}}\u00a0baterías',
+  gone: {
+    own: 'Se eliminó {{name}}',
+    shared: '{{name}} ya no se comparte contigo',
+  },
+  list: {
+    search: 'Nombre, VIN o código',
+    all: 'Todos',
+    count_one: '{{count, number}} equipo',
+    count_other: '{{count, number}} equipos',
+    sameVin: 'Mismo VIN',
+    emptyTitle: 'Aún no hay equipos',
+    emptyHint:
+      'Añade un vehículo, una embarcación o un sistema de respaldo para seguir sus baterías.',
+    noMatchTitle: 'Ningún equipo coincide',
+    noMatchHint: 'Prueba con menos letras o con parte del VIN.',
+    showAll: 'Ver todos los equipos',
+  },
+  form: {
+    addTitle: 'Añadir equipo',
+    editTitle: 'Editar equipo',
+    name: 'Nombre',
+    namePlaceholder: 'Por ejemplo, Camión 14',
+    kind: 'Tipo',
+    optional: 'Datos opcionales',
+    make: 'Marca',
+    model: 'Modelo',
+    year: 'Año',
+    choose: {
+      make: 'Elegir marca',
+      model: 'Elegir modelo',
+      year: 'Elegir año',
+    },
+    searchOrType: 'Busca o escribe',
+    useTyped: 'Usar “{{text}}”',
+    batteryCount: 'Número de baterías',
+    fewer: 'Una batería menos',
+    more: 'Una batería más',
+    vinCheckDigit:
+      'El dígito de control no coincide. Es normal fuera de Norteamérica, así que puedes guardar.',
+    vinTaken: '{{name}} ya tiene este VIN.',
+    customerEmail: 'Correo del cliente',
+    customerEmailHint: 'Los informes por correo van a esta dirección.',
+    notes: 'Notas',
+    notesHint: 'Solo las ve tu organización. No salen en los informes.',
+    goneTitle: 'Este equipo se ha eliminado',
+    goneBody: 'Al guardar se añade de nuevo, sin sus pruebas.',
+    delete: 'Eliminar equipo',
+    deleteTitle: '¿Eliminar {{name}}?',
+    deleteNoTests: 'No tiene pruebas. No se puede deshacer.',
+    deleteBody_one:
+      'Su prueba se conserva como “Sin equipo”. No se puede deshacer.',
+    deleteBody_other:
+      'Sus {{count, number}} pruebas se conservan como “Sin equipo”. No se puede deshacer.',
+  },
+  history: {
+    testOne: 'Probar batería',
+    testBoth: 'Probar ambas',
+    testAll: 'Probar todas',
+    resume: 'Seguir ronda',
+    report: 'Informe',
+    emptyTitle: 'Aún no hay pruebas',
+    emptyHint: 'Aquí verás sus pruebas y su evolución.',
+    sharedTitle: 'Compartido por {{name}}',
+    sharedBody: 'Puedes ver sus pruebas y crear informes, pero no modificarlo.',
+    sameVinTitle: 'Mismo VIN que {{name}}',
+    sameVinBody: 'Cada uno conserva sus pruebas.',
+    open: 'Abrir',
+    notBackedUp: 'Este equipo no tiene copia de seguridad',
+  },
+  chart: {
+    latest: 'Salud actual por batería',
+    previous: 'Batería anterior',
+    next: 'Batería siguiente',
+    trendOf: 'Evolución de la batería {{position}}',
+    weakest: 'La batería {{position}} es la más débil',
+    provisional: 'cifra provisional',
+    barsLabel:
+      'Salud actual de {{all}} baterías. La más débil es la batería {{position}}, con {{percent}}.',
+    linesLabel: 'Evolución del estado de salud.',
+    point: '{{percent}} el {{date}}',
+    life_one: 'Batería {{position}}: {{last}}.',
+    life_other:
+      'Batería {{position}}: {{count}} pruebas, de {{first}} a {{last}}.',
+  },
+  forecast: {
+    only: {
+      around: 'Puede llegar al {{limit}} hacia {{month}}',
+      byNow: 'Puede haber bajado ya al {{limit}}',
+    },
+    named: {
+      around:
+        'La batería {{position}} puede llegar al {{limit}} hacia {{month}}',
+      byNow: 'La batería {{position}} puede haber bajado ya al {{limit}}',
+    },
+    basis_one:
+      'Estimación con {{tests}} pruebas: pierde {{count}} punto al año',
+    basis_other:
+      'Estimación con {{tests}} pruebas: pierde {{count}} puntos al año',
+  },
+  work: {
+    title: 'Lista de trabajo',
+    positions_one: 'Batería {{positions}}',
+    positions_other: 'Baterías {{positions}}',
+    several: '{{some}} de {{all}} baterías',
+    neverTested: 'Nunca probado',
+    untested: '{{some}} de {{all}} sin probar',
+    testedOn: 'Probado el {{date}}',
+    replace: {
+      hint: 'Una batería falló en su última prueba. Las más débiles van primero.',
+      emptyTitle: 'Nada que reemplazar',
+      emptyHint:
+        'Un equipo aparece aquí cuando una de sus baterías falla una prueba.',
+    },
+    retest: {
+      hint: 'Una batería estaba demasiado descargada para evaluarla. Cárgala y repite la prueba.',
+      emptyTitle: 'Nada que repetir',
+      emptyHint:
+        'Un equipo aparece aquí cuando una batería está demasiado descargada para evaluarla.',
+    },
+    due: {
+      hint_one: 'Sin probar en el último día. El intervalo está en Ajustes.',
+      hint_other:
+        'Sin probar en los últimos {{count}} días. El intervalo está en Ajustes.',
+      emptyTitle: 'Todo al día',
+      emptyHint: 'Un equipo aparece aquí cuando toca probarlo de nuevo.',
+    },
+  },
+  round: {
+    title: 'Batería {{position}} de {{all}}',
+    retestTitle: 'Repetir batería {{position}}',
+    progress: '{{tested}} de {{all}} probadas',
+    result: 'Batería {{position}}: {{verdict}}',
+    alreadySaved: 'Ya guardada como batería {{position}}',
+    savedElsewhere: 'Ya guardada como otra prueba',
+    sameReadings: 'Mismas lecturas, otra batería',
+    retest: 'Repetir',
+    skip: 'Omitir',
+    keep: 'Dejar',
+    finish: 'Acabar',
+    skipped: 'Omitida',
+    choose: 'Elige qué batería probar',
+    open: 'Ronda sin terminar',
+    resume: 'Seguir',
+    end: {
+      title: '¿Terminar esta ronda?',
+      body: 'Sus pruebas se conservan. La próxima ronda empieza por la batería 1.',
+      confirm: 'Terminar',
+    },
+  },
+  summary: {
+    title: 'Resumen de la ronda',
+    tested: '{{tested}} de {{all}} baterías probadas',
+    retest: 'Repetir una batería',
+    needWork: 'Requieren atención',
+    notTested: 'Sin probar',
+    good: 'En buen estado',
+    testNow: 'Toca para probarla ahora',
+  },
+};

@@ -32,7 +32,7 @@ function VinField({ form, assetId }) {
       label={t('battery:vin')}
       autoCapitalize="characters"
       warning={warnings.filter(Boolean).join(' ')}
-      onEndEditing={form.fillFromVin}
+      onBlur={form.fillFromVin}
       onScanned={scanned => {
         form.set('vin', scanned);
         form.fillFromVin();

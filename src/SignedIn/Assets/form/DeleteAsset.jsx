@@ -1,17 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/Dialog.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { deleteAsset } from '../../../Store/assets.js';
 import { selectTestsOfAsset } from '../../../Store/tests.js';
 
-export default function DeleteAsset({ asset, onDeleted }) {
+export default function DeleteAsset({ asset, onDelete }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
-  const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
   const count = useSelector(
     state => selectTestsOfAsset(state, asset.id).length,
@@ -32,10 +30,7 @@ export default function DeleteAsset({ asset, onDeleted }) {
         title={t('form.deleteTitle', { name: asset.name })}
         body={t(count ? 'form.deleteBody' : 'form.deleteNoTests', { count })}
         confirmLabel={t('common:delete')}
-        onConfirm={async () => {
-          await dispatch(deleteAsset(asset.id));
-          onDeleted();
-        }}
+        onConfirm={onDelete}
         onClose={() => setAsking(false)}
       />
     </>

@@ -38,7 +38,7 @@ export default function HealthOverview({ asset, tests, standing }) {
           onChoose={chosen => setTapped({ position: chosen })}
         />
       )}
-      {latest || !isString ? (
+      {!isString || (latest && lives.flatMap(life => life.tests).length > 1) ? (
         <TrendCard
           title={t(isString ? 'chart.trendOf' : 'battery:stateOfHealth', {
             position,
