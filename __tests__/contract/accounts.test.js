@@ -107,7 +107,9 @@ describeBothServers(server => {
 
   test('the only admin hands the role on before leaving', async () => {
     const admin = await server.createAdmin();
-    const { member } = await server.addTechnician(admin);
+    const heir = await server.addTechnician(admin);
+    const { member } = heir;
+    await bodyOf(admin.post('/org/invites'));
     const self = `/org/members/${admin.member.id}`;
 
     for (const leave of [
@@ -122,6 +124,10 @@ describeBothServers(server => {
     ).toEqual({ member: { ...member, role: 'admin' } });
     expect((await admin.delete('/me')).status).toBe(204);
     expect(await outcomeOf(admin.get('/me'))).toBe('401 signed_out');
+    expect(await bodyOf(heir.get('/org/invites'))).toEqual({ invites: [] });
+    expect(await outcomeOf(heir.delete('/me?keepOrganization=true'))).toBe(
+      '409 last_member',
+    );
   });
 
   test('a connection is requested, accepted and revoked', async () => {

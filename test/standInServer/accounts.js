@@ -8,6 +8,7 @@ import {
 import { accountDeletionOutcome } from '../../rules/roles.js';
 import { refuse, valueOf } from './refusal.js';
 import { store } from './sync.js';
+import { cancelInvitesKnownTo } from './team.js';
 import { connectionsOf, membershipView, memberView, teamOf } from './views.js';
 
 const TRIES = 5;
@@ -58,16 +59,20 @@ function rename({ member, body }) {
   return { member: memberView(member) };
 }
 
-function deleteAccount({ data, user, member }) {
+function deleteAccount({ data, user, member, query }) {
   const outcome = accountDeletionOutcome(member, teamOf(data, member?.orgId));
   if (outcome === 'blocked') {
     refuse(409, 'last_admin');
   }
   if (outcome === 'endsOrganization') {
+    if (query.keepOrganization === 'true') {
+      refuse(409, 'last_member');
+    }
     for (const connection of connectionsOf(data, member.orgId)) {
       connection.status = 'revoked';
     }
   }
+  cancelInvitesKnownTo(data, member);
   for (const own of data.members.filter(({ email }) => email === user.email)) {
     Object.assign(own, { status: 'removed', displayName: null, email: null });
     Object.values(data.tests)

@@ -12,7 +12,7 @@ import {
   JOIN_CODE_ALPHABET,
   readInviteCode,
 } from '../../rules/joinCodes.js';
-import { isOnlyAdmin } from '../../rules/roles.js';
+import { isAdmin, isOnlyAdmin } from '../../rules/roles.js';
 import { refuse, valueOf } from './refusal.js';
 import {
   isActive,
@@ -81,12 +81,15 @@ function dropInvites(data, isDropped) {
   data.invites = data.invites.filter(invite => !isDropped(invite));
 }
 
+export function cancelInvitesKnownTo(data, member) {
+  dropInvites(data, ({ orgId }) => isAdmin(member) && orgId === member.orgId);
+}
+
 function createInvite({ data, member, now, newId, newCode }) {
   const invite = {
     id: newId(),
     code: newCode(JOIN_CODE_ALPHABET, INVITE_CODE_LENGTH),
     orgId: member.orgId,
-    createdBy: member.id,
     expiresAt: new Date(now.getTime() + INVITE_DAYS * DAY_MS).toISOString(),
   };
   data.invites.unshift(invite);
@@ -124,8 +127,11 @@ function changeTeammate(call, changes) {
   const team = activeTeam(call);
   const teammate =
     team.find(({ id }) => id === call.id) ?? refuse(404, 'member_not_found');
-  if (changes.role !== 'admin' && isOnlyAdmin(teammate, team)) {
-    refuse(409, 'last_admin');
+  if (changes.role !== 'admin') {
+    if (isOnlyAdmin(teammate, team)) {
+      refuse(409, 'last_admin');
+    }
+    cancelInvitesKnownTo(call.data, teammate);
   }
   return Object.assign(teammate, changes);
 }
@@ -135,11 +141,10 @@ const changeRole = call => ({
 });
 
 function removeMember(call) {
-  const { id, email } = changeTeammate(call, { status: 'removed' });
+  const { email } = changeTeammate(call, { status: 'removed' });
   for (const session of Object.values(call.data.sessions)) {
     session.removed ||= session.email === email;
   }
-  dropInvites(call.data, invite => invite.createdBy === id);
 }
 
 export const TEAM_ROUTES = [
