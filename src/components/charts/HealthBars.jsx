@@ -11,16 +11,22 @@ import ChartLabel from './ChartLabel.jsx';
 
 const HEIGHT = 168;
 const QUIET_OPACITY = 0.55;
+const THINNEST_PICKED_OUT = 3;
 
-function Bar({ bar, plot, chosen }) {
+const isPickedOut = ({ test, isWeakest, position }, chosen) =>
+  position === chosen || isWeakest || (test && test.batteryVerdict !== 'good');
+
+function Bar({ bar, plot, chosen, pickedOut }) {
   const { colors, tones } = useLook();
-  const { test, x, width, centre } = bar;
+  const { test, centre } = bar;
   const y = test ? bar.y : plot.top;
-  const isQuiet = test?.batteryVerdict === 'good' && !bar.isWeakest && !chosen;
+  const width = pickedOut
+    ? Math.max(bar.width, THINNEST_PICKED_OUT)
+    : bar.width;
   return (
     <G>
       <Rect
-        x={x}
+        x={centre - width / 2}
         y={y}
         width={width}
         height={plot.bottom - y}
@@ -28,7 +34,7 @@ function Bar({ bar, plot, chosen }) {
         fill={
           test ? tones[VERDICT_TONES[test.batteryVerdict]].ink : colors.well
         }
-        opacity={isQuiet ? QUIET_OPACITY : 1}
+        opacity={test && !pickedOut ? QUIET_OPACITY : 1}
       />
       {chosen && <Path d={`M${centre} ${y - 3}l-5 -7h10z`} fill={colors.ink} />}
     </G>
@@ -42,14 +48,20 @@ export default function HealthBars({ standing, chosen, onChoose }) {
   const layOut = useCallback(size => healthBars(standing, size), [standing]);
 
   const draw = ({ plot, bars, positionTicks }) => [
-    ...bars.map(bar => (
-      <Bar
-        key={bar.position}
-        bar={bar}
-        plot={plot}
-        chosen={bar.position === chosen}
-      />
-    )),
+    // In a long string the bars that are picked out overlap the rest, so they go on top.
+    ...[false, true].flatMap(pickedOut =>
+      bars
+        .filter(bar => Boolean(isPickedOut(bar, chosen)) === pickedOut)
+        .map(bar => (
+          <Bar
+            key={bar.position}
+            bar={bar}
+            plot={plot}
+            chosen={bar.position === chosen}
+            pickedOut={pickedOut}
+          />
+        )),
+    ),
     ...positionTicks.map(({ position, x }) => (
       <ChartLabel key={`tick${position}`} x={x} y={HEIGHT - 6}>
         {position}

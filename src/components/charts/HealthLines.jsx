@@ -69,10 +69,11 @@ function lifeInWords(t, format, { position, tests }) {
 // One line for each of batteryLives(), which must not be empty.
 export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
   const { t } = useTranslation('fleet');
+  const { colors } = useLook();
   const format = useFormat();
   const layOut = useCallback(size => healthChart(lives, size), [lives]);
 
-  const draw = ({ lines, timeTicks }) => [
+  const draw = ({ plot, lines, timeTicks }) => [
     ...lines.map(line => (
       <BatteryLine
         key={line.key}
@@ -81,10 +82,13 @@ export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
         chosenId={chosenId}
       />
     )),
-    ...timeTicks.map(({ time, style, labelX, anchor }) => (
-      <ChartLabel key={time} x={labelX} y={HEIGHT - 6} anchor={anchor}>
-        {format[style](time)}
-      </ChartLabel>
+    ...timeTicks.map(({ time, style, x, labelX, anchor }) => (
+      <G key={time}>
+        <Path d={`M${x} ${plot.bottom}v5`} stroke={colors.muted} />
+        <ChartLabel x={labelX} y={HEIGHT - 4} anchor={anchor}>
+          {format[style](time)}
+        </ChartLabel>
+      </G>
     )),
   ];
 

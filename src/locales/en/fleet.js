@@ -61,17 +61,17 @@ export default {
     emptyHint: 'Its tests and their trend will show here.',
     sharedTitle: 'Shared by {{name}}',
     sharedBody: 'You can read its tests and make reports, but not change it.',
-    sameVinTitle: 'Same VIN as {{name}}',
-    sameVinBody: 'Each keeps its own tests.',
+    sameVin: 'Another asset has this VIN',
     open: 'Open',
     notBackedUp: 'This asset is not backed up',
   },
   chart: {
-    latest: 'Latest health by battery',
+    latest: 'Health by battery',
     previous: 'Previous battery',
     next: 'Next battery',
     trendOf: 'Battery {{position}} over time',
     weakest: 'Battery {{position}} is the weakest',
+    firstTest: 'The next test starts a trend',
     provisional: 'provisional figure',
     barsLabel:
       'Latest health of {{all}} batteries. The weakest is battery {{position}}, at {{percent}}.',
@@ -112,9 +112,10 @@ export default {
       emptyHint: 'An asset shows here when a battery is too flat to judge.',
     },
     due: {
-      hint_one: 'Not tested in the last day. Settings has the interval.',
+      hint_one:
+        'Not tested in the last day, the interval in Settings. The longest wait comes first.',
       hint_other:
-        'Not tested in the last {{count}} days. Settings has the interval.',
+        'Not tested in the last {{count}} days, the interval in Settings. The longest wait comes first.',
       emptyTitle: 'Nothing is due',
       emptyHint: 'An asset shows here when it is time to test it again.',
     },

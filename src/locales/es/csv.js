@@ -33,7 +33,7 @@ export default {
     technician: 'Técnico',
     lat: 'Latitud',
     lng: 'Longitud',
-    sample: 'Muestra',
+    sample: 'Ejemplo',
     testerSerial: 'Probador',
     rawCode: 'Código del probador',
     testId: 'ID de la prueba',

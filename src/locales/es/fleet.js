@@ -65,17 +65,17 @@ export default {
     emptyHint: 'Aquí verás sus pruebas y su evolución.',
     sharedTitle: 'Compartido por {{name}}',
     sharedBody: 'Puedes ver sus pruebas y crear informes, pero no modificarlo.',
-    sameVinTitle: 'Mismo VIN que {{name}}',
-    sameVinBody: 'Cada uno conserva sus pruebas.',
+    sameVin: 'Otro equipo tiene este VIN',
     open: 'Abrir',
     notBackedUp: 'Este equipo no tiene copia de seguridad',
   },
   chart: {
-    latest: 'Salud actual por batería',
+    latest: 'Salud por batería',
     previous: 'Batería anterior',
     next: 'Batería siguiente',
     trendOf: 'Evolución de la batería {{position}}',
     weakest: 'La batería {{position}} es la más débil',
+    firstTest: 'Otra prueba dará la tendencia',
     provisional: 'cifra provisional',
     barsLabel:
       'Salud actual de {{all}} baterías. La más débil es la batería {{position}}, con {{percent}}.',
@@ -110,7 +110,7 @@ export default {
     testedOn: 'Probado el {{date}}',
     replace: {
       hint: 'Una batería falló en su última prueba. Las más débiles van primero.',
-      emptyTitle: 'Nada que reemplazar',
+      emptyTitle: 'Nada que sustituir',
       emptyHint:
         'Un equipo aparece aquí cuando una de sus baterías falla una prueba.',
     },

@@ -52,9 +52,9 @@ export default {
     deleteTitle: 'Supprimer {{name}} ?',
     deleteNoTests: 'Il n’a aucun test. Cette action est définitive.',
     deleteBody_one:
-      'Son test est conservé, avec la mention « Aucun équipement ». Cette action est définitive.',
+      'Son test est conservé, avec la mention « Sans équipement ». Cette action est définitive.',
     deleteBody_other:
-      'Ses {{count, number}} tests sont conservés, avec la mention « Aucun équipement ». Cette action est définitive.',
+      'Ses {{count, number}} tests sont conservés, avec la mention « Sans équipement ». Cette action est définitive.',
   },
   history: {
     testOne: 'Tester',
@@ -67,17 +67,17 @@ export default {
     sharedTitle: 'Partagé par {{name}}',
     sharedBody:
       'Vous pouvez consulter ses tests et créer des rapports, mais pas le modifier.',
-    sameVinTitle: 'Même VIN que {{name}}',
-    sameVinBody: 'Chacun garde ses propres tests.',
+    sameVin: 'Un autre équipement a ce VIN',
     open: 'Ouvrir',
     notBackedUp: 'Cet équipement n’est pas sauvegardé',
   },
   chart: {
-    latest: 'Santé actuelle par batterie',
+    latest: 'Santé par batterie',
     previous: 'Batterie précédente',
     next: 'Batterie suivante',
     trendOf: 'Évolution de la batterie {{position}}',
     weakest: 'La batterie {{position}} est la plus faible',
+    firstTest: 'Un autre test donnera la tendance',
     provisional: 'valeur provisoire',
     barsLabel:
       'Santé actuelle de {{all}} batteries. La plus faible est la batterie {{position}}, à {{percent}}.',

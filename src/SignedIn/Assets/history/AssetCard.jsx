@@ -9,16 +9,51 @@ import VerdictPill from '../../../components/VerdictPill.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { assetFacts } from '../assetFacts.js';
 
-export default function AssetCard({ asset, verdict }) {
+function Details({ asset }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
-  const [description, batteries] = assetFacts(t, asset);
-  const details = [
+  const rows = [
     [t('battery:vin'), asset.vin],
     [t('battery:batteryCode'), asset.batteryCode],
     [t('form.customerEmail'), asset.customerEmail],
     [t('form.notes'), asset.notes],
   ].filter(([, value]) => value);
+
+  return (
+    rows.length > 0 && (
+      <View style={tw`mt-1 gap-1.5 border-t border-line px-4 pb-3 pt-4`}>
+        {rows.map(([label, value], index) => (
+          <View
+            key={label}
+            style={[
+              tw`flex-row flex-wrap gap-x-2`,
+              asset.vin && index === 0 && tw`pr-7`,
+            ]}
+          >
+            <Text size="xs" color="muted" style={rows[1] && tw`min-w-24`}>
+              {label}
+            </Text>
+            <Text selectable size="xs" weight="medium" style={tw`shrink`}>
+              {value}
+            </Text>
+          </View>
+        ))}
+        {asset.vin ? (
+          <CopyButton
+            text={asset.vin}
+            what={t('battery:vin')}
+            style={tw`absolute right-0.5 top-0`}
+          />
+        ) : null}
+      </View>
+    )
+  );
+}
+
+export default function AssetCard({ asset, verdict }) {
+  const { t } = useTranslation();
+  const { tw } = useLook();
+  const [description, batteries] = assetFacts(t, asset);
   return (
     <Card flush>
       <View style={tw`flex-row items-center gap-3 px-4 py-2`}>
@@ -26,7 +61,7 @@ export default function AssetCard({ asset, verdict }) {
         <View
           style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
         >
-          <View style={tw`shrink grow basis-22`}>
+          <View style={tw`shrink grow`}>
             <Text size="md" weight="semibold">
               {description}
             </Text>
@@ -39,34 +74,7 @@ export default function AssetCard({ asset, verdict }) {
           <VerdictPill verdict={verdict ?? 'not_tested'} />
         </View>
       </View>
-      {details.length > 0 && (
-        <View style={tw`-mb-1 mt-1 flex-row border-t border-line pl-4 pr-1`}>
-          <View style={tw`flex-1 justify-center gap-1 py-2.5 pr-1`}>
-            {details.map(([label, value]) => (
-              <View key={label} style={tw`flex-row flex-wrap gap-x-2`}>
-                <Text
-                  size="xs"
-                  color="muted"
-                  style={details.length > 1 && tw`min-w-24`}
-                >
-                  {label}
-                </Text>
-                <Text
-                  selectable
-                  size="xs"
-                  weight="medium"
-                  style={tw`shrink grow basis-38`}
-                >
-                  {value}
-                </Text>
-              </View>
-            ))}
-          </View>
-          {asset.vin ? (
-            <CopyButton text={asset.vin} what={t('battery:vin')} />
-          ) : null}
-        </View>
-      )}
+      <Details asset={asset} />
     </Card>
   );
 }

@@ -51,8 +51,8 @@ export default function AssetNotices({ asset }) {
       {twin ? (
         <Notice
           icon={Copy}
-          title={t('history.sameVinTitle', { name: twin.name })}
-          body={t('history.sameVinBody')}
+          title={t('history.sameVin')}
+          body={twin.name}
           action={{
             label: t('history.open'),
             onPress: () =>

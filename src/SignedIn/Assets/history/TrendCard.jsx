@@ -42,6 +42,11 @@ export default function TrendCard({ title, asset, lives, chosen, onChoose }) {
         style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2`}
       >
         <SectionTitle>{title}</SectionTitle>
+        {lives.length === 1 && lives[0].tests.length === 1 && (
+          <Text size="xs" color="muted">
+            {t('chart.firstTest')}
+          </Text>
+        )}
         {positions.length > 1 && (
           <Legend positions={positions} colorOf={colorOf} />
         )}
