@@ -1,11 +1,25 @@
 import { positionOf } from './history.js';
-import { readTesterCode, writeTesterCode } from './testerCode.js';
+import { readTesterCode } from './testerCode.js';
 
 const FILLED_FIELDS = ['assetId', 'position', 'batteryCode', 'notes'];
 
+// The server stores a hash of the key, so this order is part of its storage format.
+const KEY_FIELDS = [
+  'testerSerial',
+  'testedAt',
+  'nominalV',
+  'batteryType',
+  'ratedCca',
+  'measuredCca',
+  'ocv',
+  'crankV',
+  'chargeV',
+];
+
 // Equal for two scans of one test, however the code was spelled.
 export function readingKey(rawCode) {
-  return writeTesterCode(readTesterCode(rawCode).reading);
+  const { reading } = readTesterCode(rawCode);
+  return KEY_FIELDS.map(field => reading[field]).join('|');
 }
 
 function wouldLoseSomething(first, second) {

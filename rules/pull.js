@@ -58,7 +58,7 @@ function progressOf(streams) {
 }
 
 // One page of changes. `source` reads one snapshot of the stored records:
-//   changes(stream, limit) -> {assets, tests, upTo}: the next records after `stream.at`
+//   changes(orgId, after, upTo) -> {assets, tests} with those versions, in order
 //   idsWithSharedTests(assetIds, window) -> those that a live test in the window names
 //   assetsWithIds(assetIds) -> those assets, whoever owns them
 export async function pullPage({ since, organization, windows }, source) {
@@ -69,9 +69,15 @@ export async function pullPage({ since, organization, windows }, source) {
   const parts = [];
   let room = LIMITS.pullPage;
   for (const stream of streams) {
-    if (room > 0 && stream.at < stream.end) {
-      const { upTo, assets, tests } = await source.changes(stream, room);
-      stream.at = upTo;
+    // Edits leave gaps among the versions, so a stretch of them may fill only part of the page.
+    while (room > LIMITS.pullPage / 4 && stream.at < stream.end) {
+      const after = stream.at;
+      stream.at = Math.min(after + room, stream.end);
+      const { assets, tests } = await source.changes(
+        stream.orgId,
+        after,
+        stream.at,
+      );
       room -= assets.length + tests.length;
       parts.push(
         stream.window

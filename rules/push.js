@@ -25,19 +25,23 @@ export function pushRefusal(body, member) {
   return null;
 }
 
-const checkedWith = checkLive => given => ({
-  id: typeof given?.id === 'string' ? given.id : null,
-  ...(given?.deletedAt ? checkDelete(given) : checkLive(given)),
-});
+const checkedWith = checkLive => given => {
+  const { record, reason } = (given?.deletedAt ? checkDelete : checkLive)(
+    given,
+  );
+  return {
+    id: typeof given?.id === 'string' ? given.id : null,
+    record,
+    reason,
+    key: record?.rawCode && readingKey(record.rawCode),
+  };
+};
 
-// Needs nothing that is stored, so it runs before the organization is locked.
+// Turns records into offers. It needs nothing that is stored, so it runs before any lock is taken.
 export function checkPush({ assets = [], tests = [] }) {
   return {
     assets: assets.map(checkedWith(checkAsset)),
-    tests: tests.map(checkedWith(checkTest)).map(offer => ({
-      ...offer,
-      key: offer.record?.rawCode && readingKey(offer.record.rawCode),
-    })),
+    tests: tests.map(checkedWith(checkTest)),
   };
 }
 
@@ -47,14 +51,14 @@ function createDraft(storedRecords, orgId) {
   const writes = new Map();
   return {
     get: id => records.get(id),
-    put(fields) {
-      const record = { ...fields, orgId };
+    put(record) {
+      record.orgId = orgId;
       records.set(record.id, record);
       writes.set(record.id, record);
     },
     settle(offers, decide) {
       const outcomeOf = offer => {
-        if (!offer.ok) {
+        if (offer.reason) {
           return refused(offer.reason);
         }
         const stored = records.get(offer.record.id);
@@ -143,7 +147,7 @@ export function planTests(offers, storedTests, member) {
     if (stored && !mayChangeTest(member, stored)) {
       return refused('test_of_another_member');
     }
-    const test = { ...record, authorId: stored?.authorId ?? member.id };
+    const test = { authorId: stored?.authorId ?? member.id, ...record };
     if (record.deletedAt) {
       draft.put({ ...stored, ...test, mergedInto: null });
       return APPLIED;

@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { Router } from 'express';
 import { LIMITS } from '../../rules/limits.js';
@@ -9,6 +10,13 @@ import { pull } from '../services/sync/pull.js';
 import { push } from '../services/sync/push.js';
 import { spend } from '../services/throttle.js';
 
+// Random ids fill most of a compressed page, so higher levels spend time and save little.
+const QUICKEST = {
+  level: 1,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  chunkSize: 128 * 1024,
+};
+
 export function syncRoutes(context) {
   const router = Router();
   const memberAtRate = (name, limit) => [
@@ -17,7 +25,7 @@ export function syncRoutes(context) {
       await spend(context, { name, limit, seconds: MINUTE }, caller.member.id);
       next();
     },
-    compression(),
+    compression(QUICKEST),
   ];
 
   router.post(

@@ -47,19 +47,13 @@ function snapshotOf(data) {
   const assets = Object.values(data.assets);
   const tests = Object.values(data.tests);
   return {
-    changes({ orgId, at, end }, limit) {
-      const between = (records, upTo) =>
+    changes(orgId, after, upTo) {
+      const among = records =>
         records
           .filter(each => each.orgId === orgId)
-          .filter(({ version }) => version > at && version <= upTo)
+          .filter(({ version }) => version > after && version <= upTo)
           .sort((first, second) => first.version - second.version);
-      const last = between([...assets, ...tests], end)[limit - 1];
-      const upTo = last?.version ?? end;
-      return {
-        assets: between(assets, upTo),
-        tests: between(tests, upTo),
-        upTo,
-      };
+      return { assets: among(assets), tests: among(tests) };
     },
     idsWithSharedTests: (ids, window) =>
       tests

@@ -161,5 +161,5 @@ CREATE INDEX "assets_version" ON "assets" USING btree ("org_id","version");--> s
 CREATE INDEX "assets_purge" ON "assets" USING btree ("purge_at") WHERE "assets"."purge_at" is not null;--> statement-breakpoint
 CREATE INDEX "tests_version" ON "tests" USING btree ("org_id","version");--> statement-breakpoint
 CREATE INDEX "tests_purge" ON "tests" USING btree ("purge_at") WHERE "tests"."purge_at" is not null;--> statement-breakpoint
-CREATE INDEX "tests_reading" ON "tests" USING btree ("org_id","reading_hash") WHERE "tests"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "tests_reading" ON "tests" USING btree ("reading_hash") WHERE "tests"."reading_hash" is not null;--> statement-breakpoint
 CREATE INDEX "tests_asset" ON "tests" USING btree ("asset_id","first_version") WHERE "tests"."asset_id" is not null;

@@ -58,6 +58,7 @@ export const tests = pgTable(
     assetId: uuid(),
     mergedInto: uuid(),
     rawCode: text(),
+    // Of the organization and the readings, to find a second scan of a live test.
     readingHash: counter(),
     createdAt: moment(),
     position: integer(),
@@ -70,8 +71,8 @@ export const tests = pgTable(
   table => [
     ...syncIndexes('tests', table),
     index('tests_reading')
-      .on(table.orgId, table.readingHash)
-      .where(sql`${table.deletedAt} is null`),
+      .on(table.readingHash)
+      .where(sql`${table.readingHash} is not null`),
     index('tests_asset')
       .on(table.assetId, table.firstVersion)
       .where(sql`${table.assetId} is not null`),

@@ -1,80 +1,70 @@
 import { hash } from 'node:crypto';
-import { and, eq, isNull, or } from 'drizzle-orm';
 import { readingKey } from '../../../rules/merge.js';
 import { checkPush, planAssets, planTests } from '../../../rules/push.js';
-import { assets, tests } from '../../db/schema/records.js';
 import { asMember, takeVersions } from '../organizationLock.js';
 import { purgeTime } from './purge.js';
-import { isAnyOf, readRecords, writeRows } from './recordRows.js';
+import { assetRows, testRows } from './recordRows.js';
 
 // Only finds the candidates for a merge, so a collision is harmless.
-const hashOf = key => parseInt(hash('sha256', key).slice(0, 12), 16);
+const readingHash = (orgId, key) =>
+  parseInt(hash('sha256', orgId + key).slice(0, 12), 16);
 
-const hasOfferedId = (table, offers) =>
-  isAnyOf(
-    table.id,
-    offers.filter(({ ok }) => ok).map(({ record }) => record.id),
-  );
+const offeredIds = offers => offers.flatMap(({ record }) => record?.id ?? []);
 
-const ASSETS = {
-  table: assets,
-  plan: planAssets,
-  readStored: (tx, offers) =>
-    readRecords(tx, assets, hasOfferedId(assets, offers)),
-  ownColumns: () => ({}),
-};
-
-const TESTS = {
-  table: tests,
-  plan: planTests,
-  readStored(tx, offers, orgId) {
-    const hashes = offers
-      .filter(({ key }) => key)
-      .map(({ key }) => hashOf(key));
-    const isTwin = and(
-      eq(tests.orgId, orgId),
-      isAnyOf(tests.readingHash, hashes),
-      isNull(tests.deletedAt),
-    );
-    const condition = or(hasOfferedId(tests, offers), isTwin);
-    return readRecords(tx, tests, condition, tests.firstVersion);
-  },
-  ownColumns: ({ rawCode }, version) => ({
-    firstVersion: version,
-    readingHash: rawCode && hashOf(readingKey(rawCode)),
-  }),
-};
-
-async function settle({ tx, member, now }, kind, offers) {
-  if (offers.length === 0) {
-    return [];
+async function write({ tx, member, now }, rows, records) {
+  if (records.length === 0) {
+    return;
   }
-  const stored = await kind.readStored(tx, offers, member.orgId);
-  const { results, writes } = kind.plan(offers, stored, member);
-  if (writes.length === 0) {
-    return results;
-  }
-  const first = await takeVersions(tx, member.orgId, writes.length);
-  const rows = writes.map((record, index) => ({
-    ...record,
-    ...kind.ownColumns(record, first + index),
-    version: first + index,
-    purgeAt: record.deletedAt && purgeTime(now),
-  }));
-  if ((await writeRows(tx, kind.table, rows)) < rows.length) {
+  const first = await takeVersions(tx, member.orgId, records.length);
+  records.forEach((record, index) => {
+    record.version = first + index;
+    // A row that exists keeps its own.
+    record.firstVersion = record.version;
+    record.purgeAt = record.deletedAt && purgeTime(now);
+  });
+  if ((await rows.write(tx, records)) < records.length) {
     // This rolls back, and the phone's next try gets a refusal for that record alone.
     throw new Error('Another organization took a pushed id meanwhile');
   }
+}
+
+async function pushAssets(writer, offers) {
+  const { tx, member } = writer;
+  const stored = await assetRows.matching(tx, { id: offeredIds(offers) });
+  const { results, writes } = planAssets(offers, stored, member);
+  await write(writer, assetRows, writes);
+  return results;
+}
+
+async function pushTests(writer, offers) {
+  const { tx, member } = writer;
+  const hashOf = key => readingHash(member.orgId, key);
+  const hashByCode = new Map(
+    offers
+      .filter(({ key }) => key)
+      .map(({ record, key }) => [record.rawCode, hashOf(key)]),
+  );
+  const stored = await testRows.matching(tx, {
+    id: offeredIds(offers),
+    readingHash: [...hashByCode.values()],
+  });
+  stored.sort((first, second) => first.firstVersion - second.firstVersion);
+  const { results, writes } = planTests(offers, stored, member);
+  for (const test of writes.filter(({ deletedAt }) => !deletedAt)) {
+    test.readingHash =
+      hashByCode.get(test.rawCode) ?? hashOf(readingKey(test.rawCode));
+  }
+  await write(writer, testRows, writes);
   return results;
 }
 
 export function push({ db, clock }, caller, body) {
-  const offers = checkPush(body);
+  const { assets, tests } = checkPush(body);
   return asMember(db, caller, async (tx, { member }) => {
     const writer = { tx, member, now: clock.now() };
     return {
-      assets: await settle(writer, ASSETS, offers.assets),
-      tests: await settle(writer, TESTS, offers.tests),
+      assets: assets.length ? await pushAssets(writer, assets) : [],
+      tests: tests.length ? await pushTests(writer, tests) : [],
     };
   });
 }
