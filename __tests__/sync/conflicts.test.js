@@ -32,6 +32,15 @@ beforeEach(async () => {
 
 const inDays = days => new Date(time.now() + days * DAY_MS).toISOString();
 
+test('a clock that was wrong for a moment does not stay in later stamps', async () => {
+  await phone.setOnline(false);
+  phone.skewMs = DAY_MS;
+  await phone.save();
+  phone.skewMs = 0;
+
+  expect((await phone.save()).createdAt).toBe(inDays(0));
+});
+
 describe('two phones', () => {
   let other, shared;
 

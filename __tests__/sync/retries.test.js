@@ -1,3 +1,4 @@
+import { saveAssets } from '../../src/Store/assets.js';
 import { requestCode, stopApp } from '../../src/Store/session.js';
 import { discardRefused, retryFailed } from '../../src/Store/syncStatus.js';
 import { deleteTest, editTest } from '../../src/Store/tests.js';
@@ -162,6 +163,16 @@ describe('a record', () => {
     server.recover();
     await time.advance(30_000);
     expect(phone.test(id).syncState).toBe('synced');
+  });
+
+  test('gets through a slow link in smaller batches', async () => {
+    phone.link = (send, { data }) => (data?.length > 10_000 ? never() : send());
+    await phone.dispatch(
+      saveAssets(new Array(250).fill({ name: 'Van', kind: 'car' })),
+    );
+    await time.advance(60_000);
+
+    expect(phone.status().waitingCount).toBe(0);
   });
 
   test('uses no tries while there is no connection', async () => {

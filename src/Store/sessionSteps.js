@@ -1,3 +1,4 @@
+import { AppError } from '../../rules/appError.js';
 import { openEngine } from '../sync/engine.js';
 import {
   ACCOUNTS_PREFIX,
@@ -8,7 +9,6 @@ import {
   PREFERENCES_KEY,
   PROFILE_KEY,
 } from '../sync/keys.js';
-import { AppError } from '../../rules/appError.js';
 import { memberClosed, recordsChanged } from './actions.js';
 import { memberValuesChanged, preferencesChanged } from './preferences.js';
 import {
@@ -35,14 +35,14 @@ const profileIn = source =>
 export const updateProfile =
   parts =>
   (dispatch, getState, { disk, inTurn }) => {
-    const { account } = getState().session;
+    const memberId = (parts.member ?? getState().session.member)?.id;
     return inTurn(async () => {
       const { session } = getState();
       const changed = Object.entries(parts).filter(
         ([part, value]) =>
           JSON.stringify(value) !== JSON.stringify(session[part]),
       );
-      if (changed.length > 0 && account && session.account === account) {
+      if (changed.length > 0 && memberId && session.member?.id === memberId) {
         const changes = Object.fromEntries(changed);
         await disk.write([
           [PROFILE_KEY, profileIn({ ...session, ...changes })],
@@ -114,20 +114,21 @@ export const restoreSession =
       PROFILE_KEY,
     ]);
     if (format === null) {
-      // The iOS keychain outlives the app, so a token there belongs to an earlier install.
-      await device.keychain.clear();
       await disk.write([[FORMAT_KEY, FORMAT_VERSION]]);
     } else if (format !== FORMAT_VERSION) {
       throw new Error(`Unknown storage format ${format}`);
     }
     dispatch(preferencesChanged(preferences));
 
+    if (!profile) {
+      // The iOS keychain outlives the app, and a sign-out may have been interrupted.
+      await dispatch(clearSession(null));
+      return;
+    }
     // A keychain can stay unreadable for good, and signing in again mends it.
-    const token =
-      profile &&
-      (await device.keychain.read().catch(error => {
-        device.crashes.record('keychain_unreadable', error);
-      }));
+    const token = await device.keychain.read().catch(error => {
+      device.crashes.record('keychain_unreadable', error);
+    });
     if (token) {
       api.setToken(token);
       await dispatch(openProfile(profile));

@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { AppError } from '../../rules/appError.js';
 
-export const TIMEOUT_MS = 10_000;
+const TIMEOUT_MS = 10_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 
 function refusal({ status, data }) {

@@ -7,6 +7,8 @@ export const systemClock = {
   },
 };
 
+const JITTER_MS = 1000;
+
 const toIso = time => new Date(time).toISOString();
 
 // The phone's clock corrected by the server's, so that "last update wins" is fair between phones.
@@ -20,13 +22,14 @@ export function createServerClock(clock, storedOffsetMs) {
     const least = Date.parse(serverTime) - clock.now();
     if (offsetMs < least || offsetMs > most) {
       offsetMs = Math.round((least + most) / 2);
-      lastStamp = 0;
     }
   }
 
-  // Two saves never share a time, so their order is kept.
+  // Saves in quick succession keep their order, but a clock that was set back is believed.
   function stamp() {
-    lastStamp = Math.max(clock.now() + offsetMs, lastStamp + 1);
+    const now = clock.now() + offsetMs;
+    const justBehind = now <= lastStamp && lastStamp - now < JITTER_MS;
+    lastStamp = justBehind ? lastStamp + 1 : now;
     return toIso(lastStamp);
   }
 

@@ -35,11 +35,12 @@ export async function openEngine({
     accepted: new Set(),
     // Deleted tests that can still be brought back, by id.
     held: new Map(),
+    isOffline: () => networkOnline === false,
   };
   const scheduler = createScheduler(clock, run);
   let subscriptions = [];
   let networkOnline = null;
-  let pullFailed = false;
+  let wasCutOff = false;
   let retryDue = true;
   let closed = false;
 
@@ -65,6 +66,14 @@ export async function openEngine({
     }
   }
 
+  async function onPage(page) {
+    report({
+      online: true,
+      ...(page.more && { syncing: true, progress: page.progress }),
+    });
+    await listener.onPage(page);
+  }
+
   async function pushThenPull() {
     if (retryDue) {
       await renewTries(sync, { includeRefused: false });
@@ -74,33 +83,21 @@ export async function openEngine({
       report({ syncing: true });
     }
     // A push that keeps failing must not hide the team's new tests.
-    const pushError = await push(sync, () => networkOnline === false).catch(
-      error => error,
-    );
-    if (closed || pushError?.code === 'offline') {
-      pullFailed = true;
-      throw pushError ?? new AppError('signed_out');
+    const pushError = await push(sync).catch(error => error);
+    if (closed) {
+      return;
     }
-    const reconnecting = pullFailed;
-    let serverTime;
-    pullFailed = true;
-    const complete = await pull(sync, async page => {
-      serverTime = page.serverTime;
-      report(
-        page.more
-          ? { online: true, syncing: true, progress: page.progress }
-          : { online: true },
-      );
-      if (!closed) {
-        await listener.onPage(page);
-      }
+    const lastPage = await pull(sync, onPage).catch(error => {
+      wasCutOff = true;
+      throw error;
     });
-    pullFailed = false;
-    if (!complete || reconnecting) {
+    // A server that was away, or was restored, is offered everything again.
+    if (wasCutOff || lastPage.reset) {
+      wasCutOff = false;
       retryDue = true;
       return pushThenPull();
     }
-    await noteBackup(serverTime);
+    await noteBackup(lastPage.serverTime);
     if (pushError) {
       throw pushError;
     }

@@ -58,7 +58,7 @@ async function offerCacheAgain({ outbox, cache }, member) {
   await cache.clear();
 }
 
-// Resolves to false when the server was restored, and the sync has to start again.
+// Resolves to the last page. If that says `reset`, the sync has to start again.
 export async function pull(sync, onPage) {
   const { replica, accepted } = sync;
   const { cache, outbox } = replica;
@@ -68,7 +68,7 @@ export async function pull(sync, onPage) {
     if (page.reset) {
       accepted.clear();
       await replica.change(() => offerCacheAgain(replica, page.member));
-      return false;
+      return page;
     }
     await replica.change(async () => {
       await cache.addPage(page);
@@ -80,5 +80,5 @@ export async function pull(sync, onPage) {
   } while (page.more);
   // Whatever the server accepted and this pull did not show is sent again.
   accepted.clear();
-  return true;
+  return page;
 }

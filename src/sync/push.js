@@ -1,7 +1,7 @@
 import { AppError } from '../../rules/appError.js';
 import { LIMITS } from '../../rules/limits.js';
 import { chunksOf } from './chunks.js';
-import { hasFailed } from './outbox.js';
+import { hasFailed, MAX_TRIES } from './outbox.js';
 import { byKind, KINDS } from './rows.js';
 
 // These say nothing about the records that were sent.
@@ -84,10 +84,13 @@ function noteResults({ replica, accepted }, batch, results) {
 }
 
 // An entry stays in the outbox when the server accepts it: only a pull clears it.
-export async function push(sync, isOffline) {
-  for (const batch of chunksOf(entriesToSend(sync), LIMITS.pushBatch)) {
+export async function push(sync) {
+  const entries = entriesToSend(sync);
+  // Each try halves the batch, so that a slow link still gets one through in time.
+  const size = LIMITS.pushBatch >> Math.min(entries[0]?.tries ?? 0, MAX_TRIES);
+  for (const batch of chunksOf(entries, size)) {
     const results = await send(sync, batch).catch(async error => {
-      if (!NOT_TRIES.includes(error.code) && !isOffline()) {
+      if (!NOT_TRIES.includes(error.code) && !sync.isOffline()) {
         await countTry(sync, batch, error.code);
       }
       throw error;

@@ -49,12 +49,12 @@ export function toRow(kind, record, syncState) {
     return record;
   }
   if (kind === 'assets') {
-    return { ...record, syncState };
+    return Object.assign({}, record, { syncState });
   }
   const { reading } = readTesterCode(record.rawCode);
   // A newer release may accept codes that this one cannot read. They must not block the rest.
   return reading
-    ? { ...record, ...reading, ...judge(reading), syncState }
+    ? Object.assign({}, record, reading, judge(reading), { syncState })
     : goneRow(record.id);
 }
 
@@ -69,9 +69,10 @@ export function toRecord(kind, row) {
 }
 
 // Tells screens of a row that left the phone without being deleted.
-export const goneRow = id => ({ id, gone: true });
+export const goneRow = id => ({ id });
 
-export const isLive = row => row !== undefined && !row.deletedAt && !row.gone;
+// Neither a tombstone nor a row that has gone has a state.
+export const isLive = row => row?.syncState !== undefined;
 
 // A merged test also leaves a tombstone, but a later edit can bring that one back.
 export const isDeleted = row => Boolean(row?.deletedAt) && !row.mergedInto;

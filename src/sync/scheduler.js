@@ -1,5 +1,5 @@
-export const POLL_MS = 15_000;
-export const BACKOFF_MS = [2000, 4000, 8000, 15_000, 30_000];
+const POLL_MS = 15_000;
+const BACKOFF_MS = [2000, 4000, 8000, 15_000, 30_000];
 
 // Runs one sync at a time: when asked, and again by itself while the app is in front.
 // `run` never rejects, and resolves to whether it went well.

@@ -1,5 +1,5 @@
 // Android cannot read a stored value of over 2 MB.
-export const SEGMENT_ROWS = 250;
+const SEGMENT_ROWS = 250;
 
 // Rows in arrival order. A row stays in its segment, so a change rewrites one small value.
 export function createSegments(segments) {

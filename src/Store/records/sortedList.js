@@ -2,10 +2,10 @@
 const FEW_CHANGES = 32;
 
 export function compareText(first, second) {
-  if (first === second) {
-    return 0;
+  if (first > second) {
+    return 1;
   }
-  return first < second ? -1 : 1;
+  return first < second ? -1 : 0;
 }
 
 // How many items pass, in a list where those that pass come first.
@@ -23,6 +23,14 @@ export function countLeading(list, passes) {
   return low;
 }
 
+export function replaceItems(list, removed, added) {
+  if (removed.length === 0) {
+    return list.concat(added);
+  }
+  const gone = new Set(removed);
+  return list.filter(item => !gone.has(item)).concat(added);
+}
+
 // `compare` must tell any two items apart. With no changes, the list itself is returned.
 export function updateSorted(list, removed, added, compare) {
   const changes = removed.length + added.length;
@@ -30,11 +38,7 @@ export function updateSorted(list, removed, added, compare) {
     return list;
   }
   if (changes > FEW_CHANGES) {
-    const gone = new Set(removed);
-    return list
-      .filter(item => !gone.has(item))
-      .concat(added)
-      .sort(compare);
+    return replaceItems(list, removed, added).sort(compare);
   }
   const next = [...list];
   const placeOf = item => countLeading(next, each => compare(each, item) < 0);

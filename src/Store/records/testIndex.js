@@ -1,5 +1,10 @@
 import { isLive } from '../../sync/rows.js';
-import { compareText, updateSorted } from './sortedList.js';
+import {
+  compareText,
+  countLeading,
+  replaceItems,
+  updateSorted,
+} from './sortedList.js';
 import { editTable, EMPTY_TABLE, lookUp } from './table.js';
 
 const NONE = [];
@@ -11,9 +16,14 @@ export const NO_TESTS = {
   byMonth: {},
 };
 
-const inSavedOrder = (first, second) =>
-  compareText(first.createdAt, second.createdAt) ||
-  compareText(first.id, second.id);
+function inSavedOrder(first, second) {
+  if (first.createdAt > second.createdAt) {
+    return 1;
+  }
+  return first.createdAt < second.createdAt
+    ? -1
+    : compareText(first.id, second.id);
+}
 
 // Another organization's test never counts toward one of our assets, whatever id it names.
 const assetKey = (assetId, sharedBy) =>
@@ -23,23 +33,43 @@ export function testsOf(index, asset) {
   return lookUp(index.byAsset, assetKey(asset.id, asset.sharedBy)) ?? NONE;
 }
 
-function groupChanges(removed, added, keyOf) {
+function groupByAsset(tests) {
   const groups = new Map();
-  const into = side => test => {
-    const key = keyOf(test);
-    if (!key) {
-      return;
+  tests.forEach(test => {
+    if (test.assetId) {
+      const key = assetKey(test.assetId, test.sharedBy);
+      const group = groups.get(key);
+      if (group) {
+        group.push(test);
+      } else {
+        groups.set(key, [test]);
+      }
     }
-    let group = groups.get(key);
-    if (!group) {
-      group = { removed: [], added: [] };
-      groups.set(key, group);
-    }
-    group[side].push(test);
-  };
-  removed.forEach(into('removed'));
-  added.forEach(into('added'));
+  });
   return groups;
+}
+
+// Tests arrive nearly in order, so sorting and cutting is quicker than looking at each one's month.
+function groupByMonth(tests) {
+  const sorted = [...tests].sort(inSavedOrder);
+  const groups = new Map();
+  while (sorted.length > 0) {
+    const month = sorted[sorted.length - 1].createdAt.slice(0, 7);
+    groups.set(
+      month,
+      sorted.splice(countLeading(sorted, test => test.createdAt < month)),
+    );
+  }
+  return groups;
+}
+
+function groupChanges(removed, added, group) {
+  const [gone, come] = [group(removed), group(added)];
+  return [...new Set([...gone.keys(), ...come.keys()])].map(key => ({
+    key,
+    removed: gone.get(key) ?? NONE,
+    added: come.get(key) ?? NONE,
+  }));
 }
 
 // Returns the new index, and the ids of the assets whose tests changed.
@@ -47,44 +77,38 @@ export function indexTests(index, rows) {
   if (rows.length === 0) {
     return { tests: index, assetIds: NONE };
   }
-  const removed =
+  const replaced =
     index === NO_TESTS
       ? NONE
       : rows.map(({ id }) => lookUp(index.byId, id)).filter(isLive);
-  const added = rows.filter(isLive);
+  const live = rows.filter(isLive);
 
   const byId = editTable(index.byId);
   rows.forEach(row => byId.set(row.id, row));
 
   const byAsset = editTable(index.byAsset);
-  const ofAssets = groupChanges(
-    removed,
-    added,
-    test => test.assetId && assetKey(test.assetId, test.sharedBy),
-  );
-  ofAssets.forEach((group, key) => {
-    const gone = new Set(group.removed);
-    const kept = (lookUp(index.byAsset, key) ?? NONE).filter(
-      test => !gone.has(test),
+  const ofAssets = groupChanges(replaced, live, groupByAsset);
+  for (const { key, removed, added } of ofAssets) {
+    byAsset.set(
+      key,
+      replaceItems(lookUp(index.byAsset, key) ?? NONE, removed, added),
     );
-    byAsset.set(key, kept.concat(group.added));
-  });
+  }
 
   const byMonth = { ...index.byMonth };
-  groupChanges(removed, added, test => test.createdAt.slice(0, 7)).forEach(
-    (group, month) => {
-      byMonth[month] = updateSorted(
-        byMonth[month] ?? NONE,
-        group.removed,
-        group.added,
-        inSavedOrder,
-      );
-    },
-  );
+  for (const { key, removed, added } of groupChanges(
+    replaced,
+    live,
+    groupByMonth,
+  )) {
+    byMonth[key] = byMonth[key]
+      ? updateSorted(byMonth[key], removed, added, inSavedOrder)
+      : added;
+  }
 
   return {
     tests: { byId: byId.done(), byAsset: byAsset.done(), byMonth },
-    assetIds: [...ofAssets.keys()],
+    assetIds: ofAssets.map(({ key }) => key),
   };
 }
 
