@@ -77,7 +77,7 @@ export default function Viewfinder({
       canvas: canvas.current,
       inView,
       kind,
-      optics: { torch, zoom, soft: lens === 'fixed' },
+      optics: { torch, zoom },
       signal: stop.signal,
       onFrame: codes => report(codes),
     }).catch(error => {
@@ -85,14 +85,14 @@ export default function Viewfinder({
       fail();
     });
     return () => stop.abort();
-  }, [running, inView, kind, torch, zoom, lens]);
+  }, [running, inView, kind, torch, zoom]);
 
   function focusOn({ nativeEvent: { offsetX, offsetY, timeStamp } }) {
     setTap({ at: timeStamp, place: { left: offsetX, top: offsetY } });
   }
 
   return (
-    <div className="viewfinder" aria-hidden>
+    <div className="viewfinder" data-lens={lens} aria-hidden>
       {running && (
         <canvas
           ref={canvas}

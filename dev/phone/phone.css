@@ -129,6 +129,10 @@ body > :not(#workbench) * {
   overflow: hidden;
   background: black;
 
+  &[data-lens='fixed'] canvas {
+    filter: blur(0.7px);
+  }
+
   canvas {
     width: 100%;
     height: 100%;

@@ -54,12 +54,11 @@ export async function openFeed(inView) {
   const { picture, width, height, moving, close } =
     inView?.kind === 'webcam' ? await openWebcam() : await openScene(inView);
 
-  function paint(context, { zoom = 1, torch = false, soft = false } = {}) {
+  function paint(context, { zoom = 1, torch = false } = {}) {
     context.fillRect(0, 0, FRAME.width, FRAME.height);
-    drawCentred(context, zoom, () => {
-      context.filter = soft ? 'blur(0.8px)' : 'none';
-      context.drawImage(picture, -width / 2, -height / 2, width, height);
-    });
+    drawCentred(context, zoom, () =>
+      context.drawImage(picture, -width / 2, -height / 2, width, height),
+    );
     drawCentred(context, 1, () => drawLighting(context, torch));
   }
   return { paint, moving, close };
