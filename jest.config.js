@@ -8,6 +8,7 @@ const UNCOMPILED_PACKAGES = [
   '@dr.pogodin',
   '@exodus',
   '@reduxjs',
+  '@sayem314',
   'immer',
   'lucide-react-native',
   'react-redux',
