@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
 import { useLook } from './context/LookContext.jsx';
 import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import WorkListScreen from './SignedIn/Assets/WorkListScreen.jsx';
@@ -7,13 +8,14 @@ import HomeScreen from './SignedIn/Home/HomeScreen.jsx';
 const Stack = createNativeStackNavigator();
 
 export default function HomeStack() {
+  const { t } = useTranslation();
   const { stackOptions } = useLook();
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen
         name="Home"
         component={HomeScreen}
-        options={{ headerShown: false }}
+        options={{ headerShown: false, title: t('tabs.home') }}
       />
       <Stack.Screen name="WorkList" component={WorkListScreen} />
       <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />

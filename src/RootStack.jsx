@@ -53,7 +53,11 @@ export default function RootStack() {
       {stage === 'signedIn' && (
         <>
           <Stack.Group screenOptions={FULL_SCREEN}>
-            <Stack.Screen name="Tabs" component={TabShell} />
+            <Stack.Screen
+              name="Tabs"
+              component={TabShell}
+              options={{ title: 'Voltmark' }}
+            />
             <Stack.Screen name="Capture" component={CaptureScreen} />
             <Stack.Screen name="Round" component={RoundScreen} />
           </Stack.Group>

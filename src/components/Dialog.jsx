@@ -36,7 +36,7 @@ function OpenDialog({
     >
       <Animated.View
         style={[
-          tw`my-8 w-full max-w-sm shrink rounded-[28px] bg-card`,
+          tw`my-8 w-full max-w-sm shrink rounded-[28px] border border-line bg-card`,
           { transform: [{ scale }] },
         ]}
       >

@@ -59,6 +59,8 @@ export default function Field({
           aria-label={label}
           placeholderTextColor={colors[look.soft]}
           textAlignVertical={input.multiline ? 'top' : 'center'}
+          // iOS moves a field above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
           onFocus={() => setFocused(true)}
           onBlur={event => {
             setFocused(false);

@@ -21,6 +21,8 @@ export default function List({ header, empty, ...props }) {
         header ? <View style={tw`gap-3 pb-3`}>{header}</View> : null
       }
       ListEmptyComponent={empty}
+      // On Android, clipping takes the focus from a search box in the header.
+      removeClippedSubviews={false}
       windowSize={7}
       {...props}
     />

@@ -2,7 +2,8 @@ import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { create } from 'twrnc';
 import { COLORS, FONTS, SERIES, TONES, TYPE_SIZES } from './tokens.js';
 
-const face = fontFamily => ({ fontFamily, fontWeight: 'normal' });
+// No fontWeight: on iOS it would override the weight in the family's name.
+const face = fontFamily => ({ fontFamily });
 
 function createLook(scheme) {
   const colors = COLORS[scheme];

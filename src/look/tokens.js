@@ -9,7 +9,7 @@ const FIXED = {
   'brand-alert': '#FEE2E2',
   terminal: '#DC2626',
   frame: '#60A5FA',
-  scrim: 'rgba(17, 24, 39, 0.6)',
+  scrim: 'rgba(0, 0, 0, 0.55)',
   smoke: 'rgba(0, 0, 0, 0.66)',
   glass: 'rgba(255, 255, 255, 0.2)',
   slate: '#374151',

@@ -14,7 +14,7 @@ import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRecentTests } from '../../hooks/useRecentTests.js';
-import { selectAssets } from '../../Store/assets.js';
+import { selectAssetCount } from '../../Store/fleet.js';
 import { syncNow } from '../../Store/syncStatus.js';
 import HomeHeader from './HomeHeader.jsx';
 import NoTests from './NoTests.jsx';
@@ -29,7 +29,7 @@ export default function HomeScreen({ navigation }) {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { tests, showMore } = useRecentTests({ query });
-  const hasFleet = useSelector(state => selectAssets(state).length > 1);
+  const hasFleet = useSelector(state => selectAssetCount(state) > 1);
   const refresh = useAction(() => dispatch(syncNow()));
   const searching = typed !== '' || query !== '';
 

@@ -3,19 +3,32 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import Button from '../../components/Button.jsx';
+import ErrorNotice from '../../components/ErrorNotice.jsx';
 import Notice from '../../components/Notice.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useErrorText } from '../../hooks/useErrorText.js';
-import { retryFailed, selectSyncStatus } from '../../Store/syncStatus.js';
+import {
+  discardRefused,
+  retryFailed,
+  selectSyncStatus,
+} from '../../Store/syncStatus.js';
 
 export default function SyncNotices() {
   const { t } = useTranslation('home');
   const dispatch = useDispatch();
   const errorText = useErrorText();
-  const { online, progress, waitingTestCount, failedCount, failure } =
-    useSelector(selectSyncStatus);
+  const {
+    online,
+    progress,
+    waitingTestCount,
+    failedCount,
+    discardableCount,
+    failure,
+  } = useSelector(selectSyncStatus);
   const retry = useAction(() => dispatch(retryFailed()));
+  const discard = useAction(() => dispatch(discardRefused()));
   return (
     <>
       {online === false && (
@@ -44,6 +57,15 @@ export default function SyncNotices() {
           }}
         />
       )}
+      {discardableCount > 0 && (
+        <Button
+          variant="dangerOutline"
+          label={t('discardRefused')}
+          busy={discard.busy}
+          onPress={discard.run}
+        />
+      )}
+      <ErrorNotice error={retry.error ?? discard.error} />
       {progress !== null && (
         <Notice tone="info" icon={CloudDownload} title={t('downloading')}>
           <ProgressBar

@@ -6,6 +6,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { trendUpTo, wasCharged } from '../../../rules/history.js';
 import Card from '../../components/Card.jsx';
 import CopyButton from '../../components/CopyButton.jsx';
 import { kindIcon } from '../../components/icons.js';
@@ -13,10 +14,10 @@ import MenuRow from '../../components/MenuRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useSharerName } from '../../hooks/useSharerName.js';
+import { healthChangeText } from '../../present/healthChange.js';
 import { batteryLabel } from '../../present/wording.js';
 import { selectMember, selectMembers } from '../../Store/session.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
-import { trendText } from './trendText.js';
 
 function AssetRow({ test, asset }) {
   const { t } = useTranslation('capture');
@@ -25,12 +26,16 @@ function AssetRow({ test, asset }) {
   const testsOfAsset = useSelector(state =>
     selectTestsOfAsset(state, asset.id),
   );
+  const earlier = trendUpTo(test, testsOfAsset)
+    .slice(0, -1)
+    .filter(wasCharged)
+    .pop();
   const plain = t(test.newBattery ? 'battery:newBattery' : 'detail.history');
   return (
     <MenuRow
       icon={kindIcon(asset.kind)}
       title={batteryLabel(t, test, asset)}
-      subtitle={trendText(test, testsOfAsset, { t, format }) ?? plain}
+      subtitle={healthChangeText(test, earlier, { t, format }) ?? plain}
       onPress={() => navigation.navigate('AssetHistory', { assetId: asset.id })}
     />
   );

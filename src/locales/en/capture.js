@@ -163,13 +163,6 @@ export default {
       local: 'waiting to sync',
       failed: 'only on this phone',
     },
-    trend: {
-      down_one: 'Down {{count}} point since {{date}}',
-      down_other: 'Down {{count}} points since {{date}}',
-      up_one: 'Up {{count}} point since {{date}}',
-      up_other: 'Up {{count}} points since {{date}}',
-      level: 'Unchanged since {{date}}',
-    },
     deleteTitle: 'Delete this test?',
     deleteBody:
       'It goes for everyone in your organization, and from its asset’s history.',

@@ -21,5 +21,6 @@ export default {
   },
   failed_one: '{{count}} change could not be backed up',
   failed_other: '{{count}} changes could not be backed up',
+  discardRefused: 'Discard refused changes',
   downloading: 'Downloading your tests',
 };

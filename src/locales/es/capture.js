@@ -170,13 +170,6 @@ export default {
       local: 'pendiente de sincronizar',
       failed: 'solo en este teléfono',
     },
-    trend: {
-      down_one: 'Baja {{count}} punto desde el {{date}}',
-      down_other: 'Baja {{count}} puntos desde el {{date}}',
-      up_one: 'Sube {{count}} punto desde el {{date}}',
-      up_other: 'Sube {{count}} puntos desde el {{date}}',
-      level: 'Sin cambios desde el {{date}}',
-    },
     deleteTitle: '¿Eliminar esta prueba?',
     deleteBody:
       'Desaparece para toda tu organización y del historial de su equipo.',

@@ -21,5 +21,6 @@ export default {
   },
   failed_one: 'No se pudo respaldar {{count}} cambio',
   failed_other: 'No se pudieron respaldar {{count}} cambios',
+  discardRefused: 'Descartar los cambios rechazados',
   downloading: 'Descargando tus pruebas',
 };

@@ -173,13 +173,6 @@ export default {
       local: 'en attente de synchronisation',
       failed: 'sur ce téléphone seulement',
     },
-    trend: {
-      down_one: '{{count}} point de moins depuis le {{date}}',
-      down_other: '{{count}} points de moins depuis le {{date}}',
-      up_one: '{{count}} point de plus depuis le {{date}}',
-      up_other: '{{count}} points de plus depuis le {{date}}',
-      level: 'Inchangé depuis le {{date}}',
-    },
     deleteTitle: 'Supprimer ce test ?',
     deleteBody:
       'Il disparaît pour toute votre organisation, et de l’historique de son équipement.',

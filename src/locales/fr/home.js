@@ -21,5 +21,6 @@ export default {
   },
   failed_one: '{{count}} modification n’a pas pu être sauvegardée',
   failed_other: '{{count}} modifications n’ont pas pu être sauvegardées',
+  discardRefused: 'Abandonner les modifications refusées',
   downloading: 'Téléchargement de vos tests',
 };
