@@ -9,8 +9,10 @@ import {
 const PRIVATE_NOTE = 'Gate key is under the mat';
 
 let server;
+let sharedCallers;
 beforeAll(async () => {
   server = await startRealServer();
+  sharedCallers = await createCallers();
 });
 afterAll(() => server.stop());
 
@@ -140,10 +142,10 @@ const ROUTES = {
   'POST /auth/verify': { may: ANYONE, body: mailedCode },
   'POST /auth/passkey/options': { may: ANYONE },
   'POST /auth/passkey': { may: ANYONE, body: passkeySignature },
-  'POST /auth/signout': { may: SIGNED_IN },
+  'POST /auth/signout': { may: SIGNED_IN, changesCallers: true },
   'GET /me': { may: SIGNED_IN },
   'PATCH /me': { may: MEMBERS, body: () => ({ displayName: 'Bay 2' }) },
-  'DELETE /me': { may: SIGNED_IN },
+  'DELETE /me': { may: SIGNED_IN, changesCallers: true },
   'GET /me/passkeys': { may: SIGNED_IN },
   'POST /me/passkeys/options': { may: SIGNED_IN },
   'POST /me/passkeys': { may: SIGNED_IN, body: passkeyToAdd },
@@ -151,17 +153,17 @@ const ROUTES = {
     may: signedInButOnly('admin', '404 passkey_not_found'),
     id: ourPasskey,
   },
-  'POST /org': { may: NEWCOMERS, body: () => ({ name: 'Valley Haulage' }) },
-  'POST /org/join': { may: NEWCOMERS, body: inviteCode },
+  'POST /org': { may: NEWCOMERS, changesCallers: true, body: () => ({ name: 'Valley Haulage' }) },
+  'POST /org/join': { may: NEWCOMERS, changesCallers: true, body: inviteCode },
   'PATCH /org': { may: ADMINS, body: () => ({ testIntervalDays: 30 }) },
   'GET /org/members': { may: ADMINS },
   'PATCH /org/members/:id': {
-    may: ourAdminElse('404 member_not_found'),
+    may: ourAdminElse('404 member_not_found'), changesCallers: true,
     id: ourTechnician,
     body: () => ({ role: 'admin' }),
   },
   'DELETE /org/members/:id': {
-    may: ourAdminElse('404 member_not_found'),
+    may: ourAdminElse('404 member_not_found'), changesCallers: true,
     id: ourTechnician,
   },
   'GET /org/invites': { may: ADMINS },
@@ -219,9 +221,10 @@ test('every route has a row in the table', () => {
   );
 });
 
-test.each(Object.entries(ROUTES))('%s', async (route, { may, id, body }) => {
+test.each(Object.entries(ROUTES))('%s', async (route, row) => {
+  const { may, id, body, changesCallers } = row;
   const [method, pattern] = route.split(' ');
-  const callers = await createCallers();
+  const callers = changesCallers ? await createCallers() : sharedCallers;
   const path = pattern.replace(':id', await id?.(callers));
   const outcomes = {};
   for (const [who, caller] of Object.entries(callers)) {

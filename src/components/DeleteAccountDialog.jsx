@@ -78,7 +78,13 @@ function OpenDialog({ onClose, onOpenTeam }) {
 
   async function confirm() {
     const keepOrganization = outcome !== 'endsOrganization';
-    await dispatch(deleteAccount({ keepOrganization }));
+    try {
+      await dispatch(deleteAccount({ keepOrganization }));
+    } catch (error) {
+      // A refusal means that the team has changed since.
+      dispatch(syncNow());
+      throw error;
+    }
     toast({ message: t('deletion.done') });
   }
 

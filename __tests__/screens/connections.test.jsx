@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+import { selectIncomingRequestCount } from '../../src/Store/connections.js';
+import { buildAsset, buildTest } from '../../test/records.js';
+import { renderApp } from '../../test/renderApp.jsx';
+import { createStandInServer } from '../../test/standInServer/index.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
+import { press } from './pressText.js';
+
+let server;
+let garage;
+let haulier;
+beforeEach(async () => {
+  server = createStandInServer();
+  garage = await server.createAdmin('Dockside Garage');
+  haulier = await server.createAdmin('Valley Haulage');
+});
+
+async function openConnections(signedInAs = garage) {
+  const app = await renderApp({ server, signedInAs });
+  await press(app, 'Connections');
+  return app;
+}
+
+const seenByHaulier = async () => (await haulier.get('/sync')).body.connections;
+
+test('our code can be copied and shared', async () => {
+  const { user, device } = await openConnections();
+  const code = garage.organization.connectionCode;
+  await user.press(screen.getByLabelText('Copy connection code'));
+  await user.press(screen.getByLabelText('Share connection code'));
+  expect(device.clipboard.copy).toHaveBeenCalledWith(code);
+  expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(code));
+});
+
+test('a request names what is wrong, keeps its code offline, and can be withdrawn', async () => {
+  const app = await openConnections();
+  const field = () => screen.getByLabelText('Their connection code');
+  async function send(code) {
+    await app.user.paste(field(), code);
+    await press(app, 'Send request');
+  }
+
+  await press(app, 'New connection');
+  expect(screen.getByText('Never shared')).toBeOnTheScreen();
+  await send('ABCD2345');
+  expect(screen.getByText(/like an invite code/)).toBeOnTheScreen();
+  await send(garage.organization.connectionCode);
+  expect(screen.getByText(/That’s your own code/)).toBeOnTheScreen();
+
+  await app.setOnline(false);
+  await send(haulier.organization.connectionCode);
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  await app.user.press(screen.getByLabelText('Close'));
+  await app.setOnline(true);
+  await press(app, 'New connection');
+  await press(app, 'Send request');
+  expect(await seenByHaulier()).toMatchObject([{ status: 'pending' }]);
+
+  await press(app, 'Withdraw request');
+  await press(app, 'Withdraw');
+  expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
+  expect(await seenByHaulier()).toEqual([]);
+});
+
+test('declining a request clears it and its badge', async () => {
+  await server.requestConnection(haulier, garage);
+  const app = await openConnections();
+  expect(selectIncomingRequestCount(app.store.getState())).toBe(1);
+  await press(app, 'Decline');
+  await press(app, 'Decline');
+  expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
+  expect(selectIncomingRequestCount(app.store.getState())).toBe(0);
+});
+
+test('accepting says what is shared, and says so if the request was withdrawn', async () => {
+  const { id } = await server.requestConnection(haulier, garage);
+  const app = await openConnections();
+  await press(app, 'Accept');
+  expect(screen.getByText('Shared both ways, read-only')).toBeOnTheScreen();
+  await haulier.post(`/connections/${id}/revoke`);
+  await press(app, 'Connect');
+  expect(screen.getByText(/already answered or withdrawn/)).toBeOnTheScreen();
+  await press(app, 'Cancel');
+  expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
+});
+
+test('a technician can read and search shared tests, but change no connection', async () => {
+  const { id } = await server.connect(haulier, garage);
+  await server.requestConnection(await server.createAdmin('Ridge Telecom'), garage);
+  const assets = ['Truck 14', 'Van 3'].map(name => buildAsset({ name }));
+  const createdAt = new Date().toISOString();
+  await uploadRecords(haulier, { assets, tests: assets.map(asset => buildTest({ assetId: asset.id, createdAt })) });
+  const app = await openConnections(server.addTechnician(garage));
+  expect(screen.getByText('Waiting for your admin’s answer')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(Accept|New connection)$/)).toBeNull();
+
+  await press(app, 'Valley Haulage');
+  expect(screen.queryByText('Revoke connection')).toBeNull();
+  expect(screen.getByText('Van 3')).toBeOnTheScreen();
+  await app.user.paste(screen.getByLabelText('Search'), 'truck');
+  expect(screen.getByText('Truck 14')).toBeOnTheScreen();
+  expect(screen.queryByText('Van 3')).toBeNull();
+
+  await haulier.post(`/connections/${id}/revoke`);
+  await app.sync();
+  expect(screen.getByText('This connection has ended')).toBeOnTheScreen();
+});

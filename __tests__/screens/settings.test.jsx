@@ -1,0 +1,139 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { AppError } from '../../rules/appError.js';
+import { COLORS } from '../../src/look/tokens.js';
+import { saveTest } from '../../src/Store/tests.js';
+import { buildCode } from '../../test/records.js';
+import { renderApp } from '../../test/renderApp.jsx';
+import { createStandInDevice } from '../../test/standInDevice.jsx';
+import { createStandInServer } from '../../test/standInServer/index.js';
+import { press } from './pressText.js';
+
+const NO_LOCATION = 'Voltmark can’t use your location';
+const OFFER = 'Sign in faster with a passkey';
+
+async function openSettings(options) {
+  const app = await renderApp(options);
+  await press(app, 'Settings');
+  return app;
+}
+
+const setStamping = on => act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', on));
+
+test('the theme changes at once, and survives a restart', async () => {
+  const app = await openSettings();
+  expect(screen.getByText('Voltmark 1.0.0')).toBeOnTheScreen();
+  expect(screen.getByText('Example van')).toHaveStyle({ color: COLORS.light.ink });
+  await press(app, 'Dark');
+  expect(screen.getByText('Example van')).toHaveStyle({ color: COLORS.dark.ink });
+
+  await app.restart();
+  await press(app, 'Settings');
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+});
+
+test('a setting that cannot be stored says so and stays as it was', async () => {
+  const app = await openSettings();
+  app.device.storage.setMany.mockRejectedValueOnce(new AppError('storage_failed'));
+  await press(app, 'Dark');
+  expect(screen.getByText(/could not use this phone’s storage/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
+});
+
+test('location is asked for only when stamping is turned on, and a refusal is explained', async () => {
+  const app = await openSettings();
+  const { permissions, world } = app.device;
+  expect(permissions.request).not.toHaveBeenCalled();
+
+  world.answerToPrompts = 'blocked';
+  await setStamping(true);
+  expect(permissions.request.mock.calls).toEqual([['location']]);
+  expect(screen.getByText(NO_LOCATION)).toBeOnTheScreen();
+
+  await press(app, 'Open settings');
+  expect(permissions.openSettings).toHaveBeenCalled();
+  await act(async () => world.setInForeground(false));
+  world.permissions.location = 'granted';
+  await act(async () => world.setInForeground(true));
+  expect(screen.queryByText(NO_LOCATION)).toBeNull();
+
+  await setStamping(false);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  expect(permissions.request).toHaveBeenCalledTimes(1);
+});
+
+test('the test interval is checked, kept while offline, and saved for the team', async () => {
+  const app = await openSettings();
+  await press(app, 'Test interval');
+  const field = () => screen.getByLabelText('Days between tests');
+  fireEvent.changeText(field(), '0');
+  await press(app, 'Save');
+  expect(screen.getByText('Enter a whole number from 1 to 730.')).toBeOnTheScreen();
+
+  await app.user.paste(field(), '45');
+  await app.setOnline(false);
+  await press(app, 'Save');
+  expect(screen.getByText(/offline. Check the connection/)).toBeOnTheScreen();
+  expect(field()).toHaveDisplayValue('45');
+
+  await app.setOnline(true);
+  await press(app, 'Save');
+  expect(await screen.findByText('Every 45 days')).toBeOnTheScreen();
+  expect((await app.me.get('/me')).body.organization.testIntervalDays).toBe(45);
+});
+
+test('a technician sees the interval but cannot change it, and has no Team', async () => {
+  const server = createStandInServer();
+  const app = await openSettings({ server, signedInAs: server.addTechnician(await server.createAdmin()) });
+  await press(app, 'Every 90 days · set by an admin');
+  expect(screen.queryByLabelText('Days between tests')).toBeNull();
+  expect(screen.queryByText('Team')).toBeNull();
+});
+
+test('signing out warns with the count that is not backed up', async () => {
+  const app = await openSettings();
+  expect(screen.getByText(/^Today, /)).toBeOnTheScreen();
+  await app.setOnline(false);
+  for (const measuredCca of [500, 600]) {
+    await act(() => app.store.dispatch(saveTest({ rawCode: buildCode({ measuredCca }) })));
+  }
+
+  await press(app, 'Sign out');
+  const dialog = within(screen.getByLabelText('Sign out?'));
+  expect(dialog.getByText('2 changes are not backed up')).toBeOnTheScreen();
+  await app.user.press(dialog.getByText('Sign out'));
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+  expect(app.device.world.token).toBeNull();
+});
+
+test('a dialog that promised to keep the organization never erases it', async () => {
+  const app = await openSettings();
+  const other = await app.server.addTechnician(app.me);
+  await app.me.patch(`/org/members/${other.member.id}`, { role: 'admin' });
+  await press(app, 'Delete account');
+  await screen.findByText('Your tests stay');
+
+  await other.delete('/me');
+  await press(app, 'Delete');
+
+  expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
+  expect(await screen.findByText('Dockside Garage is erased too')).toBeOnTheScreen();
+  expect((await app.me.get('/me')).body.organization).not.toBeNull();
+});
+
+describe('the passkey offer', () => {
+  test('stays dismissed', async () => {
+    const app = await renderApp();
+    expect(screen.getByText(OFFER)).toBeOnTheScreen();
+    await app.user.press(screen.getByLabelText('Dismiss'));
+    await app.restart();
+    expect(screen.getByText('New test')).toBeOnTheScreen();
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+
+  test('is not made on a phone without passkeys', async () => {
+    const device = createStandInDevice();
+    device.passkeys.isSupported.mockReturnValue(false);
+    await renderApp({ device });
+    expect(screen.queryByText(OFFER)).toBeNull();
+  });
+});
