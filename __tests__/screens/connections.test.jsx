@@ -29,7 +29,9 @@ test('our code can be copied and shared', async () => {
   await user.press(screen.getByLabelText('Copy connection code'));
   await user.press(screen.getByLabelText('Share connection code'));
   expect(device.clipboard.copy).toHaveBeenCalledWith(code);
-  expect(device.sharing.shareText).toHaveBeenCalledWith(expect.stringContaining(code));
+  expect(device.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(code),
+  );
 });
 
 test('a request names what is wrong, keeps its code offline, and can be withdrawn', async () => {
@@ -86,10 +88,16 @@ test('accepting says what is shared, and says so if the request was withdrawn', 
 
 test('a technician can read and search shared tests, but change no connection', async () => {
   const { id } = await server.connect(haulier, garage);
-  await server.requestConnection(await server.createAdmin('Ridge Telecom'), garage);
+  await server.requestConnection(
+    await server.createAdmin('Ridge Telecom'),
+    garage,
+  );
   const assets = ['Truck 14', 'Van 3'].map(name => buildAsset({ name }));
   const createdAt = new Date().toISOString();
-  await uploadRecords(haulier, { assets, tests: assets.map(asset => buildTest({ assetId: asset.id, createdAt })) });
+  await uploadRecords(haulier, {
+    assets,
+    tests: assets.map(asset => buildTest({ assetId: asset.id, createdAt })),
+  });
   const app = await openConnections(server.addTechnician(garage));
   expect(screen.getByText('Waiting for your admin’s answer')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Accept|New connection)$/)).toBeNull();

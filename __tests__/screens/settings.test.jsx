@@ -17,14 +17,19 @@ async function openSettings(options) {
   return app;
 }
 
-const setStamping = on => act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', on));
+const setStamping = on =>
+  act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', on));
 
 test('the theme changes at once, and survives a restart', async () => {
   const app = await openSettings();
   expect(screen.getByText('Voltmark 1.0.0')).toBeOnTheScreen();
-  expect(screen.getByText('Example van')).toHaveStyle({ color: COLORS.light.ink });
+  expect(screen.getByText('Example van')).toHaveStyle({
+    color: COLORS.light.ink,
+  });
   await press(app, 'Dark');
-  expect(screen.getByText('Example van')).toHaveStyle({ color: COLORS.dark.ink });
+  expect(screen.getByText('Example van')).toHaveStyle({
+    color: COLORS.dark.ink,
+  });
 
   await app.restart();
   await press(app, 'Settings');
@@ -33,9 +38,13 @@ test('the theme changes at once, and survives a restart', async () => {
 
 test('a setting that cannot be stored says so and stays as it was', async () => {
   const app = await openSettings();
-  app.device.storage.setMany.mockRejectedValueOnce(new AppError('storage_failed'));
+  app.device.storage.setMany.mockRejectedValueOnce(
+    new AppError('storage_failed'),
+  );
   await press(app, 'Dark');
-  expect(screen.getByText(/could not use this phone’s storage/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/could not use this phone’s storage/),
+  ).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'System' })).toBeChecked();
 });
 
@@ -67,7 +76,9 @@ test('the test interval is checked, kept while offline, and saved for the team',
   const field = () => screen.getByLabelText('Days between tests');
   fireEvent.changeText(field(), '0');
   await press(app, 'Save');
-  expect(screen.getByText('Enter a whole number from 1 to 730.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Enter a whole number from 1 to 730.'),
+  ).toBeOnTheScreen();
 
   await app.user.paste(field(), '45');
   await app.setOnline(false);
@@ -83,7 +94,10 @@ test('the test interval is checked, kept while offline, and saved for the team',
 
 test('a technician sees the interval but cannot change it, and has no Team', async () => {
   const server = createStandInServer();
-  const app = await openSettings({ server, signedInAs: server.addTechnician(await server.createAdmin()) });
+  const app = await openSettings({
+    server,
+    signedInAs: server.addTechnician(await server.createAdmin()),
+  });
   await press(app, 'Every 90 days · set by an admin');
   expect(screen.queryByLabelText('Days between tests')).toBeNull();
   expect(screen.queryByText('Team')).toBeNull();
@@ -94,7 +108,9 @@ test('signing out warns with the count that is not backed up', async () => {
   expect(screen.getByText(/^Today, /)).toBeOnTheScreen();
   await app.setOnline(false);
   for (const measuredCca of [500, 600]) {
-    await act(() => app.store.dispatch(saveTest({ rawCode: buildCode({ measuredCca }) })));
+    await act(() =>
+      app.store.dispatch(saveTest({ rawCode: buildCode({ measuredCca }) })),
+    );
   }
 
   await press(app, 'Sign out');
@@ -116,7 +132,9 @@ test('a dialog that promised to keep the organization never erases it', async ()
   await press(app, 'Delete');
 
   expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
-  expect(await screen.findByText('Dockside Garage is erased too')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Dockside Garage is erased too'),
+  ).toBeOnTheScreen();
   expect((await app.me.get('/me')).body.organization).not.toBeNull();
 });
 

@@ -10,7 +10,8 @@ async function openTeam(prepare) {
   return app;
 }
 
-const openInvites = async app => (await app.me.get('/org/invites')).body.invites;
+const openInvites = async app =>
+  (await app.me.get('/org/invites')).body.invites;
 
 test('an invite can be copied, shared and cancelled', async () => {
   const app = await openTeam();
@@ -20,7 +21,9 @@ test('an invite can be copied, shared and cancelled', async () => {
   await app.user.press(screen.getAllByLabelText('Copy invite code').at(-1));
   expect(app.device.clipboard.copy).toHaveBeenCalledWith(code);
   await press(app, 'Share invite');
-  expect(app.device.sharing.shareText).toHaveBeenCalledWith(expect.stringMatching(`Join Dockside Garage .* ${code}`));
+  expect(app.device.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(`Join Dockside Garage .* ${code}`),
+  );
 
   await press(app, 'Cancel invite');
   expect(await screen.findByText('It’s just you so far')).toBeOnTheScreen();
@@ -40,7 +43,9 @@ test('the only admin can step down once a newcomer is an admin, and Team then cl
   await press(app, 'Change role');
   await press(app, 'You');
   await press(app, 'Step down');
-  expect(screen.getByText('Any open invites will be cancelled.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Any open invites will be cancelled.'),
+  ).toBeOnTheScreen();
   await press(app, 'Step down');
 
   expect(await screen.findByText('Report header')).toBeOnTheScreen();

@@ -132,3 +132,31 @@ test('a connection code can be guessed at ten times in 15 minutes', async () => 
     await outcomeOf(request(garage, haulier.organization.connectionCode)),
   ).toBe('429 too_many_guesses');
 });
+
+test('an organization sends 60 requests in an hour', async () => {
+  const [garage, haulier] = await twoOrganizations();
+  const outcomes = [];
+  for (let sent = 0; sent <= 60; sent++) {
+    outcomes.push(
+      await outcomeOf(request(garage, haulier.organization.connectionCode)),
+    );
+  }
+  expect(outcomes.indexOf('429 too_many_requests')).toBe(60);
+});
+
+test('an organization with 200 open connections can neither ask nor be asked', async () => {
+  const [garage, haulier] = await twoOrganizations();
+  await server.query(
+    `with customers as (
+       insert into organizations (name, connection_code, created_at)
+       select 'Customer', 'code ' || n, now() from generate_series(1, 200) n returning id)
+     insert into connections (from_org_id, to_org_id, updated_at) select id, $1, now() from customers`,
+    [garage.organization.id],
+  );
+  expect(
+    await outcomesOf([
+      request(garage, haulier.organization.connectionCode),
+      request(haulier, garage.organization.connectionCode),
+    ]),
+  ).toEqual(times(2, () => '409 too_many_connections'));
+});

@@ -27,6 +27,6 @@ export const SIGN_IN_WORDS = {
     caution:
       'Gardez-le pour vous. Personne chez Voltmark ne vous le demandera.',
     unasked:
-      'Vous n’avez pas demandé de code\u00a0? Ignorez cet e-mail. Personne ne peut se connecter avec votre seule adresse.',
+      'Vous n’avez pas demandé de code\u00a0? Ignorez ce message. Personne ne peut se connecter avec votre seule adresse.',
   },
 };

@@ -71,12 +71,17 @@ export async function listPasskeys({ db }, user) {
   return (await findPasskeys(db, user)).map(describePasskey);
 }
 
-export async function beginAddingPasskey(context, user) {
-  const existing = await findPasskeys(context.db, user);
+async function findPasskeysWithRoom(db, user) {
+  const existing = await findPasskeys(db, user);
   if (existing.length >= MAX_PASSKEYS) {
     const message = `An account can have ${MAX_PASSKEYS} passkeys.`;
     throw new Refusal(409, 'too_many_passkeys', message);
   }
+  return existing;
+}
+
+export async function beginAddingPasskey(context, user) {
+  const existing = await findPasskeysWithRoom(context.db, user);
   const options = await generateRegistrationOptions({
     rpName: 'Voltmark',
     rpID: relyingParty(context.settings).id,
@@ -98,6 +103,7 @@ export async function beginAddingPasskey(context, user) {
 
 export async function addPasskey(context, user, { challengeId, response }) {
   const expected = await redeemChallenge(context, challengeId, user.id);
+  await findPasskeysWithRoom(context.db, user);
   const { registrationInfo } = await refuseUnlessVerified(
     context,
     verifyWithoutCertificates({ ...expected, response }),

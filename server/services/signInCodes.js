@@ -23,7 +23,7 @@ const CODES_TO_AN_ADDRESS = {
 // Wide, because a mobile carrier puts many phones behind one network address.
 const CODES_FROM_A_NETWORK = {
   name: 'codes from a network',
-  limit: 100,
+  limit: 300,
   seconds: HOUR,
   code: 'too_many_codes',
 };
@@ -55,17 +55,12 @@ export async function sendSignInCode(context, { email, language, network }) {
     log.error({ err }, 'could not send a sign-in code');
     await db.delete(signInCodes).where(eq(signInCodes.id, id));
     await refund(context, CODES_TO_AN_ADDRESS, email);
-    throw err.command === 'RCPT TO' && err.responseCode >= 500
-      ? new Refusal(
-          400,
-          'email_undeliverable',
-          'The mail server refused this address.',
-        )
-      : new Refusal(
-          503,
-          'mail_unavailable',
-          'The code could not be sent. Try again.',
-        );
+    if (err.command === 'RCPT TO' && err.responseCode >= 500) {
+      const message = 'The mail server refused this address.';
+      throw new Refusal(400, 'email_undeliverable', message);
+    }
+    await refund(context, CODES_FROM_A_NETWORK, network);
+    throw new Refusal(503, 'mail_unavailable', 'The code could not be sent.');
   }
   return id;
 }

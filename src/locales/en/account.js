@@ -115,7 +115,6 @@ export default {
     email_invalid: 'Enter one e-mail address, like name@example.com.',
     email_undeliverable:
       'No mail can be sent to that address. Check its spelling.',
-    mail_unavailable: 'The code could not be sent. Try again in a moment.',
     sign_in_code_length: 'Enter all 6 digits.',
     sign_in_code_wrong: 'That code is wrong. Check the newest e-mail.',
     sign_in_code_spent:

@@ -118,7 +118,6 @@ export default {
     email_invalid: 'Escribe una sola dirección, como nombre@example.com.',
     email_undeliverable:
       'No se puede enviar correo a esa dirección. Revisa cómo está escrita.',
-    mail_unavailable: 'No se pudo enviar el código. Inténtalo en un momento.',
     sign_in_code_length: 'Escribe los 6 dígitos.',
     sign_in_code_wrong:
       'Ese código no es correcto. Mira el correo más reciente.',

@@ -115,8 +115,6 @@ export default {
     email_invalid: 'Saisissez une seule adresse, comme nom@example.com.',
     email_undeliverable:
       'Impossible d’écrire à cette adresse. Vérifiez son orthographe.',
-    mail_unavailable:
-      'Le code n’a pas pu être envoyé. Réessayez dans un instant.',
     sign_in_code_length: 'Saisissez les 6 chiffres.',
     sign_in_code_wrong:
       'Ce code est incorrect. Regardez le dernier e-mail reçu.',
