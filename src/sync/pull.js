@@ -14,11 +14,9 @@ function isPage(answer) {
   );
 }
 
-async function fetchPage({ api, clock, serverClock, replica, memberId }) {
+async function fetchPage({ api, clock, serverClock, memberId }, cursor) {
   const sentAt = clock.now();
-  const page = await api.get(
-    `/sync?since=${encodeURIComponent(replica.cache.cursor() ?? '')}`,
-  );
+  const page = await api.get(`/sync?since=${encodeURIComponent(cursor)}`);
   if (!isPage(page)) {
     throw new AppError('bad_answer');
   }
@@ -58,26 +56,28 @@ async function offerCacheAgain({ outbox, cache }, member) {
   await cache.clear();
 }
 
+async function storePage({ cache, outbox }, page) {
+  await cache.addPage(page);
+  await outbox.remove(outbox.all().filter(entry => isSettled(entry, cache)));
+}
+
 // Resolves to the last page. If that says `reset`, the sync has to start again.
 export async function pull(sync, onPage) {
   const { replica, accepted } = sync;
-  const { cache, outbox } = replica;
+  let arriving = fetchPage(sync, replica.cache.cursor() ?? '');
   let page;
-  do {
-    page = await fetchPage(sync);
+  while (arriving) {
+    page = await arriving;
     if (page.reset) {
-      accepted.clear();
       await replica.change(() => offerCacheAgain(replica, page.member));
-      return page;
+      break;
     }
-    await replica.change(async () => {
-      await cache.addPage(page);
-      await outbox.remove(
-        outbox.all().filter(entry => isSettled(entry, cache)),
-      );
-    });
+    // The next page travels while this one is stored. If it fails, that is met in its turn.
+    arriving = page.more ? fetchPage(sync, page.cursor) : null;
+    arriving?.catch(() => {});
+    await replica.change(() => storePage(replica, page));
     await onPage(page);
-  } while (page.more);
+  }
   // Whatever the server accepted and this pull did not show is sent again.
   accepted.clear();
   return page;
