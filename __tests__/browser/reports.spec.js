@@ -76,6 +76,7 @@ test('a new header and paper reach the preview and the PDF', async ({
   const preview = page.getByTitle('Preview of the report').contentFrame();
   await tap(phone, /Preview the PDF/);
   await expect(preview.getByText('Quayside Batteries')).toBeVisible();
+  await expect(preview.getByText('Page 1 of 1')).toBeInViewport();
 
   await tap(phone, 'Edit the report header');
   await phone.screen.getByLabel('Contact line').fill('3 Quay Street');

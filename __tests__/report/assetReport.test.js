@@ -1,3 +1,4 @@
+import { batteryLives } from '../../rules/history.js';
 import { assetReport } from '../../src/report/assetReport.js';
 import { surveyAsset } from '../../src/report/assetSurvey.js';
 import { stringTrend } from '../../src/report/stringTrend.js';
@@ -163,6 +164,16 @@ test('samples, replaced batteries and positions that are gone do not count', () 
   ]);
 });
 
+test('a shared asset lists only the batteries whose tests were shared', () => {
+  const asset = { ...TRUCK, sharedBy: 'a-connection', batteryCount: 30 };
+  const { rows } = surveyAsset(
+    asset,
+    [12, 30].map(position => judged({}, { position })),
+  );
+
+  expect(rows.map(({ position }) => position)).toEqual([12, 30]);
+});
+
 test('a string’s trend has a point for each round, and a retest moves only its own battery', () => {
   const tests = [
     ...quarterly([100, 90], { position: 1 }),
@@ -170,7 +181,7 @@ test('a string’s trend has a point for each round, and a retest moves only its
     judged({ testedAt: daysBefore(-3), measuredCca: 700 }, { position: 2 }),
   ];
 
-  expect(stringTrend(tests)).toMatchObject([
+  expect(stringTrend(batteryLives(tests))).toMatchObject([
     { average: 95, lowest: 90 },
     { average: 75, lowest: 60 },
     { average: 95, lowest: 90 },

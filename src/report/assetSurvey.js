@@ -43,7 +43,7 @@ export function surveyAsset(asset, testsOfAsset) {
     asset,
     [...fitted.values()].map(tests => tests.at(-1)),
   );
-  const rows = standing.latest.map((test, index) => ({
+  const everyRow = standing.latest.map((test, index) => ({
     position: index + 1,
     test,
     previous: fitted
@@ -51,7 +51,9 @@ export function surveyAsset(asset, testsOfAsset) {
       ?.findLast(each => each !== test && wasCharged(each)),
     isWeakest: test !== null && test === standing.weakest,
   }));
-  const testedRows = rows.filter(({ test }) => test);
+  const testedRows = everyRow.filter(({ test }) => test);
+  // Another organization's battery may have tests that were not shared, so it is never called untested.
+  const rows = asset.sharedBy ? testedRows : everyRow;
   return {
     standing,
     lives,

@@ -1,28 +1,29 @@
-import {
-  DAY_MS,
-  effectiveTime,
-  oldestFirst,
-  positionOf,
-} from '../../rules/history.js';
+import { DAY_MS, effectiveTime } from '../../rules/history.js';
 
 // A string's average and lowest health after each day of testing: [{time, average, lowest}].
 // A battery left out of a round keeps its last figure, so that one retest cannot swing the average.
-export function stringTrend(tests) {
-  const ordered = oldestFirst(tests);
-  const times = ordered.map(effectiveTime);
+export function stringTrend(lives) {
+  const readings = lives
+    .flatMap(({ position, tests }) =>
+      tests.map(test => ({
+        position,
+        time: effectiveTime(test),
+        pct: test.sohPct,
+      })),
+    )
+    .sort((first, second) => first.time - second.time);
   const healthByPosition = new Map();
   const rounds = [];
-  let roundStart = times[0];
-  ordered.forEach((test, index) => {
-    healthByPosition.set(positionOf(test), test.sohPct);
-    const nextTime = times[index + 1] ?? Infinity;
+  let roundStart = readings[0].time;
+  readings.forEach(({ position, time, pct }, index) => {
+    healthByPosition.set(position, pct);
+    const nextTime = readings[index + 1]?.time ?? Infinity;
     if (nextTime - roundStart >= DAY_MS) {
       const figures = [...healthByPosition.values()];
+      const total = figures.reduce((sum, figure) => sum + figure);
       rounds.push({
-        time: times[index],
-        average: Math.round(
-          figures.reduce((sum, pct) => sum + pct) / figures.length,
-        ),
+        time,
+        average: Math.round(total / figures.length),
         lowest: Math.min(...figures),
       });
       roundStart = nextTime;

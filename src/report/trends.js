@@ -38,25 +38,19 @@ export function trendOfBattery(tests, context) {
   );
 }
 
-export function trendOfEach({ lives, forecast }, context) {
+export function trendOfEach({ lives, rows, forecast }, context) {
   const { t } = context;
   const chart = healthChart(lives, chartSize(context));
-  const pens = new Map(
-    lives.map(({ position }) => [
-      position,
-      {
-        index: position - 1,
-        color: seriesColors[position - 1],
-        label: t('battery:position', { position }),
-      },
-    ]),
-  );
+  const pens = rows.flatMap(({ position, test }, index) => {
+    const label = t('battery:position', { position });
+    return test ? [{ position, index, color: seriesColors[index], label }] : [];
+  });
   return trendChart(
     {
       chart,
-      penOf: ({ position }) => pens.get(position),
+      penOf: line => pens.find(({ position }) => position === line.position),
       heading: t('report:trend.ofAsset'),
-      caption: legend([...pens.values()]),
+      caption: legend(pens),
       remark: remarksOn(chart, forecast, context),
     },
     context,
@@ -66,7 +60,7 @@ export function trendOfEach({ lives, forecast }, context) {
 // Too many batteries for a line each: their average and their lowest. Nothing after a single round.
 export function trendOfString({ lives, forecast }, context) {
   const { t } = context;
-  const rounds = stringTrend(lives.flatMap(({ tests }) => tests));
+  const rounds = stringTrend(lives);
   if (rounds.length < 2) {
     return null;
   }

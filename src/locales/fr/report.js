@@ -97,7 +97,7 @@ export default {
     share: 'Partager',
     mail: 'E-mail',
     print: 'Imprimer',
-    save: 'Enregistrer',
+    save: 'Exporter',
   },
   saved: 'PDF enregistré',
   preview: {
