@@ -44,7 +44,7 @@ describe('storage in format 1', () => {
 
   test('opens with every asset and test, and the open round', () => {
     const [coupe, truck] = phone.select(selectAssets);
-    const [waiting, failed, shared, edited, cached, ...others] = phone.tests();
+    const [waiting, shared, failed, edited, cached, ...others] = phone.tests();
 
     expect(coupe).toMatchObject({ name: 'Coupé', syncState: 'local' });
     expect(truck).toMatchObject({

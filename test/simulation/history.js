@@ -43,11 +43,12 @@ async function calmDown(phones, time) {
   }
   await time.advance(CALM_MS);
   for (const phone of phones) {
-    for (let remedy = remedyFor(phone); remedy; remedy = remedyFor(phone)) {
-      await remedy();
-    }
-    await phone.setOnline(true);
-    await phone.setForeground(true);
+    // A phone may learn only once it is online that its token has ended.
+    do {
+      await remedyFor(phone)?.();
+      await phone.setOnline(true);
+      await phone.setForeground(true);
+    } while (remedyFor(phone));
   }
   await time.advance(16_000);
 }
