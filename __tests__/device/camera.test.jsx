@@ -5,6 +5,10 @@ import {
   emit,
   showCodes,
 } from './support/nativeCamera.js';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import { act, render, screen } from '@testing-library/react-native';
 import Viewfinder from '../../src/device/camera/Viewfinder.jsx';
 
@@ -151,4 +155,13 @@ test('carries on after a refused torch request', async () => {
   await open();
   act(() => emit('Error', new Error('Camera is not active.')));
   expect(listeners.onUnavailable).not.toHaveBeenCalled();
+});
+
+test('keeps the screen awake only while it scans', async () => {
+  jest.clearAllMocks();
+  await open();
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await update({ active: false });
+  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
 });

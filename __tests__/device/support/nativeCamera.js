@@ -7,6 +7,10 @@ jest.mock('react-native-nitro-modules', () => ({
   callback: f => ({ f }),
   getHostComponent: name => name,
 }));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
 
 export const backCamera = {
   id: '0',

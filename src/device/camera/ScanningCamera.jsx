@@ -1,4 +1,8 @@
-import { useState } from 'react';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
 import { useCodeOutput } from './useCodeOutput';
@@ -22,6 +26,14 @@ export default function ScanningCamera({
       onCodes(codes);
     }
   });
+
+  // A round needs no taps, so the phone would lock between two batteries.
+  useEffect(() => {
+    if (active) {
+      activateKeepAwake();
+      return deactivateKeepAwake;
+    }
+  }, [active]);
 
   function onStarted() {
     setPhase('running');
