@@ -1,14 +1,10 @@
-import { onAndroid } from './support/nativeModules.js';
+import { native, onAndroid } from './support/nativeModules.js';
 import {
   backCamera,
   cameraState,
   emit,
   showCodes,
 } from './support/nativeCamera.js';
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
 import { act, render, screen } from '@testing-library/react-native';
 import Viewfinder from '../../src/device/camera/Viewfinder.jsx';
 
@@ -158,10 +154,10 @@ test('carries on after a refused torch request', async () => {
 });
 
 test('keeps the screen awake only while it scans', async () => {
-  jest.clearAllMocks();
+  const { activate, deactivate } = native.ReactNativeKCKeepAwake;
   await open();
-  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
-  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  expect(activate).toHaveBeenCalledTimes(1);
+  expect(deactivate).not.toHaveBeenCalled();
   await update({ active: false });
-  expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+  expect(deactivate).toHaveBeenCalledTimes(1);
 });

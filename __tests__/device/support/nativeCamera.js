@@ -7,10 +7,6 @@ jest.mock('react-native-nitro-modules', () => ({
   callback: f => ({ f }),
   getHostComponent: name => name,
 }));
-jest.mock('@sayem314/react-native-keep-awake', () => ({
-  activateKeepAwake: jest.fn(),
-  deactivateKeepAwake: jest.fn(),
-}));
 
 export const backCamera = {
   id: '0',

@@ -56,6 +56,7 @@ export const native = {
     ...methods(...Object.keys(fileSystem)),
     getConstants: () => ({ CachesDirectoryPath: CACHE }),
   },
+  ReactNativeKCKeepAwake: methods('activate', 'deactivate'),
   RNAsyncStorage: methods('getValues', 'setValues', 'removeValues', 'getKeys'),
   RNCClipboard: methods('setString', ...EMITTER),
   RNCGeolocation: methods('setConfiguration', 'getCurrentPosition', ...EMITTER),
