@@ -33,7 +33,7 @@ export default function ChartCanvas({ height, label, layOut, draw, onTap }) {
   const { colors } = useLook();
   const [width, setWidth] = useState(0);
   const chart = useMemo(
-    () => width > 0 && layOut({ width, height }),
+    () => (width > 0 ? layOut({ width, height }) : undefined),
     [layOut, width, height],
   );
   return (
@@ -44,7 +44,7 @@ export default function ChartCanvas({ height, label, layOut, draw, onTap }) {
       style={{ height }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       // The whole plot is one target, since a gloved finger cannot hit a dot.
-      onStartShouldSetResponder={() => Boolean(chart)}
+      onStartShouldSetResponder={chart && (() => true)}
       onResponderRelease={({ nativeEvent }) =>
         onTap(chart, nativeEvent.locationX, nativeEvent.locationY)
       }

@@ -1,0 +1,306 @@
+import { readFile } from 'node:fs/promises';
+import Papa from 'papaparse';
+import { bodyOf } from '../../test/apiClient.js';
+import { readPdf } from '../../test/pdf.js';
+import { expect, test } from './support/fixtures.js';
+
+const VIN = '1XPBD49X3LD900505';
+
+// Counts every tap, the one on a file in the system's picker too.
+function thumbOn({ page, screen }) {
+  const thumb = {
+    taps: 0,
+    async tap(name, role = 'button') {
+      thumb.taps += 1;
+      await screen.getByRole(role, { name, exact: true }).click();
+    },
+    async chooseFile(buffer) {
+      const chooser = page.waitForEvent('filechooser');
+      await thumb.tap('Choose CSV file');
+      thumb.taps += 1;
+      await (
+        await chooser
+      ).setFiles({ name: 'fleet.csv', mimeType: 'text/csv', buffer });
+    },
+    async openFiles() {
+      await thumb.tap(/Assets/, 'tab');
+      await thumb.tap('Import and export');
+    },
+  };
+  return thumb;
+}
+
+async function signInWith(records, { cloud, phone }) {
+  const admin = await cloud.createAdmin();
+  await cloud.seed(admin, records);
+  await phone.signIn(admin);
+  return admin;
+}
+
+const onServer = admin => bodyOf(admin.get('/sync'));
+const rowsOf = bytes =>
+  Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;
+
+test('Acceptance check 12: the 3 tests of a deleted asset remain, with “No asset”', async ({
+  cloud,
+  phone,
+}) => {
+  const van = cloud.buildAsset({ name: 'Van 3' });
+  const tests = [1, 2, 3].map(() => cloud.buildTest({ assetId: van.id }));
+  const admin = await signInWith({ assets: [van], tests }, { cloud, phone });
+  const { screen } = phone;
+  const { tap } = thumbOn(phone);
+
+  await tap(/Assets/, 'tab');
+  await tap(/^Van 3.*Car/);
+  await tap('Edit asset');
+  await tap('Delete asset');
+  await expect(screen.getByText(/Its 3 tests stay/)).toBeVisible();
+  await tap('Delete');
+  await expect(screen.getByText('No assets yet')).toBeVisible();
+
+  await tap(/Home/, 'tab');
+  await expect(screen.getByRole('button', { name: /^No asset/ })).toHaveCount(
+    3,
+  );
+  await expect
+    .poll(async () => (await onServer(admin)).assets.filter(each => each.name))
+    .toEqual([]);
+  expect(
+    (await onServer(admin)).tests.filter(each => each.rawCode),
+  ).toHaveLength(3);
+});
+
+test('a 40-block string takes at most 8 taps from Home to one shared PDF, offline', async ({
+  cloud,
+  phone,
+}) => {
+  test.slow();
+  const ups = cloud.buildAsset({
+    name: 'String A',
+    kind: 'ups',
+    batteryCount: 40,
+  });
+  const admin = await signInWith(
+    { assets: [ups, cloud.buildAsset()] },
+    { cloud, phone },
+  );
+  const { screen } = phone;
+  const thumb = thumbOn(phone);
+  await screen.getByRole('button', { name: 'Due: 2' }).waitFor();
+  await phone.setAirplaneMode(true);
+
+  // Five blocks a minute. Block 8 reads the same as block 7, and block 23 is worn.
+  const startMs = Date.now() - 10 * 60_000;
+  const ccaOf = block => ({ 8: 607, 23: 385 })[block] ?? 600 + block;
+  const codeOf = block => {
+    const time = new Date(startMs + Math.floor(block / 5) * 60_000);
+    const testedAt = `${time.toISOString().slice(0, 16)}Z`;
+    return cloud.buildCode({ testedAt, measuredCca: ccaOf(block) });
+  };
+  const blocks = Array.from({ length: 40 }, (_, index) => index + 1);
+
+  await thumb.tap(/Assets/, 'tab');
+  await thumb.tap(/^String A/);
+  await thumb.tap('Test all');
+  await thumb.tap('Torch', 'switch');
+  for (const block of blocks) {
+    await screen.getByText(`Battery ${block} of 40`).waitFor();
+    if (block === 40) {
+      await expect(screen.getByRole('switch', { name: 'Torch' })).toBeChecked();
+    }
+    await phone.showCode(codeOf(block));
+    if (block === 8) {
+      await screen.getByText('Already saved as battery 7').waitFor();
+      await thumb.tap('Same readings, next battery');
+    }
+  }
+  await expect(screen.getByText('40 of 40 batteries tested')).toBeVisible();
+  await expect(
+    screen.getByRole('button', { name: /Battery 23 is the weakest/ }),
+  ).toBeVisible();
+  await thumb.tap('Share');
+
+  const { text } = await readPdf((await phone.attachment()).bytes);
+  expect(thumb.taps).toBe(6);
+  expect(text).toContain('String A');
+  expect(blocks.filter(block => !text.includes(ccaOf(block)))).toEqual([]);
+  expect((await onServer(admin)).tests).toEqual([]);
+
+  await phone.setAirplaneMode(false);
+  await expect
+    .poll(async () =>
+      (await onServer(admin)).tests
+        .map(({ position, rawCode }) => [position, rawCode])
+        .sort(([first], [second]) => first - second),
+    )
+    .toEqual(blocks.map(block => [block, codeOf(block)]));
+});
+
+test('400 trucks import in at most 6 taps, and a second import adds none', async ({
+  admin,
+  phone,
+}) => {
+  const rows = Array.from(
+    { length: 400 },
+    (_, index) => `Truck ${index + 1};Heavy duty;36000291452;4`,
+  );
+  const file = Buffer.from(
+    ['\ufeffDépôt list;;;', 'Unit;Type;UPC;Batteries', ...rows].join('\r\n'),
+  );
+  const { screen } = phone;
+  const thumb = thumbOn(phone);
+
+  await thumb.openFiles();
+  await thumb.tap(/^Import assets Add many/);
+  await thumb.chooseFile(file);
+  await expect(screen.getByText(/leading 0 restored/).first()).toBeVisible();
+  await thumb.tap('Import 400 assets');
+  await expect(
+    screen.getByRole('heading', { name: '400 assets' }),
+  ).toBeVisible();
+  expect(thumb.taps).toBe(6);
+  await expect
+    .poll(async () => (await onServer(admin)).assets)
+    .toHaveLength(400);
+
+  await thumb.tap('Import and export');
+  await thumb.tap(/^Import assets/);
+  await thumb.chooseFile(Buffer.from('name\nKühlwagen', 'latin1'));
+  await expect(screen.getByRole('alert').last()).toContainText(
+    'save it as “CSV UTF-8”',
+  );
+  await thumb.chooseFile(file);
+  await expect(screen.getByText('Nothing new to import')).toBeVisible();
+});
+
+test('a shared asset’s history is read-only, and closes when sharing ends', async ({
+  cloud,
+  phone,
+}) => {
+  const [owner, viewer] = [
+    await cloud.createAdmin('Quayside Batteries'),
+    await cloud.createAdmin(),
+  ];
+  const connection = await cloud.connect(owner, viewer);
+  const tug = cloud.buildAsset({ name: 'Tug', notes: 'Gate code 4711' });
+  const createdAt = new Date(Date.now() + 1000).toISOString();
+  await cloud.seed(owner, {
+    assets: [tug],
+    tests: [cloud.buildTest({ assetId: tug.id, createdAt })],
+  });
+  await phone.signIn(viewer);
+  const { screen } = phone;
+  const { tap } = thumbOn(phone);
+
+  await tap(/^Tug.*health/);
+  await screen.getByRole('heading', { name: 'Test detail' }).waitFor();
+  await tap(/^Tug/);
+  await expect(screen.getByText(/but not change it/)).toBeVisible();
+  await expect(
+    screen.getByRole('button', { name: 'Report', exact: true }),
+  ).toBeVisible();
+  await expect(
+    screen.getByRole('button', { name: /^Edit|^Test / }),
+  ).toHaveCount(0);
+
+  await owner.post(`/connections/${connection.id}/revoke`);
+  await phone.setAirplaneMode(true);
+  await phone.setAirplaneMode(false);
+  await expect(
+    screen.getByText('Tug is no longer shared with you'),
+  ).toBeVisible();
+});
+
+test.describe('with a tested truck and van', () => {
+  test.beforeEach(async ({ cloud, phone }) => {
+    const assets = [
+      cloud.buildAsset({
+        name: 'Kühlwagen 2',
+        vin: VIN,
+        batteryCode: '036000291452',
+      }),
+      cloud.buildAsset({ name: '=1+1' }),
+    ];
+    const tests = [
+      [0, 690],
+      [0, 540],
+      [1, 385],
+    ].map(([index, measuredCca]) =>
+      cloud.buildTest({ assetId: assets[index].id, reading: { measuredCca } }),
+    );
+    await signInWith({ assets, tests }, { cloud, phone });
+  });
+
+  test('tests and assets export as CSV, and the assets import unchanged', async ({
+    page,
+    phone,
+  }) => {
+    const thumb = thumbOn(phone);
+    await thumb.openFiles();
+    const download = page.waitForEvent('download');
+    await thumb.tap('Save assets');
+    const assetsFile = await readFile(await (await download).path());
+    expect(rowsOf(assetsFile)).toMatchObject([
+      { Name: "'=1+1", Verdict: 'Replace' },
+      { Name: 'Kühlwagen 2', 'Battery code': "'036000291452", VIN },
+    ]);
+
+    await thumb.tap('Import and export');
+    await thumb.tap(/^Import assets/);
+    await thumb.chooseFile(assetsFile);
+    await expect(phone.screen.getByText('Nothing new to import')).toBeVisible();
+
+    await phone.restart();
+    await thumb.openFiles();
+    await thumb.tap('Share tests');
+    const { name, bytes } = await phone.attachment();
+    expect(name).toMatch(/^Voltmark tests \d{4}-\d\d-\d\d\.csv$/);
+    expect(rowsOf(bytes).map(row => row['Measured CCA'])).toEqual([
+      '385',
+      '540',
+      '690',
+    ]);
+  });
+
+  test('Home finds tests by asset name, part of a VIN and either form of a UPC', async ({
+    phone: { screen },
+  }) => {
+    const rows = screen.getByRole('button', { name: /% health/ });
+    for (const query of [
+      'KUHLWAGEN',
+      'ld9005',
+      '036000291452',
+      '0036000291452',
+    ]) {
+      await screen.getByRole('searchbox').fill('');
+      await expect(rows).toHaveCount(3);
+      await screen.getByRole('searchbox').fill(query);
+      await expect(rows).toHaveText([/Kühlwagen 2/, /Kühlwagen 2/]);
+    }
+  });
+
+  test('leaving an edited asset asks first', async ({ phone }) => {
+    const { tap } = thumbOn(phone);
+    const notes = phone.screen.getByRole('textbox', { name: 'Notes' });
+    await tap(/Assets/, 'tab');
+    await tap('Add asset');
+    await notes.fill('Keys are in the office');
+    await tap(/back/i, 'link');
+    await tap('Keep editing');
+    await expect(notes).toHaveValue('Keys are in the office');
+  });
+
+  test('a tap near a chart’s point leads to its test', async ({ phone }) => {
+    const { tap } = thumbOn(phone);
+    await tap(/Assets/, 'tab');
+    await tap(/^Kühlwagen 2.*Car/);
+    await phone.screen
+      .getByRole('img', { name: /2 tests, from 99% .* to 77%/ })
+      .click({ position: { x: 70, y: 30 } });
+    await tap(/Good 99%$/);
+    await expect(
+      phone.screen.getByText('690 CCA', { exact: true }),
+    ).toBeVisible();
+  });
+});
