@@ -9,6 +9,7 @@ import { startHousekeeping } from './services/housekeeping.js';
 import { readSettings, SettingsError } from './settings.js';
 
 const SHUTDOWN_GRACE_MS = 10_000;
+const IDLE_SWEEP_MS = 50;
 
 async function serve(settings) {
   const log = createLog(settings.logLevel);
@@ -32,6 +33,8 @@ async function serve(settings) {
     log.error('stopped before every request had finished');
     process.exit(1);
   }, SHUTDOWN_GRACE_MS).unref();
+  // close() spares the connections that are busy now, and a proxy would keep them open.
+  setInterval(() => server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
   await once(server.close(), 'close');
   await stopHousekeeping();
   await closeDatabase(db);

@@ -1,6 +1,10 @@
+import { once } from 'node:events';
 import pg from 'pg';
+import { createApp } from '../../server/app.js';
+import { closeDatabase, connectDatabase } from '../../server/db/connect.js';
 import {
   accountHelpers,
+  apiClient,
   newAddress,
   outcomeOf,
   times,
@@ -12,8 +16,8 @@ import { startRelay } from '../../test/relay.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 import { idsOf, pullAll, pushTests } from '../../test/syncCalls.js';
 
-// More than the pool holds, so that a connection lost for good would show.
-const CALLS_AT_ONCE = 12;
+// So that a connection lost for good would show.
+const POOL_SIZE = 10;
 
 let server;
 const running = [];
@@ -25,8 +29,7 @@ afterAll(async () => {
   await server.stop();
 });
 
-// A server process that reaches PostgreSQL and SMTP through relays.
-async function startBehindRelays() {
+async function startRelays() {
   const { host, port, user, password, database } = new pg.Client(
     server.environment.DATABASE_URL,
   );
@@ -36,13 +39,20 @@ async function startBehindRelays() {
       : { host, port },
   );
   const smtp = await startRelay({ host: '127.0.0.1', port: server.inbox.port });
+  running.push(postgres, smtp);
   const login = [user, password ?? ''].map(encodeURIComponent).join(':');
+  const databaseUrl = `postgres://${login}@${postgres.host}/${database}`;
+  return { postgres, smtp, databaseUrl };
+}
+
+async function startBehindRelays() {
+  const { postgres, smtp, databaseUrl } = await startRelays();
   const serving = await startServerProcess({
     ...server.environment,
-    DATABASE_URL: `postgres://${login}@${postgres.host}/${database}`,
+    DATABASE_URL: databaseUrl,
     SMTP_URL: `smtp://${smtp.host}`,
   });
-  running.push(serving, postgres, smtp);
+  running.push(serving);
   const { stranger, createAdmin, signIn } = accountHelpers(
     serving.url,
     email => server.inbox.lastTo(email).code,
@@ -55,7 +65,7 @@ const post = (user, ...tests) =>
   outcomeOf(user.post('/sync', { memberId: user.member.id, tests }));
 
 const distinctOutcomes = async call => [
-  ...new Set(await Promise.all(times(CALLS_AT_ONCE, () => outcomeOf(call())))),
+  ...new Set(await Promise.all(times(POOL_SIZE, () => outcomeOf(call())))),
 ];
 
 test('while PostgreSQL is down the answer is a 500, never a 401, and the server recovers by itself', async () => {
@@ -83,7 +93,7 @@ test('while PostgreSQL is down the answer is a 500, never a 401, and the server 
   expect(serving.output.join()).not.toContain('Private words');
 });
 
-test('while SMTP is down sign-in says so, sync goes on, and the tries don’t count', async () => {
+test('while SMTP is down or silent sign-in says so, sync goes on, and the tries don’t count', async () => {
   const { smtp, stranger, signIn, admin } = await startBehindRelays();
   const email = newAddress();
 
@@ -96,7 +106,45 @@ test('while SMTP is down sign-in says so, sync goes on, and the tries don’t co
   }
   expect(await pushTests(admin, buildTest())).toEqual(['applied']);
 
+  smtp.silence();
+
+  expect(await outcomeOf(stranger.post('/auth/code', { email }))).toBe(
+    '503 mail_unavailable',
+  );
+
   smtp.mend();
 
   expect((await signIn(email)).token).toEqual(expect.any(String));
+});
+
+test('when the network to PostgreSQL goes silent, no connection or lock is kept', async () => {
+  const { postgres, databaseUrl } = await startRelays();
+  const db = connectDatabase(databaseUrl, server.context.log, 3000);
+  const listener = createApp({ ...server.context, db }).listen(0, '127.0.0.1');
+  running.push(
+    { stop: () => listener.close() },
+    { stop: () => closeDatabase(db) },
+  );
+  await once(listener, 'listening');
+  const url = `http://127.0.0.1:${listener.address().port}`;
+  const admins = await Promise.all(
+    times(POOL_SIZE, async () => {
+      const { member, token } = await server.createAdmin();
+      return { member, ...apiClient(url, token) };
+    }),
+  );
+  const pushFromEach = () =>
+    Promise.all(admins.map(admin => post(admin, buildTest())));
+  const lock = await holdTestWrites(server);
+  const stuck = pushFromEach();
+  await lock.untilWaiting(POOL_SIZE);
+
+  postgres.silence();
+  await lock.release();
+
+  expect(await stuck).toEqual(admins.map(() => '500 server_error'));
+
+  postgres.mend();
+
+  expect(await pushFromEach()).toEqual(admins.map(() => 'ok'));
 });

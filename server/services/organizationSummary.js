@@ -1,9 +1,12 @@
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { prepared } from '../db/connect.js';
 import {
   connections,
   members,
   organizations,
 } from '../db/schema/organizations.js';
+
+const ORG_ID = sql.placeholder('orgId');
 
 export const describeMember = ({ id, role, displayName }) => ({
   id,
@@ -28,11 +31,12 @@ export const describeConnection = ({ connection, other }) => ({
   updatedAt: connection.updatedAt,
 });
 
+const organizationById = prepared('organization by id', db =>
+  db.select().from(organizations).where(eq(organizations.id, ORG_ID)),
+);
+
 export async function findOrganization(db, orgId) {
-  const [organization] = await db
-    .select()
-    .from(organizations)
-    .where(eq(organizations.id, orgId));
+  const [organization] = await organizationById(db, { orgId });
   return organization;
 }
 
@@ -56,25 +60,33 @@ export const findConnections = (db, orgId, condition) =>
     )
     .orderBy(organizations.name, connections.id);
 
-export const findOpenConnections = (db, orgId) =>
+const openConnections = prepared('open connections', db =>
   findConnections(
     db,
-    orgId,
+    ORG_ID,
     inArray(connections.status, ['pending', 'accepted']),
-  );
+  ),
+);
 
-// What every member may know about their organization. It holds no e-mail address.
-export async function summarizeOrganization(db, member) {
-  const team = await db
+export const findOpenConnections = (db, orgId) =>
+  openConnections(db, { orgId });
+
+const everyMember = prepared('every member', db =>
+  db
     .select()
     .from(members)
-    .where(eq(members.orgId, member.orgId))
-    .orderBy(members.joinedAt, members.id);
-  const open = await findOpenConnections(db, member.orgId);
+    .where(eq(members.orgId, ORG_ID))
+    .orderBy(members.joinedAt, members.id),
+);
+
+// What every member may know about their organization. It holds no e-mail address.
+export async function summarizeOrganization(
+  db,
+  { member, organization, open },
+) {
+  const team = await everyMember(db, { orgId: organization.id });
   return {
-    organization: describeOrganization(
-      await findOrganization(db, member.orgId),
-    ),
+    organization: describeOrganization(organization),
     member: describeMember(member),
     members: team.map(row => ({ ...describeMember(row), status: row.status })),
     connections: open.map(describeConnection),

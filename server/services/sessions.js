@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { addSeconds, DAY, MINUTE } from '../clock.js';
+import { prepared } from '../db/connect.js';
 import { sessions, users } from '../db/schema/accounts.js';
 import { members } from '../db/schema/organizations.js';
 import { memberRemoved, signedOut } from '../refusal.js';
@@ -21,11 +22,8 @@ export async function openSession({ db, clock }, userId) {
   return token;
 }
 
-export async function identifyCaller({ db, clock }, token) {
-  const now = clock.now();
-  const tokenHash = hashToken(token);
-  const thisSession = eq(sessions.tokenHash, tokenHash);
-  const [found] = await db
+const findSession = prepared('find session', db =>
+  db
     .select({
       lastUsedAt: sessions.lastUsedAt,
       memberRemovedAt: sessions.memberRemovedAt,
@@ -40,10 +38,18 @@ export async function identifyCaller({ db, clock }, token) {
     )
     .where(
       and(
-        thisSession,
-        gt(sessions.lastUsedAt, addSeconds(now, -SESSION_IDLE_SECONDS)),
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.lastUsedAt, sql.placeholder('usedAfter')),
       ),
-    );
+    ),
+);
+
+export async function identifyCaller({ db, clock }, token) {
+  const now = clock.now();
+  const tokenHash = hashToken(token);
+  const thisSession = eq(sessions.tokenHash, tokenHash);
+  const usedAfter = addSeconds(now, -SESSION_IDLE_SECONDS);
+  const [found] = await findSession(db, { tokenHash, usedAfter });
   if (!found) {
     throw signedOut();
   }

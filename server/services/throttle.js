@@ -1,5 +1,6 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { addSeconds } from '../clock.js';
+import { prepared } from '../db/connect.js';
 import { throttles } from '../db/schema/accounts.js';
 import { Refusal } from '../refusal.js';
 import { hmac } from './secrets.js';
@@ -8,17 +9,14 @@ import { hmac } from './secrets.js';
 const keyOf = (settings, allowance, subject) =>
   hmac(settings, 'throttle', allowance.name, subject);
 
-// Spend before the attempt, and outside its transaction: then parallel attempts all count,
-// and a rollback doesn't undo the count.
-export async function spend({ db, clock, settings }, allowance, subject) {
-  const now = clock.now();
-  const lapsed = lte(throttles.expiresAt, now);
-  const [{ spent, expiresAt }] = await db
+const spendOne = prepared('spend one', db => {
+  const lapsed = lte(throttles.expiresAt, sql.placeholder('now'));
+  return db
     .insert(throttles)
     .values({
-      key: keyOf(settings, allowance, subject),
+      key: sql.placeholder('key'),
       spent: 1,
-      expiresAt: addSeconds(now, allowance.seconds),
+      expiresAt: sql.placeholder('expiresAt'),
     })
     .onConflictDoUpdate({
       target: throttles.key,
@@ -28,6 +26,17 @@ export async function spend({ db, clock, settings }, allowance, subject) {
       },
     })
     .returning();
+});
+
+// Spend before the attempt, and outside its transaction: then parallel attempts all count,
+// and a rollback doesn't undo the count.
+export async function spend({ db, clock, settings }, allowance, subject) {
+  const now = clock.now();
+  const [{ spent, expiresAt }] = await spendOne(db, {
+    key: keyOf(settings, allowance, subject),
+    now,
+    expiresAt: addSeconds(now, allowance.seconds),
+  });
   if (spent > allowance.limit) {
     const retryAfterSeconds = Math.ceil((expiresAt - now) / 1000);
     throw new Refusal(

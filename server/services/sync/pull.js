@@ -48,9 +48,10 @@ export function pull({ db }, member, since) {
     if (!organization) {
       throw signedOut();
     }
-    const windows = windowsOf(await findOpenConnections(tx, member.orgId));
+    const open = await findOpenConnections(tx, member.orgId);
+    const windows = windowsOf(open);
     return {
-      ...(await summarizeOrganization(tx, member)),
+      ...(await summarizeOrganization(tx, { member, organization, open })),
       ...(await pullPage({ since, organization, windows }, snapshotOf(tx))),
     };
   };
