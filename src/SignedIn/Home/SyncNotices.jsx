@@ -43,6 +43,14 @@ export default function SyncNotices() {
           }
         />
       )}
+      {online && failure !== null && failedCount === 0 && (
+        <Notice
+          role="status"
+          icon={CloudAlert}
+          title={t('delayed')}
+          body={errorText({ code: failure })}
+        />
+      )}
       {failedCount > 0 && (
         <Notice
           role="alert"

@@ -22,5 +22,6 @@ export default {
   failed_one: '{{count}} change could not be backed up',
   failed_other: '{{count}} changes could not be backed up',
   discardRefused: 'Discard refused changes',
+  delayed: 'Sync is delayed',
   downloading: 'Downloading your tests',
 };

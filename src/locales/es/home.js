@@ -22,5 +22,6 @@ export default {
   failed_one: 'No se pudo respaldar {{count}} cambio',
   failed_other: 'No se pudieron respaldar {{count}} cambios',
   discardRefused: 'Descartar los cambios rechazados',
+  delayed: 'La sincronización va con retraso',
   downloading: 'Descargando tus pruebas',
 };

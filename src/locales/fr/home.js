@@ -22,5 +22,6 @@ export default {
   failed_one: '{{count}} modification n’a pas pu être sauvegardée',
   failed_other: '{{count}} modifications n’ont pas pu être sauvegardées',
   discardRefused: 'Abandonner les modifications refusées',
+  delayed: 'La synchronisation est retardée',
   downloading: 'Téléchargement de vos tests',
 };
