@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { saveTest } from '../../src/Store/tests.js';
+import {
+  buildAsset,
+  buildCode,
+  buildFleet,
+  buildTest,
+} from '../../test/records.js';
+import { renderApp } from '../../test/renderApp.jsx';
+
+test('search finds tests by name, part of a VIN and either form of a UPC, in any case or accents', async () => {
+  const cooler = buildAsset({ name: 'Kühlwagen 2', vin: '1FTEW1EP9LF900202' });
+  const boat = buildAsset({ name: 'Pilot boat' });
+  await renderApp({
+    assets: [cooler, boat],
+    tests: [
+      buildTest({ assetId: cooler.id, batteryCode: '614141900312' }),
+      buildTest({ assetId: boat.id }),
+    ],
+  });
+  const found = query => {
+    fireEvent.changeText(screen.getByLabelText('Search'), query);
+    return screen
+      .queryAllByText(/^(Kühlwagen 2|Pilot boat)$/)
+      .map(row => row.props.children);
+  };
+  for (const query of [
+    'KUHLWAGEN',
+    'lf9002',
+    '614141900312',
+    '0614141900312',
+    '6 14141 90031 2',
+  ]) {
+    expect([query, found(query)]).toEqual([query, ['Kühlwagen 2']]);
+  }
+  expect(found('tractor')).toEqual([]);
+  expect(screen.getByText('No matching tests')).toBeOnTheScreen();
+});
+
+test('counts the tests that wait while offline, and clears their badges afterwards', async () => {
+  const app = await renderApp();
+  await app.setOnline(false);
+  await act(() => app.store.dispatch(saveTest({ rawCode: buildCode() })));
+  expect(screen.getByText('1 test is waiting to sync')).toBeOnTheScreen();
+  expect(screen.getByText('Pending')).toBeOnTheScreen();
+
+  await app.setOnline(true);
+  await app.sync();
+  expect(screen.queryByText(/offline|Pending/)).toBeNull();
+});
+
+test('a test that fails five times shows why, and Retry uploads it', async () => {
+  const app = await renderApp();
+  app.server.fail(500, { only: 'POST /sync' });
+  await act(() => app.store.dispatch(saveTest({ rawCode: buildCode() })));
+  await screen.findByText('Sync is delayed');
+  for (let tries = 1; tries < 5; tries += 1) {
+    await app.sync();
+  }
+  expect(screen.getByText('Failed')).toBeOnTheScreen();
+  expect(screen.getByText(/server/)).toBeOnTheScreen();
+
+  app.server.recover();
+  await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+  await app.sync();
+  expect(screen.queryByText(/Failed|Pending|could not/)).toBeNull();
+});
+
+test('a long history draws few rows, and an idle sync does not draw the list again', async () => {
+  const app = await renderApp(buildFleet({ testCount: 300 }));
+  const listProps = () => screen.UNSAFE_getByType(FlatList).props;
+  const before = listProps();
+  await app.sync();
+  expect(listProps()).toBe(before);
+  expect(screen.getAllByText(/% health$/).length).toBeLessThan(50);
+});
+
+test('someone with one car sees no work tiles', async () => {
+  await renderApp({ assets: [buildAsset()] });
+  expect(screen.getByRole('button', { name: 'New test' })).toBeOnTheScreen();
+  expect(screen.queryByText('Due')).toBeNull();
+});

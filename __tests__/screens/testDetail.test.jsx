@@ -1,0 +1,90 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildAsset, buildTest, deleted } from '../../test/records.js';
+import { renderApp } from '../../test/renderApp.jsx';
+import { createStandInServer } from '../../test/standInServer/index.js';
+import { pullAll, pushTests } from '../../test/syncCalls.js';
+
+const press = async (app, name, role = 'button') =>
+  app.user.press(await screen.findByRole(role, { name }));
+
+async function deleteFromDetail(app) {
+  await press(app, /87% health/);
+  await press(app, 'Delete');
+  await app.user.press(
+    screen.getAllByRole('button', { name: 'Delete' }).at(-1),
+  );
+  await screen.findByText('No tests yet');
+}
+
+test('Undo brings a deleted test back', async () => {
+  const app = await renderApp({ tests: [buildTest()] });
+  await deleteFromDetail(app);
+  await press(app, 'Undo');
+  expect(await screen.findByText('87% health')).toBeOnTheScreen();
+});
+
+test('the code of a deleted test makes a new test', async () => {
+  const saved = buildTest();
+  const app = await renderApp({ tests: [saved] });
+  await deleteFromDetail(app);
+  await press(app, 'New test');
+  await app.showCode(saved.rawCode);
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+test('a technician cannot delete a colleague’s test', async () => {
+  const server = createStandInServer();
+  const admin = await server.createAdmin();
+  await pushTests(admin, buildTest({ lat: 47.5, lng: -122.25 }));
+  const app = await renderApp({
+    server,
+    signedInAs: server.addTechnician(admin),
+  });
+  await press(app, /87% health/);
+  expect(screen.getByText('47.50000, -122.25000')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('an edit attaches an asset and changes the notes, for the whole team', async () => {
+  const van = buildAsset({ name: 'Parts van' });
+  const app = await renderApp({
+    assets: [van],
+    tests: [buildTest({ notes: 'Old note' })],
+  });
+  await press(app, /87% health/);
+  await press(app, /No asset/);
+  await press(app, 'Choose asset');
+  await press(app, /Parts van/);
+  fireEvent.changeText(screen.getByDisplayValue('Old note'), 'New note');
+  await press(app, 'Save');
+  expect(await screen.findByText('New note')).toBeOnTheScreen();
+  await app.sync();
+  expect((await pullAll(app.me)).tests).toMatchObject([
+    { assetId: van.id, notes: 'New note' },
+  ]);
+});
+
+test('says how the battery has changed since its last test', async () => {
+  const van = buildAsset();
+  const tests = [
+    buildTest({
+      assetId: van.id,
+      reading: { testedAt: '2026-01-05T10:00:00.000Z', measuredCca: 686 },
+    }),
+    buildTest({ assetId: van.id }),
+  ];
+  const app = await renderApp({ assets: [van], tests });
+  await press(app, /87% health/);
+  expect(
+    screen.getByText('Down 11 points since Jan 5, 2026'),
+  ).toBeOnTheScreen();
+});
+
+test('says so when the open test is deleted elsewhere', async () => {
+  const saved = buildTest();
+  const app = await renderApp({ tests: [saved] });
+  await press(app, /87% health/);
+  await pushTests(app.me, deleted(saved));
+  await app.sync();
+  expect(screen.getByText('This test is no longer here')).toBeOnTheScreen();
+});
