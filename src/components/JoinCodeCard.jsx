@@ -11,8 +11,8 @@ export default function JoinCodeCard({ label, code, what, hint, children }) {
   return (
     <Gradient tone="info" style={tw`rounded-2xl`}>
       <View style={tw`gap-2 p-4`}>
-        <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
-          <View style={tw`shrink gap-0.5`}>
+        <View style={tw`flex-row items-center gap-2`}>
+          <View style={tw`flex-1 gap-0.5`}>
             <Text
               size="xs"
               weight="semibold"
