@@ -211,6 +211,12 @@ describe('references', () => {
     read().forEach((value, index) => expect(value).toBe(before[index]));
   });
 
+  test('tests stay out of Immer, which would walk and freeze each one', async () => {
+    await phone.save();
+
+    expect(phone.tests().filter(Object.isFrozen)).toEqual([]);
+  });
+
   test('a save leaves the lists that it is not in alone', async () => {
     const read = () => [
       phone.select(selectAssets),

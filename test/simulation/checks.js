@@ -56,7 +56,7 @@ function checkNothingLost(ledger, find) {
       isLive(kept) || kept?.mergedInto || mayBeDeleted(after.id),
       'An edited record went',
     );
-    if (isLive(kept)) {
+    if (isLive(kept) || kept?.mergedInto) {
       assert.ok(
         kept.updatedAt >= after.updatedAt,
         'An edit lost to an older one',
