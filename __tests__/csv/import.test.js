@@ -122,6 +122,7 @@ test.each([
       .replace('4006381333931', '4.006381333931E+12')
       .replace(',40\n', ',"40,00"\n'),
   ],
+  ['its names under “Asset ID”', CLEAN.replace('name', 'Asset ID')],
   ['decomposed accents', CLEAN.normalize('NFD')],
 ])('a file with %s reads like the clean one', (_, text) => {
   expect(problemsIn(text)).toEqual([]);
@@ -165,6 +166,7 @@ describe('problems', () => {
     ['Shifted', 'car', '', '', '', '', 'red', 'dented'],
     ['Total:', '', '', '', '', '6'],
     ['Total 5'],
+    ['Spaced', 'car', '', '', '', '', ' "red', 'dented"'],
   ]);
 
   test('each has its spreadsheet row and every cause', () => {
@@ -183,6 +185,7 @@ describe('problems', () => {
       [10, 'csv_lost_letter'],
       [11, 'csv_extra_cells'],
       [12, 'csv_totals_row'],
+      [14, 'csv_space_before_quote'],
     ]);
   });
 

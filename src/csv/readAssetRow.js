@@ -5,6 +5,7 @@ import { kindOfWord } from './vocabulary.js';
 
 // ="007" is how some programs keep a cell as text. After a space, the parser leaves quotation marks on.
 const STILL_QUOTED = /^(?:=|\s+)"((?:[^"]|"")*)"\s*$/;
+const CUT_QUOTE = /^\s+"[^"]*$/;
 const NO_VALUE = /^(?:[-–—?]+|#?n\/a|null|none|unknown)$/i;
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
 const SCIENTIFIC = /^\d(?:[.,]|(?=e))(\d*)e\+?(\d+)$/i;
@@ -68,6 +69,14 @@ function columnReader(read) {
   };
 }
 
+// A separator inside a text shifts the cells after it into the wrong columns.
+function causeOfShift(cells, width) {
+  if (cells.some(cell => cell[0] === ' ' && CUT_QUOTE.test(cell))) {
+    return 'csv_space_before_quote';
+  }
+  return cells.slice(width).some(cell => cell.trim()) && 'csv_extra_cells';
+}
+
 // Gives a function from a row's cells to {fields, zeroRestored, causes}. A row with causes cannot be imported.
 export function assetRowReader({ headings, columns }) {
   const readers = Object.entries(READERS).map(([field, read]) => ({
@@ -89,8 +98,9 @@ export function assetRowReader({ headings, columns }) {
         causes.push({ reason, heading: headings[index], value });
       }
     }
-    if (cells.slice(headings.length).some(cell => cell.trim())) {
-      return { fields, causes: [{ reason: 'csv_extra_cells' }] };
+    const shift = causeOfShift(cells, headings.length);
+    if (shift) {
+      return { fields, causes: [{ reason: shift }] };
     }
     fields.kind ??= suggestFromVin(fields.vin ?? '').kind;
     return { fields, zeroRestored, causes };

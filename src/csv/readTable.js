@@ -50,10 +50,15 @@ function columnsOf(headings) {
   if ('rawCode' in columns) {
     throw new AppError('csv_holds_tests');
   }
-  if (!('name' in columns)) {
+  if ('name' in columns) {
+    return columns;
+  }
+  // In a list that is not our export, "Asset ID" is what the fleet calls its units.
+  const { assetId, ...others } = columns;
+  if (assetId === undefined) {
     throw new AppError('csv_no_name_column');
   }
-  return columns;
+  return { ...others, name: assetId };
 }
 
 function rowsBelow(text, { delimiter, headingRow, headings }) {

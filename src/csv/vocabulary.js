@@ -15,9 +15,6 @@ const HEADINGS = {
   customerEmail: 'customer e-mail address, e-mail, e-mail address',
   notes: 'note, comments, comment, remarks',
   assetId: '',
-  verdict: '',
-  weakestPct: '',
-  lastTested: '',
   rawCode: '',
 };
 

@@ -68,27 +68,31 @@ function Round({ asset, navigation }) {
         onCodes={round.onCodes}
         onClose={() => navigation.goBack()}
       >
-        <View style={tw`gap-2`}>
-          <ErrorNotice error={round.error} onRetry={round.retry} />
-          {round.saveSameReadings ? (
-            <Button
-              icon={CopyPlus}
-              variant="onCamera"
-              label={t('round.sameReadings')}
-              onPress={round.saveSameReadings}
-            />
-          ) : null}
-          <View style={tw`flex-row flex-wrap gap-2`}>
-            {controls.map((control, index) => (
-              <Button
-                key={index}
-                variant="onCamera"
-                style={tw`min-w-[30%] grow`}
-                {...control}
-              />
-            ))}
-          </View>
-        </View>
+        {({ noCamera }) =>
+          !noCamera && (
+            <View style={tw`gap-2`}>
+              <ErrorNotice error={round.error} onRetry={round.retry} />
+              {round.saveSameReadings ? (
+                <Button
+                  icon={CopyPlus}
+                  variant="onCamera"
+                  label={t('round.sameReadings')}
+                  onPress={round.saveSameReadings}
+                />
+              ) : null}
+              <View style={tw`flex-row flex-wrap gap-2`}>
+                {controls.map((control, index) => (
+                  <Button
+                    key={index}
+                    variant="onCamera"
+                    style={tw`min-w-[30%] grow`}
+                    {...control}
+                  />
+                ))}
+              </View>
+            </View>
+          )
+        }
       </Scanner>
       {choosing && (
         <BatteryPicker

@@ -113,6 +113,7 @@ export default {
       'This file has over {{most, number}} rows. Split it, and import each part.',
     csv_extra_cells:
       'This row has more cells than there are headings. Put quotation marks around text that holds the separator.',
+    csv_space_before_quote: 'Remove the space before the quotation mark.',
     csv_lost_letter:
       'A letter was lost when the file was saved. Type it again.',
     csv_repeated_vin: 'Row {{row}} has the same VIN.',

@@ -114,6 +114,7 @@ export default {
       'Este archivo tiene más de {{most, number}} filas. Divídelo e importa cada parte.',
     csv_extra_cells:
       'Esta fila tiene más celdas que encabezados. Pon entre comillas el texto que contenga el separador.',
+    csv_space_before_quote: 'Quita el espacio que hay antes de las comillas.',
     csv_lost_letter:
       'Se perdió una letra al guardar el archivo. Escríbela de nuevo.',
     csv_repeated_vin: 'La fila {{row}} tiene el mismo VIN.',

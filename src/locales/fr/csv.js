@@ -118,6 +118,7 @@ export default {
       'Ce fichier dépasse {{most, number}} lignes. Scindez-le et importez chaque partie.',
     csv_extra_cells:
       'Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets le texte qui contient le séparateur.',
+    csv_space_before_quote: 'Retirez l’espace avant le guillemet.',
     csv_lost_letter:
       'Une lettre a été perdue à l’enregistrement du fichier. Saisissez-la à nouveau.',
     csv_repeated_vin: 'La ligne {{row}} a le même VIN.',

@@ -58,7 +58,7 @@ export default {
   },
   history: {
     testOne: 'Tester',
-    testBoth: 'Tester les deux',
+    testBoth: 'Tester les 2',
     testAll: 'Tout tester',
     resume: 'Reprendre',
     report: 'Rapport',

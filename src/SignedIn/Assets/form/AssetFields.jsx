@@ -75,7 +75,7 @@ export default function AssetFields({ form, asset }) {
           form={form}
           name="year"
           inputMode="numeric"
-          style={tw`grow basis-32`}
+          style={tw`grow basis-36`}
         />
       </View>
       <ScannedField

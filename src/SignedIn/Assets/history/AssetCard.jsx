@@ -30,7 +30,7 @@ function Details({ asset }) {
               asset.vin && index === 0 && tw`pr-7`,
             ]}
           >
-            <Text size="xs" color="muted" style={rows[1] && tw`min-w-24`}>
+            <Text size="xs" color="muted">
               {label}
             </Text>
             <Text selectable size="xs" weight="medium" style={tw`shrink`}>
