@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { assetStanding, workNeeded } from '../../rules/history.js';
 import { recordsChanged } from '../../src/Store/actions.js';
-import { selectAssetStandings, selectWorkList } from '../../src/Store/fleet.js';
+import {
+  selectAssetStandings,
+  selectWorkCounts,
+  selectWorkList,
+} from '../../src/Store/fleet.js';
 import { recordsReducer } from '../../src/Store/records/reducer.js';
 import {
   selectRecentTests,
@@ -78,6 +82,7 @@ test('after any changes, the indexes give what working it all out afresh gives',
         );
       }
       for (const [list, listed] of Object.entries(selectWorkList(state, NOW))) {
+        expect(selectWorkCounts(state, NOW)[list]).toBe(listed.length);
         expect(idsOf(listed)).toEqual(
           idsOf(
             assets.filter(

@@ -1,6 +1,8 @@
 import { assetMatcher } from '../../rules/search.js';
 import { deleteAsset, saveAsset } from '../../src/Store/assets.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import { buildFleet } from '../../test/records.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
 
 const TESTS = {
   coupe: {
@@ -91,4 +93,18 @@ test('a search follows an asset that is renamed or deleted', async () => {
 
   await own.dispatch(deleteAsset(id));
   expect([count('dinghy'), count('')]).toEqual([0, 1]);
+});
+
+test('rare and common matches alike come newest first, up to the limit', async () => {
+  const { phone: own, admin } = await createHeadlessTeam();
+  const fleet = buildFleet({ testCount: 1400 });
+  await uploadRecords(admin, fleet);
+  await own.sync();
+
+  for (const query of ['van 1', 'r']) {
+    const ids = fleet.assets.filter(assetMatcher(query)).map(({ id }) => id);
+    const expected = own.tests().filter(({ assetId }) => ids.includes(assetId));
+    expect(expected.length).toBeGreaterThan(20);
+    expect(own.tests({ query, limit: 20 })).toEqual(expected.slice(0, 20));
+  }
 });

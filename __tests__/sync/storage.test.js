@@ -60,6 +60,18 @@ describe('the cache', () => {
     expect(written).toEqual(['cache/tests/1', 'cache/index']);
   });
 
+  test('shows the pages that arrived before a pull broke off, and goes on from there', async () => {
+    let pages = 0;
+    phone.link = send =>
+      (pages += 1) === 4 ? Promise.reject(new Error('Cut off')) : send();
+    const { assets } = await pullFleet(3000);
+    expect(phone.tests()).toHaveLength(3000 - assets.length);
+
+    await phone.start();
+    await settle();
+    expect([phone.tests().length, pages]).toEqual([3000, 5]);
+  });
+
   test('gets a page again when it could not be written', async () => {
     phone.fault = failing('setMany', '/cache/');
     await pullFleet(3);

@@ -26,6 +26,16 @@ const assetsOf = entries => entries.map(({ asset }) => asset);
 // The default would remember every value of `nowMs`.
 const LAST_CALL = { argsMemoize: lruMemoize };
 
+export const selectWorkCounts = createSelector(
+  [
+    state => state.records.fleet.replace.length,
+    state => state.records.fleet.retest.length,
+    selectDueCount,
+  ],
+  (replace, retest, due) => ({ replace, retest, due }),
+  LAST_CALL,
+);
+
 // Replace and Retest list the weakest first, and Due the longest untested.
 export const selectWorkList = createSelector(
   [

@@ -1,11 +1,11 @@
 import { AppError } from '../../rules/appError.js';
 import { mayChangeTest } from '../../rules/roles.js';
-import { assetMatcher, batteryCodeMatcher } from '../../rules/search.js';
 import { isLive } from '../sync/rows.js';
 import { selectAllAssets, selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';
 import { lookUp } from './records/table.js';
 import { newestTests, testsOf } from './records/testIndex.js';
+import { searchTests } from './records/testSearch.js';
 import { selectPreferences } from './preferences.js';
 import { selectMember } from './session.js';
 import { checkedAsset, checkedTest, engineOf } from './writing.js';
@@ -30,14 +30,6 @@ export function selectTestsOfAsset(state, assetId) {
   return asset ? testsOf(selectIndex(state), asset) : NONE;
 }
 
-function testMatcher(query, assets) {
-  const assetIds = new Set(
-    assets.filter(assetMatcher(query)).map(({ id }) => id),
-  );
-  const matchesCode = batteryCodeMatcher(query);
-  return test => assetIds.has(test.assetId) || matchesCode?.(test.batteryCode);
-}
-
 const queryOf = (state, options) => options.query?.trim() ?? '';
 
 export const selectRecentTests = createListSelector(
@@ -50,12 +42,10 @@ export const selectRecentTests = createListSelector(
     (state, { limit }) => limit,
   ],
   (index, assets, query, sharedBy, limit) => {
-    const matches = query ? testMatcher(query, assets) : () => true;
-    return newestTests(
-      index,
-      sharedBy ? test => test.sharedBy === sharedBy && matches(test) : matches,
-      limit,
-    );
+    const passes = test => !sharedBy || test.sharedBy === sharedBy;
+    return query
+      ? searchTests(index, assets, { query, passes, limit })
+      : newestTests(index, passes, limit);
   },
 );
 

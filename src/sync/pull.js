@@ -61,24 +61,34 @@ async function storePage({ cache, outbox }, page) {
   await outbox.remove(outbox.all().filter(entry => isSettled(entry, cache)));
 }
 
-// Resolves to the last page. If that says `reset`, the sync has to start again.
-export async function pull(sync, onPage) {
-  const { replica, accepted } = sync;
+async function pullPages(sync, onPage) {
+  const { replica } = sync;
   let arriving = fetchPage(sync, replica.cache.cursor() ?? '');
-  let page;
-  while (arriving) {
-    page = await arriving;
+  for (let number = 1; ; number += 1) {
+    const page = await arriving;
     if (page.reset) {
       await replica.change(() => offerCacheAgain(replica, page.member));
-      break;
+      return page;
     }
-    // The next page travels while this one is stored. If it fails, that is met in its turn.
-    arriving = page.more ? fetchPage(sync, page.cursor) : null;
-    arriving?.catch(() => {});
-    await replica.change(() => storePage(replica, page));
+    if (page.more) {
+      // The next page travels while this one is stored. If it fails, that is met in its turn.
+      arriving = fetchPage(sync, page.cursor);
+      arriving.catch(() => {});
+    }
+    // Screens hear of pages 1, 2, 4, 8 and so on, since a full page reworks most of their indexes.
+    const quiet = page.more && !Number.isInteger(Math.log2(number));
+    await replica.change(() => storePage(replica, page), { quiet });
     await onPage(page);
+    if (!page.more) {
+      return page;
+    }
   }
+}
+
+// Resolves to the last page. If that says `reset`, the sync has to start again.
+export async function pull(sync, onPage) {
+  const lastPage = await pullPages(sync, onPage).finally(sync.replica.announce);
   // Whatever the server accepted and this pull did not show is sent again.
-  accepted.clear();
-  return page;
+  sync.accepted.clear();
+  return lastPage;
 }

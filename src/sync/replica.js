@@ -79,7 +79,8 @@ export async function openReplica(storage, onChange) {
   }
 
   // Every write goes through here, so that none decides on what another is about to change.
-  const change = work =>
+  // A quiet change is announced with the next one.
+  const change = (work, { quiet } = {}) =>
     inTurn(async () => {
       if (closed) {
         throw new AppError('signed_out');
@@ -87,7 +88,9 @@ export async function openReplica(storage, onChange) {
       try {
         return await work();
       } finally {
-        announce();
+        if (!quiet) {
+          announce();
+        }
       }
     });
 
@@ -97,5 +100,5 @@ export async function openReplica(storage, onChange) {
     return inTurn(() => {});
   }
 
-  return { outbox, cache, rowOf, snapshot, change, close };
+  return { outbox, cache, rowOf, snapshot, change, announce, close };
 }

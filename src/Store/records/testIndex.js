@@ -16,7 +16,7 @@ export const NO_TESTS = {
   byMonth: {},
 };
 
-function inSavedOrder(first, second) {
+export function inSavedOrder(first, second) {
   if (first.createdAt > second.createdAt) {
     return 1;
   }
