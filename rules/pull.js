@@ -18,8 +18,10 @@ function streamsOf(organization, windows) {
   ];
 }
 
+// Places count from a stream's start, so they say nothing of the time before a connection.
 function writeCursor(epoch, streams) {
-  return [epoch, ...streams.map(({ name, at }) => `${name}-${at}`)].join('.');
+  const places = streams.map(({ name, start, at }) => `${name}-${at - start}`);
+  return [epoch, ...places].join('.');
 }
 
 // The streams with the place that the cursor holds in each, or null if this database never gave it.
@@ -32,11 +34,9 @@ function resume(streams, cursor, epoch) {
   const places = new Map(matches.map(([, name, at]) => [name, Number(at)]));
   const resumed = streams.map(stream => ({
     ...stream,
-    at: places.get(stream.name) ?? stream.start,
+    at: stream.start + (places.get(stream.name) ?? 0),
   }));
-  return resumed.every(({ at, start, end }) => at >= start && at <= end)
-    ? resumed
-    : null;
+  return resumed.every(({ at, end }) => at <= end) ? resumed : null;
 }
 
 // An asset travels with each of its shared tests, since it may be older than the connection.

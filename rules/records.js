@@ -139,5 +139,11 @@ function checkerOf(ownFields) {
 
 // Each takes a whole record, with its id and times, and keeps only the fields that it knows.
 export const checkAsset = checkerOf(ASSET_FIELDS);
-export const checkTest = checkerOf(TEST_FIELDS);
 export const checkDelete = checkerOf({ deletedAt: readTime });
+const checkTestFields = checkerOf(TEST_FIELDS);
+
+export function checkTest(fields) {
+  return isEmpty(fields?.lat) === isEmpty(fields?.lng)
+    ? checkTestFields(fields)
+    : { ok: false, field: 'lat', reason: 'record_malformed' };
+}

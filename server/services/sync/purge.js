@@ -5,7 +5,8 @@ import { assets, tests } from '../../db/schema/records.js';
 const KEPT_SECONDS = 30 * DAY;
 const ROWS_AT_ONCE = 1000;
 
-// The last two tell whether a connected organization had the test, and so needs its tombstone.
+// The author may still edit a merged scan. The last two tell whether a connected organization
+// had the test, and so needs its tombstone.
 const BARE_TOMBSTONE = [
   'id',
   'orgId',

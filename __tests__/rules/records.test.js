@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+import { LIMITS } from '../../rules/limits.js';
+import { readingKey } from '../../rules/merge.js';
+import {
+  ASSET_FIELDS,
+  checkAsset,
+  checkTest,
+  TEST_FIELDS,
+} from '../../rules/records.js';
+import words from '../../src/locales/en/records.js';
+import { buildAsset, buildCode, buildTest } from '../../test/records.js';
+
+test.each([
+  ['name', '\ufeff  Van\u00a0\t7\n', 'Van 7'],
+  ['name', 'Cafe\u0301', 'Café'],
+  ['name', '🔋'.repeat(LIMITS.assetName), '🔋'.repeat(LIMITS.assetName)],
+  ['vin', ' 1hgcm826-33a004352', '1HGCM82633A004352'],
+  ['vin', '1HGCM82643A004352', '1HGCM82643A004352'],
+  ['make', '  ', null],
+  ['year', ' 2021 ', 2021],
+  ['year', '2021.0', 2021],
+  ['batteryCode', '0036000291452', '036000291452'],
+  ['notes', 'One\r\n\r\nTwo ', 'One\n\nTwo'],
+  ['customerEmail', ' Desk@Example.com', 'desk@example.com'],
+  ['batteryCount', '', 1],
+  ['batteryCount', '240', 240],
+])('an asset’s %s takes %j', (field, typed, value) => {
+  expect(ASSET_FIELDS[field](typed)).toEqual({ ok: true, value });
+});
+
+test.each([
+  ['name', 'asset_name_missing', undefined],
+  ['name', 'asset_name_missing', '\u200b\u0000'],
+  ['name', 'asset_name_too_long', 'x'.repeat(LIMITS.assetName + 1)],
+  ['kind', 'asset_kind_unknown', 'bicycle'],
+  ['make', 'make_too_long', 'x'.repeat(LIMITS.make + 1)],
+  ['model', 'model_too_long', 'x'.repeat(LIMITS.model + 1)],
+  ['year', 'year_invalid', '21'],
+  ['year', 'year_invalid', '2e3'],
+  ['notes', 'notes_too_long', 'x'.repeat(LIMITS.notes + 1)],
+  ['batteryCount', 'battery_count_invalid', 0],
+  ['batteryCount', 'battery_count_invalid', 241],
+  ['batteryCount', 'battery_count_invalid', '1.5'],
+  ['updatedAt', 'record_time_invalid', '2026-03-02T08:00'],
+])('an asset’s %s is refused with %s', (field, reason, value) => {
+  expect(checkAsset(buildAsset({ [field]: value }))).toEqual({
+    ok: false,
+    field,
+    reason,
+  });
+  expect(words.errors).toHaveProperty(reason);
+});
+
+test('coordinates come as a pair', () => {
+  expect(checkTest(buildTest({ lat: 0, lng: 0 })).ok).toBe(true);
+  expect(checkTest(buildTest({ lng: 8.5 })).ok).toBe(false);
+});
+
+test('the key that the server’s stored hashes depend on keeps its form', () => {
+  expect(
+    readingKey(buildCode({ testedAt: '2026-05-04T09:12Z', crankV: null })),
+  ).toBe('T0042187|2026-05-04T09:12:00.000Z|12|agm|700|612|12.68||14.3');
+});
+
+test.each([
+  ['asset', checkAsset, buildAsset(), ASSET_FIELDS],
+  ['test', checkTest, buildTest(), TEST_FIELDS],
+])(
+  'an accepted %s can be stored, and passes again unchanged',
+  (_kind, check, valid, fields) => {
+    const awkward = fc.constantFrom(
+      ...'e\u0301 \r\n\u0000\u200b\u0085\ufeff',
+      '\ud83d',
+      '\udd0b',
+    );
+    const anyValue = fc.oneof(fc.jsonValue(), fc.string({ unit: awkward }));
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...Object.keys(fields)),
+        anyValue,
+        (field, value) => {
+          const { ok, record } = check({ ...valid, [field]: value });
+          fc.pre(ok);
+          const text = Object.values(record).join();
+
+          expect(check(record)).toEqual({ ok, record });
+          expect(text.isWellFormed() && !text.includes('\u0000')).toBe(true);
+        },
+      ),
+      { seed: 1, numRuns: 1000 },
+    );
+  },
+);
