@@ -10,6 +10,10 @@ import { sessionSlice } from './sessionSlice.js';
 import { endSession } from './sessionSteps.js';
 import { syncStatusSlice } from './syncStatus.js';
 
+// The development checks would walk every test on every action. The rest of the state is small,
+// so a slow check means only a busy machine.
+const DEVELOPMENT_CHECKS = { ignoredPaths: ['records'], warnAfter: 1000 };
+
 export function createAppStore({ device, server, clock = systemClock }) {
   const services = {
     device,
@@ -31,13 +35,12 @@ export function createAppStore({ device, server, clock = systemClock }) {
       syncStatus: syncStatusSlice.reducer,
       records: recordsReducer,
     },
-    // The development checks would walk every test on every action.
     middleware: defaults =>
       defaults({
         thunk: { extraArgument: services },
-        immutableCheck: { ignoredPaths: ['records'] },
+        immutableCheck: DEVELOPMENT_CHECKS,
         serializableCheck: {
-          ignoredPaths: ['records'],
+          ...DEVELOPMENT_CHECKS,
           ignoredActions: [recordsChanged.type],
         },
       }),
