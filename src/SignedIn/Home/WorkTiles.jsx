@@ -7,7 +7,7 @@ import { VERDICT_ICONS } from '../../components/icons.js';
 import StatTile from '../../components/StatTile.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { selectWorkList } from '../../Store/fleet.js';
+import { selectWorkCounts } from '../../Store/fleet.js';
 
 const TILES = [
   { list: 'replace', tone: 'bad', icon: VERDICT_ICONS.replace },
@@ -20,7 +20,7 @@ export default function WorkTiles({ now }) {
   const { tw } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
-  const work = useSelector(state => selectWorkList(state, now));
+  const counts = useSelector(state => selectWorkCounts(state, now));
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       {TILES.map(({ list, tone, icon }) => (
@@ -28,7 +28,7 @@ export default function WorkTiles({ now }) {
           key={list}
           tone={tone}
           icon={icon}
-          figure={format.integer(work[list].length)}
+          figure={format.integer(counts[list])}
           label={t(`tiles.${list}`)}
           onPress={() => navigation.navigate('WorkList', { list })}
         />
