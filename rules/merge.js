@@ -17,10 +17,11 @@ const KEY_FIELDS = [
 ];
 
 // Equal for two scans of one test, however the code was spelled.
-export function readingKey(rawCode) {
-  const { reading } = readTesterCode(rawCode);
-  return KEY_FIELDS.map(field => reading[field]).join('|');
-}
+export const readingKey = reading =>
+  KEY_FIELDS.map(field => reading[field]).join('|');
+
+export const keyOfTest = ({ rawCode }) =>
+  readingKey(readTesterCode(rawCode).reading);
 
 function wouldLoseSomething(first, second) {
   const onOtherBattery =

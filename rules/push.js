@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { mergeAdditions, readingKey } from './merge.js';
+import { keyOfTest, mergeAdditions, readingKey } from './merge.js';
 import { checkAsset, checkDelete, checkTest } from './records.js';
 import { mayChangeTest } from './roles.js';
 
@@ -26,14 +26,14 @@ export function pushRefusal(body, member) {
 }
 
 const checkedWith = checkLive => given => {
-  const { record, reason } = (given?.deletedAt ? checkDelete : checkLive)(
-    given,
-  );
+  const { record, reason, reading } = (
+    given?.deletedAt ? checkDelete : checkLive
+  )(given);
   return {
     id: typeof given?.id === 'string' ? given.id : null,
     record,
     reason,
-    key: record?.rawCode && readingKey(record.rawCode),
+    key: reading && readingKey(reading),
   };
 };
 
@@ -115,7 +115,7 @@ export function planTests(offers, storedTests, member) {
     idsByKey.get(key)?.push(id) ?? idsByKey.set(key, [id]);
   storedTests
     .filter(test => test.orgId === member.orgId && !test.deletedAt)
-    .forEach(test => remember(readingKey(test.rawCode), test.id));
+    .forEach(test => remember(keyOfTest(test), test.id));
 
   function markMerged({ id, updatedAt, authorId }, mergedInto) {
     draft.put({ id, deletedAt: updatedAt, updatedAt, authorId, mergedInto });

@@ -79,11 +79,6 @@ function readAssetName(value) {
 const readKind = value =>
   ASSET_KINDS.includes(value) ? accepted(value) : refused('asset_kind_unknown');
 
-function readRawCode(value) {
-  const result = readTesterCode(value);
-  return result.ok ? accepted(result.rawCode) : refused('test_code_invalid');
-}
-
 const readNotes = textUpTo(LIMITS.notes, cleanParagraphs, 'notes_too_long');
 
 // Each takes a value as typed or stored, and gives {ok, value} or {ok: false, reason}.
@@ -106,7 +101,6 @@ export const ASSET_FIELDS = {
 };
 
 export const TEST_FIELDS = {
-  rawCode: readRawCode,
   createdAt: readTime,
   // A test is never refused over its asset.
   assetId: value => accepted(readId(value).value ?? null),
@@ -142,8 +136,20 @@ export const checkAsset = checkerOf(ASSET_FIELDS);
 export const checkDelete = checkerOf({ deletedAt: readTime });
 const checkTestFields = checkerOf(TEST_FIELDS);
 
+// Also gives the code's `reading`.
 export function checkTest(fields) {
-  return isEmpty(fields?.lat) === isEmpty(fields?.lng)
-    ? checkTestFields(fields)
-    : { ok: false, field: 'lat', reason: 'record_malformed' };
+  const { ok, rawCode, reading } = readTesterCode(fields?.rawCode);
+  const checked = checkTestFields(fields);
+  const { record } = checked;
+  if (!record) {
+    return checked;
+  }
+  if (!ok) {
+    return { ok, field: 'rawCode', reason: 'test_code_invalid' };
+  }
+  if ((record.lat === null) !== (record.lng === null)) {
+    return { ok: false, field: 'lat', reason: 'record_malformed' };
+  }
+  record.rawCode = rawCode;
+  return { ok, record, reading };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { LIMITS } from '../../rules/limits.js';
-import { readingKey } from '../../rules/merge.js';
+import { keyOfTest } from '../../rules/merge.js';
 import {
   ASSET_FIELDS,
   checkAsset,
@@ -8,7 +8,7 @@ import {
   TEST_FIELDS,
 } from '../../rules/records.js';
 import words from '../../src/locales/en/records.js';
-import { buildAsset, buildCode, buildTest } from '../../test/records.js';
+import { buildAsset, buildTest } from '../../test/records.js';
 
 test.each([
   ['name', '\ufeff  Van\u00a0\t7\n', 'Van 7'],
@@ -58,7 +58,9 @@ test('coordinates come as a pair', () => {
 
 test('the key that the server’s stored hashes depend on keeps its form', () => {
   expect(
-    readingKey(buildCode({ testedAt: '2026-05-04T09:12Z', crankV: null })),
+    keyOfTest(
+      buildTest({ reading: { testedAt: '2026-05-04T09:12Z', crankV: null } }),
+    ),
   ).toBe('T0042187|2026-05-04T09:12:00.000Z|12|agm|700|612|12.68||14.3');
 });
 

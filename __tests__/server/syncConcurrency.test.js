@@ -1,7 +1,7 @@
 import { apiClient, outcomeOf, times } from '../../test/apiClient.js';
 import { holdLock, holdTestWrites, until } from '../../test/databaseLocks.js';
 import { startRealServer } from '../../test/realServer.js';
-import { buildAsset, buildTest } from '../../test/records.js';
+import { buildAsset, buildTest, edited } from '../../test/records.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 import {
   idsOf,
@@ -93,14 +93,14 @@ test('a page comes from one snapshot, and what it missed comes next', async () =
   const pulling = pullPage(admin);
   await lock.untilWaiting(1);
 
-  await push(admin, { assets: [asset], tests: [late] });
+  await push(admin, { assets: [asset], tests: [late, edited(early)] });
   await lock.release();
 
   const page = await pulling;
   expect(page).toMatchObject({ assets: [], tests: [early] });
   expect(await pullPage(admin, page.cursor)).toMatchObject({
     assets: [asset],
-    tests: [late],
+    tests: [late, edited(early)],
   });
 });
 

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { readingKey } from '../../../rules/merge.js';
+import { keyOfTest } from '../../../rules/merge.js';
 import { checkPush, planAssets, planTests } from '../../../rules/push.js';
 import { asMember, takeVersions } from '../organizationLock.js';
 import { purgeTime } from './purge.js';
@@ -51,8 +51,7 @@ async function pushTests(writer, offers) {
   stored.sort((first, second) => first.firstVersion - second.firstVersion);
   const { results, writes } = planTests(offers, stored, member);
   for (const test of writes.filter(({ deletedAt }) => !deletedAt)) {
-    test.readingHash =
-      hashByCode.get(test.rawCode) ?? hashOf(readingKey(test.rawCode));
+    test.readingHash = hashByCode.get(test.rawCode) ?? hashOf(keyOfTest(test));
   }
   await write(writer, testRows, writes);
   return results;
