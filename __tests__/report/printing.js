@@ -1,5 +1,6 @@
 import { htmlToPdf, launchChromium } from '../../test/chromium.js';
 import { readPdf } from '../../test/pdf.js';
+import { withPhoneFonts } from './phoneFonts.js';
 
 // What office printers leave blank, in points.
 const UNPRINTABLE_EDGE = 18;
@@ -12,7 +13,7 @@ export function setUpPrinter() {
   });
   afterAll(() => browser.close());
   return async report => {
-    const bytes = await htmlToPdf(browser, report);
+    const bytes = await htmlToPdf(browser, withPhoneFonts(report));
     return { bytes, ...(await readPdf(bytes)) };
   };
 }
