@@ -32,8 +32,12 @@ const descriptions = new WeakMap();
 
 function describe(asset) {
   if (!descriptions.has(asset)) {
-    const parts = [asset.name, asset.make, asset.model].filter(Boolean);
-    descriptions.set(asset, parts.map(compact).join(' '));
+    const model = [asset.make, asset.model, asset.year].join(' ');
+    descriptions.set(asset, {
+      name: compact(asset.name),
+      model: compact(model),
+      modelNumbers: model.match(/\d+/g) ?? [],
+    });
   }
   return descriptions.get(asset);
 }
@@ -52,12 +56,16 @@ export function assetMatcher(query) {
   const words = wordsOf(query);
   const vinPart = words.join('').toUpperCase();
   const matchesCode = batteryCodeMatcher(query);
+  // A number must be whole in the model, or "truck 6" would find every T680.
+  const places = words.map(word =>
+    /\D/.test(word) ? 'model' : 'modelNumbers',
+  );
   return asset => {
-    const description = describe(asset);
+    const described = describe(asset);
+    const hasWord = (word, index) =>
+      described.name.includes(word) || described[places[index]].includes(word);
     return Boolean(
-      words.every(
-        word => description.includes(word) || Number(word) === asset.year,
-      ) ||
+      words.every(hasWord) ||
       (vinPart.length >= SHORTEST_CODE_PART && asset.vin?.includes(vinPart)) ||
       matchesCode?.(asset.batteryCode),
     );

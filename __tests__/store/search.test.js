@@ -108,3 +108,20 @@ test('rare and common matches alike come newest first, up to the limit', async (
     expect(own.tests({ query, limit: 20 })).toEqual(expected.slice(0, 20));
   }
 });
+
+test('a number finds part of a name, but only the whole of a model number', () => {
+  const truck = {
+    name: 'Truck 31',
+    make: 'Kenworth',
+    model: 'T680',
+    year: 2021,
+  };
+  const queries = ['truck 3', 'truck 6', 'truck 2', 't 680', 't68', '2021'];
+
+  expect(queries.filter(query => assetMatcher(query)(truck))).toEqual([
+    'truck 3',
+    't 680',
+    't68',
+    '2021',
+  ]);
+});

@@ -1,3 +1,4 @@
+import { ASSET_FIELDS, TEST_FIELDS } from '../../rules/records.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 
@@ -9,37 +10,10 @@ export const byKind = valueFor => ({
   tests: valueFor('tests'),
 });
 
+const COMMON_FIELDS = ['id', 'updatedAt', 'deletedAt'];
 const RECORD_FIELDS = {
-  assets: [
-    'id',
-    'updatedAt',
-    'deletedAt',
-    'name',
-    'kind',
-    'vin',
-    'make',
-    'model',
-    'year',
-    'batteryCode',
-    'notes',
-    'customerEmail',
-    'batteryCount',
-  ],
-  tests: [
-    'id',
-    'updatedAt',
-    'deletedAt',
-    'rawCode',
-    'createdAt',
-    'authorId',
-    'assetId',
-    'position',
-    'newBattery',
-    'batteryCode',
-    'notes',
-    'lat',
-    'lng',
-  ],
+  assets: [...COMMON_FIELDS, ...Object.keys(ASSET_FIELDS)],
+  tests: [...COMMON_FIELDS, 'authorId', ...Object.keys(TEST_FIELDS)],
 };
 
 // A row is a record as screens show it. The cache stores rows, because decoding
