@@ -65,7 +65,7 @@ export async function inTransaction(db, work, config) {
   }
 }
 
-// For the queries of every poll: building one costs Drizzle more than running it costs PostgreSQL.
+// For the queries of every sync: building one costs Drizzle more than running it costs PostgreSQL.
 // Gives a function of a database or transaction, and the values of the query's placeholders.
 export function prepared(name, build) {
   const statementOn = onceFor(db => build(db).prepare(name));

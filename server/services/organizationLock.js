@@ -1,26 +1,42 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { isAdmin } from '../../rules/roles.js';
-import { inTransaction } from '../db/connect.js';
+import { inTransaction, prepared } from '../db/connect.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { adminOnly, memberRemoved, signedOut } from '../refusal.js';
 
-// Every writer holds its organization's row until it commits, so versions become visible in order.
-// Locking in id order keeps two writers from waiting on each other. Do no other I/O under the lock.
-export const lockOrganizations = (tx, ids) =>
-  tx
+const lockRows = prepared('lock organizations', db =>
+  db
     .select()
     .from(organizations)
-    .where(inArray(organizations.id, ids))
+    .where(sql`${organizations.id} = any(${sql.placeholder('ids')})`)
     .orderBy(organizations.id)
-    .for('no key update');
+    .for('no key update'),
+);
+
+const raiseVersion = prepared('raise version', db =>
+  db
+    .update(organizations)
+    .set({
+      version: sql`${organizations.version} + ${sql.placeholder('count')}`,
+    })
+    .where(eq(organizations.id, sql.placeholder('orgId')))
+    .returning({ version: organizations.version }),
+);
+
+const memberById = prepared('member by id', db =>
+  db
+    .select()
+    .from(members)
+    .where(eq(members.id, sql.placeholder('id'))),
+);
+
+// Every writer holds its organization's row until it commits, so versions become visible in order.
+// Locking in id order keeps two writers from waiting on each other. Do no other I/O under the lock.
+export const lockOrganizations = (tx, ids) => lockRows(tx, { ids });
 
 // Returns the first of `count` new versions in a row.
 export async function takeVersions(tx, orgId, count) {
-  const [{ version }] = await tx
-    .update(organizations)
-    .set({ version: sql`${organizations.version} + ${count}` })
-    .where(eq(organizations.id, orgId))
-    .returning({ version: organizations.version });
+  const [{ version }] = await raiseVersion(tx, { orgId, count });
   return version - count + 1;
 }
 
@@ -29,7 +45,7 @@ export async function takeVersions(tx, orgId, count) {
 export const asMember = (db, { id, orgId }, work, alsoLock = []) =>
   inTransaction(db, async tx => {
     const locked = await lockOrganizations(tx, [orgId, ...alsoLock]);
-    const [member] = await tx.select().from(members).where(eq(members.id, id));
+    const [member] = await memberById(tx, { id });
     if (member?.status !== 'active') {
       throw member?.userId ? memberRemoved() : signedOut();
     }
