@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import App from '../App.jsx';
 import { beginSession, startApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
@@ -19,6 +20,8 @@ async function signIn(token) {
 
 const part = id => document.getElementById(id);
 
+// On by default on phones. It takes hidden tabs out of the page.
+enableScreens();
 keepAppInFrame(part('phone'), [part('system'), part('workbench')]);
 createRoot(part('phone')).render(
   <App device={browserDevice} server={server} store={store} />,

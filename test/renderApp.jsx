@@ -1,4 +1,11 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App.jsx';
@@ -15,6 +22,14 @@ const METRICS = {
 };
 
 const runningStores = [];
+
+// The default of one second is too short for a whole screen on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
+
+// These run end to end on real timers: lists, tabs and the sync engine update outside any act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 afterEach(() =>
   Promise.all(runningStores.splice(0).map(store => store.dispatch(stopApp()))),
@@ -65,6 +80,16 @@ export async function renderApp({
     me,
     user: userEvent.setup(),
     store: await launch(me && signIn),
+
+    press: async (name, role = 'button') =>
+      app.user.press(await screen.findByRole(role, { name })),
+    // The last match is the one on top: a dialog's button, and not the row that opened it.
+    pressText: async text =>
+      app.user.press((await screen.findAllByText(text)).at(-1)),
+    async type(label, text) {
+      const field = await screen.findByLabelText(label);
+      await act(async () => fireEvent.changeText(field, text));
+    },
 
     sync: () => act(() => app.store.dispatch(syncNow())),
     setOnline: online => act(async () => device.world.setOnline(online)),

@@ -1,18 +1,12 @@
 import { LIMITS } from '../rules/limits.js';
-import { bodyOf } from './apiClient.js';
+import { push } from './syncCalls.js';
 
 // Pushes any number of records as a member from accountHelpers, and throws if one is refused.
 export async function uploadRecords(user, { assets = [], tests = [] }) {
   for (const [kind, records] of Object.entries({ assets, tests })) {
     for (let start = 0; start < records.length; start += LIMITS.pushBatch) {
-      const answer = await bodyOf(
-        user.post('/sync', {
-          memberId: user.member.id,
-          assets: [],
-          tests: [],
-          [kind]: records.slice(start, start + LIMITS.pushBatch),
-        }),
-      );
+      const batch = records.slice(start, start + LIMITS.pushBatch);
+      const answer = await push(user, { [kind]: batch });
       const refused = answer[kind].find(({ status }) => status === 'refused');
       if (refused) {
         throw new Error(`The API refused a record: ${JSON.stringify(refused)}`);

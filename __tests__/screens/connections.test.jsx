@@ -4,7 +4,6 @@ import { buildAsset, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInServer } from '../../test/standInServer/index.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
-import { press } from './pressText.js';
 
 let server;
 let garage;
@@ -17,7 +16,7 @@ beforeEach(async () => {
 
 async function openConnections(signedInAs = garage) {
   const app = await renderApp({ server, signedInAs });
-  await press(app, 'Connections');
+  await app.pressText('Connections');
   return app;
 }
 
@@ -39,10 +38,10 @@ test('a request names what is wrong, keeps its code offline, and can be withdraw
   const field = () => screen.getByLabelText('Their connection code');
   async function send(code) {
     await app.user.paste(field(), code);
-    await press(app, 'Send request');
+    await app.pressText('Send request');
   }
 
-  await press(app, 'New connection');
+  await app.pressText('New connection');
   expect(screen.getByText('Never shared')).toBeOnTheScreen();
   await send('ABCD2345');
   expect(screen.getByText(/like an invite code/)).toBeOnTheScreen();
@@ -54,12 +53,12 @@ test('a request names what is wrong, keeps its code offline, and can be withdraw
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   await app.user.press(screen.getByLabelText('Close'));
   await app.setOnline(true);
-  await press(app, 'New connection');
-  await press(app, 'Send request');
+  await app.pressText('New connection');
+  await app.pressText('Send request');
   expect(await seenByHaulier()).toMatchObject([{ status: 'pending' }]);
 
-  await press(app, 'Withdraw request');
-  await press(app, 'Withdraw');
+  await app.pressText('Withdraw request');
+  await app.pressText('Withdraw');
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
   expect(await seenByHaulier()).toEqual([]);
 });
@@ -68,8 +67,8 @@ test('declining a request clears it and its badge', async () => {
   await server.requestConnection(haulier, garage);
   const app = await openConnections();
   expect(selectIncomingRequestCount(app.store.getState())).toBe(1);
-  await press(app, 'Decline');
-  await press(app, 'Decline');
+  await app.pressText('Decline');
+  await app.pressText('Decline');
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
   expect(selectIncomingRequestCount(app.store.getState())).toBe(0);
 });
@@ -77,12 +76,12 @@ test('declining a request clears it and its badge', async () => {
 test('accepting says what is shared, and says so if the request was withdrawn', async () => {
   const { id } = await server.requestConnection(haulier, garage);
   const app = await openConnections();
-  await press(app, 'Accept');
+  await app.pressText('Accept');
   expect(screen.getByText('Shared both ways, read-only')).toBeOnTheScreen();
   await haulier.post(`/connections/${id}/revoke`);
-  await press(app, 'Connect');
+  await app.pressText('Connect');
   expect(screen.getByText(/already answered or withdrawn/)).toBeOnTheScreen();
-  await press(app, 'Cancel');
+  await app.pressText('Cancel');
   expect(await screen.findByText('No connections yet')).toBeOnTheScreen();
 });
 
@@ -102,7 +101,7 @@ test('a technician can read and search shared tests, but change no connection', 
   expect(screen.getByText('Waiting for your admin’s answer')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Accept|New connection)$/)).toBeNull();
 
-  await press(app, 'Valley Haulage');
+  await app.pressText('Valley Haulage');
   expect(screen.queryByText('Revoke connection')).toBeNull();
   expect(screen.getByText('Van 3')).toBeOnTheScreen();
   await app.user.paste(screen.getByLabelText('Search'), 'truck');

@@ -6,14 +6,13 @@ import { buildCode } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';
 import { createStandInServer } from '../../test/standInServer/index.js';
-import { press } from './pressText.js';
 
 const NO_LOCATION = 'Voltmark can’t use your location';
 const OFFER = 'Sign in faster with a passkey';
 
 async function openSettings(options) {
   const app = await renderApp(options);
-  await press(app, 'Settings');
+  await app.pressText('Settings');
   return app;
 }
 
@@ -26,13 +25,13 @@ test('the theme changes at once, and survives a restart', async () => {
   expect(screen.getByText('Example van')).toHaveStyle({
     color: COLORS.light.ink,
   });
-  await press(app, 'Dark');
+  await app.pressText('Dark');
   expect(screen.getByText('Example van')).toHaveStyle({
     color: COLORS.dark.ink,
   });
 
   await app.restart();
-  await press(app, 'Settings');
+  await app.pressText('Settings');
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 });
 
@@ -41,7 +40,7 @@ test('a setting that cannot be stored says so and stays as it was', async () => 
   app.device.storage.setMany.mockRejectedValueOnce(
     new AppError('storage_failed'),
   );
-  await press(app, 'Dark');
+  await app.pressText('Dark');
   expect(
     screen.getByText(/could not use this phone’s storage/),
   ).toBeOnTheScreen();
@@ -58,7 +57,7 @@ test('location is asked for only when stamping is turned on, and a refusal is ex
   expect(permissions.request.mock.calls).toEqual([['location']]);
   expect(screen.getByText(NO_LOCATION)).toBeOnTheScreen();
 
-  await press(app, 'Open settings');
+  await app.pressText('Open settings');
   expect(permissions.openSettings).toHaveBeenCalled();
   await act(async () => world.setInForeground(false));
   world.permissions.location = 'granted';
@@ -72,22 +71,22 @@ test('location is asked for only when stamping is turned on, and a refusal is ex
 
 test('the test interval is checked, kept while offline, and saved for the team', async () => {
   const app = await openSettings();
-  await press(app, 'Test interval');
+  await app.pressText('Test interval');
   const field = () => screen.getByLabelText('Days between tests');
   fireEvent.changeText(field(), '0');
-  await press(app, 'Save');
+  await app.pressText('Save');
   expect(
     screen.getByText('Enter a whole number from 1 to 730.'),
   ).toBeOnTheScreen();
 
   await app.user.paste(field(), '45');
   await app.setOnline(false);
-  await press(app, 'Save');
+  await app.pressText('Save');
   expect(screen.getByText(/offline. Check the connection/)).toBeOnTheScreen();
   expect(field()).toHaveDisplayValue('45');
 
   await app.setOnline(true);
-  await press(app, 'Save');
+  await app.pressText('Save');
   expect(await screen.findByText('Every 45 days')).toBeOnTheScreen();
   expect((await app.me.get('/me')).body.organization.testIntervalDays).toBe(45);
 });
@@ -98,7 +97,7 @@ test('a technician sees the interval but cannot change it, and has no Team', asy
     server,
     signedInAs: server.addTechnician(await server.createAdmin()),
   });
-  await press(app, 'Every 90 days · set by an admin');
+  await app.pressText('Every 90 days · set by an admin');
   expect(screen.queryByLabelText('Days between tests')).toBeNull();
   expect(screen.queryByText('Team')).toBeNull();
 });
@@ -113,7 +112,7 @@ test('signing out warns with the count that is not backed up', async () => {
     );
   }
 
-  await press(app, 'Sign out');
+  await app.pressText('Sign out');
   const dialog = within(screen.getByLabelText('Sign out?'));
   expect(dialog.getByText('2 changes are not backed up')).toBeOnTheScreen();
   await app.user.press(dialog.getByText('Sign out'));
@@ -125,11 +124,11 @@ test('a dialog that promised to keep the organization never erases it', async ()
   const app = await openSettings();
   const other = await app.server.addTechnician(app.me);
   await app.me.patch(`/org/members/${other.member.id}`, { role: 'admin' });
-  await press(app, 'Delete account');
+  await app.pressText('Delete account');
   await screen.findByText('Your tests stay');
 
   await other.delete('/me');
-  await press(app, 'Delete');
+  await app.pressText('Delete');
 
   expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
   expect(

@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp.jsx';
-import { press } from './pressText.js';
 
 async function openTeam(prepare) {
   const app = await renderApp();
   await prepare?.(app);
-  await press(app, 'Settings');
-  await press(app, 'Team');
+  await app.pressText('Settings');
+  await app.pressText('Team');
   return app;
 }
 
@@ -15,38 +14,38 @@ const openInvites = async app =>
 
 test('an invite can be copied, shared and cancelled', async () => {
   const app = await openTeam();
-  await press(app, 'Invite a technician');
+  await app.pressText('Invite a technician');
   const [{ code }] = await openInvites(app);
 
   await app.user.press(screen.getAllByLabelText('Copy invite code').at(-1));
   expect(app.device.clipboard.copy).toHaveBeenCalledWith(code);
-  await press(app, 'Share invite');
+  await app.pressText('Share invite');
   expect(app.device.sharing.shareText).toHaveBeenCalledWith(
     expect.stringMatching(`Join Dockside Garage .* ${code}`),
   );
 
-  await press(app, 'Cancel invite');
+  await app.pressText('Cancel invite');
   expect(await screen.findByText('It’s just you so far')).toBeOnTheScreen();
   expect(await openInvites(app)).toEqual([]);
 });
 
 test('the only admin can step down once a newcomer is an admin, and Team then closes', async () => {
   const app = await openTeam();
-  await press(app, 'You');
+  await app.pressText('You');
   expect(screen.getByText('You’re the only admin')).toBeOnTheScreen();
   await app.user.press(screen.getByLabelText('Close'));
 
   const newcomer = await app.server.addTechnician(app.me);
   await app.sync();
-  await press(app, newcomer.email);
-  await press(app, 'Make admin');
-  await press(app, 'Change role');
-  await press(app, 'You');
-  await press(app, 'Step down');
+  await app.pressText(newcomer.email);
+  await app.pressText('Make admin');
+  await app.pressText('Change role');
+  await app.pressText('You');
+  await app.pressText('Step down');
   expect(
     screen.getByText('Any open invites will be cancelled.'),
   ).toBeOnTheScreen();
-  await press(app, 'Step down');
+  await app.pressText('Step down');
 
   expect(await screen.findByText('Report header')).toBeOnTheScreen();
   expect(screen.queryByText('Team')).toBeNull();
@@ -62,12 +61,12 @@ test('offline, Team says so, and loads when the network is back', async () => {
 
 test('a removal that fails is shown, and can be tried again', async () => {
   const app = await openTeam(({ server, me }) => server.addTechnician(me));
-  await press(app, 'Technician');
-  await press(app, 'Remove from team');
+  await app.pressText('Technician');
+  await app.pressText('Remove from team');
   app.server.fail(500, { times: 1, only: 'DELETE' });
-  await press(app, 'Remove');
+  await app.pressText('Remove');
   expect(screen.getByText(/The server had a problem/)).toBeOnTheScreen();
 
-  await press(app, 'Remove');
+  await app.pressText('Remove');
   expect(await screen.findByText('1 member')).toBeOnTheScreen();
 });

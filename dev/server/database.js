@@ -10,8 +10,8 @@ const SET_THE_ADDRESS =
   'DATABASE_URL in .env, like postgres://user:password@localhost/voltmark_dev';
 
 function databaseProblem(error, url) {
-  const { hostname, port } = new URL(url);
-  const postgres = `PostgreSQL at ${hostname}:${port || 5432}`;
+  const { host, port } = new pg.Client(url);
+  const postgres = `PostgreSQL at ${host}:${port}`;
   // The driver itself raises the SASL error when the server asks for a password and the address has none.
   return error instanceof pg.DatabaseError || error.message.startsWith('SASL')
     ? new SetupProblem(
