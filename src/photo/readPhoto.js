@@ -1,30 +1,24 @@
-import jpeg from 'jpeg-js';
-import jsQR from 'jsqr';
-import UPNG from 'upng-js';
-import { AppError } from '../../rules/appError.js';
+import { openImage } from './openImage.js';
+import { giveWay, readPicture } from './readPicture.js';
 
-function openImage(bytes) {
-  try {
-    if (bytes[0] === 0xff) {
-      return jpeg.decode(bytes, { useTArray: true });
-    }
-    const png = UPNG.decode(bytes);
-    return { ...png, data: UPNG.toRGBA8(png)[0] };
-  } catch {
-    throw new AppError('photo_damaged');
-  }
-}
+const PROGRESS_AT_START = 0.1;
+const PROGRESS_WHEN_OPEN = 0.5;
 
+// The first QR text in a JPEG or PNG that `accept` likes, or null.
+// Rejects with an AppError for a file that it cannot open, or when `signal` is aborted.
 export async function readPhoto(bytes, accept, { onProgress, signal } = {}) {
-  const { data, width, height } = openImage(bytes);
-  onProgress?.(0.5);
-  await new Promise(resolve => setTimeout(resolve, 0));
-  if (signal?.aborted) {
-    throw new AppError('cancelled');
-  }
-  const text = jsQR(new Uint8ClampedArray(data), width, height, {
-    inversionAttempts: 'attemptBoth',
-  })?.data;
+  onProgress?.(PROGRESS_AT_START);
+  await giveWay(signal);
+  const picture = openImage(bytes);
+  onProgress?.(PROGRESS_WHEN_OPEN);
+  await giveWay(signal);
+  const text = await readPicture(picture, accept, {
+    onProgress: share =>
+      onProgress?.(PROGRESS_WHEN_OPEN + (1 - PROGRESS_WHEN_OPEN) * share),
+    signal,
+  });
+  // A tap on Cancel during the last step is heard only now.
+  await giveWay(signal);
   onProgress?.(1);
-  return text && accept(text) ? text : null;
+  return text;
 }
