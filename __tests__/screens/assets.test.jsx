@@ -23,15 +23,11 @@ const testOf = (asset, daysAgo, { position, newBattery, ...reading } = {}) =>
 
 const textsLike = pattern =>
   screen.queryAllByText(pattern).map(({ props }) => props.children);
-const type = (label, text) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function open(records, tab = 'Assets') {
   const app = await renderApp(records);
-  app.tap = async (name, role = 'button') =>
-    app.user.press(await screen.findByRole(role, { name }));
   app.assets = () => selectAssets(app.store.getState());
-  await app.user.press(screen.getByText(tab));
+  await app.pressText(tab);
   return app;
 }
 
@@ -61,11 +57,11 @@ describe('the list', () => {
       /Replace.*60% health/,
     );
 
-    await app.tap('Heavy duty', 'radio');
+    await app.press('Heavy duty', 'radio');
     expect(textsLike(/^Unit/)).toEqual(['Unit 2']);
-    type('Search', 'CAFE');
+    await app.type('Search', 'CAFE');
     expect(await screen.findByText('No asset matches')).toBeOnTheScreen();
-    await app.tap('All', 'radio');
+    await app.press('All', 'radio');
     expect(textsLike(/^Unit/)).toEqual(['Unit 10 Café']);
   });
 
@@ -73,9 +69,9 @@ describe('the list', () => {
     const car = buildAsset({ name: 'Hatchback' });
     const app = await open({ assets: [car], tests: [testOf(car, 1)] });
     expect(screen.queryByLabelText('Search')).toBeNull();
-    await app.tap(/Hatchback/);
+    await app.press(/Hatchback/);
     expect(textsLike(/Battery 1|round|batteries/i)).toEqual([]);
-    await app.tap('Test battery');
+    await app.press('Test battery');
     expect(
       await screen.findByRole('heading', { name: 'New test' }),
     ).toBeOnTheScreen();
@@ -97,11 +93,11 @@ describe('the list', () => {
       { assets: [truck, stale, unseen, fresh], tests },
       'Home',
     );
-    await app.tap('Replace: 1');
+    await app.press('Replace: 1');
     expect(screen.getByText('Batteries 1, 3')).toBeOnTheScreen();
-    await app.tap('Retest 1', 'radio');
+    await app.press('Retest 1', 'radio');
     expect(screen.getByText('Battery 2')).toBeOnTheScreen();
-    await app.tap('Due 3', 'radio');
+    await app.press('Due 3', 'radio');
     expect(textsLike(/^Unit/).sort()).toEqual(['Unit 0', 'Unit 1', 'Unit 2']);
     expect(screen.getByText('1 of 4 never tested')).toBeOnTheScreen();
     expect(screen.getByText('Never tested')).toBeOnTheScreen();
@@ -111,16 +107,16 @@ describe('the list', () => {
 describe('the form', () => {
   test('a scanned VIN, pickers and typed text make an asset', async () => {
     const app = await open();
-    await app.tap('Add asset');
-    type('Name', ' Truck  14 ');
-    await app.tap('Scan VIN');
+    await app.press('Add asset');
+    await app.type('Name', ' Truck  14 ');
+    await app.press('Scan VIN');
     await app.showCode(`I${VIN}`, { symbology: 'code-39' });
-    await app.tap('Scan battery code');
+    await app.press('Scan battery code');
     await app.showCode('0036000291452', { symbology: 'ean-13' });
-    await app.tap('Choose model');
-    await app.tap('579');
-    await app.tap('One battery more');
-    await app.tap('Save');
+    await app.press('Choose model');
+    await app.press('579');
+    await app.press('One battery more');
+    await app.press('Save');
 
     expect(await screen.findByText('Test both')).toBeOnTheScreen();
     expect(app.assets()).toMatchObject([
@@ -139,34 +135,34 @@ describe('the form', () => {
 
   test('errors show beside their fields, a VIN’s check digit only warns, and a failed save loses nothing', async () => {
     const app = await open();
-    await app.tap('Add asset');
-    type('Battery code', '12345');
-    await app.tap('Save');
+    await app.press('Add asset');
+    await app.type('Battery code', '12345');
+    await app.press('Save');
     expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
     expect(screen.getByText(/has 12 or 13 digits/)).toBeOnTheScreen();
 
-    type('Name', 'Van');
-    type('Battery code', '');
-    type('VIN', VIN.replace('X3', 'X4'));
+    await app.type('Name', 'Van');
+    await app.type('Battery code', '');
+    await app.type('VIN', VIN.replace('X3', 'X4'));
     expect(
       await screen.findByText(/check digit doesn’t match/),
     ).toBeOnTheScreen();
     app.device.storage.setMany.mockRejectedValueOnce(
       new AppError('storage_failed'),
     );
-    await app.tap('Save');
+    await app.press('Save');
     expect(app.assets()).toEqual([]);
-    await app.tap('Save');
+    await app.press('Save');
     expect(app.assets()).toMatchObject([{ name: 'Van' }]);
   });
 
   async function editWhileTeammate(change) {
     const van = buildAsset({ name: 'Van', year: 2019 });
     const app = await open({ assets: [van] });
-    await app.tap(/Van/);
-    await app.tap('Edit asset');
-    type('Name', 'Blue van');
-    type('Year', '');
+    await app.press(/Van/);
+    await app.press('Edit asset');
+    await app.type('Name', 'Blue van');
+    await app.type('Year', '');
     await uploadRecords(app.me, { assets: [change(van)] });
     await app.sync();
     return app;
@@ -174,7 +170,7 @@ describe('the form', () => {
 
   test('an edit keeps a teammate’s change to another field', async () => {
     const app = await editWhileTeammate(van => edited(van, { make: 'Ford' }));
-    await app.tap('Save');
+    await app.press('Save');
     expect(app.assets()).toMatchObject([{ name: 'Blue van', make: 'Ford' }]);
     expect(app.assets()[0].year ?? null).toBeNull();
   });
@@ -182,7 +178,7 @@ describe('the form', () => {
   test('an edit of an asset that a teammate deleted is saved as a new one', async () => {
     const app = await editWhileTeammate(deleted);
     expect(screen.getByText('This asset has been deleted')).toBeOnTheScreen();
-    await app.tap('Save');
+    await app.press('Save');
     await app.sync();
     expect(app.assets()).toMatchObject([{ name: 'Blue van' }]);
   });
@@ -210,7 +206,7 @@ describe('history', () => {
         testOf(truck, 0, { position: 2, measuredCca: 970 }),
       ],
     });
-    await app.tap(/Truck/);
+    await app.press(/Truck/);
     expect(
       screen.getByText(/^Battery 1 may reach 70% around/),
     ).toBeOnTheScreen();
@@ -219,7 +215,7 @@ describe('history', () => {
       50,
       130,
     );
-    await app.user.press(screen.getByText('61%'));
+    await app.pressText('61%');
     expect(await screen.findByText(/gives 610 of its rated/)).toBeOnTheScreen();
   });
 
@@ -229,11 +225,11 @@ describe('history', () => {
       testOf(ups, 1, { position: index + 1, measuredCca }),
     );
     const app = await open({ assets: [ups], tests });
-    await app.tap(/String/);
+    await app.press(/String/);
     expect(screen.getByText('Battery 3 is the weakest')).toBeOnTheScreen();
     tapChart(/of 8 batteries. The weakest is battery 3, at 64%/, 50, 80);
     expect(screen.getByText('90%')).toBeOnTheScreen();
-    await app.tap('Next battery');
+    await app.press('Next battery');
     expect(screen.getByText('91%')).toBeOnTheScreen();
   });
 });
@@ -245,34 +241,34 @@ describe('import', () => {
       bytes: new Uint8Array(Buffer.from(text)),
     };
     app.device.files.pickCsv.mockResolvedValueOnce(file);
-    await app.tap(/^Choose (CSV|another) file/);
+    await app.press(/^Choose (CSV|another) file/);
   }
 
   test('the preview names each problem, and the good rows import', async () => {
     const app = await open();
-    await app.tap('Import assets');
+    await app.press('Import assets');
     await choose(app, 'Name,Year,Depot\nVan,2020,North\nBoat,soon,South');
     expect(screen.getByText('Row 3')).toBeOnTheScreen();
     expect(screen.getByText(/Year “soon” Enter a year from/)).toBeOnTheScreen();
     expect(screen.getByText('Depot')).toBeOnTheScreen();
     expect(app.assets()).toEqual([]);
-    await app.tap('Import 1 asset');
+    await app.press('Import 1 asset');
     expect(app.assets()).toMatchObject([{ name: 'Van', year: 2020 }]);
   });
 
   test('an import that failed part-way adds only the rest when repeated', async () => {
     const app = await open();
     await app.setOnline(false);
-    await app.tap('Import assets');
+    await app.press('Import assets');
     const names = Array.from({ length: 510 }, (_, index) => `Van ${index}`);
     await choose(app, ['name', ...names].join('\n'));
     const { setMany } = app.device.storage;
     setMany
       .mockImplementationOnce(setMany.getMockImplementation())
       .mockRejectedValueOnce(new AppError('storage_failed'));
-    await app.tap('Import 510 assets');
+    await app.press('Import 510 assets');
     expect(app.assets()).toHaveLength(500);
-    await app.tap('Import 510 assets');
+    await app.press('Import 510 assets');
     expect(app.assets().map(({ name }) => name)).toEqual(names);
   });
 });

@@ -5,7 +5,6 @@ import { deleteTest, selectOwnTests } from '../../src/Store/tests.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 
-const AFTER_RESULT = { timeout: 10_000 };
 const testedAt = new Date().toISOString();
 const codeOf = measuredCca => buildCode({ testedAt, measuredCca });
 
@@ -13,23 +12,21 @@ async function startRound({ batteryCount = 4, assets = [], tests } = {}) {
   const truck = buildAsset({ name: 'Truck 7', batteryCount });
   const app = await renderApp({ assets: [truck, ...assets], tests });
   app.truck = truck;
-  app.tap = async name =>
-    app.user.press(await screen.findByRole('button', { name }));
   // [position, measured CCA] of each of the truck's tests.
   app.saved = () =>
     selectOwnTests(app.store.getState())
       .filter(({ assetId }) => assetId === truck.id)
       .map(({ position, measuredCca }) => [position, measuredCca])
       .sort();
-  await app.user.press(screen.getByText('Assets'));
-  await app.tap(/Truck 7/);
-  await app.tap(batteryCount === 2 ? 'Test both' : 'Test all');
+  await app.pressText('Assets');
+  await app.press(/Truck 7/);
+  await app.press(batteryCount === 2 ? 'Test both' : 'Test all');
   return app;
 }
 
 test('each scan goes to the next battery, and the last one ends in a summary', async () => {
   const app = await startRound({ batteryCount: 2 });
-  await app.user.press(await screen.findByRole('switch', { name: 'Torch' }));
+  await app.press('Torch', 'switch');
   await app.showCode(codeOf(650));
   expect(screen.getByText('Battery 2 of 2')).toBeOnTheScreen();
   expect(screen.getByTestId('viewfinder').props).toMatchObject({
@@ -54,11 +51,11 @@ test('each scan goes to the next battery, and the last one ends in a summary', a
 test('a code still in view does not advance, unless the readings are said to be the same', async () => {
   const app = await startRound();
   await app.showCode(codeOf(650), { frames: 10 });
-  await screen.findByText('Already saved as battery 1', {}, AFTER_RESULT);
+  await screen.findByText('Already saved as battery 1');
   expect(app.saved()).toEqual([[1, 650]]);
 
   await app.showCode(codeOf(650));
-  await app.tap('Same readings, next battery');
+  await app.press('Same readings, next battery');
   expect(await screen.findByText('Battery 3 of 4')).toBeOnTheScreen();
   await app.sync();
   expect(app.saved()).toEqual([
@@ -81,18 +78,18 @@ test('another asset’s code and a damaged code save nothing', async () => {
 
 test('skip, retest and an early finish', async () => {
   const app = await startRound();
-  await app.tap('Skip');
+  await app.press('Skip');
   await app.showCode(codeOf(300));
-  await app.tap('Retest');
+  await app.press('Retest');
   expect(screen.getByText('Retest battery 2')).toBeOnTheScreen();
   await app.showCode(codeOf(300));
   await app.showCode(codeOf(640));
   expect(screen.getByText('Battery 3 of 4')).toBeOnTheScreen();
 
-  await app.tap('Finish');
+  await app.press('Finish');
   expect(await screen.findByText('1 of 4 batteries tested')).toBeOnTheScreen();
   expect(screen.queryByText('Need work')).toBeNull();
-  await app.tap(/Skipped/);
+  await app.press(/Skipped/);
   await app.showCode(codeOf(660));
   expect(app.saved()).toEqual([
     [1, 660],
@@ -105,10 +102,10 @@ test('after a restart, Home resumes the round at the same battery', async () => 
   const app = await startRound();
   await app.setOnline(false);
   await app.showCode(codeOf(650));
-  await app.tap('Skip');
+  await app.press('Skip');
   await app.restart();
 
-  await app.tap('Resume');
+  await app.press('Resume');
   await app.showCode(codeOf(650));
   expect(screen.getByText('Already saved as battery 1')).toBeOnTheScreen();
   await app.showCode(codeOf(660));
@@ -121,11 +118,11 @@ test('after a restart, Home resumes the round at the same battery', async () => 
 test('ending an unfinished round keeps its tests, and the next starts at battery 1', async () => {
   const app = await startRound();
   await app.showCode(codeOf(650));
-  await app.tap('Close');
+  await app.press('Close');
   expect(screen.getByText('Resume round')).toBeOnTheScreen();
-  await app.tap('Dismiss');
-  await app.tap('End round');
-  await app.tap('Test all');
+  await app.press('Dismiss');
+  await app.press('End round');
+  await app.press('Test all');
   expect(await screen.findByText('Battery 1 of 4')).toBeOnTheScreen();
   expect(app.saved()).toEqual([[1, 650]]);
 });
@@ -146,7 +143,7 @@ test('after a failed save, no later code takes that battery’s place', async ()
   expect(app.saved()).toEqual([]);
 
   setMany.mockImplementation(write);
-  await app.tap('Retry');
+  await app.press('Retry');
   await app.showCode(codeOf(660));
   expect(app.saved()).toEqual([
     [1, 650],
