@@ -5,13 +5,17 @@ import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { build, createServer } from 'vite';
 
-const configFile = fileURLToPath(new URL('../vite.config.js', import.meta.url));
+const inProject = path =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+const configFile = inProject('dev/vite.config.js');
 
 export async function livePages(listener) {
   const vite = await createServer({
     configFile,
     server: { middlewareMode: true, hmr: { server: listener } },
   });
+  // Outside dev/, Vite watches single files, and loses one when Git replaces it.
+  vite.watcher.add(['src', 'rules'].map(inProject));
   return { middleware: vite.middlewares, stop: () => vite.close() };
 }
 
