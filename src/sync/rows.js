@@ -13,7 +13,7 @@ export const byKind = valueFor => ({
 const COMMON_FIELDS = ['id', 'updatedAt', 'deletedAt'];
 const RECORD_FIELDS = {
   assets: [...COMMON_FIELDS, ...Object.keys(ASSET_FIELDS)],
-  tests: [...COMMON_FIELDS, 'authorId', ...Object.keys(TEST_FIELDS)],
+  tests: [...COMMON_FIELDS, 'rawCode', 'authorId', ...Object.keys(TEST_FIELDS)],
 };
 
 // A row is a record as screens show it. The cache stores rows, because decoding
