@@ -12,7 +12,7 @@ import {
   selectAssetStandings,
   selectWorkList,
 } from '../../src/Store/fleet.js';
-import { setPreference } from '../../src/Store/preferences.js';
+import { setStampLocation } from '../../src/Store/preferences.js';
 import { updateOrganization } from '../../src/Store/session.js';
 import {
   deleteTest,
@@ -25,10 +25,10 @@ import { buildCode, buildFleet, buildId } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
 
 const PLACE = { lat: 47.5, lng: -3.25 };
-let time, admin, phone;
+let time, server, admin, phone;
 
 beforeEach(async () => {
-  ({ time, admin, phone } = await createHeadlessTeam());
+  ({ time, server, admin, phone } = await createHeadlessTeam());
 });
 
 const car = name => ({ name, kind: 'car' });
@@ -110,14 +110,16 @@ describe('a location', () => {
     phone.locate = () => time.sleep(4000).then(() => PLACE);
   });
 
-  test('is not looked for while stamping is off', async () => {
+  test('is not looked for unless this very member turned stamping on', async () => {
+    await phone.dispatch(setStampLocation(true));
+    await phone.signIn((await server.addTechnician(admin)).email);
     const { id } = await phone.save();
     await time.advance(5000);
     expect(phone.test(id).lat).toBeUndefined();
   });
 
   test('is added after Save has returned, and keeps an edit made meanwhile', async () => {
-    await phone.dispatch(setPreference('stampLocation', true));
+    await phone.dispatch(setStampLocation(true));
     const { id, lat } = await phone.save();
     expect(lat).toBeUndefined();
 
@@ -131,7 +133,7 @@ describe('a location', () => {
   });
 
   test('does not bring back a test deleted meanwhile', async () => {
-    await phone.dispatch(setPreference('stampLocation', true));
+    await phone.dispatch(setStampLocation(true));
     await phone.dispatch(deleteTest((await phone.save()).id));
     await time.advance(5000);
 

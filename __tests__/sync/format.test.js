@@ -1,7 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import { selectPasskeyOfferEnded } from '../../src/Store/passkeys.js';
-import { selectPreferences } from '../../src/Store/preferences.js';
+import {
+  selectPreferences,
+  selectStampLocation,
+} from '../../src/Store/preferences.js';
 import { selectLastOpenRoundAssetId } from '../../src/Store/rounds.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { createVirtualTime, settle } from '../../test/virtualTime.js';
@@ -37,6 +40,7 @@ describe('storage in format 1', () => {
       theme: 'dark',
       paper: 'a4',
     });
+    expect(phone.select(selectStampLocation)).toBe(true);
     expect(phone.select(selectPasskeyOfferEnded)).toBe(true);
     expect(phone.status().lastBackedUpAt).toBe('2026-12-01T09:00:00.000Z');
     expect((await phone.save()).createdAt).toBe('2027-01-01T00:01:00.000Z');

@@ -3,6 +3,7 @@ import {
   selectPreferences,
   setMemberValue,
   setPreference,
+  setStampLocation,
 } from '../../src/Store/preferences.js';
 import {
   beginSession,
@@ -245,7 +246,7 @@ describe('deleting an account', () => {
 
   test('takes the name and coordinates off the team’s phones', async () => {
     bay.locate = async () => ({ lat: 47.123456, lng: -3.654321 });
-    await bay.dispatch(setPreference('stampLocation', true));
+    await bay.dispatch(setStampLocation(true));
     await bay.dispatch(updateDisplayName('Night shift'));
     const { id } = await bay.save();
     await time.advance(15_000);
@@ -275,6 +276,5 @@ test('settings show at once and survive a restart offline', async () => {
   expect(phone.select(selectPreferences)).toEqual({
     theme: 'dark',
     paper: 'a4',
-    stampLocation: false,
   });
 });

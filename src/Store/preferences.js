@@ -6,7 +6,7 @@ import { memberClosed } from './actions.js';
 export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState: {
-    phone: { theme: 'system', paper: null, stampLocation: false },
+    phone: { theme: 'system', paper: null },
     member: {},
   },
   reducers: {
@@ -53,3 +53,8 @@ export const setMemberValue =
       ]);
       dispatch(memberValuesChanged({ [key]: value }));
     });
+
+// Each member chooses, so the next account on a shared phone is not stamped unasked.
+export const selectStampLocation = state =>
+  selectMemberValue(state, 'stampLocation') === true;
+export const setStampLocation = on => setMemberValue('stampLocation', on);

@@ -6,7 +6,7 @@ import { createListSelector } from './listSelector.js';
 import { lookUp } from './records/table.js';
 import { newestTests, testsOf } from './records/testIndex.js';
 import { searchTests } from './records/testSearch.js';
-import { selectPreferences } from './preferences.js';
+import { selectStampLocation } from './preferences.js';
 import { selectMember } from './session.js';
 import { checkedAsset, checkedTest, engineOf } from './writing.js';
 
@@ -123,7 +123,7 @@ export const saveTest =
     const test = await dispatch(
       writeTest(now => ({ ...fields, authorId, createdAt: now }), newAsset),
     );
-    if (selectPreferences(getState()).stampLocation) {
+    if (selectStampLocation(getState())) {
       dispatch(stampLocation(test?.id)).catch(error =>
         device.crashes.record('location_stamp_failed', error),
       );

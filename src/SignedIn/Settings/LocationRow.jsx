@@ -10,7 +10,10 @@ import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useInForeground } from '../../hooks/useInForeground.js';
-import { selectPreferences, setPreference } from '../../Store/preferences.js';
+import {
+  selectStampLocation,
+  setStampLocation,
+} from '../../Store/preferences.js';
 
 export default function LocationRow() {
   const { t } = useTranslation('account');
@@ -18,7 +21,7 @@ export default function LocationRow() {
   const dispatch = useDispatch();
   const { permissions } = useDevice();
   const inForeground = useInForeground();
-  const { stampLocation } = useSelector(selectPreferences);
+  const stampLocation = useSelector(selectStampLocation);
   const [permission, setPermission] = useState('granted');
 
   // The permission can be given or taken away in the phone's settings.
@@ -32,7 +35,7 @@ export default function LocationRow() {
     if (on) {
       setPermission(await permissions.request('location'));
     }
-    await dispatch(setPreference('stampLocation', on));
+    await dispatch(setStampLocation(on));
   });
   const refused = stampLocation && permission !== 'granted';
 
