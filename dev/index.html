@@ -9,6 +9,7 @@
     <link rel="stylesheet" href="./phone/phone.css" />
     <link rel="stylesheet" href="./phone/systemSheets.css" />
     <link rel="stylesheet" href="./workbench/workbench.css" />
+    <link rel="stylesheet" href="./workbench/panels.css" />
     <link rel="stylesheet" href="./workbench/controls.css" />
   </head>
   <body>
