@@ -12,4 +12,4 @@ export const EFFORT = {
   deblurModule: 35,
 };
 
-export const MAX_EFFORT = 4_000_000;
+export const MAX_EFFORT = 3_500_000;

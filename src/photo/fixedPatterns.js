@@ -6,7 +6,7 @@ export const UNKNOWN = 0;
 // From a code's edge to its finders' centres, in modules.
 export const ANCHOR_INSET = 3.5;
 
-const MIN_SIZE = 21;
+export const MIN_SIZE = 21;
 const MAX_SIZE = 177;
 const FINDER_RINGS = [DARK, DARK, LIGHT, DARK, LIGHT];
 const BLURRED_FINDER_RINGS = [DARK, -0.7, -0.1, 0, 0.6];

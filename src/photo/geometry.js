@@ -11,6 +11,9 @@ export const cross = (a, b) => a.x * b.y - a.y * b.x;
 
 export const lengthOf = ({ x, y }) => Math.sqrt(x * x + y * y);
 
+export const meanOf = values =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
 // The perspective view that takes the unit square's corners to these four points:
 // (u, v) lands on ((xu u + xv v + x0) / w, (yu u + yv v + y0) / w), where w = wu u + wv v + 1.
 export function perspectiveOnto([topLeft, topRight, bottomLeft, bottomRight]) {

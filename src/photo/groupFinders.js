@@ -1,4 +1,4 @@
-import { cross, lengthOf, minus, moved, times } from './geometry.js';
+import { cross, lengthOf, meanOf, minus, moved, times } from './geometry.js';
 
 // A candidate is a guess at where a code lies: {anchors, span, unit, polarity, finders, score}.
 // Its anchors are the centres of the top-left, top-right and bottom-left finders and the like
@@ -6,14 +6,13 @@ import { cross, lengthOf, minus, moved, times } from './geometry.js';
 
 const MIN_SPAN = 11;
 const MAX_SPAN = 190;
+// A tester's code is 33 to 41 modules wide. Among several codes, this favours finders that belong together.
+const USUAL_SPAN = 32;
 const MAX_UNIT_RATIO = 2.2;
 const MAX_SIDE_RATIO = 3.5;
 const MIN_CORNER_SINE = 0.55;
 const MAX_SPAN_SPREAD = 0.25;
 const PAIRED_FINDERS = 6;
-
-const meanOf = values =>
-  values.reduce((sum, value) => sum + value, 0) / values.length;
 
 function couldShareCode(first, second) {
   const smaller = Math.min(first.unit, second.unit);
@@ -72,7 +71,8 @@ function candidateAt(corner, first, second) {
       meanOf(finders.map(({ score }) => score)) -
       2 * spread -
       0.2 * stretch +
-      0.5 * sine,
+      0.5 * sine -
+      0.3 * Math.abs(Math.log(span / USUAL_SPAN)),
   };
 }
 

@@ -9,6 +9,7 @@ import {
   sizesNear,
   timingPatterns,
 } from './fixedPatterns.js';
+import { meanOf } from './geometry.js';
 import { meanMatch } from './matchPatterns.js';
 import { BORDER, sampleModules } from './moduleMaps.js';
 import { THRESHOLDS } from './thresholds.js';
@@ -17,22 +18,31 @@ const SIZES_TO_TRY = 3;
 const HOPELESS_FINDERS = 0.4;
 const FAIR_FINDER = 0.55;
 const SHARP_FINDERS = 0.8;
+const CRISP_FINDERS = 0.93;
+const FAIR_TIMING = 0.3;
 const SURE_TIMING = 0.7;
-// Enough even when one finder is lost.
-const GOOD_SCORE = 0.78;
 const CLOSE_SCORES = 0.1;
 
 // Cameras' tone curves differ, and a printed code may be bent, so the second try assumes otherwise.
 const USUAL_BLUR = { gamma: 1.2, driftReach: 8 };
 const OTHER_BLUR = { gamma: 2.2, driftReach: 5 };
 
+// Finders of different codes, or a wrongly guessed one, have no timing lines between them.
+// Only blur, which softens the finders too, excuses that.
+function isWorthReading(finders, timings) {
+  if (Math.min(...finders) < FAIR_FINDER) {
+    return meanOf(finders) > FAIR_FINDER && Math.min(...timings) > FAIR_TIMING;
+  }
+  return meanOf(finders) < CRISP_FINDERS || meanOf(timings) > FAIR_TIMING;
+}
+
 function fitFrom(start) {
   const grid = fitSharpGrid(start);
-  const finders = finderPatterns(grid.size).map(pattern =>
-    meanMatch(grid, [pattern]),
-  );
-  const finderMatch = (finders[0] + finders[1] + finders[2]) / 3;
-  const timingMatch = meanMatch(grid, timingPatterns(grid.size));
+  const matchOf = pattern => meanMatch(grid, [pattern]);
+  const finders = finderPatterns(grid.size).map(matchOf);
+  const timings = timingPatterns(grid.size).map(matchOf);
+  const finderMatch = meanOf(finders);
+  const timingMatch = meanOf(timings);
   // Blur can invert the timing pattern, so it counts for less.
   const score = finderMatch + timingMatch / 4;
   return {
@@ -41,7 +51,7 @@ function fitFrom(start) {
     finderMatch,
     score,
     isSure: finderMatch > SHARP_FINDERS && timingMatch > SURE_TIMING,
-    isCode: score > GOOD_SCORE || Math.min(...finders) > FAIR_FINDER,
+    isCode: isWorthReading(finders, timings),
   };
 }
 

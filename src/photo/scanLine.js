@@ -1,3 +1,5 @@
+const { abs } = Math;
+
 // How far, in modules, the stripes may stray from a finder's 1:1:3:1:1.
 const TOLERANCE = 0.7;
 
@@ -50,10 +52,10 @@ export function scanLine(
         const slack = unit * TOLERANCE;
         if (
           core > 1.8 * unit &&
-          Math.abs(e2 - e0 - 2 * unit) < slack &&
-          Math.abs(e5 - e3 - 2 * unit) < slack &&
-          Math.abs(e3 - e1 - 4 * unit) < slack &&
-          Math.abs(e4 - e2 - 4 * unit) < slack
+          abs(e2 - e0 - 2 * unit) < slack &&
+          abs(e5 - e3 - 2 * unit) < slack &&
+          abs(e3 - e1 - 4 * unit) < slack &&
+          abs(e4 - e2 - 4 * unit) < slack
         ) {
           onStripes((e1 + e2 + e3 + e4) / 4, unit, side);
         }

@@ -1,18 +1,16 @@
 import { EFFORT } from './effort.js';
 import { bestFinders } from './finders.js';
-import { finderPatterns, sizesNear } from './fixedPatterns.js';
+import { MIN_SIZE } from './fixedPatterns.js';
 import { lengthOf, minus } from './geometry.js';
 import { groupInThrees, groupInTwos } from './groupFinders.js';
-import { meanMatch } from './matchPatterns.js';
-import { enlarge, samplerOf } from './picture.js';
+import { enlarge } from './picture.js';
 import { readCandidate } from './readCandidate.js';
+import { shortlist } from './shortlist.js';
 import { sweepsOver } from './sweeps.js';
 
 const THUMBNAIL_SIDE = 320;
 const THUMBNAIL_MARGIN = 16;
 const FINDERS_TO_KEEP = 24;
-const CANDIDATES_TO_MATCH = 12;
-const CANDIDATES_TO_READ = 4;
 // A code that failed is read again only if a later sweep fits it this much better.
 const WORTHWHILE_GAIN = 0.04;
 
@@ -33,21 +31,7 @@ const liesOn = (candidate, other, { corners, modules }) =>
       within(anchor, other.anchors[index], modules * candidate.unit),
     );
 
-// The match of the candidate's worst finder, at the better of its two likeliest sizes.
-function roughMatch(brightnessAt, { anchors, span, polarity, finders }) {
-  const matchAt = size =>
-    Math.min(
-      ...finderPatterns(size)
-        .filter((_, index) => finders.includes(anchors[index]))
-        .map(pattern =>
-          meanMatch({ brightnessAt, anchors, size, polarity }, [pattern]),
-        ),
-    );
-  return Math.max(...sizesNear(span).slice(0, 2).map(matchAt));
-}
-
 function* searchPicture(picture, accept) {
-  const brightnessAt = samplerOf(picture);
   const tried = [];
   // The finders of codes that were read but not accepted.
   const foreign = [];
@@ -55,18 +39,14 @@ function* searchPicture(picture, accept) {
     !foreign.some(other => within(finder, other, 3 * other.unit));
   let finders = [];
 
+  const isNew = candidate =>
+    candidate.finders.every(isFree) &&
+    !tried.some(other => liesOn(candidate, other, { corners: 4, modules: 1 }));
+
   function* read(candidate) {
     const earlier = tried.filter(other =>
       liesOn(candidate, other, { corners: 3, modules: 4 }),
     );
-    if (
-      !candidate.finders.every(isFree) ||
-      earlier.some(other =>
-        liesOn(candidate, other, { corners: 4, modules: 1 }),
-      )
-    ) {
-      return null;
-    }
     const scoreToBeat = Math.max(
       0,
       ...earlier.map(({ score }) => score + WORTHWHILE_GAIN),
@@ -87,17 +67,9 @@ function* searchPicture(picture, accept) {
   function* readGroups(groupings) {
     for (const { group, minMatch } of groupings) {
       yield EFFORT.groupFinders;
-      const best = group(finders)
-        .slice(0, CANDIDATES_TO_MATCH)
-        .map(candidate => ({
-          candidate,
-          match: roughMatch(brightnessAt, candidate),
-        }))
-        .filter(({ match }) => match > minMatch)
-        .sort((a, b) => b.match - a.match)
-        .slice(0, CANDIDATES_TO_READ);
-      for (const { candidate } of best) {
-        const text = yield* read(candidate);
+      const candidates = group(finders.filter(isFree));
+      for (const candidate of shortlist(picture, candidates, minMatch)) {
+        const text = isNew(candidate) && (yield* read(candidate));
         if (text) {
           return text;
         }
@@ -123,6 +95,9 @@ function* searchPicture(picture, accept) {
 // Returns the first accepted text in the picture, or null. On the way it yields the effort
 // of each step, so that its caller can pause, show progress or give up.
 export function* search(picture, accept) {
+  if (Math.min(picture.width, picture.height) < MIN_SIZE) {
+    return null;
+  }
   const text = yield* searchPicture(picture, accept);
   if (text || Math.max(picture.width, picture.height) > THUMBNAIL_SIDE) {
     return text;
