@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { readCodes } from '../scene/barcodes.js';
 import { FRAME, openFeed } from '../scene/feed.js';
-import { useWorld } from '../world.js';
+import { useWorld, world } from '../world.js';
 
 const FRAME_MS = 80;
 // A camera that has just opened is blurred for a moment, and reads nothing.
@@ -31,6 +31,13 @@ async function film({ canvas, inView, kind, optics, signal, onFrame }) {
   }
 }
 
+// As a person would after a scan, so that the next scan does not read the same code.
+function putDown(subject) {
+  if (subject && subject.kind !== 'webcam' && world.read().inView === subject) {
+    world.change({ inView: null });
+  }
+}
+
 export default function Viewfinder({
   kind,
   active,
@@ -43,6 +50,7 @@ export default function Viewfinder({
   const { lens, inView } = useWorld();
   const canvas = useRef(null);
   const focusedAt = useRef(0);
+  const lastRead = useRef(null);
   const [tap, setTap] = useState(null);
   const running = active && lens !== 'none';
 
@@ -50,8 +58,9 @@ export default function Viewfinder({
   const announce = useEffectEvent(fixedFocus =>
     onReady?.({ hasTorch: !fixedFocus, canZoom: true, fixedFocus }),
   );
-  const report = useEffectEvent(codes => {
+  const report = useEffectEvent((codes, subject) => {
     if (codes.length > 0 && performance.now() >= focusedAt.current) {
+      lastRead.current = subject;
       onCodes(codes);
     }
   });
@@ -79,13 +88,15 @@ export default function Viewfinder({
       kind,
       optics: { torch, zoom },
       signal: stop.signal,
-      onFrame: codes => report(codes),
+      onFrame: codes => report(codes, inView),
     }).catch(error => {
       console.warn('The stand-in camera stopped.', error);
       fail();
     });
     return () => stop.abort();
   }, [running, inView, kind, torch, zoom]);
+
+  useEffect(() => () => putDown(lastRead.current), []);
 
   function focusOn({ nativeEvent: { offsetX, offsetY, timeStamp } }) {
     setTap({ at: timeStamp, place: { left: offsetX, top: offsetY } });
