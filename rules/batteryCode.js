@@ -1,7 +1,11 @@
-import { withoutSeparators, withoutSymbologyPrefix } from './barcodeText.js';
+import { barcodeContent, withoutSeparators } from './barcodeText.js';
 
-const GS1_PRODUCT_ELEMENT = /^(?:\(01\)|01)(\d{14})/;
-const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+?\d+$/i;
+const LABEL = /^(?:UPC(?:-A)?|EAN(?:-13)?|GTIN)\b ?[:#]?/;
+// First, or after a separator, in brackets or in a web address.
+const GS1_PRODUCT_ELEMENT = /\b01[)/]?(\d{14})/;
+// As a spreadsheet shows a number. Read as digits, these zeros could make another valid code.
+const DECIMAL_ZEROS = /^(\d{10,})[.,]0+$/;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?E\+?\d+$/;
 
 function hasValidCheckDigit(digits) {
   const sum = [...digits]
@@ -33,7 +37,10 @@ function productNumber(text, symbology) {
 const refused = reason => ({ ok: false, reason });
 
 export function readBatteryCode(text, symbology) {
-  const given = withoutSymbologyPrefix(text);
+  const given = barcodeContent(text)
+    .replace(LABEL, '')
+    .trim()
+    .replace(DECIMAL_ZEROS, '$1');
   if (SCIENTIFIC_NOTATION.test(given)) {
     return refused('battery_code_rounded');
   }

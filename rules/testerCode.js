@@ -6,7 +6,7 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 const WHOLE_NUMBER = /^\d+(?:\.0+)?$/;
 const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
 const UTC_TIME =
-  /^(\d{4})-(\d\d)-(\d\d)T(?:[01]\d|2[0-3]):[0-5]\d(:[0-5]\d)?Z$/;
+  /^(\d{4})-(\d\d)-(\d\d)T(?:[01]\d|2[0-3]):[0-5]\d(?:(:[0-5]\d)(?:\.\d+)?)?Z$/;
 
 export const MAX_CODE_LENGTH = 512;
 export const MAX_SERIAL_LENGTH = 40;

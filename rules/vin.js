@@ -1,7 +1,14 @@
-import { withoutSeparators, withoutSymbologyPrefix } from './barcodeText.js';
+import { barcodeContent, withoutSeparators } from './barcodeText.js';
 
 export const VIN_LENGTH = 17;
-const VIN = /^[A-HJ-NPR-Z0-9]{17}$/;
+const VIN = '[A-HJ-NPR-Z0-9]{17}';
+// The word itself, a registration card's name for the field, or the import marker.
+const MARK = 'VIN[^A-Z0-9]*|(?:VH)?VAD|I';
+const TYPED_VIN = new RegExp(`^(?:${MARK})?(${VIN})$`);
+const VIN_FIELD = new RegExp(
+  `(?:^|[^A-Z0-9])(${MARK})?(${VIN})(?![A-Z0-9])`,
+  'g',
+);
 const WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];
 // A character's value is its place in this string, modulo 10.
 const VALUES = '0123456789.ABCDEFGH..JKLMN.P.R..STUVWXYZ';
@@ -25,42 +32,52 @@ const accepted = vin => ({
   checkDigitValid: hasValidCheckDigit(vin),
 });
 
-function withoutImportMarker(text) {
-  return text.length === VIN_LENGTH + 1 && text[0] === 'I'
-    ? text.slice(1)
-    : text;
-}
-
 function withoutCode39Check(text) {
   const body = text.slice(0, -1);
   const sum = sumOf(body, char => CODE_39_ALPHABET.indexOf(char));
   return text.endsWith(CODE_39_ALPHABET[sum % 43]) ? body : text;
 }
 
-// Labels wrap the VIN in markers, check characters and other fields.
-function readScanned(text, symbology) {
-  const fields = text.split(/[^A-Z0-9]+/);
-  if (symbology === 'code-39') {
-    fields.push(withoutCode39Check(text.replace(/\*/g, '')));
-  }
-  const vins = fields.map(withoutImportMarker).filter(each => VIN.test(each));
-  const vin = vins.find(hasValidCheckDigit) ?? vins[0];
-  return vin ? accepted(vin) : { ok: false, reason: 'vin_not_found' };
-}
-
 function readTyped(text) {
-  const vin = withoutImportMarker(withoutSeparators(text));
-  if (VIN.test(vin)) {
+  const joined = withoutSeparators(text);
+  const [, vin] = TYPED_VIN.exec(joined) ?? [];
+  if (vin) {
     return accepted(vin);
   }
-  if (/[IOQ]/.test(vin)) {
+  const meant = joined.replace(/^VIN\W?/, '');
+  if (/[IOQ]/.test(meant)) {
     return { ok: false, reason: 'vin_look_alike' };
   }
-  const reason = /[^A-Z0-9]/.test(vin) ? 'vin_characters' : 'vin_length';
+  const reason = /[^A-Z0-9]/.test(meant) ? 'vin_characters' : 'vin_length';
   return { ok: false, reason };
 }
 
+// A part or serial number can have 17 characters too, and one in 11 passes the check.
+const likelihood = ([, mark, vin]) =>
+  4 * Boolean(mark) + 2 * /\D/.test(vin) + hasValidCheckDigit(vin);
+
+function likeliestField(text) {
+  const fields = [...text.matchAll(VIN_FIELD)];
+  const most = Math.max(...fields.map(likelihood));
+  return fields.find(field => likelihood(field) === most)?.[2];
+}
+
+// Labels wrap the VIN in markers, check characters and other fields, or print it in groups.
+function readScanned(text, symbology) {
+  const vin =
+    likeliestField(text) ??
+    (symbology === 'code-39' &&
+      likeliestField(withoutCode39Check(text.replace(/\*/g, ''))));
+  if (vin) {
+    return accepted(vin);
+  }
+  const grouped = readTyped(text);
+  return grouped.checkDigitValid
+    ? grouped
+    : { ok: false, reason: 'vin_not_found' };
+}
+
 export function readVin(text, symbology) {
-  const upper = withoutSymbologyPrefix(text).toUpperCase();
-  return symbology ? readScanned(upper, symbology) : readTyped(upper);
+  const content = barcodeContent(text);
+  return symbology ? readScanned(content, symbology) : readTyped(content);
 }
