@@ -93,7 +93,7 @@ describe('the cache', () => {
     expect(phone.tests()).toEqual(before);
   });
 
-  test('skips a test whose code this release cannot read', async () => {
+  test('keeps, without showing it, a test whose code this release cannot read', async () => {
     await uploadRecords(admin, { tests: [buildTest(), buildTest()] });
     phone.link = async send => {
       const answer = await send();
@@ -103,6 +103,7 @@ describe('the cache', () => {
 
     expect(phone.tests()).toHaveLength(1);
     expect(phone.status().failure).toBeNull();
+    expect([...phone.stored.values()].join()).toContain('BT|v2');
   });
 });
 

@@ -26,10 +26,10 @@ export function toRow(kind, record, syncState) {
     return Object.assign({}, record, { syncState });
   }
   const { reading } = readTesterCode(record.rawCode);
-  // A newer release may accept codes that this one cannot read. They must not block the rest.
+  // A newer release may accept codes that this one cannot read. Those are kept, but not shown.
   return reading
     ? Object.assign({}, record, reading, judge(reading), { syncState })
-    : goneRow(record.id);
+    : record;
 }
 
 export function toRecord(kind, row) {
@@ -45,7 +45,7 @@ export function toRecord(kind, row) {
 // Tells screens of a row that left the phone without being deleted.
 export const goneRow = id => ({ id });
 
-// Neither a tombstone nor a row that has gone has a state.
+// Only a row that screens can show has a state.
 export const isLive = row => row?.syncState !== undefined;
 
 // A merged test also leaves a tombstone, but a later edit can bring that one back.
