@@ -1,6 +1,5 @@
 import { barcodeContent, withoutSeparators } from './barcodeText.js';
 
-export const VIN_LENGTH = 17;
 const VIN = '[A-HJ-NPR-Z0-9]{17}';
 // The word itself, a registration card's name for the field, or the import marker.
 const MARK = 'VIN[^A-Z0-9]*|(?:VH)?VAD|I';
