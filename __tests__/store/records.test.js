@@ -132,6 +132,15 @@ describe('a location', () => {
     });
   });
 
+  test('is dropped when it comes only after the phone has slept, perhaps at home', async () => {
+    phone.locate = () => time.sleep(120_000).then(() => PLACE);
+    await phone.dispatch(setStampLocation(true));
+    const { id } = await phone.save();
+    await time.advance(121_000);
+
+    expect(phone.test(id).lat).toBeUndefined();
+  });
+
   test('does not bring back a test deleted meanwhile', async () => {
     await phone.dispatch(setStampLocation(true));
     await phone.dispatch(deleteTest((await phone.save()).id));

@@ -233,6 +233,18 @@ describe('a connected organization’s records', () => {
     }
   });
 
+  test('are not uploaded as ours to a restored server that lost them', async () => {
+    const backup = server.backUp();
+    const lost = buildTest({ createdAt: inDays(0), rawCode: buildCode() });
+    await uploadRecords(partner, { tests: [lost] });
+    await phone.sync();
+    expect(phone.test(lost.id).sharedBy).toBe(connection.id);
+
+    server.restore(backup);
+    await phone.sync();
+    expect(phone.test(lost.id)).toBeUndefined();
+  });
+
   test('leave screen and disk when the connection ends, and a new one does not bring them back', async () => {
     const ended = await bodyOf(
       admin.post(`/connections/${connection.id}/revoke`),

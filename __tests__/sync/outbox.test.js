@@ -71,6 +71,26 @@ describe('saving', () => {
     expect(phone.status().waitingCount).toBe(0);
   });
 
+  test('a test before many assets still uploads every asset first', async () => {
+    await phone.setOnline(false);
+    await phone.save();
+    await phone.dispatch(saveAssets(new Array(250).fill(van)));
+    const batches = [];
+    phone.link = (send, { data }) => {
+      const { assets, tests } = JSON.parse(data ?? '{}');
+      if (assets) {
+        batches.push([assets.length, tests.length]);
+      }
+      return send();
+    };
+    await phone.setOnline(true);
+
+    expect(batches).toEqual([
+      [250, 0],
+      [0, 1],
+    ]);
+  });
+
   test('many assets shows those that were written when storage fills up', async () => {
     let writes = 0;
     phone.fault = call => call === 'setMany' && (writes += 1) > 1 && 'fail';

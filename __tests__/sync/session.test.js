@@ -237,6 +237,14 @@ describe('deleting an account', () => {
     expect(bay.select(selectSignOutReason)).toBeNull();
   });
 
+  test('is not taken for done when a Wi-Fi sign-in page answers', async () => {
+    const { id } = await saveUnsent(phone);
+    server.fail('portal');
+
+    await expect(phone.dispatch(deleteAccount())).rejects.toThrow('bad_answer');
+    expect(phone.test(id)).toBeDefined();
+  });
+
   test('that is refused loses nothing', async () => {
     const unsent = await saveUnsent(phone);
 

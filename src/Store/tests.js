@@ -99,14 +99,19 @@ const writeTest =
     return selectTestById(getState(), tests[0].id);
   };
 
+// A phone that is pocketed after Save goes on looking when it wakes, wherever it is by then.
+const LATEST_FIX_MS = 60_000;
+
 const stampLocation =
   id =>
-  async (dispatch, getState, { device }) => {
+  async (dispatch, getState, { device, clock }) => {
+    const askedAt = clock.now();
     const place = await device.location.locate();
     // By now the test may be deleted or merged, or someone else may have signed in.
     const test = selectTestById(getState(), id);
     if (
       place &&
+      clock.now() - askedAt <= LATEST_FIX_MS &&
       test?.id === id &&
       test.authorId === selectMember(getState())?.id
     ) {
