@@ -82,43 +82,76 @@ function isWeaker(test, other) {
   return worseBy > 0 || (worseBy === 0 && test.sohPct < other.sohPct);
 }
 
+// Comparing the times as text settles most of a long history without parsing any.
+function isAfter(test, other) {
+  const floor =
+    other.testedAt < other.createdAt ? other.testedAt : other.createdAt;
+  return (
+    (test.testedAt >= floor || test.createdAt >= floor) &&
+    compareTimed(timed(test), timed(other)) > 0
+  );
+}
+
+function latestByPosition(batteryCount, tests) {
+  const latest = new Array(batteryCount).fill(null);
+  // The latest are usually at the end.
+  for (let index = tests.length - 1; index >= 0; index -= 1) {
+    const test = tests[index];
+    const slot = positionOf(test) - 1;
+    if (
+      slot < batteryCount &&
+      (!latest[slot] || isAfter(test, latest[slot])) &&
+      !isSample(test)
+    ) {
+      latest[slot] = test;
+    }
+  }
+  return latest;
+}
+
 // Where an asset stands now. `latest` has each position's latest test, or null.
 // `stalestTime` is the oldest of those, and null while any battery is untested.
 export function assetStanding(asset, testsOfAsset) {
-  const slots = new Array(asset.batteryCount ?? 1).fill(null);
-  for (const test of testsOfAsset) {
-    const slot = positionOf(test) - 1;
-    if (slot < slots.length && !isSample(test)) {
-      const candidate = timed(test);
-      if (!slots[slot] || compareTimed(candidate, slots[slot]) > 0) {
-        slots[slot] = candidate;
-      }
+  const latest = latestByPosition(asset.batteryCount ?? 1, testsOfAsset);
+  let weakest = null;
+  let newest = -Infinity;
+  let oldest = Infinity;
+  for (let slot = 0; slot < latest.length; slot += 1) {
+    const test = latest[slot];
+    if (test) {
+      const time = effectiveTime(test);
+      newest = time > newest ? time : newest;
+      oldest = time < oldest ? time : oldest;
+      weakest = !weakest || isWeaker(test, weakest) ? test : weakest;
     }
   }
-  const tested = slots.filter(Boolean);
-  const times = tested.map(({ time }) => time);
-  const weakest = tested.reduce(
-    (worst, { test }) => (!worst || isWeaker(test, worst) ? test : worst),
-    null,
-  );
   return {
-    latest: slots.map(slot => slot?.test ?? null),
+    latest,
     weakest,
-    verdict: weakest?.batteryVerdict ?? null,
-    lastTestedTime: tested.length ? Math.max(...times) : null,
-    stalestTime: tested.length === slots.length ? Math.min(...times) : null,
+    verdict: weakest && weakest.batteryVerdict,
+    lastTestedTime: weakest && newest,
+    stalestTime: latest.includes(null) ? null : oldest,
   };
 }
+
+const isFlat = test => test?.batteryVerdict === 'charge_retest';
+
+export const needsReplacing = ({ weakest }) =>
+  weakest !== null && SEVERITY[weakest.batteryVerdict] >= SEVERITY.replace;
+
+export const needsRetest = ({ latest }) => latest.some(isFlat);
+
+// A battery last tested before this time is due.
+export const dueBefore = (testIntervalDays, nowMs) =>
+  nowMs - testIntervalDays * DAY_MS;
 
 // Which work lists an asset belongs on. One with several batteries can be on all three.
 export function workNeeded(standing, testIntervalDays, nowMs) {
   return {
-    replace: SEVERITY[standing.verdict] >= SEVERITY.replace,
-    retest: standing.latest.some(
-      test => test?.batteryVerdict === 'charge_retest',
-    ),
+    replace: needsReplacing(standing),
+    retest: needsRetest(standing),
     due:
       standing.stalestTime === null ||
-      nowMs - standing.stalestTime > testIntervalDays * DAY_MS,
+      standing.stalestTime < dueBefore(testIntervalDays, nowMs),
   };
 }

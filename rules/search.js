@@ -27,47 +27,55 @@ export function foldText(text) {
 const wordsOf = text => foldText(text).split(SEPARATORS).filter(Boolean);
 const compact = text => foldText(text).replace(SEPARATORS, '');
 
-// Folding costs far more than matching, and a search runs on every key press.
-const descriptions = new WeakMap();
-
-function describe(asset) {
-  if (!descriptions.has(asset)) {
-    const model = [asset.make, asset.model, asset.year].join(' ');
-    descriptions.set(asset, {
-      name: compact(asset.name),
-      model: compact(model),
-      modelNumbers: model.match(/\d+/g) ?? [],
-    });
-  }
-  return descriptions.get(asset);
-}
-
 // A UPC-A matches as its 12 digits, and as the EAN-13 that has a zero in front.
+const longCode = code => (code ? code.padStart(13, '0') : '');
+const modelOf = ({ make, model, year }) =>
+  `${make ?? ''} ${model ?? ''} ${year ?? ''}`;
+
 export function batteryCodeMatcher(query) {
   const typed = compact(query);
   if (typed.length < SHORTEST_CODE_PART || /\D/.test(typed)) {
     return null;
   }
-  return code => Boolean(code) && code.padStart(13, '0').includes(typed);
+  return code => longCode(code).includes(typed);
 }
 
+// Folding costs far more than matching, and a search runs on every key press.
+function remembered(answers, work) {
+  return key => answers.get(key) ?? answers.set(key, work(key)).get(key);
+}
+
+const describeModel = remembered(new Map(), text => ({
+  words: compact(text),
+  numbers: text.match(/\d+/g) ?? [],
+}));
+
+export const describeAsset = remembered(new WeakMap(), asset => ({
+  asset,
+  name: compact(asset.name),
+  model: describeModel(modelOf(asset)),
+  codes: [asset.vin, longCode(asset.batteryCode)].join(' '),
+}));
+
 // Matches every word in the name, make, model and year, or a part of the VIN or battery code.
-export function assetMatcher(query) {
+export function descriptionMatcher(query) {
   const words = wordsOf(query);
-  const vinPart = words.join('').toUpperCase();
-  const matchesCode = batteryCodeMatcher(query);
+  const codePart = words.join('').toUpperCase();
+  const mayBeCode = codePart.length >= SHORTEST_CODE_PART;
   // A number must be whole in the model, or "truck 6" would find every T680.
-  const places = words.map(word =>
-    /\D/.test(word) ? 'model' : 'modelNumbers',
-  );
-  return asset => {
-    const described = describe(asset);
-    const hasWord = (word, index) =>
-      described.name.includes(word) || described[places[index]].includes(word);
-    return Boolean(
-      words.every(hasWord) ||
-      (vinPart.length >= SHORTEST_CODE_PART && asset.vin?.includes(vinPart)) ||
-      matchesCode?.(asset.batteryCode),
-    );
+  const isNumber = words.map(word => !/\D/.test(word));
+  return ({ name, model, codes }) => {
+    for (let at = 0; at < words.length; at += 1) {
+      const place = isNumber[at] ? model.numbers : model.words;
+      if (!name.includes(words[at]) && !place.includes(words[at])) {
+        return mayBeCode && codes.includes(codePart);
+      }
+    }
+    return true;
   };
+}
+
+export function assetMatcher(query) {
+  const matches = descriptionMatcher(query);
+  return asset => matches(describeAsset(asset));
 }

@@ -1,30 +1,20 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { AppError } from '../../rules/appError.js';
 import { positionOf } from '../../rules/history.js';
 import { foldText } from '../../rules/search.js';
-import { compareText } from './records/sortedList.js';
-import { lookUp, valuesOf } from './records/table.js';
-import { testsOf } from './records/testIndex.js';
+import { testsOf } from './records/fleetIndex.js';
+import { createSortedView } from './records/sortedView.js';
+import { lookUp } from './records/table.js';
 import { checkedAsset, engineOf } from './writing.js';
 
-// Puts "Truck 9" before "Truck 10". Intl.Collator would call into Java for each comparison on Android.
-const withSortKey = weakMapMemoize(asset => ({
-  asset,
-  key: `${foldText(asset.name).replace(/\d+/g, digits => digits.padStart(12, '0'))}\0${asset.id}`,
-}));
+const ownByName = createSortedView({
+  keeps: asset => !asset.sharedBy,
+  // Puts "Truck 9" before "Truck 10". Intl.Collator would call into Java for each comparison on Android.
+  rankOf: ({ name }) =>
+    foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
+});
 
-export const selectAllAssets = createSelector(
-  [state => state.records.assets],
-  valuesOf,
-);
-
-export const selectAssets = createSelector([selectAllAssets], assets =>
-  assets
-    .filter(asset => !asset.sharedBy)
-    .map(asset => withSortKey(asset))
-    .sort((first, second) => compareText(first.key, second.key))
-    .map(({ asset }) => asset),
-);
+export const selectAssets = state => ownByName(state.records.assets);
 
 // The number of batteries is not shared, but the tests' positions show it.
 const withBatteryCount = weakMapMemoize((asset, tests) => ({
@@ -38,7 +28,7 @@ const withBatteryCount = weakMapMemoize((asset, tests) => ({
 export function selectAssetById({ records }, id) {
   const asset = id ? lookUp(records.assets, id) : undefined;
   return asset?.sharedBy
-    ? withBatteryCount(asset, testsOf(records.tests, asset))
+    ? withBatteryCount(asset, testsOf(records.fleet, asset))
     : asset;
 }
 

@@ -1,10 +1,11 @@
 import { AppError } from '../../rules/appError.js';
 import { mayChangeTest } from '../../rules/roles.js';
 import { isLive } from '../sync/rows.js';
-import { selectAllAssets, selectAssetById } from './assets.js';
+import { selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';
+import { testsOf } from './records/fleetIndex.js';
 import { lookUp } from './records/table.js';
-import { newestTests, testsOf } from './records/testIndex.js';
+import { newestTests, testsTestedAt } from './records/testIndex.js';
 import { searchTests } from './records/testSearch.js';
 import { selectStampLocation } from './preferences.js';
 import { selectMember } from './session.js';
@@ -27,25 +28,21 @@ export function selectTestById(state, id) {
 
 export function selectTestsOfAsset(state, assetId) {
   const asset = selectAssetById(state, assetId);
-  return asset ? testsOf(selectIndex(state), asset) : NONE;
+  return asset ? testsOf(state.records.fleet, asset) : NONE;
 }
-
-const queryOf = (state, options) => options.query?.trim() ?? '';
 
 export const selectRecentTests = createListSelector(
   [
-    selectIndex,
-    (state, options) =>
-      queryOf(state, options) ? selectAllAssets(state) : NONE,
-    queryOf,
+    state => state.records,
+    (state, { query }) => query?.trim() ?? '',
     (state, { sharedBy }) => sharedBy,
     (state, { limit }) => limit,
   ],
-  (index, assets, query, sharedBy, limit) => {
+  (records, query, sharedBy, limit) => {
     const passes = test => !sharedBy || test.sharedBy === sharedBy;
     return query
-      ? searchTests(index, assets, { query, passes, limit })
-      : newestTests(index, passes, limit);
+      ? searchTests(records, { query, passes, limit })
+      : newestTests(records.tests, passes, limit);
   },
 );
 
@@ -56,12 +53,8 @@ export const selectTestsWithSameStamp = createListSelector(
     (state, reading) => reading.testerSerial,
   ],
   (index, testedAt, testerSerial) =>
-    newestTests(
-      index,
-      test =>
-        test.testedAt === testedAt &&
-        test.testerSerial === testerSerial &&
-        !test.sharedBy,
+    testsTestedAt(index, testedAt).filter(
+      test => test.testerSerial === testerSerial && !test.sharedBy,
     ),
 );
 

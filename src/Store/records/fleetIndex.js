@@ -1,99 +1,61 @@
-import {
-  assetStanding,
-  positionOf,
-  workNeeded,
-} from '../../../rules/history.js';
-import { isSample } from '../../../rules/samples.js';
-import { compareText, updateSorted } from './sortedList.js';
+import { assetStanding } from '../../../rules/history.js';
+import { isLive } from '../../sync/rows.js';
 import { editTable, EMPTY_TABLE, lookUp } from './table.js';
-import { testsOf } from './testIndex.js';
+import { editTally, NO_TALLY } from './workTally.js';
 
-// Each of our assets with its standing: by id, and in the work lists' orders.
-export const NO_FLEET = {
-  byId: EMPTY_TABLE,
-  replace: [],
-  retest: [],
-  stalestFirst: [],
-};
+// `entries` has the live tests that name each asset. Only our own, live assets have `asset` and `standing`.
+export const NO_FLEET = { entries: EMPTY_TABLE, tally: NO_TALLY };
+const NO_ENTRY = { asset: null, tests: [], standing: null };
 
-const weakestFirst = (first, second) =>
-  first.health - second.health || compareText(first.id, second.id);
+// Another organization's test never counts toward one of our assets, whatever id it names.
+const keyOf = (assetId, sharedBy) =>
+  sharedBy ? `${sharedBy}/${assetId}` : assetId;
 
-const stalestFirst = (first, second) =>
-  first.testedBy - second.testedBy || compareText(first.id, second.id);
+export const testsOf = (fleet, { id, sharedBy }) =>
+  (lookUp(fleet.entries, keyOf(id, sharedBy)) ?? NO_ENTRY).tests;
 
-// Leaves out most of a long history without parsing its times. A test cannot be its battery's
-// latest when both its times are before both of another's, whichever of the two counts.
-function possiblyLatest(tests) {
-  const floors = [];
-  const kept = [];
-  for (let index = tests.length - 1; index >= 0; index -= 1) {
-    const test = tests[index];
-    const { testedAt, createdAt } = test;
-    const position = positionOf(test);
-    const floor = floors[position] ?? '';
-    if ((testedAt >= floor || createdAt >= floor) && !isSample(test)) {
-      floors[position] ??= testedAt < createdAt ? testedAt : createdAt;
-      kept.push(test);
-    }
-  }
-  return kept;
-}
-
-function assess(asset, tests) {
-  const standing = assetStanding(asset, possiblyLatest(testsOf(tests, asset)));
-  // Only `due` depends on the interval and the time.
-  const { replace, retest } = workNeeded(standing, 0, 0);
-  return {
-    id: asset.id,
-    asset,
-    standing,
-    replace,
-    retest,
-    health: standing.weakest?.sohPct,
-    testedBy: standing.stalestTime ?? 0,
-  };
-}
+// An entry that the change in progress made, and has yet to assess.
+const isDraft = entry => entry.standing === undefined;
 
 // Assesses only the assets that changed, so a save costs the same in a fleet of any size.
-export function indexFleet(fleet, changedIds, { assets, tests }) {
-  const entries = editTable(fleet.byId);
-  const removed = [];
-  const added = [];
-  for (const id of changedIds) {
-    const earlier = lookUp(fleet.byId, id);
-    const asset = lookUp(assets, id);
-    if (earlier) {
-      removed.push(earlier);
-      entries.remove(id);
+export function indexFleet(fleet, assetRows, { removed, added }) {
+  const entries = editTable(fleet.entries);
+  const tally = editTally(fleet.tally);
+  const drafts = [];
+  const gone = new Set(removed);
+  const isKept = test => !gone.has(test);
+
+  function draftOf(key, testsChange) {
+    const entry = entries.get(key) ?? NO_ENTRY;
+    if (isDraft(entry)) {
+      return entry;
     }
-    if (asset && !asset.sharedBy) {
-      const entry = assess(asset, tests);
-      added.push(entry);
-      entries.set(id, entry);
+    if (entry.standing) {
+      tally.remove(entry.standing);
     }
+    const tests = testsChange ? entry.tests.filter(isKept) : entry.tests;
+    const draft = { asset: entry.asset, tests, standing: undefined };
+    entries.set(key, draft);
+    drafts.push(draft);
+    return draft;
   }
-  if (removed.length + added.length === 0) {
-    return fleet;
-  }
-  const updateList = name => {
-    const belongs = entry => entry[name];
-    return updateSorted(
-      fleet[name],
-      removed.filter(belongs),
-      added.filter(belongs),
-      weakestFirst,
-    );
-  };
-  return {
-    byId: entries.done(),
-    replace: updateList('replace'),
-    retest: updateList('retest'),
-    stalestFirst: updateSorted(
-      fleet.stalestFirst,
-      removed,
-      added,
-      stalestFirst,
-    ),
-  };
+
+  // Tests go first, so that an asset keeps its list when only the asset changed.
+  const listOf = ({ assetId, sharedBy }) =>
+    assetId ? draftOf(keyOf(assetId, sharedBy), true).tests : null;
+  removed.forEach(listOf);
+  added.forEach(test => listOf(test)?.push(test));
+  assetRows.forEach(row => {
+    draftOf(row.id, false).asset = isLive(row) && !row.sharedBy ? row : null;
+  });
+
+  drafts.forEach(draft => {
+    draft.standing = draft.asset && assetStanding(draft.asset, draft.tests);
+    if (draft.standing) {
+      tally.add(draft.standing);
+    }
+  });
+  return drafts.length
+    ? { entries: entries.done(), tally: tally.done() }
+    : fleet;
 }

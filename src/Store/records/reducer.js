@@ -23,12 +23,10 @@ export function recordsReducer(state = NO_RECORDS, action) {
     return state;
   }
   const rows = action.payload;
-  const assets = indexAssets(state.assets, rows.assets);
-  const { tests, assetIds } = indexTests(state.tests, rows.tests);
-  const changedIds = new Set([...rows.assets.map(({ id }) => id), ...assetIds]);
+  const { tests, ...changes } = indexTests(state.tests, rows.tests);
   return {
-    assets,
+    assets: indexAssets(state.assets, rows.assets),
     tests,
-    fleet: indexFleet(state.fleet, changedIds, { assets, tests }),
+    fleet: indexFleet(state.fleet, rows.assets, changes),
   };
 }

@@ -23,22 +23,18 @@ export function countLeading(list, passes) {
   return low;
 }
 
-export function replaceItems(list, removed, added) {
-  if (removed.length === 0) {
-    return list.concat(added);
-  }
-  const gone = new Set(removed);
-  return list.filter(item => !gone.has(item)).concat(added);
-}
-
-// `compare` must tell any two items apart. With no changes, the list itself is returned.
+// Items have ids, and `compare` must tell any two apart. With no changes, the list itself is returned.
 export function updateSorted(list, removed, added, compare) {
   const changes = removed.length + added.length;
   if (changes === 0) {
     return list;
   }
   if (changes > FEW_CHANGES) {
-    return replaceItems(list, removed, added).sort(compare);
+    const gone = new Set(removed.map(({ id }) => id));
+    return list
+      .filter(({ id }) => !gone.has(id))
+      .concat(added)
+      .sort(compare);
   }
   const next = [...list];
   const placeOf = item => countLeading(next, each => compare(each, item) < 0);

@@ -10,9 +10,6 @@ const bucketOf = id =>
 
 export const lookUp = (table, id) => table[bucketOf(id)].get(id);
 
-export const valuesOf = table =>
-  [].concat(...table.map(bucket => [...bucket.values()]));
-
 export function editTable(table) {
   let edited = table;
 
@@ -26,8 +23,24 @@ export function editTable(table) {
   }
 
   return {
+    get: id => edited[bucketOf(id)].get(id),
     set: (id, value) => ownBucket(id).set(id, value),
     remove: id => ownBucket(id).delete(id),
     done: () => edited,
   };
+}
+
+// The values that `other`, another version of the table, does not hold.
+export function valuesNotIn(table, other) {
+  const values = [];
+  table.forEach((bucket, number) => {
+    if (bucket !== other[number]) {
+      bucket.forEach((value, id) => {
+        if (other[number].get(id) !== value) {
+          values.push(value);
+        }
+      });
+    }
+  });
+  return values;
 }

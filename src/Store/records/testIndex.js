@@ -1,20 +1,12 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { isLive } from '../../sync/rows.js';
-import {
-  compareText,
-  countLeading,
-  replaceItems,
-  updateSorted,
-} from './sortedList.js';
+import { compareText, countLeading, updateSorted } from './sortedList.js';
 import { editTable, EMPTY_TABLE, lookUp } from './table.js';
 
 const NONE = [];
 
 // `byId` keeps tombstones too. `byMonth` has each month's tests in the order in which they were saved.
-export const NO_TESTS = {
-  byId: EMPTY_TABLE,
-  byAsset: EMPTY_TABLE,
-  byMonth: {},
-};
+export const NO_TESTS = { byId: EMPTY_TABLE, byMonth: {} };
 
 export function inSavedOrder(first, second) {
   if (first.createdAt > second.createdAt) {
@@ -23,30 +15,6 @@ export function inSavedOrder(first, second) {
   return first.createdAt < second.createdAt
     ? -1
     : compareText(first.id, second.id);
-}
-
-// Another organization's test never counts toward one of our assets, whatever id it names.
-const assetKey = (assetId, sharedBy) =>
-  sharedBy ? `${sharedBy}/${assetId}` : assetId;
-
-export function testsOf(index, asset) {
-  return lookUp(index.byAsset, assetKey(asset.id, asset.sharedBy)) ?? NONE;
-}
-
-function groupByAsset(tests) {
-  const groups = new Map();
-  tests.forEach(test => {
-    if (test.assetId) {
-      const key = assetKey(test.assetId, test.sharedBy);
-      const group = groups.get(key);
-      if (group) {
-        group.push(test);
-      } else {
-        groups.set(key, [test]);
-      }
-    }
-  });
-  return groups;
 }
 
 // Tests arrive nearly in order, so sorting and cutting is quicker than looking at each one's month.
@@ -63,53 +31,31 @@ function groupByMonth(tests) {
   return groups;
 }
 
-function groupChanges(removed, added, group) {
-  const [gone, come] = [group(removed), group(added)];
-  return [...new Set([...gone.keys(), ...come.keys()])].map(key => ({
-    key,
-    removed: gone.get(key) ?? NONE,
-    added: come.get(key) ?? NONE,
-  }));
-}
-
-// Returns the new index, and the ids of the assets whose tests changed.
+// Returns the new index, and the live tests that left it and joined it.
 export function indexTests(index, rows) {
   if (rows.length === 0) {
-    return { tests: index, assetIds: NONE };
+    return { tests: index, removed: NONE, added: NONE };
   }
-  const replaced =
+  const removed =
     index === NO_TESTS
       ? NONE
       : rows.map(({ id }) => lookUp(index.byId, id)).filter(isLive);
-  const live = rows.filter(isLive);
+  const added = rows.filter(isLive);
 
   const byId = editTable(index.byId);
   rows.forEach(row => byId.set(row.id, row));
 
-  const byAsset = editTable(index.byAsset);
-  const ofAssets = groupChanges(replaced, live, groupByAsset);
-  for (const { key, removed, added } of ofAssets) {
-    byAsset.set(
-      key,
-      replaceItems(lookUp(index.byAsset, key) ?? NONE, removed, added),
-    );
-  }
-
   const byMonth = { ...index.byMonth };
-  for (const { key, removed, added } of groupChanges(
-    replaced,
-    live,
-    groupByMonth,
-  )) {
-    byMonth[key] = byMonth[key]
-      ? updateSorted(byMonth[key], removed, added, inSavedOrder)
-      : added;
-  }
+  groupByMonth(removed).forEach((tests, month) => {
+    byMonth[month] = updateSorted(byMonth[month], tests, NONE, inSavedOrder);
+  });
+  groupByMonth(added).forEach((tests, month) => {
+    byMonth[month] = byMonth[month]
+      ? updateSorted(byMonth[month], NONE, tests, inSavedOrder)
+      : tests;
+  });
 
-  return {
-    tests: { byId: byId.done(), byAsset: byAsset.done(), byMonth },
-    assetIds: ofAssets.map(({ key }) => key),
-  };
+  return { tests: { byId: byId.done(), byMonth }, removed, added };
 }
 
 // The live tests that pass, newest saved first, stopping at the limit.
@@ -125,3 +71,16 @@ export function newestTests(index, passes, limit = Infinity) {
   }
   return found;
 }
+
+// A month's list is replaced when it changes, so each is gone through once.
+export const distinctValues = weakMapMemoize(
+  (tests, field) => new Set(tests.map(test => test[field])),
+);
+
+// Newest saved first. A tester's clock can be wrong, so any month may hold its time.
+export const testsTestedAt = (index, testedAt) =>
+  Object.values(index.byMonth)
+    .filter(tests => distinctValues(tests, 'testedAt').has(testedAt))
+    .flatMap(tests => tests.filter(test => test.testedAt === testedAt))
+    .sort(inSavedOrder)
+    .reverse();

@@ -1,39 +1,76 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { assetMatcher, batteryCodeMatcher } from '../../../rules/search.js';
-import { inSavedOrder, newestTests, testsOf } from './testIndex.js';
+import {
+  assetMatcher,
+  batteryCodeMatcher,
+  describeAsset,
+  descriptionMatcher,
+} from '../../../rules/search.js';
+import { testsOf } from './fleetIndex.js';
+import { lookUp } from './table.js';
+import { distinctValues, inSavedOrder, newestTests } from './testIndex.js';
 
-// With more matches than this, walking back from the newest test soon finds enough.
-const FEW_MATCHES = 500;
+// With more matching tests than this, walking back from the newest soon finds enough.
+const FEW_MATCHES = 1000;
 
-const batteryCodesIn = weakMapMemoize(tests => [
-  ...new Set(tests.map(test => test.batteryCode)),
-]);
+const descriptionsIn = weakMapMemoize(bucket =>
+  [...bucket.values()].map(describeAsset),
+);
 
-// The tests that match by their asset or by their own battery code, newest saved first.
-export function searchTests(index, assets, { query, passes, limit }) {
-  const matchingAssets = assets.filter(assetMatcher(query));
-  const matchesCode = batteryCodeMatcher(query);
-  const codes = new Set(
-    matchesCode &&
-      Object.values(index.byMonth).flatMap(tests =>
-        batteryCodesIn(tests).filter(matchesCode),
-      ),
-  );
-
-  if (codes.size === 0 && matchingAssets.length <= FEW_MATCHES) {
-    const found = [].concat(
-      ...matchingAssets.map(asset => testsOf(index, asset)),
-    );
-    if (found.length <= FEW_MATCHES) {
-      return found.filter(passes).sort(inSavedOrder).reverse().slice(0, limit);
+// The matching assets' tests, or null as soon as they prove to be many.
+function fewTestsOfAssets({ assets, fleet }, query) {
+  const matches = descriptionMatcher(query);
+  const lists = [];
+  let count = 0;
+  for (const bucket of assets) {
+    for (const { asset } of descriptionsIn(bucket).filter(matches)) {
+      const tests = testsOf(fleet, asset);
+      count += tests.length;
+      if (count > FEW_MATCHES) {
+        return null;
+      }
+      lists.push(tests);
     }
   }
-  const assetIds = new Set(matchingAssets.map(({ id }) => id));
+  return lists.flat();
+}
+
+function matchingCodes(index, query) {
+  const matches = batteryCodeMatcher(query);
+  return new Set(
+    matches &&
+      Object.values(index.byMonth).flatMap(tests =>
+        [...distinctValues(tests, 'batteryCode')].filter(matches),
+      ),
+  );
+}
+
+function assetIdMatcher(assets, query) {
+  const matches = assetMatcher(query);
+  const answers = new Map();
+  return id => {
+    let answer = answers.get(id);
+    if (answer === undefined) {
+      const asset = id && lookUp(assets, id);
+      answer = Boolean(asset) && matches(asset);
+      answers.set(id, answer);
+    }
+    return answer;
+  };
+}
+
+// The tests that match by their asset or by their own battery code, newest saved first.
+export function searchTests(records, { query, passes, limit }) {
+  const codes = matchingCodes(records.tests, query);
+  const few = codes.size === 0 && fewTestsOfAssets(records, query);
+  if (few) {
+    return few.filter(passes).sort(inSavedOrder).reverse().slice(0, limit);
+  }
+  const matchesAsset = assetIdMatcher(records.assets, query);
   return newestTests(
-    index,
+    records.tests,
     test =>
-      (assetIds.has(test.assetId) || codes.has(test.batteryCode)) &&
-      passes(test),
+      passes(test) &&
+      (codes.has(test.batteryCode) || matchesAsset(test.assetId)),
     limit,
   );
 }

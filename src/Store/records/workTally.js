@@ -1,0 +1,47 @@
+import { DAY_MS, needsReplacing, needsRetest } from '../../../rules/history.js';
+
+// What Home's tiles need, with nothing sorted. `byWeek` has the standings' stalest times.
+export const NO_TALLY = { assets: 0, replace: 0, retest: 0, byWeek: new Map() };
+
+const weekOf = time => Math.floor(time / (7 * DAY_MS));
+
+export function editTally(tally) {
+  const edited = { ...tally, byWeek: new Map(tally.byWeek) };
+
+  function ownWeek(time) {
+    const week = weekOf(time);
+    if (edited.byWeek.get(week) === tally.byWeek.get(week)) {
+      edited.byWeek.set(week, [...(tally.byWeek.get(week) ?? [])]);
+    }
+    return edited.byWeek.get(week);
+  }
+
+  const counter = (step, changeTimes) => standing => {
+    edited.assets += step;
+    edited.replace += needsReplacing(standing) ? step : 0;
+    edited.retest += needsRetest(standing) ? step : 0;
+    if (standing.stalestTime !== null) {
+      changeTimes(ownWeek(standing.stalestTime), standing.stalestTime);
+    }
+  };
+
+  return {
+    add: counter(1, (times, time) => times.push(time)),
+    remove: counter(-1, (times, time) => times.splice(times.indexOf(time), 1)),
+    done: () => edited,
+  };
+}
+
+// How many assets have had every battery tested at this time or later.
+export function countTestedSince(tally, since) {
+  const firstWeek = weekOf(since);
+  let count = 0;
+  tally.byWeek.forEach((times, week) => {
+    if (week > firstWeek) {
+      count += times.length;
+    } else if (week === firstWeek) {
+      count += times.filter(time => time >= since).length;
+    }
+  });
+  return count;
+}
