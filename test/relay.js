@@ -6,14 +6,12 @@ import { connect, createServer } from 'node:net';
 export async function startRelay(target) {
   const sockets = new Set();
   let state = 'open';
-  let bytes = 0;
 
   function forward(from, to) {
     sockets.add(from);
     from
       .setNoDelay()
       .on('data', chunk => {
-        bytes += chunk.length;
         // One lost chunk spoils the connection for good.
         if (state === 'silent') {
           from.pause();
@@ -48,8 +46,6 @@ export async function startRelay(target) {
 
   return {
     host: `127.0.0.1:${listener.address().port}`,
-    // In both directions, since the start.
-    bytes: () => bytes,
     // As when the service stops: every connection closes.
     cut,
     // As when its network fails: nothing arrives, and nothing closes.
