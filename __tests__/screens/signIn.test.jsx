@@ -40,3 +40,16 @@ test('a wrong code is refused, a resent one works, and an invite leads to Home',
     await screen.findByRole('heading', { name: 'Quay Motors' }),
   ).toBeOnTheScreen();
 });
+
+test('after a wrong code, the right one can be typed straight away', async () => {
+  const app = await renderApp({ signedInAs: null });
+  await app.type('E-mail address', EMAIL);
+  await app.press('Send code');
+  await app.type('6-digit code', '000000');
+  await screen.findByText(/That code is wrong/);
+  await app.user.type(
+    screen.getByLabelText('6-digit code'),
+    app.server.codeFor(EMAIL),
+  );
+  expect(await screen.findByLabelText('Invite code')).toBeOnTheScreen();
+});

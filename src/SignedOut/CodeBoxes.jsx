@@ -1,11 +1,34 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { OtpInput } from 'react-native-otp-entry';
 import { useLook } from '../context/LookContext.jsx';
 import { FONTS } from '../look/tokens.js';
 
-export default function CodeBoxes({ label, length, onChange, onFilled }) {
+// They empty when `wrong` turns true, ready for the next try.
+export default function CodeBoxes({
+  label,
+  length,
+  typed,
+  wrong,
+  onChange,
+  onFilled,
+}) {
   const { tw, colors } = useLook();
   const boxes = useRef(null);
+
+  useEffect(() => {
+    if (wrong) {
+      boxes.current.setValue('');
+    }
+  }, [wrong]);
+
+  // A stray key in full boxes would send the same code again, and use up a try.
+  function takeText(text) {
+    const digits = text.replace(/\D/g, '').slice(0, length);
+    if (digits !== typed) {
+      boxes.current.setValue(digits);
+    }
+  }
+
   return (
     <OtpInput
       ref={boxes}
@@ -19,7 +42,7 @@ export default function CodeBoxes({ label, length, onChange, onFilled }) {
         'aria-label': label,
         // A pasted code may have spaces in or around it.
         maxLength: undefined,
-        onChangeText: text => boxes.current.setValue(text.replace(/\D/g, '')),
+        onChangeText: takeText,
       }}
       theme={{
         containerStyle: tw`gap-2`,

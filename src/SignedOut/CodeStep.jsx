@@ -35,6 +35,8 @@ export default function CodeStep({
       <CodeBoxes
         label={t('code.label')}
         length={SIGN_IN_CODE_LENGTH}
+        typed={typed}
+        wrong={verify.error?.code === 'sign_in_code_wrong'}
         onChange={setTyped}
         onFilled={verify.run}
       />
