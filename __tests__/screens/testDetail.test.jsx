@@ -88,3 +88,27 @@ test('says so when the open test is deleted elsewhere', async () => {
   await app.sync();
   expect(screen.getByText('This test is no longer here')).toBeOnTheScreen();
 });
+
+test('attaching an asset keeps the notes that a teammate wrote meanwhile', async () => {
+  const saved = buildTest({ notes: 'Old note' });
+  const app = await renderApp({
+    assets: [buildAsset({ name: 'Parts van' })],
+    tests: [saved],
+  });
+  await app.press(/87% health/);
+  await app.press('Edit test');
+  await app.press('Choose asset');
+  await app.press(/Parts van/);
+  await pushTests(app.me, {
+    ...saved,
+    notes: 'Clamp replaced',
+    updatedAt: new Date().toISOString(),
+  });
+  await app.sync();
+  await app.press('Save');
+
+  expect(
+    await screen.findByRole('button', { name: /Parts van/ }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Clamp replaced')).toBeOnTheScreen();
+});

@@ -16,6 +16,13 @@ const ownByName = createSortedView({
 
 export const selectAssets = state => ownByName(state.records.assets);
 
+export const selectAssetWithVin = (state, vin, exceptId) =>
+  vin
+    ? selectAssets(state).find(
+        asset => asset.vin === vin && asset.id !== exceptId,
+      )
+    : undefined;
+
 // The number of batteries is not shared, but the tests' positions show it.
 const withBatteryCount = weakMapMemoize((asset, tests) => ({
   ...asset,

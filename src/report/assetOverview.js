@@ -26,7 +26,7 @@ function surveyFacts({ asset, survey, maker }, context) {
     test => `${test.nominalV} ${test.batteryType} ${test.ratedCca}`,
   );
   const batteries = {
-    heading: t('report:batteries'),
+    heading: t('battery:batteries'),
     lead: t('report:batteryCount', { count: rows.length }),
     lines: [
       { text: alike && batteryRatingText(t, latestTests[0]) },

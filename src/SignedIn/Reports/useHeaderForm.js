@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -5,6 +6,7 @@ import {
   readDisplayName,
   readOrganizationName,
 } from '../../../rules/accounts.js';
+import { useIsAdmin } from '../../hooks/useIsAdmin.js';
 import { useReportPaper } from '../../hooks/useReportPaper.js';
 import { setPreference } from '../../Store/preferences.js';
 import {
@@ -19,7 +21,8 @@ export function useHeaderForm() {
   const dispatch = useDispatch();
   const organization = useSelector(selectOrganization);
   const member = useSelector(selectMember);
-  const { control, handleSubmit, formState } = useForm({
+  const admin = useIsAdmin();
+  const { control, handleSubmit, formState, resetField } = useForm({
     defaultValues: {
       name: organization.name,
       contactLine: organization.contactLine ?? '',
@@ -28,6 +31,14 @@ export function useHeaderForm() {
     },
   });
   const { isDirty, dirtyFields: changed } = formState;
+
+  // An admin who is demoted meanwhile loses these fields, and must still be able to save the rest.
+  useEffect(() => {
+    if (!admin) {
+      resetField('name');
+      resetField('contactLine');
+    }
+  }, [admin, resetField]);
 
   // Only what was changed is sent, so the paper size saves offline and another admin's edit is kept.
   async function saveChanges({ name, contactLine, displayName, paper }) {

@@ -5,6 +5,7 @@ import Text from '../../components/Text.jsx';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { editTest, selectTestById } from '../../Store/tests.js';
 import Attachments from './Attachments.jsx';
+import { editedPart } from './testForm.js';
 import TestFormPage from './TestFormPage.jsx';
 import { useTestForm } from './useTestForm.js';
 
@@ -22,8 +23,10 @@ export default function EditTestScreen({ navigation, route }) {
   return (
     <TestFormPage
       form={form}
-      unsaved={form.changed}
-      onSave={changes => dispatch(editTest(test.id, changes))}
+      unsaved={form.changedFields.length > 0}
+      onSave={changes =>
+        dispatch(editTest(test.id, editedPart(changes, form.changedFields)))
+      }
       onSaved={navigation.goBack}
     >
       <Text color="muted">{t('edit.lead')}</Text>

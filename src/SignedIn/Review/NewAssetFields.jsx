@@ -9,14 +9,14 @@ import { draftName } from './testForm.js';
 export default function NewAssetFields({
   form: { control, values, setValue },
 }) {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('fleet');
   const { tw } = useLook();
   const draft = values.newAsset;
   const field = name => ({
     control,
     name: `newAsset.${name}`,
     rule: ASSET_FIELDS[name],
-    label: t(`attach.fields.${name}`),
+    label: t(`form.${name}`),
     style: tw`shrink grow basis-[40%]`,
   });
   return (
@@ -36,7 +36,11 @@ export default function NewAssetFields({
         <FormField {...field('make')} autoCapitalize="words" />
         <FormField {...field('model')} autoCapitalize="words" />
         <FormField {...field('year')} inputMode="numeric" />
-        <FormField {...field('batteryCount')} inputMode="numeric" />
+        <FormField
+          {...field('batteryCount')}
+          label={t('battery:batteries')}
+          inputMode="numeric"
+        />
       </View>
     </View>
   );

@@ -34,6 +34,15 @@ export function draftAsset({ vin = '', name = '' }) {
   };
 }
 
+// A VIN's suggestions give way to whatever was already typed or chosen.
+export function draftWithVin(draft, vin) {
+  const untouched = draftAsset({ vin: draft?.vin });
+  const entered = Object.entries(draft ?? {}).filter(
+    ([field, value]) => value !== untouched[field],
+  );
+  return { ...draftAsset({ vin }), ...Object.fromEntries(entered) };
+}
+
 // An unnamed vehicle goes by what is known of it: "2020 Ford 900202".
 export function draftName(draft) {
   const described = `${vehicleText(draft) || 'VIN'} ${draft.vin.slice(-SERIAL_LENGTH)}`;
@@ -60,5 +69,13 @@ export function changesOf(values, { asksPosition, offersNewBattery }) {
     position: asksPosition ? values.position : null,
     newBattery: offersNewBattery && values.newBattery,
     notes: values.notes,
+  };
+}
+
+// Only the part that was edited, so that a teammate's change to the other part survives.
+export function editedPart({ notes, ...battery }, changedFields) {
+  return {
+    ...(changedFields.includes('notes') && { notes }),
+    ...(changedFields.some(field => field !== 'notes') && battery),
   };
 }

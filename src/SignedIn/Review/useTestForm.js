@@ -4,9 +4,9 @@ import { useSelector, useStore } from 'react-redux';
 import { effectiveTime, positionOf } from '../../../rules/history.js';
 import { ASSET_FIELDS } from '../../../rules/records.js';
 import { isSample } from '../../../rules/samples.js';
-import { selectAssetById, selectAssets } from '../../Store/assets.js';
+import { selectAssetById, selectAssetWithVin } from '../../Store/assets.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
-import { changesOf, draftAsset, formValuesOf } from './testForm.js';
+import { changesOf, draftWithVin, formValuesOf } from './testForm.js';
 
 function hasEarlierTests(state, test, { assetId, position }) {
   const isEarlier = other =>
@@ -53,13 +53,12 @@ export function useTestForm(test) {
   }
 
   function attachVin(vin) {
-    const known = [asset, ...selectAssets(store.getState())].find(
-      each => each?.vin === vin,
-    );
+    const known =
+      asset?.vin === vin ? asset : selectAssetWithVin(store.getState(), vin);
     attach(
       known
         ? { assetId: known.id }
-        : { newAsset: draftAsset({ vin, name: values.newAsset?.name }) },
+        : { newAsset: draftWithVin(values.newAsset, vin) },
     );
   }
 
@@ -71,7 +70,7 @@ export function useTestForm(test) {
     asksPosition,
     offersNewBattery,
     errors: formState.errors,
-    changed: Object.keys(defaultValues).some(
+    changedFields: Object.keys(defaultValues).filter(
       key => values[key] !== defaultValues[key],
     ),
     setValue,

@@ -1,5 +1,6 @@
 export default {
   battery: 'Battery',
+  batteries: 'Batteries',
   starting: 'Starting',
   charging: 'Charging',
   startingSystem: 'Starting system',

@@ -129,13 +129,6 @@ export default {
       title: 'The VIN’s check digit doesn’t match',
       body: 'Compare it with the label. You can still save: only North America requires a check digit.',
     },
-    fields: {
-      name: 'Name',
-      make: 'Make',
-      model: 'Model',
-      year: 'Year',
-      batteryCount: 'Batteries',
-    },
   },
   duplicate: {
     title: 'Already saved',

@@ -15,7 +15,6 @@ export default {
   provisionalHealth: 'Provisional health',
   notes: 'Notes',
   page: 'Page {{page}} of {{pages}}',
-  batteries: 'Batteries',
   batteryCount_one: '{{count}} battery',
   batteryCount_other: '{{count}} batteries',
   positions_one: 'Battery {{positions}}',

@@ -1,5 +1,6 @@
 export default {
   battery: 'Batería',
+  batteries: 'Baterías',
   starting: 'Arranque',
   charging: 'Carga',
   startingSystem: 'Sistema de arranque',

@@ -136,13 +136,6 @@ export default {
       title: 'El dígito de control del VIN no coincide',
       body: 'Compáralo con la etiqueta. Puedes guardar igualmente: solo Norteamérica exige ese dígito.',
     },
-    fields: {
-      name: 'Nombre',
-      make: 'Marca',
-      model: 'Modelo',
-      year: 'Año',
-      batteryCount: 'Baterías',
-    },
   },
   duplicate: {
     title: 'Ya está guardada',

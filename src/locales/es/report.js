@@ -15,7 +15,6 @@ export default {
   provisionalHealth: 'Salud provisional',
   notes: 'Notas',
   page: 'Página {{page}} de {{pages}}',
-  batteries: 'Baterías',
   batteryCount_one: '{{count}} batería',
   batteryCount_other: '{{count}} baterías',
   positions_one: 'Batería {{positions}}',

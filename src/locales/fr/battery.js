@@ -1,5 +1,6 @@
 export default {
   battery: 'Batterie',
+  batteries: 'Batteries',
   starting: 'Démarrage',
   charging: 'Charge',
   startingSystem: 'Circuit de démarrage',

@@ -139,13 +139,6 @@ export default {
       title: 'La clé de contrôle du VIN ne correspond pas',
       body: 'Comparez-le à l’étiquette. Vous pouvez tout de même enregistrer : seule l’Amérique du Nord impose cette clé.',
     },
-    fields: {
-      name: 'Nom',
-      make: 'Marque',
-      model: 'Modèle',
-      year: 'Année',
-      batteryCount: 'Batteries',
-    },
   },
   duplicate: {
     title: 'Déjà enregistré',

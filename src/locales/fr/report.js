@@ -15,7 +15,6 @@ export default {
   provisionalHealth: 'Santé provisoire',
   notes: 'Notes',
   page: 'Page {{page}} sur {{pages}}',
-  batteries: 'Batteries',
   batteryCount_one: '{{count}} batterie',
   batteryCount_other: '{{count}} batteries',
   positions_one: 'Batterie {{positions}}',

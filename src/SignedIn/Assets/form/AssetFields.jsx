@@ -8,7 +8,7 @@ import KindChips from '../../../components/KindChips.jsx';
 import SectionTitle from '../../../components/SectionTitle.jsx';
 import Text from '../../../components/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { selectAssets } from '../../../Store/assets.js';
+import { selectAssetWithVin } from '../../../Store/assets.js';
 import BatteryCountField from './BatteryCountField.jsx';
 import ScannedField from './ScannedField.jsx';
 import SuggestedField from './SuggestedField.jsx';
@@ -16,11 +16,7 @@ import SuggestedField from './SuggestedField.jsx';
 function VinField({ form, assetId }) {
   const { t } = useTranslation('fleet');
   const { ok, vin, checkDigitValid } = readVin(form.values.vin);
-  const twin = useSelector(
-    state =>
-      ok &&
-      selectAssets(state).find(each => each.vin === vin && each.id !== assetId),
-  );
+  const twin = useSelector(state => selectAssetWithVin(state, vin, assetId));
   const warnings = [
     twin && t('form.vinTaken', { name: twin.name }),
     ok && !checkDigitValid && t('form.vinCheckDigit'),
