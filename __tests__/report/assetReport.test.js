@@ -187,3 +187,25 @@ test('a string’s trend has a point for each round, and a retest moves only its
     { average: 95, lowest: 90 },
   ]);
 });
+
+test('a shared asset’s report claims no total, and calls no battery untested', () => {
+  const { asset, ...records } = upsString(3, 1);
+  const { html } = assetReport(
+    { ...records, asset: { ...asset, sharedBy: 'a-connection' } },
+    settingsFor(),
+  );
+
+  expect(html).toContain('3 batteries shared');
+  expect(html).not.toContain('Not tested');
+});
+
+test('a first round with a retest gets bars, and no trend', () => {
+  const testsOfAsset = [1, 2, 2].map(position => judged({}, { position }));
+  const { html } = assetReport(
+    { asset: TRUCK, testsOfAsset, maker: MAKER },
+    settingsFor(),
+  );
+
+  expect(html).toContain('Health of each battery');
+  expect(html).not.toContain('Health over time');
+});

@@ -151,6 +151,7 @@ export function longest(
     {
       ...fields,
       createdAt: daysBefore(100),
+      batteryCode: TRUCK.batteryCode,
       notes: filled(notesPattern, LIMITS.notes),
     },
   );

@@ -109,3 +109,46 @@ describe('a test report', () => {
     expect(mail.subject).toContain(name);
   });
 });
+
+describe('the battery code', () => {
+  const OTHER_CODE = '036000291452';
+  const first = judged({ testedAt: daysBefore(200) });
+  const lastOf = (...testsOfAsset) =>
+    htmlOf({
+      test: testsOfAsset.at(-1),
+      asset: TRUCK,
+      testsOfAsset,
+      maker: MAKER,
+    });
+
+  test('is the asset’s while its batteries are alike', () => {
+    expect(lastOf(first, judged({}, { position: 2 }))).toContain(
+      TRUCK.batteryCode,
+    );
+  });
+
+  test.each([
+    ['a new battery', judged({}, { newBattery: true })],
+    [
+      'a battery of another voltage',
+      judged({ nominalV: 6, ocv: 6.3 }, { position: 2 }),
+    ],
+  ])('is not the asset’s for %s', (_, latest) => {
+    expect(lastOf(first, latest)).not.toContain(TRUCK.batteryCode);
+  });
+
+  test('is the one scanned when the battery was fitted', () => {
+    const fitted = judged(
+      { testedAt: daysBefore(100) },
+      { newBattery: true, batteryCode: OTHER_CODE },
+    );
+    expect(lastOf(first, fitted, judged())).toContain(OTHER_CODE);
+  });
+});
+
+test('a standby battery’s advice speaks of no vehicle', () => {
+  const html = htmlOf(
+    aloneOn({ ...TRUCK, kind: 'ups' }, judged({ measuredCca: 300 })),
+  );
+  expect(html).toContain('If it was tested in the string');
+});

@@ -1,4 +1,5 @@
 import { advise } from '../../rules/advice.js';
+import { isStandby } from '../../rules/assetKinds.js';
 import { positionOf } from '../../rules/history.js';
 import { scaleVolts, voltageLimits } from '../../rules/verdicts.js';
 import { VERDICT_TONES } from '../look/tokens.js';
@@ -6,6 +7,7 @@ import { VERDICT_TONES } from '../look/tokens.js';
 const SMART_ALTERNATOR_VOLTS = { from: 12.5, to: 15.5 };
 const DAYS_IN_MONTH = 30.4;
 const SAY_MONTHS_FROM_DAYS = 60;
+const MOST_POSITIONS_NAMED = 4;
 
 export function verdictWord(t, verdict) {
   return t(`battery:verdicts.${verdict}`);
@@ -37,9 +39,20 @@ export function positionText(t, test, asset) {
     : null;
 }
 
-// "Truck 14 · Battery 2"
+// "Batteries 3, 7", or null where there are too many to name.
+export function positionsText(t, positions) {
+  return positions.length <= MOST_POSITIONS_NAMED
+    ? t('battery:positions', {
+        count: positions.length,
+        positions: positions.join(', '),
+      })
+    : null;
+}
+
+// "Truck 14 · Battery 2". A line never breaks before the number.
 export function batteryLabel(t, test, asset) {
-  return [asset?.name ?? t('battery:noAsset'), positionText(t, test, asset)]
+  const position = positionText(t, test, asset)?.replace(' ', '\u00a0');
+  return [asset?.name ?? t('battery:noAsset'), position]
     .filter(Boolean)
     .join(' · ');
 }
@@ -67,7 +80,8 @@ export function describeTest(test, { t, format, testIntervalDays, assetKind }) {
       ? intervalText(t, testIntervalDays)
       : t('battery:interval.unknown'),
   };
-  const say = key => t(`battery:${key}`, { replace });
+  const context = isStandby(assetKind) ? 'standby' : undefined;
+  const say = key => t(`battery:${key}`, { replace, context });
   const verdictPart = (verdict, sentences) => ({
     verdict,
     tone: VERDICT_TONES[verdict],

@@ -1,6 +1,11 @@
 import { positionOf } from '../../rules/history.js';
 import { healthBars, MOST_LINES } from '../present/chartGeometry.js';
-import { batteryRatingText, verdictWord } from '../present/wording.js';
+import {
+  batteryRatingText,
+  positionsText,
+  verdictWord,
+} from '../present/wording.js';
+import { codeOfAsset, ratingOf } from './batteryProduct.js';
 import { labelled } from './mail.js';
 import { technicianOf } from './maker.js';
 import { batteryTables } from './parts/batteryTable.js';
@@ -8,9 +13,8 @@ import { barChart, chartSize } from './parts/charts.js';
 import { assetFacts, facts } from './parts/facts.js';
 import { cautionNotice, notices } from './parts/notices.js';
 import { tallyCell, verdictCard } from './parts/verdictCard.js';
+import { stringTrend } from './stringTrend.js';
 import { trendOfEach, trendOfString } from './trends.js';
-
-const MOST_POSITIONS_NAMED = 4;
 
 // The value that every test has, or null where they differ.
 function common(tests, valueOf) {
@@ -18,19 +22,18 @@ function common(tests, valueOf) {
   return values.size === 1 ? [...values][0] : null;
 }
 
-function surveyFacts({ asset, survey, maker }, context) {
+function surveyFacts({ asset, testsOfAsset, survey, maker }, context) {
   const { t, format } = context;
   const { rows, latestTests, standing } = survey;
-  const alike = common(
-    latestTests,
-    test => `${test.nominalV} ${test.batteryType} ${test.ratedCca}`,
-  );
+  const alike = common(latestTests, ratingOf);
   const batteries = {
     heading: t('battery:batteries'),
-    lead: t('report:batteryCount', { count: rows.length }),
+    lead: t(asset.sharedBy ? 'report:sharedCount' : 'battery:count', {
+      count: rows.length,
+    }),
     lines: [
       { text: alike && batteryRatingText(t, latestTests[0]) },
-      { label: t('report:code'), text: asset.batteryCode },
+      { label: t('report:code'), text: codeOfAsset(asset, testsOfAsset) },
     ],
   };
   const tests = {
@@ -52,13 +55,11 @@ function surveyFacts({ asset, survey, maker }, context) {
   return facts([assetFacts(t, asset), batteries, tests], context);
 }
 
-// "Batteries 3, 7", or null where there are too many to name.
-function positionsText(t, rows) {
-  const positions = rows.map(({ position }) => position).join(', ');
-  return rows.length <= MOST_POSITIONS_NAMED
-    ? t('report:positions', { count: rows.length, positions })
-    : null;
-}
+const namesOf = (t, rows) =>
+  positionsText(
+    t,
+    rows.map(({ position }) => position),
+  );
 
 function cautionNotices({ survey, describe }, { t }) {
   return notices(
@@ -67,8 +68,7 @@ function cautionNotices({ survey, describe }, { t }) {
         each => each.key === key,
       );
       const which =
-        positionsText(t, rows) ??
-        t('report:batteryCount', { count: rows.length });
+        namesOf(t, rows) ?? t('battery:count', { count: rows.length });
       return cautionNotice({
         ...caution,
         body: labelled(t, which, caution.body),
@@ -92,7 +92,7 @@ function weakestCard({ survey, describe }, context) {
         tallyCell(context.t, {
           verdict,
           count: rows.length,
-          which: positionsText(context.t, rows),
+          which: namesOf(context.t, rows),
         }),
       ),
     },
@@ -123,8 +123,10 @@ function charts({ survey }, context) {
       trendOfString(survey, context) ?? lowestTable(survey, context),
     ];
   }
+  // A retest on the day of the first round is no trend.
   const hasHistory =
-    lives.flatMap(({ tests }) => tests).length > latestTests.length;
+    lives.flatMap(({ tests }) => tests).length > latestTests.length &&
+    stringTrend(lives).length > 1;
   return [hasHistory ? trendOfEach(survey, context) : bars()];
 }
 

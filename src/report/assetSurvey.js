@@ -7,10 +7,11 @@ import {
 } from '../../rules/history.js';
 
 const LOWEST_LISTED = 5;
-const TALLIED = ['good', 'charge_retest', 'replace', 'bad_cell', 'not_tested'];
+const VERDICTS = ['good', 'charge_retest', 'replace', 'bad_cell'];
 
-function tallyOf(rows) {
-  return TALLIED.map(verdict => ({
+function tallyOf(rows, { sharedBy }) {
+  const tallied = sharedBy ? VERDICTS : [...VERDICTS, 'not_tested'];
+  return tallied.map(verdict => ({
     verdict,
     rows: rows.filter(
       ({ test }) => (test?.batteryVerdict ?? 'not_tested') === verdict,
@@ -62,7 +63,7 @@ export function surveyAsset(asset, testsOfAsset) {
     lowestRows: [...testedRows]
       .sort((first, second) => first.test.sohPct - second.test.sohPct)
       .slice(0, LOWEST_LISTED),
-    tally: tallyOf(rows),
+    tally: tallyOf(rows, asset),
     forecast: forecastAsset(asset, testsOfAsset)[0],
     cautions: cautionsOf(testedRows, asset.kind),
   };

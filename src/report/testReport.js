@@ -13,6 +13,7 @@ import {
   describeTest,
   positionText,
 } from '../present/wording.js';
+import { codeOfBattery } from './batteryProduct.js';
 import { labelled, mailOf } from './mail.js';
 import { technicianOf } from './maker.js';
 import { pdfName, reportNumber } from './naming.js';
@@ -35,7 +36,8 @@ function placeText(t, test, asset) {
     : positionText(t, test, asset);
 }
 
-function batteryFacts({ test, asset }, { t }) {
+function batteryFacts(records, trend, { t }) {
+  const { test, asset } = records;
   const place = placeText(t, test, asset);
   return {
     heading: t('battery:battery'),
@@ -46,7 +48,7 @@ function batteryFacts({ test, asset }, { t }) {
           ? batteryRatingText(t, test)
           : t('report:rated', { cca: test.ratedCca }),
       },
-      { label: t('report:code'), text: test.batteryCode ?? asset?.batteryCode },
+      { label: t('report:code'), text: codeOfBattery(trend, records) },
       { text: test.newBattery && t('battery:newBattery') },
     ],
   };
@@ -91,7 +93,7 @@ function sections(records, described, context) {
     facts(
       [
         assetFacts(t, asset),
-        batteryFacts(records, context),
+        batteryFacts(records, trend, context),
         testFacts(records, context),
       ],
       context,

@@ -61,7 +61,7 @@ function History({ asset, navigation }) {
         header={
           <>
             <AssetNotices asset={asset} />
-            <AssetCard asset={asset} verdict={standing.verdict} />
+            <AssetCard asset={asset} standing={standing} />
             {hasResults && (
               <HealthOverview asset={asset} tests={tests} standing={standing} />
             )}

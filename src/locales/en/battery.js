@@ -1,6 +1,8 @@
 export default {
   battery: 'Battery',
   batteries: 'Batteries',
+  count_one: '{{count}}\u00a0battery',
+  count_other: '{{count}}\u00a0batteries',
   starting: 'Starting',
   charging: 'Charging',
   startingSystem: 'Starting system',
@@ -14,6 +16,8 @@ export default {
   cca: '{{cca}} CCA',
   rating: '{{kind}}, rated {{cca}} CCA',
   position: 'Battery {{position}}',
+  positions_one: 'Battery {{positions}}',
+  positions_other: 'Batteries {{positions}}',
   newBattery: 'New battery',
   noAsset: 'No asset',
   sample: 'Sample',
@@ -76,6 +80,8 @@ export default {
       weak: 'It gives {{measured}} of its rated {{rated}} CCA and may fail when it is needed.',
       confirmAndReplace:
         'If it was tested in the vehicle, confirm at its posts. Then replace it.',
+      confirmAndReplace_standby:
+        'If it was tested in the string, confirm at its posts. Then replace it.',
       badCell:
         'It reads under {{badCellLimit}} V, which points to a failed cell.',
       doNotCharge:

@@ -1,6 +1,4 @@
 export default {
-  batteries_one: '{{count}}\u00a0battery',
-  batteries_other: '{{count}}\u00a0batteries',
   gone: {
     own: '{{name}} was deleted',
     shared: '{{name}} is no longer shared with you',
@@ -95,8 +93,6 @@ export default {
   },
   work: {
     title: 'Work list',
-    positions_one: 'Battery {{positions}}',
-    positions_other: 'Batteries {{positions}}',
     several: '{{some}} of {{all}} batteries',
     neverTested: 'Never tested',
     untested: '{{some}} of {{all}} never tested',

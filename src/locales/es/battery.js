@@ -1,6 +1,8 @@
 export default {
   battery: 'Batería',
   batteries: 'Baterías',
+  count_one: '{{count}}\u00a0batería',
+  count_other: '{{count}}\u00a0baterías',
   starting: 'Arranque',
   charging: 'Carga',
   startingSystem: 'Sistema de arranque',
@@ -14,6 +16,8 @@ export default {
   cca: '{{cca}} CCA',
   rating: '{{kind}}, {{cca}} CCA nominales',
   position: 'Batería {{position}}',
+  positions_one: 'Batería {{positions}}',
+  positions_other: 'Baterías {{positions}}',
   newBattery: 'Batería nueva',
   noAsset: 'Sin equipo',
   sample: 'Ejemplo',
@@ -77,6 +81,8 @@ export default {
       weak: 'Da {{measured}} de sus {{rated}} CCA nominales y puede fallar cuando haga falta.',
       confirmAndReplace:
         'Si se probó en el vehículo, confírmalo en los bornes. Después, sustitúyela.',
+      confirmAndReplace_standby:
+        'Si se probó dentro del banco, confírmalo en los bornes. Después, sustitúyela.',
       badCell:
         'Marca menos de {{badCellLimit}} V, lo que indica una celda dañada.',
       doNotCharge:

@@ -1,6 +1,4 @@
 export default {
-  batteries_one: '{{count}}\u00a0batería',
-  batteries_other: '{{count}}\u00a0baterías',
   gone: {
     own: 'Se eliminó {{name}}',
     shared: '{{name}} ya no se comparte contigo',
@@ -102,8 +100,6 @@ export default {
   },
   work: {
     title: 'Lista de trabajo',
-    positions_one: 'Batería {{positions}}',
-    positions_other: 'Baterías {{positions}}',
     several: '{{some}} de {{all}} baterías',
     neverTested: 'Nunca probado',
     untested: '{{some}} de {{all}} sin probar',

@@ -1,6 +1,8 @@
 export default {
   battery: 'Batterie',
   batteries: 'Batteries',
+  count_one: '{{count}}\u00a0batterie',
+  count_other: '{{count}}\u00a0batteries',
   starting: 'Démarrage',
   charging: 'Charge',
   startingSystem: 'Circuit de démarrage',
@@ -14,6 +16,8 @@ export default {
   cca: '{{cca}} CCA',
   rating: '{{kind}}, {{cca}} CCA nominaux',
   position: 'Batterie {{position}}',
+  positions_one: 'Batterie {{positions}}',
+  positions_other: 'Batteries {{positions}}',
   newBattery: 'Batterie neuve',
   noAsset: 'Sans équipement',
   sample: 'Exemple',
@@ -78,6 +82,8 @@ export default {
       weak: 'Elle fournit {{measured}} de ses {{rated}} CCA nominaux et peut lâcher au mauvais moment.',
       confirmAndReplace:
         'Si elle a été testée sur le véhicule, confirmez aux bornes. Puis remplacez-la.',
+      confirmAndReplace_standby:
+        'Si elle a été testée dans la chaîne, confirmez aux bornes. Puis remplacez-la.',
       badCell:
         'Elle affiche moins de {{badCellLimit}} V, signe d’un élément défectueux.',
       doNotCharge:

@@ -1,6 +1,4 @@
 export default {
-  batteries_one: '{{count}}\u00a0batterie',
-  batteries_other: '{{count}}\u00a0batteries',
   gone: {
     own: '{{name}} a été supprimé',
     shared: '{{name}} n’est plus partagé avec vous',
@@ -103,8 +101,6 @@ export default {
   },
   work: {
     title: 'Liste de travail',
-    positions_one: 'Batterie {{positions}}',
-    positions_other: 'Batteries {{positions}}',
     several: '{{some}} batteries sur {{all}}',
     neverTested: 'Jamais testé',
     untested: '{{some}} sur {{all}} sans test',

@@ -50,10 +50,10 @@ function Details({ asset }) {
   );
 }
 
-export default function AssetCard({ asset, verdict }) {
+export default function AssetCard({ asset, standing }) {
   const { t } = useTranslation();
   const { tw } = useLook();
-  const [description, batteries] = assetFacts(t, asset);
+  const [description, batteries] = assetFacts(t, asset, standing);
   return (
     <Card flush>
       <View style={tw`flex-row items-center gap-3 px-4 py-2`}>
@@ -71,7 +71,7 @@ export default function AssetCard({ asset, verdict }) {
               </Text>
             ) : null}
           </View>
-          <VerdictPill verdict={verdict ?? 'not_tested'} />
+          <VerdictPill verdict={standing.verdict ?? 'not_tested'} />
         </View>
       </View>
       <Details asset={asset} />

@@ -26,7 +26,7 @@ function AssetRow({ asset, standing, detail, sharesVin }) {
       icon={kindIcon(asset.kind)}
       tone={VERDICT_TONES[verdict]}
       title={asset.name}
-      detail={detail ?? assetFacts(t, asset).join(' · ')}
+      detail={detail ?? assetFacts(t, asset, standing).join(' · ')}
       pill={<VerdictPill verdict={verdict} />}
       note={
         standing.weakest &&

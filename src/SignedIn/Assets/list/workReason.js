@@ -1,21 +1,17 @@
 import { positionOf } from '../../../../rules/history.js';
-import { assetFacts } from '../assetFacts.js';
+import { positionsText } from '../../../present/wording.js';
+import { assetFacts, untestedText } from '../assetFacts.js';
 
 const LISTED_VERDICTS = {
   replace: ['replace', 'bad_cell'],
   retest: ['charge_retest'],
 };
-const MOST_NAMED = 4;
 
-function dueReason(t, format, { latest, stalestTime, lastTestedTime }) {
-  if (stalestTime !== null) {
-    return t('fleet:work.testedOn', { date: format.date(stalestTime) });
-  }
-  if (lastTestedTime === null) {
-    return t('fleet:work.neverTested');
-  }
-  const some = latest.filter(test => !test).length;
-  return t('fleet:work.untested', { some, all: latest.length });
+function dueReason(t, format, standing) {
+  const { stalestTime } = standing;
+  return stalestTime === null
+    ? (untestedText(t, standing) ?? t('fleet:work.neverTested'))
+    : t('fleet:work.testedOn', { date: format.date(stalestTime) });
 }
 
 // Why an asset is on a work list: which of its batteries, or since when.
@@ -30,10 +26,8 @@ export function workReason(t, format, { list, asset, standing }) {
   const positions = standing.latest
     .filter(test => LISTED_VERDICTS[list].includes(test?.batteryVerdict))
     .map(positionOf);
-  return positions.length > MOST_NAMED
-    ? t('fleet:work.several', { some: positions.length, all })
-    : t('fleet:work.positions', {
-        count: positions.length,
-        positions: positions.join(', '),
-      });
+  return (
+    positionsText(t, positions) ??
+    t('fleet:work.several', { some: positions.length, all })
+  );
 }

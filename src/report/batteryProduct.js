@@ -1,0 +1,23 @@
+import { isSample } from '../../rules/samples.js';
+
+export const ratingOf = ({ nominalV, batteryType, ratedCca }) =>
+  `${nominalV} ${batteryType} ${ratedCca}`;
+
+// An asset's code names one product, so it says nothing once a battery was replaced, or where they differ.
+export function codeOfAsset(asset, testsOfAsset = []) {
+  const tests = testsOfAsset.filter(test => !isSample(test));
+  const fits = test =>
+    ratingOf(test) === ratingOf(tests[0]) &&
+    (test.batteryCode
+      ? test.batteryCode === asset.batteryCode
+      : !test.newBattery);
+  return asset?.batteryCode && tests.every(fits) ? asset.batteryCode : null;
+}
+
+// `trend` is the tests of one battery, oldest first.
+export function codeOfBattery(trend, { asset, testsOfAsset }) {
+  return (
+    trend.findLast(test => test.batteryCode)?.batteryCode ??
+    codeOfAsset(asset, testsOfAsset)
+  );
+}
