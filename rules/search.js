@@ -57,10 +57,14 @@ export const describeAsset = remembered(new WeakMap(), asset => ({
   codes: [asset.vin, longCode(asset.batteryCode)].join(' '),
 }));
 
+// A VIN has no I, O or Q, so beside a digit they are misread digits.
+const asCodePart = text =>
+  /\d/.test(text) ? text.replace(/I/g, '1').replace(/[OQ]/g, '0') : text;
+
 // Matches every word in the name, make, model and year, or a part of the VIN or battery code.
 export function descriptionMatcher(query) {
   const words = wordsOf(query);
-  const codePart = words.join('').toUpperCase();
+  const codePart = asCodePart(words.join('').toUpperCase());
   const mayBeCode = codePart.length >= SHORTEST_CODE_PART;
   // A number must be whole in the model, or "truck 6" would find every T680.
   const isNumber = words.map(word => !/\D/.test(word));

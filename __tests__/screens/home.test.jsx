@@ -8,6 +8,7 @@ import {
   buildTest,
 } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
+import { createStandInServer } from '../../test/standInServer/index.js';
 
 test('search finds tests by name, part of a VIN and either form of a UPC, in any case or accents', async () => {
   const cooler = buildAsset({ name: 'Kühlwagen 2', vin: '1FTEW1EP9LF900202' });
@@ -80,4 +81,31 @@ test('someone with one car sees no work tiles', async () => {
   await renderApp({ assets: [buildAsset()] });
   expect(screen.getByRole('button', { name: 'New test' })).toBeOnTheScreen();
   expect(screen.queryByText('Due')).toBeNull();
+});
+
+test('search reads the letter O in part of a VIN as a zero, and the tiles make way', async () => {
+  const van = buildAsset({ name: 'Van 3', vin: '1FTEW1EP9LF900202' });
+  const app = await renderApp({
+    assets: [van, buildAsset()],
+    tests: [buildTest({ assetId: van.id })],
+  });
+  await app.type('Search', '9oo2o2');
+
+  expect(await screen.findByText('Matching tests')).toBeOnTheScreen();
+  expect(screen.getByText('Van 3')).toBeOnTheScreen();
+  expect(screen.queryByText('Due')).toBeNull();
+});
+
+test('lists are not called empty before the first sync', async () => {
+  const server = createStandInServer();
+  server.fail(500, { only: 'GET /sync' });
+  const app = await renderApp({ server });
+  expect(screen.getByText('Nothing downloaded yet')).toBeOnTheScreen();
+  await app.pressText('Assets');
+  expect(screen.queryByText('No assets yet')).toBeNull();
+
+  await app.pressText('Home');
+  server.recover();
+  fireEvent.press(screen.getByText('Retry'));
+  expect(await screen.findByText('No tests yet')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { ASSET_KINDS } from '../../../rules/assetKinds.js';
 import { assetMatcher } from '../../../rules/search.js';
 import Button from '../../components/Button.jsx';
@@ -15,12 +15,12 @@ import List from '../../components/List.jsx';
 import Screen from '../../components/Screen.jsx';
 import SearchBox from '../../components/SearchBox.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
+import UntilFirstSync from '../../components/UntilFirstSync.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
+import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { selectAssets } from '../../Store/assets.js';
 import { selectAssetStandings } from '../../Store/fleet.js';
-import { syncNow } from '../../Store/syncStatus.js';
 import AssetRow from './list/AssetRow.jsx';
 import FilesSheet from './list/FilesSheet.jsx';
 import { withSameVinTogether } from './list/sameVin.js';
@@ -50,12 +50,11 @@ function useFilteredAssets(assets) {
 export default function AssetsScreen({ navigation }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
-  const dispatch = useDispatch();
   const assets = useSelector(selectAssets);
   const standings = useSelector(selectAssetStandings);
   const { shown, repeatedVins, ...filter } = useFilteredAssets(assets);
   const [filesOpen, setFilesOpen] = useState(false);
-  const refresh = useAction(() => dispatch(syncNow()));
+  const pullToSync = usePullToSync();
   useHeader({
     title: t('common:tabs.assets'),
     action: {
@@ -111,18 +110,20 @@ export default function AssetsScreen({ navigation }) {
       />
     </EmptyState>
   ) : (
-    <EmptyState
-      icon={Truck}
-      title={t('list.emptyTitle')}
-      hint={t('list.emptyHint')}
-    >
-      <Button {...add} />
-      <Button
-        variant="quiet"
-        label={t('csv:import.title')}
-        onPress={() => navigation.navigate('ImportAssets')}
-      />
-    </EmptyState>
+    <UntilFirstSync>
+      <EmptyState
+        icon={Truck}
+        title={t('list.emptyTitle')}
+        hint={t('list.emptyHint')}
+      >
+        <Button {...add} />
+        <Button
+          variant="quiet"
+          label={t('csv:import.title')}
+          onPress={() => navigation.navigate('ImportAssets')}
+        />
+      </EmptyState>
+    </UntilFirstSync>
   );
 
   return (
@@ -139,8 +140,7 @@ export default function AssetsScreen({ navigation }) {
         header={header}
         empty={empty}
         ListFooterComponent={<View style={tw`h-16`} />}
-        refreshing={refresh.busy}
-        onRefresh={refresh.run}
+        {...pullToSync}
       />
       {assets.length > 0 && (
         <Button

@@ -10,9 +10,9 @@ import List from '../../components/List.jsx';
 import Screen from '../../components/Screen.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { selectConnectionGroups } from '../../Store/connections.js';
 import { syncNow } from '../../Store/syncStatus.js';
 import ConnectionDialog from './ConnectionDialog.jsx';
@@ -37,7 +37,7 @@ export default function ConnectionsScreen() {
   const dispatch = useDispatch();
   const admin = useIsAdmin();
   const groups = useSelector(selectConnectionGroups);
-  const refresh = useAction(() => dispatch(syncNow()));
+  const pullToSync = usePullToSync();
   const [connecting, setConnecting] = useState(false);
   const [question, setQuestion] = useState(null);
   useHeader({ title: t('common:tabs.connections') });
@@ -78,8 +78,7 @@ export default function ConnectionsScreen() {
       <List
         data={rowsOf(groups)}
         renderItem={renderRow}
-        refreshing={refresh.busy}
-        onRefresh={refresh.run}
+        {...pullToSync}
         header={<OurCode />}
         empty={
           <EmptyState

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
@@ -16,12 +16,11 @@ import SectionTitle from '../../components/SectionTitle.jsx';
 import TestRow from '../../components/TestRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { useRecentTests } from '../../hooks/useRecentTests.js';
 import { selectConnectionById } from '../../Store/connections.js';
-import { syncNow } from '../../Store/syncStatus.js';
 import ConnectionDialog from './ConnectionDialog.jsx';
 
 const renderTest = ({ item }) => <TestRow test={item} />;
@@ -29,7 +28,6 @@ const renderTest = ({ item }) => <TestRow test={item} />;
 function SharedTests({ connection, onRevoke }) {
   const { t } = useTranslation('connections');
   const { tw } = useLook();
-  const dispatch = useDispatch();
   const format = useFormat();
   const admin = useIsAdmin();
   const [query, setQuery] = useState('');
@@ -37,7 +35,7 @@ function SharedTests({ connection, onRevoke }) {
     query,
     sharedBy: connection.id,
   });
-  const refresh = useAction(() => dispatch(syncNow()));
+  const pullToSync = usePullToSync();
   const name = connection.organizationName;
   const whyEmpty = query ? 'home:noMatch' : 'tests.empty';
 
@@ -46,8 +44,7 @@ function SharedTests({ connection, onRevoke }) {
       data={tests}
       renderItem={renderTest}
       onEndReached={showMore}
-      refreshing={refresh.busy}
-      onRefresh={refresh.run}
+      {...pullToSync}
       header={
         <>
           <Card flush>

@@ -1,7 +1,7 @@
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import List from '../../components/List.jsx';
 import OpenRoundNotice from '../../components/OpenRoundNotice.jsx';
@@ -11,11 +11,10 @@ import SearchBox from '../../components/SearchBox.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
 import TestRow from '../../components/TestRow.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
+import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { useRecentTests } from '../../hooks/useRecentTests.js';
 import { selectAssetCount } from '../../Store/fleet.js';
-import { syncNow } from '../../Store/syncStatus.js';
 import HomeHeader from './HomeHeader.jsx';
 import NoTests from './NoTests.jsx';
 import SyncNotices from './SyncNotices.jsx';
@@ -24,27 +23,27 @@ import WorkTiles from './WorkTiles.jsx';
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
   const { tw } = useLook();
-  const dispatch = useDispatch();
   const now = useNow();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
   const { tests, showMore } = useRecentTests({ query });
   const hasFleet = useSelector(state => selectAssetCount(state) > 1);
-  const refresh = useAction(() => dispatch(syncNow()));
+  const pullToSync = usePullToSync();
   const searching = typed !== '' || query !== '';
 
+  // A search clears the room above the keyboard for its results.
   const header = (
     <>
       <SyncNotices />
-      <OpenRoundNotice />
+      {!searching && <OpenRoundNotice />}
       <Button
         icon={ScanLine}
         label={t('capture:title')}
         onPress={() => navigation.navigate('Capture')}
         style={tw`min-h-14`}
       />
-      {hasFleet && <WorkTiles now={now} />}
-      <PasskeyOffer />
+      {!searching && hasFleet && <WorkTiles now={now} />}
+      {!searching && <PasskeyOffer />}
       {(searching || tests.length > 0) && (
         <SearchBox
           value={typed}
@@ -69,8 +68,7 @@ export default function HomeScreen({ navigation }) {
           renderItem={({ item }) => <TestRow test={item} now={now} />}
           header={header}
           empty={<NoTests query={query} onClear={() => setTyped('')} />}
-          refreshing={refresh.busy}
-          onRefresh={refresh.run}
+          {...pullToSync}
           onEndReached={showMore}
         />
       </Screen>

@@ -1,24 +1,18 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
+import Dialog from '../../components/Dialog.jsx';
+import FailedBackupNotice from '../../components/FailedBackupNotice.jsx';
 import Notice from '../../components/Notice.jsx';
 import ProgressBar from '../../components/ProgressBar.jsx';
-import { useAction } from '../../hooks/useAction.js';
-import { useErrorText } from '../../hooks/useErrorText.js';
-import {
-  discardRefused,
-  retryFailed,
-  selectSyncStatus,
-} from '../../Store/syncStatus.js';
+import { discardRefused, selectSyncStatus } from '../../Store/syncStatus.js';
 
 export default function SyncNotices() {
   const { t } = useTranslation('home');
   const dispatch = useDispatch();
-  const errorText = useErrorText();
   const {
     online,
     progress,
@@ -27,8 +21,7 @@ export default function SyncNotices() {
     discardableCount,
     failure,
   } = useSelector(selectSyncStatus);
-  const retry = useAction(() => dispatch(retryFailed()));
-  const discard = useAction(() => dispatch(discardRefused()));
+  const [discarding, setDiscarding] = useState(false);
   return (
     <>
       {online === false && (
@@ -44,36 +37,36 @@ export default function SyncNotices() {
         />
       )}
       {online && failure !== null && failedCount === 0 && (
-        <Notice
+        <FailedBackupNotice
           role="status"
-          icon={CloudAlert}
+          tone="warn"
           title={t('delayed')}
-          body={errorText({ code: failure })}
+          failure={failure}
         />
       )}
       {failedCount > 0 && (
-        <Notice
+        <FailedBackupNotice
           role="alert"
-          tone="bad"
-          icon={CloudAlert}
           title={t('failed', { count: failedCount })}
-          body={errorText({ code: failure })}
-          action={{
-            label: t('common:retry'),
-            busy: retry.busy,
-            onPress: retry.run,
-          }}
+          failure={failure}
         />
       )}
       {discardableCount > 0 && (
         <Button
           variant="dangerOutline"
           label={t('discardRefused')}
-          busy={discard.busy}
-          onPress={discard.run}
+          onPress={() => setDiscarding(true)}
         />
       )}
-      <ErrorNotice error={retry.error ?? discard.error} />
+      <Dialog
+        visible={discarding}
+        tone="bad"
+        title={t('common:discard.title')}
+        body={t('discardRefusedBody')}
+        confirmLabel={t('common:discard.leave')}
+        onConfirm={() => dispatch(discardRefused())}
+        onClose={() => setDiscarding(false)}
+      />
       {progress !== null && (
         <Notice tone="info" icon={CloudDownload} title={t('downloading')}>
           <ProgressBar

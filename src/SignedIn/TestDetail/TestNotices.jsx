@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { judge } from '../../../rules/verdicts.js';
+import FailedBackupNotice from '../../components/FailedBackupNotice.jsx';
 import Notice from '../../components/Notice.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
-import { useErrorText } from '../../hooks/useErrorText.js';
 import { useSharerName } from '../../hooks/useSharerName.js';
 import { verdictWord } from '../../present/wording.js';
-import { retryFailed } from '../../Store/syncStatus.js';
 
 function DifferingScan({ scan }) {
   const { t } = useTranslation('capture');
@@ -37,10 +34,7 @@ function DifferingScan({ scan }) {
 
 export default function TestNotices({ test, rescanned, differingScan }) {
   const { t } = useTranslation('capture');
-  const dispatch = useDispatch();
-  const errorText = useErrorText();
   const sharerName = useSharerName(test);
-  const retry = useAction(() => dispatch(retryFailed()));
   return (
     <>
       {differingScan && <DifferingScan scan={differingScan} />}
@@ -60,15 +54,9 @@ export default function TestNotices({ test, rescanned, differingScan }) {
         />
       ) : null}
       {test.syncState === 'failed' && (
-        <Notice
-          tone="bad"
+        <FailedBackupNotice
           title={t('detail.notBackedUp')}
-          body={errorText({ code: test.failure })}
-          action={{
-            label: t('common:retry'),
-            busy: retry.busy,
-            onPress: retry.run,
-          }}
+          failure={test.failure}
         />
       )}
     </>

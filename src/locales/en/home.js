@@ -22,6 +22,8 @@ export default {
   failed_one: '{{count}} change could not be backed up',
   failed_other: '{{count}} changes could not be backed up',
   discardRefused: 'Discard refused changes',
+  discardRefusedBody:
+    'Each refused change is undone, and your team’s version comes back.',
   delayed: 'Sync is delayed',
   downloading: 'Downloading your tests',
 };

@@ -1,4 +1,8 @@
 export default {
+  notDownloaded: {
+    title: 'Nothing downloaded yet',
+    hint: 'Your organization’s records will appear after the first sync. You can test meanwhile.',
+  },
   errors: {
     offline: 'You’re offline. Check the connection and try again.',
     timeout: 'The server took too long to answer. Try again.',

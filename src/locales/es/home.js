@@ -22,6 +22,8 @@ export default {
   failed_one: 'No se pudo respaldar {{count}} cambio',
   failed_other: 'No se pudieron respaldar {{count}} cambios',
   discardRefused: 'Descartar los cambios rechazados',
+  discardRefusedBody:
+    'Se deshace cada cambio rechazado y vuelve la versión de tu organización.',
   delayed: 'La sincronización va con retraso',
   downloading: 'Descargando tus pruebas',
 };

@@ -1,4 +1,8 @@
 export default {
+  notDownloaded: {
+    title: 'Aún no se ha descargado nada',
+    hint: 'Los datos de tu organización aparecerán tras la primera sincronización. Mientras tanto, puedes hacer pruebas.',
+  },
   errors: {
     offline: 'No tienes conexión. Revísala e inténtalo de nuevo.',
     timeout: 'El servidor tardó demasiado en responder. Inténtalo de nuevo.',

@@ -22,6 +22,8 @@ export default {
   failed_one: '{{count}} modification n’a pas pu être sauvegardée',
   failed_other: '{{count}} modifications n’ont pas pu être sauvegardées',
   discardRefused: 'Abandonner les modifications refusées',
+  discardRefusedBody:
+    'Chaque modification refusée est annulée, et la version de votre équipe revient.',
   delayed: 'La synchronisation est retardée',
   downloading: 'Téléchargement de vos tests',
 };

@@ -1,4 +1,8 @@
 export default {
+  notDownloaded: {
+    title: 'Rien n’est encore téléchargé',
+    hint: 'Les données de votre organisation apparaîtront après la première synchronisation. Vous pouvez tester en attendant.',
+  },
   errors: {
     offline: 'Vous êtes hors ligne. Vérifiez la connexion et réessayez.',
     timeout: 'Le serveur a mis trop de temps à répondre. Réessayez.',
