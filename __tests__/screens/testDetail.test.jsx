@@ -112,3 +112,14 @@ test('attaching an asset keeps the notes that a teammate wrote meanwhile', async
   ).toBeOnTheScreen();
   expect(screen.getByText('Clamp replaced')).toBeOnTheScreen();
 });
+
+test('asks a technician with no display name for one', async () => {
+  const app = await renderApp({ tests: [buildTest()] });
+  await app.press(/87% health/);
+  await app.press(/Add your name/);
+  await app.type('Your display name', 'Bay 4');
+  await app.press('Save');
+
+  expect(await screen.findByText('Tested by you')).toBeOnTheScreen();
+  expect(screen.queryByText(/Add your name/)).toBeNull();
+});

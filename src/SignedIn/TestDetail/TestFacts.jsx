@@ -44,7 +44,10 @@ function AssetRow({ test, asset }) {
 function AuthorRow({ test }) {
   const { t } = useTranslation('capture');
   const format = useFormat();
-  const isMine = useSelector(selectMember)?.id === test.authorId;
+  const navigation = useNavigation();
+  const me = useSelector(selectMember);
+  const isMine = me?.id === test.authorId;
+  const asksName = isMine && !me.displayName;
   const author = useSelector(selectMembers).find(
     ({ id }) => id === test.authorId,
   );
@@ -53,13 +56,15 @@ function AuthorRow({ test }) {
     ? t('detail.testedBy', { name })
     : t('detail.testedByMember');
   const backup = !test.sharedBy && t(`detail.backup.${test.syncState}`);
+  const saved = [format.when(test.createdAt), backup]
+    .filter(Boolean)
+    .join(' · ');
   return (
     <MenuRow
       icon={UserRound}
       title={isMine ? t('detail.testedByYou') : someone}
-      subtitle={[format.when(test.createdAt), backup]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={asksName ? `${saved}\n${t('detail.addName')}` : saved}
+      onPress={asksName ? () => navigation.navigate('ReportHeader') : undefined}
     />
   );
 }

@@ -147,6 +147,7 @@ export default {
     testedBy: 'Tested by {{name}}',
     testedByYou: 'Tested by you',
     testedByMember: 'Tested by a team member',
+    addName: 'Add your name for reports and your team',
     location: 'Location',
     sharedBy: 'Shared by {{name}}',
     readOnly: 'This test is read-only.',

@@ -154,6 +154,7 @@ export default {
     testedBy: 'Probada por {{name}}',
     testedByYou: 'Probada por ti',
     testedByMember: 'Probada por alguien del personal',
+    addName: 'Añade tu nombre para los informes y el personal',
     location: 'Ubicación',
     sharedBy: 'Compartida por {{name}}',
     readOnly: 'Esta prueba es de solo lectura.',

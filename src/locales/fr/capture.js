@@ -157,6 +157,7 @@ export default {
     testedBy: 'Testé par {{name}}',
     testedByYou: 'Testé par vous',
     testedByMember: 'Testé par un membre de l’équipe',
+    addName: 'Ajoutez votre nom pour les rapports et l’équipe',
     location: 'Position',
     sharedBy: 'Partagé par {{name}}',
     readOnly: 'Ce test est en lecture seule.',
