@@ -21,17 +21,17 @@ export default function AccountExits() {
         {t('organization.signedInAs', { email })}
       </Text>
       <View style={tw`-mx-3 flex-row flex-wrap justify-around`}>
-        {['signOut', 'deleteAccount'].map(exit => (
+        {['signOut', 'deletion'].map(exit => (
           <Button
             key={exit}
             variant="onBrandQuiet"
-            label={t(`organization.${exit}`)}
+            label={t(`account:${exit}.action`)}
             onPress={() => setOpen(exit)}
           />
         ))}
       </View>
       <SignOutDialog visible={open === 'signOut'} onClose={close} />
-      <DeleteAccountDialog visible={open === 'deleteAccount'} onClose={close} />
+      <DeleteAccountDialog visible={open === 'deletion'} onClose={close} />
     </View>
   );
 }

@@ -39,7 +39,7 @@ export default function ReportPreviewScreen({ navigation, route }) {
           title={t('preview.gone.title')}
           hint={t('preview.gone.hint')}
         >
-          <Button label={t('preview.gone.back')} onPress={navigation.goBack} />
+          <Button label={t('common:goBack')} onPress={navigation.goBack} />
         </EmptyState>
       </Screen>
     );

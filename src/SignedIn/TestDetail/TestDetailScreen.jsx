@@ -76,7 +76,7 @@ export default function TestDetailScreen({ navigation, route }) {
           title={t('detail.goneTitle')}
           hint={t('detail.goneHint')}
         >
-          <Button label={t('detail.goBack')} onPress={navigation.goBack} />
+          <Button label={t('common:goBack')} onPress={navigation.goBack} />
         </EmptyState>
       </Screen>
     );

@@ -163,7 +163,6 @@ export default {
     deleted: 'Test deleted',
     goneTitle: 'This test is no longer here',
     goneHint: 'It was deleted, or it is no longer shared with you.',
-    goBack: 'Go back',
   },
   errors: {
     no_code_in_photo:

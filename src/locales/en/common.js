@@ -6,6 +6,7 @@ export default {
   delete: 'Delete',
   dismiss: 'Dismiss',
   done: 'Done',
+  goBack: 'Go back',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',

@@ -96,7 +96,6 @@ export default {
     gone: {
       title: 'This report is no longer available',
       hint: 'Its test or asset was deleted, or is no longer shared with you.',
-      back: 'Go back',
     },
   },
   header: {

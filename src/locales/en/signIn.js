@@ -37,7 +37,5 @@ export default {
     invitePlaceholder: '8 characters, from your admin',
     join: 'Join organization',
     signedInAs: 'Signed in as {{email}}',
-    signOut: 'Sign out',
-    deleteAccount: 'Delete account',
   },
 };

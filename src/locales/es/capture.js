@@ -170,7 +170,6 @@ export default {
     deleted: 'Prueba eliminada',
     goneTitle: 'Esta prueba ya no está',
     goneHint: 'Se eliminó o ya no se comparte contigo.',
-    goBack: 'Volver',
   },
   errors: {
     no_code_in_photo:

@@ -6,6 +6,7 @@ export default {
   delete: 'Eliminar',
   dismiss: 'Ocultar',
   done: 'Listo',
+  goBack: 'Volver',
   retry: 'Reintentar',
   save: 'Guardar',
   undo: 'Deshacer',

@@ -102,7 +102,6 @@ export default {
     gone: {
       title: 'Este informe ya no está disponible',
       hint: 'Su prueba o su equipo se eliminó, o ya no se comparte contigo.',
-      back: 'Volver',
     },
   },
   header: {

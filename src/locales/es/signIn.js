@@ -37,7 +37,5 @@ export default {
     invitePlaceholder: '8 caracteres',
     join: 'Unirme a la organización',
     signedInAs: 'Sesión iniciada como {{email}}',
-    signOut: 'Cerrar sesión',
-    deleteAccount: 'Eliminar cuenta',
   },
 };

@@ -173,7 +173,6 @@ export default {
     deleted: 'Test supprimé',
     goneTitle: 'Ce test n’est plus là',
     goneHint: 'Il a été supprimé, ou n’est plus partagé avec vous.',
-    goBack: 'Retour',
   },
   errors: {
     no_code_in_photo:

@@ -6,6 +6,7 @@ export default {
   delete: 'Supprimer',
   dismiss: 'Masquer',
   done: 'Terminé',
+  goBack: 'Retour',
   retry: 'Réessayer',
   save: 'Enregistrer',
   undo: 'Annuler',

@@ -103,7 +103,6 @@ export default {
     gone: {
       title: 'Ce rapport n’est plus disponible',
       hint: 'Son test ou son équipement a été supprimé, ou n’est plus partagé avec vous.',
-      back: 'Retour',
     },
   },
   header: {

@@ -37,7 +37,5 @@ export default {
     invitePlaceholder: '8 caractères',
     join: 'Rejoindre l’organisation',
     signedInAs: 'Compte : {{email}}',
-    signOut: 'Se déconnecter',
-    deleteAccount: 'Supprimer le compte',
   },
 };
