@@ -69,7 +69,7 @@ test.each([
   [
     { position: 2 },
     { name: 'Truck 14', batteryCount: 2 },
-    'Truck 14 · Battery 2',
+    'Truck 14 · Battery\u00a02',
   ],
   [{ position: 1 }, { name: 'Van', batteryCount: 1 }, 'Van'],
   [{ position: 2 }, undefined, 'No asset'],
