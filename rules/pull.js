@@ -51,6 +51,10 @@ async function sharedChanges(changes, window, source) {
   return sharedView({ assets, tests }, window);
 }
 
+const eachOnce = records => [
+  ...new Map(records.map(record => [record.id, record])).values(),
+];
+
 function progressOf(streams) {
   const total = field => streams.reduce((sum, each) => sum + each[field], 0);
   const length = total('end') - total('start');
@@ -87,7 +91,7 @@ export async function pullPage({ since, organization, windows }, source) {
     }
   }
   return {
-    assets: parts.flatMap(part => part.assets),
+    assets: eachOnce(parts.flatMap(part => part.assets)),
     tests: parts.flatMap(part => part.tests),
     cursor: writeCursor(epoch, streams),
     more: streams.some(({ at, end }) => at < end),

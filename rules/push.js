@@ -1,3 +1,4 @@
+import { DAY_MS } from './history.js';
 import { LIMITS } from './limits.js';
 import { keyOfTest, mergeAdditions, readingKey } from './merge.js';
 import { checkAsset, checkDelete, checkTest } from './records.js';
@@ -106,9 +107,16 @@ function editedTest(stored, record, member) {
   return { ...record, rawCode, createdAt, authorId, lat, lng };
 }
 
-// `storedTests` holds every test with an offered id, and the organization's live tests with an
-// offered key, in the order they arrived. Gives {results, writes}.
-export function planTests(offers, storedTests, member) {
+// A time saved far ahead would make the test its battery's latest until that day came.
+function withCredibleTime(test, now) {
+  return Date.parse(test.createdAt) - now > DAY_MS
+    ? { ...test, createdAt: now.toISOString() }
+    : test;
+}
+
+// `storedTests` holds every test with an offered id, and the organization's live and merged tests
+// with an offered key, in the order they arrived. Gives {results, writes}.
+export function planTests(offers, storedTests, member, now) {
   const draft = createDraft(storedTests, member.orgId);
   const idsByKey = new Map();
   const remember = (key, id) =>
@@ -117,8 +125,12 @@ export function planTests(offers, storedTests, member) {
     .filter(test => test.orgId === member.orgId && !test.deletedAt)
     .forEach(test => remember(keyOfTest(test), test.id));
 
-  function markMerged({ id, updatedAt, authorId }, mergedInto) {
-    draft.put({ id, deletedAt: updatedAt, updatedAt, authorId, mergedInto });
+  const mergedIds = storedTests
+    .filter(test => test.mergedInto && test.rawCode)
+    .map(({ id }) => id);
+
+  function markMerged(test, mergedInto) {
+    draft.put({ ...test, deletedAt: now.toISOString(), mergedInto });
     return { status: 'merged', mergedInto };
   }
 
@@ -138,6 +150,21 @@ export function planTests(offers, storedTests, member) {
     return APPLIED;
   }
 
+  // An edit made before a merge knew nothing of it, and has just replaced what the scan added.
+  function mergeAgainAfter(edit) {
+    mergedIds
+      .map(draft.get)
+      .filter(
+        scan => scan.mergedInto === edit.id && scan.deletedAt > edit.updatedAt,
+      )
+      .forEach(scan =>
+        addOrMerge(
+          { ...scan, deletedAt: null, mergedInto: null },
+          keyOfTest(scan),
+        ),
+      );
+  }
+
   return draft.settle(offers, ({ record, key }, stored) => {
     if (stored && isSuperseded(record, stored)) {
       return stored.mergedInto
@@ -147,7 +174,8 @@ export function planTests(offers, storedTests, member) {
     if (stored && !mayChangeTest(member, stored)) {
       return refused('test_of_another_member');
     }
-    const test = { authorId: stored?.authorId ?? member.id, ...record };
+    const authorId = stored?.authorId ?? member.id;
+    const test = withCredibleTime({ authorId, ...record }, now);
     if (record.deletedAt) {
       draft.put({ ...stored, ...test, mergedInto: null });
       return APPLIED;
@@ -162,6 +190,7 @@ export function planTests(offers, storedTests, member) {
         : markMerged(test, stored.mergedInto);
     }
     draft.put(editedTest(stored, record, member));
+    mergeAgainAfter(record);
     return APPLIED;
   });
 }

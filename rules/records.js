@@ -1,6 +1,7 @@
 import { readEmail } from './accounts.js';
 import { ASSET_KINDS } from './assetKinds.js';
 import { readBatteryCode } from './batteryCode.js';
+import { startsWithRealDate } from './dates.js';
 import { LIMITS } from './limits.js';
 import { readTesterCode } from './testerCode.js';
 import { cleanLine, cleanParagraphs, isLongerThan } from './text.js';
@@ -61,7 +62,8 @@ const readId = fromText(text =>
 
 // One spelling for every time, so that times compare as text.
 const readTime = fromText(text => {
-  const time = ISO_TIME.test(text) ? Date.parse(text) : NaN;
+  const time =
+    ISO_TIME.test(text) && startsWithRealDate(text) ? Date.parse(text) : NaN;
   return Number.isNaN(time)
     ? refused('record_time_invalid')
     : accepted(new Date(time).toISOString());

@@ -59,6 +59,7 @@ export function windowsOf(connections) {
 export function isInWindow(test, window) {
   return (
     test.orgId === window.orgId &&
+    !test.mergedInto &&
     test.firstVersion > window.acceptedVersion &&
     (test.createdAt ?? '') >= window.acceptedAt
   );

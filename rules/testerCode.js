@@ -1,3 +1,5 @@
+import { startsWithRealDate } from './dates.js';
+
 const PREFIX = 'BT|';
 const VERSION = 'v1';
 const CHECKSUM_MARK = '|ck=';
@@ -6,7 +8,7 @@ const PRINTABLE_ASCII = /^[ -~]*$/;
 const WHOLE_NUMBER = /^\d+(?:\.0+)?$/;
 const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
 const UTC_TIME =
-  /^(\d{4})-(\d\d)-(\d\d)T(?:[01]\d|2[0-3]):[0-5]\d(?:(:[0-5]\d)(?:\.\d+)?)?Z$/;
+  /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d(?:(:[0-5]\d)(?:\.\d+)?)?Z$/;
 
 export const MAX_CODE_LENGTH = 512;
 export const MAX_SERIAL_LENGTH = 40;
@@ -17,16 +19,9 @@ function readSerial(text) {
 
 function readTime(text) {
   const match = UTC_TIME.exec(text);
-  if (!match) {
-    return null;
-  }
-  const month = Number(match[2]) - 1;
-  // An impossible day or month rolls over into another month.
-  const date = new Date(Date.UTC(Number(match[1]), month, Number(match[3])));
-  if (date.getUTCMonth() !== month) {
-    return null;
-  }
-  return `${text.slice(0, 16)}${match[4] ?? ':00'}.000Z`;
+  return match && startsWithRealDate(text)
+    ? `${text.slice(0, 16)}${match[1] ?? ':00'}.000Z`
+    : null;
 }
 
 const wholeNumberIn = (min, max) => text => {

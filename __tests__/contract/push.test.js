@@ -95,6 +95,16 @@ describeBothServers(server => {
     });
   });
 
+  test('a time saved over a day ahead becomes the time received, and 30 February is refused', async () => {
+    const ahead = buildTest({ createdAt: '2099-01-01T00:00:00.000Z' });
+    const unreal = { ...buildTest(), createdAt: '2026-02-30T08:00:00.000Z' };
+    const { serverTime, tests } = await push(admin, { tests: [ahead, unreal] });
+
+    const { createdAt } = await pulledTest(admin, ahead);
+    expect(Date.parse(createdAt)).toBeLessThanOrEqual(Date.parse(serverTime));
+    expect(tests[1].reason).toBe('record_time_invalid');
+  });
+
   test('a replay changes nothing', async () => {
     const saved = buildTest();
     const twin = { ...saved, id: buildId(), notes: 'Second scan' };

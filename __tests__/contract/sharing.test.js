@@ -1,4 +1,4 @@
-import { bodyOf } from '../../test/apiClient.js';
+import { bodyOf, times } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
 import {
   buildAsset,
@@ -161,6 +161,35 @@ describeBothServers(server => {
     expect(idsOf(second.assets)).toEqual([asset.id]);
     expect(third.assets).toEqual([{ ...deleted(asset), sharedBy }]);
     expect(third.tests).toEqual([{ ...deleted(gone), sharedBy }]);
+  });
+
+  test('a page holds a shared asset once, and no trace of a merged scan', async () => {
+    await server.connect(shop, fleet);
+    const asset = buildAsset();
+    const saved = newTest({ assetId: asset.id });
+    await push(shop, {
+      assets: [asset],
+      tests: [saved, newTest({ rawCode: saved.rawCode })],
+    });
+    // Edits leave gaps among the versions, so the page is read in two stretches.
+    let tests = times(250, () => newTest({ assetId: asset.id }));
+    for (let round = 0; round < 4; round += 1) {
+      tests = tests.map(each => edited(each));
+      await push(shop, { tests });
+    }
+
+    const answer = await pullAll(fleet);
+    expect(idsOf(answer.assets)).toEqual([asset.id]);
+    expect(idsOf(answer.tests)).toEqual(idsOf([saved, ...tests]));
+  });
+
+  test('an asset is not shared because the other side’s own test names it', async () => {
+    await server.connect(shop, fleet);
+    const asset = buildAsset();
+    await pushTests(fleet, newTest({ assetId: asset.id }));
+    await push(shop, { assets: [asset] });
+
+    expect((await pullAll(fleet)).assets).toEqual([]);
   });
 
   test('nothing is shared onward, even an asset that a test points to', async () => {

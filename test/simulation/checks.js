@@ -37,11 +37,12 @@ function checkNothingLost(ledger, find) {
       isLive(kept) || mayBeDeleted(kept.id),
       'A test went that nobody deleted',
     );
-    if (
-      isLive(kept) &&
-      !ledger.editTried.has(kept.id) &&
-      !ledger.editTried.has(test.id)
-    ) {
+    // Only an edit made after the merge may replace what the scan added.
+    const editedSince =
+      ledger.editTried.has(test.id) ||
+      (ledger.editTried.has(kept.id) &&
+        kept.updatedAt >= find(test.id).deletedAt);
+    if (isLive(kept) && !editedSince) {
       assert.equal(kept.notes, test.notes ?? kept.notes, 'A merge lost notes');
       assert.equal(
         kept.assetId,

@@ -32,7 +32,12 @@ function push({ data, member, body, now }) {
   const offers = checkPush(body);
   const apply = (table, plan) => {
     const stored = Object.values(data[table]);
-    const { results, writes } = plan(offers[table], stored, member);
+    const { results, writes } = plan(
+      offers[table],
+      stored,
+      member,
+      new Date(now),
+    );
     writes.forEach(record => store(data, table, record));
     return results;
   };

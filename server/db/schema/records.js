@@ -58,7 +58,7 @@ export const tests = pgTable(
     assetId: uuid(),
     mergedInto: uuid(),
     rawCode: text(),
-    // Of the organization and the readings, to find a second scan of a live test.
+    // Of the organization and the readings, to find the other scans of a live test.
     readingHash: counter(),
     createdAt: moment(),
     position: integer(),

@@ -37,7 +37,7 @@ async function pushAssets(writer, offers) {
 }
 
 async function pushTests(writer, offers) {
-  const { tx, member } = writer;
+  const { tx, member, now } = writer;
   const hashOf = key => readingHash(member.orgId, key);
   const hashByCode = new Map(
     offers
@@ -49,8 +49,10 @@ async function pushTests(writer, offers) {
     readingHash: [...hashByCode.values()],
   });
   stored.sort((first, second) => first.firstVersion - second.firstVersion);
-  const { results, writes } = planTests(offers, stored, member);
-  for (const test of writes.filter(({ deletedAt }) => !deletedAt)) {
+  const { results, writes } = planTests(offers, stored, member, now);
+  for (const test of writes.filter(
+    each => !each.deletedAt || each.mergedInto,
+  )) {
     test.readingHash = hashByCode.get(test.rawCode) ?? hashOf(keyOfTest(test));
   }
   await write(writer, testRows, writes);
