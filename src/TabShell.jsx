@@ -18,6 +18,8 @@ const BAR_HEIGHT = 52;
 
 const tabOptions = (title, Icon) => ({
   title,
+  // Left alone, iOS adds “tab, 1 of 4” in English to every language.
+  tabBarAccessibilityLabel: title,
   tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
 });
 
@@ -35,6 +37,7 @@ export default function TabShell() {
         tabBarLabelPosition: 'below-icon',
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelStyle: tw`-mx-2 max-w-40 shrink-0 text-[12px] leading-[15px]`,
+        tabBarBadgeStyle: { end: -10 },
         tabBarIconStyle: tw`h-6.5`,
         tabBarStyle: [
           tw`mx-2.5 rounded-t-[14px] border border-b-0 border-t border-line`,
@@ -57,7 +60,10 @@ export default function TabShell() {
         component={ConnectionsStack}
         options={{
           ...tabOptions(t('tabs.connections'), Link2),
-          tabBarBadge: requestCount || undefined,
+          ...(requestCount > 0 && {
+            tabBarBadge: requestCount,
+            tabBarAccessibilityLabel: `${t('tabs.connections')}. ${t('connections:groups.incoming')}: ${requestCount}`,
+          }),
         }}
       />
       <Tab.Screen

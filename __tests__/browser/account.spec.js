@@ -1,22 +1,9 @@
 import { outcomeOf } from '../../test/apiClient.js';
+import { addVirtualAuthenticator } from './support/authenticator.js';
 import { expect, test } from './support/fixtures.js';
 import { dialogOn, openSetting, tap } from './support/taps.js';
 
 const OFFER = 'Sign in faster with a passkey';
-
-async function addVirtualAuthenticator(page) {
-  const devTools = await page.context().newCDPSession(page);
-  await devTools.send('WebAuthn.enable');
-  await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-}
 
 async function signOut(phone) {
   await openSetting(phone, 'Sign out');

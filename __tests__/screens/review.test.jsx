@@ -130,7 +130,7 @@ test('asks for the position only among several batteries, and offers "New batter
   await press(app, '1', 'radio');
   expect(screen.queryByText('New battery')).toBeNull();
   await press(app, '2', 'radio');
-  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await app.press(/^New battery/, 'switch');
   expect(await save(app)).toMatchObject({
     assetId: truck.id,
     position: 2,

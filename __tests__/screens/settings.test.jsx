@@ -16,8 +16,7 @@ async function openSettings(options) {
   return app;
 }
 
-const setStamping = on =>
-  act(async () => fireEvent(screen.getByRole('switch'), 'valueChange', on));
+const toggleStamping = app => app.pressText('Location stamping');
 
 test('the theme changes at once, and survives a restart', async () => {
   const app = await openSettings();
@@ -53,7 +52,7 @@ test('location is asked for only when stamping is turned on, and a refusal is ex
   expect(permissions.request).not.toHaveBeenCalled();
 
   world.answerToPrompts = 'blocked';
-  await setStamping(true);
+  await toggleStamping(app);
   expect(permissions.request.mock.calls).toEqual([['location']]);
   expect(screen.getByText(NO_LOCATION)).toBeOnTheScreen();
 
@@ -64,7 +63,7 @@ test('location is asked for only when stamping is turned on, and a refusal is ex
   await act(async () => world.setInForeground(true));
   expect(screen.queryByText(NO_LOCATION)).toBeNull();
 
-  await setStamping(false);
+  await toggleStamping(app);
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(permissions.request).toHaveBeenCalledTimes(1);
 });

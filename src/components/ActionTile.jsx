@@ -12,7 +12,7 @@ export default function ActionTile({
   onPress,
   style,
 }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, textScale, narrow, cramped } = useLook();
   return (
     <Touchable
       aria-label={label}
@@ -21,15 +21,19 @@ export default function ActionTile({
       onPress={() => onPress()}
       style={[
         tw`min-h-15 min-w-16 shrink grow items-center justify-center gap-1 rounded-xl border border-line bg-card px-1 py-2`,
+        narrow && { flexBasis: 88 * textScale },
+        cramped && tw`min-h-12 flex-row`,
         style,
       ]}
     >
-      {busy ? (
-        <ActivityIndicator aria-hidden color={colors.link} />
-      ) : (
-        <Icon size={20} color={colors.link} />
-      )}
-      <Text size="xs" weight="semibold" color="link" style={tw`text-center`}>
+      {busy && <ActivityIndicator aria-hidden color={colors.link} />}
+      {!busy && !cramped && <Icon size={20} color={colors.link} />}
+      <Text
+        size="xs"
+        weight="semibold"
+        color="link"
+        style={tw`shrink text-center`}
+      >
         {label}
       </Text>
     </Touchable>

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { isLinear } from '../../rules/barcodeText.js';
 import { useDevice } from '../context/DeviceContext.jsx';
 import { useLook } from '../context/LookContext.jsx';
+import Pinned from '../context/PinnedContext.jsx';
 import { usePassingStatus } from '../hooks/usePassingStatus.js';
 import Scanner from './Scanner.jsx';
 import { BARCODE_READERS } from './scanner/barcodeReaders.js';
@@ -54,7 +55,11 @@ function OpenScan({ kind, onValue, onClose }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-black`}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={tw`flex-1 bg-black`}
+      >
         <View style={tw`-mb-6 flex-1 overflow-hidden`}>
           <Scanner
             kind={kind}
@@ -65,7 +70,9 @@ function OpenScan({ kind, onValue, onClose }) {
             onClose={onClose}
           />
         </View>
-        <ManualEntry kind={kind} onValue={finish} />
+        <Pinned>
+          <ManualEntry kind={kind} onValue={finish} />
+        </Pinned>
       </KeyboardAvoidingView>
     </Modal>
   );

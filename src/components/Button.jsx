@@ -25,7 +25,7 @@ export default function Button({
   style,
   ...props
 }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, cramped } = useLook();
   const { box, ink } = VARIANTS[variant];
   return (
     <Touchable
@@ -41,7 +41,7 @@ export default function Button({
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {!busy && Icon && (
+      {!busy && !cramped && Icon && (
         <Icon size={20} color={colors[ink]} style={tw`shrink-0`} />
       )}
       <Text

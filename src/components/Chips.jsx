@@ -4,7 +4,7 @@ import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
 function Chip({ label, icon: Icon, chosen, onPress }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, textScale } = useLook();
   const ink = chosen ? 'white' : 'ink';
   return (
     <Touchable
@@ -16,7 +16,7 @@ function Chip({ label, icon: Icon, chosen, onPress }) {
         chosen ? tw`border-accent bg-accent` : tw`border-edge bg-card`,
       ]}
     >
-      {Icon && <Icon size={16} color={colors[ink]} />}
+      {Icon && <Icon size={16 * textScale} color={colors[ink]} />}
       <Text weight="semibold" color={ink} style={tw`shrink`}>
         {label}
       </Text>

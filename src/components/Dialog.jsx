@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import Pinned from '../context/PinnedContext.jsx';
 import { useAction } from '../hooks/useAction.js';
 import { useEntrance } from '../hooks/useEntrance.js';
 import Button from './Button.jsx';
@@ -22,7 +23,7 @@ function OpenDialog({
   children,
 }) {
   const { t } = useTranslation();
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const scale = useEntrance(0.92, 1);
   const confirm = useAction(async () => {
     await onConfirm();
@@ -36,21 +37,24 @@ function OpenDialog({
     >
       <Animated.View
         style={[
-          tw`my-8 w-full max-w-sm shrink rounded-[28px] border border-line bg-card`,
+          tw`my-8 w-full max-w-sm shrink rounded-[28px] border border-line bg-card py-6`,
           { transform: [{ scale }] },
         ]}
       >
         <ScrollView
+          alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3 px-5 py-6`}
+          contentContainerStyle={tw`gap-3 px-5 pb-2`}
         >
-          <View style={tw`items-center`}>
-            <IconBadge
-              icon={icon ?? TONE_ICONS[tone]}
-              tone={tone}
-              shape="disc"
-            />
-          </View>
+          {!cramped && (
+            <View style={tw`items-center`}>
+              <IconBadge
+                icon={icon ?? TONE_ICONS[tone]}
+                tone={tone}
+                shape="disc"
+              />
+            </View>
+          )}
           <Text role="heading" size="xl" weight="bold" style={tw`text-center`}>
             {title}
           </Text>
@@ -60,26 +64,30 @@ function OpenDialog({
             </Text>
           ) : null}
           {children}
-          <ErrorNotice error={confirm.error} />
-          <View style={tw`flex-row flex-wrap gap-3 pt-2`}>
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
-              disabled={confirm.busy}
-              onPress={onClose}
-              style={tw`min-w-[46%] shrink grow`}
-            />
-            {onConfirm && (
+        </ScrollView>
+        <Pinned>
+          <View style={tw`gap-3 px-5 pt-3`}>
+            <ErrorNotice error={confirm.error} />
+            <View style={tw`flex-row flex-wrap gap-3`}>
               <Button
-                variant={tone === 'bad' ? 'danger' : 'primary'}
-                label={confirmLabel}
-                busy={confirm.busy}
-                onPress={confirm.run}
+                variant="secondary"
+                label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
+                disabled={confirm.busy}
+                onPress={onClose}
                 style={tw`min-w-[46%] shrink grow`}
               />
-            )}
+              {onConfirm && (
+                <Button
+                  variant={tone === 'bad' ? 'danger' : 'primary'}
+                  label={confirmLabel}
+                  busy={confirm.busy}
+                  onPress={confirm.run}
+                  style={tw`min-w-[46%] shrink grow`}
+                />
+              )}
+            </View>
           </View>
-        </ScrollView>
+        </Pinned>
       </Animated.View>
     </Overlay>
   );

@@ -12,10 +12,12 @@ export default function EmptyState({
   onDark = false,
   children,
 }) {
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   return (
-    <View style={tw`grow items-center justify-center gap-2 px-4 py-6`}>
-      <IconBadge icon={icon} tone={tone} shape="disc" />
+    <View
+      style={tw`grow items-center justify-center gap-2 py-6 ${cramped ? '' : 'px-4'}`}
+    >
+      {!cramped && <IconBadge icon={icon} tone={tone} shape="disc" />}
       <Text
         role="heading"
         aria-level={2}

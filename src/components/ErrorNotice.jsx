@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useErrorText } from '../hooks/useErrorText.js';
 import Notice from './Notice.jsx';
 
@@ -8,7 +7,6 @@ export default function ErrorNotice({ error, onRetry }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const sentence = error ? errorText(error) : null;
-  useAnnouncement(sentence);
   return (
     sentence && (
       <Notice

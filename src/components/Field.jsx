@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import { useMostGrowth } from '../context/PinnedContext.jsx';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { INPUT_FACE } from '../look/tokens.js';
 import Text from './Text.jsx';
@@ -39,7 +40,8 @@ export default function Field({
   onBlur,
   ...input
 }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, cramped } = useLook();
+  const mostGrowth = useMostGrowth('md');
   const [focused, setFocused] = useState(false);
   const look = SKINS[skin];
   const edge = focused ? look.focused : look.resting;
@@ -54,9 +56,11 @@ export default function Field({
       <View
         style={tw`flex-row items-center gap-2 ${look.box} ${error ? look.invalid : edge}`}
       >
-        {Icon && <Icon size={20} color={colors[look.soft]} />}
+        {Icon && !cramped && <Icon size={20} color={colors[look.soft]} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error || warning || hint}
+          maxFontSizeMultiplier={mostGrowth}
           placeholderTextColor={colors[look.soft]}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           // iOS moves a field above the keyboard only if it does not scroll itself.

@@ -1,9 +1,35 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Switch, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import { IGNORE_TOUCHES } from '../look/touches.js';
 import IconBadge from './IconBadge.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
+
+// Only a picture of the state: the whole row is the switch.
+function SwitchMark({ value }) {
+  const { colors } = useLook();
+  return (
+    <View aria-hidden inert style={IGNORE_TOUCHES}>
+      <Switch
+        value={value}
+        thumbColor={colors.white}
+        trackColor={{ false: colors.muted, true: colors.accent }}
+      />
+    </View>
+  );
+}
+
+function controlProps({ onPress, onToggle, value }) {
+  if (onToggle) {
+    return {
+      role: 'switch',
+      'aria-checked': Boolean(value),
+      onPress: () => onToggle(!value),
+    };
+  }
+  return onPress && { onPress: () => onPress() };
+}
 
 // With `onPress` it ends in a chevron, with `onToggle` in a switch set to `value`. `trailing` takes their place.
 export default function MenuRow({
@@ -17,16 +43,17 @@ export default function MenuRow({
   trailing,
   ...props
 }) {
-  const { tw, colors } = useLook();
-  const Row = onPress ? Touchable : View;
+  const { tw, colors, cramped } = useLook();
+  const control = controlProps({ onPress, onToggle, value });
+  const Row = control ? Touchable : View;
   return (
     <Row
       style={tw`min-h-15 flex-row items-center gap-3 px-4 py-2`}
-      {...(onPress && { onPress: () => onPress() })}
+      {...control}
       {...props}
     >
-      {icon && <IconBadge icon={icon} tone={tone} shape="menu" />}
-      <View style={tw`flex-1`}>
+      {icon && !cramped && <IconBadge icon={icon} tone={tone} shape="menu" />}
+      <View accessible={!control} style={tw`flex-1`}>
         <Text size="md" weight="semibold">
           {title}
         </Text>
@@ -40,17 +67,7 @@ export default function MenuRow({
       {onPress && trailing === undefined && (
         <ChevronRight size={20} color={colors.muted} />
       )}
-      {onToggle && (
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onToggle}
-          hitSlop={12}
-          thumbColor={colors.white}
-          activeThumbColor={colors.white}
-          trackColor={{ false: colors.muted, true: colors.accent }}
-        />
-      )}
+      {onToggle && <SwitchMark value={value} />}
     </Row>
   );
 }

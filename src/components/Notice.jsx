@@ -2,12 +2,13 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import IconButton from './IconButton.jsx';
 import { TONE_ICONS } from './icons.js';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// action: {label, onPress, busy?}
+// `action` is {label, onPress, busy?}. With a `role` of 'alert' or 'status' the notice is spoken as it appears.
 export default function Notice({
   tone = 'warn',
   icon,
@@ -15,29 +16,34 @@ export default function Notice({
   body,
   action,
   onDismiss,
+  role,
   children,
-  ...props
 }) {
   const { t } = useTranslation();
-  const { tw, tones } = useLook();
+  const { tw, tones, textScale, cramped } = useLook();
   const { ink, ground } = tones[tone];
   const Icon = icon ?? TONE_ICONS[tone];
+  useAnnouncement(role && [title, body].filter(Boolean).join('. '));
+
   return (
     <View
       style={[
         tw`flex-row items-center gap-3 overflow-hidden rounded-xl pl-4`,
         { backgroundColor: ground },
       ]}
-      {...props}
+      role={role}
     >
       <View
         style={[tw`absolute inset-y-0 left-0 w-1`, { backgroundColor: ink }]}
       />
-      <Icon size={20} color={ink} />
+      {!cramped && <Icon size={20} color={ink} />}
       <View
         style={tw`flex-1 flex-row flex-wrap items-center gap-2 py-2.5 ${onDismiss ? '-mr-3' : 'pr-3'}`}
       >
-        <View style={tw`shrink grow basis-36 gap-0.5`}>
+        <View
+          accessible={!children}
+          style={[tw`shrink grow gap-0.5`, { flexBasis: 144 * textScale }]}
+        >
           <Text weight="semibold" tone={tone}>
             {title}
           </Text>
@@ -50,6 +56,7 @@ export default function Notice({
         </View>
         {action ? (
           <Touchable
+            aria-busy={action.busy}
             disabled={action.busy}
             onPress={() => action.onPress()}
             style={tw`min-h-12 shrink flex-row items-center gap-2 rounded-xl bg-card px-3`}

@@ -23,6 +23,7 @@ export default function Overlay({ label, onClose, style, children }) {
       />
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[tw`flex-1`, PASS_TOUCHES, { marginTop: top }, style]}
       >
         {children}

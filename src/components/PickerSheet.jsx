@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { foldText } from '../../rules/search.js';
 import { useLook } from '../context/LookContext.jsx';
 import MenuRow from './MenuRow.jsx';
@@ -16,6 +16,16 @@ function matchingTitles(options, query) {
   return options.filter(({ title }) => foldText(title).includes(wanted));
 }
 
+function ChosenMark() {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  return (
+    <View role="img" aria-label={t('chosen')}>
+      <Check size={20} color={colors.link} />
+    </View>
+  );
+}
+
 function OpenPicker({
   title,
   options,
@@ -25,7 +35,7 @@ function OpenPicker({
   onClose,
 }) {
   const { t } = useTranslation();
-  const { tw, colors } = useLook();
+  const { tw } = useLook();
   const [query, setQuery] = useState('');
   const ownSearch = typeof options === 'function';
   const searchable = ownSearch || options.length >= SEARCH_FROM_OPTIONS;
@@ -35,8 +45,8 @@ function OpenPicker({
     return (
       <MenuRow
         {...row}
-        accessibilityState={{ selected: chosen }}
-        trailing={chosen ? <Check size={20} color={colors.link} /> : null}
+
+        trailing={chosen ? <ChosenMark /> : null}
         onPress={() => {
           onClose();
           onPick(optionValue, query.trim());

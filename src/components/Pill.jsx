@@ -3,16 +3,16 @@ import { useLook } from '../context/LookContext.jsx';
 import Text from './Text.jsx';
 
 export default function Pill({ label, icon: Icon, tone = 'neutral' }) {
-  const { tw, tones } = useLook();
+  const { tw, tones, textScale } = useLook();
   const { ink, ground } = tones[tone];
   return (
     <View
       style={[
-        tw`shrink flex-row items-center gap-1 rounded-full px-2 py-1`,
+        tw`shrink flex-row items-center gap-1 rounded-[20px] px-2 py-1`,
         { backgroundColor: ground },
       ]}
     >
-      {Icon && <Icon size={14} color={ink} />}
+      {Icon && <Icon size={14 * textScale} style={tw`shrink-0`} color={ink} />}
       <Text size="xs" weight="semibold" tone={tone} style={tw`shrink`}>
         {label}
       </Text>

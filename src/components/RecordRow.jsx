@@ -16,11 +16,13 @@ export default function RecordRow({
   onPress,
   children,
 }) {
-  const { tw, tones } = useLook();
+  const { tw, tones, textScale, narrow } = useLook();
   const Row = onPress ? Touchable : View;
   const line = tw`flex-row flex-wrap items-center gap-x-2 gap-y-0.5`;
+  const lead = [tw`shrink grow`, { flexBasis: 96 * textScale }];
   return (
     <Row
+      accessible
       style={tw`min-h-16 flex-row items-center gap-3 overflow-hidden rounded-xl border border-line bg-card py-2.5 pl-4 pr-3`}
       {...(onPress && { onPress: () => onPress() })}
     >
@@ -30,20 +32,16 @@ export default function RecordRow({
           { backgroundColor: tones[tone].ink },
         ]}
       />
-      <IconBadge icon={icon} tone={tone} />
+      {!narrow && <IconBadge icon={icon} tone={tone} />}
       <View style={tw`flex-1 gap-0.5`}>
         <View style={line}>
-          <Text
-            weight="semibold"
-            numberOfLines={2}
-            style={tw`shrink grow basis-24`}
-          >
+          <Text weight="semibold" numberOfLines={4} style={lead}>
             {title}
           </Text>
           {pill}
         </View>
         <View style={line}>
-          <Text size="xs" color="muted" style={tw`shrink grow basis-24`}>
+          <Text size="xs" color="muted" style={lead}>
             {detail}
           </Text>
           {note ? (

@@ -10,6 +10,7 @@ import { useLook } from '../context/LookContext.jsx';
 import { useToast } from '../context/ToastContext.jsx';
 import { useAction } from '../hooks/useAction.js';
 import { useReportBuilder } from '../hooks/useReportBuilder.js';
+import { PINNED_GROWTH } from '../look/textScale.js';
 import { deliverReport } from '../report/flows.js';
 import ActionTile from './ActionTile.jsx';
 import ErrorNotice from './ErrorNotice.jsx';
@@ -36,7 +37,10 @@ export default function ReportActions({ testId, assetId }) {
     }
   });
 
-  const basis = width >= ONE_ROW_WIDTH * fontScale ? 'basis-0' : 'basis-2/5';
+  const basis =
+    width >= ONE_ROW_WIDTH * Math.min(fontScale, PINNED_GROWTH)
+      ? 'basis-0'
+      : 'basis-2/5';
   return (
     buildReport && (
       <View style={tw`gap-2`}>

@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { useDevice } from '../context/DeviceContext.jsx';
 import { useLook } from '../context/LookContext.jsx';
+import Pinned from '../context/PinnedContext.jsx';
 import { useCameraPermission } from '../hooks/useCameraPermission.js';
 import { useInForeground } from '../hooks/useInForeground.js';
 import { GUTTER } from '../look/tokens.js';
@@ -64,60 +65,65 @@ export default function Scanner({
   const paddingBottom = Math.max(2 * GUTTER, insets.bottom);
 
   return (
-    <View style={tw`flex-1 bg-black`}>
-      {focused && <StatusBar barStyle="light-content" />}
-      {permission === 'granted' && !noCamera && (
-        <View style={tw`absolute inset-0`}>
-          <Viewfinder
-            kind={kind}
-            active={focused && inForeground && !paused}
-            torch={torch}
-            zoom={zoomed ? 2 : 1}
-            onCodes={onCodes}
-            onReady={setCamera}
-            onUnavailable={() => setCamera({ missing: true })}
-          />
-        </View>
-      )}
-      <ScannerBar
-        title={title}
-        hint={noCamera ? null : hint}
-        torch={torch}
-        onTorch={camera.hasTorch ? () => setTorch(!torch) : null}
-        onClose={onClose}
-      />
-      {!noCamera && (
-        <>
-          <View
-            style={[
-              tw`grow flex-row items-start justify-end gap-2 bg-smoke px-4 pb-3`,
-              PASS_TOUCHES,
-            ]}
-          >
-            {banner}
-            {camera.canZoom && (
-              <ZoomSwitch zoomed={zoomed} onPress={() => setZoomed(!zoomed)} />
+    <Pinned>
+      <View onAccessibilityEscape={() => onClose()} style={tw`flex-1 bg-black`}>
+        {focused && <StatusBar barStyle="light-content" />}
+        {permission === 'granted' && !noCamera && (
+          <View style={tw`absolute inset-0`}>
+            <Viewfinder
+              kind={kind}
+              active={focused && inForeground && !paused}
+              torch={torch}
+              zoom={zoomed ? 2 : 1}
+              onCodes={onCodes}
+              onReady={setCamera}
+              onUnavailable={() => setCamera({ missing: true })}
+            />
+          </View>
+        )}
+        <ScannerBar
+          title={title}
+          hint={noCamera ? null : hint}
+          torch={torch}
+          onTorch={camera.hasTorch ? () => setTorch(!torch) : null}
+          onClose={onClose}
+        />
+        {!noCamera && (
+          <>
+            <View
+              style={[
+                tw`grow flex-row items-start justify-end gap-2 bg-smoke px-4 pb-3`,
+                PASS_TOUCHES,
+              ]}
+            >
+              {banner}
+              {camera.canZoom && (
+                <ZoomSwitch
+                  zoomed={zoomed}
+                  onPress={() => setZoomed(!zoomed)}
+                />
+              )}
+            </View>
+            <FramingGuide {...guideSize(kind, frame)} tone={status?.tone} />
+          </>
+        )}
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={[tw`bg-smoke`, { flexBasis: footHeight }]}
+          contentContainerStyle={[tw`grow gap-3 px-4 pt-5`, { paddingBottom }]}
+        >
+          {noCamera && <NoCamera cause={noCamera} />}
+          <View style={tw`items-center gap-2 ${noCamera ? '' : 'grow'}`}>
+            {shownStatus && <ScanStatus {...shownStatus} />}
+            {camera.fixedFocus && (
+              <Text color="white" style={tw`text-center`}>
+                {t('fixedFocus')}
+              </Text>
             )}
           </View>
-          <FramingGuide {...guideSize(kind, frame)} tone={status?.tone} />
-        </>
-      )}
-      <ScrollView
-        alwaysBounceVertical={false}
-        style={[tw`bg-smoke`, { flexBasis: footHeight }]}
-        contentContainerStyle={[tw`grow gap-3 px-4 pt-5`, { paddingBottom }]}
-      >
-        {noCamera && <NoCamera cause={noCamera} />}
-        <View style={tw`items-center gap-2 ${noCamera ? '' : 'grow'}`}>
-          {shownStatus && <ScanStatus {...shownStatus} />}
-          {camera.fixedFocus && (
-            <Text color="white" style={tw`text-center`}>
-              {t('fixedFocus')}
-            </Text>
-          )}
-        </View>
-        {typeof children === 'function' ? children({ noCamera }) : children}
-      </ScrollView>
-    </View>
+          {typeof children === 'function' ? children({ noCamera }) : children}
+        </ScrollView>
+      </View>
+    </Pinned>
   );
 }

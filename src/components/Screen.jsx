@@ -2,6 +2,7 @@ import { HeaderHeightContext } from '@react-navigation/elements';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import Pinned from '../context/PinnedContext.jsx';
 import { useBottomInset } from '../hooks/useBottomInset.js';
 import { GUTTER } from '../look/tokens.js';
 
@@ -41,7 +42,7 @@ export default function Screen({
             { paddingBottom: Math.max(inset, 12) },
           ]}
         >
-          {footer}
+          <Pinned>{footer}</Pinned>
         </View>
       ) : null}
     </KeyboardAvoidingView>

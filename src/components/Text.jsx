@@ -1,5 +1,6 @@
 import { Text as NativeText } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import { useMostGrowth } from '../context/PinnedContext.jsx';
 import { FONTS, TYPE_SIZES } from '../look/tokens.js';
 
 // `color` names a role. `tone` takes a tone's ink instead.
@@ -12,6 +13,7 @@ export default function Text({
   ...props
 }) {
   const { colors, tones } = useLook();
+  const mostGrowth = useMostGrowth(size);
   const [fontSize, lineHeight] = TYPE_SIZES[size];
   const face = {
     fontFamily: FONTS[weight],
@@ -19,5 +21,11 @@ export default function Text({
     lineHeight,
     color: tone ? tones[tone].ink : colors[color],
   };
-  return <NativeText style={[face, style]} {...props} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={mostGrowth}
+      style={[face, style]}
+      {...props}
+    />
+  );
 }

@@ -1,6 +1,7 @@
-import { createContext, useContext } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, useContext, useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
+import { textRoom } from '../look/textScale.js';
 import { LOOKS } from '../look/themes.js';
 import { selectPreferences } from '../Store/preferences.js';
 import { requireContext } from './requireContext.js';
@@ -10,7 +11,12 @@ const LookContext = createContext(null);
 export default function LookProvider({ children }) {
   const chosen = useSelector(state => selectPreferences(state).theme);
   const system = useColorScheme();
-  const look = LOOKS[chosen] ?? LOOKS[system] ?? LOOKS.light;
+  const theme = LOOKS[chosen] ?? LOOKS[system] ?? LOOKS.light;
+  const { textScale, narrow, cramped } = textRoom(useWindowDimensions());
+  const look = useMemo(
+    () => ({ ...theme, textScale, narrow, cramped }),
+    [theme, textScale, narrow, cramped],
+  );
   return <LookContext value={look}>{children}</LookContext>;
 }
 

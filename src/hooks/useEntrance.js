@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing } from 'react-native';
+import { AccessibilityInfo, Animated, Easing } from 'react-native';
 
 const ENTRANCE_MS = 220;
 
-// A value that runs from `from` to `to` once, when the component appears.
+// A value that runs from `from` to `to` once, when the component appears. With reduced motion it jumps there.
 export function useEntrance(from, to, duration = ENTRANCE_MS, easing) {
   const [value] = useState(() => new Animated.Value(from));
   useEffect(() => {
@@ -14,6 +14,9 @@ export function useEntrance(from, to, duration = ENTRANCE_MS, easing) {
       useNativeDriver: true,
     });
     animation.start();
+    AccessibilityInfo.isReduceMotionEnabled().then(
+      reduced => reduced && value.setValue(to),
+    );
     return () => animation.stop();
   }, [value, to, duration, easing]);
   return value;

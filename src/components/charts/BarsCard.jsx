@@ -1,10 +1,14 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { positionOf } from '../../../rules/history.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import Card from '../Card.jsx';
+import { verdictWord } from '../../present/wording.js';
 import IconButton from '../IconButton.jsx';
 import SectionTitle from '../SectionTitle.jsx';
 import ChosenTest from './ChosenTest.jsx';
@@ -14,17 +18,29 @@ import HealthBars from './HealthBars.jsx';
 export default function BarsCard({ standing, chosen, onChoose }) {
   const { t } = useTranslation('fleet');
   const { tw } = useLook();
+  const format = useFormat();
+  const [stepped, setStepped] = useState(false);
   const weakest = positionOf(standing.weakest);
   const position = chosen ?? weakest;
   const titleKey = position === weakest ? 'chart.weakest' : 'battery:position';
+  const title = t(titleKey, { position });
+  const test = standing.latest[position - 1];
   const count = standing.latest.length;
+  const result = test
+    ? `${verdictWord(t, test.batteryVerdict)}, ${format.percent(test.sohPct)}`
+    : verdictWord(t, 'not_tested');
+  // The step buttons keep the focus, so what they change is spoken.
+  useAnnouncement(stepped && `${title}: ${result}`);
   // A bar can be far narrower than a finger.
   const stepButton = (icon, word, to) => (
     <IconButton
       icon={icon}
       color="link"
       label={t(`chart.${word}`)}
-      onPress={() => onChoose(to)}
+      onPress={() => {
+        setStepped(true);
+        onChoose(to);
+      }}
     />
   );
   return (
@@ -35,10 +51,7 @@ export default function BarsCard({ standing, chosen, onChoose }) {
         {stepButton(ChevronRight, 'next', (position % count) + 1)}
       </View>
       <HealthBars standing={standing} chosen={position} onChoose={onChoose} />
-      <ChosenTest
-        test={standing.latest[position - 1]}
-        title={t(titleKey, { position })}
-      />
+      <ChosenTest test={test} title={title} />
     </Card>
   );
 }

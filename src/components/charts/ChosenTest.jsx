@@ -13,7 +13,7 @@ import Touchable from '../Touchable.jsx';
 // The foot of a chart's card: the test that was tapped, or none for an untested battery.
 export default function ChosenTest({ test, title }) {
   const { t } = useTranslation('fleet');
-  const { tw, colors } = useLook();
+  const { tw, colors, cramped } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
   const facts = test
@@ -28,9 +28,9 @@ export default function ChosenTest({ test, title }) {
     <Touchable
       disabled={!test}
       onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
-      style={tw`-mx-4 -mb-4 min-h-14 flex-row items-center gap-2 border-t border-line py-2 pl-4 pr-3`}
+      style={tw`-mx-4 -mb-4 min-h-14 flex-row flex-wrap items-center justify-between gap-x-2 border-t border-line py-2 pl-4 pr-3`}
     >
-      <View style={tw`flex-1`}>
+      <View style={cramped ? tw`w-full` : tw`flex-1`}>
         <Text weight="semibold">{heading}</Text>
         <Text size="xs" color="muted">
           {rest.join(' · ')}

@@ -6,14 +6,14 @@ import Text from '../Text.jsx';
 export default function Gauge({
   gauge: { label, limit, value, zones, marker },
 }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, narrow } = useLook();
   const tested = marker !== null;
   return (
     <View accessible style={tw`gap-1`}>
-      <View style={tw`flex-row items-end gap-2`}>
-        <Text style={tw`flex-1`}>
+      <View style={tw`flex-row items-end gap-x-2 ${narrow ? 'flex-wrap' : ''}`}>
+        <Text style={tw`shrink grow`}>
           {label}
-          <Text size="xs" color="muted">{` · ${limit}`}</Text>
+          {!narrow && <Text size="xs" color="muted">{` · ${limit}`}</Text>}
         </Text>
         <Text
           weight={tested ? 'semibold' : 'regular'}
@@ -22,6 +22,11 @@ export default function Gauge({
           {value}
         </Text>
       </View>
+      {narrow && (
+        <Text size="xs" color="muted" style={tw`-mt-1`}>
+          {limit}
+        </Text>
+      )}
       <View style={tw`h-3.5 flex-row items-center gap-0.5`}>
         {zones.map(({ tone, from, to }) => (
           <View

@@ -23,7 +23,7 @@ export default function ReadingsCard({ test, charge }) {
     <Card>
       <View style={line}>
         <SectionTitle>{t('readings')}</SectionTitle>
-        <Text size="xs" weight="medium">
+        <Text size="xs" weight="medium" style={tw`shrink`}>
           {batteryRatingText(t, test)}
         </Text>
       </View>

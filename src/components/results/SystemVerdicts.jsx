@@ -8,13 +8,16 @@ import Text from '../Text.jsx';
 import VerdictPill from '../VerdictPill.jsx';
 
 function SystemCard({ name, icon: Icon, system, wide }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, textScale } = useLook();
   return (
     <Card
       accessible
       role="group"
       aria-label={`${name}: ${system.word}. ${system.advice}`}
-      style={tw`shrink grow gap-1.5 p-3 ${wide ? 'basis-full' : 'basis-42'}`}
+      style={[
+        tw`shrink grow gap-1.5 p-3`,
+        { flexBasis: wide ? '100%' : 168 * textScale },
+      ]}
     >
       <View style={tw`flex-row flex-wrap items-center gap-1.5`}>
         <Icon size={18} color={colors.muted} />

@@ -8,14 +8,17 @@ import HealthRing from './HealthRing.jsx';
 
 export default function VerdictCard({ sohPct, battery }) {
   const { t } = useTranslation('battery');
-  const { tw, colors } = useLook();
-  const [headline, ...nextSteps] = battery.sentences;
+  const { tw, colors, textScale, narrow } = useLook();
+  // A narrow card has room beside the ring for the verdict alone.
+  const [headline, ...nextSteps] = narrow
+    ? [null, ...battery.sentences]
+    : battery.sentences;
   const Icon = VERDICT_ICONS[battery.verdict];
   return (
     <Gradient tone={battery.tone} style={tw`rounded-2xl p-4`}>
       <View style={tw`flex-row flex-wrap items-center gap-x-4 gap-y-2`}>
         <HealthRing sohPct={sohPct} />
-        <View style={tw`shrink grow basis-32`}>
+        <View style={[tw`shrink grow`, { flexBasis: 128 * textScale }]}>
           <View style={tw`flex-row items-center gap-1.5`}>
             <Icon size={16} color={colors.white} />
             <Text
@@ -33,11 +36,10 @@ export default function VerdictCard({ sohPct, battery }) {
             size="verdict"
             weight="bold"
             color="white"
-            allowFontScaling={false}
           >
             {battery.word}
           </Text>
-          <Text color="white">{headline}</Text>
+          {headline && <Text color="white">{headline}</Text>}
         </View>
       </View>
       {nextSteps.length > 0 && (

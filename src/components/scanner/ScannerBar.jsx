@@ -9,56 +9,51 @@ import Text from '../Text.jsx';
 
 export default function ScannerBar({ title, hint, torch, onTorch, onClose }) {
   const { t } = useTranslation();
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const { top } = useSafeAreaInsets();
+  const hintLine = hint ? (
+    <Text color="white" numberOfLines={2} style={tw`text-center`}>
+      {hint}
+    </Text>
+  ) : null;
   return (
-    <View
-      style={[
-        tw`flex-row items-center gap-2 bg-smoke px-4 pb-3`,
-        { paddingTop: top + 8 },
-      ]}
-    >
-      <IconButton
-        icon={X}
-        color="white"
-        label={t('close')}
-        onPress={onClose}
-        style={tw`bg-glass`}
-      />
-      <View style={tw`flex-1`}>
-        <Text
-          role="heading"
-          size="lg"
-          weight="semibold"
+    <View style={[tw`bg-smoke px-4 pb-3`, { paddingTop: top + 8 }]}>
+      <View style={tw`flex-row items-center gap-2`}>
+        <IconButton
+          icon={X}
           color="white"
-          numberOfLines={2}
-          style={tw`text-center`}
-        >
-          {title}
-        </Text>
-        {hint ? (
+          label={t('close')}
+          onPress={onClose}
+          style={tw`bg-glass`}
+        />
+        <View style={tw`flex-1`}>
           <Text
+            role="heading"
+            size={cramped ? 'sm' : 'lg'}
+            weight="semibold"
             color="white"
-            maxFontSizeMultiplier={1.3}
+            numberOfLines={2}
             style={tw`text-center`}
           >
-            {hint}
+            {title}
           </Text>
-        ) : null}
+          {!cramped && hintLine}
+        </View>
+        {onTorch ? (
+          <IconButton
+            role="switch"
+            aria-checked={torch}
+            icon={Flashlight}
+            color={torch ? 'black' : 'white'}
+            label={t('capture:torch')}
+            onPress={onTorch}
+            style={torch ? tw`bg-white` : tw`bg-glass`}
+          />
+        ) : (
+          <View style={tw`w-12`} />
+        )}
       </View>
-      {onTorch ? (
-        <IconButton
-          role="switch"
-          aria-checked={torch}
-          icon={Flashlight}
-          color={torch ? 'black' : 'white'}
-          label={t('capture:torch')}
-          onPress={onTorch}
-          style={torch ? tw`bg-white` : tw`bg-glass`}
-        />
-      ) : (
-        <View style={tw`w-12`} />
-      )}
+      {cramped && hintLine}
     </View>
   );
 }

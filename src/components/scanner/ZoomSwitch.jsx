@@ -14,12 +14,7 @@ export default function ZoomSwitch({ zoomed, onPress }) {
       onPress={onPress}
       style={tw`h-12 w-12 items-center justify-center rounded-full ${zoomed ? 'bg-white' : 'bg-glass'}`}
     >
-      <Text
-        size="md"
-        weight="bold"
-        color={zoomed ? 'black' : 'white'}
-        maxFontSizeMultiplier={1.3}
-      >
+      <Text size="md" weight="bold" color={zoomed ? 'black' : 'white'}>
         2×
       </Text>
     </Touchable>

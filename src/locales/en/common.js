@@ -11,6 +11,7 @@ export default {
   save: 'Save',
   undo: 'Undo',
   search: 'Search',
+  chosen: 'Selected',
   clearSearch: 'Clear search',
   nothingMatches: 'Nothing matches that search.',
   copy: 'Copy {{what}}',

@@ -11,6 +11,7 @@ export default {
   save: 'Guardar',
   undo: 'Deshacer',
   search: 'Buscar',
+  chosen: 'Seleccionado',
   clearSearch: 'Borrar la búsqueda',
   nothingMatches: 'Nada coincide con esa búsqueda.',
   copy: 'Copiar {{what}}',

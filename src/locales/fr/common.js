@@ -11,6 +11,7 @@ export default {
   save: 'Enregistrer',
   undo: 'Annuler',
   search: 'Rechercher',
+  chosen: 'Sélectionné',
   clearSearch: 'Effacer la recherche',
   nothingMatches: 'Rien ne correspond à cette recherche.',
   copy: 'Copier : {{what}}',

@@ -1,0 +1,62 @@
+import { bodyOf } from '../../../test/apiClient.js';
+import { addVirtualAuthenticator } from '../support/authenticator.js';
+import { fillOrganization } from './busyShop.js';
+
+export async function signingIn(guide) {
+  const { phone, cloud, find, tap, type, openTab, stop, peek } = guide;
+  const user = await cloud.signIn();
+
+  await stop('SignIn', find('heading', 'signIn:address.title'));
+  await tap('signIn:address.send');
+  await stop('SignIn: no address', phone.screen.getByRole('alert'));
+  await type('signIn:address.label', user.email);
+  await tap('signIn:address.send');
+  await stop('SignIn: code', find('heading', 'signIn:code.title'));
+  await type('signIn:code.label', await cloud.codeFor(user.email));
+  await stop('Organization', find('heading', 'signIn:organization.title'));
+  await peek('Organization: delete', 'signIn:organization.deleteAccount');
+  await type('signIn:organization.name', 'Harbor Fleet Service');
+  await tap('signIn:organization.create');
+
+  await stop('Home: empty', find('heading', 'home:empty.title'));
+  await openTab('assets');
+  await stop('Assets: empty', find('heading', 'fleet:list.emptyTitle'));
+
+  const me = await bodyOf(user.get('/me'));
+  await fillOrganization(cloud, { ...user, ...me });
+  await phone.restart();
+}
+
+export async function connecting({ find, tap, openTab, back, stop, peek }) {
+  await openTab('connections');
+  await stop('Connections', find('heading', 'connections:groups.incoming'));
+  await peek('Connections: request', 'connections:request.open');
+  await peek('Connections: accept', 'connections:accept.action');
+  await tap(/^Quayside Batteries/);
+  await stop('SharedTests', find('heading', 'connections:tests.heading'));
+  await peek('SharedTests: revoke', 'connections:revoke.action');
+  await back();
+}
+
+export async function settings(guide) {
+  const { phone, find, tap, openTab, back, stop, peek } = guide;
+  await openTab('settings');
+  await stop('Settings', find('switch', 'account:location.title'));
+  await peek('Settings: interval', 'account:interval.title');
+  await peek('Settings: sign out', 'account:signOut.action');
+
+  await tap('team:title');
+  await peek('Team: invite', 'team:invite.create');
+  await stop('Team', find('heading', 'team:invite.open', { count: 1 }));
+  await peek('Team: member', /^Bay 2/);
+  await back();
+
+  await addVirtualAuthenticator(phone.page);
+  await tap('account:passkeys.title');
+  await tap('account:passkeys.add');
+  await stop(
+    'Passkeys',
+    find('button', 'account:passkeys.remove.action', { name: '' }),
+  );
+  await back();
+}

@@ -1,0 +1,67 @@
+const CSV_WITH_A_BAD_ROW = [
+  'Name,Kind,Battery code,Batteries,Depot',
+  'Truck 30,Heavy duty,36000291452,4,North',
+  'Truck 31,Airship,,2,North',
+].join('\n');
+
+export async function assets(guide) {
+  const { find, tap, type, openTab, back, stop, peek } = guide;
+  await openTab('assets');
+  await stop('Assets', find('radio', 'fleet:list.all'));
+  await tap(/^Server room UPS/);
+  await stop('AssetHistory: string', find('heading', 'fleet:chart.latest'));
+  await back();
+  await tap(/^Box truck 5/);
+  await stop('AssetHistory', find('img', 'fleet:chart.linesLabel'));
+
+  await tap('fleet:form.editTitle');
+  await type('fleet:form.name', '');
+  await tap('save');
+  await stop('EditAsset', guide.phone.screen.getByRole('alert'));
+  await peek('EditAsset: makes', 'fleet:form.choose.make');
+  await back();
+  await stop('EditAsset: discard', find('dialog', 'discard.title'));
+  await tap('discard.leave');
+  await find('heading', /^Box truck 5/).waitFor();
+  await back();
+}
+
+export async function importing({ phone, find, tap, back, stop }) {
+  await tap('csv:title');
+  await stop('Assets: files', find('dialog', 'csv:title'));
+  await tap('csv:import.title');
+  await stop('ImportAssets', find('heading', 'csv:import.introTitle'));
+
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    tap('csv:import.choose'),
+  ]);
+  await chooser.setFiles({
+    name: 'fleet.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(CSV_WITH_A_BAD_ROW),
+  });
+  await stop('ImportAssets: preview', find('radiogroup', 'csv:import.show'));
+  await back();
+}
+
+export async function round({ phone, cloud, find, tap, back, stop, peek }) {
+  const turnOf = position =>
+    find('heading', 'fleet:round.title', { position, all: 40 });
+  const testedAt = new Date().toISOString();
+
+  await tap(/^Server room UPS/);
+  await tap('fleet:history.testAll');
+  for (const [index, measuredCca] of [640, 385].entries()) {
+    await turnOf(index + 1).waitFor();
+    await phone.showCode(cloud.buildCode({ testedAt, measuredCca }));
+  }
+  await turnOf(3).waitFor();
+  await phone.takeAway();
+  await stop('Round', turnOf(3));
+  await peek('Round: list', 'fleet:round.progress', { tested: 2, all: 40 });
+  await tap('fleet:round.finish');
+  await stop('RoundSummary', find('heading', 'fleet:summary.title'));
+  await tap('done');
+  await back();
+}
