@@ -76,6 +76,16 @@
 }
 
 @media (width < 820px) {
+  /* Focus can nudge the page, which must never rest between the two. */
+  html {
+    scroll-snap-type: y mandatory;
+  }
+
+  #phone,
+  #workbench {
+    scroll-snap-align: start;
+  }
+
   #workbench {
     top: 100dvh;
     left: 0;

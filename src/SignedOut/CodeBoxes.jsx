@@ -40,6 +40,9 @@ export default function CodeBoxes({
       textProps={{ maxFontSizeMultiplier: 1.3 }}
       textInputProps={{
         'aria-label': label,
+        // The library makes it wholly transparent on Android, which hides it from TalkBack.
+        style: { opacity: 0.02, color: 'transparent' },
+        caretHidden: true,
         // A pasted code may have spaces in or around it.
         maxLength: undefined,
         onChangeText: takeText,

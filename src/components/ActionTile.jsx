@@ -21,8 +21,8 @@ export default function ActionTile({
       onPress={() => onPress()}
       style={[
         tw`min-h-15 min-w-16 shrink grow items-center justify-center gap-1 rounded-xl border border-line bg-card px-1 py-2`,
-        narrow && { flexBasis: 88 * textScale },
-        cramped && tw`min-h-12 flex-row`,
+        narrow && [tw`justify-start`, { flexBasis: 88 * textScale }],
+        cramped && tw`min-h-12 flex-row justify-center`,
         style,
       ]}
     >

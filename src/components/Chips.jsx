@@ -1,22 +1,24 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
+import { GUTTER } from '../look/tokens.js';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-function Chip({ label, icon: Icon, chosen, onPress }) {
-  const { tw, colors, textScale } = useLook();
+function Chip({ label, icon: Icon, chosen, ...props }) {
+  const { tw, colors, narrow } = useLook();
   const ink = chosen ? 'white' : 'ink';
   return (
     <Touchable
       role="radio"
       aria-checked={chosen}
-      onPress={onPress}
       style={[
-        tw`min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 rounded-full border px-4`,
+        tw`min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 rounded-full border ${narrow ? 'px-3' : 'px-4'}`,
         chosen ? tw`border-accent bg-accent` : tw`border-edge bg-card`,
       ]}
+      {...props}
     >
-      {Icon && <Icon size={16 * textScale} color={colors[ink]} />}
+      {Icon && !narrow && <Icon size={16} color={colors[ink]} />}
       <Text weight="semibold" color={ink} style={tw`shrink`}>
         {label}
       </Text>
@@ -33,6 +35,13 @@ export default function Chips({
   scroll = false,
 }) {
   const { tw } = useLook();
+  const line = useRef(null);
+  // The chosen chip may start beyond the screen's edge.
+  const reveal = ({ nativeEvent: { layout } }) =>
+    line.current?.scrollTo({
+      x: Math.max(0, layout.x - 3 * GUTTER),
+      animated: false,
+    });
   const group = (
     <View
       role="radiogroup"
@@ -45,6 +54,7 @@ export default function Chips({
           label={option.label}
           icon={option.icon}
           chosen={option.value === value}
+          onLayout={option.value === value ? reveal : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -52,6 +62,7 @@ export default function Chips({
   );
   return scroll ? (
     <ScrollView
+      ref={line}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
-import Pinned from '../context/PinnedContext.jsx';
 import { useAction } from '../hooks/useAction.js';
 import { useEntrance } from '../hooks/useEntrance.js';
 import Button from './Button.jsx';
@@ -37,14 +36,14 @@ function OpenDialog({
     >
       <Animated.View
         style={[
-          tw`my-8 w-full max-w-sm shrink rounded-[28px] border border-line bg-card py-6`,
+          tw`my-8 w-full max-w-sm shrink rounded-[28px] border border-line bg-card`,
           { transform: [{ scale }] },
         ]}
       >
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3 px-5 pb-2`}
+          contentContainerStyle={tw`gap-3 px-5 py-6`}
         >
           {!cramped && (
             <View style={tw`items-center`}>
@@ -64,30 +63,27 @@ function OpenDialog({
             </Text>
           ) : null}
           {children}
-        </ScrollView>
-        <Pinned>
-          <View style={tw`gap-3 px-5 pt-3`}>
-            <ErrorNotice error={confirm.error} />
-            <View style={tw`flex-row flex-wrap gap-3`}>
+
+          <ErrorNotice error={confirm.error} />
+          <View style={tw`flex-row flex-wrap gap-3 pt-2`}>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
+              disabled={confirm.busy}
+              onPress={onClose}
+              style={tw`min-w-[46%] shrink grow`}
+            />
+            {onConfirm && (
               <Button
-                variant="secondary"
-                label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
-                disabled={confirm.busy}
-                onPress={onClose}
+                variant={tone === 'bad' ? 'danger' : 'primary'}
+                label={confirmLabel}
+                busy={confirm.busy}
+                onPress={confirm.run}
                 style={tw`min-w-[46%] shrink grow`}
               />
-              {onConfirm && (
-                <Button
-                  variant={tone === 'bad' ? 'danger' : 'primary'}
-                  label={confirmLabel}
-                  busy={confirm.busy}
-                  onPress={confirm.run}
-                  style={tw`min-w-[46%] shrink grow`}
-                />
-              )}
-            </View>
+            )}
           </View>
-        </Pinned>
+        </ScrollView>
       </Animated.View>
     </Overlay>
   );

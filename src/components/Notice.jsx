@@ -8,7 +8,7 @@ import { TONE_ICONS } from './icons.js';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// `action` is {label, onPress, busy?}. With a `role` of 'alert' or 'status' the notice is spoken as it appears.
+// `action` is {label, onPress, busy?}. A `role` of 'alert' has it spoken as it appears; 'status', its title alone.
 export default function Notice({
   tone = 'warn',
   icon,
@@ -23,7 +23,8 @@ export default function Notice({
   const { tw, tones, textScale, cramped } = useLook();
   const { ink, ground } = tones[tone];
   const Icon = icon ?? TONE_ICONS[tone];
-  useAnnouncement(role && [title, body].filter(Boolean).join('. '));
+  const spoken = role === 'alert' && body ? `${title}. ${body}` : title;
+  useAnnouncement(role && spoken);
 
   return (
     <View

@@ -26,9 +26,10 @@ const NO_CAMERA_CAUSES = {
   unavailable: 'missing',
 };
 
-function guideSize(kind, { width, height }) {
+function guideSize(kind, { width, height }, cramped) {
   if (kind === 'tester') {
-    const side = Math.round(Math.min(width * 0.72, height * 0.34));
+    const tallest = height * (cramped ? 0.26 : 0.34);
+    const side = Math.round(Math.min(width * 0.72, tallest));
     return { width: side, height: side };
   }
   return { width: width - 3 * GUTTER, height: Math.round(height * 0.18) };
@@ -50,7 +51,7 @@ export default function Scanner({
   children,
 }) {
   const { t } = useTranslation('capture');
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const { Viewfinder } = useDevice().camera;
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
@@ -104,7 +105,10 @@ export default function Scanner({
                 />
               )}
             </View>
-            <FramingGuide {...guideSize(kind, frame)} tone={status?.tone} />
+            <FramingGuide
+              {...guideSize(kind, frame, cramped)}
+              tone={status?.tone}
+            />
           </>
         )}
         <ScrollView

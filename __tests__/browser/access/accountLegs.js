@@ -14,7 +14,7 @@ export async function signingIn(guide) {
   await stop('SignIn: code', find('heading', 'signIn:code.title'));
   await type('signIn:code.label', await cloud.codeFor(user.email));
   await stop('Organization', find('heading', 'signIn:organization.title'));
-  await peek('Organization: delete', 'signIn:organization.deleteAccount');
+  await peek('Organization: delete', 'account:deletion.action');
   await type('signIn:organization.name', 'Harbor Fleet Service');
   await tap('signIn:organization.create');
 

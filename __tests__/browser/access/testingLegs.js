@@ -27,10 +27,7 @@ export async function scanning({ phone, cloud, find, tap, back, stop, peek }) {
   await phone.showVin('1M8GDM9A1KP042788');
   await tap('capture:attach.edit');
   await phone.takeAway();
-  await stop(
-    'Review: new asset',
-    find('textbox', 'capture:attach.fields.name'),
-  );
+  await stop('Review: new asset', find('textbox', 'fleet:form.name'));
   await tap('save');
   await find('heading', 'capture:detail.title').waitFor();
   await back();

@@ -17,6 +17,7 @@ import SearchBox from '../../components/SearchBox.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
 import UntilFirstSync from '../../components/UntilFirstSync.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import Pinned from '../../context/PinnedContext.jsx';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { selectAssets } from '../../Store/assets.js';
@@ -143,10 +144,12 @@ export default function AssetsScreen({ navigation }) {
         {...pullToSync}
       />
       {assets.length > 0 && (
-        <Button
-          {...add}
-          style={tw`absolute bottom-3 right-4 min-h-14 rounded-full px-5`}
-        />
+        <Pinned>
+          <Button
+            {...add}
+            style={tw`absolute bottom-3 right-4 min-h-14 rounded-full px-5`}
+          />
+        </Pinned>
       )}
       <FilesSheet visible={filesOpen} onClose={() => setFilesOpen(false)} />
     </Screen>

@@ -54,6 +54,7 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
           <Button
             variant="secondary"
             label={t('samples.tryIt')}
+            accessibilityHint={title}
             onPress={() => onCodes([{ text: code }], { lasting: true })}
           />
         </View>

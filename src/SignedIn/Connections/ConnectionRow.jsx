@@ -59,6 +59,7 @@ function Request({ connection, onAsk }) {
             <Button
               key={step}
               variant={variant}
+              accessibilityHint={connection.organizationName}
               label={t(`${step}.action`)}
               onPress={() => onAsk(step)}
               style={tw`min-w-[46%] shrink grow`}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import Text from '../../components/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import Pinned from '../../context/PinnedContext.jsx';
 import { selectOrganization } from '../../Store/session.js';
 
 export default function HomeHeader({ now }) {
@@ -13,12 +14,14 @@ export default function HomeHeader({ now }) {
   const name = useSelector(state => selectOrganization(state)?.name);
   return (
     <View style={[tw`bg-card px-4 pb-3`, { paddingTop: top + 10 }]}>
-      <Text size="xs" color="muted">
-        {format.weekday(now)}
-      </Text>
-      <Text role="heading" size="xl" weight="bold" numberOfLines={1}>
-        {name}
-      </Text>
+      <Pinned>
+        <Text size="xs" color="muted">
+          {format.weekday(now)}
+        </Text>
+        <Text role="heading" size="xl" weight="bold" numberOfLines={2}>
+          {name}
+        </Text>
+      </Pinned>
     </View>
   );
 }

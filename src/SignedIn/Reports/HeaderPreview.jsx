@@ -28,7 +28,7 @@ export default function HeaderPreview({ control }) {
     >
       <View style={paper`gap-2 rounded-t-lg bg-card p-4`}>
         <View style={paper`flex-row flex-wrap justify-between gap-x-3`}>
-          <Text size="xs" weight="bold" style={paper`text-brand`}>
+          <Text size="xs" weight="bold" style={paper`shrink text-brand`}>
             {t('testTitle')}
           </Text>
           <Text size="xs" style={paper`text-muted`}>

@@ -18,16 +18,21 @@ import NewAssetFields from './NewAssetFields.jsx';
 import PositionField from './PositionField.jsx';
 import { draftName } from './testForm.js';
 
+// Any larger, and 17 characters break across lines on a small phone.
+const VIN_GROWTH = 1.3;
+
 function VinLine({ vin }) {
   const { t } = useTranslation('capture');
   const { tw } = useLook();
   return (
     <>
       <View style={tw`-mt-2 flex-row items-center pl-4 pr-1`}>
-        <Text style={tw`flex-1`}>
-          <Text color="muted">{`${t('battery:vin')} `}</Text>
-          <Text weight="medium">{vin}</Text>
-        </Text>
+        <View accessible style={tw`flex-1 flex-row flex-wrap gap-x-1`}>
+          <Text color="muted">{t('battery:vin')}</Text>
+          <Text weight="medium" maxFontSizeMultiplier={VIN_GROWTH}>
+            {vin}
+          </Text>
+        </View>
         <CopyButton text={vin} what={t('battery:vin')} />
       </View>
       {!readVin(vin).checkDigitValid && (

@@ -41,7 +41,11 @@ export default function TestFormPage({
       footer={
         <>
           {positionMissing && (
-            <Notice tone="bad" title={t('attach.positionMissing')} />
+            <Notice
+              role="status"
+              tone="bad"
+              title={t('attach.positionMissing')}
+            />
           )}
           <ErrorNotice error={save.error} />
           <Button

@@ -53,6 +53,7 @@ export default function LocationRow() {
           <ErrorNotice error={toggle.error} />
           {refused && (
             <Notice
+              role="status"
               title={t('location.refused.title')}
               body={t('location.refused.body')}
               action={{

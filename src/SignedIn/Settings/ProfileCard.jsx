@@ -13,19 +13,21 @@ import {
 
 export default function ProfileCard() {
   const { t } = useTranslation('account');
-  const { tw, colors } = useLook();
+  const { tw, colors, cramped } = useLook();
   const { email } = useSelector(selectAccount);
   const { role, displayName } = useSelector(selectMember);
   const { name } = useSelector(selectOrganization);
   return (
     <Gradient tone="brand" style={tw`rounded-2xl`}>
       <View style={tw`flex-row items-center gap-3 p-4`}>
-        <View
-          style={tw`h-11 w-11 items-center justify-center rounded-full bg-glass`}
-        >
-          <User size={22} color={colors.white} />
-        </View>
-        <View style={tw`flex-1 gap-0.5`}>
+        {!cramped && (
+          <View
+            style={tw`h-11 w-11 items-center justify-center rounded-full bg-glass`}
+          >
+            <User size={22} color={colors.white} />
+          </View>
+        )}
+        <View accessible style={tw`flex-1 gap-0.5`}>
           <Text size="lg" weight="bold" color="white">
             {name}
           </Text>

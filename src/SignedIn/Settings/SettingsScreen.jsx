@@ -70,7 +70,7 @@ export default function SettingsScreen({ navigation }) {
         <LocationRow />
         <MenuRow
           icon={QrCode}
-          title={t('settings.samples')}
+          title={t('capture:samples.title')}
           subtitle={t('settings.samplesHint')}
           onPress={() => navigation.navigate('SampleCodes')}
         />

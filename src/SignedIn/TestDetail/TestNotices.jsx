@@ -40,6 +40,7 @@ export default function TestNotices({ test, rescanned, differingScan }) {
       {differingScan && <DifferingScan scan={differingScan} />}
       {rescanned && (
         <Notice
+          role="status"
           tone="info"
           title={t('duplicate.title')}
           body={t('duplicate.body')}

@@ -16,7 +16,7 @@ function SystemCard({ name, icon: Icon, system, wide }) {
       aria-label={`${name}: ${system.word}. ${system.advice}`}
       style={[
         tw`shrink grow gap-1.5 p-3`,
-        { flexBasis: wide ? '100%' : 168 * textScale },
+        wide ? tw`basis-full` : { flexBasis: 168 * textScale },
       ]}
     >
       <View style={tw`flex-row flex-wrap items-center gap-1.5`}>

@@ -10,7 +10,6 @@ export default {
     teamHint: 'Members, roles and invites',
     reportHeader: 'Report header',
     reportHeaderHint: 'Names, contact line and paper size',
-    samples: 'Sample codes',
     samplesHint: 'Try Voltmark without a tester',
     passkeysHint: 'Sign in without an e-mailed code',
     deletionHint: 'Erase your personal data',

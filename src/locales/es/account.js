@@ -10,7 +10,6 @@ export default {
     teamHint: 'Miembros, roles e invitaciones',
     reportHeader: 'Encabezado del informe',
     reportHeaderHint: 'Nombres, contacto y tamaño del papel',
-    samples: 'Códigos de muestra',
     samplesHint: 'Prueba Voltmark sin un probador',
     passkeysHint: 'Inicia sesión sin código por correo',
     deletionHint: 'Borra tus datos personales',

@@ -10,7 +10,6 @@ export default {
     teamHint: 'Membres, rôles et invitations',
     reportHeader: 'En-tête du rapport',
     reportHeaderHint: 'Noms, contact et format du papier',
-    samples: 'Codes d’exemple',
     samplesHint: 'Essayez Voltmark sans testeur',
     passkeysHint: 'Connectez-vous sans code par e-mail',
     deletionHint: 'Effacez vos données personnelles',

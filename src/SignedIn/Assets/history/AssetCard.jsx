@@ -11,7 +11,7 @@ import { assetFacts } from '../assetFacts.js';
 
 function Details({ asset }) {
   const { t } = useTranslation('fleet');
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const rows = [
     [t('battery:vin'), asset.vin],
     [t('battery:batteryCode'), asset.batteryCode],
@@ -27,7 +27,9 @@ function Details({ asset }) {
             key={label}
             style={[
               tw`flex-row flex-wrap gap-x-2`,
-              asset.vin && index === 0 && tw`pr-7`,
+              cramped
+                ? tw`flex-col flex-nowrap`
+                : asset.vin && index === 0 && tw`pr-7`,
             ]}
           >
             <Text size="xs" color="muted">
@@ -52,12 +54,12 @@ function Details({ asset }) {
 
 export default function AssetCard({ asset, standing }) {
   const { t } = useTranslation();
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const [description, batteries] = assetFacts(t, asset, standing);
   return (
     <Card flush>
       <View style={tw`flex-row items-center gap-3 px-4 py-2`}>
-        <IconBadge icon={kindIcon(asset.kind)} shape="menu" />
+        {!cramped && <IconBadge icon={kindIcon(asset.kind)} shape="menu" />}
         <View
           style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1`}
         >

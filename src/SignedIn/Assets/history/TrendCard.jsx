@@ -32,7 +32,7 @@ function Legend({ positions, colorOf }) {
 
 // The lines of `lives`, above the `chosen` test.
 export default function TrendCard({ title, asset, lives, chosen, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('fleet');
   const { tw, series } = useLook();
   const positions = [...new Set(lives.map(({ position }) => position))];
   const colorOf = position => series[positions.indexOf(position)];
@@ -41,9 +41,9 @@ export default function TrendCard({ title, asset, lives, chosen, onChoose }) {
       <View
         style={tw`flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2`}
       >
-        <SectionTitle>{title}</SectionTitle>
+        <SectionTitle style={tw`shrink`}>{title}</SectionTitle>
         {lives.length === 1 && lives[0].tests.length === 1 && (
-          <Text size="xs" color="muted">
+          <Text size="xs" color="muted" style={tw`shrink`}>
             {t('chart.firstTest')}
           </Text>
         )}
