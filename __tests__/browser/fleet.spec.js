@@ -246,7 +246,7 @@ test.describe('with a tested truck and van', () => {
       { Name: 'Kühlwagen 2', 'Battery code': "'036000291452", VIN },
     ]);
 
-    await thumb.tap('Import and export');
+    await expect(phone.screen.getByText('CSV file saved')).toBeVisible();
     await thumb.tap(/^Import assets/);
     await thumb.chooseFile(assetsFile);
     await expect(phone.screen.getByText('Nothing new to import')).toBeVisible();

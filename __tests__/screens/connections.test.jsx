@@ -25,7 +25,7 @@ const seenByHaulier = async () => (await haulier.get('/sync')).body.connections;
 test('our code can be copied and shared', async () => {
   const { user, device } = await openConnections();
   const code = garage.organization.connectionCode;
-  await user.press(screen.getByLabelText('Copy connection code'));
+  await user.press(await screen.findByLabelText('Copy connection code'));
   await user.press(screen.getByLabelText('Share connection code'));
   expect(device.clipboard.copy).toHaveBeenCalledWith(code);
   expect(device.sharing.shareText).toHaveBeenCalledWith(

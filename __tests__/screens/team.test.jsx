@@ -43,7 +43,7 @@ test('the only admin can step down once a newcomer is an admin, and Team then cl
   await app.pressText('You');
   await app.pressText('Step down');
   expect(
-    screen.getByText('Any open invites will be cancelled.'),
+    await screen.findByText('Any open invites will be cancelled.'),
   ).toBeOnTheScreen();
   await app.pressText('Step down');
 

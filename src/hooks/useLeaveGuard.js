@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { modalGone } from '../components/modalGone.js';
 
 // Holds a screen with unsaved work until <DiscardDialog guard> is answered. Call `release` before leaving after a save.
 export function useLeaveGuard(unsaved) {
@@ -18,7 +19,11 @@ export function useLeaveGuard(unsaved) {
   return {
     asking: heldAction !== null,
     stay: () => setHeldAction(null),
-    leave: () => navigation.dispatch(heldAction),
+    leave: async () => {
+      setHeldAction(null);
+      await modalGone();
+      navigation.dispatch(heldAction);
+    },
     release: () => {
       released.current = true;
     },

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/Button.jsx';
 import DiscardDialog from '../../components/DiscardDialog.jsx';
 import ErrorNotice from '../../components/ErrorNotice.jsx';
+import { modalGone } from '../../components/modalGone.js';
 import Notice from '../../components/Notice.jsx';
 import Screen from '../../components/Screen.jsx';
 import { useAction } from '../../hooks/useAction.js';
@@ -39,6 +40,7 @@ export default function EditAssetScreen({ route, navigation }) {
   async function remove() {
     setDeletedHere(true);
     await dispatch(deleteAsset(assetId));
+    await modalGone();
     guard.release();
     navigation.goBack();
   }

@@ -3,6 +3,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Dialog from '../../components/Dialog.jsx';
+import { modalGone } from '../../components/modalGone.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import {
   acceptConnection,
@@ -33,7 +34,7 @@ export default function ConnectionDialog({
   async function confirm() {
     await dispatch(thunk(connection.id));
     toast({ message: t(`${step}.done`, { name }) });
-    onDone?.();
+    modalGone().then(onDone);
   }
 
   return (

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { isAdmin, isOnlyAdmin } from '../../../rules/roles.js';
 import Dialog from '../../components/Dialog.jsx';
 import MenuRow from '../../components/MenuRow.jsx';
+import { modalGone } from '../../components/modalGone.js';
 import Notice from '../../components/Notice.jsx';
 import Sheet from '../../components/Sheet.jsx';
 import Text from '../../components/Text.jsx';
@@ -49,8 +50,15 @@ export default function MemberSheet({ member, onChanged, onClose }) {
     useSelector(selectMember),
     useSelector(selectMembers),
   );
+  const [listing, setListing] = useState(true);
   const [chosen, setChosen] = useState(null);
   const name = member.displayName ?? member.email;
+
+  async function choose(change) {
+    setListing(false);
+    await modalGone();
+    setChosen(change);
+  }
 
   async function confirm() {
     await dispatch(CHANGES[chosen].thunk(member.id));
@@ -76,7 +84,7 @@ export default function MemberSheet({ member, onChanged, onClose }) {
     </Dialog>
   ) : (
     <Sheet
-      visible
+      visible={listing}
       title={member.displayName ?? t(`account:roles.${member.role}`)}
       onClose={onClose}
     >
@@ -104,7 +112,7 @@ export default function MemberSheet({ member, onChanged, onClose }) {
               tone={CHANGES[change].tone}
               title={t(`${change}.action`)}
               subtitle={t(`${change}.hint`)}
-              onPress={() => setChosen(change)}
+              onPress={() => choose(change)}
             />
           ))}
         </View>

@@ -9,6 +9,7 @@ import Button from '../../components/Button.jsx';
 import Card from '../../components/Card.jsx';
 import Dialog from '../../components/Dialog.jsx';
 import EmptyState from '../../components/EmptyState.jsx';
+import { modalGone } from '../../components/modalGone.js';
 import ReportActions from '../../components/ReportActions.jsx';
 import Screen from '../../components/Screen.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
@@ -58,6 +59,8 @@ export default function TestDetailScreen({ navigation, route }) {
   async function remove() {
     setLeaving(test);
     await dispatch(deleteTest(test.id));
+    setDeleting(false);
+    await modalGone();
     navigation.goBack();
     toast({
       tone: 'neutral',

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Truck from 'lucide-react-native/icons/truck';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -11,33 +12,33 @@ import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import ErrorNotice from '../../../components/ErrorNotice.jsx';
 import MenuRow from '../../../components/MenuRow.jsx';
+import Notice from '../../../components/Notice.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import { useDevice } from '../../../context/DeviceContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { useToast } from '../../../context/ToastContext.jsx';
 import { useAction } from '../../../hooks/useAction.js';
 import { selectAssets } from '../../../Store/assets.js';
 import { exportCsv } from '../../../Store/csvFiles.js';
 import { selectOwnTests } from '../../../Store/tests.js';
 
-function Export({ what, icon, selectRecords, onSaved }) {
+function Export({ what, icon, selectRecords }) {
   const { t } = useTranslation('csv');
   const { tw } = useLook();
   const { files, sharing } = useDevice();
   const dispatch = useDispatch();
   const count = useSelector(state => selectRecords(state).length);
+  const [saved, setSaved] = useState(false);
 
   async function writeFile() {
+    setSaved(false);
     // Lets the button show that it is busy before a long export holds the thread.
     await new Promise(resolve => setTimeout(resolve));
     return dispatch(exportCsv(what, t));
   }
   const share = useAction(async () => sharing.shareFile(await writeFile()));
-  const save = useAction(async () => {
-    if (await files.save(await writeFile())) {
-      onSaved();
-    }
-  });
+  const save = useAction(async () =>
+    setSaved(await files.save(await writeFile())),
+  );
 
   const button = (way, action, wayIcon) => (
     <Button
@@ -62,6 +63,9 @@ function Export({ what, icon, selectRecords, onSaved }) {
       {count > 0 && (
         <View style={tw`gap-2 px-4 pb-3 pt-1`}>
           <ErrorNotice error={share.error ?? save.error} />
+          {saved && (
+            <Notice role="status" tone="good" title={t('export.saved')} />
+          )}
           <View style={tw`flex-row flex-wrap gap-2`}>
             {button('share', share, Share2)}
             {button('save', save, Download)}
@@ -75,12 +79,6 @@ function Export({ what, icon, selectRecords, onSaved }) {
 export default function FilesSheet({ visible, onClose }) {
   const { t } = useTranslation('csv');
   const navigation = useNavigation();
-  const toast = useToast();
-
-  function onSaved() {
-    onClose();
-    toast({ message: t('export.saved') });
-  }
 
   return (
     <Sheet visible={visible} title={t('title')} onClose={onClose}>
@@ -95,18 +93,8 @@ export default function FilesSheet({ visible, onClose }) {
           }}
         />
       </Card>
-      <Export
-        what="tests"
-        icon={BatteryFull}
-        selectRecords={selectOwnTests}
-        onSaved={onSaved}
-      />
-      <Export
-        what="assets"
-        icon={Truck}
-        selectRecords={selectAssets}
-        onSaved={onSaved}
-      />
+      <Export what="tests" icon={BatteryFull} selectRecords={selectOwnTests} />
+      <Export what="assets" icon={Truck} selectRecords={selectAssets} />
     </Sheet>
   );
 }
