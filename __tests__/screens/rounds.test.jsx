@@ -162,3 +162,26 @@ test('a deleted test opens its battery again, and a deleted asset closes the rou
   expect(await screen.findByText('No assets yet')).toBeOnTheScreen();
   expect(screen.getByText('Truck 7 was deleted')).toBeOnTheScreen();
 });
+
+test('a double tap on Skip skips one battery', async () => {
+  const app = await startRound();
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  await app.press('Skip');
+  await app.press('Skip');
+  clock.mockRestore();
+  expect(await screen.findByText('Battery 2 of 4')).toBeOnTheScreen();
+});
+
+test('a wrong 6/12 V setting stays on show into the summary, and the asset counts its untested batteries', async () => {
+  const caution = 'Check the tester’s 6/12 V setting';
+  const app = await startRound();
+  await app.showCode(buildCode({ testedAt, ocv: 6.3 }), { frames: 10 });
+  await screen.findByText('Already saved as battery 1');
+  expect(screen.getByText(caution)).toBeOnTheScreen();
+
+  await app.press('Finish');
+  await screen.findByText('1 of 4 batteries tested');
+  expect(screen.getByText(caution)).toBeOnTheScreen();
+  await app.press('Done');
+  expect(await screen.findByText('3 of 4 never tested')).toBeOnTheScreen();
+});

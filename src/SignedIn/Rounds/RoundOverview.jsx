@@ -1,20 +1,39 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { assetStanding } from '../../../rules/history.js';
+import { assetStanding, positionOf } from '../../../rules/history.js';
 import BarsCard from '../../components/charts/BarsCard.jsx';
 import { VERDICT_ICONS } from '../../components/icons.js';
+import Notice from '../../components/Notice.jsx';
 import StatTile from '../../components/StatTile.jsx';
 import Text from '../../components/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { VERDICT_TONES } from '../../look/tokens.js';
 import { MOST_LINES } from '../../present/chartGeometry.js';
+import { positionsText } from '../../present/wording.js';
+import { hasWrongSetting } from './batteryInRound.js';
 
 const TILES = [
   { verdict: 'good', labelKey: 'battery:verdicts.good' },
   { verdict: 'charge_retest', labelKey: 'home:tiles.retest' },
   { verdict: 'replace', labelKey: 'home:tiles.replace' },
 ];
+
+function WrongSetting({ tests }) {
+  const { t } = useTranslation('battery');
+  const positions = tests.filter(hasWrongSetting).map(positionOf);
+  return (
+    positions.length > 0 && (
+      <Notice
+        tone="bad"
+        title={t('cautions.voltageSetting.title')}
+        body={
+          positionsText(t, positions) ?? t('count', { count: positions.length })
+        }
+      />
+    )
+  );
+}
 
 export default function RoundOverview({ asset, progress }) {
   const { t } = useTranslation('fleet');
@@ -55,6 +74,7 @@ export default function RoundOverview({ asset, progress }) {
           );
         })}
       </View>
+      <WrongSetting tests={tests} />
       {asset.batteryCount > MOST_LINES && standing.weakest && (
         <BarsCard standing={standing} chosen={tapped} onChoose={setTapped} />
       )}

@@ -6,7 +6,8 @@ import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useTesterScan } from '../../hooks/useTesterScan.js';
-import { batteryLabel, describeTest } from '../../present/wording.js';
+import { VERDICT_TONES } from '../../look/tokens.js';
+import { batteryLabel, verdictWord } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import {
   addRoundStep,
@@ -14,20 +15,19 @@ import {
   selectRepeatOf,
   selectRoundProgress,
 } from '../../Store/rounds.js';
-import { batteryInRound } from './batteryInRound.js';
+import { batteryInRound, settingCaution } from './batteryInRound.js';
 
 // The saved code is still in view, so its result needs a moment before "Already saved" takes over.
 const RESULT_MS = 1500;
+const DOUBLE_TAP_MS = 300;
 
 function resultStatus(t, format, test) {
-  const { battery, cautions } = describeTest(test, { t, format });
+  const verdict = verdictWord(t, test.batteryVerdict);
   const percent = format.percent(test.sohPct);
   return {
-    tone: battery.tone,
-    text: t('round.result', { position: test.position, verdict: battery.word }),
-    detail:
-      cautions.find(({ prominent }) => prominent)?.title ??
-      t('battery:healthFigure', { percent }),
+    tone: VERDICT_TONES[test.batteryVerdict],
+    text: t('round.result', { position: test.position, verdict }),
+    detail: settingCaution(t, test) ?? t('battery:healthFigure', { percent }),
   };
 }
 
@@ -53,6 +53,7 @@ export function useRound(assetId, { held }) {
   const progress = useSelector(state => selectRoundProgress(state, assetId));
   const [result, setResult] = useState(null);
   const lastThunk = useRef(null);
+  const skippedAt = useRef(0);
 
   useEffect(() => {
     const timer = result && setTimeout(() => setResult(null), RESULT_MS);
@@ -89,6 +90,14 @@ export function useRound(assetId, { held }) {
     });
   });
 
+  // Skipping two by accident would misnumber every battery after them.
+  function skip() {
+    if (Math.abs(Date.now() - skippedAt.current) > DOUBLE_TAP_MS) {
+      skippedAt.current = Date.now();
+      step.run(addRoundStep(assetId, { skip: progress.position }));
+    }
+  }
+
   const status = scan.status?.tone ? scan.status : (result ?? scan.status);
   const twin = status?.twin;
   return {
@@ -97,7 +106,7 @@ export function useRound(assetId, { held }) {
     onCodes: scan.onCodes,
     error: step.error,
     retry: () => step.run(lastThunk.current),
-    skip: () => step.run(addRoundStep(assetId, { skip: progress.position })),
+    skip,
     goTo: position => step.run(addRoundStep(assetId, { goTo: position })),
     saveSameReadings:
       twin &&
