@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { saveTest } from '../../src/Store/tests.js';
+import { editTest, saveTest, selectTestById } from '../../src/Store/tests.js';
 import {
   buildAsset,
   buildCode,
@@ -9,6 +9,7 @@ import {
 } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInServer } from '../../test/standInServer/index.js';
+import { pushTests } from '../../test/syncCalls.js';
 
 test('search finds tests by name, part of a VIN and either form of a UPC, in any case or accents', async () => {
   const cooler = buildAsset({ name: 'Kühlwagen 2', vin: '1FTEW1EP9LF900202' });
@@ -108,4 +109,26 @@ test('lists are not called empty before the first sync', async () => {
   server.recover();
   fireEvent.press(screen.getByText('Retry'));
   expect(await screen.findByText('No tests yet')).toBeOnTheScreen();
+});
+
+test('a refused change is discarded only after a question', async () => {
+  const server = createStandInServer();
+  const owner = await server.createAdmin();
+  const me = await server.addTechnician(owner);
+  const setRole = role => owner.patch(`/org/members/${me.member.id}`, { role });
+  const saved = buildTest();
+  await pushTests(owner, saved);
+  await setRole('admin');
+  const app = await renderApp({ server, signedInAs: me });
+  await app.setOnline(false);
+  await act(() => app.store.dispatch(editTest(saved.id, { notes: 'Mine' })));
+  await setRole('technician');
+  await app.setOnline(true);
+
+  await app.press('Discard refused changes');
+  expect(selectTestById(app.store.getState(), saved.id).notes).toBe('Mine');
+  await app.pressText('Discard');
+  await waitFor(() =>
+    expect(selectTestById(app.store.getState(), saved.id).notes).toBeFalsy(),
+  );
 });

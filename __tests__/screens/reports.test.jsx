@@ -214,3 +214,17 @@ describe('Report header', () => {
     );
   });
 });
+
+test('an admin who is demoted on Report header can still save their name', async () => {
+  const app = await openHeaderForm();
+  await app.type('Contact line', '555-0100');
+  await app.type('Your display name', 'Bay 9');
+  const other = await app.server.addTechnician(app.me);
+  await app.me.patch(`/org/members/${other.member.id}`, { role: 'admin' });
+  await other.patch(`/org/members/${app.me.member.id}`, { role: 'technician' });
+  await app.sync();
+  await app.press('Save');
+
+  expect(await screen.findByText('Report header saved')).toBeOnTheScreen();
+  expect(selectMember(app.store.getState()).displayName).toBe('Bay 9');
+});

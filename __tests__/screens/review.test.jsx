@@ -149,3 +149,18 @@ test('an abandoned new asset or position does not block Save', async () => {
   expect((await save(app)).assetId ?? null).toBeNull();
   expect(selectAssets(app.store.getState())).toEqual([]);
 });
+
+test('scanning a VIN keeps what was typed about the new asset', async () => {
+  const app = await openReview();
+  await app.press('Choose asset');
+  await app.press(/New asset/);
+  await app.type('Model', 'Ranger');
+  await app.press('RV', 'radio');
+  await app.press('Scan VIN');
+  await app.showCode(VIN);
+  await save(app);
+
+  expect(selectAssets(app.store.getState())).toMatchObject([
+    { vin: VIN, kind: 'rv', make: 'Ford', model: 'Ranger' },
+  ]);
+});

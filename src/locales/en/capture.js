@@ -159,7 +159,7 @@ export default {
     },
     deleteTitle: 'Delete this test?',
     deleteBody:
-      'It goes for everyone in your organization, and from its asset’s history.',
+      'It will be deleted for everyone in your organization, and leave its asset’s history.',
     deleted: 'Test deleted',
     goneTitle: 'This test is no longer here',
     goneHint: 'It was deleted, or it is no longer shared with you.',

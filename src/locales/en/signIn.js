@@ -24,7 +24,7 @@ export default {
     },
     member_removed: {
       title: 'You were removed from your organization',
-      body: 'Your tests stay with it. Sign in to create or join another.',
+      body: 'It keeps your backed-up tests. Any others upload from this phone if you rejoin. Sign in to create or join an organization.',
     },
   },
   organization: {

@@ -24,7 +24,7 @@ export default {
     },
     member_removed: {
       title: 'Te quitaron de tu organización',
-      body: 'Tus pruebas se quedan en ella. Inicia sesión para crear otra o unirte a una.',
+      body: 'Conserva tus pruebas ya sincronizadas. Las demás se subirán desde este teléfono si vuelves a unirte. Inicia sesión para crear una organización o unirte a una.',
     },
   },
   organization: {

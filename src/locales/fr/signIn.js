@@ -24,7 +24,7 @@ export default {
     },
     member_removed: {
       title: 'Vous ne faites plus partie de votre organisation',
-      body: 'Elle conserve vos tests. Connectez-vous pour en créer ou en rejoindre une autre.',
+      body: 'Elle conserve vos tests sauvegardés. Les autres partiront de ce téléphone si vous y revenez. Connectez-vous pour créer ou rejoindre une organisation.',
     },
   },
   organization: {
