@@ -125,11 +125,15 @@ export function planTests(offers, storedTests, member, now) {
     .filter(test => test.orgId === member.orgId && !test.deletedAt)
     .forEach(test => remember(keyOfTest(test), test.id));
 
-  const mergedIds = storedTests
-    .filter(test => test.mergedInto && test.rawCode)
-    .map(({ id }) => id);
+  const mergedIds = new Set(
+    storedTests
+      .filter(test => test.mergedInto && test.rawCode)
+      .map(({ id }) => id),
+  );
 
+  // The tombstone is dated by the merge, and keeps the scan's content until the purge.
   function markMerged(test, mergedInto) {
+    mergedIds.add(test.id);
     draft.put({ ...test, deletedAt: now.toISOString(), mergedInto });
     return { status: 'merged', mergedInto };
   }
@@ -152,7 +156,7 @@ export function planTests(offers, storedTests, member, now) {
 
   // An edit made before a merge knew nothing of it, and has just replaced what the scan added.
   function mergeAgainAfter(edit) {
-    mergedIds
+    [...mergedIds]
       .map(draft.get)
       .filter(
         scan => scan.mergedInto === edit.id && scan.deletedAt > edit.updatedAt,

@@ -235,14 +235,16 @@ describe('a connected organization’s records', () => {
 
   test('are not uploaded as ours to a restored server that lost them', async () => {
     const backup = server.backUp();
-    const lost = buildTest({ createdAt: inDays(0), rawCode: buildCode() });
-    await uploadRecords(partner, { tests: [lost] });
+    const tug = buildAsset();
+    const lost = buildTest({ createdAt: inDays(0), assetId: tug.id });
+    await uploadRecords(partner, { assets: [tug], tests: [lost] });
     await phone.sync();
     expect(phone.test(lost.id).sharedBy).toBe(connection.id);
 
     server.restore(backup);
     await phone.sync();
     expect(phone.test(lost.id)).toBeUndefined();
+    expect(phone.select(selectAssets)).toEqual([]);
   });
 
   test('leave screen and disk when the connection ends, and a new one does not bring them back', async () => {
