@@ -68,6 +68,7 @@ test.describe('signed in', () => {
     cloud,
   }) => {
     const code = freshCode(cloud);
+    await expect(heading(phone, 'No tests yet')).toBeVisible();
     await phone.setAirplaneMode(true);
     await scan(phone, code.slice(0, -1) + (code.endsWith('0') ? '1' : '0'));
     await expect(

@@ -3,6 +3,7 @@ import { memberClosed, recordsChanged } from './actions.js';
 
 const initialState = {
   online: true,
+  downloaded: false,
   syncing: false,
   progress: null,
   waitingCount: 0,

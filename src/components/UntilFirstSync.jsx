@@ -10,8 +10,8 @@ import EmptyState from './EmptyState.jsx';
 export default function UntilFirstSync({ children }) {
   const { t } = useTranslation('sync');
   const { tw, colors } = useLook();
-  const { online, failure, lastBackedUpAt } = useSelector(selectSyncStatus);
-  if (lastBackedUpAt) {
+  const { online, failure, downloaded } = useSelector(selectSyncStatus);
+  if (downloaded) {
     return children;
   }
   return online === false || failure ? (

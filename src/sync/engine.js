@@ -112,6 +112,7 @@ export async function openEngine({
       crashes.record('sync_failed', error);
     }
     report({
+      downloaded: Boolean(replica.cache.cursor()),
       syncing: false,
       progress: null,
       syncFailure: error ? (error.code ?? 'unexpected') : null,
@@ -151,6 +152,7 @@ export async function openEngine({
     listener.onRecords(replica.snapshot());
     report({
       lastBackedUpAt: stored?.lastBackedUpAt ?? null,
+      downloaded: Boolean(replica.cache.cursor()),
       syncing: !replica.cache.cursor(),
     });
     scheduler.request();
