@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
 import { GUTTER } from '../look/tokens.js';
 import Text from './Text.jsx';
@@ -35,11 +35,13 @@ export default function Chips({
   scroll = false,
 }) {
   const { tw } = useLook();
+  const { width } = useWindowDimensions();
   const line = useRef(null);
+  const [firstValue] = useState(value);
   // The chosen chip may start beyond the screen's edge.
   const reveal = ({ nativeEvent: { layout } }) =>
     line.current?.scrollTo({
-      x: Math.max(0, layout.x - 3 * GUTTER),
+      x: Math.max(0, layout.x + layout.width + 3 * GUTTER - width),
       animated: false,
     });
   const group = (
@@ -54,7 +56,7 @@ export default function Chips({
           label={option.label}
           icon={option.icon}
           chosen={option.value === value}
-          onLayout={option.value === value ? reveal : undefined}
+          onLayout={option.value === firstValue ? reveal : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}

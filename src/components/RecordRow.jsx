@@ -16,10 +16,10 @@ export default function RecordRow({
   onPress,
   children,
 }) {
-  const { tw, tones, textScale, narrow } = useLook();
+  const { tw, tones, textScale, narrow, cramped } = useLook();
   const Row = onPress ? Touchable : View;
   const line = tw`flex-row flex-wrap items-center gap-x-2 gap-y-0.5`;
-  const lead = [tw`shrink grow`, { flexBasis: 96 * textScale }];
+  const lead = [tw`shrink grow`, !cramped && { flexBasis: 96 * textScale }];
   return (
     <Row
       accessible

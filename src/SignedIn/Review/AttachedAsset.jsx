@@ -27,7 +27,7 @@ function VinLine({ vin }) {
   return (
     <>
       <View style={tw`-mt-2 flex-row items-center pl-4 pr-1`}>
-        <View accessible style={tw`flex-1 flex-row flex-wrap gap-x-1`}>
+        <View accessible style={tw`flex-1 flex-row flex-wrap gap-x-1 py-2`}>
           <Text color="muted">{t('battery:vin')}</Text>
           <Text weight="medium" maxFontSizeMultiplier={VIN_GROWTH}>
             {vin}

@@ -85,7 +85,7 @@ function Round({ asset, navigation }) {
                   <Button
                     key={index}
                     variant="onCamera"
-                    style={tw`min-w-[30%] grow`}
+                    style={tw`min-w-[30%] grow px-1`}
                     {...control}
                   />
                 ))}
