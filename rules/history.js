@@ -19,6 +19,10 @@ export function clockInDoubt({ testedAt, createdAt }) {
 // When a test happened, in milliseconds: the tester's time, unless its clock is in doubt.
 export function effectiveTime({ testedAt, createdAt }) {
   const testedMs = Date.parse(testedAt);
+  // Most tests are saved on the day, and parsing is slow.
+  if (createdAt.startsWith(testedAt.slice(0, 10))) {
+    return testedMs;
+  }
   const savedMs = Date.parse(createdAt);
   return inDoubt(testedMs, savedMs) ? savedMs : testedMs;
 }
@@ -92,14 +96,15 @@ function isAfter(test, other) {
   );
 }
 
-function latestByPosition(batteryCount, tests) {
-  const latest = new Array(batteryCount).fill(null);
+// Each position's latest test, or null.
+export function latestTests(asset, tests) {
+  const latest = new Array(asset.batteryCount ?? 1).fill(null);
   // The latest are usually at the end.
   for (let index = tests.length - 1; index >= 0; index -= 1) {
     const test = tests[index];
     const slot = positionOf(test) - 1;
     if (
-      slot < batteryCount &&
+      slot < latest.length &&
       (!latest[slot] || isAfter(test, latest[slot])) &&
       !isSample(test)
     ) {
@@ -109,37 +114,35 @@ function latestByPosition(batteryCount, tests) {
   return latest;
 }
 
-// Where an asset stands now. `latest` has each position's latest test, or null.
-// `stalestTime` is the oldest of those, and null while any battery is untested.
+const weakerOf = (worst, test) =>
+  test && (!worst || isWeaker(test, worst)) ? test : worst;
+const earlierOf = (time, test) => Math.min(time, effectiveTime(test));
+const laterOf = (time, test) =>
+  test ? Math.max(time, effectiveTime(test)) : time;
+
+// The time of the oldest of the latest tests, and null while any battery is untested.
+export const stalestTimeOf = latest =>
+  latest.includes(null) ? null : latest.reduce(earlierOf, Infinity);
+
+// Where an asset stands now.
 export function assetStanding(asset, testsOfAsset) {
-  const latest = latestByPosition(asset.batteryCount ?? 1, testsOfAsset);
-  let weakest = null;
-  let newest = -Infinity;
-  let oldest = Infinity;
-  for (let slot = 0; slot < latest.length; slot += 1) {
-    const test = latest[slot];
-    if (test) {
-      const time = effectiveTime(test);
-      newest = time > newest ? time : newest;
-      oldest = time < oldest ? time : oldest;
-      weakest = !weakest || isWeaker(test, weakest) ? test : weakest;
-    }
-  }
+  const latest = latestTests(asset, testsOfAsset);
+  const weakest = latest.reduce(weakerOf, null);
   return {
     latest,
     weakest,
     verdict: weakest && weakest.batteryVerdict,
-    lastTestedTime: weakest && newest,
-    stalestTime: latest.includes(null) ? null : oldest,
+    lastTestedTime: weakest && latest.reduce(laterOf, -Infinity),
+    stalestTime: stalestTimeOf(latest),
   };
 }
 
+const hasFailed = test =>
+  test && SEVERITY[test.batteryVerdict] >= SEVERITY.replace;
 const isFlat = test => test?.batteryVerdict === 'charge_retest';
 
-export const needsReplacing = ({ weakest }) =>
-  weakest !== null && SEVERITY[weakest.batteryVerdict] >= SEVERITY.replace;
-
-export const needsRetest = ({ latest }) => latest.some(isFlat);
+export const needsReplacing = latest => latest.some(hasFailed);
+export const needsRetest = latest => latest.some(isFlat);
 
 // A battery last tested before this time is due.
 export const dueBefore = (testIntervalDays, nowMs) =>
@@ -148,8 +151,8 @@ export const dueBefore = (testIntervalDays, nowMs) =>
 // Which work lists an asset belongs on. One with several batteries can be on all three.
 export function workNeeded(standing, testIntervalDays, nowMs) {
   return {
-    replace: needsReplacing(standing),
-    retest: needsRetest(standing),
+    replace: needsReplacing(standing.latest),
+    retest: needsRetest(standing.latest),
     due:
       standing.stalestTime === null ||
       standing.stalestTime < dueBefore(testIntervalDays, nowMs),

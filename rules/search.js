@@ -1,3 +1,5 @@
+import { remembered } from './remembered.js';
+
 const ACCENTS = /[\u0300-\u036f]/g;
 // Letters that Unicode does not split into a plain letter and an accent.
 const PLAIN_LETTERS = {
@@ -41,10 +43,6 @@ export function batteryCodeMatcher(query) {
 }
 
 // Folding costs far more than matching, and a search runs on every key press.
-function remembered(answers, work) {
-  return key => answers.get(key) ?? answers.set(key, work(key)).get(key);
-}
-
 const describeModel = remembered(new Map(), text => ({
   words: compact(text),
   numbers: text.match(/\d+/g) ?? [],

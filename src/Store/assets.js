@@ -2,19 +2,18 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { AppError } from '../../rules/appError.js';
 import { positionOf } from '../../rules/history.js';
 import { foldText } from '../../rules/search.js';
-import { testsOf } from './records/fleetIndex.js';
+import { assetOf, testsOf } from './records/fleetIndex.js';
 import { createSortedView } from './records/sortedView.js';
-import { lookUp } from './records/table.js';
 import { checkedAsset, engineOf } from './writing.js';
 
 const ownByName = createSortedView({
-  keeps: asset => !asset.sharedBy,
+  pick: ({ asset }) => !asset?.sharedBy && asset,
   // Puts "Truck 9" before "Truck 10". Intl.Collator would call into Java for each comparison on Android.
   rankOf: ({ name }) =>
     foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
 });
 
-export const selectAssets = state => ownByName(state.records.assets);
+export const selectAssets = state => ownByName(state.records.fleet.entries);
 
 export const selectAssetWithVin = (state, vin, exceptId) =>
   vin
@@ -33,7 +32,7 @@ const withBatteryCount = weakMapMemoize((asset, tests) => ({
 }));
 
 export function selectAssetById({ records }, id) {
-  const asset = id ? lookUp(records.assets, id) : undefined;
+  const asset = assetOf(records.fleet, id);
   return asset?.sharedBy
     ? withBatteryCount(asset, testsOf(records.fleet, asset))
     : asset;

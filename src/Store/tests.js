@@ -4,8 +4,7 @@ import { isLive } from '../sync/rows.js';
 import { selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';
 import { testsOf } from './records/fleetIndex.js';
-import { lookUp } from './records/table.js';
-import { newestTests, testsTestedAt } from './records/testIndex.js';
+import { newestTests, rowOf, testsTestedAt } from './records/testIndex.js';
 import { searchTests } from './records/testSearch.js';
 import { selectStampLocation } from './preferences.js';
 import { selectMember } from './session.js';
@@ -20,9 +19,9 @@ const selectIndex = state => state.records.tests;
 
 // A test that was merged into another is found as that one.
 export function selectTestById(state, id) {
-  const { byId } = selectIndex(state);
-  const row = id ? lookUp(byId, id) : undefined;
-  const test = row?.mergedInto ? lookUp(byId, row.mergedInto) : row;
+  const index = selectIndex(state);
+  const row = id ? rowOf(index, id) : undefined;
+  const test = row?.mergedInto ? rowOf(index, row.mergedInto) : row;
   return isLive(test) ? test : undefined;
 }
 
@@ -148,6 +147,6 @@ export const deleteTest = id => async (dispatch, getState, services) => {
 };
 
 export const undoDelete = id => async (dispatch, getState, services) => {
-  const { mergedInto } = lookUp(selectIndex(getState()).byId, id) ?? {};
+  const { mergedInto } = rowOf(selectIndex(getState()), id) ?? {};
   await engineOf(services).undoDelete(mergedInto ?? id);
 };

@@ -96,6 +96,7 @@ export async function openCache({ disk, keys, crashes }, onChange) {
     cursor: () => index.cursor,
     get: (kind, id) => rows[kind].get(id),
     all: kind => rows[kind].all(),
+    freeze: kind => rows[kind].freeze(),
     addPage,
     clear,
   };

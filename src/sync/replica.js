@@ -52,19 +52,28 @@ export async function openReplica(storage, onChange) {
     };
   }
 
+  // Every row, and `findTest` so that the store need not index the tests' ids a second time.
   function snapshot() {
     const entries = outbox.all();
+    const waiting = byKind(() => new Map());
+    entries.forEach(({ kind, record: { id } }) =>
+      waiting[kind].set(id, rowOf(kind, id)),
+    );
     const rows = byKind(kind => {
-      const ids = entries
-        .filter(entry => entry.kind === kind)
-        .map(({ record }) => record.id);
-      const waiting = new Set(ids);
-      const cached = ids.length
-        ? cache.all(kind).filter(({ id }) => !waiting.has(id))
+      const coversCache = [...waiting[kind].keys()].some(id =>
+        cache.get(kind, id),
+      );
+      const cached = coversCache
+        ? cache.all(kind).filter(({ id }) => !waiting[kind].has(id))
         : cache.all(kind);
-      return cached.concat(ids.map(id => rowOf(kind, id)));
+      return cached.concat([...waiting[kind].values()]);
     });
-    return { ...rows, counts: countEntries(entries, cache) };
+    const findCached = cache.freeze('tests');
+    return {
+      ...rows,
+      findTest: id => waiting.tests.get(id) ?? findCached(id),
+      counts: countEntries(entries, cache),
+    };
   }
 
   function announce() {

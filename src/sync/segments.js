@@ -1,9 +1,14 @@
 // Android cannot read a stored value of over 2 MB.
 const SEGMENT_ROWS = 250;
 
+const rowAt = (segments, place) =>
+  place === undefined
+    ? undefined
+    : segments[Math.floor(place / SEGMENT_ROWS)]?.[place % SEGMENT_ROWS];
+
 // Rows in arrival order. A row stays in its segment, so a change rewrites one small value.
 export function createSegments(segments) {
-  const places = new Map();
+  let places = new Map();
 
   function notePlaces(rows, number) {
     for (let index = 0; index < rows.length; index += 1) {
@@ -12,11 +17,10 @@ export function createSegments(segments) {
   }
   segments.forEach(notePlaces);
 
-  function get(id) {
-    const place = places.get(id);
-    return place === undefined
-      ? undefined
-      : segments[Math.floor(place / SEGMENT_ROWS)][place % SEGMENT_ROWS];
+  // Finds rows as they are now, whatever changes later.
+  function freeze() {
+    const [placesNow, segmentsNow] = [places, [...segments]];
+    return id => rowAt(segmentsNow, placesNow.get(id));
   }
 
   // Works on copies, which `commit` takes up once they are on disk.
@@ -53,6 +57,8 @@ export function createSegments(segments) {
       ([number, segment]) => segment !== segments[number],
     );
     function commit() {
+      // Only a drop moves rows, which `freeze` must not see.
+      places = dropped.length ? new Map(places) : places;
       dropped.forEach(({ id }) => places.delete(id));
       for (const [number, segment] of changed) {
         segments[number] = segment;
@@ -63,5 +69,10 @@ export function createSegments(segments) {
     return { changed, count: next.length, commit };
   }
 
-  return { get, plan, all: () => [].concat(...segments) };
+  return {
+    get: id => rowAt(segments, places.get(id)),
+    freeze,
+    plan,
+    all: () => [].concat(...segments),
+  };
 }

@@ -1,23 +1,22 @@
-import { assetStanding } from '../../../rules/history.js';
 import { isLive } from '../../sync/rows.js';
 import { editTable, EMPTY_TABLE, lookUp } from './table.js';
 import { editTally, NO_TALLY } from './workTally.js';
 
-// `entries` has the live tests that name each asset. Only our own, live assets have `asset` and `standing`.
+// An entry has an asset while it is live, and the live tests that name it.
 export const NO_FLEET = { entries: EMPTY_TABLE, tally: NO_TALLY };
-const NO_ENTRY = { asset: null, tests: [], standing: null };
+const NONE = [];
 
 // Another organization's test never counts toward one of our assets, whatever id it names.
 const keyOf = (assetId, sharedBy) =>
   sharedBy ? `${sharedBy}/${assetId}` : assetId;
 
+export const assetOf = (fleet, id) =>
+  id ? lookUp(fleet.entries, id)?.asset : undefined;
+
 export const testsOf = (fleet, { id, sharedBy }) =>
-  (lookUp(fleet.entries, keyOf(id, sharedBy)) ?? NO_ENTRY).tests;
+  lookUp(fleet.entries, keyOf(id, sharedBy))?.tests ?? NONE;
 
-// An entry that the change in progress made, and has yet to assess.
-const isDraft = entry => entry.standing === undefined;
-
-// Assesses only the assets that changed, so a save costs the same in a fleet of any size.
+// Counts again only the assets that changed, so a save costs the same in a fleet of any size.
 export function indexFleet(fleet, assetRows, { removed, added }) {
   const entries = editTable(fleet.entries);
   const tally = editTally(fleet.tally);
@@ -25,35 +24,41 @@ export function indexFleet(fleet, assetRows, { removed, added }) {
   const gone = new Set(removed);
   const isKept = test => !gone.has(test);
 
-  function draftOf(key, testsChange) {
-    const entry = entries.get(key) ?? NO_ENTRY;
-    if (isDraft(entry)) {
+  // Copies an entry once, however many of its records changed.
+  function draftOf(key) {
+    const entry = entries.get(key);
+    if (entry?.isDraft) {
       return entry;
     }
-    if (entry.standing) {
-      tally.remove(entry.standing);
+    const draft = { asset: undefined, tests: NONE, isDraft: true };
+    if (entry) {
+      tally.remove(entry);
+      draft.asset = entry.asset;
+      draft.tests = entry.tests.filter(isKept);
     }
-    const tests = testsChange ? entry.tests.filter(isKept) : entry.tests;
-    const draft = { asset: entry.asset, tests, standing: undefined };
     entries.set(key, draft);
     drafts.push(draft);
     return draft;
   }
 
-  // Tests go first, so that an asset keeps its list when only the asset changed.
-  const listOf = ({ assetId, sharedBy }) =>
-    assetId ? draftOf(keyOf(assetId, sharedBy), true).tests : null;
-  removed.forEach(listOf);
-  added.forEach(test => listOf(test)?.push(test));
-  assetRows.forEach(row => {
-    draftOf(row.id, false).asset = isLive(row) && !row.sharedBy ? row : null;
-  });
+  const draftFor = ({ assetId, sharedBy }) =>
+    assetId ? draftOf(keyOf(assetId, sharedBy)) : null;
 
-  drafts.forEach(draft => {
-    draft.standing = draft.asset && assetStanding(draft.asset, draft.tests);
-    if (draft.standing) {
-      tally.add(draft.standing);
+  assetRows.forEach(row => {
+    draftOf(row.id).asset = isLive(row) ? row : undefined;
+  });
+  removed.forEach(draftFor);
+  added.forEach(test => {
+    const draft = draftFor(test);
+    if (draft?.tests === NONE) {
+      draft.tests = [test];
+    } else {
+      draft?.tests.push(test);
     }
+  });
+  drafts.forEach(draft => {
+    draft.isDraft = false;
+    tally.add(draft);
   });
   return drafts.length
     ? { entries: entries.done(), tally: tally.done() }

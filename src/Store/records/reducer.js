@@ -1,18 +1,8 @@
-import { isLive } from '../../sync/rows.js';
 import { memberClosed, recordsChanged } from '../actions.js';
 import { indexFleet, NO_FLEET } from './fleetIndex.js';
-import { editTable, EMPTY_TABLE } from './table.js';
-import { indexTests, NO_TESTS } from './testIndex.js';
+import { indexTests, NO_TESTS, openTests } from './testIndex.js';
 
-const NO_RECORDS = { assets: EMPTY_TABLE, tests: NO_TESTS, fleet: NO_FLEET };
-
-function indexAssets(table, rows) {
-  const assets = editTable(table);
-  rows.forEach(row =>
-    isLive(row) ? assets.set(row.id, row) : assets.remove(row.id),
-  );
-  return assets.done();
-}
+const NO_RECORDS = { tests: NO_TESTS, fleet: NO_FLEET };
 
 // A plain reducer: Immer would walk and freeze every test.
 export function recordsReducer(state = NO_RECORDS, action) {
@@ -23,10 +13,11 @@ export function recordsReducer(state = NO_RECORDS, action) {
     return state;
   }
   const rows = action.payload;
+  // Only the snapshot with which a member's records open has this.
+  if (rows.findTest) {
+    const { tests, ...changes } = openTests(rows.tests, rows.findTest);
+    return { tests, fleet: indexFleet(NO_FLEET, rows.assets, changes) };
+  }
   const { tests, ...changes } = indexTests(state.tests, rows.tests);
-  return {
-    assets: indexAssets(state.assets, rows.assets),
-    tests,
-    fleet: indexFleet(state.fleet, rows.assets, changes),
-  };
+  return { tests, fleet: indexFleet(state.fleet, rows.assets, changes) };
 }

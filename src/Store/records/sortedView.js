@@ -1,5 +1,5 @@
 import { compareText, updateSorted } from './sortedList.js';
-import { EMPTY_TABLE, valuesNotIn } from './table.js';
+import { EMPTY_TABLE, picksNotIn } from './table.js';
 
 function byRank(first, second) {
   if (first.rank === second.rank) {
@@ -10,18 +10,17 @@ function byRank(first, second) {
 
 // Gives a function from a table to a list of records, lowest rank first. The list is sorted
 // when a screen first asks for it, and after that only follows the table's changes.
-export function createSortedView({ keeps, rankOf, recordOf = value => value }) {
+// `pick` gives the part of a value that the list depends on, or nothing to leave it out.
+export function createSortedView({ pick, rankOf, recordOf = value => value }) {
   let seen = EMPTY_TABLE;
   let ranked = [];
   let records = [];
 
   const rankedOnlyIn = (table, other) =>
-    valuesNotIn(table, other)
-      .filter(keeps)
-      .map(value => {
-        const record = recordOf(value);
-        return { rank: rankOf(value), id: record.id, record };
-      });
+    picksNotIn(table, other, pick).map(value => {
+      const record = recordOf(value);
+      return { rank: rankOf(value), id: record.id, record };
+    });
 
   return table => {
     if (table !== seen) {

@@ -5,8 +5,17 @@ import { editTable, EMPTY_TABLE, lookUp } from './table.js';
 
 const NONE = [];
 
-// `byId` keeps tombstones too. `byMonth` has each month's tests in the order in which they were saved.
-export const NO_TESTS = { byId: EMPTY_TABLE, byMonth: {} };
+// `findOpened` finds a test as it was when the records were opened, and `changed` has its later versions.
+// `byMonth` has each month's live tests in the order in which they were saved.
+export const NO_TESTS = {
+  findOpened: () => undefined,
+  changed: EMPTY_TABLE,
+  byMonth: {},
+};
+
+// Finds tombstones too.
+export const rowOf = (index, id) =>
+  lookUp(index.changed, id) ?? index.findOpened(id);
 
 export function inSavedOrder(first, second) {
   if (first.createdAt > second.createdAt) {
@@ -31,19 +40,22 @@ function groupByMonth(tests) {
   return groups;
 }
 
-// Returns the new index, and the live tests that left it and joined it.
+// This and `indexTests` return the new index, and the live tests that left it and joined it.
+export function openTests(rows, findOpened) {
+  const added = rows.filter(isLive);
+  const byMonth = Object.fromEntries(groupByMonth(added));
+  return { tests: { ...NO_TESTS, findOpened, byMonth }, removed: NONE, added };
+}
+
 export function indexTests(index, rows) {
   if (rows.length === 0) {
     return { tests: index, removed: NONE, added: NONE };
   }
-  const removed =
-    index === NO_TESTS
-      ? NONE
-      : rows.map(({ id }) => lookUp(index.byId, id)).filter(isLive);
+  const removed = rows.map(({ id }) => rowOf(index, id)).filter(isLive);
   const added = rows.filter(isLive);
 
-  const byId = editTable(index.byId);
-  rows.forEach(row => byId.set(row.id, row));
+  const changed = editTable(index.changed);
+  rows.forEach(row => changed.set(row.id, row));
 
   const byMonth = { ...index.byMonth };
   groupByMonth(removed).forEach((tests, month) => {
@@ -55,7 +67,11 @@ export function indexTests(index, rows) {
       : tests;
   });
 
-  return { tests: { byId: byId.done(), byMonth }, removed, added };
+  return {
+    tests: { ...index, changed: changed.done(), byMonth },
+    removed,
+    added,
+  };
 }
 
 // The live tests that pass, newest saved first, stopping at the limit.

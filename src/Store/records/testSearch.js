@@ -1,27 +1,30 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { remembered } from '../../../rules/remembered.js';
 import {
   assetMatcher,
   batteryCodeMatcher,
   describeAsset,
   descriptionMatcher,
 } from '../../../rules/search.js';
-import { testsOf } from './fleetIndex.js';
-import { lookUp } from './table.js';
+import { assetOf, testsOf } from './fleetIndex.js';
 import { distinctValues, inSavedOrder, newestTests } from './testIndex.js';
 
 // With more matching tests than this, walking back from the newest soon finds enough.
 const FEW_MATCHES = 1000;
 
 const descriptionsIn = weakMapMemoize(bucket =>
-  [...bucket.values()].map(describeAsset),
+  [...bucket.values()]
+    .map(({ asset }) => asset)
+    .filter(Boolean)
+    .map(describeAsset),
 );
 
 // The matching assets' tests, or null as soon as they prove to be many.
-function fewTestsOfAssets({ assets, fleet }, query) {
+function fewTestsOfAssets(fleet, query) {
   const matches = descriptionMatcher(query);
   const lists = [];
   let count = 0;
-  for (const bucket of assets) {
+  for (const bucket of fleet.entries) {
     for (const { asset } of descriptionsIn(bucket).filter(matches)) {
       const tests = testsOf(fleet, asset);
       count += tests.length;
@@ -44,28 +47,22 @@ function matchingCodes(index, query) {
   );
 }
 
-function assetIdMatcher(assets, query) {
+function assetIdMatcher(fleet, query) {
   const matches = assetMatcher(query);
-  const answers = new Map();
-  return id => {
-    let answer = answers.get(id);
-    if (answer === undefined) {
-      const asset = id && lookUp(assets, id);
-      answer = Boolean(asset) && matches(asset);
-      answers.set(id, answer);
-    }
-    return answer;
-  };
+  return remembered(new Map(), id => {
+    const asset = assetOf(fleet, id);
+    return Boolean(asset) && matches(asset);
+  });
 }
 
 // The tests that match by their asset or by their own battery code, newest saved first.
 export function searchTests(records, { query, passes, limit }) {
   const codes = matchingCodes(records.tests, query);
-  const few = codes.size === 0 && fewTestsOfAssets(records, query);
+  const few = codes.size === 0 && fewTestsOfAssets(records.fleet, query);
   if (few) {
     return few.filter(passes).sort(inSavedOrder).reverse().slice(0, limit);
   }
-  const matchesAsset = assetIdMatcher(records.assets, query);
+  const matchesAsset = assetIdMatcher(records.fleet, query);
   return newestTests(
     records.tests,
     test =>

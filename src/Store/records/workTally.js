@@ -1,7 +1,15 @@
-import { DAY_MS, needsReplacing, needsRetest } from '../../../rules/history.js';
+import {
+  DAY_MS,
+  latestTests,
+  needsReplacing,
+  needsRetest,
+  stalestTimeOf,
+} from '../../../rules/history.js';
 
-// What Home's tiles need, with nothing sorted. `byWeek` has the standings' stalest times.
+// What Home's tiles need, with nothing sorted. `byWeek` has the assets' stalest times.
 export const NO_TALLY = { assets: 0, replace: 0, retest: 0, byWeek: new Map() };
+
+export const isOurs = asset => asset !== undefined && !asset.sharedBy;
 
 const weekOf = time => Math.floor(time / (7 * DAY_MS));
 
@@ -16,14 +24,21 @@ export function editTally(tally) {
     return edited.byWeek.get(week);
   }
 
-  const counter = (step, changeTimes) => standing => {
-    edited.assets += step;
-    edited.replace += needsReplacing(standing) ? step : 0;
-    edited.retest += needsRetest(standing) ? step : 0;
-    if (standing.stalestTime !== null) {
-      changeTimes(ownWeek(standing.stalestTime), standing.stalestTime);
-    }
-  };
+  const counter =
+    (step, changeTimes) =>
+    ({ asset, tests }) => {
+      if (!isOurs(asset)) {
+        return;
+      }
+      const latest = latestTests(asset, tests);
+      const time = stalestTimeOf(latest);
+      edited.assets += step;
+      edited.replace += needsReplacing(latest) ? step : 0;
+      edited.retest += needsRetest(latest) ? step : 0;
+      if (time !== null) {
+        changeTimes(ownWeek(time), time);
+      }
+    };
 
   return {
     add: counter(1, (times, time) => times.push(time)),
