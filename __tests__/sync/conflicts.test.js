@@ -138,6 +138,24 @@ describe('two phones', () => {
 });
 
 describe('after the server is restored from a backup', () => {
+  test('an admin brings a colleague’s test back without its coordinates', async () => {
+    const technician = await server.addTechnician(admin);
+    const backup = server.backUp();
+    const [own, theirs] = [1, 2].map(lat => buildTest({ lat, lng: 5 }));
+    await uploadRecords(admin, { tests: [own] });
+    await uploadRecords(technician, { tests: [theirs] });
+    await phone.sync();
+
+    server.restore(backup);
+    await phone.sync();
+
+    const { tests } = await onServer();
+    expect(tests.map(({ id, lat }) => [id, lat])).toEqual([
+      [own.id, 1],
+      [theirs.id, undefined],
+    ]);
+  });
+
   test('a phone offers again what its member may write, then pulls from the start', async () => {
     const technician = await server.addTechnician(admin);
     const bay = await phoneOf(technician);

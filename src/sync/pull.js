@@ -42,13 +42,16 @@ async function offerCacheAgain({ outbox, cache }, member) {
     !row.sharedBy &&
     !row.mergedInto &&
     (kind === 'assets' || row.deletedAt || mayChangeTest(member, row));
+  // The uploader becomes a lost test's author, so its maker could no longer erase its coordinates.
+  const offered = row =>
+    row.authorId === member.id ? row : { ...row, lat: null, lng: null };
   await outbox.put(
     KINDS.flatMap(kind =>
       cache
         .all(kind)
         .filter(row => mayWrite(kind, row) && !outbox.get(kind, row.id))
         .map(row => ({
-          ...newEntry(kind, toRecord(kind, row)),
+          ...newEntry(kind, toRecord(kind, offered(row))),
           offeredAgain: true,
         })),
     ),
