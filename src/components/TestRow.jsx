@@ -27,9 +27,6 @@ function badgesOf(t, test, sharerName) {
   ].filter(Boolean);
 }
 
-// A line must not break inside "Battery 2".
-const keepNumberAttached = text => text.replace(/ (\d+)$/, '\u00a0$1');
-
 // Opens the test. `title`, `detail` and `icon` replace the ones that name its asset.
 function TestRow({ test, title, detail, icon, now }) {
   const { t } = useTranslation();
@@ -41,7 +38,7 @@ function TestRow({ test, title, detail, icon, now }) {
     <RecordRow
       icon={icon ?? kindIcon(asset?.kind)}
       tone={VERDICT_TONES[test.batteryVerdict]}
-      title={title ?? keepNumberAttached(batteryLabel(t, test, asset))}
+      title={title ?? batteryLabel(t, test, asset)}
       detail={
         detail ??
         `${batteryKindText(t, test)} · ${format.when(effectiveTime(test), now)}`
