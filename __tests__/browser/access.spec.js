@@ -1,5 +1,5 @@
 import { readdir, readFile } from 'node:fs/promises';
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { takeTour } from './access/tour.js';
 import { expect, test } from './support/fixtures.js';
 
@@ -17,12 +17,13 @@ async function registeredRoutes() {
 }
 
 async function seriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .options({ resultTypes: ['violations'] })
-    .exclude('#workbench')
-    // Saves opening a page for each scan. The report's frame has our origin, so it is still read.
-    .setLegacyMode()
-    .analyze();
+  const violations = await page.evaluate(async () => {
+    const results = await window.axe.run(
+      { exclude: '#workbench' },
+      { resultTypes: ['violations'] },
+    );
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(
@@ -41,6 +42,10 @@ test('axe finds nothing serious on any screen, in either theme', async ({
   // Tabs only holds other screens.
   const visited = new Set(['Tabs']);
   const schemes = ['light', 'dark'];
+
+  // Loaded once into every frame, the report's too, and not again for each scan.
+  await page.addInitScript(axe.source);
+  await phone.restart();
 
   await takeTour({ phone, cloud, locale }, async stop => {
     visited.add(stop.split(':')[0]);

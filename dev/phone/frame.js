@@ -37,4 +37,6 @@ export function keepAppInFrame(screen, outsiders) {
 // In a narrow window the phone and the workbench take turns.
 export function bringIntoView(id) {
   document.getElementById(id).scrollIntoView({ block: 'nearest' });
+  // Safe areas are measured wrongly if the window changed size while the phone was out of view.
+  window.dispatchEvent(new Event('resize'));
 }

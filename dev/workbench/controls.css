@@ -36,7 +36,7 @@
 
 .presets {
   display: grid;
-  grid-template-columns: repeat(3, 1fr);
+  grid-template-columns: repeat(auto-fill, minmax(max(96px, 30%), 1fr));
   gap: 6px;
 
   button {

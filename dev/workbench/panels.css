@@ -115,6 +115,10 @@
   display: grid;
   grid-template-columns: repeat(3, 1fr) 1.2fr;
   gap: 8px;
+
+  @container (width < 330px) {
+    grid-template-columns: 1fr 1fr;
+  }
 }
 .label-fields {
   display: grid;

@@ -1,5 +1,5 @@
 export default {
-  searchHint: 'VIN, battery code or asset name',
+  searchHint: 'VIN, battery code or name',
   recent: 'Recent tests',
   matching: 'Matching tests',
   tiles: { replace: 'Replace', retest: 'Retest', due: 'Due' },
