@@ -1,5 +1,6 @@
 import { remembered } from './remembered.js';
 
+const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 // Letters that Unicode does not split into a plain letter and an accent.
 const PLAIN_LETTERS = {
@@ -19,6 +20,9 @@ const SEPARATORS = /[\s!-/:-@[-`{-~\u00ad\u200b-\u202e]+/g;
 const SHORTEST_CODE_PART = 3;
 
 export function foldText(text) {
+  if (!NOT_ASCII.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -4,10 +4,11 @@ import { positionOf } from '../../rules/history.js';
 import { foldText } from '../../rules/search.js';
 import { assetOf, testsOf } from './records/fleetIndex.js';
 import { createSortedView } from './records/sortedView.js';
+import { isOurs } from './records/workTally.js';
 import { checkedAsset, engineOf } from './writing.js';
 
 const ownByName = createSortedView({
-  pick: ({ asset }) => !asset?.sharedBy && asset,
+  pick: ({ asset }) => isOurs(asset) && asset,
   // Puts "Truck 9" before "Truck 10". Intl.Collator would call into Java for each comparison on Android.
   rankOf: ({ name }) =>
     foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),

@@ -26,7 +26,8 @@ export function indexFleet(fleet, assetRows, { removed, added }) {
 
   // Copies an entry once, however many of its records changed.
   function draftOf(key) {
-    const entry = entries.get(key);
+    const bucket = entries.bucketFor(key);
+    const entry = bucket.get(key);
     if (entry?.isDraft) {
       return entry;
     }
@@ -36,7 +37,7 @@ export function indexFleet(fleet, assetRows, { removed, added }) {
       draft.asset = entry.asset;
       draft.tests = entry.tests.filter(isKept);
     }
-    entries.set(key, draft);
+    bucket.set(key, draft);
     drafts.push(draft);
     return draft;
   }
@@ -44,17 +45,18 @@ export function indexFleet(fleet, assetRows, { removed, added }) {
   const draftFor = ({ assetId, sharedBy }) =>
     assetId ? draftOf(keyOf(assetId, sharedBy)) : null;
 
-  assetRows.forEach(row => {
-    draftOf(row.id).asset = isLive(row) ? row : undefined;
-  });
   removed.forEach(draftFor);
   added.forEach(test => {
     const draft = draftFor(test);
     if (draft?.tests === NONE) {
+      // Many assets have one test, and a push would reserve room for more.
       draft.tests = [test];
     } else {
       draft?.tests.push(test);
     }
+  });
+  assetRows.forEach(row => {
+    draftOf(row.id).asset = isLive(row) ? row : undefined;
   });
   drafts.forEach(draft => {
     draft.isDraft = false;

@@ -14,7 +14,8 @@ export const lookUp = (table, id) => table[bucketOf(id)].get(id);
 export function editTable(table) {
   let edited = table;
 
-  function ownBucket(id) {
+  // The Map that the id belongs in, free to be changed.
+  function bucketFor(id) {
     const number = bucketOf(id);
     if (edited[number] === table[number]) {
       edited = edited === table ? [...table] : edited;
@@ -23,12 +24,7 @@ export function editTable(table) {
     return edited[number];
   }
 
-  return {
-    get: id => edited[bucketOf(id)].get(id),
-    set: (id, value) => ownBucket(id).set(id, value),
-    remove: id => ownBucket(id).delete(id),
-    done: () => edited,
-  };
+  return { bucketFor, done: () => edited };
 }
 
 // What `pick` finds in the table's values, but not in those of another version of it.

@@ -55,7 +55,7 @@ export function indexTests(index, rows) {
   const added = rows.filter(isLive);
 
   const changed = editTable(index.changed);
-  rows.forEach(row => changed.set(row.id, row));
+  rows.forEach(row => changed.bucketFor(row.id).set(row.id, row));
 
   const byMonth = { ...index.byMonth };
   groupByMonth(removed).forEach((tests, month) => {

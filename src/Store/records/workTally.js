@@ -18,10 +18,12 @@ export function editTally(tally) {
 
   function ownWeek(time) {
     const week = weekOf(time);
-    if (edited.byWeek.get(week) === tally.byWeek.get(week)) {
-      edited.byWeek.set(week, [...(tally.byWeek.get(week) ?? [])]);
+    let times = edited.byWeek.get(week);
+    if (times === tally.byWeek.get(week)) {
+      times = [...(times ?? [])];
+      edited.byWeek.set(week, times);
     }
-    return edited.byWeek.get(week);
+    return times;
   }
 
   const counter =
@@ -30,9 +32,12 @@ export function editTally(tally) {
       if (!isOurs(asset)) {
         return;
       }
+      edited.assets += step;
+      if (tests.length === 0) {
+        return;
+      }
       const latest = latestTests(asset, tests);
       const time = stalestTimeOf(latest);
-      edited.assets += step;
       edited.replace += needsReplacing(latest) ? step : 0;
       edited.retest += needsRetest(latest) ? step : 0;
       if (time !== null) {
