@@ -13,7 +13,7 @@ import { selectSignOutReason } from '../Store/session.js';
 import OneFieldForm from './OneFieldForm.jsx';
 import WelcomePage from './WelcomePage.jsx';
 
-export default function AddressStep({ email, onSend }) {
+export default function AddressStep({ onSend }) {
   const { t } = useTranslation('signIn');
   const signOutReason = useSelector(selectSignOutReason);
   const { passkeys } = useDevice();
@@ -29,7 +29,6 @@ export default function AddressStep({ email, onSend }) {
       )}
       <OneFieldForm
         rule={readEmail}
-        initial={email}
         onSubmit={onSend}
         submitLabel={t('address.send')}
         icon={Mail}

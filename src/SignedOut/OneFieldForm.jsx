@@ -7,14 +7,13 @@ import { useAction } from '../hooks/useAction.js';
 // A field on the teal panel with its own button. `onSubmit` gets the value that `rule` cleaned.
 export default function OneFieldForm({
   rule,
-  initial = '',
   onSubmit,
   submitLabel,
   variant = 'onBrand',
   ...field
 }) {
   const { control, handleSubmit } = useForm({
-    defaultValues: { typed: initial },
+    defaultValues: { typed: '' },
   });
   const submit = useAction(
     handleSubmit(({ typed }) => onSubmit(rule(typed).value)),
