@@ -34,7 +34,7 @@ export default {
     namePlaceholder: 'Your shop, fleet or own name',
     create: 'Create organization',
     invite: 'Invite code',
-    invitePlaceholder: '8 characters, from your admin',
+    invitePlaceholder: 'From your admin',
     join: 'Join organization',
     signedInAs: 'Signed in as {{email}}',
   },
