@@ -4,7 +4,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Truck from 'lucide-react-native/icons/truck';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ASSET_KINDS } from '../../../rules/assetKinds.js';
 import { assetMatcher } from '../../../rules/search.js';
@@ -17,7 +16,6 @@ import SearchBox from '../../components/SearchBox.jsx';
 import SectionTitle from '../../components/SectionTitle.jsx';
 import UntilFirstSync from '../../components/UntilFirstSync.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import Pinned from '../../context/PinnedContext.jsx';
 import { useHeader } from '../../hooks/useHeader.jsx';
 import { usePullToSync } from '../../hooks/usePullToSync.js';
 import { selectAssets } from '../../Store/assets.js';
@@ -128,7 +126,7 @@ export default function AssetsScreen({ navigation }) {
   );
 
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} footer={assets.length > 0 && <Button {...add} />}>
       <List
         data={shown}
         renderItem={({ item }) => (
@@ -140,17 +138,8 @@ export default function AssetsScreen({ navigation }) {
         )}
         header={header}
         empty={empty}
-        ListFooterComponent={<View style={tw`h-16`} />}
         {...pullToSync}
       />
-      {assets.length > 0 && (
-        <Pinned>
-          <Button
-            {...add}
-            style={tw`absolute bottom-3 right-4 min-h-14 rounded-full px-5`}
-          />
-        </Pinned>
-      )}
       <FilesSheet visible={filesOpen} onClose={() => setFilesOpen(false)} />
     </Screen>
   );
