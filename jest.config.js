@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 const PHONE_SUITES = ['screens', 'device'];
 
 // These ship modules or JSX that Jest's CommonJS loader cannot run as they are.
@@ -29,6 +31,8 @@ function onPhone(displayName, suites) {
 }
 
 export default {
+  // Jest's default leaves one of two cores idle, and many workers would use up PostgreSQL's connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [
     {

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { WINDOW } from './__tests__/browser/support/phone.js';
-import { findChromium } from './test/chromium.js';
+import { chromiumOptions } from './test/chromium.js';
 
 export default defineConfig({
   testDir: '__tests__/browser',
@@ -15,7 +15,7 @@ export default defineConfig({
   use: {
     ...WINDOW,
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',
   },
 });

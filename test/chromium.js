@@ -35,8 +35,30 @@ export function findChromium() {
   return program;
 }
 
+// Every new window otherwise renders an address bar's pop-ups, which nobody sees.
+// The switch replaces Playwright's own, so it also names the features that call Google or hold back a paint.
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
+export function chromiumOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [`--disable-features=${UNWANTED_FEATURES.join(',')}`],
+  };
+}
+
 export async function launchChromium(options) {
-  return chromium.launch({ executablePath: findChromium(), ...options });
+  return chromium.launch({ ...chromiumOptions(), ...options });
 }
 
 // Like a phone's PDF renderer, the page runs no script and has no network.

@@ -1,6 +1,6 @@
 // The parts that every QR code of a size has in common.
 
-export const DARK = -1;
+const DARK = -1;
 export const LIGHT = 1;
 export const UNKNOWN = 0;
 // From a code's edge to its finders' centres, in modules.
