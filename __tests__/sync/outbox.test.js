@@ -91,6 +91,30 @@ describe('saving', () => {
     ]);
   });
 
+  test('many tests sends two batches at a time, once the assets have arrived', async () => {
+    await phone.setOnline(false);
+    await phone.dispatch(saveAssets([van]));
+    for (let saved = 0; saved < 800; saved += 1) {
+      await phone.save();
+    }
+    const travellingAtEachStart = [];
+    let travelling = 0;
+    phone.link = async (send, { data }) => {
+      travelling += 1;
+      if (data) {
+        travellingAtEachStart.push(travelling);
+      }
+      const answer = await send();
+      travelling -= 1;
+      return answer;
+    };
+    await phone.setOnline(true);
+
+    expect(travellingAtEachStart.slice(0, 3)).toEqual([1, 1, 2]);
+    expect(Math.max(...travellingAtEachStart)).toBe(2);
+    expect(phone.status().waitingCount).toBe(0);
+  });
+
   test('many assets shows those that were written when storage fills up', async () => {
     let writes = 0;
     phone.fault = call => call === 'setMany' && (writes += 1) > 1 && 'fail';

@@ -64,6 +64,9 @@ async function storePage({ cache, outbox }, page) {
   await outbox.remove(outbox.all().filter(entry => isSettled(entry, cache)));
 }
 
+// Storing a page holds the thread, and a request leaves only once the thread is free.
+const letRequestLeave = () => new Promise(resolve => setTimeout(resolve, 0));
+
 async function pullPages(sync, onPage) {
   const { replica } = sync;
   let arriving = fetchPage(sync, replica.cache.cursor() ?? '');
@@ -77,6 +80,7 @@ async function pullPages(sync, onPage) {
       // The next page travels while this one is stored. If it fails, that is met in its turn.
       arriving = fetchPage(sync, page.cursor);
       arriving.catch(() => {});
+      await letRequestLeave();
     }
     // Screens hear of pages 1, 2, 4, 8 and so on, since a full page reworks most of their indexes.
     const quiet = page.more && !Number.isInteger(Math.log2(number));

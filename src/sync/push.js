@@ -12,6 +12,7 @@ const NOT_TRIES = [
   'no_organization',
 ];
 
+const isLiveTest = ({ kind, record }) => kind === 'tests' && !record.deletedAt;
 const isTestDelete = ({ kind, record }) =>
   kind === 'tests' && Boolean(record.deletedAt);
 
@@ -27,7 +28,7 @@ export function entriesToSend({ replica, accepted, held }) {
     return assets;
   }
   const tests = due
-    .filter(entry => entry.kind === 'tests' && !isTestDelete(entry))
+    .filter(isLiveTest)
     .sort((first, second) =>
       first.record.createdAt < second.record.createdAt ? -1 : 1,
     );
@@ -83,13 +84,12 @@ function noteResults({ replica, accepted }, batch, results) {
   });
 }
 
-// An entry stays in the outbox when the server accepts it: only a pull clears it.
-export async function push(sync) {
-  const entries = entriesToSend(sync);
-  // Each try halves the batch, so that a slow link still gets one through in time.
-  const size = LIMITS.pushBatch >> Math.min(entries[0]?.tries ?? 0, MAX_TRIES);
-  for (const batch of chunksOf(entries, size)) {
+// Takes batches from the queue until it is empty. A failure empties it, which stops every lane.
+async function runLane(sync, queue) {
+  while (queue.length > 0) {
+    const batch = queue.shift();
     const results = await send(sync, batch).catch(async error => {
+      queue.length = 0;
       if (!NOT_TRIES.includes(error.code) && !sync.isOffline()) {
         await countTry(sync, batch, error.code);
       }
@@ -97,6 +97,24 @@ export async function push(sync) {
     });
     await noteResults(sync, batch, results);
   }
+}
+
+// An entry stays in the outbox when the server accepts it: only a pull clears it.
+export async function push(sync) {
+  const entries = entriesToSend(sync);
+  const tries = Math.min(entries[0]?.tries ?? 0, MAX_TRIES);
+  // Each try halves the batch, so that a slow link still gets one through in time.
+  const batches = chunksOf(entries, LIMITS.pushBatch >> tries);
+  // Live tests come last and may arrive in any order, so one batch travels while another is stored.
+  const mayOverlap = ([first]) => tries === 0 && isLiveTest(first);
+  await runLane(
+    sync,
+    batches.filter(batch => !mayOverlap(batch)),
+  );
+  const rest = batches.filter(mayOverlap);
+  const lanes = [runLane(sync, rest), runLane(sync, rest)];
+  await Promise.allSettled(lanes);
+  await Promise.all(lanes);
 }
 
 // Gives failed entries their tries back.
