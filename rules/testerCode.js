@@ -6,8 +6,7 @@ const CHECKSUM_MARK = '|ck=';
 const CHECKSUM_ENDING = /\|ck=([0-9a-fA-F]{2})$/;
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const WHOLE_NUMBER = /^\d+(?:\.0+)?$/;
-const HUNDREDTHS = /^\d+(?:\.\d\d?)?$/;
-const FINER_DECIMAL = /^(\d+)\.(\d{3})\d*$/;
+const DECIMAL = /^(\d+)(?:\.(\d+))?$/;
 const UTC_TIME =
   /^\d{4}-\d\d-\d\dT(?:[01]\d|2[0-3]):[0-5]\d(?:(:[0-5]\d)(?:\.\d+)?)?Z$/;
 
@@ -31,13 +30,13 @@ const wholeNumberIn = (min, max) => text => {
 };
 
 // Rounds on the digits, because 12.395 * 100 is not exactly 1239.5 in binary.
-function roundToHundredths(text) {
-  const match = FINER_DECIMAL.exec(text);
-  return match ? Math.floor((Number(match[1] + match[2]) + 5) / 10) / 100 : NaN;
-}
-
 const voltsUpTo = max => text => {
-  const volts = HUNDREDTHS.test(text) ? Number(text) : roundToHundredths(text);
+  const match = DECIMAL.exec(text);
+  if (!match) {
+    return null;
+  }
+  const thousandths = Number(match[1] + `${match[2] ?? ''}000`.slice(0, 3));
+  const volts = Math.floor((thousandths + 5) / 10) / 100;
   return volts <= max ? volts : null;
 };
 
@@ -87,11 +86,10 @@ function readFields(values) {
     if (value === undefined && !optional) {
       return unsupported('missing_field', { field: name });
     }
-    const decoded = value === undefined ? null : read(value);
-    if (value !== undefined && decoded === null) {
+    reading[name] = value === undefined ? null : read(value);
+    if (value !== undefined && reading[name] === null) {
       return unsupported('bad_value', { field: name, value });
     }
-    reading[name] = decoded;
   }
   return { ok: true, reading };
 }
