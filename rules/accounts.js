@@ -1,3 +1,4 @@
+import { accepted, refused } from './checkResult.js';
 import { LIMITS } from './limits.js';
 import { cleanLine, isLongerThan } from './text.js';
 
@@ -12,9 +13,6 @@ const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 // As copied from a mail program: "Service desk <desk@example.com>".
 const IN_BRACKETS = /^[^<>@]*<([^<>]*)>$/;
 
-const accept = value => ({ ok: true, value });
-const reject = reason => ({ ok: false, reason });
-
 export function readEmail(text) {
   const email = cleanLine(text ?? '')
     .normalize('NFKC')
@@ -25,7 +23,7 @@ export function readEmail(text) {
     .replace(/’/g, "'")
     .trim();
   if (!email) {
-    return reject('email_missing');
+    return refused('email_missing');
   }
   const [mailbox, domain = '', ...more] = email.split('@');
   const valid =
@@ -33,29 +31,29 @@ export function readEmail(text) {
     more.length === 0 &&
     MAILBOX.test(mailbox) &&
     DOMAIN.test(domain);
-  return valid ? accept(email) : reject('email_invalid');
+  return valid ? accepted(email) : refused('email_invalid');
 }
 
 export function readSignInCode(text) {
   const code = text.normalize('NFKC').replace(/[\s-]/g, '');
   return code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code)
-    ? accept(code)
-    : reject('sign_in_code_length');
+    ? accepted(code)
+    : refused('sign_in_code_length');
 }
 
 export function readOrganizationName(text) {
   const name = cleanLine(text ?? '');
   if (!isLongerThan(name, 1)) {
-    return reject('organization_name_too_short');
+    return refused('organization_name_too_short');
   }
   return isLongerThan(name, LIMITS.organizationName)
-    ? reject('organization_name_too_long')
-    : accept(name);
+    ? refused('organization_name_too_long')
+    : accepted(name);
 }
 
 function readOptionalLine(text, limit, reason) {
   const line = cleanLine(text ?? '');
-  return isLongerThan(line, limit) ? reject(reason) : accept(line || null);
+  return isLongerThan(line, limit) ? refused(reason) : accepted(line || null);
 }
 
 export const readContactLine = text =>
@@ -68,6 +66,6 @@ export function readTestInterval(text) {
   const digits = String(text).normalize('NFKC').trim();
   const days = Number(digits);
   return /^\d+$/.test(digits) && days >= 1 && days <= MAX_TEST_INTERVAL_DAYS
-    ? accept(days)
-    : reject('test_interval_invalid');
+    ? accepted(days)
+    : refused('test_interval_invalid');
 }

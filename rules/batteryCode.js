@@ -1,4 +1,5 @@
 import { barcodeContent, withoutSeparators } from './barcodeText.js';
+import { refused } from './checkResult.js';
 
 const LABEL = /^(?:UPC(?:-A)?|EAN(?:-13)?|GTIN)\b ?[:#]?/;
 // First, or after a separator, in brackets or in a web address.
@@ -33,8 +34,6 @@ function productNumber(text, symbology) {
   }
   return GS1_PRODUCT_ELEMENT.exec(text)?.[1] ?? text;
 }
-
-const refused = reason => ({ ok: false, reason });
 
 export function readBatteryCode(text, symbology) {
   const given = barcodeContent(text)

@@ -2,6 +2,7 @@ import { readEmail } from './accounts.js';
 import { ASSET_KINDS } from './assetKinds.js';
 import { readBatteryCode } from './batteryCode.js';
 import { startsWithRealDate } from './dates.js';
+import { accepted, refused } from './checkResult.js';
 import { LIMITS } from './limits.js';
 import { readTesterCode } from './testerCode.js';
 import { cleanLine, cleanParagraphs, isLongerThan } from './text.js';
@@ -11,9 +12,6 @@ const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const ISO_TIME =
   /^[12]\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-]\d\d:\d\d)$/;
 const WHOLE_NUMBER = /^\s*\d+(?:\.0+)?\s*$/;
-
-const accepted = value => ({ ok: true, value });
-const refused = reason => ({ ok: false, reason });
 
 const isEmpty = value =>
   typeof value === 'string' ? !value.trim() : (value ?? null) === null;
