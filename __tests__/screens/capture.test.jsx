@@ -3,12 +3,9 @@ import { buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';
 
-const press = async (app, name, role = 'button') =>
-  app.user.press(await screen.findByRole(role, { name }));
-
 async function openCamera(options) {
   const app = await renderApp(options);
-  await press(app, 'New test');
+  await app.press('New test');
   return app;
 }
 
@@ -36,8 +33,8 @@ test('keeps scanning after a rejected code, and opens one Review however many fr
 
 test('switches the torch and zoom, and turns the camera off in the background', async () => {
   const app = await openCamera();
-  await press(app, 'Torch', 'switch');
-  await press(app, '2× zoom', 'switch');
+  await app.press('Torch', 'switch');
+  await app.press('2× zoom', 'switch');
   expect(screen.getByTestId('viewfinder').props).toMatchObject({
     torch: true,
     zoom: 2,
@@ -50,7 +47,7 @@ test('switches the torch and zoom, and turns the camera off in the background', 
 test('a denied camera leads to the settings, and starts when the user returns with it allowed', async () => {
   const device = createStandInDevice({ permissions: { camera: 'blocked' } });
   const app = await openCamera({ device });
-  await press(app, 'Open settings');
+  await app.press('Open settings');
   expect(device.permissions.openSettings).toHaveBeenCalled();
   expect(screen.queryByTestId('viewfinder')).toBeNull();
 
@@ -85,8 +82,8 @@ describe('a code with a saved test’s serial and time', () => {
     expect(
       screen.getByText(/you just scanned says: Replace, 50% health/),
     ).toBeOnTheScreen();
-    await press(app, 'Save as a separate test');
-    await press(app, 'Save');
+    await app.press('Save as a separate test');
+    await app.press('Save');
     await screen.findByText('Test saved');
     await app.restart();
     expect(screen.getAllByText(/% health$/)).toHaveLength(2);
@@ -95,13 +92,13 @@ describe('a code with a saved test’s serial and time', () => {
 
 test('a sample takes the path of any code, and is marked as a sample', async () => {
   const app = await renderApp();
-  await press(app, 'Sample codes');
+  await app.press('Sample codes');
   const tryButtons = screen.getAllByRole('button', { name: 'Try it' });
   await app.user.press(tryButtons.at(-1));
   expect(screen.getByText('Code unreadable – recapture')).toBeOnTheScreen();
 
   await app.user.press(tryButtons[0]);
-  await press(app, 'Save');
+  await app.press('Save');
   await screen.findByText('Test saved');
   await app.restart();
   expect(screen.getByText('Sample')).toBeOnTheScreen();

@@ -8,20 +8,18 @@ import { renderApp } from '../../test/renderApp.jsx';
 const VIN = '1FTEW1EP9LF900202';
 const UPC = '614141900312';
 
-const press = async (app, name, role = 'button') =>
-  app.user.press(await screen.findByRole(role, { name }));
 const type = (label, text) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function openReview(records) {
   const app = await renderApp(records);
-  await press(app, 'New test');
+  await app.press('New test');
   await app.showCode(buildCode({ testedAt: new Date().toISOString() }));
   return app;
 }
 
 async function save(app) {
-  await press(app, 'Save');
+  await app.press('Save');
   await screen.findByText('Test saved');
   return selectRecentTests(app.store.getState(), { limit: 1 })[0];
 }
@@ -32,7 +30,7 @@ test('a failed write is shown, and Review keeps what was typed', async () => {
   app.device.storage.setMany.mockRejectedValueOnce(
     new AppError('storage_failed'),
   );
-  await press(app, 'Save');
+  await app.press('Save');
   expect(await screen.findByText(/storage/)).toBeOnTheScreen();
   expect(await save(app)).toMatchObject({ notes: 'Corroded clamp' });
 });
@@ -40,7 +38,7 @@ test('a failed write is shown, and Review keeps what was typed', async () => {
 test('notes past the limit are refused, not cut', async () => {
   const app = await openReview();
   type('Notes', 'x'.repeat(501));
-  await press(app, 'Save');
+  await app.press('Save');
   expect(await screen.findByRole('alert')).toHaveTextContent(/500/);
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('x'.repeat(501));
 });
@@ -48,7 +46,7 @@ test('notes past the limit are refused, not cut', async () => {
 test('a linear barcode counts only after two equal frames, and a known VIN picks its asset', async () => {
   const van = buildAsset({ name: 'Parts van', vin: VIN });
   const app = await openReview({ assets: [van] });
-  await press(app, 'Scan VIN');
+  await app.press('Scan VIN');
   for (const text of ['1FTEW1EP9LF900203', VIN]) {
     await app.showCode(text, { symbology: 'code-39', frames: 1 });
   }
@@ -60,13 +58,13 @@ test('a linear barcode counts only after two equal frames, and a known VIN picks
 
 test('an unknown VIN makes an asset on Save, with suggestions that can be changed', async () => {
   const app = await openReview();
-  await press(app, 'Scan VIN');
+  await app.press('Scan VIN');
   type('Or type the VIN', VIN.replace('00', 'OO'));
-  await press(app, 'Use this VIN');
+  await app.press('Use this VIN');
   expect(await screen.findByText(/never has I, O or Q/)).toBeOnTheScreen();
   await app.showCode(VIN);
 
-  await press(app, 'Edit new asset');
+  await app.press('Edit new asset');
   type('Model', 'F-150');
   expect(selectAssets(app.store.getState())).toEqual([]);
   const { assetId } = await save(app);
@@ -87,23 +85,23 @@ test('a battery code lists matching assets first, and attaches none by itself', 
     buildAsset({ name: 'Lift A' }),
   ];
   const app = await openReview({ assets });
-  await press(app, 'Scan battery code');
+  await app.press('Scan battery code');
   await app.showCode(`0${UPC}`, { symbology: 'ean-13' });
-  await press(app, 'Choose asset');
+  await app.press('Choose asset');
   expect(screen.getAllByText(/^Lift/).map(row => row.props.children)).toEqual([
     'Lift B',
     'Lift A',
   ]);
-  await press(app, 'Close');
+  await app.press('Close');
   const saved = await save(app);
   expect([saved.batteryCode, saved.assetId ?? null]).toEqual([UPC, null]);
 });
 
 test('a search that finds no asset names a new one', async () => {
   const app = await openReview();
-  await press(app, 'Choose asset');
+  await app.press('Choose asset');
   type('Search', 'Tender');
-  await press(app, /New asset/);
+  await app.press(/New asset/);
   await save(app);
   expect(selectAssets(app.store.getState())).toMatchObject([
     { name: 'Tender' },
@@ -117,19 +115,19 @@ test('asks for the position only among several batteries, and offers "New batter
     assets: [car, truck],
     tests: [buildTest({ assetId: truck.id, position: 2 })],
   });
-  await press(app, 'Choose asset');
-  await press(app, /Coupe/);
+  await app.press('Choose asset');
+  await app.press(/Coupe/);
   expect(screen.queryByText('Which battery?')).toBeNull();
 
-  await press(app, 'Choose asset');
-  await press(app, /Truck 9/);
-  await press(app, 'Save');
+  await app.press('Choose asset');
+  await app.press(/Truck 9/);
+  await app.press('Save');
   expect(
     await screen.findByText('Say which battery you tested.'),
   ).toBeOnTheScreen();
-  await press(app, '1', 'radio');
+  await app.press('1', 'radio');
   expect(screen.queryByText('New battery')).toBeNull();
-  await press(app, '2', 'radio');
+  await app.press('2', 'radio');
   await app.press(/^New battery/, 'switch');
   expect(await save(app)).toMatchObject({
     assetId: truck.id,
@@ -140,12 +138,12 @@ test('asks for the position only among several batteries, and offers "New batter
 
 test('an abandoned new asset or position does not block Save', async () => {
   const app = await openReview();
-  await press(app, 'Choose asset');
-  await press(app, /New asset/);
+  await app.press('Choose asset');
+  await app.press(/New asset/);
   type('Batteries', '4');
-  await press(app, 'Save');
+  await app.press('Save');
   await screen.findByText('Say which battery you tested.');
-  await press(app, 'Remove asset');
+  await app.press('Remove asset');
   expect((await save(app)).assetId ?? null).toBeNull();
   expect(selectAssets(app.store.getState())).toEqual([]);
 });

@@ -1,22 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp.jsx';
 
 const EMAIL = 'bay4@example.com';
 
-const press = async (app, name, role = 'button') =>
-  app.user.press(await screen.findByRole(role, { name }));
-const type = async (label, text) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-};
-
 test('a slow server gets a retry message, and the address stays', async () => {
   const app = await renderApp({ signedInAs: null });
   app.server.fail('timeout', { times: 1 });
-  await type('E-mail address', EMAIL);
-  await press(app, 'Send code');
+  await app.type('E-mail address', EMAIL);
+  await app.press('Send code');
   expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
-  await press(app, 'Send code');
+  await app.press('Send code');
   expect(
     await screen.findByText(new RegExp(`We sent a code to ${EMAIL}`)),
   ).toBeOnTheScreen();
@@ -26,16 +19,16 @@ test('a wrong code is refused, a resent one works, and an invite leads to Home',
   const app = await renderApp({ signedInAs: null });
   const admin = await app.server.createAdmin('Quay Motors');
   const invite = (await admin.post('/org/invites')).body.code;
-  await type('E-mail address', EMAIL);
-  await press(app, 'Send code');
-  await type('6-digit code', '000000');
+  await app.type('E-mail address', EMAIL);
+  await app.press('Send code');
+  await app.type('6-digit code', '000000');
   expect(await screen.findByText(/That code/)).toBeOnTheScreen();
 
-  await press(app, 'Resend code');
+  await app.press('Resend code');
   await screen.findByText('A new code is on its way');
-  await type('6-digit code', app.server.codeFor(EMAIL));
-  await type('Invite code', ` ${invite.toLowerCase()}`);
-  await press(app, 'Join organization');
+  await app.type('6-digit code', app.server.codeFor(EMAIL));
+  await app.type('Invite code', ` ${invite.toLowerCase()}`);
+  await app.press('Join organization');
   expect(
     await screen.findByRole('heading', { name: 'Quay Motors' }),
   ).toBeOnTheScreen();

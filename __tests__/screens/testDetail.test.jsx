@@ -4,12 +4,9 @@ import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInServer } from '../../test/standInServer/index.js';
 import { pullAll, pushTests } from '../../test/syncCalls.js';
 
-const press = async (app, name, role = 'button') =>
-  app.user.press(await screen.findByRole(role, { name }));
-
 async function deleteFromDetail(app) {
-  await press(app, /87% health/);
-  await press(app, 'Delete');
+  await app.press(/87% health/);
+  await app.press('Delete');
   await app.user.press(
     screen.getAllByRole('button', { name: 'Delete' }).at(-1),
   );
@@ -19,7 +16,7 @@ async function deleteFromDetail(app) {
 test('Undo brings a deleted test back', async () => {
   const app = await renderApp({ tests: [buildTest()] });
   await deleteFromDetail(app);
-  await press(app, 'Undo');
+  await app.press('Undo');
   expect(await screen.findByText('87% health')).toBeOnTheScreen();
 });
 
@@ -27,7 +24,7 @@ test('the code of a deleted test makes a new test', async () => {
   const saved = buildTest();
   const app = await renderApp({ tests: [saved] });
   await deleteFromDetail(app);
-  await press(app, 'New test');
+  await app.press('New test');
   await app.showCode(saved.rawCode);
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
@@ -40,7 +37,7 @@ test('a technician cannot delete a colleague’s test', async () => {
     server,
     signedInAs: server.addTechnician(admin),
   });
-  await press(app, /87% health/);
+  await app.press(/87% health/);
   expect(screen.getByText('47.50000, -122.25000')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
@@ -51,12 +48,12 @@ test('an edit attaches an asset and changes the notes, for the whole team', asyn
     assets: [van],
     tests: [buildTest({ notes: 'Old note' })],
   });
-  await press(app, /87% health/);
-  await press(app, /No asset/);
-  await press(app, 'Choose asset');
-  await press(app, /Parts van/);
+  await app.press(/87% health/);
+  await app.press(/No asset/);
+  await app.press('Choose asset');
+  await app.press(/Parts van/);
   fireEvent.changeText(screen.getByDisplayValue('Old note'), 'New note');
-  await press(app, 'Save');
+  await app.press('Save');
   expect(await screen.findByText('New note')).toBeOnTheScreen();
   await app.sync();
   expect((await pullAll(app.me)).tests).toMatchObject([
@@ -74,7 +71,7 @@ test('says how the battery has changed since its last test', async () => {
     buildTest({ assetId: van.id }),
   ];
   const app = await renderApp({ assets: [van], tests });
-  await press(app, /87% health/);
+  await app.press(/87% health/);
   expect(
     screen.getByText('Down 11 points since Jan 5, 2026'),
   ).toBeOnTheScreen();
@@ -83,7 +80,7 @@ test('says how the battery has changed since its last test', async () => {
 test('says so when the open test is deleted elsewhere', async () => {
   const saved = buildTest();
   const app = await renderApp({ tests: [saved] });
-  await press(app, /87% health/);
+  await app.press(/87% health/);
   await pushTests(app.me, deleted(saved));
   await app.sync();
   expect(screen.getByText('This test is no longer here')).toBeOnTheScreen();
