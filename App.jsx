@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import ErrorBoundary from './src/components/ErrorBoundary.jsx';
+import ErrorBoundary from './src/components/ui/ErrorBoundary.jsx';
 import DeviceProvider from './src/context/DeviceContext.jsx';
 import LocaleProvider from './src/context/LocaleContext.jsx';
 import LookProvider, { useLook } from './src/context/LookContext.jsx';

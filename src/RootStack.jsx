@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDispatch, useSelector } from 'react-redux';
-import Breakdown from './components/Breakdown.jsx';
+import FatalError from './components/ui/FatalError.jsx';
 import { useLook } from './context/LookContext.jsx';
 import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import EditAssetScreen from './SignedIn/Assets/EditAssetScreen.jsx';
@@ -32,7 +32,7 @@ export default function RootStack() {
     return <Launching />;
   }
   if (stage === 'storageFailed') {
-    return <Breakdown cause="storage" onRetry={() => dispatch(startApp())} />;
+    return <FatalError cause="storage" onRetry={() => dispatch(startApp())} />;
   }
   return (
     <Stack.Navigator screenOptions={stackOptions}>

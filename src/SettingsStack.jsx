@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLook } from './context/LookContext.jsx';
-import { useIsAdmin } from './hooks/useIsAdmin.js';
+import { useIsAdmin } from './components/account/useIsAdmin.js';
 import PasskeysScreen from './SignedIn/Settings/PasskeysScreen.jsx';
 import SettingsScreen from './SignedIn/Settings/SettingsScreen.jsx';
 import TeamScreen from './SignedIn/Team/TeamScreen.jsx';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Button from '../components/Button.jsx';
-import DeleteAccountDialog from '../components/DeleteAccountDialog.jsx';
-import SignOutDialog from '../components/SignOutDialog.jsx';
-import Text from '../components/Text.jsx';
+import Button from '../components/ui/Button.jsx';
+import DeleteAccountDialog from '../components/account/DeleteAccountDialog.jsx';
+import SignOutDialog from '../components/account/SignOutDialog.jsx';
+import Text from '../components/ui/Text.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import { selectAccount } from '../Store/session.js';
 

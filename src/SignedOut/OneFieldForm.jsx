@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
-import Button from '../components/Button.jsx';
-import ErrorNotice from '../components/ErrorNotice.jsx';
-import FormField from '../components/FormField.jsx';
+import Button from '../components/ui/Button.jsx';
+import ErrorNotice from '../components/ui/ErrorNotice.jsx';
+import FormField from '../components/ui/FormField.jsx';
 import { useAction } from '../hooks/useAction.js';
 
 // A field on the teal panel with its own button. `onSubmit` gets the value that `rule` cleaned.

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Gradient from '../components/Gradient.jsx';
-import Text from '../components/Text.jsx';
+import Gradient from '../components/ui/Gradient.jsx';
+import Text from '../components/ui/Text.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import BatteryMark from './BatteryMark.jsx';
 

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState } from 'react';
-import Toast from '../components/Toast.jsx';
+import Toast from '../components/ui/Toast.jsx';
 import { requireContext } from './requireContext.js';
 
 const ToastContext = createContext(null);

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Scanner from '../../components/Scanner.jsx';
+import Scanner from '../../components/scanner/Scanner.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
-import { useTesterScan } from '../../hooks/useTesterScan.js';
+import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import CaptureControls from './CaptureControls.jsx';
 import { useCodeDestination } from './useCodeDestination.js';
 import { usePhotoReading } from './usePhotoReading.js';

@@ -3,7 +3,7 @@ import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Text from '../../components/Text.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 
 const TIPS = [

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { judge } from '../../../rules/verdicts.js';
-import Button from '../../components/Button.jsx';
-import Card from '../../components/Card.jsx';
-import Notice from '../../components/Notice.jsx';
-import Text from '../../components/Text.jsx';
-import VerdictPill from '../../components/VerdictPill.jsx';
+import Button from '../../components/ui/Button.jsx';
+import Card from '../../components/ui/Card.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Text from '../../components/ui/Text.jsx';
+import VerdictPill from '../../components/results/VerdictPill.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useTesterScan } from '../../hooks/useTesterScan.js';
+import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 
 // The verdict that the sample is there to show.
 function showcasedVerdict(code) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { SAMPLE_CODES } from '../../../rules/samples.js';
-import List from '../../components/List.jsx';
-import Screen from '../../components/Screen.jsx';
-import Text from '../../components/Text.jsx';
-import { useHeader } from '../../hooks/useHeader.jsx';
+import List from '../../components/ui/List.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import Text from '../../components/ui/Text.jsx';
+import { useHeader } from '../../components/ui/useHeader.jsx';
 import SampleCard from './SampleCard.jsx';
 import { useCodeDestination } from './useCodeDestination.js';
 

@@ -2,8 +2,8 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import Dialog from '../../components/Dialog.jsx';
-import { modalGone } from '../../components/modalGone.js';
+import Dialog from '../../components/ui/Dialog.jsx';
+import { modalGone } from '../../components/ui/modalGone.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import {
   acceptConnection,

@@ -4,12 +4,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Button from '../../components/Button.jsx';
-import Card from '../../components/Card.jsx';
-import MenuRow from '../../components/MenuRow.jsx';
+import Button from '../../components/ui/Button.jsx';
+import Card from '../../components/ui/Card.jsx';
+import MenuRow from '../../components/ui/MenuRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useIsAdmin } from '../../hooks/useIsAdmin.js';
+import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 
 const REQUESTS = {
   incoming: {

@@ -1,9 +1,9 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
-import IconButton from '../../components/IconButton.jsx';
-import JoinCodeCard from '../../components/JoinCodeCard.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
+import JoinCodeCard from '../../components/account/JoinCodeCard.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';

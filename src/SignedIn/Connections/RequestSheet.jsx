@@ -3,12 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { readConnectionCode } from '../../../rules/joinCodes.js';
-import Button from '../../components/Button.jsx';
-import FormField from '../../components/FormField.jsx';
-import Sheet from '../../components/Sheet.jsx';
+import Button from '../../components/ui/Button.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useErrorText } from '../../hooks/useErrorText.js';
+import { useErrorText } from '../../components/ui/useErrorText.js';
 import { requestConnection } from '../../Store/connections.js';
 import WhatIsShared from './WhatIsShared.jsx';
 

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import Consequences from '../../components/Consequences.jsx';
+import Consequences from '../../components/ui/Consequences.jsx';
 
 export default function WhatIsShared() {
   const { t } = useTranslation('connections');

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import Text from '../../components/Text.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import Pinned from '../../context/PinnedContext.jsx';

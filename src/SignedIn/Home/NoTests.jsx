@@ -3,9 +3,9 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.jsx';
-import EmptyState from '../../components/EmptyState.jsx';
-import UntilFirstSync from '../../components/UntilFirstSync.jsx';
+import Button from '../../components/ui/Button.jsx';
+import EmptyState from '../../components/ui/EmptyState.jsx';
+import UntilFirstSync from '../../components/backup/UntilFirstSync.jsx';
 
 export default function NoTests({ query, onClear }) {
   const { t } = useTranslation('home');

@@ -3,11 +3,11 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../components/Button.jsx';
-import Dialog from '../../components/Dialog.jsx';
-import FailedBackupNotice from '../../components/FailedBackupNotice.jsx';
-import Notice from '../../components/Notice.jsx';
-import ProgressBar from '../../components/ProgressBar.jsx';
+import Button from '../../components/ui/Button.jsx';
+import Dialog from '../../components/ui/Dialog.jsx';
+import FailedBackupNotice from '../../components/backup/FailedBackupNotice.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import { discardRefused, selectSyncStatus } from '../../Store/syncStatus.js';
 
 export default function SyncNotices() {

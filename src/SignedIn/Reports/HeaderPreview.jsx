@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cleanLine } from '../../../rules/text.js';
-import Text from '../../components/Text.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { LOOKS } from '../../look/themes.js';

@@ -6,20 +6,20 @@ import {
   readDisplayName,
   readOrganizationName,
 } from '../../../rules/accounts.js';
-import Button from '../../components/Button.jsx';
-import Chips from '../../components/Chips.jsx';
-import DiscardDialog from '../../components/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
-import FormField from '../../components/FormField.jsx';
-import Notice from '../../components/Notice.jsx';
-import Screen from '../../components/Screen.jsx';
-import Text from '../../components/Text.jsx';
+import Button from '../../components/ui/Button.jsx';
+import Chips from '../../components/ui/Chips.jsx';
+import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useHeader } from '../../hooks/useHeader.jsx';
-import { useIsAdmin } from '../../hooks/useIsAdmin.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useHeader } from '../../components/ui/useHeader.jsx';
+import { useIsAdmin } from '../../components/account/useIsAdmin.js';
+import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { PAPER_POINTS } from '../../report/paper.js';
 import HeaderPreview from './HeaderPreview.jsx';
 import { useHeaderForm } from './useHeaderForm.js';

@@ -2,14 +2,14 @@ import FileX from 'lucide-react-native/icons/file-x';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Button from '../../components/Button.jsx';
-import EmptyState from '../../components/EmptyState.jsx';
-import ReportActions from '../../components/ReportActions.jsx';
-import Screen from '../../components/Screen.jsx';
+import Button from '../../components/ui/Button.jsx';
+import EmptyState from '../../components/ui/EmptyState.jsx';
+import ReportActions from '../../components/reports/ReportActions.jsx';
+import Screen from '../../components/ui/Screen.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useHeader } from '../../hooks/useHeader.jsx';
-import { useReportBuilder } from '../../hooks/useReportBuilder.js';
+import { useHeader } from '../../components/ui/useHeader.jsx';
+import { useReportBuilder } from '../../components/reports/useReportBuilder.js';
 
 export default function ReportPreviewScreen({ navigation, route }) {
   const { testId, assetId } = route.params;

@@ -6,8 +6,8 @@ import {
   readDisplayName,
   readOrganizationName,
 } from '../../../rules/accounts.js';
-import { useIsAdmin } from '../../hooks/useIsAdmin.js';
-import { useReportPaper } from '../../hooks/useReportPaper.js';
+import { useIsAdmin } from '../../components/account/useIsAdmin.js';
+import { useReportPaper } from '../../components/reports/useReportPaper.js';
 import { setPreference } from '../../Store/preferences.js';
 import {
   selectMember,

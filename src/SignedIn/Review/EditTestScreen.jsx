@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import Text from '../../components/Text.jsx';
-import { useHeader } from '../../hooks/useHeader.jsx';
+import Text from '../../components/ui/Text.jsx';
+import { useHeader } from '../../components/ui/useHeader.jsx';
 import { editTest, selectTestById } from '../../Store/tests.js';
 import Attachments from './Attachments.jsx';
 import { editedPart } from './testForm.js';

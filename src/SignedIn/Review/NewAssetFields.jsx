@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ASSET_FIELDS } from '../../../rules/records.js';
-import FormField from '../../components/FormField.jsx';
-import KindChips from '../../components/KindChips.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import KindChips from '../../components/assets/KindChips.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { draftName } from './testForm.js';
 

@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Chips from '../../components/Chips.jsx';
-import Field from '../../components/Field.jsx';
-import Text from '../../components/Text.jsx';
+import Chips from '../../components/ui/Chips.jsx';
+import Field from '../../components/ui/Field.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 
 const MOST_CHIPS = 10;

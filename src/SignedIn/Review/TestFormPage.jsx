@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../rules/limits.js';
 import { TEST_FIELDS } from '../../../rules/records.js';
-import Button from '../../components/Button.jsx';
-import DiscardDialog from '../../components/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
-import FormField from '../../components/FormField.jsx';
-import Notice from '../../components/Notice.jsx';
-import Screen from '../../components/Screen.jsx';
+import Button from '../../components/ui/Button.jsx';
+import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Screen from '../../components/ui/Screen.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useLeaveGuard } from '../../hooks/useLeaveGuard.js';
+import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 
 const COUNT_FROM = 0.8 * LIMITS.notes;
 

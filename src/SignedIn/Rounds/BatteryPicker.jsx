@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import PickerSheet from '../../components/PickerSheet.jsx';
+import PickerSheet from '../../components/ui/PickerSheet.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { batteryInRound } from './batteryInRound.js';
 

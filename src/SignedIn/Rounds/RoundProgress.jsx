@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Text from '../../components/Text.jsx';
-import Touchable from '../../components/Touchable.jsx';
+import Text from '../../components/ui/Text.jsx';
+import Touchable from '../../components/ui/Touchable.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { GAUGE_ZONES, VERDICT_TONES } from '../../look/tokens.js';
 

@@ -3,20 +3,20 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import BatteryTestRow from '../../components/BatteryTestRow.jsx';
-import Button from '../../components/Button.jsx';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
-import List from '../../components/List.jsx';
-import Pill from '../../components/Pill.jsx';
-import RecordRow from '../../components/RecordRow.jsx';
-import ReportActions from '../../components/ReportActions.jsx';
-import Screen from '../../components/Screen.jsx';
-import SectionTitle from '../../components/SectionTitle.jsx';
+import BatteryTestRow from '../../components/tests/BatteryTestRow.jsx';
+import Button from '../../components/ui/Button.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import List from '../../components/ui/List.jsx';
+import Pill from '../../components/ui/Pill.jsx';
+import RecordRow from '../../components/ui/RecordRow.jsx';
+import ReportActions from '../../components/reports/ReportActions.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useAssetOrLeave } from '../../hooks/useAssetOrLeave.js';
-import { useHeader } from '../../hooks/useHeader.jsx';
+import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
+import { useHeader } from '../../components/ui/useHeader.jsx';
 import {
   endRound,
   selectRoundProgress,

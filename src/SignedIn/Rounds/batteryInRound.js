@@ -1,5 +1,5 @@
 import { advise } from '../../../rules/advice.js';
-import { VERDICT_ICONS } from '../../components/icons.js';
+import { VERDICT_ICONS } from '../../components/ui/icons.js';
 import { VERDICT_TONES } from '../../look/tokens.js';
 import { verdictWord } from '../../present/wording.js';
 

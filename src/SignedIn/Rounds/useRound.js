@@ -5,7 +5,7 @@ import { positionOf } from '../../../rules/history.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useTesterScan } from '../../hooks/useTesterScan.js';
+import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import { VERDICT_TONES } from '../../look/tokens.js';
 import { batteryLabel, verdictWord } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';

@@ -6,14 +6,14 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import Card from '../../components/Card.jsx';
-import IconButton from '../../components/IconButton.jsx';
-import MenuRow from '../../components/MenuRow.jsx';
-import Notice from '../../components/Notice.jsx';
+import Card from '../../components/ui/Card.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
+import MenuRow from '../../components/ui/MenuRow.jsx';
+import Notice from '../../components/ui/Notice.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useErrorText } from '../../hooks/useErrorText.js';
+import { useErrorText } from '../../components/ui/useErrorText.js';
 import { retryFailed, selectSyncStatus } from '../../Store/syncStatus.js';
 
 function lookOf({ online, failure, waitingCount, lastBackedUpAt }) {

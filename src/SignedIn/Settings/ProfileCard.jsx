@@ -2,8 +2,8 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import Gradient from '../../components/Gradient.jsx';
-import Text from '../../components/Text.jsx';
+import Gradient from '../../components/ui/Gradient.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import {
   selectAccount,

@@ -1,11 +1,11 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../../components/Button.jsx';
-import ErrorNotice from '../../components/ErrorNotice.jsx';
-import JoinCodeCard from '../../components/JoinCodeCard.jsx';
-import Sheet from '../../components/Sheet.jsx';
-import Text from '../../components/Text.jsx';
+import Button from '../../components/ui/Button.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import JoinCodeCard from '../../components/account/JoinCodeCard.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
+import Text from '../../components/ui/Text.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';

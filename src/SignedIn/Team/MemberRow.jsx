@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Pill from '../../components/Pill.jsx';
-import RecordRow from '../../components/RecordRow.jsx';
+import Pill from '../../components/ui/Pill.jsx';
+import RecordRow from '../../components/ui/RecordRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { selectMember } from '../../Store/session.js';
 import { ROLE_LOOKS } from './roleLooks.js';

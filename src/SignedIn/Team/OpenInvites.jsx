@@ -2,10 +2,10 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spaceJoinCode } from '../../../rules/joinCodes.js';
-import Card from '../../components/Card.jsx';
-import CopyButton from '../../components/CopyButton.jsx';
-import MenuRow from '../../components/MenuRow.jsx';
-import SectionTitle from '../../components/SectionTitle.jsx';
+import Card from '../../components/ui/Card.jsx';
+import CopyButton from '../../components/ui/CopyButton.jsx';
+import MenuRow from '../../components/ui/MenuRow.jsx';
+import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 

@@ -3,10 +3,10 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { judge } from '../../../rules/verdicts.js';
-import FailedBackupNotice from '../../components/FailedBackupNotice.jsx';
-import Notice from '../../components/Notice.jsx';
+import FailedBackupNotice from '../../components/backup/FailedBackupNotice.jsx';
+import Notice from '../../components/ui/Notice.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useSharerName } from '../../hooks/useSharerName.js';
+import { useSharerName } from '../../components/connections/useSharerName.js';
 import { verdictWord } from '../../present/wording.js';
 
 function DifferingScan({ scan }) {

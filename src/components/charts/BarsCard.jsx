@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { positionOf } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
-import Card from '../Card.jsx';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
+import Card from '../ui/Card.jsx';
 import { verdictWord } from '../../present/wording.js';
-import IconButton from '../IconButton.jsx';
-import SectionTitle from '../SectionTitle.jsx';
+import IconButton from '../ui/IconButton.jsx';
+import SectionTitle from '../ui/SectionTitle.jsx';
 import ChosenTest from './ChosenTest.jsx';
 import HealthBars from './HealthBars.jsx';
 

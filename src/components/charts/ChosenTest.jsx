@@ -7,8 +7,8 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { VERDICT_TONES } from '../../look/tokens.js';
 import { verdictWord } from '../../present/wording.js';
-import Text from '../Text.jsx';
-import Touchable from '../Touchable.jsx';
+import Text from '../ui/Text.jsx';
+import Touchable from '../ui/Touchable.jsx';
 
 // The foot of a chart's card: the test that was tapped, or none for an untested battery.
 export default function ChosenTest({ test, title }) {

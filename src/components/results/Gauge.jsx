@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
 import { GAUGE_ZONES } from '../../look/tokens.js';
-import Text from '../Text.jsx';
+import Text from '../ui/Text.jsx';
 
 export default function Gauge({
   gauge: { label, limit, value, zones, marker },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import Text from '../Text.jsx';
+import Text from '../ui/Text.jsx';
 
 const SIZE = 100;
 const CENTRE = SIZE / 2;

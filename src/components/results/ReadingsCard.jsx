@@ -4,9 +4,9 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { gaugesOf } from '../../present/gauges.js';
 import { batteryRatingText } from '../../present/wording.js';
-import Card from '../Card.jsx';
-import SectionTitle from '../SectionTitle.jsx';
-import Text from '../Text.jsx';
+import Card from '../ui/Card.jsx';
+import SectionTitle from '../ui/SectionTitle.jsx';
+import Text from '../ui/Text.jsx';
 import Gauge from './Gauge.jsx';
 
 export default function ReadingsCard({ test, charge }) {

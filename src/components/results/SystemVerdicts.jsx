@@ -3,9 +3,9 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
-import Card from '../Card.jsx';
-import Text from '../Text.jsx';
-import VerdictPill from '../VerdictPill.jsx';
+import Card from '../ui/Card.jsx';
+import Text from '../ui/Text.jsx';
+import VerdictPill from './VerdictPill.jsx';
 
 function SystemCard({ name, icon: Icon, system, wide }) {
   const { tw, colors, textScale } = useLook();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
-import Gradient from '../Gradient.jsx';
-import { VERDICT_ICONS } from '../icons.js';
-import Text from '../Text.jsx';
+import Gradient from '../ui/Gradient.jsx';
+import { VERDICT_ICONS } from '../ui/icons.js';
+import Text from '../ui/Text.jsx';
 import HealthRing from './HealthRing.jsx';
 
 export default function VerdictCard({ sohPct, battery }) {

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
 import { GUTTER } from '../../look/tokens.js';
-import Button from '../Button.jsx';
-import FormField from '../FormField.jsx';
+import Button from '../ui/Button.jsx';
+import FormField from '../ui/FormField.jsx';
 import { BARCODE_READERS } from './barcodeReaders.js';
 
 const KEYPADS = {

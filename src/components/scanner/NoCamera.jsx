@@ -2,8 +2,8 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../context/DeviceContext.jsx';
-import Button from '../Button.jsx';
-import EmptyState from '../EmptyState.jsx';
+import Button from '../ui/Button.jsx';
+import EmptyState from '../ui/EmptyState.jsx';
 
 // `cause` is 'denied' or 'missing'.
 export default function NoCamera({ cause }) {

@@ -1,10 +1,10 @@
 import Scan from 'lucide-react-native/icons/scan';
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 import { GRADIENTS } from '../../look/tokens.js';
-import { TONE_ICONS } from '../icons.js';
-import Text from '../Text.jsx';
+import { TONE_ICONS } from '../ui/icons.js';
+import Text from '../ui/Text.jsx';
 
 export default function ScanStatus({ tone, text, detail }) {
   const { tw, colors } = useLook();

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
-import IconButton from '../IconButton.jsx';
-import Text from '../Text.jsx';
+import IconButton from '../ui/IconButton.jsx';
+import Text from '../ui/Text.jsx';
 
 export default function ScannerBar({ title, hint, torch, onTorch, onClose }) {
   const { t } = useTranslation();

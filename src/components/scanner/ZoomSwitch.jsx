@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLook } from '../../context/LookContext.jsx';
-import Text from '../Text.jsx';
-import Touchable from '../Touchable.jsx';
+import Text from '../ui/Text.jsx';
+import Touchable from '../ui/Touchable.jsx';
 
 export default function ZoomSwitch({ zoomed, onPress }) {
   const { t } = useTranslation();

@@ -31,7 +31,7 @@ export default {
     stay: 'Keep editing',
     leave: 'Discard',
   },
-  breakdown: {
+  fatalError: {
     crash: {
       title: 'Something went wrong',
       hint: 'Your saved tests are safe. Retry, or close Voltmark and open it again.',

@@ -31,7 +31,7 @@ export default {
     stay: 'Seguir editando',
     leave: 'Descartar',
   },
-  breakdown: {
+  fatalError: {
     crash: {
       title: 'Algo salió mal',
       hint: 'Tus pruebas guardadas están a salvo. Reintenta, o cierra Voltmark y vuelve a abrirlo.',

@@ -31,7 +31,7 @@ export default {
     stay: 'Continuer',
     leave: 'Abandonner',
   },
-  breakdown: {
+  fatalError: {
     crash: {
       title: 'Un problème est survenu',
       hint: 'Vos tests enregistrés sont intacts. Réessayez, ou fermez Voltmark puis rouvrez-le.',

@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Button from '../../../components/Button.jsx';
-import Dialog from '../../../components/Dialog.jsx';
+import Button from '../../../components/ui/Button.jsx';
+import Dialog from '../../../components/ui/Dialog.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { selectTestsOfAsset } from '../../../Store/tests.js';
 

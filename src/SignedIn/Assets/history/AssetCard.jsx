@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Card from '../../../components/Card.jsx';
-import CopyButton from '../../../components/CopyButton.jsx';
-import IconBadge from '../../../components/IconBadge.jsx';
-import { kindIcon } from '../../../components/icons.js';
-import Text from '../../../components/Text.jsx';
-import VerdictPill from '../../../components/VerdictPill.jsx';
+import Card from '../../../components/ui/Card.jsx';
+import CopyButton from '../../../components/ui/CopyButton.jsx';
+import IconBadge from '../../../components/ui/IconBadge.jsx';
+import { kindIcon } from '../../../components/ui/icons.js';
+import Text from '../../../components/ui/Text.jsx';
+import VerdictPill from '../../../components/results/VerdictPill.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { assetFacts } from '../assetFacts.js';
 

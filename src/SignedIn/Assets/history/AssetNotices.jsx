@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import FailedBackupNotice from '../../../components/FailedBackupNotice.jsx';
-import Notice from '../../../components/Notice.jsx';
-import OpenRoundNotice from '../../../components/OpenRoundNotice.jsx';
-import { useSharerName } from '../../../hooks/useSharerName.js';
+import FailedBackupNotice from '../../../components/backup/FailedBackupNotice.jsx';
+import Notice from '../../../components/ui/Notice.jsx';
+import OpenRoundNotice from '../../../components/rounds/OpenRoundNotice.jsx';
+import { useSharerName } from '../../../components/connections/useSharerName.js';
 import { selectAssetWithVin } from '../../../Store/assets.js';
 
 export default function AssetNotices({ asset }) {

@@ -2,7 +2,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { DAY_MS } from '../../../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../../../rules/verdicts.js';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/ui/Notice.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Card from '../../../components/Card.jsx';
+import Card from '../../../components/ui/Card.jsx';
 import ChosenTest from '../../../components/charts/ChosenTest.jsx';
 import HealthLines from '../../../components/charts/HealthLines.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import Text from '../../../components/Text.jsx';
+import SectionTitle from '../../../components/ui/SectionTitle.jsx';
+import Text from '../../../components/ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { positionText } from '../../../present/wording.js';
 

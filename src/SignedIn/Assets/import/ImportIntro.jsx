@@ -2,11 +2,11 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ASSET_FIELDS } from '../../../../rules/records.js';
-import Card from '../../../components/Card.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
-import Pill from '../../../components/Pill.jsx';
-import SectionTitle from '../../../components/SectionTitle.jsx';
-import Text from '../../../components/Text.jsx';
+import Card from '../../../components/ui/Card.jsx';
+import EmptyState from '../../../components/ui/EmptyState.jsx';
+import Pill from '../../../components/ui/Pill.jsx';
+import SectionTitle from '../../../components/ui/SectionTitle.jsx';
+import Text from '../../../components/ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { MOST_ROWS } from '../../../csv/limits.js';
 

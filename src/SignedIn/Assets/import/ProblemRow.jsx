@@ -1,11 +1,11 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ASSET_KINDS } from '../../../../rules/assetKinds.js';
-import { TONE_ICONS } from '../../../components/icons.js';
-import Pill from '../../../components/Pill.jsx';
-import RecordRow from '../../../components/RecordRow.jsx';
-import Text from '../../../components/Text.jsx';
-import { useErrorText } from '../../../hooks/useErrorText.js';
+import { TONE_ICONS } from '../../../components/ui/icons.js';
+import Pill from '../../../components/ui/Pill.jsx';
+import RecordRow from '../../../components/ui/RecordRow.jsx';
+import Text from '../../../components/ui/Text.jsx';
+import { useErrorText } from '../../../components/ui/useErrorText.js';
 
 const LONGEST_QUOTE = 30;
 

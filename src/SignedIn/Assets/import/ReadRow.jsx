@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { readVin } from '../../../../rules/vin.js';
-import { kindIcon } from '../../../components/icons.js';
-import Pill from '../../../components/Pill.jsx';
-import RecordRow from '../../../components/RecordRow.jsx';
+import { kindIcon } from '../../../components/ui/icons.js';
+import Pill from '../../../components/ui/Pill.jsx';
+import RecordRow from '../../../components/ui/RecordRow.jsx';
 import { assetFacts } from '../assetFacts.js';
 
 const joined = parts => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,11 @@
+import { useSelector } from 'react-redux';
+import { selectConnections } from '../../Store/session.js';
+
+// The connected organization that a record came from, or undefined for our own.
+export function useSharerName({ sharedBy }) {
+  return useSelector(
+    state =>
+      selectConnections(state).find(({ id }) => id === sharedBy)
+        ?.organizationName,
+  );
+}

@@ -1,7 +1,0 @@
-import { useSelector } from 'react-redux';
-import { isAdmin } from '../../rules/roles.js';
-import { selectMember } from '../Store/session.js';
-
-export function useIsAdmin() {
-  return useSelector(state => isAdmin(selectMember(state)));
-}
