@@ -6,9 +6,14 @@ import globals from 'globals';
 const SHIPPED = ['./index.js', './App.jsx', './rules', './src', './server'];
 const SCREENS = ['./src/SignedIn', './src/SignedOut'];
 const SHARED_PARTS = ['./src/components', './src/context', './src/hooks'];
-const SERVICES = ['api', 'csv', 'photo', 'present', 'report', 'sync'].map(
-  name => `./src/${name}`,
-);
+const SERVICES = [
+  'api',
+  'photo',
+  'present',
+  'report',
+  'spreadsheet',
+  'sync',
+].map(name => `./src/${name}`);
 const FEATURES = readdirSync(new URL('./src/SignedIn', import.meta.url));
 
 const IMPORT_DIRECTIONS = [

@@ -1,4 +1,4 @@
-import { remembered } from './remembered.js';
+import { memoizeIn } from './memoize.js';
 
 const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
@@ -47,12 +47,12 @@ export function batteryCodeMatcher(query) {
 }
 
 // Folding costs far more than matching, and a search runs on every key press.
-const describeModel = remembered(new Map(), text => ({
+const describeModel = memoizeIn(new Map(), text => ({
   words: compact(text),
   numbers: text.match(/\d+/g) ?? [],
 }));
 
-export const describeAsset = remembered(new WeakMap(), asset => ({
+export const describeAsset = memoizeIn(new WeakMap(), asset => ({
   asset,
   name: compact(asset.name),
   model: describeModel(modelOf(asset)),

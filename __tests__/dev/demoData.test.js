@@ -5,7 +5,7 @@ import {
   TESTER_PRESETS,
 } from '../../dev/workbench/testerPresets.js';
 import { assetStanding, workNeeded } from '../../rules/history.js';
-import { checkAsset, checkTest } from '../../rules/records.js';
+import { checkAsset, checkTest } from '../../rules/records/checks.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 import { readVin } from '../../rules/vin.js';

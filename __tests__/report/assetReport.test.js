@@ -8,7 +8,7 @@ import {
   daysBefore,
   judged,
   longest,
-  MAKER,
+  ISSUER,
   quarterly,
   settingsFor,
   TRUCK,
@@ -106,7 +106,7 @@ describe('a printed asset report', () => {
     const { text } = await printed({
       asset: TRUCK,
       testsOfAsset: [],
-      maker: MAKER,
+      issuer: ISSUER,
     });
 
     expect(text).toContain('1 Not tested 2 Not tested');
@@ -119,7 +119,7 @@ test('an asset with one battery gets the report of its latest test', () => {
   const records = {
     asset: { ...TRUCK, batteryCount: 1 },
     testsOfAsset,
-    maker: MAKER,
+    issuer: ISSUER,
   };
 
   expect(assetReport(records, settingsFor())).toEqual(
@@ -202,7 +202,7 @@ test('a shared asset’s report claims no total, and calls no battery untested',
 test('a first round with a retest gets bars, and no trend', () => {
   const testsOfAsset = [1, 2, 2].map(position => judged({}, { position }));
   const { html } = assetReport(
-    { asset: TRUCK, testsOfAsset, maker: MAKER },
+    { asset: TRUCK, testsOfAsset, issuer: ISSUER },
     settingsFor(),
   );
 

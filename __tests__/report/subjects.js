@@ -20,7 +20,7 @@ import {
 const TESTED_MS = Date.parse('2027-01-07T14:40:00Z');
 const AUTHOR = { id: buildId(), displayName: 'Bay 2' };
 
-export const MAKER = {
+export const ISSUER = {
   name: 'Harbor Fleet Service',
   contactLine: '12 Dock Road · 555-0142 · service@example.com',
   testIntervalDays: 90,
@@ -78,7 +78,7 @@ export function quarterly(figures, { reading, ...fields } = {}) {
 }
 
 export function aloneOn(asset, test) {
-  return { test, asset, testsOfAsset: asset && [test], maker: MAKER };
+  return { test, asset, testsOfAsset: asset && [test], issuer: ISSUER };
 }
 
 export function wornTruck() {
@@ -92,7 +92,7 @@ export function wornTruck() {
     test: worn.at(-1),
     asset: TRUCK,
     testsOfAsset: [...worn, ...sound],
-    maker: MAKER,
+    issuer: ISSUER,
   };
 }
 
@@ -118,7 +118,7 @@ export function upsString(batteryCount, rounds = 4) {
     kind: 'ups',
     batteryCount,
   });
-  return { asset, testsOfAsset, maker: MAKER, weakPosition };
+  return { asset, testsOfAsset, issuer: ISSUER, weakPosition };
 }
 
 export const filled = (pattern, length) =>
@@ -177,8 +177,8 @@ export function longest(
       vin: filled('W', TRUCK.vin.length),
       batteryCount,
     },
-    maker: {
-      ...MAKER,
+    issuer: {
+      ...ISSUER,
       name: text('organizationName'),
       contactLine: text('contactLine'),
       members: [{ ...AUTHOR, displayName: text('displayName') }],

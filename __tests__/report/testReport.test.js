@@ -5,7 +5,7 @@ import {
   aloneOn,
   daysBefore,
   judged,
-  MAKER,
+  ISSUER,
   quarterly,
   settingsFor,
   TRUCK,
@@ -96,7 +96,7 @@ describe('a test report', () => {
     expect(mail.body).toContain(
       'Battery: Replace\nState of health: 58%\nStarting system: Low\nCharging system: OK',
     );
-    expect(mail.body).toContain(`${MAKER.name}\n${MAKER.contactLine}`);
+    expect(mail.body).toContain(`${ISSUER.name}\n${ISSUER.contactLine}`);
   });
 
   test('does not read an asset’s name as a translation’s placeholder', () => {
@@ -118,7 +118,7 @@ describe('the battery code', () => {
       test: testsOfAsset.at(-1),
       asset: TRUCK,
       testsOfAsset,
-      maker: MAKER,
+      issuer: ISSUER,
     });
 
   test('is the asset’s while its batteries are alike', () => {

@@ -8,7 +8,7 @@ import {
   aloneOn,
   judged,
   longest,
-  MAKER,
+  ISSUER,
   settingsFor,
   TRUCK,
   wornTruck,
@@ -26,8 +26,8 @@ describe('a printed test report', () => {
     expect(pages).toHaveLength(1);
     expect(clippedText(pages[0])).toEqual([]);
     for (const expected of [
-      MAKER.name,
-      MAKER.contactLine,
+      ISSUER.name,
+      ISSUER.contactLine,
       'Truck 14 2020 Peterbilt 579 VIN 1XPBD49X3LD900505',
       'Battery 2 of 2 12 V flooded, rated 950 CCA Code 614141900312',
       `Report ${reportNumber(records.test)} Technician Bay 2 Tester T0042187`,
@@ -150,8 +150,8 @@ describe('a printed test report', () => {
         { ...TRUCK, name: 'شاحنة', make: 'Škoda', model: '"Été" <i>' },
         test,
       ),
-      maker: {
-        ...MAKER,
+      issuer: {
+        ...ISSUER,
         name: '港口车队',
         contactLine: '</title><style>*{display:none}',
       },
@@ -216,7 +216,7 @@ describe.each(['letter', 'a4'])(
         { ...longest('电池', { reading: SURFACE_CHARGE }), testsOfAsset: [] },
       ],
     ])('%s (%s) fit one page whole', async (name, locale, records) => {
-      const { test, asset, maker } = records;
+      const { test, asset, issuer } = records;
       const { text, pages } = await printed(
         records,
         settingsFor(locale, { paper }),
@@ -226,15 +226,15 @@ describe.each(['letter', 'a4'])(
       expect(clippedText(pages[0])).toEqual([]);
       // In the page's order, so that one field cannot stand in for another.
       const fields = [
-        maker.name,
-        maker.contactLine,
+        issuer.name,
+        issuer.contactLine,
         asset.name,
         '2020',
         asset.make,
         asset.model,
         'VIN',
         asset.vin,
-        maker.members[0].displayName,
+        issuer.members[0].displayName,
         test.testerSerial,
         test.notes,
       ];

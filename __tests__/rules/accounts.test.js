@@ -6,14 +6,17 @@ import {
   readOrganizationName,
   readSignInCode,
   readTestInterval,
-} from '../../rules/accounts.js';
+} from '../../rules/accounts/fields.js';
 import {
   JOIN_CODE_ALPHABET,
   readConnectionCode,
   readInviteCode,
   spaceJoinCode,
-} from '../../rules/joinCodes.js';
-import { accountDeletionOutcome, mayChangeTest } from '../../rules/roles.js';
+} from '../../rules/accounts/joinCodes.js';
+import {
+  accountDeletionOutcome,
+  mayChangeTest,
+} from '../../rules/accounts/roles.js';
 
 const resultOf = ({ ok, value, reason }) => (ok ? value : { reason });
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { LIMITS } from '../../rules/limits.js';
-import { keyOfTest } from '../../rules/merge.js';
+import { keyOfTest } from '../../rules/sync/duplicateScans.js';
 import {
   ASSET_FIELDS,
   checkAsset,
   checkTest,
   TEST_FIELDS,
-} from '../../rules/records.js';
+} from '../../rules/records/checks.js';
 import words from '../../src/locales/en/records.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 

@@ -124,7 +124,7 @@ describe('the report’s actions', () => {
   });
 });
 
-test('a shared test’s report is its maker’s, and goes when the connection does', async () => {
+test('a shared test’s report is its issuer’s, and goes when the connection does', async () => {
   const server = createStandInServer();
   const us = await server.createAdmin('Harbor Fleet');
   const them = await server.createAdmin('Northside Marine');

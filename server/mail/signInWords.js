@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_MINUTES } from '../../rules/accounts.js';
+import { SIGN_IN_CODE_MINUTES } from '../../rules/accounts/fields.js';
 
 export const SIGN_IN_WORDS = {
   en: {

@@ -1,4 +1,4 @@
-import { isAdmin } from '../../rules/roles.js';
+import { isAdmin } from '../../rules/accounts/roles.js';
 import { adminOnly, Refusal, signedOut } from '../refusal.js';
 import { identifyCaller } from '../services/sessions.js';
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { readDisplayName } from '../../rules/accounts.js';
+import { readDisplayName } from '../../rules/accounts/fields.js';
 import { requireMember, requireSignIn } from '../middleware/guards.js';
 import { byRule, jsonBody } from '../middleware/input.js';
 import { deleteAccount } from '../services/accountDeletion.js';

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { readEmail, readSignInCode } from '../../rules/accounts.js';
+import { readEmail, readSignInCode } from '../../rules/accounts/fields.js';
 import { requireSignIn } from '../middleware/guards.js';
 import { byRule, jsonBody } from '../middleware/input.js';
 import { closeSession } from '../services/sessions.js';

@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { readConnectionCode } from '../../rules/joinCodes.js';
+import { readConnectionCode } from '../../rules/accounts/joinCodes.js';
 import { requireAdmin } from '../middleware/guards.js';
 import { byRule, checkId, jsonBody } from '../middleware/input.js';
 import {

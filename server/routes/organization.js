@@ -4,8 +4,8 @@ import {
   readContactLine,
   readOrganizationName,
   readTestInterval,
-} from '../../rules/accounts.js';
-import { readInviteCode } from '../../rules/joinCodes.js';
+} from '../../rules/accounts/fields.js';
+import { readInviteCode } from '../../rules/accounts/joinCodes.js';
 import { requireAdmin, requireSignIn } from '../middleware/guards.js';
 import { byRule, jsonBody } from '../middleware/input.js';
 import { joinByInvite } from '../services/invites.js';

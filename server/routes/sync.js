@@ -2,7 +2,7 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { Router } from 'express';
 import { LIMITS } from '../../rules/limits.js';
-import { pushRefusal } from '../../rules/push.js';
+import { pushRefusal } from '../../rules/sync/push.js';
 import { MINUTE } from '../clock.js';
 import { requireMember } from '../middleware/guards.js';
 import { Refusal } from '../refusal.js';

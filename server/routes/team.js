@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { ROLES } from '../../rules/roles.js';
+import { ROLES } from '../../rules/accounts/roles.js';
 import { requireAdmin } from '../middleware/guards.js';
 import { checkId, jsonBody } from '../middleware/input.js';
 import {

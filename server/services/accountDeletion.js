@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
-import { accountDeletionOutcome } from '../../rules/roles.js';
+import { accountDeletionOutcome } from '../../rules/accounts/roles.js';
 import { inTransaction } from '../db/connect.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { members, organizations } from '../db/schema/organizations.js';

@@ -3,7 +3,7 @@ import {
   INVITE_CODE_LENGTH,
   INVITE_DAYS,
   JOIN_CODE_ALPHABET,
-} from '../../rules/joinCodes.js';
+} from '../../rules/accounts/joinCodes.js';
 import { addSeconds, DAY } from '../clock.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { Refusal } from '../refusal.js';

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { isAdmin } from '../../rules/roles.js';
+import { isAdmin } from '../../rules/accounts/roles.js';
 import { inTransaction, prepared } from '../db/connect.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { adminOnly, memberRemoved, signedOut } from '../refusal.js';

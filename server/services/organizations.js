@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import {
   CONNECTION_CODE_LENGTH,
   JOIN_CODE_ALPHABET,
-} from '../../rules/joinCodes.js';
+} from '../../rules/accounts/joinCodes.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { asNewcomer } from './membership.js';
 import { asAdmin } from './organizationLock.js';

@@ -3,7 +3,7 @@ import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MINUTES,
-} from '../../rules/accounts.js';
+} from '../../rules/accounts/fields.js';
 import { addSeconds, DAY, HOUR, MINUTE } from '../clock.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { signInMail } from '../mail/signInMail.js';

@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { isAdmin, isOnlyAdmin } from '../../rules/roles.js';
+import { isAdmin, isOnlyAdmin } from '../../rules/accounts/roles.js';
 import { sessions, users } from '../db/schema/accounts.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { Refusal } from '../refusal.js';

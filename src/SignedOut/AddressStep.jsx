@@ -2,7 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { readEmail } from '../../rules/accounts.js';
+import { readEmail } from '../../rules/accounts/fields.js';
 import Button from '../components/ui/Button.jsx';
 import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import Notice from '../components/ui/Notice.jsx';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SIGN_IN_CODE_LENGTH } from '../../rules/accounts.js';
+import { SIGN_IN_CODE_LENGTH } from '../../rules/accounts/fields.js';
 import Button from '../components/ui/Button.jsx';
 import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import { useLook } from '../context/LookContext.jsx';

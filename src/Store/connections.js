@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { isAdmin } from '../../rules/roles.js';
+import { isAdmin } from '../../rules/accounts/roles.js';
 import { applyConnection, selectConnections, selectMember } from './session.js';
 import { syncNow } from './syncStatus.js';
 

@@ -1,9 +1,9 @@
-import { sortByKnown } from '../csv/knownAssets.js';
-import { MOST_BYTES } from '../csv/limits.js';
-import { readAssetsCsv } from '../csv/readAssetsCsv.js';
-import { writeAssetsCsv } from '../csv/writeAssetsCsv.js';
-import { localTime } from '../csv/writeTable.js';
-import { writeTestsCsv } from '../csv/writeTestsCsv.js';
+import { sortByKnown } from '../spreadsheet/knownAssets.js';
+import { MOST_BYTES } from '../spreadsheet/limits.js';
+import { readAssetsCsv } from '../spreadsheet/readAssetsCsv.js';
+import { writeAssetsCsv } from '../spreadsheet/writeAssetsCsv.js';
+import { localTime } from '../spreadsheet/writeTable.js';
+import { writeTestsCsv } from '../spreadsheet/writeTestsCsv.js';
 import { saveAssets, selectAssets } from './assets.js';
 import { selectAssetStandings } from './fleet.js';
 import { selectMembers } from './session.js';

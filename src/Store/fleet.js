@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { DEFAULT_TEST_INTERVAL_DAYS } from '../../rules/accounts.js';
+import { DEFAULT_TEST_INTERVAL_DAYS } from '../../rules/accounts/fields.js';
 import {
   assetStanding,
   dueBefore,
@@ -7,7 +7,7 @@ import {
   needsRetest,
   workNeeded,
 } from '../../rules/history.js';
-import { remembered } from '../../rules/remembered.js';
+import { memoizeIn } from '../../rules/memoize.js';
 import { countLeading } from './records/sortedList.js';
 import { createSortedView } from './records/sortedView.js';
 import { lookUp } from './records/table.js';
@@ -19,7 +19,7 @@ const selectTally = state => state.records.fleet.tally;
 export const selectAssetCount = state => selectTally(state).assets;
 
 // Home needs only the tally, so an asset's standing is worked out when a screen asks for it.
-const standingOf = remembered(new WeakMap(), ({ asset, tests }) =>
+const standingOf = memoizeIn(new WeakMap(), ({ asset, tests }) =>
   isOurs(asset) ? assetStanding(asset, tests) : undefined,
 );
 

@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/appError.js';
-import { mayChangeTest } from '../../rules/roles.js';
+import { mayChangeTest } from '../../rules/accounts/roles.js';
 import { isLive } from '../sync/rows.js';
 import { selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';

@@ -1,6 +1,6 @@
 import { v4 as newId } from 'uuid';
 import { AppError } from '../../rules/appError.js';
-import { checkAsset, checkTest } from '../../rules/records.js';
+import { checkAsset, checkTest } from '../../rules/records/checks.js';
 
 export function engineOf({ live }) {
   if (!live.engine) {

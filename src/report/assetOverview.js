@@ -7,7 +7,7 @@ import {
 } from '../present/wording.js';
 import { codeOfAsset, ratingOf } from './batteryProduct.js';
 import { labelled } from './mail.js';
-import { technicianOf } from './maker.js';
+import { technicianOf } from './issuer.js';
 import { batteryTables } from './parts/batteryTable.js';
 import { barChart, chartSize } from './parts/charts.js';
 import { assetFacts, facts } from './parts/facts.js';
@@ -22,7 +22,7 @@ function common(tests, valueOf) {
   return values.size === 1 ? [...values][0] : null;
 }
 
-function surveyFacts({ asset, testsOfAsset, survey, maker }, context) {
+function surveyFacts({ asset, testsOfAsset, survey, issuer }, context) {
   const { t, format } = context;
   const { rows, latestTests, standing } = survey;
   const alike = common(latestTests, ratingOf);
@@ -44,7 +44,7 @@ function surveyFacts({ asset, testsOfAsset, survey, maker }, context) {
     lines: [
       {
         label: t('report:technician'),
-        text: common(latestTests, test => technicianOf(test, maker)),
+        text: common(latestTests, test => technicianOf(test, issuer)),
       },
       {
         label: t('battery:fields.testerSerial'),

@@ -11,13 +11,13 @@ import { masthead } from './parts/masthead.js';
 import { testReport } from './testReport.js';
 
 function pagesOf(subject, context) {
-  const { asset, maker, survey } = subject;
+  const { asset, issuer, survey } = subject;
   const { t, format } = context;
   const { weakest, lastTestedTime } = survey.standing;
   const title = t('report:assetTitle');
   const times = weakest ? [format.timestamp(lastTestedTime)] : [];
   const overview = [
-    masthead({ maker, title, times }, context),
+    masthead({ issuer, title, times }, context),
     ...assetOverview(subject, context),
   ];
   const tables = batteryTables(
@@ -31,7 +31,7 @@ function pagesOf(subject, context) {
   }
   // A loose page must still say whose it is, and of which asset.
   const runningHead = masthead(
-    { maker: { name: maker.name, contactLine: asset.name }, title, times },
+    { issuer: { name: issuer.name, contactLine: asset.name }, title, times },
     context,
   );
   return [
@@ -59,9 +59,9 @@ function summary({ survey, describe }, { t, format }) {
   ];
 }
 
-// Records are {asset, testsOfAsset, maker}, and the settings are as for a test's report.
+// Records are {asset, testsOfAsset, issuer}, and the settings are as for a test's report.
 export function assetReport(records, settings) {
-  const { asset, testsOfAsset, maker } = records;
+  const { asset, testsOfAsset, issuer } = records;
   const { t, format, paper } = settings;
   const context = { ...settings, sheet: sheetOf(paper) };
   const survey = surveyAsset(asset, testsOfAsset);
@@ -74,7 +74,7 @@ export function assetReport(records, settings) {
     describeTest(test, {
       t,
       format,
-      testIntervalDays: maker.testIntervalDays,
+      testIntervalDays: issuer.testIntervalDays,
       assetKind: asset.kind,
     });
   const subject = { ...records, survey, describe };
@@ -86,7 +86,7 @@ export function assetReport(records, settings) {
     name: pdfName([kind, asset.name, weakest && format.date(lastTestedTime)]),
     mail: mailOf({
       asset,
-      maker,
+      issuer,
       subject: title,
       paragraphs: summary(subject, context),
     }),

@@ -15,7 +15,7 @@ import {
 } from '../present/wording.js';
 import { codeOfBattery } from './batteryProduct.js';
 import { labelled, mailOf } from './mail.js';
-import { technicianOf } from './maker.js';
+import { technicianOf } from './issuer.js';
 import { pdfName, reportNumber } from './naming.js';
 import { sheetOf } from './paper.js';
 import { closing } from './parts/closing.js';
@@ -54,12 +54,12 @@ function batteryFacts(records, trend, { t }) {
   };
 }
 
-function testFacts({ test, maker }, { t }) {
+function testFacts({ test, issuer }, { t }) {
   return {
     heading: t('report:test'),
     lead: t('report:number', { number: reportNumber(test) }),
     lines: [
-      { label: t('report:technician'), text: technicianOf(test, maker) },
+      { label: t('report:technician'), text: technicianOf(test, issuer) },
       { label: t('battery:fields.testerSerial'), text: test.testerSerial },
     ],
   };
@@ -74,7 +74,7 @@ function sampleNotice(t) {
 }
 
 function sections(records, described, context) {
-  const { test, asset, testsOfAsset, maker } = records;
+  const { test, asset, testsOfAsset, issuer } = records;
   const { battery, starting, charging, cautions, charge } = described;
   const { t, format } = context;
   const trend = asset ? trendUpTo(test, testsOfAsset) : [test];
@@ -89,7 +89,7 @@ function sections(records, described, context) {
     systemCell(t, t('battery:chargingSystem'), charging),
   ];
   return [
-    masthead({ maker, title, times }, context),
+    masthead({ issuer, title, times }, context),
     facts(
       [
         assetFacts(t, asset),
@@ -144,16 +144,16 @@ function summary(
   ];
 }
 
-// Records are {test, asset?, testsOfAsset?, maker}.
+// Records are {test, asset?, testsOfAsset?, issuer}.
 // Settings are {t, format, paper, backdrop?}, the last being the colour behind the pages on a screen.
 export function testReport(records, settings) {
-  const { test, asset, maker } = records;
+  const { test, asset, issuer } = records;
   const { t, format, paper } = settings;
   const context = { ...settings, sheet: sheetOf(paper) };
   const described = describeTest(test, {
     t,
     format,
-    testIntervalDays: maker.testIntervalDays,
+    testIntervalDays: issuer.testIntervalDays,
     assetKind: asset?.kind,
   });
   const kind = t(isSample(test) ? 'report:sample.title' : 'report:testTitle');
@@ -177,7 +177,7 @@ export function testReport(records, settings) {
     ]),
     mail: mailOf({
       asset,
-      maker,
+      issuer,
       subject: title,
       paragraphs: summary(test, described, context),
     }),

@@ -1,5 +1,5 @@
 import { AppError } from '../../rules/appError.js';
-import { mayChangeTest } from '../../rules/roles.js';
+import { mayChangeTest } from '../../rules/accounts/roles.js';
 import { newEntry } from './outbox.js';
 import { isDeleted, KINDS, toRecord } from './rows.js';
 

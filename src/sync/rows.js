@@ -1,4 +1,4 @@
-import { ASSET_FIELDS, TEST_FIELDS } from '../../rules/records.js';
+import { ASSET_FIELDS, TEST_FIELDS } from '../../rules/records/checks.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 

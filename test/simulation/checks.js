@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mergeAdditions } from '../../rules/merge.js';
+import { mergeAdditions } from '../../rules/sync/duplicateScans.js';
 import { selectAssets } from '../../src/Store/assets.js';
 
 const isLive = record => Boolean(record) && !record.deletedAt;

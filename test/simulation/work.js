@@ -1,4 +1,4 @@
-import { mayChangeTest } from '../../rules/roles.js';
+import { mayChangeTest } from '../../rules/accounts/roles.js';
 import {
   deleteAsset,
   saveAsset,

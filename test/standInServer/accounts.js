@@ -4,8 +4,8 @@ import {
   readSignInCode,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MINUTES,
-} from '../../rules/accounts.js';
-import { accountDeletionOutcome } from '../../rules/roles.js';
+} from '../../rules/accounts/fields.js';
+import { accountDeletionOutcome } from '../../rules/accounts/roles.js';
 import { refuse, valueOf } from './refusal.js';
 import { store } from './sync.js';
 import { cancelInvitesKnownTo } from './team.js';

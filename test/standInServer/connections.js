@@ -1,4 +1,4 @@
-import { readConnectionCode } from '../../rules/joinCodes.js';
+import { readConnectionCode } from '../../rules/accounts/joinCodes.js';
 import { refuse, valueOf } from './refusal.js';
 import {
   connectionsOf,

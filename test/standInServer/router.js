@@ -1,4 +1,4 @@
-import { isAdmin } from '../../rules/roles.js';
+import { isAdmin } from '../../rules/accounts/roles.js';
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { CONNECTION_ROUTES } from './connections.js';
 import { Refusal, refuse } from './refusal.js';

@@ -1,11 +1,11 @@
-import { pullPage } from '../../rules/pull.js';
+import { pullPage } from '../../rules/sync/pull.js';
 import {
   checkPush,
   planAssets,
   planTests,
   pushRefusal,
-} from '../../rules/push.js';
-import { isInWindow, windowsOf } from '../../rules/sharing.js';
+} from '../../rules/sync/push.js';
+import { isInWindow, windowsOf } from '../../rules/sync/sharing.js';
 import { refuse } from './refusal.js';
 import {
   connectionsOf,

@@ -3,7 +3,7 @@ import {
   readContactLine,
   readOrganizationName,
   readTestInterval,
-} from '../../rules/accounts.js';
+} from '../../rules/accounts/fields.js';
 import { DAY_MS } from '../../rules/history.js';
 import {
   CONNECTION_CODE_LENGTH,
@@ -11,8 +11,8 @@ import {
   INVITE_DAYS,
   JOIN_CODE_ALPHABET,
   readInviteCode,
-} from '../../rules/joinCodes.js';
-import { isAdmin, isOnlyAdmin } from '../../rules/roles.js';
+} from '../../rules/accounts/joinCodes.js';
+import { isAdmin, isOnlyAdmin } from '../../rules/accounts/roles.js';
 import { refuse, valueOf } from './refusal.js';
 import {
   isActive,

@@ -9,8 +9,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { DEFAULT_TEST_INTERVAL_DAYS } from '../../../rules/accounts.js';
-import { ROLES } from '../../../rules/roles.js';
+import { DEFAULT_TEST_INTERVAL_DAYS } from '../../../rules/accounts/fields.js';
+import { ROLES } from '../../../rules/accounts/roles.js';
 import { users } from './accounts.js';
 import { counter, moment } from './columns.js';
 

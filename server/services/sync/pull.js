@@ -1,6 +1,6 @@
 import { and, eq, gt, gte, isNull, sql } from 'drizzle-orm';
-import { pullPage } from '../../../rules/pull.js';
-import { windowsOf } from '../../../rules/sharing.js';
+import { pullPage } from '../../../rules/sync/pull.js';
+import { windowsOf } from '../../../rules/sync/sharing.js';
 import { inTransaction } from '../../db/connect.js';
 import { tests } from '../../db/schema/records.js';
 import { signedOut } from '../../refusal.js';

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { keyOfTest } from '../../../rules/merge.js';
-import { checkPush, planAssets, planTests } from '../../../rules/push.js';
+import { keyOfTest } from '../../../rules/sync/duplicateScans.js';
+import { checkPush, planAssets, planTests } from '../../../rules/sync/push.js';
 import { asMember, takeVersions } from '../organizationLock.js';
 import { purgeTime } from './purge.js';
 import { assetRows, testRows } from './recordRows.js';

@@ -2,7 +2,7 @@ import Link2 from 'lucide-react-native/icons/link-2';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { readConnectionCode } from '../../../rules/joinCodes.js';
+import { readConnectionCode } from '../../../rules/accounts/joinCodes.js';
 import Button from '../../components/ui/Button.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';

@@ -5,7 +5,7 @@ import {
   readContactLine,
   readDisplayName,
   readOrganizationName,
-} from '../../../rules/accounts.js';
+} from '../../../rules/accounts/fields.js';
 import Button from '../../components/ui/Button.jsx';
 import Chips from '../../components/ui/Chips.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';

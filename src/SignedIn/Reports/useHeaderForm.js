@@ -5,7 +5,7 @@ import {
   readContactLine,
   readDisplayName,
   readOrganizationName,
-} from '../../../rules/accounts.js';
+} from '../../../rules/accounts/fields.js';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { useReportPaper } from '../../components/reports/useReportPaper.js';
 import { setPreference } from '../../Store/preferences.js';

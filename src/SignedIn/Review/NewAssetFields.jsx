@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ASSET_FIELDS } from '../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../rules/records/checks.js';
 import FormField from '../../components/ui/FormField.jsx';
 import KindChips from '../../components/assets/KindChips.jsx';
 import { useLook } from '../../context/LookContext.jsx';

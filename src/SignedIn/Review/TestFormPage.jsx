@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../rules/limits.js';
-import { TEST_FIELDS } from '../../../rules/records.js';
+import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';

@@ -1,4 +1,4 @@
-import { ASSET_FIELDS } from '../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../rules/records/checks.js';
 import { suggestFromVin } from '../../../rules/vinHints.js';
 import { vehicleText } from '../../present/wording.js';
 

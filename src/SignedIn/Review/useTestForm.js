@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useSelector, useStore } from 'react-redux';
 import { effectiveTime, positionOf } from '../../../rules/history.js';
-import { ASSET_FIELDS } from '../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../rules/records/checks.js';
 import { isSample } from '../../../rules/samples.js';
 import { selectAssetById, selectAssetWithVin } from '../../Store/assets.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { readTestInterval } from '../../../rules/accounts.js';
+import { readTestInterval } from '../../../rules/accounts/fields.js';
 import Button from '../../components/ui/Button.jsx';
 import Chips from '../../components/ui/Chips.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { isAdmin, isOnlyAdmin } from '../../../rules/roles.js';
+import { isAdmin, isOnlyAdmin } from '../../../rules/accounts/roles.js';
 import Dialog from '../../components/ui/Dialog.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';

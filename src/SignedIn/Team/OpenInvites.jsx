@@ -1,7 +1,7 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { spaceJoinCode } from '../../../rules/joinCodes.js';
+import { spaceJoinCode } from '../../../rules/accounts/joinCodes.js';
 import Card from '../../components/ui/Card.jsx';
 import CopyButton from '../../components/ui/CopyButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';

@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { mayChangeTest } from '../../../rules/roles.js';
+import { mayChangeTest } from '../../../rules/accounts/roles.js';
 import Button from '../../components/ui/Button.jsx';
 import Card from '../../components/ui/Card.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { remembered } from '../../../rules/remembered.js';
+import { memoizeIn } from '../../../rules/memoize.js';
 import {
   assetMatcher,
   batteryCodeMatcher,
@@ -49,7 +49,7 @@ function matchingCodes(index, query) {
 
 function assetIdMatcher(fleet, query) {
   const matches = assetMatcher(query);
-  return remembered(new Map(), id => {
+  return memoizeIn(new Map(), id => {
     const asset = assetOf(fleet, id);
     return Boolean(asset) && matches(asset);
   });

@@ -7,7 +7,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { accountDeletionOutcome } from '../../../rules/roles.js';
+import { accountDeletionOutcome } from '../../../rules/accounts/roles.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import { selectAssets } from '../../Store/assets.js';
 import {

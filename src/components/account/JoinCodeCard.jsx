@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { spaceJoinCode } from '../../../rules/joinCodes.js';
+import { spaceJoinCode } from '../../../rules/accounts/joinCodes.js';
 import { useLook } from '../../context/LookContext.jsx';
 import CopyButton from '../ui/CopyButton.jsx';
 import Gradient from '../ui/Gradient.jsx';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { isAdmin } from '../../../rules/roles.js';
+import { isAdmin } from '../../../rules/accounts/roles.js';
 import { selectMember } from '../../Store/session.js';
 
 export function useIsAdmin() {

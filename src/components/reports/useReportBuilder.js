@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { assetReport } from '../../report/assetReport.js';
-import { makerOf } from '../../report/maker.js';
+import { issuerOf } from '../../report/issuer.js';
 import { testReport } from '../../report/testReport.js';
 import { selectAssetById } from '../../Store/assets.js';
 import {
@@ -40,14 +40,14 @@ export function useReportBuilder(subject) {
   return useMemo(() => {
     const { test, asset, testsOfAsset } = records;
     const record = test ?? asset;
-    const maker = record && makerOf(record, records);
-    if (!maker) {
+    const issuer = record && issuerOf(record, records);
+    if (!issuer) {
       return null;
     }
     const build = test ? testReport : assetReport;
     return settings =>
       build(
-        { test, asset, testsOfAsset, maker },
+        { test, asset, testsOfAsset, issuer },
         { t, format, paper, ...settings },
       );
   }, [records, t, format, paper]);

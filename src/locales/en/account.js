@@ -1,4 +1,4 @@
-import { MAX_TEST_INTERVAL_DAYS } from '../../../rules/accounts.js';
+import { MAX_TEST_INTERVAL_DAYS } from '../../../rules/accounts/fields.js';
 import { LIMITS } from '../../../rules/limits.js';
 
 export default {

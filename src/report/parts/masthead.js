@@ -12,11 +12,11 @@ export const MASTHEAD_STYLES = css`
     border-bottom: 3px solid ${colors.brand};
     color: ${colors.slate};
   }
-  .maker {
+  .issuer {
     flex: 1;
     min-width: 0;
   }
-  .maker-name {
+  .issuer-name {
     color: ${colors.ink};
     font-weight: 700;
   }
@@ -31,14 +31,14 @@ export const MASTHEAD_STYLES = css`
   }
 `;
 
-export function masthead({ maker, title, times }, { sheet }) {
+export function masthead({ issuer, title, times }, { sheet }) {
   const width = sheet.textWidth - TITLE_WIDTH;
   return html`<header>
-    <div class="maker">
-      <div class="maker-name">
-        ${userText(maker.name, { width, height: 37, size: 24 })}
+    <div class="issuer">
+      <div class="issuer-name">
+        ${userText(issuer.name, { width, height: 37, size: 24 })}
       </div>
-      ${maker.contactLine && userText(maker.contactLine, { width, height: 36, size: 12 })}
+      ${issuer.contactLine && userText(issuer.contactLine, { width, height: 36, size: 12 })}
     </div>
     <div class="title">
       <h1>${title}</h1>

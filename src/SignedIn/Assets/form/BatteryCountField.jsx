@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '../../../../rules/limits.js';
-import { ASSET_FIELDS } from '../../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
 import FormField from '../../../components/ui/FormField.jsx';
 import IconButton from '../../../components/ui/IconButton.jsx';
 import { useLook } from '../../../context/LookContext.jsx';

@@ -1,5 +1,5 @@
 import { useForm, useWatch } from 'react-hook-form';
-import { ASSET_FIELDS } from '../../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
 import { readVin } from '../../../../rules/vin.js';
 import { suggestFromVin } from '../../../../rules/vinHints.js';
 

@@ -14,8 +14,8 @@ export default function HealthOverview({ asset, tests, standing }) {
   const [tapped, setTapped] = useState({});
   const position = tapped.position ?? positionOf(standing.weakest);
   const latest = standing.latest[position - 1];
-  const isString = asset.batteryCount > MOST_LINES;
-  const onlyDrawn = isString && position;
+  const isLongString = asset.batteryCount > MOST_LINES;
+  const onlyDrawn = isLongString && position;
 
   const lives = useMemo(() => {
     const isDrawn = test =>
@@ -31,16 +31,17 @@ export default function HealthOverview({ asset, tests, standing }) {
 
   return (
     <>
-      {isString && (
+      {isLongString && (
         <BarsCard
           standing={standing}
           chosen={position}
           onChoose={chosen => setTapped({ position: chosen })}
         />
       )}
-      {!isString || (latest && lives.flatMap(life => life.tests).length > 1) ? (
+      {!isLongString ||
+      (latest && lives.flatMap(life => life.tests).length > 1) ? (
         <TrendCard
-          title={t(isString ? 'chart.trendOf' : 'battery:stateOfHealth', {
+          title={t(isLongString ? 'chart.trendOf' : 'battery:stateOfHealth', {
             position,
           })}
           asset={asset}

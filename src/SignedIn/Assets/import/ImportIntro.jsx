@@ -1,14 +1,14 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ASSET_FIELDS } from '../../../../rules/records.js';
+import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
 import Card from '../../../components/ui/Card.jsx';
 import EmptyState from '../../../components/ui/EmptyState.jsx';
 import Pill from '../../../components/ui/Pill.jsx';
 import SectionTitle from '../../../components/ui/SectionTitle.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { MOST_ROWS } from '../../../csv/limits.js';
+import { MOST_ROWS } from '../../../spreadsheet/limits.js';
 
 export default function ImportIntro() {
   const { t } = useTranslation('csv');

@@ -1,5 +1,5 @@
-import { positionOf } from './history.js';
-import { readTesterCode } from './testerCode.js';
+import { positionOf } from '../history.js';
+import { readTesterCode } from '../testerCode.js';
 
 const FILLED_FIELDS = ['assetId', 'position', 'batteryCode', 'notes'];
 

@@ -1,6 +1,6 @@
-import { accepted, refused } from './checkResult.js';
-import { LIMITS } from './limits.js';
-import { cleanLine, isLongerThan } from './text.js';
+import { accepted, refused } from '../checkResult.js';
+import { LIMITS } from '../limits.js';
+import { cleanLine, isLongerThan } from '../text.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;

@@ -1,5 +1,5 @@
 // Keeps each answer in the given Map or WeakMap.
-export const remembered = (answers, work) => key => {
+export const memoizeIn = (answers, work) => key => {
   let answer = answers.get(key);
   if (answer === undefined) {
     answer = work(key);

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits.js';
+import { LIMITS } from '../limits.js';
 import { isInWindow, ownAsset, ownTest, sharedView } from './sharing.js';
 
 const OWN = 'own';

@@ -1,4 +1,4 @@
-import { withoutSeparators } from './barcodeText.js';
+import { withoutSeparators } from '../barcodeText.js';
 
 // No 0, O, 1, I or L: people read these codes aloud and copy them by hand.
 export const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

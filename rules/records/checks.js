@@ -1,12 +1,12 @@
-import { readEmail } from './accounts.js';
-import { ASSET_KINDS } from './assetKinds.js';
-import { readBatteryCode } from './batteryCode.js';
-import { startsWithRealDate } from './dates.js';
-import { accepted, refused } from './checkResult.js';
-import { LIMITS } from './limits.js';
-import { readTesterCode } from './testerCode.js';
-import { cleanLine, cleanParagraphs, isLongerThan } from './text.js';
-import { readVin } from './vin.js';
+import { readEmail } from '../accounts/fields.js';
+import { ASSET_KINDS } from '../assetKinds.js';
+import { readBatteryCode } from '../batteryCode.js';
+import { startsWithRealDate } from '../dates.js';
+import { accepted, refused } from '../checkResult.js';
+import { LIMITS } from '../limits.js';
+import { readTesterCode } from '../testerCode.js';
+import { cleanLine, cleanParagraphs, isLongerThan } from '../text.js';
+import { readVin } from '../vin.js';
 
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const ISO_TIME =

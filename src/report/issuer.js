@@ -1,6 +1,6 @@
 // Whose report it is. Of a connected organization we know only the name, and lend it nothing of ours.
-// A revoked connection's records have no maker, while they wait for the next sync to drop them.
-export function makerOf({ sharedBy }, { organization, members, connections }) {
+// A revoked connection's records have no issuer, while they wait for the next sync to drop them.
+export function issuerOf({ sharedBy }, { organization, members, connections }) {
   if (sharedBy) {
     const connection = connections.find(({ id }) => id === sharedBy);
     return connection && { name: connection.organizationName, members: [] };

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { ASSET_KINDS } from '../../rules/assetKinds.js';
 import { assetStanding } from '../../rules/history.js';
-import { ASSET_FIELDS, checkAsset } from '../../rules/records.js';
+import { ASSET_FIELDS, checkAsset } from '../../rules/records/checks.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
-import { readAssetsCsv } from '../../src/csv/readAssetsCsv.js';
-import { writeAssetsCsv } from '../../src/csv/writeAssetsCsv.js';
-import { writeTestsCsv } from '../../src/csv/writeTestsCsv.js';
+import { readAssetsCsv } from '../../src/spreadsheet/readAssetsCsv.js';
+import { writeAssetsCsv } from '../../src/spreadsheet/writeAssetsCsv.js';
+import { writeTestsCsv } from '../../src/spreadsheet/writeTestsCsv.js';
 import { createTranslator } from '../../src/locales/index.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 

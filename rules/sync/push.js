@@ -1,8 +1,8 @@
-import { DAY_MS } from './history.js';
-import { LIMITS } from './limits.js';
-import { keyOfTest, mergeAdditions, readingKey } from './merge.js';
-import { checkAsset, checkDelete, checkTest } from './records.js';
-import { mayChangeTest } from './roles.js';
+import { DAY_MS } from '../history.js';
+import { LIMITS } from '../limits.js';
+import { keyOfTest, mergeAdditions, readingKey } from './duplicateScans.js';
+import { checkAsset, checkDelete, checkTest } from '../records/checks.js';
+import { mayChangeTest } from '../accounts/roles.js';
 
 const APPLIED = { status: 'applied' };
 const SUPERSEDED = { status: 'superseded' };

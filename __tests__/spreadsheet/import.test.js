@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { AppError } from '../../rules/appError.js';
-import { MOST_ROWS } from '../../src/csv/limits.js';
-import { readAssetsCsv } from '../../src/csv/readAssetsCsv.js';
+import { MOST_ROWS } from '../../src/spreadsheet/limits.js';
+import { readAssetsCsv } from '../../src/spreadsheet/readAssetsCsv.js';
 import { createTranslator, errorText } from '../../src/locales/index.js';
 import { buildAsset } from '../../test/records.js';
 
