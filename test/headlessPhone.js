@@ -3,11 +3,8 @@ import { AppError } from '../rules/appError.js';
 import { beginSession, startApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { selectSyncStatus, syncNow } from '../src/Store/syncStatus.js';
-import {
-  saveTest,
-  selectRecentTests,
-  selectTestById,
-} from '../src/Store/tests.js';
+import { saveTest } from '../src/Store/testEdits.js';
+import { selectRecentTests, selectTestById } from '../src/Store/tests.js';
 import { buildCode } from './records.js';
 import { settle } from './virtualTime.js';
 

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppError } from '../../rules/appError.js';
-import { deleteAsset } from '../../src/Store/assets.js';
-import { deleteTest, selectOwnTests } from '../../src/Store/tests.js';
+import { deleteAsset } from '../../src/Store/assetEdits.js';
+import { deleteTest } from '../../src/Store/testEdits.js';
+import { selectOwnTests } from '../../src/Store/tests.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AppError } from '../../rules/appError.js';
 import { COLORS } from '../../src/look/tokens.js';
-import { saveTest } from '../../src/Store/tests.js';
+import { saveTest } from '../../src/Store/testEdits.js';
 import { buildCode } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';

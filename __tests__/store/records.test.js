@@ -4,9 +4,8 @@ import {
   deleteAsset,
   saveAsset,
   saveAssets,
-  selectAssetById,
-  selectAssets,
-} from '../../src/Store/assets.js';
+} from '../../src/Store/assetEdits.js';
+import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import {
   selectAssetCount,
   selectAssetStandings,
@@ -14,9 +13,8 @@ import {
 } from '../../src/Store/fleet.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
 import { updateOrganization } from '../../src/Store/session.js';
+import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import {
-  deleteTest,
-  editTest,
   selectTestsOfAsset,
   selectTestsWithSameStamp,
 } from '../../src/Store/tests.js';

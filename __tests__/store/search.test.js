@@ -1,5 +1,5 @@
 import { assetMatcher } from '../../rules/search.js';
-import { deleteAsset, saveAsset } from '../../src/Store/assets.js';
+import { deleteAsset, saveAsset } from '../../src/Store/assetEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

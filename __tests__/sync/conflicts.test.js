@@ -1,14 +1,10 @@
 import { DAY_MS } from '../../rules/history.js';
-import {
-  saveAsset,
-  selectAssetById,
-  selectAssets,
-} from '../../src/Store/assets.js';
+import { saveAsset } from '../../src/Store/assetEdits.js';
+import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import { selectAssetStandings } from '../../src/Store/fleet.js';
 import { applyConnection, selectConnections } from '../../src/Store/session.js';
+import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import {
-  deleteTest,
-  editTest,
   selectOwnTests,
   selectTestsWithSameStamp,
 } from '../../src/Store/tests.js';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../rules/history.js';
-import { saveAsset } from '../../src/Store/assets.js';
+import { saveAsset } from '../../src/Store/assetEdits.js';
 import { selectAssetStandings } from '../../src/Store/fleet.js';
-import { editTest } from '../../src/Store/tests.js';
+import { editTest } from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildCode } from '../../test/records.js';
 

@@ -1,10 +1,11 @@
-import { saveAssets, selectAssets } from '../../src/Store/assets.js';
+import { saveAssets } from '../../src/Store/assetEdits.js';
+import { selectAssets } from '../../src/Store/assets.js';
 import {
   deleteTest,
   editTest,
   UNDO_MS,
   undoDelete,
-} from '../../src/Store/tests.js';
+} from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { settle } from '../../test/virtualTime.js';
 

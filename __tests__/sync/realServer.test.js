@@ -1,7 +1,7 @@
 import axios from 'axios';
 import { selectAssetById } from '../../src/Store/assets.js';
 import { selectSignOutReason, stopApp } from '../../src/Store/session.js';
-import { editTest } from '../../src/Store/tests.js';
+import { editTest } from '../../src/Store/testEdits.js';
 import { systemClock } from '../../src/sync/clock.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { startRealServer } from '../../test/realServer.js';

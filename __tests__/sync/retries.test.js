@@ -1,7 +1,7 @@
-import { saveAssets } from '../../src/Store/assets.js';
+import { saveAssets } from '../../src/Store/assetEdits.js';
 import { requestCode, stopApp } from '../../src/Store/session.js';
 import { discardRefused, retryFailed } from '../../src/Store/syncStatus.js';
-import { deleteTest, editTest } from '../../src/Store/tests.js';
+import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildTest } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

@@ -1,11 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { AppError } from '../../rules/appError.js';
 import { positionOf } from '../../rules/history.js';
 import { foldText } from '../../rules/search.js';
 import { assetOf, testsOf } from './records/fleetIndex.js';
 import { createSortedView } from './records/sortedView.js';
 import { isOurs } from './records/workTally.js';
-import { checkedAsset, engineOf } from './writing.js';
 
 const ownByName = createSortedView({
   pick: ({ asset }) => isOurs(asset) && asset,
@@ -38,31 +36,3 @@ export function selectAssetById({ records }, id) {
     ? withBatteryCount(asset, testsOf(records.fleet, asset))
     : asset;
 }
-
-function ownAsset(state, id) {
-  const asset = selectAssetById(state, id);
-  if (asset?.sharedBy) {
-    throw new AppError('record_of_another_organization');
-  }
-  return asset;
-}
-
-// Fields that are left out keep their values. Nothing is saved unless every asset is valid.
-export const saveAssets = list => async (dispatch, getState, services) => {
-  const { assets } = await engineOf(services).save(now => ({
-    assets: list.map(fields =>
-      checkedAsset({ ...ownAsset(getState(), fields.id), ...fields }, now),
-    ),
-  }));
-  return assets.map(({ id }) => selectAssetById(getState(), id));
-};
-
-export const saveAsset = fields => async dispatch =>
-  (await dispatch(saveAssets([fields])))[0];
-
-// Its tests keep the id, which now finds no asset.
-export const deleteAsset = id => async (dispatch, getState, services) => {
-  await engineOf(services).save(now => ({
-    assets: ownAsset(getState(), id) ? [{ id, deletedAt: now }] : [],
-  }));
-};

@@ -4,7 +4,8 @@ import { sameReading } from '../../rules/testerCode.js';
 import { selectAssetById } from './assets.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
 import { roundProgress } from './roundProgress.js';
-import { saveTest, selectTestById, selectTestsWithSameStamp } from './tests.js';
+import { saveTest } from './testEdits.js';
+import { selectTestById, selectTestsWithSameStamp } from './tests.js';
 
 // Stored for each member: [{assetId, steps}], the round last worked on first.
 const ROUNDS_KEY = 'rounds';

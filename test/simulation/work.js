@@ -1,12 +1,9 @@
 import { mayChangeTest } from '../../rules/accounts/roles.js';
-import {
-  deleteAsset,
-  saveAsset,
-  selectAssets,
-} from '../../src/Store/assets.js';
+import { deleteAsset, saveAsset } from '../../src/Store/assetEdits.js';
+import { selectAssets } from '../../src/Store/assets.js';
 import { selectMember } from '../../src/Store/session.js';
 import { retryFailed } from '../../src/Store/syncStatus.js';
-import { deleteTest, editTest, undoDelete } from '../../src/Store/tests.js';
+import { deleteTest, editTest, undoDelete } from '../../src/Store/testEdits.js';
 
 // What users did and were told, against which the outcome is checked.
 export const createLedger = () => ({

@@ -6,7 +6,7 @@ import { judge } from '../../../rules/verdicts.js';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { saveTest } from '../../Store/tests.js';
+import { saveTest } from '../../Store/testEdits.js';
 import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
 import { useKeepInView } from './useKeepInView.js';

@@ -20,12 +20,8 @@ import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectMember } from '../../Store/session.js';
-import {
-  deleteTest,
-  selectTestById,
-  UNDO_MS,
-  undoDelete,
-} from '../../Store/tests.js';
+import { deleteTest, UNDO_MS, undoDelete } from '../../Store/testEdits.js';
+import { selectTestById } from '../../Store/tests.js';
 import TestFacts from './TestFacts.jsx';
 import TestNotices from './TestNotices.jsx';
 
