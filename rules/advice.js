@@ -2,14 +2,11 @@ import { isStandby } from './assetKinds.js';
 import { clockInDoubt } from './history.js';
 import { isSample } from './samples.js';
 import { hasSurfaceCharge, stateOfCharge } from './stateOfCharge.js';
-import { scaleVolts } from './verdicts.js';
+import { scaleVolts, settingInDoubt } from './verdicts.js';
 
 const AGEING_BELOW_PCT = 80;
 const AGM_TOP_UP_BELOW = 12.6;
 const SHORTED_CELL_UP_TO = 10.8;
-// These two describe the other kind of battery, so they are not halved.
-const TOO_HIGH_FOR_6_V = 8;
-const TYPICAL_OF_6_V = { from: 5.5, to: 7 };
 
 function batteryAdvice({ batteryVerdict, batteryType, sohPct, ocv, nominalV }) {
   if (batteryVerdict === 'good') {
@@ -43,15 +40,9 @@ function chargingAdvice({ chargingVerdict }) {
   return outOfRange ? 'outOfRange' : chargingVerdict;
 }
 
-function voltageSettingInDoubt({ nominalV, ocv }) {
-  return nominalV === 6
-    ? ocv > TOO_HIGH_FOR_6_V
-    : ocv >= TYPICAL_OF_6_V.from && ocv <= TYPICAL_OF_6_V.to;
-}
-
 // A wrong 6/12 V setting explains a high voltage by itself, so it hides the surface-charge caution.
 function voltageCaution(test, assetKind) {
-  if (voltageSettingInDoubt(test)) {
+  if (settingInDoubt(test)) {
     return 'voltageSetting';
   }
   if (hasSurfaceCharge(test)) {
@@ -70,6 +61,6 @@ export function advise(test, assetKind) {
       voltageCaution(test, assetKind),
       !isSample(test) && clockInDoubt(test) && 'testerClock',
     ].filter(Boolean),
-    chargePct: voltageSettingInDoubt(test) ? null : stateOfCharge(test),
+    chargePct: settingInDoubt(test) ? null : stateOfCharge(test),
   };
 }

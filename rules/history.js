@@ -1,30 +1,28 @@
 import { isSample } from './samples.js';
+import { settingInDoubt } from './verdicts.js';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-const CLOCK_AHEAD_MS = DAY_MS;
+const HOUR_MS = 60 * 60 * 1000;
+export const DAY_MS = 24 * HOUR_MS;
+export const VISIT_GAP_MS = 18 * HOUR_MS;
 const CLOCK_BEHIND_MS = 30 * DAY_MS;
 
-const SEVERITY = { good: 0, charge_retest: 1, replace: 2, bad_cell: 3 };
-
-function inDoubt(testedMs, savedMs) {
-  return (
-    testedMs - savedMs > CLOCK_AHEAD_MS || savedMs - testedMs > CLOCK_BEHIND_MS
-  );
-}
-
 export function clockInDoubt({ testedAt, createdAt }) {
-  return inDoubt(Date.parse(testedAt), Date.parse(createdAt));
+  const behindMs = Date.parse(createdAt) - Date.parse(testedAt);
+  return behindMs < -DAY_MS || behindMs > CLOCK_BEHIND_MS;
 }
 
-// When a test happened, in milliseconds: the tester's time, unless its clock is in doubt.
-export function effectiveTime({ testedAt, createdAt }) {
-  const testedMs = Date.parse(testedAt);
-  // Most tests are saved on the day, and parsing is slow.
-  if (createdAt.startsWith(testedAt.slice(0, 10))) {
-    return testedMs;
-  }
+// When a test happened, in milliseconds. Testers' clocks are often wrong, so theirs is the exception.
+export function effectiveTime({ datedBy, testedAt, createdAt }) {
   const savedMs = Date.parse(createdAt);
-  return inDoubt(testedMs, savedMs) ? savedMs : testedMs;
+  if (datedBy === 'phone') {
+    return savedMs;
+  }
+  const testedMs = Date.parse(testedAt);
+  if (datedBy === 'tester') {
+    return Math.min(testedMs, savedMs);
+  }
+  const behindMs = savedMs - testedMs;
+  return behindMs >= DAY_MS && behindMs <= CLOCK_BEHIND_MS ? testedMs : savedMs;
 }
 
 // A test with no position is of the first battery, so history holds when an asset gains batteries.
@@ -32,26 +30,45 @@ export function positionOf(test) {
   return test.position ?? 1;
 }
 
-// A flat or shorted battery's health figure is provisional.
-export function wasCharged({ batteryVerdict }) {
-  return batteryVerdict === 'good' || batteryVerdict === 'replace';
+// The health figure of any other test is provisional: flat, shorted, or read on the wrong setting.
+export function wasCharged(test) {
+  const { batteryVerdict } = test;
+  return (
+    (batteryVerdict === 'good' || batteryVerdict === 'replace') &&
+    !settingInDoubt(test)
+  );
 }
 
-// The tester's times have no seconds, so the time saved breaks a tie.
+// The id breaks a last tie, so that every phone finds the same order.
 function compareTimed(first, second) {
   return (
     first.time - second.time ||
-    Date.parse(first.test.createdAt) - Date.parse(second.test.createdAt)
+    Date.parse(first.test.createdAt) - Date.parse(second.test.createdAt) ||
+    (first.test.id > second.test.id) - (first.test.id < second.test.id)
   );
 }
 
 const timed = test => ({ test, time: effectiveTime(test) });
+const timeline = tests => tests.map(timed).sort(compareTimed);
 
-export function oldestFirst(tests) {
-  return tests
-    .map(timed)
-    .sort(compareTimed)
-    .map(({ test }) => test);
+export const inTimeOrder = (first, second) =>
+  compareTimed(timed(first), timed(second));
+
+export const oldestFirst = tests => timeline(tests).map(({ test }) => test);
+
+// One asset's tests in runs with no long gap: [{tests, startTime, endTime}], all oldest first.
+export function visitsOf(tests) {
+  const visits = [];
+  let visit = null;
+  for (const { test, time } of timeline(tests)) {
+    if (!visit || time - visit.endTime > VISIT_GAP_MS) {
+      visit = { tests: [], startTime: time, endTime: time };
+      visits.push(visit);
+    }
+    visit.tests.push(test);
+    visit.endTime = time;
+  }
+  return visits;
 }
 
 // One entry for each battery that a position has held, by position and then age: [{position, tests}].
@@ -80,21 +97,33 @@ export function trendUpTo(test, testsOfAsset) {
     : [test];
 }
 
+// What a change in health is measured from: the same battery's last charged test of an earlier visit.
+// `life` is that battery's tests, oldest first.
+export const chargedBefore = (visit, life) =>
+  life.findLast(
+    test => wasCharged(test) && effectiveTime(test) < visit.startTime,
+  ) ?? null;
+
+export const visitWith = (testId, visits) =>
+  visits.findLast(({ tests }) => tests.some(({ id }) => id === testId));
+
+export function previousTest(test, testsOfAsset) {
+  const visit = visitWith(
+    test.id,
+    visitsOf(testsOfAsset.filter(each => !isSample(each))),
+  );
+  return visit ? chargedBefore(visit, trendUpTo(test, testsOfAsset)) : null;
+}
+
+const SEVERITY = { good: 0, charge_retest: 1, replace: 2, bad_cell: 3 };
+
 function isWeaker(test, other) {
   const worseBy =
     SEVERITY[test.batteryVerdict] - SEVERITY[other.batteryVerdict];
   return worseBy > 0 || (worseBy === 0 && test.sohPct < other.sohPct);
 }
 
-// Comparing the times as text settles most of a long history without parsing any.
-function isAfter(test, other) {
-  const floor =
-    other.testedAt < other.createdAt ? other.testedAt : other.createdAt;
-  return (
-    (test.testedAt >= floor || test.createdAt >= floor) &&
-    compareTimed(timed(test), timed(other)) > 0
-  );
-}
+const isAfter = (test, other) => inTimeOrder(test, other) > 0;
 
 // Each position's latest test, or null.
 export function latestTests(asset, tests) {

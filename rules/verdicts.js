@@ -67,3 +67,14 @@ export function judge(reading) {
     chargingVerdict: judgeCharging(reading.chargeV ?? null, limits),
   };
 }
+
+// These two describe the other kind of battery, so they are not halved.
+const TOO_HIGH_FOR_6_V = 8;
+const TYPICAL_OF_6_V = { from: 5.5, to: 7 };
+
+// True when the voltage suggests that the tester's 6/12 V switch was set wrongly.
+export function settingInDoubt({ nominalV, ocv }) {
+  return nominalV === 6
+    ? ocv > TOO_HIGH_FOR_6_V
+    : ocv >= TYPICAL_OF_6_V.from && ocv <= TYPICAL_OF_6_V.to;
+}

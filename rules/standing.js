@@ -1,0 +1,267 @@
+import { DEFAULT_TEST_INTERVAL_DAYS } from './accounts/fields.js';
+import {
+  batteryStatusOf,
+  faultsOf,
+  LIST_OF_FINDING,
+  measured,
+  systemFaultOf,
+  SYSTEMS,
+  WORK_LISTS,
+  worstFirst,
+} from './findings.js';
+import {
+  chargedBefore,
+  DAY_MS,
+  effectiveTime,
+  inTimeOrder,
+  positionOf,
+  visitsOf,
+  visitWith,
+  wasCharged,
+} from './history.js';
+import { isSample } from './samples.js';
+import { comparePeers, reasonsToWatch } from './watch.js';
+
+const SHORTEST_STRING = 8;
+
+// 0 means never.
+export const intervalDaysOf = (asset, group, organization) =>
+  asset?.testIntervalDays ??
+  group?.testIntervalDays ??
+  organization?.testIntervalDays ??
+  DEFAULT_TEST_INTERVAL_DAYS;
+
+// `addsOnly` marks the test of a connection that counts this asset's batteries differently.
+// Its position may not be ours, so it can add a finding but never clear one.
+const isOfBatteryIn = asset => test =>
+  test.addsOnly || positionOf(test) <= (asset.batteryCount ?? 1);
+
+export const countingTests = (asset, tests) =>
+  tests.filter(isOfBatteryIn(asset)).filter(test => !isSample(test));
+
+// An archived asset comes back when it is tested.
+export const isArchived = (asset, tests) =>
+  Boolean(asset.archivedAt) &&
+  countingTests(asset, tests).every(
+    test => Date.parse(test.createdAt) <= Date.parse(asset.archivedAt),
+  );
+
+function batteriesOf(asset, visits) {
+  const slots = Array.from({ length: asset.batteryCount ?? 1 }, () => ({
+    life: [],
+    visit: null,
+  }));
+  for (const visit of visits) {
+    for (const test of visit.tests.filter(each => !each.addsOnly)) {
+      const slot = slots[positionOf(test) - 1];
+      slot.life = test.newBattery ? [] : slot.life;
+      slot.life.push(test);
+      slot.visit = visit;
+    }
+  }
+  const batteries = slots.map(({ life, visit }, index) => {
+    const test = life.at(-1) ?? null;
+    const previous = test && chargedBefore(visit, life);
+    return {
+      position: index + 1,
+      test,
+      time: test && effectiveTime(test),
+      life,
+      previous,
+      change:
+        previous && wasCharged(test) ? test.sohPct - previous.sohPct : null,
+      inLastVisit: visit === visits.at(-1),
+      peers: null,
+      status: 'good',
+    };
+  });
+  const peersOf = comparePeers(batteries, asset.kind);
+  batteries.forEach(battery => (battery.peers = peersOf(battery)));
+  return batteries;
+}
+
+function batteryFindings(battery, overdueBefore) {
+  const { position, test, time } = battery;
+  if (!test) {
+    return [{ type: 'untested', position }];
+  }
+  const type = batteryStatusOf(test);
+  const reasons = type === 'good' ? reasonsToWatch(battery) : [];
+  return [
+    type !== 'good' && { type, position, test },
+    reasons.length > 0 && { type: 'watch', position, test, reasons },
+    time < overdueBefore && { type: 'overdue', position, test },
+  ].filter(Boolean);
+}
+
+// Each position's last measurement in the latest visit that measured the system, oldest first.
+function lastMeasurements(system, visits) {
+  const counts = test => !test.addsOnly && measured(system, test);
+  const visit = visits.findLast(({ tests }) => tests.some(counts));
+  const tests = visit?.tests.filter(counts) ?? [];
+  const last = new Map(tests.map(test => [positionOf(test), test]));
+  return tests.filter(test => last.get(positionOf(test)) === test);
+}
+
+const systemFindings = (system, tests) =>
+  tests
+    .map(test => ({ type: systemFaultOf(system, test), test }))
+    .filter(({ type }) => type);
+
+// What an `addsOnly` test found, less what a test of ours has looked at since.
+function addedFindings(test, batteries, measurements) {
+  const isNews = ours => !ours || inTimeOrder(test, ours) > 0;
+  const position = positionOf(test);
+  const type = batteryStatusOf(test);
+  // A battery that we don't count could be any of ours.
+  const candidates = batteries[position - 1]
+    ? [batteries[position - 1]]
+    : batteries;
+  return [
+    ...(type !== 'good' && candidates.some(battery => isNews(battery.test))
+      ? [{ type, position, test }]
+      : []),
+    ...SYSTEMS.filter(system => isNews(measurements[system].at(-1))).flatMap(
+      system => systemFindings(system, [test]),
+    ),
+  ];
+}
+
+// Of two findings of one type and position, the one listed later stays.
+const eachOnce = findings => [
+  ...new Map(
+    findings.map(finding => [`${finding.type} ${finding.position}`, finding]),
+  ).values(),
+];
+
+function listed(finding, { asset, archived, intervalDays }) {
+  const list = LIST_OF_FINDING[finding.type];
+  const declined =
+    list !== 'due' && Boolean(asset.declinedTestIds?.includes(finding.test.id));
+  const isOff = archived || declined || (list === 'due' && !intervalDays);
+  return { ...finding, declined, list: isOff ? null : list };
+}
+
+// The last visit's batteries by result. One that it left out is `untested`, whatever it read before.
+function countLastVisit(batteries) {
+  const counts = { good: 0, watch: 0, retest: 0, replace: 0, untested: 0 };
+  for (const { status, inLastVisit } of batteries) {
+    const list = LIST_OF_FINDING[status];
+    const result = { replace: list, retest: list, check: 'watch' }[list];
+    counts[inLastVisit ? (result ?? 'good') : 'untested'] += 1;
+  }
+  return counts;
+}
+
+const leastOf = values => (values.length > 0 ? Math.min(...values) : null);
+
+function figuresOf(batteries, intervalDays) {
+  const tested = batteries.filter(({ test }) => test);
+  const stalestTime = leastOf(tested.map(({ time }) => time));
+  const failed = batteries.filter(
+    ({ status }) => LIST_OF_FINDING[status] === 'replace',
+  );
+  return {
+    counts: countLastVisit(batteries),
+    lowestPct: leastOf(
+      tested.flatMap(({ test }) => (wasCharged(test) ? test.sohPct : [])),
+    ),
+    stalestTime,
+    dueTime:
+      intervalDays && stalestTime !== null
+        ? stalestTime + intervalDays * DAY_MS
+        : null,
+    stringHasFailed:
+      batteries.length >= SHORTEST_STRING &&
+      4 * failed.length >= batteries.length,
+  };
+}
+
+function standingAfter(visits, { asset, archived, intervalDays, now }) {
+  const batteries = batteriesOf(asset, visits);
+  const measurements = {
+    charging: lastMeasurements('charging', visits),
+    starting: lastMeasurements('starting', visits),
+  };
+  const overdueBefore = intervalDays ? now - intervalDays * DAY_MS : -Infinity;
+  const findings = eachOnce([
+    ...batteries.flatMap(battery => batteryFindings(battery, overdueBefore)),
+    ...SYSTEMS.flatMap(system => systemFindings(system, measurements[system])),
+    ...visits
+      .flatMap(({ tests }) => tests.filter(test => test.addsOnly))
+      .flatMap(test => addedFindings(test, batteries, measurements)),
+  ])
+    .sort(worstFirst)
+    .map(finding => listed(finding, { asset, archived, intervalDays }));
+  for (const { type, position } of findings) {
+    if (batteries[position - 1]?.status === 'good') {
+      batteries[position - 1].status = type;
+    }
+  }
+  const resultOf = system =>
+    findings.find(({ type }) => type.startsWith(system))?.test ??
+    measurements[system].at(-1) ??
+    null;
+  return {
+    status: findings[0]?.type ?? 'good',
+    findings,
+    lists: WORK_LISTS.filter(name =>
+      findings.some(({ list }) => list === name),
+    ),
+    batteries,
+    systems: { charging: resultOf('charging'), starting: resultOf('starting') },
+    visits,
+    archived,
+    intervalDays,
+    ...figuresOf(batteries, intervalDays),
+  };
+}
+
+// What all of an asset's tests say now. docs/standing.md describes the result.
+export const standingOf = ({ asset, tests, intervalDays, now }) =>
+  standingAfter(visitsOf(countingTests(asset, tests)), {
+    asset,
+    archived: isArchived(asset, tests),
+    intervalDays,
+    now,
+  });
+
+// The standing as the visit with this test ended, or null if the test is of no battery of the asset.
+// A visit of samples stands alone, so that trying a round shows something and changes nothing.
+export function standingAtVisit({ asset, tests, intervalDays }, testId) {
+  const ofSamples = tests.some(test => test.id === testId && isSample(test));
+  const visits = visitsOf(
+    tests
+      .filter(isOfBatteryIn(asset))
+      .filter(test => isSample(test) === ofSamples),
+  );
+  const visit = visitWith(testId, visits);
+  if (!visit) {
+    return null;
+  }
+  const upTo = ofSamples ? [visit] : visits.slice(0, visits.indexOf(visit) + 1);
+  const then = { asset, archived: false, intervalDays, now: visit.endTime };
+  return { ...standingAfter(upTo, then), visit, ofSamples };
+}
+
+// The findings of one test as they stood at its visit, worst first. It needs no asset.
+export function findingsOfTest(test, { asset, tests = [] } = {}) {
+  const position = positionOf(test);
+  const own = faultsOf(test).map(type =>
+    type === batteryStatusOf(test) ? { type, position, test } : { type, test },
+  );
+  const standing = asset && standingAtVisit({ asset, tests }, test.id);
+  const watch = standing?.findings.filter(
+    finding => finding.type === 'watch' && finding.test.id === test.id,
+  );
+  return [...own, ...(watch ?? [])];
+}
+
+// What Declined stores in `declinedTestIds`: the tests behind the findings in view.
+export const declinableTestIds = ({ findings }) => [
+  ...new Set(
+    findings
+      .filter(({ type }) => LIST_OF_FINDING[type] !== 'due')
+      .map(({ test }) => test.id),
+  ),
+];
