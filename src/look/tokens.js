@@ -115,6 +115,28 @@ export const VERDICT_TONES = {
   not_tested: 'neutral',
 };
 
+// For a finding's type, or 'good'.
+export const STATUS_TONES = {
+  good: 'good',
+  bad_cell: 'bad',
+  replace: 'bad',
+  check_setting: 'warn',
+  charge_retest: 'warn',
+  charging_high: 'warn',
+  charging_low: 'warn',
+  starting_low: 'warn',
+  watch: 'warn',
+  untested: 'neutral',
+  overdue: 'info',
+};
+
+export const LIST_TONES = {
+  replace: 'bad',
+  retest: 'warn',
+  check: 'warn',
+  due: 'info',
+};
+
 export const GUTTER = 16;
 
 // A field's own border shows focus, so its text needs no outline.

@@ -31,12 +31,15 @@ export function vehicleText({ year, make, model }) {
   return [year, make, model].filter(Boolean).join(' ');
 }
 
-// "Battery 2", or null where the asset has only one.
+// "Battery 2" or "Battery 2 (Starter)", or null where the asset has only one.
 export function positionText(t, test, asset) {
   const position = positionOf(test);
-  return asset && (asset.batteryCount > 1 || position > 1)
-    ? t('battery:position', { position })
-    : null;
+  if (!asset || !(asset.batteryCount > 1 || position > 1)) {
+    return null;
+  }
+  const numbered = t('battery:position', { position });
+  const label = asset.batteryLabels?.[position - 1];
+  return label ? `${numbered} (${label})` : numbered;
 }
 
 // "Batteries 3, 7", or null where there are too many to name.

@@ -15,6 +15,7 @@ export default function SampleCodesScreen({ navigation }) {
   return (
     <Screen scroll={false}>
       <List
+        cards
         data={SAMPLE_CODES}
         keyExtractor={sample => sample.name}
         renderItem={({ item }) => <SampleCard sample={item} onRead={open} />}

@@ -76,6 +76,7 @@ export default function ConnectionsScreen() {
       }
     >
       <List
+        cards
         data={rowsOf(groups)}
         renderItem={renderRow}
         {...pullToSync}

@@ -4,34 +4,40 @@ import Gradient from './Gradient.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// Up to three share a wrapping row.
+// Tiles share a wrapping row. One with a `tone` is filled, unless its figure is zero.
 export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, narrow } = useLook();
   const Tile = onPress ? Touchable : View;
+  const isZero = String(figure) === '0';
+  const filled = Boolean(tone) && !isZero;
+  const Face = filled ? Gradient : View;
+  const ink = (filled && 'white') || (isZero ? 'muted' : 'ink');
   return (
     <Tile
       accessible
-      style={tw`min-w-[30%] shrink grow`}
+      style={tw`min-w-[22%] shrink grow`}
       {...(onPress && {
         'aria-label': `${label}: ${figure}`,
         onPress: () => onPress(),
       })}
     >
-      <Gradient tone={tone} style={tw`grow rounded-2xl p-3`}>
-        <View style={tw`flex-row items-center justify-between gap-1 pb-1`}>
-          <Text size="verdict" weight="bold" color="white">
+      <Face
+        {...(filled && { tone })}
+        style={[
+          tw`grow rounded-2xl py-2.5 ${narrow ? 'px-2' : 'px-2.5'}`,
+          !filled && tw`border border-line bg-card`,
+        ]}
+      >
+        <View style={tw`flex-row items-center justify-between gap-1`}>
+          <Text size="verdict" weight="bold" color={ink}>
             {figure}
           </Text>
-          <View
-            style={tw`h-8 w-8 items-center justify-center rounded-full bg-glass`}
-          >
-            <Icon size={18} color={colors.white} />
-          </View>
+          {Icon && <Icon size={16} color={colors[ink]} />}
         </View>
-        <Text weight="medium" color="white">
+        <Text size="xs" weight="semibold" color={ink}>
           {label}
         </Text>
-      </Gradient>
+      </Face>
     </Tile>
   );
 }

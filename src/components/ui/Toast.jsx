@@ -10,6 +10,8 @@ import { TONE_ICONS } from './icons.js';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
+// Clears the tallest header, so that Back and Edit stay in reach.
+const UNDER_HEADER = 76;
 const FROM_LEFT = { transformOrigin: 'left' };
 
 export default function Toast({
@@ -21,7 +23,7 @@ export default function Toast({
 }) {
   const { tw, colors } = useLook();
   const { top } = useSafeAreaInsets();
-  const translateY = useEntrance(-80, 0);
+  const translateY = useEntrance(-8, 0);
   const timeLeft = useEntrance(1, 0, durationMs, Easing.linear);
   const Icon = TONE_ICONS[tone];
   useAnnouncement(message);
@@ -36,10 +38,10 @@ export default function Toast({
       role="status"
       style={[
         tw`absolute inset-x-4 overflow-hidden rounded-xl`,
-        // It covers the header, whose buttons must keep working.
+        // What it covers must keep working.
         !action && IGNORE_TOUCHES,
         {
-          top: top + 6,
+          top: top + UNDER_HEADER,
           backgroundColor: GRADIENTS[tone][0],
           transform: [{ translateY }],
         },

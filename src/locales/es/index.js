@@ -11,6 +11,7 @@ import photo from './photo.js';
 import records from './records.js';
 import report from './report.js';
 import signIn from './signIn.js';
+import standing from './standing.js';
 import sync from './sync.js';
 import team from './team.js';
 
@@ -28,6 +29,7 @@ export default {
   records,
   report,
   signIn,
+  standing,
   sync,
   team,
 };
