@@ -1,3 +1,5 @@
+import { normalized } from './text.js';
+
 // From the first to the last character that is neither a space nor a control character.
 const CONTENT = /[^\0- ](?:[^]*[^\0- ])?/;
 const SYMBOLOGY_PREFIX = /^\][A-Z]\d/;
@@ -8,7 +10,7 @@ const LINEAR = ['code-39', 'code-128', 'ean-13', 'upc-a', 'upc-e'];
 
 // In plain capitals, without what a scanner puts around it.
 export function barcodeContent(text) {
-  const plain = typeof text === 'string' ? text.normalize('NFKC').trim() : '';
+  const plain = typeof text === 'string' ? normalized(text, 'NFKC').trim() : '';
   const [content = ''] = CONTENT.exec(plain) ?? [];
   return content.toUpperCase().replace(SYMBOLOGY_PREFIX, '');
 }

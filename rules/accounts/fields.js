@@ -1,6 +1,6 @@
 import { accepted, refused } from '../checkResult.js';
 import { LIMITS } from '../limits.js';
-import { cleanLine, isLongerThan } from '../text.js';
+import { cleanLine, isLongerThan, normalized } from '../text.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;
@@ -14,8 +14,7 @@ const DIRECTION_MARKS = /[\u200e\u200f\u202a-\u202e]/g;
 const IN_BRACKETS = /^[^<>@]*<([^<>]*)>$/;
 
 export function readEmail(text) {
-  const email = cleanLine(text ?? '')
-    .normalize('NFKC')
+  const email = normalized(cleanLine(text ?? ''), 'NFKC')
     .toLowerCase()
     .replace(DIRECTION_MARKS, '')
     .replace(IN_BRACKETS, '$1')
@@ -35,7 +34,7 @@ export function readEmail(text) {
 }
 
 export function readSignInCode(text) {
-  const code = text.normalize('NFKC').replace(/[\s-]/g, '');
+  const code = normalized(text, 'NFKC').replace(/[\s-]/g, '');
   return code.length === SIGN_IN_CODE_LENGTH && /^\d+$/.test(code)
     ? accepted(code)
     : refused('sign_in_code_length');
@@ -62,10 +61,11 @@ export const readContactLine = text =>
 export const readDisplayName = text =>
   readOptionalLine(text, LIMITS.displayName, 'display_name_too_long');
 
+// Zero means never.
 export function readTestInterval(text) {
-  const digits = String(text).normalize('NFKC').trim();
+  const digits = normalized(String(text), 'NFKC').trim();
   const days = Number(digits);
-  return /^\d+$/.test(digits) && days >= 1 && days <= MAX_TEST_INTERVAL_DAYS
+  return /^\d+$/.test(digits) && days <= MAX_TEST_INTERVAL_DAYS
     ? accepted(days)
     : refused('test_interval_invalid');
 }

@@ -1,4 +1,5 @@
 import { withoutSeparators } from '../barcodeText.js';
+import { normalized } from '../text.js';
 
 // No 0, O, 1, I or L: people read these codes aloud and copy them by hand.
 export const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
@@ -7,7 +8,7 @@ export const CONNECTION_CODE_LENGTH = 10;
 export const INVITE_DAYS = 7;
 
 function readJoinCode(text, length, reasons) {
-  const value = withoutSeparators(text.normalize('NFKC')).toUpperCase();
+  const value = withoutSeparators(normalized(text, 'NFKC')).toUpperCase();
   if (value.length !== length) {
     return { ok: false, reason: reasons[value.length] ?? reasons.otherLength };
   }
