@@ -6,6 +6,7 @@ import connections from './connections.js';
 import csv from './csv.js';
 import device from './device.js';
 import fleet from './fleet.js';
+import groups from './groups.js';
 import home from './home.js';
 import photo from './photo.js';
 import records from './records.js';
@@ -24,6 +25,7 @@ export default {
   csv,
   device,
   fleet,
+  groups,
   home,
   photo,
   records,
