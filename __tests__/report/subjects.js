@@ -126,7 +126,9 @@ export const filled = (pattern, length) =>
 
 function longestCode({ rawCode }) {
   const body = `${rawCode.slice(0, rawCode.indexOf('|ck='))}|x=`;
-  return withChecksum(body.padEnd(MAX_CODE_LENGTH - '|ck=00'.length, 'q7z'));
+  return withChecksum(
+    body.padEnd(MAX_CODE_LENGTH - '|vmr=0000-0000|ck=00'.length, 'q7z'),
+  );
 }
 
 // Every text at its limit, with the wordiest advice, two cautions and a trend.

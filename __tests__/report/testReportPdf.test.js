@@ -1,5 +1,5 @@
 import jsQR from 'jsqr';
-import { reportNumber } from '../../src/report/naming.js';
+import { reportNumber, writeReportCode } from '../../rules/reportCode.js';
 import { PAPER_POINTS } from '../../src/report/paper.js';
 import { testReport } from '../../src/report/testReport.js';
 import { drawPdf } from '../../test/pdf.js';
@@ -186,7 +186,7 @@ describe('a printed test report', () => {
 
       expect(
         jsQR(foot, width, footRows, { inversionAttempts: 'dontInvert' })?.data,
-      ).toBe(records.test.rawCode);
+      ).toBe(writeReportCode(records.test));
     },
   );
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { fitText } from '../../src/report/fitText.js';
 import { html, render } from '../../src/report/markup.js';
-import { pdfName, reportNumber } from '../../src/report/naming.js';
+import { pdfName } from '../../src/report/naming.js';
 import { paperFor } from '../../src/report/paper.js';
 
 const SEEDED = { seed: 4, numRuns: 200 };
@@ -86,12 +86,6 @@ describe('file names', () => {
       SEEDED,
     );
   });
-});
-
-test('a report’s number comes from its test', () => {
-  expect(reportNumber({ id: '0b1c2d3e-0000-4000-a000-00007f3a21c9' })).toBe(
-    '7F3A-21C9',
-  );
 });
 
 test.each([

@@ -20,8 +20,3 @@ export function pdfName(parts) {
     .filter(Boolean)
     .join(' - ')}.pdf`;
 }
-
-// Taken from the test's id, so that every phone gives the same number, offline too.
-export function reportNumber({ id }) {
-  return `${id.slice(-8, -4)}-${id.slice(-4)}`.toUpperCase();
-}

@@ -5,6 +5,7 @@ import {
   trendUpTo,
   wasCharged,
 } from '../../rules/history.js';
+import { reportNumber } from '../../rules/reportCode.js';
 import { isSample } from '../../rules/samples.js';
 import {
   batteryKindText,
@@ -16,7 +17,7 @@ import {
 import { codeOfBattery } from './batteryProduct.js';
 import { labelled, mailOf } from './mail.js';
 import { technicianOf } from './issuer.js';
-import { pdfName, reportNumber } from './naming.js';
+import { pdfName } from './naming.js';
 import { sheetOf } from './paper.js';
 import { closing } from './parts/closing.js';
 import { reportDocument } from './parts/document.js';

@@ -1,29 +1,28 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Settings2 from 'lucide-react-native/icons/settings-2';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import ReportTiles from '../../components/reports/ReportTiles.jsx';
+import { useReportSource } from '../../components/reports/useReportSource.js';
 import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
-import ReportActions from '../../components/reports/ReportActions.jsx';
+import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import { useDevice } from '../../context/DeviceContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
+import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { useReportBuilder } from '../../components/reports/useReportBuilder.js';
+import { useDevice } from '../../context/DeviceContext.jsx';
+import { useBuiltReport } from './useBuiltReport.js';
 
+// The route's params are the report's subject.
 export default function ReportPreviewScreen({ navigation, route }) {
-  const { testId, assetId } = route.params;
   const { t } = useTranslation('report');
-  const backdrop = useLook().colors.line;
+  const errorText = useErrorText();
   const { ReportView } = useDevice().reportViewer;
-  const buildReport = useReportBuilder({ testId, assetId });
-  const report = useMemo(
-    () => buildReport?.({ backdrop }),
-    [buildReport, backdrop],
-  );
+  const source = useReportSource(route.params);
+  const { report, error, progress, isCurrent } = useBuiltReport(source);
 
   useHeader({
-    title: t('preview.title'),
+    title: t(source?.title ?? 'preview.title'),
     action: {
       icon: Settings2,
       label: t('header.edit'),
@@ -31,23 +30,35 @@ export default function ReportPreviewScreen({ navigation, route }) {
     },
   });
 
-  if (!report) {
+  if (!source || error) {
     return (
       <Screen>
         <EmptyState
           icon={FileX}
-          title={t('preview.gone.title')}
-          hint={t('preview.gone.hint')}
+          title={t(source ? 'preview.failed' : 'preview.gone.title')}
+          hint={source ? errorText(error) : t('preview.gone.hint')}
         >
           <Button label={t('common:goBack')} onPress={navigation.goBack} />
         </EmptyState>
       </Screen>
     );
   }
+  if (!report) {
+    return (
+      <Screen>
+        {progress !== null && (
+          <EmptyState icon={FileText} title={t('making')}>
+            <ProgressBar progress={progress} label={t('making')} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+  const build = isCurrent ? () => report : source.build;
   return (
     <Screen
       scroll={false}
-      footer={<ReportActions testId={testId} assetId={assetId} />}
+      footer={<ReportTiles texts={source.texts} build={build} />}
     >
       <ReportView html={report.html} accessibilityLabel={t('preview.label')} />
     </Screen>

@@ -88,11 +88,19 @@ export default {
     testAttached: 'The report of the battery test on {{date}} is attached.',
     assetAttached: 'The report with each battery’s latest result is attached.',
   },
-  actions: { share: 'Share', mail: 'E-mail', print: 'Print', save: 'Save PDF' },
+  actions: {
+    share: 'Share',
+    mail: 'E-mail',
+    text: 'Text',
+    print: 'Print',
+    save: 'Save PDF',
+  },
   saved: 'PDF saved',
+  making: 'Making the report…',
   preview: {
     title: 'Report',
     label: 'Preview of the report',
+    failed: 'This report could not be made',
     gone: {
       title: 'This report is no longer available',
       hint: 'Its test or asset was deleted, or is no longer shared with you.',

@@ -92,13 +92,16 @@ export default {
   actions: {
     share: 'Compartir',
     mail: 'Correo',
+    text: 'SMS',
     print: 'Imprimir',
-    save: 'Guardar',
+    save: 'Guardar PDF',
   },
   saved: 'PDF guardado',
+  making: 'Preparando el informe…',
   preview: {
     title: 'Informe',
     label: 'Vista previa del informe',
+    failed: 'No se pudo crear este informe',
     gone: {
       title: 'Este informe ya no está disponible',
       hint: 'Su prueba o su equipo se eliminó, o ya no se comparte contigo.',

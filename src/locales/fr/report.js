@@ -93,13 +93,16 @@ export default {
   actions: {
     share: 'Partager',
     mail: 'E-mail',
+    text: 'SMS',
     print: 'Imprimer',
-    save: 'Exporter',
+    save: 'Exporter le PDF',
   },
   saved: 'PDF enregistré',
+  making: 'Préparation du rapport…',
   preview: {
     title: 'Rapport',
     label: 'Aperçu du rapport',
+    failed: 'Ce rapport n’a pas pu être créé',
     gone: {
       title: 'Ce rapport n’est plus disponible',
       hint: 'Son test ou son équipement a été supprimé, ou n’est plus partagé avec vous.',

@@ -1,4 +1,5 @@
 import QRCode from 'qrcode';
+import { writeReportCode } from '../../../rules/reportCode.js';
 import { css, html } from '../markup.js';
 import { colors } from './palette.js';
 import { userText } from './userText.js';
@@ -57,7 +58,8 @@ function qrCode(text, label) {
 }
 
 // The notes, or lines to write some on, beside the tester's code.
-export function closing({ notes, rawCode }, { t, sheet }) {
+export function closing(test, { t, sheet }) {
+  const { notes } = test;
   const box = {
     width: sheet.textWidth - QR_COLUMN,
     height: NOTES_HEIGHT,
@@ -69,6 +71,8 @@ export function closing({ notes, rawCode }, { t, sheet }) {
       <h2>${t('report:notes')}</h2>
       ${notes ? userText(notes, box) : [ruled, ruled]}
     </div>
-    <div class="code">${qrCode(rawCode, t('report:testerCode'))}</div>
+    <div class="code">
+      ${qrCode(writeReportCode(test), t('report:testerCode'))}
+    </div>
   </section>`;
 }

@@ -1,0 +1,18 @@
+import { assetReport } from '../../report/assetReport.js';
+import { testReport } from '../../report/testReport.js';
+import {
+  selectAssetRecords,
+  selectTestRecords,
+  selectVisitRecords,
+} from '../../Store/reportRecords.js';
+
+// Each kind of report, under the key that names it in a subject such as {testId}.
+//   select(state, value)      its records as a flat object, or null once they are gone
+//   build(records, settings)  the report, or a promise of it; it throws an AppError to refuse
+//   texts                     whether the report has a summary to send as a text message
+//   title                     the words above its preview, if not "Report"
+export const REPORT_KINDS = {
+  testId: { select: selectTestRecords, build: testReport },
+  assetId: { select: selectAssetRecords, build: assetReport },
+  visitOf: { select: selectVisitRecords, build: assetReport },
+};
