@@ -1,5 +1,5 @@
 import { isStandby } from './assetKinds.js';
-import { clockInDoubt } from './history.js';
+import { clockInDoubt, effectiveTime, positionOf } from './history.js';
 import { isSample } from './samples.js';
 import { hasSurfaceCharge, stateOfCharge } from './stateOfCharge.js';
 import { scaleVolts, settingInDoubt } from './verdicts.js';
@@ -7,26 +7,38 @@ import { scaleVolts, settingInDoubt } from './verdicts.js';
 const AGEING_BELOW_PCT = 80;
 const AGM_TOP_UP_BELOW = 12.6;
 const SHORTED_CELL_UP_TO = 10.8;
+// Beyond these two, no smart alternator explains a charging voltage.
+const OVERCHARGING_FROM = 16;
+const NOT_CHARGING_BELOW = 12;
 
-function batteryAdvice({ batteryVerdict, batteryType, sohPct, ocv, nominalV }) {
-  if (batteryVerdict === 'good') {
-    const needsTopUp =
-      batteryType === 'agm' && ocv < scaleVolts(AGM_TOP_UP_BELOW, nominalV);
-    return [
-      'good',
-      sohPct < AGEING_BELOW_PCT && 'ageing',
-      needsTopUp && 'topUp',
-    ].filter(Boolean);
-  }
-  if (batteryVerdict === 'charge_retest') {
-    return ocv <= scaleVolts(SHORTED_CELL_UP_TO, nominalV)
-      ? ['tooFlat', 'chargeRetest', 'shortedCell']
-      : ['tooFlat', 'chargeRetest'];
-  }
-  return batteryVerdict === 'replace'
-    ? ['weak', 'confirmAndReplace']
-    : ['badCell', 'doNotCharge'];
+function goodAdvice({ batteryType, sohPct, ocv, nominalV }, { watched }) {
+  const needsTopUp =
+    batteryType === 'agm' && ocv < scaleVolts(AGM_TOP_UP_BELOW, nominalV);
+  return [
+    watched ? 'watch' : 'good',
+    sohPct < AGEING_BELOW_PCT && 'ageing',
+    needsTopUp && 'topUp',
+  ].filter(Boolean);
 }
+
+function flatAdvice({ ocv, nominalV }, { peersOnFloat }) {
+  if (peersOnFloat) {
+    return ['tooFlat', 'notHoldingCharge'];
+  }
+  return ocv <= scaleVolts(SHORTED_CELL_UP_TO, nominalV)
+    ? ['tooFlat', 'chargeRetest', 'shortedCell']
+    : ['tooFlat', 'chargeRetest'];
+}
+
+const BATTERY_ADVICE = {
+  good: goodAdvice,
+  charge_retest: flatAdvice,
+  replace: (test, { surfaceCharge }) => [
+    'weak',
+    surfaceCharge ? 'retestAndReplace' : 'confirmAndReplace',
+  ],
+  bad_cell: () => ['badCell', 'healthMisleads', 'doNotCharge'],
+};
 
 function startingAdvice({ startingVerdict, batteryVerdict }) {
   if (startingVerdict !== 'low') {
@@ -35,32 +47,47 @@ function startingAdvice({ startingVerdict, batteryVerdict }) {
   return batteryVerdict === 'good' ? 'checkStarter' : 'fixBatteryFirst';
 }
 
-function chargingAdvice({ chargingVerdict }) {
-  const outOfRange = chargingVerdict === 'low' || chargingVerdict === 'high';
-  return outOfRange ? 'outOfRange' : chargingVerdict;
+function chargingAdvice({ chargingVerdict, chargeV, nominalV }) {
+  if (chargingVerdict !== 'low' && chargingVerdict !== 'high') {
+    return chargingVerdict;
+  }
+  if (chargeV >= scaleVolts(OVERCHARGING_FROM, nominalV)) {
+    return 'overcharging';
+  }
+  return chargeV < scaleVolts(NOT_CHARGING_BELOW, nominalV)
+    ? 'notCharging'
+    : 'outOfRange';
 }
 
-// A wrong 6/12 V setting explains a high voltage by itself, so it hides the surface-charge caution.
-function voltageCaution(test, assetKind) {
-  if (settingInDoubt(test)) {
-    return 'voltageSetting';
-  }
-  if (hasSurfaceCharge(test)) {
-    return isStandby(assetKind) ? 'floatCharge' : 'surfaceCharge';
-  }
-  return null;
-}
+// Whoever dated a test by the tester's clock has vouched for that clock.
+const doubtsClock = test =>
+  !isSample(test) &&
+  clockInDoubt(test) &&
+  effectiveTime(test) !== Date.parse(test.testedAt);
 
 // Names the sentences for a judged test with its `createdAt`. Advice never changes a verdict.
-export function advise(test, assetKind) {
+// With the `standing` of the test's visit, it allows for the battery's past and its peers.
+export function advise(test, assetKind, standing) {
+  const battery = standing?.batteries[positionOf(test) - 1];
+  const wrongSetting = settingInDoubt(test);
+  // A wrong 6/12 V setting explains a high voltage by itself.
+  const raised = !wrongSetting && hasSurfaceCharge(test);
+  const surfaceCharge = raised && !isStandby(assetKind);
   return {
-    battery: batteryAdvice(test),
+    battery: BATTERY_ADVICE[test.batteryVerdict](test, {
+      surfaceCharge,
+      peersOnFloat: battery?.peers.onFloat,
+      watched: battery?.status === 'watch' && battery.test.id === test.id,
+    }),
     starting: startingAdvice(test),
     charging: chargingAdvice(test),
     cautions: [
-      voltageCaution(test, assetKind),
-      !isSample(test) && clockInDoubt(test) && 'testerClock',
+      wrongSetting && 'voltageSetting',
+      // A failed battery's advice has this among its own steps.
+      surfaceCharge && test.batteryVerdict !== 'replace' && 'surfaceCharge',
+      doubtsClock(test) && 'testerClock',
     ].filter(Boolean),
-    chargePct: settingInDoubt(test) ? null : stateOfCharge(test),
+    onFloat: raised && isStandby(assetKind),
+    chargePct: wrongSetting ? null : stateOfCharge(test),
   };
 }

@@ -1,3 +1,4 @@
+import { batteryStatusOf } from './findings.js';
 import { batteryLives, DAY_MS, effectiveTime, wasCharged } from './history.js';
 import { GOOD_HEALTH_PCT } from './verdicts.js';
 
@@ -7,7 +8,6 @@ const SHORTEST_SPAN_MS = 90 * DAY_MS;
 // Two readings of one battery differ by a point or two.
 const SMALLEST_FALL_POINTS = 3;
 const STEADY_FROM_R_SQUARED = 0.8;
-const FURTHEST_AHEAD_MS = 3 * YEAR_MS;
 
 const sumOf = (points, valueOf) =>
   points.reduce((sum, point) => sum + valueOf(point), 0);
@@ -45,15 +45,13 @@ function leastSquares(points) {
 }
 
 // Roughly when one battery, given its tests oldest first, will reach the health limit.
-// Null unless it is still good and its charged tests show a steady fall.
-export function forecastBattery(tests) {
-  const charged = tests.filter(wasCharged);
-  if (
-    charged.at(-1)?.batteryVerdict !== 'good' ||
-    tests.at(-1).batteryVerdict === 'bad_cell'
-  ) {
+// Null unless its latest test is good, and its charged tests fall steadily to the limit within a year.
+// `limitTime` is never before `now`: `reached` says that the trend is there already.
+export function forecastBattery(tests, now = -Infinity) {
+  if (tests.length === 0 || batteryStatusOf(tests.at(-1)) !== 'good') {
     return null;
   }
+  const charged = tests.filter(wasCharged);
   const points = recentPoints(
     charged.map(test => ({ time: effectiveTime(test), pct: test.sohPct })),
   );
@@ -62,15 +60,17 @@ export function forecastBattery(tests) {
   }
   const { meanTime, meanPct, fallPerMs, rSquared } = leastSquares(points);
   const lastTime = points.at(-1).time;
-  const limitTime = meanTime + (meanPct - GOOD_HEALTH_PCT) / fallPerMs;
+  const crossingTime = meanTime + (meanPct - GOOD_HEALTH_PCT) / fallPerMs;
+  const limitTime = Math.round(Math.max(crossingTime, lastTime, now));
   const isSteadyFall =
     fallPerMs * (lastTime - points[0].time) >= SMALLEST_FALL_POINTS &&
     rSquared >= STEADY_FROM_R_SQUARED;
-  if (!isSteadyFall || limitTime - lastTime > FURTHEST_AHEAD_MS) {
+  if (!isSteadyFall || limitTime - lastTime > YEAR_MS) {
     return null;
   }
   return {
-    limitTime: Math.round(Math.max(limitTime, lastTime)),
+    limitTime,
+    reached: crossingTime <= now,
     pointsPerYear: Math.round(fallPerMs * YEAR_MS),
     testCount: points.length,
   };
@@ -89,3 +89,16 @@ export function forecastAsset(asset, testsOfAsset) {
     })
     .sort((first, second) => first.limitTime - second.limitTime);
 }
+
+// The estimates for a standing's batteries that have no finding, soonest first, each with its position.
+export const forecastsOf = ({ batteries }, now) =>
+  batteries
+    .flatMap(({ position, status, life }) => {
+      const forecast = status === 'good' && forecastBattery(life, now);
+      return forecast ? [{ position, ...forecast }] : [];
+    })
+    .sort((first, second) => first.limitTime - second.limitTime);
+
+// The one estimate to show for an asset. It yields to any finding, which is a fact.
+export const forecastOf = (standing, now) =>
+  standing.status === 'good' ? (forecastsOf(standing, now)[0] ?? null) : null;

@@ -3,8 +3,9 @@ import { judge } from '../../rules/verdicts.js';
 
 const SAVED = '2026-06-15T12:00:00.000Z';
 
-function adviceFor(changes, assetKind) {
+function adviceFor(changes, assetKind, standing) {
   const reading = {
+    id: 'this',
     testerSerial: 'T1',
     testedAt: SAVED,
     createdAt: SAVED,
@@ -15,7 +16,7 @@ function adviceFor(changes, assetKind) {
     ocv: 12.7,
     ...changes,
   };
-  return advise({ ...reading, ...judge(reading) }, assetKind);
+  return advise({ ...reading, ...judge(reading) }, assetKind, standing);
 }
 
 test.each([
@@ -31,9 +32,42 @@ test.each([
   [{ nominalV: 6, ocv: 5.41 }, ['tooFlat', 'chargeRetest']],
   [{ nominalV: 6, ocv: 5.4 }, ['tooFlat', 'chargeRetest', 'shortedCell']],
   [{ measuredCca: 500 }, ['weak', 'confirmAndReplace']],
-  [{ ocv: 9 }, ['badCell', 'doNotCharge']],
+  [{ ocv: 9 }, ['badCell', 'healthMisleads', 'doNotCharge']],
 ])('battery advice for %j is %j', (changes, expected) => {
   expect(adviceFor(changes).battery).toEqual(expected);
+});
+
+test('a failed battery with surface charge gets one order of steps', () => {
+  expect(adviceFor({ measuredCca: 500, ocv: 13.1 }, 'car')).toMatchObject({
+    battery: ['weak', 'retestAndReplace'],
+    cautions: [],
+  });
+});
+
+test('a flat battery among peers on float is not sent to look for a drain', () => {
+  const standing = { batteries: [{ peers: { onFloat: true } }] };
+  expect(adviceFor({ ocv: 11.9 }, 'ups', standing).battery).toEqual([
+    'tooFlat',
+    'notHoldingCharge',
+  ]);
+});
+
+test('only the test behind a Watch loses its all-clear', () => {
+  const watching = id => ({
+    batteries: [{ status: 'watch', test: { id }, peers: {} }],
+  });
+  expect(adviceFor({}, 'car', watching('this')).battery).toEqual(['watch']);
+  expect(adviceFor({}, 'car', watching('later')).battery).toEqual(['good']);
+});
+
+test('the charging faults are halved for 6 V', () => {
+  const at = chargeV => adviceFor({ nominalV: 6, ocv: 6.3, chargeV }).charging;
+  expect([5.99, 6, 7.99, 8].map(at)).toEqual([
+    'notCharging',
+    'outOfRange',
+    'outOfRange',
+    'overcharging',
+  ]);
 });
 
 test('low cranking blames the starter only when the battery is good', () => {
@@ -42,9 +76,11 @@ test('low cranking blames the starter only when the battery is good', () => {
 });
 
 test.each([
-  [12.9, 'outOfRange'],
+  [11.99, 'notCharging'],
+  [12, 'outOfRange'],
   [14, 'ok'],
-  [15.2, 'outOfRange'],
+  [15.99, 'outOfRange'],
+  [16, 'overcharging'],
   [null, 'not_tested'],
 ])('charging advice at %s V is %s', (chargeV, expected) => {
   expect(adviceFor({ chargeV }).charging).toBe(expected);
@@ -69,15 +105,19 @@ test.each([
   [{ testedAt: '2026-06-16T12:01:00.000Z' }, ['testerClock']],
   [{ testedAt: '2026-05-16T12:00:00.000Z' }, []],
   [{ testedAt: '2026-05-16T11:59:00.000Z' }, ['testerClock']],
+  [{ testedAt: '2026-04-01T12:00:00.000Z', datedBy: 'tester' }, []],
   [{ testedAt: '2020-01-01T00:00:00.000Z', testerSerial: 'SAMPLE01' }, []],
 ])('cautions for %j are %j', (changes, expected) => {
   expect(adviceFor(changes).cautions).toEqual(expected);
 });
 
 test.each(['ups', 'telecom'])(
-  'a high voltage on a %s asset is float charge',
+  'a high voltage on a %s asset is float charge, a fact and no caution',
   kind => {
-    expect(adviceFor({ ocv: 13.5 }, kind).cautions).toEqual(['floatCharge']);
+    expect(adviceFor({ ocv: 13.5 }, kind)).toMatchObject({
+      cautions: [],
+      onFloat: true,
+    });
   },
 );
 

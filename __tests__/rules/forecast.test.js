@@ -1,5 +1,10 @@
-import { forecastAsset, forecastBattery } from '../../rules/forecast.js';
+import {
+  forecastBattery,
+  forecastOf,
+  forecastsOf,
+} from '../../rules/forecast.js';
 import { DAY_MS } from '../../rules/history.js';
+import { standingOf } from '../../rules/standing.js';
 import { judge } from '../../rules/verdicts.js';
 
 const START = Date.UTC(2025, 0, 1);
@@ -43,7 +48,11 @@ describe('one battery', () => {
     ['rising health', series(60, [80, 84, 88])],
     ['a fall as small as the noise', series(60, [76, 75, 74])],
     ['a zigzag', series(60, [92, 78, 91, 77, 86])],
-    ['a limit over three years away', series(180, [99, 97, 95])],
+    ['a limit over a year away', series(60, [99, 96, 93])],
+    [
+      'a battery that has since gone flat',
+      [...series(60, [94, 90, 86]), tested(130, 60, { ocv: 12.1 })],
+    ],
     ['a battery already under 70%', series(60, [80, 74, 68])],
     [
       'a battery that has since lost a cell',
@@ -66,11 +75,19 @@ describe('one battery', () => {
   });
 
   test('yearly tests are enough', () => {
-    expect(dayOf(forecastBattery(series(400, [100, 90, 80])))).toBe(1200);
+    expect(dayOf(forecastBattery(series(400, [95, 85, 75])))).toBe(1000);
   });
 
   test('the estimate is never before a test that passed', () => {
     expect(dayOf(forecastBattery(series(60, [92, 77, 70])))).toBe(120);
+  });
+
+  test('it never names a time that has passed', () => {
+    const at = day =>
+      forecastBattery(series(60, [94, 90, 86]), START + day * DAY_MS);
+    expect([dayOf(at(359)), at(359).reached]).toEqual([360, false]);
+    expect([dayOf(at(420)), at(420).reached]).toEqual([420, true]);
+    expect(at(500)).toBeNull();
   });
 
   test('a wrong tester clock gives way to the time saved', () => {
@@ -82,10 +99,23 @@ describe('one battery', () => {
 });
 
 describe('an asset', () => {
-  const slow = series(60, [94, 92, 90], { position: 1 });
+  const slow = series(60, [94, 90, 86], { position: 1 });
   const fast = series(60, [94, 88, 82], { position: 2 });
+  const now = START + 180 * DAY_MS;
+  const standingWith = (batteryCount, tests) =>
+    standingOf({ asset: { batteryCount }, tests, intervalDays: 90, now });
   const positions = (batteryCount, tests) =>
-    forecastAsset({ batteryCount }, tests).map(({ position }) => position);
+    forecastsOf(standingWith(batteryCount, tests), now).map(
+      ({ position }) => position,
+    );
+
+  test('its estimate yields to a finding, even another battery’s', () => {
+    expect(forecastOf(standingWith(2, [...slow, ...fast]), now).position).toBe(
+      2,
+    );
+    const failed = tested(121, 50, { position: 2 });
+    expect(forecastOf(standingWith(2, [...slow, failed]), now)).toBeNull();
+  });
 
   test('each battery has its own estimate, soonest first', () => {
     expect(positions(2, [...slow, ...fast])).toEqual([2, 1]);

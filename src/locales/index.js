@@ -21,6 +21,11 @@ export function createTranslator(locale) {
     // React and the report's templates escape text themselves.
     interpolation: { escapeValue: false },
   });
+  // Numbers follow the phone's region, which the language alone doesn't give.
+  translator.services.formatter.addCached('number', () => {
+    const numbers = new Intl.NumberFormat(locale);
+    return value => numbers.format(value);
+  });
   return translator;
 }
 

@@ -66,10 +66,23 @@ function intervalText(t, days) {
     : t('battery:interval.months', { count: Math.round(days / DAYS_IN_MONTH) });
 }
 
+// On float, the charger sets the voltage, which then says nothing of the charge.
+function chargeText({ onFloat, chargePct }, { t, format }) {
+  if (onFloat) {
+    return t('battery:onFloat');
+  }
+  return chargePct === null
+    ? null
+    : t('battery:about', { percent: format.percent(chargePct) });
+}
+
 // The three verdicts in words, with advice and cautions, for the screens and the report alike.
-// Leave out `testIntervalDays` for another organization's test.
-export function describeTest(test, { t, format, testIntervalDays, assetKind }) {
-  const advice = advise(test, assetKind);
+// Leave out `testIntervalDays` for another organization's test. `standing` is that of the test's visit.
+export function describeTest(
+  test,
+  { t, format, testIntervalDays, assetKind, standing },
+) {
+  const advice = advise(test, assetKind, standing);
   const scaled = volts => format.limit(scaleVolts(volts, test.nominalV));
   const replace = {
     measured: test.measuredCca,
@@ -110,9 +123,6 @@ export function describeTest(test, { t, format, testIntervalDays, assetKind }) {
       body: say(`cautions.${key}.body`),
       prominent: key === 'voltageSetting',
     })),
-    charge:
-      advice.chargePct === null
-        ? null
-        : t('battery:about', { percent: format.percent(advice.chargePct) }),
+    charge: chargeText(advice, { t, format }),
   };
 }

@@ -12,9 +12,10 @@ export default {
   health: 'health',
   healthFigure: '{{percent}} health',
   about: 'about {{percent}}',
+  onFloat: 'On float charge, as is normal on standby',
   readings: 'Readings',
-  cca: '{{cca}} CCA',
-  rating: '{{kind}}, rated {{cca}} CCA',
+  cca: '{{cca, number}} CCA',
+  rating: '{{kind}}, rated {{cca, number}} CCA',
   position: 'Battery {{position}}',
   positions_one: 'Battery {{positions}}',
   positions_other: 'Batteries {{positions}}',
@@ -70,6 +71,8 @@ export default {
   advice: {
     battery: {
       good: 'Keep it in service. Test again {{interval}}.',
+      watch:
+        'It passed, but needs watching. Check its connections, and test it again sooner than usual.',
       ageing:
         'It is ageing, so plan a replacement before very hot or cold weather.',
       topUp: 'Its charge is a little low for an AGM battery, so top it up.',
@@ -77,13 +80,19 @@ export default {
       chargeRetest: 'Charge it, test again and look for a drain.',
       shortedCell:
         '{{volts}} is typical of a shorted cell: replace it if it still reads so after charging.',
-      weak: 'It gives {{measured}} of its rated {{rated}} CCA and may fail when it is needed.',
+      notHoldingCharge:
+        'It is not holding charge on the charger, which points to a shorted cell. Replace it if a retest reads the same.',
+      weak: 'It gives {{measured, number}} of its rated {{rated, number}} CCA and may fail when it is needed.',
       confirmAndReplace:
         'If it was tested in the vehicle, confirm at its posts. Then replace it.',
       confirmAndReplace_standby:
         'If it was tested in the string, confirm at its posts. Then replace it.',
+      retestAndReplace:
+        'It has a surface charge, so turn the headlamps on for 15 s and wait five minutes. Then retest at its posts, and replace it if it fails again.',
       badCell:
         'It reads under {{badCellLimit}} V, which points to a failed cell.',
+      healthMisleads:
+        'Its health figure is provisional: a battery with a bad cell fails whatever that reads.',
       doNotCharge:
         'Replace it. Do not charge a hot, swollen or frozen battery.',
     },
@@ -97,10 +106,16 @@ export default {
     },
     charging: {
       ok: 'The charging voltage is in range.',
+      overcharging:
+        'This is a fault, and overcharging ruins a battery. Check the regulator and its wiring, and fix it before fitting a battery.',
+      notCharging:
+        'This is a fault: the battery is not being charged. Check the belt, connections, fuse and alternator.',
       outOfRange:
         'Retest with electrical loads on: smart alternators run from {{smartFrom}} to {{smartTo}} V by design. Then check the belt, connections and regulator.',
       not_tested: 'No charging voltage was measured.',
     },
+    wholeString:
+      'A quarter or more of this string has failed. Consider replacing the whole string.',
   },
   cautions: {
     voltageSetting: {
@@ -110,10 +125,6 @@ export default {
     surfaceCharge: {
       title: 'Surface charge',
       body: 'Recent charging has raised the voltage. Turn the headlamps on for 15 s, wait five minutes and test again.',
-    },
-    floatCharge: {
-      title: 'On float charge',
-      body: 'The charger holds the voltage up, so it does not show the state of charge.',
     },
     testerClock: {
       title: 'The tester’s clock may be wrong',

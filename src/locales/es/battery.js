@@ -12,9 +12,10 @@ export default {
   health: 'salud',
   healthFigure: '{{percent}} de salud',
   about: 'aprox. {{percent}}',
+  onFloat: 'En flotación, lo normal en reserva',
   readings: 'Lecturas',
-  cca: '{{cca}} CCA',
-  rating: '{{kind}}, {{cca}} CCA nominales',
+  cca: '{{cca, number}} CCA',
+  rating: '{{kind}}, {{cca, number}} CCA nominales',
   position: 'Batería {{position}}',
   positions_one: 'Batería {{positions}}',
   positions_other: 'Baterías {{positions}}',
@@ -40,8 +41,8 @@ export default {
     replace: 'Sustituir',
     bad_cell: 'Celda dañada',
     ok: 'OK',
-    low: 'Baja',
-    high: 'Alta',
+    low: 'Tensión baja',
+    high: 'Tensión alta',
     not_tested: 'Sin probar',
   },
   fields: {
@@ -70,6 +71,8 @@ export default {
   advice: {
     battery: {
       good: 'Puede seguir en servicio. Repite la prueba {{interval}}.',
+      watch:
+        'Pasó la prueba, pero hay que vigilarla. Revisa sus conexiones y repite la prueba antes de lo habitual.',
       ageing:
         'Está envejeciendo: prevé su cambio antes del calor o el frío intensos.',
       topUp: 'Su carga es algo baja para una batería AGM: recárgala.',
@@ -78,13 +81,19 @@ export default {
       chargeRetest: 'Cárgala, repite la prueba y busca una fuga de corriente.',
       shortedCell:
         '{{volts}} es típico de una celda en cortocircuito: sustitúyela si marca lo mismo tras cargarla.',
-      weak: 'Da {{measured}} de sus {{rated}} CCA nominales y puede fallar cuando haga falta.',
+      notHoldingCharge:
+        'No retiene la carga conectada al cargador, lo que indica una celda en cortocircuito. Sustitúyela si vuelve a marcar lo mismo.',
+      weak: 'Da {{measured, number}} de sus {{rated, number}} CCA nominales y puede fallar cuando haga falta.',
       confirmAndReplace:
         'Si se probó en el vehículo, confírmalo en los bornes. Después, sustitúyela.',
       confirmAndReplace_standby:
         'Si se probó dentro del banco, confírmalo en los bornes. Después, sustitúyela.',
+      retestAndReplace:
+        'Tiene carga superficial: enciende los faros 15 s y espera cinco minutos. Luego repite la prueba en los bornes y sustitúyela si vuelve a fallar.',
       badCell:
         'Marca menos de {{badCellLimit}} V, lo que indica una celda dañada.',
+      healthMisleads:
+        'La cifra de salud es provisional: con una celda dañada, la batería falla marque lo que marque.',
       doNotCharge:
         'Sustitúyela. No cargues una batería caliente, hinchada o congelada.',
     },
@@ -98,10 +107,16 @@ export default {
     },
     charging: {
       ok: 'La tensión de carga está dentro del rango.',
+      overcharging:
+        'Es una avería, y la sobrecarga arruina la batería. Revisa el regulador y su cableado, y repárala antes de instalar una batería.',
+      notCharging:
+        'Es una avería: la batería no recibe carga. Revisa correa, conexiones, fusible y alternador.',
       outOfRange:
         'Repite con consumos encendidos: los alternadores inteligentes van de {{smartFrom}} a {{smartTo}} V por diseño. Luego revisa correa, conexiones y regulador.',
       not_tested: 'No se midió la tensión de carga.',
     },
+    wholeString:
+      'Ha fallado al menos una cuarta parte de este banco. Conviene plantearse sustituirlo entero.',
   },
   cautions: {
     voltageSetting: {
@@ -111,10 +126,6 @@ export default {
     surfaceCharge: {
       title: 'Carga superficial',
       body: 'Una carga reciente elevó la tensión. Enciende los faros 15 s, espera cinco minutos y repite la prueba.',
-    },
-    floatCharge: {
-      title: 'En carga de flotación',
-      body: 'El cargador mantiene alta la tensión, que por eso no indica el estado de carga.',
     },
     testerClock: {
       title: 'El reloj del probador puede estar mal',

@@ -12,9 +12,10 @@ export default {
   health: 'santé',
   healthFigure: 'Santé {{percent}}',
   about: 'environ {{percent}}',
+  onFloat: 'En charge d’entretien, normal en secours',
   readings: 'Mesures',
-  cca: '{{cca}} CCA',
-  rating: '{{kind}}, {{cca}} CCA nominaux',
+  cca: '{{cca, number}} CCA',
+  rating: '{{kind}}, {{cca, number}} CCA nominaux',
   position: 'Batterie {{position}}',
   positions_one: 'Batterie {{positions}}',
   positions_other: 'Batteries {{positions}}',
@@ -40,9 +41,9 @@ export default {
     replace: 'Remplacer',
     bad_cell: 'Élément HS',
     ok: 'OK',
-    low: 'Basse',
-    high: 'Haute',
-    not_tested: 'Non testé',
+    low: 'Tension basse',
+    high: 'Tension haute',
+    not_tested: 'Sans test',
   },
   fields: {
     testerSerial: 'Testeur',
@@ -70,6 +71,8 @@ export default {
   advice: {
     battery: {
       good: 'Gardez-la en service. Refaites un test {{interval}}.',
+      watch:
+        'Elle a réussi le test, mais reste à surveiller. Vérifiez ses connexions et retestez-la plus tôt que d’habitude.',
       ageing:
         'Elle vieillit : prévoyez son remplacement avant les fortes chaleurs ou les grands froids.',
       topUp: 'Sa charge est un peu basse pour une batterie AGM : complétez-la.',
@@ -79,13 +82,19 @@ export default {
         'Chargez-la, refaites le test et cherchez une fuite de courant.',
       shortedCell:
         '{{volts}} est typique d’un élément en court-circuit : remplacez-la si cela persiste après la charge.',
-      weak: 'Elle fournit {{measured}} de ses {{rated}} CCA nominaux et peut lâcher au mauvais moment.',
+      notHoldingCharge:
+        'Elle ne tient pas la charge sur le chargeur, signe d’un élément en court-circuit. Remplacez-la si un nouveau test le confirme.',
+      weak: 'Elle fournit {{measured, number}} de ses {{rated, number}} CCA nominaux et peut lâcher au mauvais moment.',
       confirmAndReplace:
         'Si elle a été testée sur le véhicule, confirmez aux bornes. Puis remplacez-la.',
       confirmAndReplace_standby:
         'Si elle a été testée dans la chaîne, confirmez aux bornes. Puis remplacez-la.',
+      retestAndReplace:
+        'Elle a une charge de surface : allumez les phares 15 s et attendez cinq minutes. Retestez ensuite aux bornes, et remplacez-la si elle échoue encore.',
       badCell:
         'Elle affiche moins de {{badCellLimit}} V, signe d’un élément défectueux.',
+      healthMisleads:
+        'L’état de santé est provisoire : avec un élément défectueux, la batterie est hors service quel que soit ce chiffre.',
       doNotCharge:
         'Remplacez-la. Ne chargez pas une batterie chaude, gonflée ou gelée.',
     },
@@ -99,10 +108,16 @@ export default {
     },
     charging: {
       ok: 'La tension de charge est dans la plage.',
+      overcharging:
+        'C’est une panne, et la surcharge détruit une batterie. Vérifiez le régulateur et son câblage, et réparez avant de poser une batterie.',
+      notCharging:
+        'C’est une panne : la batterie n’est pas rechargée. Vérifiez courroie, connexions, fusible et alternateur.',
       outOfRange:
         'Retestez, consommateurs allumés : un alternateur piloté varie normalement de {{smartFrom}} à {{smartTo}} V. Puis vérifiez courroie, connexions et régulateur.',
       not_tested: 'La tension de charge n’a pas été mesurée.',
     },
+    wholeString:
+      'Au moins un quart de cette chaîne est hors service. Envisagez de la remplacer en entier.',
   },
   cautions: {
     voltageSetting: {
@@ -112,10 +127,6 @@ export default {
     surfaceCharge: {
       title: 'Charge de surface',
       body: 'Une charge récente a élevé la tension. Allumez les phares 15 s, attendez cinq minutes et refaites le test.',
-    },
-    floatCharge: {
-      title: 'En charge d’entretien',
-      body: 'Le chargeur maintient la tension, qui n’indique donc pas l’état de charge.',
     },
     testerClock: {
       title: 'L’horloge du testeur est peut-être déréglée',
