@@ -1,11 +1,12 @@
-import QRCode from 'qrcode';
 import { writeReportCode } from '../../../rules/reportCode.js';
 import { css, html } from '../markup.js';
 import { colors } from './palette.js';
+import { qrCode } from './qrCode.js';
 import { userText } from './userText.js';
 
 const QR_COLUMN = 122;
-const QR_SIZES = { usual: 88, dense: 108 };
+const USUAL_QR = { side: 92 };
+const DENSE_QR = { side: 108, correction: 'L' };
 const DENSE_FROM_LENGTH = 180;
 const NOTES_HEIGHT = 106;
 
@@ -34,27 +35,10 @@ export const CLOSING_STYLES = css`
   }
 `;
 
-function qrCode(text, label) {
-  const dense = text.length >= DENSE_FROM_LENGTH;
-  const { modules } = QRCode.create(text, {
-    errorCorrectionLevel: dense ? 'L' : 'M',
-  });
-  let path = '';
-  for (let row = 0; row < modules.size; row += 1) {
-    for (let column = 0; column < modules.size; column += 1) {
-      path += modules.get(row, column) ? `M${column} ${row}h1v1h-1z` : '';
-    }
-  }
-  const side = dense ? QR_SIZES.dense : QR_SIZES.usual;
-  return html`<svg
-    role="img"
-    aria-label="${label}"
-    width="${side}"
-    height="${side}"
-    viewBox="0 0 ${modules.size} ${modules.size}"
-  >
-    <path d="${path}" />
-  </svg>`;
+function reportQr(test, label) {
+  const code = writeReportCode(test);
+  const form = code.length >= DENSE_FROM_LENGTH ? DENSE_QR : USUAL_QR;
+  return qrCode(code, { label, ...form });
 }
 
 // The notes, or lines to write some on, beside the tester's code.
@@ -71,8 +55,6 @@ export function closing(test, { t, sheet }) {
       <h2>${t('report:notes')}</h2>
       ${notes ? userText(notes, box) : [ruled, ruled]}
     </div>
-    <div class="code">
-      ${qrCode(writeReportCode(test), t('report:testerCode'))}
-    </div>
+    <div class="code">${reportQr(test, t('report:testerCode'))}</div>
   </section>`;
 }
