@@ -12,9 +12,9 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { deleteAsset, saveAsset } from '../../Store/assetEdits.js';
 import { selectAssetById } from '../../Store/assets.js';
-import AssetFields from './form/AssetFields.jsx';
+import AssetFields from '../../components/assets/form/AssetFields.jsx';
 import DeleteAsset from './form/DeleteAsset.jsx';
-import { useAssetForm } from './form/useAssetForm.js';
+import { useAssetForm } from '../../components/assets/form/useAssetForm.js';
 
 export default function EditAssetScreen({ route, navigation }) {
   const { t } = useTranslation('fleet');

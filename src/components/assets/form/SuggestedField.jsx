@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { foldText } from '../../../../rules/search.js';
-import FormField from '../../../components/ui/FormField.jsx';
-import IconButton from '../../../components/ui/IconButton.jsx';
-import PickerSheet from '../../../components/ui/PickerSheet.jsx';
+import FormField from '../../ui/FormField.jsx';
+import IconButton from '../../ui/IconButton.jsx';
+import PickerSheet from '../../ui/PickerSheet.jsx';
 import { selectAssets } from '../../../Store/assets.js';
 import { SUGGESTIONS } from './catalogue.js';
 

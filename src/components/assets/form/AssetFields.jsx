@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isStandby } from '../../../../rules/assetKinds.js';
 import { readVin } from '../../../../rules/vin.js';
-import FormField from '../../../components/ui/FormField.jsx';
-import KindChips from '../../../components/assets/KindChips.jsx';
-import SectionTitle from '../../../components/ui/SectionTitle.jsx';
-import Text from '../../../components/ui/Text.jsx';
+import FormField from '../../ui/FormField.jsx';
+import KindChips from '../KindChips.jsx';
+import SectionTitle from '../../ui/SectionTitle.jsx';
+import Text from '../../ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { selectAssetWithVin } from '../../../Store/assets.js';
 import BatteryCountField from './BatteryCountField.jsx';
-import ScannedField from './ScannedField.jsx';
+import ScannedField from '../../scanner/ScannedField.jsx';
 import SuggestedField from './SuggestedField.jsx';
 
 function VinField({ form, assetId }) {

@@ -2,9 +2,9 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import BarcodeScan from '../../../components/scanner/BarcodeScan.jsx';
-import FormField from '../../../components/ui/FormField.jsx';
-import IconButton from '../../../components/ui/IconButton.jsx';
+import BarcodeScan from './BarcodeScan.jsx';
+import FormField from '../ui/FormField.jsx';
+import IconButton from '../ui/IconButton.jsx';
 
 // A field for a barcode of `kind` 'vin' or 'battery', with a button that scans it.
 export default function ScannedField({ kind, onScanned, ...props }) {

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LIMITS } from '../../../../rules/limits.js';
 import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
-import FormField from '../../../components/ui/FormField.jsx';
-import IconButton from '../../../components/ui/IconButton.jsx';
+import FormField from '../../ui/FormField.jsx';
+import IconButton from '../../ui/IconButton.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 
 export default function BatteryCountField({ form }) {
