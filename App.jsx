@@ -7,6 +7,7 @@ import ErrorBoundary from './src/components/ui/ErrorBoundary.jsx';
 import DeviceProvider from './src/context/DeviceContext.jsx';
 import LocaleProvider from './src/context/LocaleContext.jsx';
 import LookProvider, { useLook } from './src/context/LookContext.jsx';
+import TapShieldProvider from './src/context/TapShieldContext.jsx';
 import ToastProvider from './src/context/ToastContext.jsx';
 import RootStack from './src/RootStack.jsx';
 import { startApp } from './src/Store/session.js';
@@ -20,7 +21,9 @@ function Navigation() {
       documentTitle={{ enabled: false }}
     >
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      <RootStack />
+      <TapShieldProvider>
+        <RootStack />
+      </TapShieldProvider>
     </NavigationContainer>
   );
 }
