@@ -46,7 +46,8 @@ function readNominalVolts(text) {
 }
 
 function readBatteryType(text) {
-  return text === 'flooded' || text === 'agm' ? text : null;
+  const type = text.toLowerCase();
+  return type === 'flooded' || type === 'agm' ? type : null;
 }
 
 const FIELDS = [
