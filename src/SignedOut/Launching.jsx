@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../context/LookContext.jsx';
-import BatteryMark from './BatteryMark.jsx';
+import BatteryMark from '../components/ui/BatteryMark.jsx';
 
 export default function Launching() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Gradient from '../components/ui/Gradient.jsx';
 import Text from '../components/ui/Text.jsx';
 import { useLook } from '../context/LookContext.jsx';
-import BatteryMark from './BatteryMark.jsx';
+import BatteryMark from '../components/ui/BatteryMark.jsx';
 
 const ROOMY_FROM = 740;
 const CRAMPED_BELOW = 560;

@@ -31,6 +31,7 @@ function OpenPicker({
   options,
   value,
   searchPlaceholder,
+  footer,
   onPick,
   onClose,
 }) {
@@ -86,6 +87,9 @@ function OpenPicker({
           </Text>
         }
       />
+      {footer ? (
+        <View style={tw`border-t border-line px-4 py-3`}>{footer}</View>
+      ) : null}
     </Sheet>
   );
 }

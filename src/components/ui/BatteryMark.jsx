@@ -1,6 +1,6 @@
 import Svg, { Path } from 'react-native-svg';
-import { useLook } from '../context/LookContext.jsx';
-import { MARK } from '../look/mark.js';
+import { useLook } from '../../context/LookContext.jsx';
+import { MARK } from '../../look/mark.js';
 
 export default function BatteryMark({ width }) {
   const { colors } = useLook();
