@@ -1,6 +1,8 @@
+import { advise } from '../../rules/advice.js';
+import { SYSTEMS } from '../../rules/findings.js';
 import { DAY_MS, effectiveTime, wasCharged } from '../../rules/history.js';
 import { STATUS_TONES } from '../look/tokens.js';
-import { positionText } from './wording.js';
+import { describeTest, positionText } from './wording.js';
 
 // `status` is a finding's type, or 'good'.
 export const statusWord = (t, status) => t(`standing:status.${status}`);
@@ -74,4 +76,32 @@ export function describeFinding(finding, { asset, standing }, { t, format }) {
     title: battery ? t('standing:ofBattery', { battery, word }) : word,
     reading: readingText(finding, standing, { t, format }),
   };
+}
+
+const partOf = type =>
+  SYSTEMS.find(system => type.startsWith(system)) ?? 'battery';
+
+// A few words on what to do about a tested finding, or null where its name says it all.
+export function nextStepText({ type, test }, { asset, standing }, { t }) {
+  const keys = [advise(test, asset.kind, standing)[partOf(type)]].flat();
+  return (
+    (type !== 'check_setting' &&
+      t(
+        keys.map(key => `history:steps.${key}`),
+        { defaultValue: '' },
+      )) ||
+    null
+  );
+}
+
+// The whole advice for a tested finding. `words` are describeTest's.
+export function findingAdvice({ type, test }, { asset, standing }, words) {
+  const described = describeTest(test, {
+    ...words,
+    assetKind: asset?.kind,
+    standing,
+  });
+  return type === 'check_setting'
+    ? described.cautions.find(({ prominent }) => prominent).body
+    : described[partOf(type)].advice;
 }

@@ -51,18 +51,23 @@ export function createFormat({ locale, timeZone }, t) {
     return date === dates.date(now - DAY_MS) ? t('common:yesterday') : null;
   }
 
+  function shortDay(time, now = Date.now()) {
+    const thisYear = dates.year(time) === dates.year(now);
+    return (
+      recentDay(time, now) ??
+      (thisYear ? dates.dayAndMonth(time) : dates.date(time))
+    );
+  }
+
   function when(time, now = Date.now()) {
     const day = recentDay(time, now);
-    if (day) {
-      return `${day}, ${dates.time(time)}`;
-    }
-    const thisYear = dates.year(time) === dates.year(now);
-    return thisYear ? dates.dayAndMonth(time) : dates.date(time);
+    return day ? `${day}, ${dates.time(time)}` : shortDay(time, now);
   }
 
   return {
     ...dates,
     when,
+    shortDay,
     day: (time, now = Date.now()) =>
       recentDay(time, now) ?? dates.longDate(time),
     integer: numbers.integer,

@@ -7,6 +7,7 @@ import csv from './csv.js';
 import device from './device.js';
 import fleet from './fleet.js';
 import groups from './groups.js';
+import history from './history.js';
 import home from './home.js';
 import photo from './photo.js';
 import records from './records.js';
@@ -26,6 +27,7 @@ export default {
   device,
   fleet,
   groups,
+  history,
   home,
   photo,
   records,

@@ -9,7 +9,7 @@ export default {
     charging_low: 'Charge faible',
     starting_low: 'Démarrage faible',
     watch: 'À surveiller',
-    untested: 'Non testée',
+    untested: 'Sans test',
     overdue: 'En retard',
   },
   lists: {

@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { hasFailed, LIST_OF_FINDING } from '../../../rules/findings.js';
+import { effectiveTime } from '../../../rules/history.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { warrantyText } from '../../present/batteryFacts.js';
+import {
+  daysLate,
+  describeFinding,
+  nextStepText,
+} from '../../present/findings.js';
+import { positionsText } from '../../present/wording.js';
+import { useSharerName } from '../connections/useSharerName.js';
+import Button from '../ui/Button.jsx';
+import IconBadge from '../ui/IconBadge.jsx';
+import { STATUS_ICONS } from '../ui/icons.js';
+import Pill from '../ui/Pill.jsx';
+import RecordRow from '../ui/RecordRow.jsx';
+import Rows from '../ui/Rows.jsx';
+import Text from '../ui/Text.jsx';
+
+const MOST_UNFOLDED = 6;
+const DUE_TYPES = ['untested', 'overdue'];
+
+function FindingRow({ finding, asset, standing, now }) {
+  const { t } = useTranslation('history');
+  const { tw, cramped } = useLook();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { type, position, test, declined } = finding;
+  const sharerName = useSharerName(test);
+  const { tone, title, reading } = describeFinding(
+    finding,
+    { asset, standing },
+    { t, format },
+  );
+  const battery = standing.batteries[position - 1];
+  const step = nextStepText(finding, { asset, standing }, { t });
+  const warranty =
+    battery?.test === test &&
+    hasFailed(test) &&
+    warrantyText(battery.life, now, { t, format });
+  const origin = [
+    // A visit's own screen gives its date once.
+    !standing.visit?.tests.includes(test) &&
+      format.shortDay(effectiveTime(test), now),
+    sharerName && t('by', { name: sharerName }),
+  ];
+  const remarks = [!declined && step, warranty].filter(Boolean);
+  return (
+    <RecordRow
+      leading={
+        !cramped && (
+          <IconBadge
+            icon={STATUS_ICONS[type]}
+            tone={declined ? 'neutral' : tone}
+          />
+        )
+      }
+      title={title}
+      detail={[reading, ...origin].filter(Boolean).join(' · ')}
+      pill={declined && <Pill label={t('standing:declined')} />}
+      onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
+    >
+      {remarks.length > 0 && (
+        <Text size="xs" weight="medium" style={tw`shrink`}>
+          {remarks.join('. ')}
+        </Text>
+      )}
+    </RecordRow>
+  );
+}
+
+// However many batteries are untested or overdue, they take one row.
+function DueRow({ findings, asset, standing, now }) {
+  const { t } = useTranslation('standing');
+  const { cramped } = useLook();
+  const format = useFormat();
+  const { type } = findings[0];
+  const { tone, word, title, reading } = describeFinding(
+    findings[0],
+    { asset, standing },
+    { t, format },
+  );
+  const battery =
+    positionsText(
+      t,
+      findings.map(({ position }) => position),
+    ) ??
+    t('history:someBatteries', {
+      some: findings.length,
+      all: standing.batteries.length,
+    });
+  const overdue = type === 'overdue' && [
+    t('late', {
+      count: daysLate(standing.dueTime, standing.visit?.endTime ?? now),
+    }),
+    t('reading.overdue', { date: format.date(standing.stalestTime) }),
+  ];
+  return (
+    <RecordRow
+      leading={!cramped && <IconBadge icon={STATUS_ICONS[type]} tone={tone} />}
+      title={findings.length > 1 ? t('ofBattery', { battery, word }) : title}
+      detail={overdue ? overdue.join(' · ') : reading}
+    />
+  );
+}
+
+// A standing's findings in one card, worst first. Each opens its test. Children, such as buttons, end the card.
+// `withoutDue` is for a screen that says in its own way which batteries have no fresh test.
+export default function FindingRows({
+  asset,
+  standing,
+  now,
+  withoutDue,
+  children,
+}) {
+  const { t } = useTranslation('history');
+  const { tw } = useLook();
+  const [showsAll, setShowsAll] = useState(false);
+  const shared = { asset, standing, now };
+  const found = standing.findings.filter(
+    ({ type }) => LIST_OF_FINDING[type] !== 'due',
+  );
+  const isFolded = !showsAll && found.length > MOST_UNFOLDED;
+  const due = (withoutDue ? [] : DUE_TYPES)
+    .map(type => standing.findings.filter(finding => finding.type === type))
+    .filter(findings => findings.length > 0);
+  return (
+    <Rows role="group" aria-label={t('findings')}>
+      {(isFolded ? found.slice(0, MOST_UNFOLDED - 1) : found).map(finding => (
+        <FindingRow
+          key={`${finding.type} ${finding.position}`}
+          finding={finding}
+          {...shared}
+        />
+      ))}
+      {isFolded && (
+        <Button
+          variant="quiet"
+          label={t('showAll', { all: found.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {due.map(findings => (
+        <DueRow key={findings[0].type} findings={findings} {...shared} />
+      ))}
+      {standing.stringHasFailed && (
+        <Text weight="medium" tone="bad" style={tw`px-3.5 py-3`}>
+          {t('battery:advice.wholeString')}
+        </Text>
+      )}
+      {children}
+    </Rows>
+  );
+}
