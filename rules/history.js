@@ -4,7 +4,7 @@ import { settingInDoubt } from './verdicts.js';
 const HOUR_MS = 60 * 60 * 1000;
 export const DAY_MS = 24 * HOUR_MS;
 export const VISIT_GAP_MS = 18 * HOUR_MS;
-const CLOCK_BEHIND_MS = 30 * DAY_MS;
+export const CLOCK_BEHIND_MS = 30 * DAY_MS;
 
 export function clockInDoubt({ testedAt, createdAt }) {
   const behindMs = Date.parse(createdAt) - Date.parse(testedAt);

@@ -40,6 +40,13 @@ test.each(CODE_CASES.testerCodes)('case $#: $text', ({ text, expected }) => {
   expect(ok ? judge(reading) : null).toEqual(expected);
 });
 
+test.each([
+  ['AGM', 'agm'],
+  ['Flooded', 'flooded'],
+])('the battery type %s is read as %s', (written, batteryType) => {
+  expect(readWith('ty', written).reading).toMatchObject({ batteryType });
+});
+
 test('reads every field', () => {
   expect(readTesterCode(`${BODY}|ck=73`).reading).toEqual({
     testerSerial: 'T0042187',

@@ -22,6 +22,7 @@ export const SYMBOLOGIES_OF_KIND = {
   tester: ['qr'],
   vin: ['code-39', 'code-128', 'qr', 'data-matrix', 'pdf-417'],
   battery: ['upc-a', 'ean-13', 'upc-e'],
+  serial: ['code-39', 'code-128', 'qr', 'data-matrix'],
 };
 
 export async function readCodes(pixels, kind) {

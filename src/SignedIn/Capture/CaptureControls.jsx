@@ -5,19 +5,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../components/ui/Button.jsx';
 import Card from '../../components/ui/Card.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import CaptureTips from './CaptureTips.jsx';
 
-export default function CaptureControls({ photo, struggling, onSamples }) {
+export default function CaptureControls({
+  photo,
+  struggling,
+  showsTips,
+  onSamples,
+}) {
   const { t } = useTranslation('capture');
   const { tw } = useLook();
   const { photos } = useDevice();
-  const pickImage = () => photo.run(() => photos.pickFromGallery());
-  const takeStill = () => photo.run(() => photos.takeStill());
+  const pickImage = () => photo.run(() => photos.pickFromGallery(), 'gallery');
+  const takeStill = () => photo.run(() => photos.takeStill(), 'live');
 
   if (photo.progress !== null) {
     return (
@@ -34,43 +38,36 @@ export default function CaptureControls({ photo, struggling, onSamples }) {
       </Card>
     );
   }
+  if (struggling) {
+    return (
+      <Card style={tw`gap-2 p-3`}>
+        {showsTips && <CaptureTips />}
+        <Button icon={ImageIcon} label={t('pickImage')} onPress={pickImage} />
+        <Button
+          variant="secondary"
+          icon={Camera}
+          label={t('takeStill')}
+          onPress={takeStill}
+        />
+      </Card>
+    );
+  }
   return (
-    <>
-      <ErrorNotice error={photo.error} />
-      {struggling ? (
-        <Card style={tw`gap-2`}>
-          <CaptureTips />
-          <Button
-            icon={ImageIcon}
-            label={t('pickImage')}
-            onPress={pickImage}
-            style={tw`mt-1`}
-          />
-          <Button
-            variant="secondary"
-            icon={Camera}
-            label={t('takeStill')}
-            onPress={takeStill}
-          />
-        </Card>
-      ) : (
-        <View style={tw`flex-row flex-wrap gap-3`}>
-          <Button
-            variant="onCamera"
-            icon={ImageIcon}
-            label={t('gallery')}
-            onPress={pickImage}
-            style={tw`shrink grow`}
-          />
-          <Button
-            variant="onCamera"
-            icon={QrCode}
-            label={t('samples.title')}
-            onPress={onSamples}
-            style={tw`shrink grow`}
-          />
-        </View>
-      )}
-    </>
+    <View style={tw`flex-row flex-wrap gap-3`}>
+      <Button
+        variant="onCamera"
+        icon={ImageIcon}
+        label={t('gallery')}
+        onPress={pickImage}
+        style={tw`shrink grow`}
+      />
+      <Button
+        variant="onCamera"
+        icon={QrCode}
+        label={t('samples.title')}
+        onPress={onSamples}
+        style={tw`shrink grow`}
+      />
+    </View>
   );
 }

@@ -1,49 +1,66 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import Scanner from '../../components/scanner/Scanner.jsx';
-import { useDevice } from '../../context/DeviceContext.jsx';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
+import { useErrorText } from '../../components/ui/useErrorText.js';
+import { useDevice } from '../../context/DeviceContext.jsx';
+import { batteryLabel } from '../../present/wording.js';
+import { selectAssetById } from '../../Store/assets.js';
 import CaptureControls from './CaptureControls.jsx';
 import { useCodeDestination } from './useCodeDestination.js';
 import { usePhotoReading } from './usePhotoReading.js';
 
 const TIPS_AFTER_MS = 15_000;
 
-function useStruggling() {
-  const [struggling, setStruggling] = useState(false);
+// Whether it has been `waiting` for long, without a break.
+function useLongWait(waiting) {
+  const [isLong, setIsLong] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      const timer = setTimeout(() => setStruggling(true), TIPS_AFTER_MS);
+      setIsLong(false);
+      const timer = setTimeout(() => setIsLong(waiting), TIPS_AFTER_MS);
       return () => clearTimeout(timer);
-    }, []),
+    }, [waiting]),
   );
-  return struggling;
+  return isLong;
 }
 
 export default function CaptureScreen({ navigation, route }) {
   const { t } = useTranslation('capture');
   const { haptics } = useDevice();
+  const errorText = useErrorText();
+  const { assetId, position } = route.params ?? {};
+  const asset = useSelector(state => selectAssetById(state, assetId));
   const destinationOf = useCodeDestination(route.params);
-  const struggling = useStruggling();
   const finished = useRef(false);
 
-  const { onCodes, status } = useTesterScan(code => {
+  const scan = useTesterScan((code, source) => {
     // Many frames see one code.
     if (!finished.current) {
       finished.current = true;
       haptics.confirm();
-      navigation.replace(...destinationOf(code));
+      navigation.replace(...destinationOf(code, source));
     }
   });
-  const photo = usePhotoReading(codes => onCodes(codes, { lasting: true }));
+  const { onCodes, status } = scan;
+  const photo = usePhotoReading({
+    onStart: () => scan.showStatus(null),
+    onCodes: (codes, source) => onCodes(codes, { lasting: true, source }),
+  });
+  const struggling = useLongWait(true);
+  // A rejection with a cause was read well, so aiming better can't help.
+  const needsTips = useLongWait(!status?.detail);
+  const failure = photo.error && { tone: 'bad', text: errorText(photo.error) };
+  const subject = position ? batteryLabel(t, { position }, asset) : asset?.name;
 
   return (
     <Scanner
       kind="tester"
       title={t('title')}
-      hint={t('hint')}
-      status={status}
+      hint={subject ?? t('hint')}
+      status={status ?? failure}
       paused={photo.busy}
       onCodes={onCodes}
       onClose={navigation.goBack}
@@ -52,6 +69,7 @@ export default function CaptureScreen({ navigation, route }) {
         <CaptureControls
           photo={photo}
           struggling={struggling && !noCamera}
+          showsTips={needsTips && !failure}
           onSamples={() => navigation.replace('SampleCodes')}
         />
       )}

@@ -21,14 +21,15 @@ async function testerTextIn(bytes, options) {
   return text;
 }
 
-// `run(getPhoto)` reads the photo that `getPhoto` resolves. `progress` is null except while it is being read.
-export function usePhotoReading(onCodes) {
+// `run(getPhoto, source)` reads the photo that `getPhoto` resolves. `progress` is null except while it is being read.
+export function usePhotoReading({ onStart, onCodes }) {
   const [progress, setProgress] = useState(null);
   const controller = useRef(null);
   const cancel = () => controller.current?.abort();
   useEffect(() => cancel, []);
 
-  const reading = useAction(async getPhoto => {
+  const reading = useAction(async (getPhoto, source) => {
+    onStart();
     controller.current = new AbortController();
     const { signal } = controller.current;
     try {
@@ -39,7 +40,7 @@ export function usePhotoReading(onCodes) {
           signal,
           onProgress: setProgress,
         });
-        onCodes([{ text }]);
+        onCodes([{ text }], source);
       }
     } catch (error) {
       if (!signal.aborted) {

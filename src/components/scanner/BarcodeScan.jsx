@@ -78,7 +78,8 @@ function OpenScan({ kind, onValue, onClose }) {
   );
 }
 
-// Reads a VIN (`kind` 'vin') or battery code ('battery'), by camera or typed. It calls onClose(), then onValue(text).
+// Reads a VIN (`kind` 'vin'), battery code ('battery') or battery serial ('serial'), by camera or typed.
+// It calls onClose(), then onValue(text).
 export default function BarcodeScan({ visible, ...props }) {
   return visible ? <OpenScan {...props} /> : null;
 }

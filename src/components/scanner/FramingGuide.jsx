@@ -11,13 +11,15 @@ const CORNERS = [
 ];
 
 // Touches pass through to the camera, which focuses where it is tapped.
-export default function FramingGuide({ width, height, tone }) {
+export default function FramingGuide({ width, height, tone, style }) {
   const { tw, colors } = useLook();
   const borderColor = GAUGE_ZONES[tone] ?? colors.frame;
   return (
-    <View style={[tw`z-10 flex-row`, IGNORE_TOUCHES]}>
+    <View
+      style={[tw`z-10 min-h-20 flex-row`, IGNORE_TOUCHES, { height }, style]}
+    >
       <View style={tw`flex-1 bg-smoke`} />
-      <View style={[tw`z-10`, { width, height }]}>
+      <View style={[tw`z-10`, { width }]}>
         {CORNERS.map(corner => (
           <View
             key={corner}

@@ -6,7 +6,7 @@ import BarcodeScan from './BarcodeScan.jsx';
 import FormField from '../ui/FormField.jsx';
 import IconButton from '../ui/IconButton.jsx';
 
-// A field for a barcode of `kind` 'vin' or 'battery', with a button that scans it.
+// A field for a barcode of `kind` 'vin', 'battery' or 'serial', with a button that scans it.
 export default function ScannedField({ kind, onScanned, ...props }) {
   const { t } = useTranslation('capture');
   const [scanning, setScanning] = useState(false);

@@ -26,6 +26,9 @@ const NO_CAMERA_CAUSES = {
   unavailable: 'missing',
 };
 
+// On a short screen the picture gives up its room before the messages and controls do.
+const GIVES_WAY = { flexShrink: 1000 };
+
 function guideSize(kind, { width, height }, cramped) {
   if (kind === 'tester') {
     const tallest = height * (cramped ? 0.26 : 0.34);
@@ -89,7 +92,15 @@ export default function Scanner({
           onTorch={camera.hasTorch ? () => setTorch(!torch) : null}
           onClose={onClose}
         />
-        {!noCamera && (
+        {noCamera ? (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={[tw`min-h-32`, GIVES_WAY]}
+            contentContainerStyle={tw`grow px-4`}
+          >
+            <NoCamera cause={noCamera} />
+          </ScrollView>
+        ) : (
           <>
             <View
               style={[
@@ -108,16 +119,18 @@ export default function Scanner({
             <FramingGuide
               {...guideSize(kind, frame, cramped)}
               tone={status?.tone}
+              style={GIVES_WAY}
             />
           </>
         )}
         <ScrollView
           alwaysBounceVertical={false}
-          style={[tw`bg-smoke`, { flexBasis: footHeight }]}
+          style={
+            noCamera ? tw`grow-0` : [tw`bg-smoke`, { flexBasis: footHeight }]
+          }
           contentContainerStyle={[tw`grow gap-3 px-4 pt-5`, { paddingBottom }]}
         >
-          {noCamera && <NoCamera cause={noCamera} />}
-          <View style={tw`items-center gap-2 ${noCamera ? '' : 'grow'}`}>
+          <View style={tw`grow items-center gap-2`}>
             {shownStatus && <ScanStatus {...shownStatus} />}
             {camera.fixedFocus && (
               <Text color="white" style={tw`text-center`}>

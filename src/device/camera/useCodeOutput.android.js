@@ -5,6 +5,7 @@ const FORMATS = {
   tester: ['qr-code'],
   vin: ['code-39', 'code-128', 'qr-code', 'data-matrix', 'pdf-417'],
   battery: ['ean-13', 'upc-a', 'upc-e'],
+  serial: ['code-39', 'code-128', 'qr-code', 'data-matrix'],
 };
 
 export function useCodeOutput(kind, onScanned) {

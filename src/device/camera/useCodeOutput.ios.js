@@ -7,6 +7,7 @@ const TYPES = {
   vin: ['code-39', 'code-128', 'qr', 'data-matrix', 'pdf-417'],
   // iOS reports UPC-A as EAN-13 with a leading zero.
   battery: ['ean-13', 'upc-e'],
+  serial: ['code-39', 'code-128', 'qr', 'data-matrix'],
 };
 
 export function useCodeOutput(kind, onScanned) {

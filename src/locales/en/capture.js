@@ -53,6 +53,14 @@ export default {
       placeholder: '12 or 13 digits',
       use: 'Use this code',
     },
+    serial: {
+      title: 'Scan battery serial',
+      hint: 'Use the serial’s own barcode, not the product’s',
+      wrongKind: 'That code holds no serial number',
+      typeIt: 'Or type the serial number',
+      placeholder: 'As printed on the battery',
+      use: 'Use this serial',
+    },
   },
   tips: {
     title: 'Not reading?',
@@ -135,7 +143,8 @@ export default {
     body: 'This is the test that was made from that code.',
     differsTitle: 'Same tester and time, different readings',
     differsBody:
-      'Below is the test saved earlier. The code that you just scanned says: {{verdict}}, {{percent}} health.',
+      'Below is the test saved earlier. The code that you just scanned says: {{result}}.',
+    discardTitle: 'Discard the new scan?',
     saveSeparately: 'Save as a separate test',
   },
   detail: {
@@ -165,6 +174,7 @@ export default {
     goneHint: 'It was deleted, or it is no longer shared with you.',
   },
   errors: {
+    serial_missing: 'Enter the serial number.',
     no_code_in_photo:
       'No tester code was found in that picture. Try a closer, sharper one.',
   },

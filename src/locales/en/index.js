@@ -1,4 +1,5 @@
 import account from './account.js';
+import assetForm from './assetForm.js';
 import battery from './battery.js';
 import capture from './capture.js';
 import common from './common.js';
@@ -19,6 +20,7 @@ import team from './team.js';
 
 export default {
   account,
+  assetForm,
   battery,
   capture,
   common,

@@ -55,6 +55,14 @@ export default {
       placeholder: '12 o 13 dígitos',
       use: 'Usar este código',
     },
+    serial: {
+      title: 'Escanear n.º de serie',
+      hint: 'Usa el código del n.º de serie, no el del producto',
+      wrongKind: 'Ese código no contiene un número de serie',
+      typeIt: 'O escribe el número de serie',
+      placeholder: 'Como figura en la batería',
+      use: 'Usar este número',
+    },
   },
   tips: {
     title: '¿No lo lee?',
@@ -142,7 +150,8 @@ export default {
     body: 'Esta es la prueba que se creó con ese código.',
     differsTitle: 'Mismo probador y hora, lecturas distintas',
     differsBody:
-      'Abajo está la prueba guardada antes. El código que acabas de escanear indica: {{verdict}}, {{percent}} de salud.',
+      'Abajo está la prueba guardada antes. El código que acabas de escanear indica: {{result}}.',
+    discardTitle: '¿Descartar el nuevo escaneo?',
     saveSeparately: 'Guardar como prueba aparte',
   },
   detail: {
@@ -172,6 +181,7 @@ export default {
     goneHint: 'Se eliminó o ya no se comparte contigo.',
   },
   errors: {
+    serial_missing: 'Escribe el número de serie.',
     no_code_in_photo:
       'No se encontró un código de probador en esa imagen. Usa una más cercana y nítida.',
   },

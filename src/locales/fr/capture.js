@@ -57,6 +57,14 @@ export default {
       placeholder: '12 ou 13 chiffres',
       use: 'Utiliser ce code',
     },
+    serial: {
+      title: 'Scanner le nº de série',
+      hint: 'Visez le code du nº de série, pas celui du produit',
+      wrongKind: 'Ce code ne contient pas de numéro de série',
+      typeIt: 'Ou saisissez le numéro de série',
+      placeholder: 'Tel qu’il figure sur la batterie',
+      use: 'Utiliser ce numéro',
+    },
   },
   tips: {
     title: 'Rien ne se lit ?',
@@ -145,7 +153,8 @@ export default {
     body: 'Voici le test créé à partir de ce code.',
     differsTitle: 'Même testeur, même heure, mesures différentes',
     differsBody:
-      'Ci-dessous, le test déjà enregistré. Le code que vous venez de scanner indique : {{verdict}}, santé {{percent}}.',
+      'Ci-dessous, le test déjà enregistré. Le code que vous venez de scanner indique : {{result}}.',
+    discardTitle: 'Abandonner le nouveau scan ?',
     saveSeparately: 'Enregistrer comme test distinct',
   },
   detail: {
@@ -175,6 +184,7 @@ export default {
     goneHint: 'Il a été supprimé, ou n’est plus partagé avec vous.',
   },
   errors: {
+    serial_missing: 'Saisissez le numéro de série.',
     no_code_in_photo:
       'Aucun code de testeur dans cette image. Essayez-en une plus proche et plus nette.',
   },

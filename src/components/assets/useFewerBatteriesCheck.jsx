@@ -1,0 +1,87 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { findingsHiddenBy } from '../../../rules/fewerBatteries.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { describeFinding } from '../../present/findings.js';
+import { selectTestsOfAsset } from '../../Store/tests.js';
+import Dialog from '../ui/Dialog.jsx';
+import { STATUS_ICONS } from '../ui/icons.js';
+import { modalGone } from '../ui/modalGone.js';
+import RecordRow from '../ui/RecordRow.jsx';
+import Rows from '../ui/Rows.jsx';
+
+const MOST_LISTED = 3;
+
+function HiddenFinding({ finding, asset, standing, namesAsset }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { tone, title, reading } = describeFinding(
+    finding,
+    { asset, standing },
+    { t, format },
+  );
+  return (
+    <RecordRow
+      icon={STATUS_ICONS[finding.type]}
+      tone={tone}
+      title={namesAsset ? asset.name : title}
+      detail={namesAsset ? title : reading}
+    />
+  );
+}
+
+// `await check.allows(assets, batteryCount)` is true unless that count would hide a finding and the user
+// thinks better of it. Render `check.dialog`.
+export function useFewerBatteriesCheck() {
+  const { t } = useTranslation('assetForm');
+  const store = useStore();
+  const [question, setQuestion] = useState(null);
+
+  async function allows(assets, batteryCount) {
+    const hidden = assets
+      .filter(asset => batteryCount < asset.batteryCount)
+      .flatMap(asset =>
+        findingsHiddenBy(
+          batteryCount,
+          asset,
+          selectTestsOfAsset(store.getState(), asset.id),
+        ),
+      );
+    if (hidden.length === 0) {
+      return true;
+    }
+    const agreed = await new Promise(answer =>
+      setQuestion({ hidden, namesAsset: assets.length > 1, answer }),
+    );
+    setQuestion(null);
+    await modalGone();
+    return agreed;
+  }
+
+  const count = question?.hidden.length;
+  const dialog = question && (
+    <Dialog
+      visible
+      tone="warn"
+      icon={EyeOff}
+      title={t('hiding.title', { count })}
+      body={t('hiding.body')}
+      confirmLabel={t('hiding.confirm')}
+      onConfirm={() => question.answer(true)}
+      onClose={() => question.answer(false)}
+    >
+      <Rows>
+        {question.hidden.slice(0, MOST_LISTED).map((each, index) => (
+          <HiddenFinding
+            key={index}
+            namesAsset={question.namesAsset}
+            {...each}
+          />
+        ))}
+      </Rows>
+    </Dialog>
+  );
+  return { allows, dialog };
+}
