@@ -58,6 +58,20 @@ describe('the health chart', () => {
     ]);
   });
 
+  test('draws no line through a flat battery’s provisional figure', () => {
+    const flat = judged({
+      testedAt: daysBefore(50),
+      measuredCca: 245,
+      ocv: 12,
+    });
+    const { path, dots } = chartOf([testedDaysAgo(100), flat, testedDaysAgo(0)])
+      .lines[0];
+    const [first, hollow, last] = dots;
+
+    expect(hollow).toMatchObject({ test: flat, provisional: true });
+    expect(path).toBe(`M${first.x} ${first.y}L${last.x} ${last.y}`);
+  });
+
   test('centres one test, or one round, over its date', () => {
     const round = [testedDaysAgo(0), testedDaysAgo(1 / 24, { position: 2 })];
     for (const chart of [chartOf([round[0]]), chartOf(round)]) {

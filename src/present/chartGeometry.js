@@ -63,7 +63,8 @@ function timeAxis(plot, { from, to }, width) {
   return { xOf, ticks };
 }
 
-// Places series of `points: [{time, pct}]`, oldest first. There must be at least one point.
+// Places series of `points: [{time, pct, provisional?}]`, oldest first. There must be at least one point.
+// A provisional point gets a dot, and the line passes it by.
 export function lineChart(series, size) {
   const plot = plotOf(size);
   const lowestPct = series
@@ -78,11 +79,16 @@ export function lineChart(series, size) {
       y: yOf(point.pct),
     }));
     const dotsFit = points.length * DOT_ROOM <= plot.right - plot.left;
+    const steps = points
+      .filter(({ provisional }) => !provisional)
+      .map(({ x, y }, index) => `${index ? 'L' : 'M'}${x} ${y}`);
     return {
       ...line,
       points,
-      dots: dotsFit ? points : points.slice(-1),
-      path: `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`,
+      dots: points.filter(
+        point => dotsFit || point.provisional || point === points.at(-1),
+      ),
+      path: steps.join(''),
     };
   });
   return { plot, ...health, timeTicks: ticks, lines };

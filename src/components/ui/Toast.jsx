@@ -24,7 +24,10 @@ export default function Toast({
   const { tw, colors } = useLook();
   const { top } = useSafeAreaInsets();
   const translateY = useEntrance(-8, 0);
-  const timeLeft = useEntrance(1, 0, durationMs, Easing.linear);
+  const timeLeft = useEntrance(1, 0, {
+    duration: durationMs,
+    easing: Easing.linear,
+  });
   const Icon = TONE_ICONS[tone];
   useAnnouncement(message);
 
