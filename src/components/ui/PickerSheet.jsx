@@ -63,6 +63,7 @@ function OpenPicker({
       onClose={onClose}
       scroll={false}
       tall={searchable}
+      footer={footer}
     >
       {searchable && (
         <SearchBox
@@ -87,9 +88,6 @@ function OpenPicker({
           </Text>
         }
       />
-      {footer ? (
-        <View style={tw`border-t border-line px-4 py-3`}>{footer}</View>
-      ) : null}
     </Sheet>
   );
 }

@@ -3,12 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
+import Pinned from '../../context/PinnedContext.jsx';
 import { useEntrance } from './useEntrance.js';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
 import Text from './Text.jsx';
 
-function OpenSheet({ title, onClose, scroll = true, tall = false, children }) {
+function OpenSheet({
+  title,
+  onClose,
+  scroll = true,
+  tall = false,
+  footer,
+  children,
+}) {
   const { t } = useTranslation();
   const { tw } = useLook();
   const { bottom } = useSafeAreaInsets();
@@ -44,12 +52,18 @@ function OpenSheet({ title, onClose, scroll = true, tall = false, children }) {
         ) : (
           children
         )}
+        {footer ? (
+          <View style={tw`gap-2 border-t border-line px-4 py-3`}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </Animated.View>
     </Overlay>
   );
 }
 
 // `scroll={false}` is for a child that is a list. `tall` keeps the sheet's height while a search shortens that list.
+// `footer` stays in view while the rest scrolls.
 export default function Sheet({ visible, ...props }) {
   return visible ? <OpenSheet {...props} /> : null;
 }

@@ -1,0 +1,24 @@
+import { useLook } from '../../context/LookContext.jsx';
+import Text from './Text.jsx';
+import Touchable from './Touchable.jsx';
+
+export default function Chip({ label, icon: Icon, chosen, ...props }) {
+  const { tw, colors, narrow } = useLook();
+  const ink = chosen ? 'white' : 'ink';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={chosen}
+      style={[
+        tw`min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 rounded-full border ${narrow ? 'px-3' : 'px-4'}`,
+        chosen ? tw`border-accent bg-accent` : tw`border-edge bg-card`,
+      ]}
+      {...props}
+    >
+      {Icon && !narrow && <Icon size={16} color={colors[ink]} />}
+      <Text weight="semibold" color={ink} style={tw`shrink`}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
