@@ -11,6 +11,13 @@ const REPORT_KEY = /\|vmr=([^|]*)/;
 export const reportNumber = ({ id }) =>
   `${id.slice(-8, -4)}-${id.slice(-4)}`.toUpperCase();
 
+// The report number in what someone typed, however they spaced it, or null.
+export function reportNumberIn(text) {
+  const halves = /\b([\da-fo]{4})[^\da-z]{0,3}([\da-fo]{4})\b/i.exec(text);
+  const digits = halves?.slice(1).join('').replace(/o/gi, '0');
+  return digits ? reportNumber({ id: digits }) : null;
+}
+
 const bodyOf = code =>
   code.slice(0, code.lastIndexOf('|')).replace(REPORT_KEY, '');
 

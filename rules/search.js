@@ -1,4 +1,4 @@
-import { memoizeIn } from './memoize.js';
+import { normalized } from './text.js';
 
 const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
@@ -15,73 +15,130 @@ const PLAIN_LETTERS = {
 };
 const SPECIAL_LETTERS = /[ßæœøłđıς]/g;
 // Spaces, punctuation and the invisible marks that come along with pasted text.
-const SEPARATORS = /[\s!-/:-@[-`{-~\u00ad\u200b-\u202e]+/g;
-// One or two characters are part of most VINs and battery codes.
-const SHORTEST_CODE_PART = 3;
+const SEPARATORS = /[\s!-/:-@[-`{-~\u00ad\u00b7\u200b-\u202e]+/g;
+const JOINERS = /['’./-]/g;
+// One or two characters are part of most VINs, battery codes and phone numbers.
+export const SHORTEST_CODE_PART = 3;
+// The end of a phone number is the same with and without its country's code.
+const PHONE_END = /^\d{1,6}(\d{9})$/;
 
 export function foldText(text) {
   if (!NOT_ASCII.test(text)) {
     return text.toLowerCase();
   }
-  return text
-    .normalize('NFKD')
+  return normalized(text, 'NFKD')
     .toLowerCase()
     .replace(ACCENTS, '')
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
 }
 
-const wordsOf = text => foldText(text).split(SEPARATORS).filter(Boolean);
-const compact = text => foldText(text).replace(SEPARATORS, '');
+export const wordsOf = text => foldText(text).split(SEPARATORS).filter(Boolean);
+
+// "F-150" and "f 150" both become "f150".
+export const compact = text =>
+  text ? foldText(text).replace(SEPARATORS, '') : '';
 
 // A UPC-A matches as its 12 digits, and as the EAN-13 that has a zero in front.
-const longCode = code => (code ? code.padStart(13, '0') : '');
-const modelOf = ({ make, model, year }) =>
-  `${make ?? ''} ${model ?? ''} ${year ?? ''}`;
+const longCode = code => code?.padStart(13, '0');
 
-export function batteryCodeMatcher(query) {
-  const typed = compact(query);
-  if (typed.length < SHORTEST_CODE_PART || /\D/.test(typed)) {
-    return null;
-  }
-  return code => longCode(code).includes(typed);
+// "O'Brien" is found as "o brien" and as "obrien".
+function describeWords(texts) {
+  const text = foldText(texts.join(' '));
+  const joined = text.replace(JOINERS, '');
+  return joined === text ? text : `${text} ${joined}`;
 }
 
-// Folding costs far more than matching, and a search runs on every key press.
-const describeModel = memoizeIn(new Map(), text => ({
-  words: compact(text),
-  numbers: text.match(/\d+/g) ?? [],
-}));
+// A description is what a search compares with. Folding costs far more than matching, so keep it.
+//   names: any part matches.
+//   words: any part, but a number must be whole, or "truck 6" would find every T680.
+//   codes: a part of three characters or more.
+export const describeAsset = (asset, groupName) => ({
+  names: `${compact(asset.name)} ${compact(asset.plate)}`,
+  words: describeWords([
+    asset.make,
+    asset.model,
+    asset.year,
+    asset.customerName,
+    asset.customerEmail,
+    asset.batteryLabels?.join(' '),
+    asset.notes,
+    groupName,
+  ]),
+  codes: [
+    asset.vin?.toLowerCase(),
+    longCode(asset.batteryCode),
+    compact(asset.serial),
+    compact(asset.customerPhone),
+  ].join(' '),
+});
 
-export const describeAsset = memoizeIn(new WeakMap(), asset => ({
-  asset,
-  name: compact(asset.name),
-  model: describeModel(modelOf(asset)),
-  codes: [asset.vin, longCode(asset.batteryCode)].join(' '),
-}));
+export const SEARCHED_TEST_FIELDS = [
+  'jobNumber',
+  'notes',
+  'batteryCode',
+  'batterySerial',
+];
 
-// A VIN has no I, O or Q, so beside a digit they are misread digits.
-const asCodePart = text =>
-  /\d/.test(text) ? text.replace(/I/g, '1').replace(/[OQ]/g, '0') : text;
+export const describeTest = test => ({
+  names: compact(test.jobNumber),
+  words: describeWords([test.notes]),
+  codes: [longCode(test.batteryCode), compact(test.batterySerial)].join(' '),
+});
 
-// Matches every word in the name, make, model and year, or a part of the VIN or battery code.
-export function descriptionMatcher(query) {
-  const words = wordsOf(query);
-  const codePart = asCodePart(words.join('').toUpperCase());
-  const mayBeCode = codePart.length >= SHORTEST_CODE_PART;
-  // A number must be whole in the model, or "truck 6" would find every T680.
-  const isNumber = words.map(word => !/\D/.test(word));
-  return ({ name, model, codes }) => {
-    for (let at = 0; at < words.length; at += 1) {
-      const place = isNumber[at] ? model.numbers : model.words;
-      if (!name.includes(words[at]) && !place.includes(words[at])) {
-        return mayBeCode && codes.includes(codePart);
+// A VIN has no I, O or Q, so beside a digit they may be misread digits.
+const spellingsOf = part =>
+  /\d/.test(part)
+    ? [part, part.replace(/i/g, '1').replace(/[oq]/g, '0')]
+    : [part];
+
+// A code may be typed with any spacing, so a word counts as part of one together with its neighbours.
+function codePartsAt(at, words) {
+  const whole = words.join('');
+  const parts =
+    words[at].length >= SHORTEST_CODE_PART
+      ? [words[at]]
+      : [
+          (words[at - 1] ?? '') + words[at],
+          words[at] + (words[at + 1] ?? ''),
+          whole,
+        ];
+  const usable = [...parts, PHONE_END.exec(whole)?.[1]].filter(
+    part => part?.length >= SHORTEST_CODE_PART,
+  );
+  return [...new Set(usable.flatMap(spellingsOf))];
+}
+
+// For each word, a function that says whether a description has it.
+// Its `spellings` are the texts of which a description must hold one.
+export const matchersFor = words =>
+  words.map((word, at) => {
+    const codeParts = codePartsAt(at, words);
+    const whole = /\D/.test(word) ? null : new RegExp(`(^|\\D)${word}(\\D|$)`);
+    function isIn(description) {
+      if (
+        description.names.includes(word) ||
+        (description.words.includes(word) &&
+          (!whole || whole.test(description.words)))
+      ) {
+        return true;
       }
+      for (let part = 0; part < codeParts.length; part += 1) {
+        if (description.codes.includes(codeParts[part])) {
+          return true;
+        }
+      }
+      return false;
     }
-    return true;
-  };
-}
+    return { isIn, spellings: [...new Set([word, ...codeParts])] };
+  });
 
+// A blank query matches every asset, and one with no letter or digit matches none.
 export function assetMatcher(query) {
-  const matches = descriptionMatcher(query);
-  return asset => matches(describeAsset(asset));
+  const matchers = matchersFor(wordsOf(query));
+  return asset => {
+    const description = describeAsset(asset);
+    return matchers.length > 0
+      ? matchers.every(({ isIn }) => isIn(description))
+      : query.trim() === '';
+  };
 }

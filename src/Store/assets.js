@@ -1,27 +1,60 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { positionOf } from '../../rules/history.js';
-import { foldText } from '../../rules/search.js';
-import { assetOf, testsOf } from './records/fleetIndex.js';
-import { createSortedView } from './records/sortedView.js';
-import { isOurs } from './records/workTally.js';
+import { isLive } from '../sync/rows.js';
+import { createListSelector } from './listSelector.js';
+import {
+  assetsInGroup,
+  lastRowOf,
+  otherRows,
+  ownRows,
+  partsOf,
+  survivorOf,
+} from './records/assetIndex.js';
+import { sortedByName } from './records/byName.js';
+import { summaryOf } from './records/summaries.js';
+import { rememberedTestsOf } from './records/testReader.js';
+import { matchingAssetIds } from './records/testSearch.js';
 
-const ownByName = createSortedView({
-  pick: ({ asset }) => isOurs(asset) && asset,
-  // Puts "Truck 9" before "Truck 10". Intl.Collator would call into Java for each comparison on Android.
-  rankOf: ({ name }) =>
-    foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
-});
+const selectTable = state => state.records.index.assets;
 
-export const selectAssets = state => ownByName(state.records.fleet.entries);
+const namedInGroup = weakMapMemoize((assets, groupId) =>
+  sortedByName(assetsInGroup(assets, groupId)),
+);
+
+// Our own assets by name, archived ones too: all of them, or one group's.
+export const selectAssets = (state, groupId) =>
+  namedInGroup(selectTable(state), groupId ?? null);
+
+// By name. `archived` chooses the archived assets instead of the others.
+export const selectAssetList = createListSelector(
+  [
+    state => state.records,
+    (state, { groupId }) => selectAssets(state, groupId),
+    (state, { query }) => query?.trim() ?? '',
+    (state, { kind }) => kind ?? null,
+    (state, { archived }) => Boolean(archived),
+  ],
+  (records, assets, query, kind, archived) => {
+    const matching = query ? matchingAssetIds(records.index, query) : null;
+    const isArchived = asset =>
+      Boolean(asset.archivedAt && summaryOf(records, asset).archived);
+    return assets.filter(
+      asset =>
+        (!matching || matching.has(asset.id)) &&
+        (!kind || asset.kind === kind) &&
+        isArchived(asset) === archived,
+    );
+  },
+);
 
 export const selectAssetWithVin = (state, vin, exceptId) =>
   vin
-    ? selectAssets(state).find(
+    ? ownRows(selectTable(state)).find(
         asset => asset.vin === vin && asset.id !== exceptId,
       )
     : undefined;
 
-// The number of batteries is not shared, but the tests' positions show it.
+// A cache that 1.0.0 filled lacks a shared asset's number of batteries, but its tests' positions show it.
 const withBatteryCount = weakMapMemoize((asset, tests) => ({
   ...asset,
   batteryCount: tests.reduce(
@@ -30,9 +63,34 @@ const withBatteryCount = weakMapMemoize((asset, tests) => ({
   ),
 }));
 
-export function selectAssetById({ records }, id) {
-  const asset = assetOf(records.fleet, id);
-  return asset?.sharedBy
-    ? withBatteryCount(asset, testsOf(records.fleet, asset))
+// Ours or a connection's. An asset that was merged into another is found as that one.
+export function selectAssetById({ records: { index } }, id) {
+  const asset = survivorOf(index.assets, id);
+  return asset?.sharedBy && !asset.batteryCount
+    ? withBatteryCount(asset, rememberedTestsOf(index, asset))
     : asset;
 }
+
+export function selectIsAssetDeleted(state, id) {
+  const row = lastRowOf(selectTable(state), id);
+  return Boolean(row?.deletedAt) && !row.sharedBy;
+}
+
+// The last asset made on this phone since the app opened.
+export const selectJustAddedAssetId = state => state.records.justAddedAssetId;
+
+// Every connection's assets, by name.
+export const selectSharedAssets = createListSelector([selectTable], assets =>
+  sortedByName(otherRows(assets).filter(isLive)),
+);
+
+export function selectSharedAssetWithVin(state, vin) {
+  const asset = selectSharedAssets(state).find(each => vin && each.vin === vin);
+  return selectAssetById(state, asset?.id);
+}
+
+// The connections' assets that are this one of ours, by its VIN or by a link.
+export const selectJoinedAssets = createListSelector(
+  [selectTable, (state, assetId) => selectAssetById(state, assetId)?.id],
+  (assets, id) => (id ? partsOf(assets, id).filter(isLive) : []),
+);

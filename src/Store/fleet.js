@@ -1,99 +1,176 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { DEFAULT_TEST_INTERVAL_DAYS } from '../../rules/accounts/fields.js';
-import {
-  assetStanding,
-  dueBefore,
-  needsReplacing,
-  needsRetest,
-  workNeeded,
-} from '../../rules/history.js';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import { WORK_LISTS } from '../../rules/findings.js';
+import { assetStanding } from '../../rules/history.js';
 import { memoizeIn } from '../../rules/memoize.js';
-import { countLeading } from './records/sortedList.js';
-import { createSortedView } from './records/sortedView.js';
-import { lookUp } from './records/table.js';
-import { countTestedSince, isOurs } from './records/workTally.js';
+import {
+  intervalDaysOf,
+  standingAtVisit,
+  standingOf,
+} from '../../rules/standing.js';
+import { dueRankOf } from '../../rules/workSummary.js';
+import { selectAssetById, selectAssetList } from './assets.js';
+import { createListSelector } from './listSelector.js';
+import { oursIn, ownRows, survivorOf } from './records/assetIndex.js';
+import { summaryOf } from './records/summaries.js';
+import { selectTestById, selectTestsOfAsset } from './tests.js';
 
-const selectEntries = state => state.records.fleet.entries;
-const selectTally = state => state.records.fleet.tally;
+const selectRecords = state => state.records;
+const selectOrganization = state => state.session.organization;
 
-export const selectAssetCount = state => selectTally(state).assets;
+// Archived assets too.
+export const selectAssetCount = state =>
+  ownRows(state.records.index.assets).length;
 
-// Home needs only the tally, so an asset's standing is worked out when a screen asks for it.
-const standingOf = memoizeIn(new WeakMap(), ({ asset, tests }) =>
-  isOurs(asset) ? assetStanding(asset, tests) : undefined,
+// When a connection's asset is next tested is the connection's business.
+const intervalOf = (asset, groups, organization) =>
+  asset?.sharedBy
+    ? 0
+    : intervalDaysOf(asset, survivorOf(groups, asset?.groupId), organization);
+
+// 0 means never. With no asset, it is the organization's.
+export const selectIntervalDays = (state, assetId) =>
+  intervalOf(
+    selectAssetById(state, assetId),
+    state.records.index.groups,
+    selectOrganization(state),
+  );
+
+const standingOnce = weakMapMemoize((asset, tests, intervalDays, now) =>
+  standingOf({ asset, tests, intervalDays, now }),
+);
+const visitStandingOnce = weakMapMemoize((asset, tests, intervalDays, testId) =>
+  standingAtVisit({ asset, tests, intervalDays }, testId),
 );
 
-// Read like a Map from our assets' ids, which every save would have to build again.
-export const selectAssetStandings = createSelector(
-  [selectEntries, selectAssetCount],
-  (entries, size) => ({
-    size,
-    get: id => {
-      const entry = lookUp(entries, id);
-      return entry && standingOf(entry);
-    },
-  }),
-);
-
-const selectIntervalDays = state =>
-  state.session.organization?.testIntervalDays ?? DEFAULT_TEST_INTERVAL_DAYS;
-
-function selectDueCount(state, nowMs) {
-  const since = dueBefore(selectIntervalDays(state), nowMs);
-  const tally = selectTally(state);
-  return tally.assets - countTestedSince(tally, since);
+function fromHistory(state, assetId, work, argument) {
+  const asset = selectAssetById(state, assetId);
+  return asset
+    ? work(
+        asset,
+        selectTestsOfAsset(state, assetId),
+        selectIntervalDays(state, assetId),
+        argument,
+      )
+    : null;
 }
 
-// The default would remember every value of `nowMs`.
-const LAST_CALL = { argsMemoize: lruMemoize };
+// These two unpack the asset's whole history: ask for the rows on screen, never for a whole list.
+// They give null where there is no such asset.
+export const selectStanding = (state, assetId, now) =>
+  fromHistory(state, assetId, standingOnce, now);
 
+export function selectVisitStanding(state, testId) {
+  const test = selectTestById(state, testId);
+  return fromHistory(state, test?.assetId, visitStandingOnce, test?.id);
+}
+
+// An asset's place on a work list, lowest first, or undefined when it is not on it.
+const rankOn = (list, asset, summary, { groups, organization, now }) =>
+  list === 'due'
+    ? dueRankOf(summary, intervalOf(asset, groups, organization), now)
+    : summary[list];
+
+function countWork(assets, summaryFor, groupId, setting) {
+  const counted = groupId
+    ? assets.filter(asset => asset.groupId === groupId)
+    : assets;
+  const summaries = counted.map(summaryFor);
+  return WORK_LISTS.map(
+    list =>
+      summaries.filter(
+        (summary, at) =>
+          rankOn(list, counted[at], summary, setting) !== undefined,
+      ).length,
+  );
+}
+
+// A save changes one bucket of each table, so only that one is counted again.
+const countBucket = weakMapMemoize(
+  (assets, summaries, groups, organization, groupId, now) =>
+    countWork(oursIn(assets), ({ id }) => summaries.get(id), groupId, {
+      groups,
+      organization,
+      now,
+    }),
+);
+
+// {replace, retest, check, due}: how many assets each work list has.
 export const selectWorkCounts = createSelector(
   [
-    state => selectTally(state).replace,
-    state => selectTally(state).retest,
-    selectDueCount,
+    selectRecords,
+    selectOrganization,
+    (state, { groupId }) => groupId ?? null,
+    (state, { now }) => now,
   ],
-  (replace, retest, due) => ({ replace, retest, due }),
-  LAST_CALL,
+  (records, organization, groupId, now) => {
+    const { assets, groups } = records.index;
+    const counts = records.summaries.table.map((summaries, number) =>
+      summaries.size === oursIn(assets[number]).length
+        ? countBucket(
+            assets[number],
+            summaries,
+            groups,
+            organization,
+            groupId,
+            now,
+          )
+        : countWork(
+            oursIn(assets[number]),
+            asset => summaryOf(records, asset),
+            groupId,
+            { groups, organization, now },
+          ),
+    );
+    return Object.fromEntries(
+      WORK_LISTS.map((list, at) => [
+        list,
+        counts.reduce((sum, each) => sum + each[at], 0),
+      ]),
+    );
+  },
+  {
+    memoize: lruMemoize,
+    memoizeOptions: { maxSize: 4, resultEqualityCheck: shallowEqual },
+    argsMemoize: lruMemoize,
+  },
 );
 
-// Selects the assets whose latest tests belong, lowest rank first.
-function rankedAssets(belongs, rankOf) {
-  const view = createSortedView({
-    pick: entry =>
-      standingOf(entry) && belongs(standingOf(entry).latest) && entry,
-    recordOf: ({ asset }) => asset,
-    rankOf: entry => rankOf(standingOf(entry)),
-  });
-  return state => view(selectEntries(state));
-}
-
-const healthOf = ({ weakest }) => weakest.sohPct;
-const selectStalestFirst = rankedAssets(
-  () => true,
-  ({ stalestTime }) => stalestTime ?? -Infinity,
-);
-
-const selectDue = createSelector(
+// The assets on one list, worst first. Equals go by name.
+export const selectWorkList = createListSelector(
   [
-    selectStalestFirst,
-    (state, nowMs) =>
-      countLeading(selectStalestFirst(state), ({ id }) => {
-        const standing = selectAssetStandings(state).get(id);
-        return workNeeded(standing, selectIntervalDays(state), nowMs).due;
-      }),
+    selectRecords,
+    selectOrganization,
+    (state, { groupId, query }) => selectAssetList(state, { groupId, query }),
+    (state, { list }) => list,
+    (state, { now }) => now,
   ],
-  (assets, count) => assets.slice(0, count),
-  LAST_CALL,
+  (records, organization, assets, list, now) => {
+    const setting = { groups: records.index.groups, organization, now };
+    return assets
+      .map((asset, place) => ({
+        asset,
+        place,
+        rank: rankOn(list, asset, summaryOf(records, asset), setting),
+      }))
+      .filter(({ rank }) => rank !== undefined)
+      .sort(
+        (first, second) =>
+          first.rank - second.rank || first.place - second.place,
+      )
+      .map(({ asset }) => asset);
+  },
 );
 
-// Replace and Retest list the weakest first, and Due the longest untested.
-export const selectWorkList = createSelector(
-  [
-    rankedAssets(needsReplacing, healthOf),
-    rankedAssets(needsRetest, healthOf),
-    selectDue,
-  ],
-  (replace, retest, due) => ({ replace, retest, due }),
-  LAST_CALL,
+export const selectAssetStandings = createSelector(
+  [selectRecords],
+  records => ({
+    size: selectAssetCount({ records }),
+    get: memoizeIn(new Map(), id => {
+      const asset = selectAssetById({ records }, id);
+      return asset && !asset.sharedBy
+        ? assetStanding(asset, selectTestsOfAsset({ records }, id))
+        : undefined;
+    }),
+  }),
 );

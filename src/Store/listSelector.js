@@ -3,7 +3,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 // Screens that are open together ask with different arguments.
 const REMEMBERED_CALLS = 6;
 
-function sameItems(first, second) {
+export function sameItems(first, second) {
   return (
     first.length === second.length &&
     first.every((item, index) => item === second[index])

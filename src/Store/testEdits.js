@@ -1,7 +1,6 @@
 import { AppError } from '../../rules/appError.js';
 import { mayChangeTest } from '../../rules/accounts/roles.js';
 import { selectStampLocation } from './preferences.js';
-import { rowOf } from './records/testIndex.js';
 import { selectMember } from './session.js';
 import { selectTestById } from './tests.js';
 import { checkedAsset, checkedTest, engineOf } from './writing.js';
@@ -96,6 +95,5 @@ export const deleteTest = id => async (dispatch, getState, services) => {
 };
 
 export const undoDelete = id => async (dispatch, getState, services) => {
-  const { mergedInto } = rowOf(getState().records.tests, id) ?? {};
-  await engineOf(services).undoDelete(mergedInto ?? id);
+  await engineOf(services).undoDelete(id);
 };

@@ -1,23 +1,54 @@
+import { idOf, isWaiting, packTest } from '../../sync/testLines.js';
 import { memberClosed, recordsChanged } from '../actions.js';
-import { indexFleet, NO_FLEET } from './fleetIndex.js';
-import { indexTests, NO_TESTS, openTests } from './testIndex.js';
+import { indexAssets } from './assetIndex.js';
+import {
+  NO_SUMMARIES,
+  sumUpSome,
+  touchedIds,
+  withoutSummaries,
+} from './summaries.js';
+import { EMPTY_TABLE, lookUp } from './table.js';
+import {
+  differencesOf,
+  indexTests,
+  lineWithId,
+  NO_TESTS,
+} from './testIndex.js';
 
-const NO_RECORDS = { tests: NO_TESTS, fleet: NO_FLEET };
+const NO_RECORDS = {
+  index: { groups: EMPTY_TABLE, assets: EMPTY_TABLE, tests: NO_TESTS },
+  summaries: NO_SUMMARIES,
+  justSavedTestId: null,
+  justAddedAssetId: null,
+};
+
+function withRows(state, rows) {
+  const before = state.index;
+  const { groups, assets, changedIds } = indexAssets(before, rows);
+  const lines = differencesOf(before.tests, rows.tests.map(packTest));
+  const index = { groups, assets, tests: indexTests(before.tests, lines) };
+  const touched = touchedIds(before, index, changedIds, lines);
+  const saved = lines.added.findLast(
+    line => isWaiting(line) && !lineWithId(before.tests, idOf(line)),
+  );
+  const added = rows.assets.findLast(
+    ({ id, syncState }) => syncState === 'local' && !lookUp(before.assets, id),
+  );
+  return {
+    index,
+    summaries: sumUpSome(
+      index,
+      withoutSummaries(index, state.summaries, touched),
+    ),
+    justSavedTestId: saved ? idOf(saved) : state.justSavedTestId,
+    justAddedAssetId: added?.id ?? state.justAddedAssetId,
+  };
+}
 
 // A plain reducer: Immer would walk and freeze every test.
 export function recordsReducer(state = NO_RECORDS, action) {
   if (memberClosed.match(action)) {
     return NO_RECORDS;
   }
-  if (!recordsChanged.match(action)) {
-    return state;
-  }
-  const rows = action.payload;
-  // Only the snapshot with which a member's records open has this.
-  if (rows.findTest) {
-    const { tests, ...changes } = openTests(rows.tests, rows.findTest);
-    return { tests, fleet: indexFleet(NO_FLEET, rows.assets, changes) };
-  }
-  const { tests, ...changes } = indexTests(state.tests, rows.tests);
-  return { tests, fleet: indexFleet(state.fleet, rows.assets, changes) };
+  return recordsChanged.match(action) ? withRows(state, action.payload) : state;
 }

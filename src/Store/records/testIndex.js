@@ -1,102 +1,59 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { isLive } from '../../sync/rows.js';
-import { compareText, countLeading, updateSorted } from './sortedList.js';
-import { editTable, EMPTY_TABLE, lookUp } from './table.js';
+import {
+  assetKeyOf,
+  idOf,
+  isTombstone,
+  isWaiting,
+  savedDayOf,
+  testedDayOf,
+} from '../../sync/testLines.js';
+import { EMPTY_TABLE, listAt, withItems } from './table.js';
 
-const NONE = [];
+const idKey = id => id.slice(-3);
+const idKeyOf = line => idKey(idOf(line));
 
-// `findOpened` finds a test as it was when the records were opened, and `changed` has its later versions.
-// `byMonth` has each month's live tests in the order in which they were saved.
+// Each table lists tests' packed lines. Only `byId` and `deleted` have tombstones.
 export const NO_TESTS = {
-  findOpened: () => undefined,
-  changed: EMPTY_TABLE,
-  byMonth: {},
+  byId: EMPTY_TABLE,
+  byAsset: EMPTY_TABLE,
+  bySavedDay: EMPTY_TABLE,
+  byTestedDay: EMPTY_TABLE,
+  waiting: EMPTY_TABLE,
+  deleted: EMPTY_TABLE,
 };
 
-// Finds tombstones too.
-export const rowOf = (index, id) =>
-  lookUp(index.changed, id) ?? index.findOpened(id);
+// The few lines whose ids end like this text.
+export const linesNear = (tests, id) => listAt(tests.byId, idKey(id));
 
-export function inSavedOrder(first, second) {
-  if (first.createdAt > second.createdAt) {
-    return 1;
-  }
-  return first.createdAt < second.createdAt
-    ? -1
-    : compareText(first.id, second.id);
-}
+export const lineWithId = (tests, id) =>
+  linesNear(tests, id).find(line => line.startsWith(id));
 
-// Tests arrive nearly in order, so sorting and cutting is quicker than looking at each one's month.
-function groupByMonth(tests) {
-  const sorted = [...tests].sort(inSavedOrder);
-  const groups = new Map();
-  while (sorted.length > 0) {
-    const month = sorted[sorted.length - 1].createdAt.slice(0, 7);
-    groups.set(
-      month,
-      sorted.splice(countLeading(sorted, test => test.createdAt < month)),
-    );
-  }
-  return groups;
-}
-
-// This and `indexTests` return the new index, and the live tests that left it and joined it.
-export function openTests(rows, findOpened) {
-  const added = rows.filter(isLive);
-  const byMonth = Object.fromEntries(groupByMonth(added));
-  return { tests: { ...NO_TESTS, findOpened, byMonth }, removed: NONE, added };
-}
-
-export function indexTests(index, rows) {
-  if (rows.length === 0) {
-    return { tests: index, removed: NONE, added: NONE };
-  }
-  const removed = rows.map(({ id }) => rowOf(index, id)).filter(isLive);
-  const added = rows.filter(isLive);
-
-  const changed = editTable(index.changed);
-  rows.forEach(row => changed.bucketFor(row.id).set(row.id, row));
-
-  const byMonth = { ...index.byMonth };
-  groupByMonth(removed).forEach((tests, month) => {
-    byMonth[month] = updateSorted(byMonth[month], tests, NONE, inSavedOrder);
-  });
-  groupByMonth(added).forEach((tests, month) => {
-    byMonth[month] = byMonth[month]
-      ? updateSorted(byMonth[month], NONE, tests, inSavedOrder)
-      : tests;
-  });
-
-  return {
-    tests: { ...index, changed: changed.done(), byMonth },
-    removed,
-    added,
-  };
-}
-
-// The live tests that pass, newest saved first, stopping at the limit.
-export function newestTests(index, passes, limit = Infinity) {
-  const found = [];
-  for (const month of Object.keys(index.byMonth).sort().reverse()) {
-    const tests = index.byMonth[month];
-    for (let at = tests.length - 1; at >= 0 && found.length < limit; at -= 1) {
-      if (passes(tests[at])) {
-        found.push(tests[at]);
-      }
+// `removed` are the earlier versions of the `added` lines.
+export function differencesOf(tests, lines) {
+  const removed = [];
+  const added = lines.filter(line => {
+    const known = lineWithId(tests, idOf(line));
+    if (known && known !== line) {
+      removed.push(known);
     }
-  }
-  return found;
+    return known !== line;
+  });
+  return { removed, added };
 }
 
-// A month's list is replaced when it changes, so each is gone through once.
-export const distinctValues = weakMapMemoize(
-  (tests, field) => new Set(tests.map(test => test[field])),
-);
-
-// Newest saved first. A tester's clock can be wrong, so any month may hold its time.
-export const testsTestedAt = (index, testedAt) =>
-  Object.values(index.byMonth)
-    .filter(tests => distinctValues(tests, 'testedAt').has(testedAt))
-    .flatMap(tests => tests.filter(test => test.testedAt === testedAt))
-    .sort(inSavedOrder)
-    .reverse();
+export function indexTests(tests, changes) {
+  const where = passes => ({
+    removed: changes.removed.filter(passes),
+    added: changes.added.filter(passes),
+  });
+  const live = where(line => !isTombstone(line));
+  return changes.added.length === 0
+    ? tests
+    : {
+        byId: withItems(tests.byId, idKeyOf, changes),
+        byAsset: withItems(tests.byAsset, assetKeyOf, live),
+        bySavedDay: withItems(tests.bySavedDay, savedDayOf, live),
+        byTestedDay: withItems(tests.byTestedDay, testedDayOf, live),
+        waiting: withItems(tests.waiting, idKeyOf, where(isWaiting)),
+        deleted: withItems(tests.deleted, idKeyOf, where(isTombstone)),
+      };
+}

@@ -1,73 +1,124 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { memoizeIn } from '../../../rules/memoize.js';
+import { reportNumber, reportNumberIn } from '../../../rules/reportCode.js';
 import {
-  assetMatcher,
-  batteryCodeMatcher,
-  describeAsset,
-  descriptionMatcher,
+  compact,
+  describeTest,
+  matchersFor,
+  SHORTEST_CODE_PART,
+  wordsOf,
 } from '../../../rules/search.js';
-import { assetOf, testsOf } from './fleetIndex.js';
-import { distinctValues, inSavedOrder, newestTests } from './testIndex.js';
+import {
+  assetKeyOf,
+  idOf,
+  isTombstone,
+  searchedOf,
+} from '../../sync/testLines.js';
+import { homeOfKey } from './assetIndex.js';
+import { descriptionOf, matchesIn } from './assetSearch.js';
+import { FEW_LINES } from './newestTests.js';
+import { gather, listsBy, NONE } from './table.js';
+import { linesNear } from './testIndex.js';
+import { linesOfAsset } from './testReader.js';
 
-// With more matching tests than this, walking back from the newest soon finds enough.
-const FEW_MATCHES = 1000;
+const FIELD_NAMES = /"\w+":/g;
+const describeSearched = json => describeTest(json ? JSON.parse(json) : {});
 
-const descriptionsIn = weakMapMemoize(bucket =>
-  [...bucket.values()]
-    .map(({ asset }) => asset)
-    .filter(Boolean)
-    .map(describeAsset),
+// What people typed on one day's tests. `text` has all of it, so that most days are ruled out at a glance.
+const typedOn = memoizeIn(new WeakMap(), lines => {
+  const byJson = listsBy(lines, searchedOf);
+  byJson.delete('');
+  // A zero before each field lets a UPC-A be found as its EAN-13.
+  const text = compact([...byJson.keys()].join().replace(FIELD_NAMES, '0'));
+  return { text, byJson };
+});
+
+const describedOn = memoizeIn(new WeakMap(), lines =>
+  [...typedOn(lines).byJson].map(([json, alike]) => ({
+    ...describeSearched(json),
+    lines: alike,
+  })),
 );
 
-// The matching assets' tests, or null as soon as they prove to be many.
-function fewTestsOfAssets(fleet, query) {
-  const matches = descriptionMatcher(query);
-  const lists = [];
-  let count = 0;
-  for (const bucket of fleet.entries) {
-    for (const { asset } of descriptionsIn(bucket).filter(matches)) {
-      const tests = testsOf(fleet, asset);
-      count += tests.length;
-      if (count > FEW_MATCHES) {
+// The lines of one day whose own fields have any of the words.
+function linesWithAny(matchers, lines) {
+  const { text } = typedOn(lines);
+  const isInText = spelling => text.includes(spelling);
+  const likely = matchers.filter(({ spellings }) => spellings.some(isInText));
+  return likely.length === 0
+    ? NONE
+    : describedOn(lines)
+        .filter(description => likely.some(({ isIn }) => isIn(description)))
+        .flatMap(description => description.lines);
+}
+
+// Each word may be in the test's own fields or in its asset's.
+function lineMatcher({ assets, groups }, matchers) {
+  const lackedBy = memoizeIn(new Map(), key => {
+    const asset = homeOfKey(assets, key);
+    const description = asset && descriptionOf(asset, groups);
+    return asset ? matchers.filter(({ isIn }) => !isIn(description)) : matchers;
+  });
+  const describe = memoizeIn(new Map(), describeSearched);
+  return line =>
+    lackedBy(assetKeyOf(line)).every(({ isIn }) =>
+      isIn(describe(searchedOf(line))),
+    );
+}
+
+// The lines of the assets that have every word, or null as soon as they prove to be many.
+function fewLinesOfAssets(index, matchers) {
+  let lines = NONE;
+  for (const bucket of index.assets) {
+    for (const asset of matchesIn(bucket, index.groups, matchers)) {
+      lines = lines.concat(linesOfAsset(index, asset));
+      if (lines.length > FEW_LINES) {
         return null;
       }
-      lists.push(tests);
     }
   }
-  return lists.flat();
+  return lines;
 }
 
-function matchingCodes(index, query) {
-  const matches = batteryCodeMatcher(query);
-  return new Set(
-    matches &&
-      Object.values(index.byMonth).flatMap(tests =>
-        [...distinctValues(tests, 'batteryCode')].filter(matches),
-      ),
-  );
+// These two give a filter, as newestTests.js describes it.
+export function withWords(index, words) {
+  const matchers = matchersFor(words);
+  return {
+    passes: lineMatcher(index, matchers),
+    few: fewLinesOfAssets(index, matchers),
+    moreOn: lines => linesWithAny(matchers, lines),
+  };
 }
 
-function assetIdMatcher(fleet, query) {
-  const matches = assetMatcher(query);
-  return memoizeIn(new Map(), id => {
-    const asset = assetOf(fleet, id);
-    return Boolean(asset) && matches(asset);
-  });
+export function withReportNumber(index, query) {
+  const number = reportNumberIn(query);
+  const passes = line => reportNumber({ id: idOf(line) }) === number;
+  const near = number ? linesNear(index.tests, number.toLowerCase()) : NONE;
+  return {
+    passes,
+    few: near.filter(line => !isTombstone(line) && passes(line)),
+  };
 }
 
-// The tests that match by their asset or by their own battery code, newest saved first.
-export function searchTests(records, { query, passes, limit }) {
-  const codes = matchingCodes(records.tests, query);
-  const few = codes.size === 0 && fewTestsOfAssets(records.fleet, query);
-  if (few) {
-    return few.filter(passes).sort(inSavedOrder).reverse().slice(0, limit);
+// The ids of the assets that match by their own fields, or with the help of one of their tests.
+export function matchingAssetIds(index, query) {
+  const words = wordsOf(query);
+  if (words.length === 0) {
+    return new Set();
   }
-  const matchesAsset = assetIdMatcher(records.fleet, query);
-  return newestTests(
-    records.tests,
-    test =>
-      passes(test) &&
-      (codes.has(test.batteryCode) || matchesAsset(test.assetId)),
-    limit,
+  const matchers = matchersFor(words);
+  // A letter or two is in nearly every note.
+  const telling = matchers.filter(
+    (_, at) => words[at].length >= SHORTEST_CODE_PART,
   );
+  const byTests = gather(
+    telling.length > 0 ? index.tests.bySavedDay : NONE,
+    days => [...days.values()].flatMap(lines => linesWithAny(telling, lines)),
+  )
+    .filter(lineMatcher(index, matchers))
+    .concat(withReportNumber(index, query).few)
+    .map(line => homeOfKey(index.assets, assetKeyOf(line)));
+  const byFields = gather(index.assets, bucket =>
+    matchesIn(bucket, index.groups, matchers),
+  );
+  return new Set(byFields.concat(byTests).map(asset => asset?.id));
 }
