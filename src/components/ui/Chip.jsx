@@ -2,9 +2,9 @@ import { useLook } from '../../context/LookContext.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-export default function Chip({ label, icon: Icon, chosen, ...props }) {
+export default function Chip({ label, icon: Icon, chosen, quiet, ...props }) {
   const { tw, colors, narrow } = useLook();
-  const ink = chosen ? 'white' : 'ink';
+  const ink = (chosen && 'white') || (quiet ? 'muted' : 'ink');
   return (
     <Touchable
       role="radio"

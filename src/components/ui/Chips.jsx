@@ -33,6 +33,7 @@ export default function Chips({
           key={String(option.value)}
           label={option.label}
           icon={option.icon}
+          quiet={option.quiet}
           chosen={option.value === value}
           onLayout={option.value === firstValue ? reveal : undefined}
           onPress={() => onChange(option.value)}

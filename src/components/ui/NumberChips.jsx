@@ -9,6 +9,7 @@ import Text from './Text.jsx';
 const OTHER = 'other';
 
 // A FormField for a number, with a chip for each usual value in `options`. The chip `otherLabel` opens the field.
+// While the form holds null, no chip is chosen.
 export default function NumberChips({
   control,
   name,
@@ -20,9 +21,10 @@ export default function NumberChips({
 }) {
   const { tw } = useLook();
   const { field } = useController({ control, name });
-  const text = String(field.value ?? '');
+  const text = field.value === null ? null : String(field.value ?? '');
   const [typing, setTyping] = useState(false);
-  const isOther = typing || !options.some(({ value }) => value === text);
+  const isOther =
+    typing || (text !== null && !options.some(({ value }) => value === text));
 
   function choose(value) {
     setTyping(value === OTHER);
