@@ -6,9 +6,16 @@ import { useLook } from '../../context/LookContext.jsx';
 import MenuRow from './MenuRow.jsx';
 
 // A row that opens to show fields that are rarely used. `mustOpen` opens it, as for an error inside.
-export default function Fold({ mustOpen = false, children, ...row }) {
+// While it is closed, a `summary` of what they hold takes the subtitle's place.
+export default function Fold({
+  summary,
+  startsOpen = false,
+  mustOpen = false,
+  children,
+  ...row
+}) {
   const { tw, colors } = useLook();
-  const [open, setOpen] = useState(false);
+  const [open, setOpen] = useState(startsOpen);
   if (mustOpen && !open) {
     setOpen(true);
   }
@@ -21,6 +28,7 @@ export default function Fold({ mustOpen = false, children, ...row }) {
         trailing={<Chevron size={20} color={colors.muted} />}
         onPress={() => setOpen(!open)}
         {...row}
+        {...(summary && !open && { subtitle: summary })}
       />
       {open && <View style={tw`gap-3 px-4 pb-4`}>{children}</View>}
     </View>
