@@ -1,5 +1,5 @@
+import { readAcceptedCode } from '../../rules/acceptedCode.js';
 import { SEARCHED_TEST_FIELDS } from '../../rules/search.js';
-import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 
 // On disk and in memory a test is one line of text, with tabs between its columns.
@@ -55,7 +55,7 @@ export function unpackTest(line) {
     rawCode: cells[8] || undefined,
   };
   // A newer release may accept codes that this one cannot read. Those are kept, but not shown.
-  const { reading } = readTesterCode(row.rawCode);
+  const reading = readAcceptedCode(cells[8]);
   return Object.assign(
     row,
     cells[9] ? JSON.parse(cells[9]) : null,
