@@ -1,22 +1,25 @@
 import { AppError } from './appError.js';
 
-const SLICE_MS = 40;
+// A pause costs up to a frame on a phone, so they are spaced out.
+export const WORK_BETWEEN_PAUSES_MS = 50;
 
-// Lets the screen draw and answer touches, and lets a request leave.
-export const pause = () => new Promise(resolve => setTimeout(resolve, 0));
+// Lets the screen draw and take taps. A resolved promise would not.
+export async function giveWay(signal) {
+  await new Promise(resolve => setTimeout(resolve, 0));
+  if (signal?.aborted) {
+    throw new AppError('cancelled');
+  }
+}
 
 // Like items.map(work), for long work: it pauses often, and reports its progress from 0 to 1.
 export async function mapInSlices(items, work, { onProgress, signal } = {}) {
   const results = [];
-  let sliceStart = Date.now();
+  let pausedAt = Date.now();
   for (const item of items) {
-    if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
+    if (Date.now() - pausedAt >= WORK_BETWEEN_PAUSES_MS) {
       onProgress?.(results.length / items.length);
-      await pause();
-      sliceStart = Date.now();
-    }
-    if (signal?.aborted) {
-      throw new AppError('cancelled');
+      await giveWay(signal);
+      pausedAt = Date.now();
     }
     results.push(work(item));
   }

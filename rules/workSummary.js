@@ -16,9 +16,9 @@ export function workSummaryOf(asset, tests) {
     now: 0,
   });
   if (archived) {
-    return { archived };
+    return { archived, testCount: tests.length };
   }
-  const summary = { stalestTime };
+  const summary = { stalestTime, testCount: tests.length };
   for (const finding of findings) {
     if (finding.type === 'untested') {
       summary.untested = true;

@@ -12,7 +12,7 @@ import { files } from '../../src/device/files.js';
 const { HtmlToPdf, ReactNativeFs, RNDocumentPicker } = native;
 const REPORT = { html: '<p>Good</p>', name: 'Camión #3.pdf', paper: 'a4' };
 const CSV = {
-  text: '\uFEFFName\r\nCamión',
+  parts: ['\uFEFFName\r\n', 'Camión'],
   name: 'Assets.csv',
   mimeType: 'text/csv',
 };
@@ -93,9 +93,9 @@ describe('makePdf', () => {
 });
 
 describe('writeText', () => {
-  test('writes UTF-8, with the byte-order mark it was given', async () => {
+  test('writes its parts as UTF-8, with the byte-order mark it was given', async () => {
     const { path } = await files.writeText(CSV);
-    expect(disk.get(path)).toEqual(Buffer.from(CSV.text));
+    expect(disk.get(path)).toEqual(Buffer.from(CSV.parts.join('')));
   });
 
   test('reports a full disk', async () => {

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { ASSET_KINDS } from '../../rules/assetKinds.js';
-import { assetStanding } from '../../rules/history.js';
 import { ASSET_FIELDS, checkAsset } from '../../rules/records/checks.js';
+import { standingOf } from '../../rules/standing.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 import { readAssetsCsv } from '../../src/spreadsheet/readAssetsCsv.js';
-import { writeAssetsCsv } from '../../src/spreadsheet/writeAssetsCsv.js';
-import { writeTestsCsv } from '../../src/spreadsheet/writeTestsCsv.js';
+import { assetsWriter } from '../../src/spreadsheet/writeAssetsCsv.js';
+import { testsWriter } from '../../src/spreadsheet/writeTestsCsv.js';
 import { createTranslator } from '../../src/locales/index.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 
@@ -18,8 +18,18 @@ const OPTIONS = Object.fromEntries(
 
 const rowsOf = (text, delimiter = ',') =>
   Papa.parse(text, { delimiter, header: true, skipEmptyLines: true }).data;
-const exportAssets = (assets, locale = 'en-US', standings = new Map()) =>
-  writeAssetsCsv({ assets, standings }, OPTIONS[locale]);
+const textOf = ({ head, linesOf }, records) => head + linesOf(records);
+const exportAssets = (assets, locale = 'en-US', tests = []) =>
+  textOf(
+    assetsWriter(OPTIONS[locale]),
+    assets.map(asset => ({
+      asset,
+      standing: standingOf({
+        asset,
+        tests: tests.filter(({ assetId }) => assetId === asset.id),
+      }),
+    })),
+  );
 
 function judged(fields) {
   const test = buildTest(fields);
@@ -48,14 +58,18 @@ const worn = judged({
     chargeV: null,
   },
 });
-const exportTests = (tests, locale = 'en-US') =>
-  writeTestsCsv(
-    {
-      tests,
-      assets: [truck],
-      members: [{ id: 'bay-2', displayName: 'Bay 2' }],
-    },
-    OPTIONS[locale],
+const exportTests = (tests, locale = 'en-US', others = {}) =>
+  textOf(
+    testsWriter(
+      {
+        assets: [truck],
+        members: [{ id: 'bay-2', displayName: 'Bay 2' }],
+        connections: [],
+        ...others,
+      },
+      OPTIONS[locale],
+    ),
+    tests,
   );
 
 describe('tests', () => {
@@ -156,7 +170,7 @@ describe('text stays text in a spreadsheet', () => {
     const members = [{ id: 'bay-2', displayName: '=1' }];
     const cells = [
       exportAssets([asset]),
-      writeTestsCsv({ tests, assets: [asset], members }, OPTIONS['en-US']),
+      exportTests(tests, 'en-US', { assets: [asset], members }),
     ].flatMap(text => Object.values(rowsOf(text)[0]));
     expect(cells.filter(cell => cell.startsWith("'=1"))).toHaveLength(7);
   });
@@ -168,9 +182,8 @@ describe('text stays text in a spreadsheet', () => {
 
 describe('assets', () => {
   test('a row has the worst current verdict', () => {
-    const standings = new Map([[truck.id, assetStanding(truck, [worn])]]);
     expect(
-      rowsOf(exportAssets([truck, buildAsset()], 'en-US', standings)),
+      rowsOf(exportAssets([truck, buildAsset()], 'en-US', [worn])),
     ).toMatchObject([
       {
         Verdict: 'Replace',
@@ -178,6 +191,13 @@ describe('assets', () => {
         'Last tested': '2026-03-02 09:05',
       },
       { Verdict: 'Not tested', 'Weakest battery (%)': '', 'Last tested': '' },
+    ]);
+  });
+
+  test('a string with an untested battery is not Good', () => {
+    const good = judged({ assetId: truck.id, position: 1 });
+    expect(rowsOf(exportAssets([truck], 'en-US', [good]))).toMatchObject([
+      { Verdict: 'Not tested', 'Weakest battery (%)': '87' },
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { WORK_LISTS } from '../../rules/findings.js';
 import { DAY_MS } from '../../rules/history.js';
 import { SAMPLE_CODES } from '../../rules/samples.js';
 import {
@@ -8,7 +9,8 @@ import {
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import {
   selectAssetCount,
-  selectAssetStandings,
+  selectStanding,
+  selectWorkCounts,
   selectWorkList,
 } from '../../src/Store/fleet.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
@@ -171,15 +173,19 @@ describe('assets', () => {
 
     expect(phone.test(id).syncState).toBe('synced');
     expect(phone.select(selectAssetById, assetId)).toBeUndefined();
-    expect(phone.select(selectAssetStandings).size).toBe(0);
+    expect(phone.select(selectAssetCount)).toBe(0);
   });
 
   test('move between the work lists as they are tested and as time passes', async () => {
     const { id: assetId } = await phone.dispatch(saveAsset(car('Van')));
     const listsIn = days =>
-      Object.entries(
-        phone.select(selectWorkList, time.now() + days * DAY_MS),
-      ).flatMap(([name, assets]) => assets.map(() => name));
+      WORK_LISTS.filter(
+        list =>
+          phone.select(selectWorkList, {
+            list,
+            now: time.now() + days * DAY_MS,
+          }).length > 0,
+      );
     const listsAfter = rawCode =>
       phone.save({ assetId, rawCode }).then(() => listsIn(0));
 
@@ -197,11 +203,12 @@ describe('assets', () => {
 });
 
 describe('references', () => {
-  let assets;
+  let assets, now;
 
   beforeEach(async () => {
     const fleet = buildFleet({ testCount: 100 });
     assets = fleet.assets;
+    now = time.now();
     await uploadRecords(admin, fleet);
     await phone.sync();
   });
@@ -211,8 +218,8 @@ describe('references', () => {
       phone.store.getState(),
       phone.tests({ limit: 20 }),
       phone.select(selectAssets),
-      phone.select(selectAssetStandings),
-      phone.select(selectWorkList, time.now()),
+      phone.select(selectWorkCounts, { now }),
+      phone.select(selectWorkList, { list: 'due', now }),
     ];
     const before = read();
     await time.advance(45_000);
@@ -230,6 +237,7 @@ describe('references', () => {
     const read = () => [
       phone.select(selectAssets),
       phone.select(selectTestsOfAsset, assets[0].id),
+      phone.select(selectStanding, assets[0].id, now),
       phone.tests({ limit: 20, query: assets[0].name }),
     ];
     const before = read();

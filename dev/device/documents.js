@@ -33,7 +33,8 @@ export const files = {
     }
     return keep(await answer.blob(), name, 'application/pdf');
   },
-  writeText: async ({ text, name, mimeType }) => keep(text, name, mimeType),
+  writeText: async ({ parts, name, mimeType }) =>
+    keep(new Blob(parts), name, mimeType),
   async save(file) {
     const link = document.createElement('a');
     Object.assign(link, { href: file.path, download: file.name }).click();

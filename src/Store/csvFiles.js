@@ -1,43 +1,49 @@
+import { standingOf } from '../../rules/standing.js';
 import { sortByKnown } from '../spreadsheet/knownAssets.js';
 import { MOST_BYTES } from '../spreadsheet/limits.js';
 import { readAssetsCsv } from '../spreadsheet/readAssetsCsv.js';
-import { writeAssetsCsv } from '../spreadsheet/writeAssetsCsv.js';
+import { assetsWriter } from '../spreadsheet/writeAssetsCsv.js';
 import { localTime } from '../spreadsheet/writeTable.js';
-import { writeTestsCsv } from '../spreadsheet/writeTestsCsv.js';
+import { testsWriter } from '../spreadsheet/writeTestsCsv.js';
 import { saveAssets } from './assetEdits.js';
 import { selectAssets } from './assets.js';
-import { selectAssetStandings } from './fleet.js';
-import { selectMembers } from './session.js';
-import { selectOwnTests } from './tests.js';
+import { mapAssets, mapDays } from './wholeFleet.js';
 
+// Each resolves to the parts of a file's text.
 const WRITERS = {
-  assets: (state, options) =>
-    writeAssetsCsv(
-      { assets: selectAssets(state), standings: selectAssetStandings(state) },
-      options,
-    ),
-  tests: (state, options) =>
-    writeTestsCsv(
-      {
-        tests: selectOwnTests(state),
-        assets: selectAssets(state),
-        members: selectMembers(state),
-      },
-      options,
-    ),
+  async assets(state, { now, words, onProgress }) {
+    const { head, linesOf } = assetsWriter(words);
+    const lineOf = history =>
+      linesOf([
+        { asset: history.asset, standing: standingOf({ ...history, now }) },
+      ]);
+    const lines = await mapAssets(state, lineOf, { onProgress });
+    return [head, lines.join('')];
+  },
+  async tests(state, { words, onProgress }) {
+    const { members, connections } = state.session;
+    const { head, linesOf } = testsWriter(
+      { assets: selectAssets(state), members, connections },
+      words,
+    );
+    return [head, ...(await mapDays(state, linesOf, { onProgress }))];
+  },
 };
 
-// Writes the organization's own 'assets' or 'tests' to a file.
+// Writes the organization's 'assets' or 'tests' to a file.
 export const exportCsv =
-  (what, t) =>
-  (dispatch, getState, { device }) =>
-    device.files.writeText({
-      text: WRITERS[what](getState(), { t, locale: device.about.locale }),
+  (what, t, onProgress) =>
+  async (dispatch, getState, { device, clock }) => {
+    const now = clock.now();
+    const words = { t, locale: device.about.locale };
+    return device.files.writeText({
+      parts: await WRITERS[what](getState(), { now, words, onProgress }),
       name: t(`csv:export.${what}.fileName`, {
-        date: localTime(Date.now()).split(' ')[0],
+        date: localTime(now).split(' ')[0],
       }),
       mimeType: 'text/csv',
     });
+  };
 
 // What importing a file of the user's choice would do, or null when none is chosen.
 export const previewImport =

@@ -1,8 +1,18 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { mapInSlices } from '../../rules/slices.js';
+import { assetKeyOf, sharedByOf } from '../sync/testLines.js';
 import { selectAssets } from './assets.js';
 import { selectIntervalDays } from './fleet.js';
-import { newestLinesFirst, savedDays } from './records/newestTests.js';
-import { passingScanOf, testOf, testsOfAsset } from './records/testReader.js';
+import { homeOfKey, isOurs, ownRows } from './records/assetIndex.js';
+import { newestFirst, savedDays } from './records/newestTests.js';
+import { summaryOf } from './records/summaries.js';
+import {
+  linesWithNoAsset,
+  passingScanOf,
+  standsForTest,
+  testOf,
+  testsOfAsset,
+} from './records/testReader.js';
 
 // Work over every record, in slices. Both walks take mapInSlices' `onProgress` and `signal`.
 // Tests are unpacked for `work` and then let go: keep what you need of them, not the tests.
@@ -20,14 +30,17 @@ export const mapAssets = (state, work, { groupId, ...options } = {}) =>
     options,
   );
 
-// A test of several scans is listed once, with the scan that stands for it.
-const testsOfDay = (index, lines) =>
-  newestLinesFirst([...lines]).flatMap(line => {
-    const test = testOf(index, line, passingScanOf);
-    return test && line.startsWith(test.id) ? test : [];
-  });
+const isOfFleet = ({ assets }, line) =>
+  !sharedByOf(line) || isOurs(homeOfKey(assets, assetKeyOf(line)));
 
-// Resolves to work(tests) for each day on which tests were saved, newest first. Shared tests are included.
+const testsOfDay = (index, lines) =>
+  lines
+    .filter(line => isOfFleet(index, line) && standsForTest(index, line))
+    .flatMap(line => testOf(index, line, passingScanOf) ?? [])
+    .sort(newestFirst);
+
+// Resolves to work(tests) for each day on which tests were saved, newest first.
+// They are our own tests, and connections' tests of our assets.
 // No test happened after it was saved, so `savedFrom` (a time in ms) passes over the days before a period.
 export function mapDays(state, work, { savedFrom = 0, ...options } = {}) {
   const { index } = state.records;
@@ -38,3 +51,18 @@ export function mapDays(state, work, { savedFrom = 0, ...options } = {}) {
     options,
   );
 }
+
+// How many tests mapDays goes through.
+export const selectTestCount = createSelector(
+  [state => state.records],
+  records => {
+    const { index } = records;
+    const withNoAsset = linesWithNoAsset(index).filter(
+      line => !sharedByOf(line) && standsForTest(index, line),
+    );
+    return ownRows(index.assets).reduce(
+      (count, asset) => count + summaryOf(records, asset).testCount,
+      withNoAsset.length,
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { appendFile, readFile, writeFile } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import {
   errorCodes,
@@ -25,9 +25,13 @@ export const files = {
   clear: clearOutgoingFiles,
 };
 
-async function writeText({ text, name, mimeType }) {
+// In parts, because handing over a very long text at once would hold up the screen.
+async function writeText({ parts: [first, ...others], name, mimeType }) {
   const file = await reserveOutgoingFile(name, mimeType);
-  await writeFile(file.path, text, 'utf8');
+  await writeFile(file.path, first, 'utf8');
+  for (const part of others) {
+    await appendFile(file.path, part, 'utf8');
+  }
   return file;
 }
 

@@ -1,5 +1,6 @@
+import { giveWay } from '../../rules/slices.js';
 import { openImage } from './openImage.js';
-import { giveWay, readPicture } from './readPicture.js';
+import { readPicture } from './readPicture.js';
 
 const PROGRESS_AT_START = 0.1;
 const PROGRESS_WHEN_OPEN = 0.5;

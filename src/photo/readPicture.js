@@ -1,17 +1,6 @@
-import { AppError } from '../../rules/appError.js';
+import { giveWay, WORK_BETWEEN_PAUSES_MS } from '../../rules/slices.js';
 import { MAX_EFFORT } from './effort.js';
 import { search } from './search.js';
-
-// A pause costs up to a frame on a phone, so they are spaced out.
-const WORK_BETWEEN_PAUSES_MS = 80;
-
-// Lets the screen draw and take taps. A resolved promise would not.
-export async function giveWay(signal) {
-  await new Promise(resolve => setTimeout(resolve, 0));
-  if (signal?.aborted) {
-    throw new AppError('cancelled');
-  }
-}
 
 // Runs the search until it ends or its effort is spent.
 export async function readPicture(

@@ -5,6 +5,7 @@ export function cellWords(t) {
     kinds: group('battery:kinds'),
     types: group('battery:types'),
     verdicts: group('battery:verdicts'),
+    statuses: group('standing:status'),
     yes: t('csv:yes'),
   };
 }

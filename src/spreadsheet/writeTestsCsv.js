@@ -1,10 +1,11 @@
+import { technicianName } from '../../rules/accounts/technicianName.js';
 import { effectiveTime, positionOf } from '../../rules/history.js';
 import { isSample } from '../../rules/samples.js';
 import { cellWords } from './cellWords.js';
 import { markAsText } from './textCells.js';
-import { localTime, writeTable } from './writeTable.js';
+import { localTime, tableWriter } from './writeTable.js';
 
-export function writeTestsCsv({ tests, assets, members }, { t, locale }) {
+export function testsWriter({ assets, members, connections }, { t, locale }) {
   const { kinds, types, verdicts, yes } = cellWords(t);
   const assetCells = new Map(
     assets.map(({ id, name, kind, vin }) => [
@@ -12,9 +13,11 @@ export function writeTestsCsv({ tests, assets, members }, { t, locale }) {
       { id, name: markAsText(name), kind: kinds[kind], vin: markAsText(vin) },
     ]),
   );
-  const authors = new Map(
-    members.map(({ id, displayName }) => [id, markAsText(displayName)]),
-  );
+  // A connection's test is marked with the organization that made it.
+  const authors = new Map([
+    ...members.map(each => [each.id, markAsText(technicianName(each))]),
+    ...connections.map(each => [each.id, markAsText(each.organizationName)]),
+  ]);
   const assetOf = test => assetCells.get(test.assetId);
   const columns = {
     tested: test => localTime(effectiveTime(test)),
@@ -35,7 +38,7 @@ export function writeTestsCsv({ tests, assets, members }, { t, locale }) {
     batteryCode: test => markAsText(test.batteryCode),
     kind: test => assetOf(test)?.kind,
     vin: test => assetOf(test)?.vin,
-    technician: test => authors.get(test.authorId),
+    technician: test => authors.get(test.sharedBy ?? test.authorId),
     notes: test => markAsText(test.notes),
     lat: test => test.lat,
     lng: test => test.lng,
@@ -45,5 +48,5 @@ export function writeTestsCsv({ tests, assets, members }, { t, locale }) {
     testId: test => test.id,
     assetId: test => assetOf(test)?.id,
   };
-  return writeTable(columns, tests, { t, locale });
+  return tableWriter(columns, { t, locale });
 }

@@ -34,6 +34,12 @@ const fileSystem = {
   async writeFile(path, base64) {
     disk.set(path, Buffer.from(base64, 'base64'));
   },
+  async appendFile(path, base64) {
+    disk.set(
+      path,
+      Buffer.concat([fileAt(path), Buffer.from(base64, 'base64')]),
+    );
+  },
   async moveFile(from, to) {
     disk.set(to, fileAt(from));
     disk.delete(from);

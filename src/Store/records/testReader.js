@@ -45,6 +45,14 @@ export const passingScanOf = ({ assets }, line) =>
 
 const byScanKey = memoizeIn(new WeakMap(), lines => listsBy(lines, scanKeyOf));
 
+const repeatsIn = memoizeIn(new WeakMap(), lines => {
+  const repeats = new Map();
+  listsBy(lines, scanKeyOf).forEach(
+    (alike, key) => alike.length > 1 && repeats.set(key, alike),
+  );
+  return repeats;
+});
+
 const testsByScanId = weakMapMemoize((index, lines) => {
   const scans = lines.map(line => scanOf(index, line)).filter(isLive);
   return new Map(
@@ -55,16 +63,23 @@ const testsByScanId = weakMapMemoize((index, lines) => {
   );
 });
 
+function linesAlike({ tests }, line) {
+  const ofDay = listAt(tests.byTestedDay, testedDayOf(line));
+  return repeatsIn(ofDay).get(scanKeyOf(line));
+}
+
 // The test that this line is a scan of, or undefined if its code cannot be read.
 export function testOf(index, line, read = scanOf) {
-  const ofDay = listAt(index.tests.byTestedDay, testedDayOf(line));
-  const alike = byScanKey(ofDay).get(scanKeyOf(line));
-  const test =
-    alike.length > 1
-      ? testsByScanId(index, alike).get(idOf(line))
-      : read(index, line);
+  const alike = linesAlike(index, line);
+  const test = alike
+    ? testsByScanId(index, alike).get(idOf(line))
+    : read(index, line);
   return isLive(test) ? test : undefined;
 }
+
+// False for each scan of a test but the one that stands for it.
+export const standsForTest = (index, line) =>
+  !linesAlike(index, line) || testOf(index, line)?.id === idOf(line);
 
 export const eachOnce = tests => [...new Set(tests)].filter(isLive);
 

@@ -13,27 +13,29 @@ import Card from '../../../components/ui/Card.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import MenuRow from '../../../components/ui/MenuRow.jsx';
 import Notice from '../../../components/ui/Notice.jsx';
+import ProgressBar from '../../../components/ui/ProgressBar.jsx';
 import Sheet from '../../../components/ui/Sheet.jsx';
 import { useDevice } from '../../../context/DeviceContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { useAction } from '../../../hooks/useAction.js';
-import { selectAssets } from '../../../Store/assets.js';
 import { exportCsv } from '../../../Store/csvFiles.js';
-import { selectOwnTests } from '../../../Store/tests.js';
+import { selectAssetCount } from '../../../Store/fleet.js';
+import { selectTestCount } from '../../../Store/wholeFleet.js';
 
-function Export({ what, icon, selectRecords }) {
+function Export({ what, icon, selectCount }) {
   const { t } = useTranslation('csv');
   const { tw } = useLook();
   const { files, sharing } = useDevice();
   const dispatch = useDispatch();
-  const count = useSelector(state => selectRecords(state).length);
+  const count = useSelector(selectCount);
   const [saved, setSaved] = useState(false);
+  const [progress, setProgress] = useState(null);
 
-  async function writeFile() {
+  function writeFile() {
     setSaved(false);
-    // Lets the button show that it is busy before a long export holds the thread.
-    await new Promise(resolve => setTimeout(resolve));
-    return dispatch(exportCsv(what, t));
+    return dispatch(exportCsv(what, t, setProgress)).finally(() =>
+      setProgress(null),
+    );
   }
   const share = useAction(async () => sharing.shareFile(await writeFile()));
   const save = useAction(async () =>
@@ -63,6 +65,12 @@ function Export({ what, icon, selectRecords }) {
       {count > 0 && (
         <View style={tw`gap-2 px-4 pb-3 pt-1`}>
           <ErrorNotice error={share.error ?? save.error} />
+          {progress !== null && (
+            <ProgressBar
+              progress={progress}
+              label={t(`export.${what}.title`)}
+            />
+          )}
           {saved && (
             <Notice role="status" tone="good" title={t('export.saved')} />
           )}
@@ -93,8 +101,8 @@ export default function FilesSheet({ visible, onClose }) {
           }}
         />
       </Card>
-      <Export what="tests" icon={BatteryFull} selectRecords={selectOwnTests} />
-      <Export what="assets" icon={Truck} selectRecords={selectAssets} />
+      <Export what="tests" icon={BatteryFull} selectCount={selectTestCount} />
+      <Export what="assets" icon={Truck} selectCount={selectAssetCount} />
     </Sheet>
   );
 }
