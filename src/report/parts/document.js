@@ -79,7 +79,6 @@ const PAGE_STYLES = css`
 `;
 
 const STYLES = html`${[
-  PAGE_STYLES,
   Object.entries(tones).map(
     ([name, { ink, ground }]) => css`
       .${name} {
@@ -145,13 +144,11 @@ function page({ sections, footnotes }, folio) {
   </article>`;
 }
 
-// Pages of {sections, footnotes} as one HTML text, which can load nothing and run nothing.
-export function reportDocument({ title, pages }, context) {
+// One HTML text that can load nothing and run nothing. The body has an <article> for each page.
+export function paperDocument({ title, styles, body }, context) {
   const { t, sheet } = context;
   const screenWidth = sheet.width + 2 * SCREEN_MARGIN;
-  const styles = [STYLES, paperStyles(context)];
-  const folio = index =>
-    t('report:page', { page: index + 1, pages: pages.length });
+  const allStyles = [PAGE_STYLES, paperStyles(context), styles];
   return render(
     html`<!doctype html>
       <html lang="${t('report:language')}">
@@ -166,12 +163,20 @@ export function reportDocument({ title, pages }, context) {
           <meta name="color-scheme" content="only light" />
           <title>${title}</title>
           <style>
-            ${styles}
+            ${allStyles}
           </style>
         </head>
         <body>
-          ${pages.map((each, index) => page(each, folio(index)))}
+          ${body}
         </body>
       </html>`,
   );
+}
+
+// Pages of {sections, footnotes}, numbered, as one document.
+export function reportDocument({ title, pages }, context) {
+  const folio = index =>
+    context.t('report:page', { page: index + 1, pages: pages.length });
+  const body = pages.map((each, index) => page(each, folio(index)));
+  return paperDocument({ title, styles: STYLES, body }, context);
 }
