@@ -194,7 +194,7 @@ test('a shared asset’s history is read-only, and closes when sharing ends', as
   const { tap } = thumbOn(phone);
 
   await tap(/^Tug.*health/);
-  await screen.getByRole('heading', { name: 'Test detail' }).waitFor();
+  await screen.getByText(/^Test detail/).waitFor();
   await tap(/^Tug/);
   await expect(screen.getByText(/but not change it/)).toBeVisible();
   await expect(

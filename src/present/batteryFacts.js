@@ -26,3 +26,36 @@ export function warrantyText(life, now, { t, format }) {
       })
     : null;
 }
+
+function warrantyFact(identity, now, { t, format }) {
+  const { warrantyMonths: count, warrantyEndTime } = identity;
+  const end =
+    warrantyEndTime !== null &&
+    t(`history:warranty.${isInWarranty(identity, now) ? 'until' : 'ended'}`, {
+      date: format.date(warrantyEndTime),
+    });
+  return (
+    count &&
+    [t('history:age.months', { count }), end].filter(Boolean).join(' · ')
+  );
+}
+
+// What is known of a battery, for <Facts>.
+export function identityFacts(life, now, { t, format }) {
+  const identity = batteryIdentity(life);
+  const { fittedTime, serial, batteryCode } = identity;
+  return [
+    {
+      label: t('history:battery.fitted'),
+      value:
+        fittedTime &&
+        `${format.date(fittedTime)} · ${ageText(life, now, { t })}`,
+    },
+    {
+      label: t('history:battery.warranty'),
+      value: warrantyFact(identity, now, { t, format }),
+    },
+    { label: t('history:battery.serial'), value: serial, copy: true },
+    { label: t('battery:batteryCode'), value: batteryCode, copy: true },
+  ];
+}

@@ -29,7 +29,7 @@ export async function scanning({ phone, cloud, find, tap, back, stop, peek }) {
   await phone.takeAway();
   await stop('Review: new asset', find('textbox', 'fleet:form.name'));
   await tap('save');
-  await find('heading', 'capture:detail.title').waitFor();
+  await find('button', 'capture:edit.title').waitFor();
   await back();
   await stop('Home: offline', find('button', 'capture:title'));
   await phone.setAirplaneMode(false);
@@ -37,13 +37,13 @@ export async function scanning({ phone, cloud, find, tap, back, stop, peek }) {
 
 export async function reporting({ phone, find, tap, back, stop, peek }) {
   await tap(/^Truck 14.*58\s?%/);
-  await stop('TestDetail', find('heading', 'capture:detail.title'));
+  await stop('TestDetail', find('button', 'capture:edit.title'));
   await peek('TestDetail: delete', 'delete');
   await tap('capture:edit.title');
   await stop('EditTest', find('heading', 'capture:edit.title'));
   await back();
 
-  await tap('capture:detail.report');
+  await tap('testDetail:report');
   const report = phone.screen.locator('iframe').contentFrame();
   await stop('ReportPreview', report.getByText('Truck 14').first());
   await tap('report:header.edit');

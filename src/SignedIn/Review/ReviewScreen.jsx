@@ -49,7 +49,7 @@ export default function ReviewScreen({ navigation, route }) {
         navigation.replace('TestDetail', { testId: saved.id });
       }}
     >
-      <TestResults test={test} assetKind={(newAsset ?? form.asset)?.kind}>
+      <TestResults test={test} asset={newAsset ?? form.asset}>
         <Attachments
           form={form}
           takesBatteryCode

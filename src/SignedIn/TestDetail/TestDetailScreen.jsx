@@ -5,30 +5,33 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { mayChangeTest } from '../../../rules/accounts/roles.js';
+import { effectiveTime } from '../../../rules/history.js';
+import { scanFor, scansOf } from '../../../rules/scans.js';
 import Button from '../../components/ui/Button.jsx';
-import Card from '../../components/ui/Card.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';
 import ReportActions from '../../components/reports/ReportActions.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import TestResults from '../../components/results/TestResults.jsx';
-import Text from '../../components/ui/Text.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
+import { positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectMember } from '../../Store/session.js';
 import { deleteTest, UNDO_MS, undoDelete } from '../../Store/testEdits.js';
 import { selectTestById } from '../../Store/tests.js';
 import TestFacts from './TestFacts.jsx';
+import TestNotes from './TestNotes.jsx';
 import TestNotices from './TestNotices.jsx';
 
 export default function TestDetailScreen({ navigation, route }) {
   const { testId, rescanned, differingScan } = route.params;
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('testDetail');
   const dispatch = useDispatch();
+  const format = useFormat();
   const toast = useToast();
   const errorText = useErrorText();
   const [deleting, setDeleting] = useState(false);
@@ -37,14 +40,27 @@ export default function TestDetailScreen({ navigation, route }) {
   const test = useSelector(state => selectTestById(state, testId)) ?? leaving;
   const asset = useSelector(state => selectAssetById(state, test?.assetId));
   const member = useSelector(selectMember);
+  const ownScan = test && scanFor(member, test);
   const edit =
-    test && mayChangeTest(member, test)
+    test && mayChangeTest(member, ownScan)
       ? () => navigation.navigate('EditTest', { testId: test.id })
       : undefined;
   useHeader({
-    title: t('detail.title'),
-    action: edit && { icon: Pencil, label: t('edit.title'), onPress: edit },
+    title: asset?.name ?? t('title'),
+    subtitle:
+      asset &&
+      `${t('title')} · ${positionText(t, test, asset) ?? format.shortDay(effectiveTime(test))}`,
+    action: edit && {
+      icon: Pencil,
+      label: t('capture:edit.title'),
+      onPress: edit,
+    },
   });
+
+  // A technician deletes only their own scan of a code that others scanned too.
+  const leavesOthers =
+    test && scansOf(test).some(scan => !mayChangeTest(member, scan));
+  const deleteWords = `delete.${leavesOthers ? 'scan' : 'test'}`;
 
   function undo() {
     dispatch(undoDelete(test.id)).catch(error =>
@@ -60,7 +76,7 @@ export default function TestDetailScreen({ navigation, route }) {
     navigation.goBack();
     toast({
       tone: 'neutral',
-      message: t('detail.deleted'),
+      message: t(`${deleteWords}.done`),
       durationMs: UNDO_MS,
       action: { label: t('common:undo'), onPress: undo },
     });
@@ -72,8 +88,8 @@ export default function TestDetailScreen({ navigation, route }) {
         <EmptyState
           icon={SearchX}
           tone="neutral"
-          title={t('detail.goneTitle')}
-          hint={t('detail.goneHint')}
+          title={t('goneTitle')}
+          hint={t('goneHint')}
         >
           <Button label={t('common:goBack')} onPress={navigation.goBack} />
         </EmptyState>
@@ -87,15 +103,10 @@ export default function TestDetailScreen({ navigation, route }) {
         rescanned={rescanned}
         differingScan={differingScan}
       />
-      <TestResults test={test} assetKind={asset?.kind}>
-        <TestFacts test={test} asset={asset} onEdit={edit} />
+      <TestResults test={test} asset={asset}>
+        <TestFacts test={test} ownScan={ownScan} asset={asset} onEdit={edit} />
+        <TestNotes test={test} />
       </TestResults>
-      {test.notes ? (
-        <Card>
-          <SectionTitle>{t('notes.label')}</SectionTitle>
-          <Text selectable>{test.notes}</Text>
-        </Card>
-      ) : null}
       {edit && (
         <Button
           variant="dangerOutline"
@@ -108,8 +119,8 @@ export default function TestDetailScreen({ navigation, route }) {
         visible={deleting}
         tone="bad"
         icon={Trash}
-        title={t('detail.deleteTitle')}
-        body={t('detail.deleteBody')}
+        title={t(`${deleteWords}.title`)}
+        body={t(`${deleteWords}.body`)}
         confirmLabel={t('common:delete')}
         onConfirm={remove}
         onClose={() => setDeleting(false)}

@@ -1,86 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import Barcode from 'lucide-react-native/icons/barcode';
 import FileText from 'lucide-react-native/icons/file-text';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import UserRound from 'lucide-react-native/icons/user-round';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { trendUpTo, wasCharged } from '../../../rules/history.js';
+import { batteryLives, previousTest } from '../../../rules/history.js';
+import { reportNumber } from '../../../rules/reportCode.js';
+import { scansOf } from '../../../rules/scans.js';
 import Card from '../../components/ui/Card.jsx';
-import CopyButton from '../../components/ui/CopyButton.jsx';
+import Facts from '../../components/ui/Facts.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
-import { useSharerName } from '../../components/connections/useSharerName.js';
+import { useNow } from '../../hooks/useNow.js';
+import { identityFacts } from '../../present/batteryFacts.js';
 import { healthChangeText } from '../../present/healthChange.js';
 import { batteryLabel } from '../../present/wording.js';
-import { selectMember, selectMembers } from '../../Store/session.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
-
-function AssetRow({ test, asset }) {
-  const { t } = useTranslation('capture');
-  const format = useFormat();
-  const navigation = useNavigation();
-  const testsOfAsset = useSelector(state =>
-    selectTestsOfAsset(state, asset.id),
-  );
-  const earlier = trendUpTo(test, testsOfAsset)
-    .slice(0, -1)
-    .filter(wasCharged)
-    .pop();
-  const plain = t(test.newBattery ? 'battery:newBattery' : 'detail.history');
-  return (
-    <MenuRow
-      icon={kindIcon(asset.kind)}
-      title={batteryLabel(t, test, asset)}
-      subtitle={healthChangeText(test, earlier, { t, format }) ?? plain}
-      onPress={() => navigation.navigate('AssetHistory', { assetId: asset.id })}
-    />
-  );
-}
-
-function AuthorRow({ test }) {
-  const { t } = useTranslation('capture');
-  const format = useFormat();
-  const navigation = useNavigation();
-  const me = useSelector(selectMember);
-  const isMine = me?.id === test.authorId;
-  const asksName = isMine && !me.displayName;
-  const author = useSelector(selectMembers).find(
-    ({ id }) => id === test.authorId,
-  );
-  const name = useSharerName(test) ?? author?.displayName;
-  const someone = name
-    ? t('detail.testedBy', { name })
-    : t('detail.testedByMember');
-  const backup = !test.sharedBy && t(`detail.backup.${test.syncState}`);
-  const saved = [format.when(test.createdAt), backup]
-    .filter(Boolean)
-    .join(' · ');
-  return (
-    <MenuRow
-      icon={UserRound}
-      title={isMine ? t('detail.testedByYou') : someone}
-      subtitle={asksName ? `${saved}\n${t('detail.addName')}` : saved}
-      onPress={asksName ? () => navigation.navigate('ReportHeader') : undefined}
-    />
-  );
-}
-
-function CopyRow({ icon, text, what }) {
-  const { tw } = useLook();
-  return text ? (
-    <MenuRow
-      icon={icon}
-      tone="neutral"
-      title={what}
-      subtitle={text}
-      trailing={<CopyButton text={text} what={what} style={tw`-mr-3.5`} />}
-    />
-  ) : null;
-}
+import AuthorRow from './AuthorRow.jsx';
 
 // Decimal points in every language, so that a map app can read the copy.
 function coordinatesText({ lat, lng }) {
@@ -89,42 +25,71 @@ function coordinatesText({ lat, lng }) {
     : null;
 }
 
-export default function TestFacts({ test, asset, onEdit }) {
-  const { t } = useTranslation('capture');
+// All the tests of this test's battery, and the one that its change is measured from.
+function useBatteryOf(test, asset) {
+  const tests = useSelector(state => selectTestsOfAsset(state, asset?.id));
+  return useMemo(() => {
+    const holdsTest = life => life.tests.some(({ id }) => id === test.id);
+    return {
+      life: batteryLives(tests).find(holdsTest)?.tests ?? [test],
+      previous: previousTest(test, tests),
+    };
+  }, [test, tests]);
+}
+
+// `ownScan` is the viewer's scan of the code, or else the first.
+export default function TestFacts({ test, ownScan, asset, onEdit }) {
+  const { t } = useTranslation('testDetail');
+  const format = useFormat();
   const navigation = useNavigation();
+  const now = useNow();
+  const { life, previous } = useBatteryOf(test, asset);
+  const scans = scansOf(test);
+  const place = [ownScan, ...scans].map(coordinatesText).find(Boolean);
   return (
-    <Card flush>
-      {asset ? (
-        <AssetRow test={test} asset={asset} />
-      ) : (
+    <>
+      <Card flush>
+        {asset ? (
+          <MenuRow
+            icon={kindIcon(asset.kind)}
+            title={batteryLabel(t, test, asset)}
+            subtitle={
+              healthChangeText(test, previous, { t, format }) ??
+              t(test.newBattery ? 'battery:newBattery' : 'history')
+            }
+            onPress={() =>
+              navigation.navigate('AssetHistory', { assetId: asset.id })
+            }
+          />
+        ) : (
+          <MenuRow
+            icon={kindIcon()}
+            tone="neutral"
+            title={t('battery:noAsset')}
+            subtitle={onEdit && t('attachHint')}
+            onPress={onEdit}
+          />
+        )}
         <MenuRow
-          icon={kindIcon()}
-          tone="neutral"
-          title={t('battery:noAsset')}
-          subtitle={onEdit && t('detail.attachHint')}
-          onPress={onEdit}
+          icon={FileText}
+          title={t('report')}
+          subtitle={t('previewReport', { number: reportNumber(test) })}
+          onPress={() =>
+            navigation.navigate('ReportPreview', { testId: test.id })
+          }
         />
-      )}
-      <MenuRow
-        icon={FileText}
-        title={t('detail.report')}
-        subtitle={t('detail.previewReport')}
-        onPress={() =>
-          navigation.navigate('ReportPreview', { testId: test.id })
-        }
+        {scans.map((scan, index) => (
+          <AuthorRow key={scan.id} scan={scan} isRepeat={index > 0} />
+        ))}
+      </Card>
+      <Facts
+        facts={[
+          { label: t('jobNumber'), value: test.jobNumber },
+          { label: t('battery:vin'), value: asset?.vin, copy: true },
+          ...identityFacts(life, now, { t, format }),
+          { label: t('location'), value: place, copy: true },
+        ]}
       />
-      <AuthorRow test={test} />
-      <CopyRow icon={ScanBarcode} text={asset?.vin} what={t('battery:vin')} />
-      <CopyRow
-        icon={Barcode}
-        text={test.batteryCode}
-        what={t('battery:batteryCode')}
-      />
-      <CopyRow
-        icon={MapPin}
-        text={coordinatesText(test)}
-        what={t('detail.location')}
-      />
-    </Card>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import Notice from '../../components/ui/Notice.jsx';
 import { useSharerName } from '../../components/connections/useSharerName.js';
 
 export default function TestNotices({ test, rescanned, differingScan }) {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('testDetail');
   const sharerName = useSharerName(test);
   return (
     <>
@@ -15,23 +15,20 @@ export default function TestNotices({ test, rescanned, differingScan }) {
         <Notice
           role="status"
           tone="info"
-          title={t('duplicate.title')}
-          body={t('duplicate.body')}
+          title={t('capture:duplicate.title')}
+          body={t('capture:duplicate.body')}
         />
       )}
       {sharerName ? (
         <Notice
           tone="info"
           icon={Link2}
-          title={t('detail.sharedBy', { name: sharerName })}
-          body={t('detail.readOnly')}
+          title={t('sharedBy', { name: sharerName })}
+          body={t('readOnly')}
         />
       ) : null}
       {test.syncState === 'failed' && (
-        <FailedBackupNotice
-          title={t('detail.notBackedUp')}
-          failure={test.failure}
-        />
+        <FailedBackupNotice title={t('notBackedUp')} failure={test.failure} />
       )}
     </>
   );

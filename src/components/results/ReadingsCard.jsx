@@ -27,9 +27,11 @@ export default function ReadingsCard({ test, charge }) {
           {batteryRatingText(t, test)}
         </Text>
       </View>
-      {gaugesOf(test, { t, format }).map(gauge => (
-        <Gauge key={gauge.key} gauge={gauge} />
-      ))}
+      {gaugesOf(test, { t, format })
+        .filter(({ marker }) => marker !== null)
+        .map(gauge => (
+          <Gauge key={gauge.key} gauge={gauge} />
+        ))}
       <View style={tw`gap-1 border-t border-line pt-3`}>
         {facts.map(([label, value]) => (
           <View accessible key={label} style={line}>

@@ -68,8 +68,6 @@ export default {
     distance: 'Move back, and use 2× zoom.',
     focus: 'Wipe its screen, then tap to focus.',
   },
-  spokenVerdicts:
-    'Battery: {{battery}}, {{percent}} health. Starting: {{starting}}. Charging: {{charging}}.',
   samples: {
     title: 'Sample codes',
     lead: 'These codes stand in for a tester. Scan one from another screen, or tap “Try it”.',
@@ -146,32 +144,6 @@ export default {
       'Below is the test saved earlier. The code that you just scanned says: {{result}}.',
     discardTitle: 'Discard the new scan?',
     saveSeparately: 'Save as a separate test',
-  },
-  detail: {
-    title: 'Test detail',
-    history: 'Asset history',
-    attachHint: 'Attach one to build its history',
-    report: 'Report',
-    previewReport: 'Preview the PDF',
-    testedBy: 'Tested by {{name}}',
-    testedByYou: 'Tested by you',
-    testedByMember: 'Tested by a team member',
-    addName: 'Add your name for reports and your team',
-    location: 'Location',
-    sharedBy: 'Shared by {{name}}',
-    readOnly: 'This test is read-only.',
-    notBackedUp: 'This test could not be backed up',
-    backup: {
-      synced: 'backed up',
-      local: 'waiting to sync',
-      failed: 'only on this phone',
-    },
-    deleteTitle: 'Delete this test?',
-    deleteBody:
-      'It will be deleted for everyone in your organization, and leave its asset’s history.',
-    deleted: 'Test deleted',
-    goneTitle: 'This test is no longer here',
-    goneHint: 'It was deleted, or it is no longer shared with you.',
   },
   errors: {
     serial_missing: 'Enter the serial number.',

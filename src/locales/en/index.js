@@ -17,6 +17,7 @@ import signIn from './signIn.js';
 import standing from './standing.js';
 import sync from './sync.js';
 import team from './team.js';
+import testDetail from './testDetail.js';
 
 export default {
   account,
@@ -38,4 +39,5 @@ export default {
   standing,
   sync,
   team,
+  testDetail,
 };

@@ -70,8 +70,6 @@ export default {
     distance: 'Aléjate y usa el zoom 2×.',
     focus: 'Limpia su pantalla y toca para enfocar.',
   },
-  spokenVerdicts:
-    'Batería: {{battery}}, {{percent}} de salud. Arranque: {{starting}}. Carga: {{charging}}.',
   samples: {
     title: 'Códigos de ejemplo',
     lead: 'Estos códigos sustituyen a un probador. Escanea uno desde otra pantalla o toca «Probar».',
@@ -153,32 +151,6 @@ export default {
       'Abajo está la prueba guardada antes. El código que acabas de escanear indica: {{result}}.',
     discardTitle: '¿Descartar el nuevo escaneo?',
     saveSeparately: 'Guardar como prueba aparte',
-  },
-  detail: {
-    title: 'Detalle de la prueba',
-    history: 'Historial del equipo',
-    attachHint: 'Asocia uno para crear su historial',
-    report: 'Informe',
-    previewReport: 'Vista previa del PDF',
-    testedBy: 'Probada por {{name}}',
-    testedByYou: 'Probada por ti',
-    testedByMember: 'Probada por alguien del personal',
-    addName: 'Añade tu nombre para los informes y el personal',
-    location: 'Ubicación',
-    sharedBy: 'Compartida por {{name}}',
-    readOnly: 'Esta prueba es de solo lectura.',
-    notBackedUp: 'No se pudo respaldar esta prueba',
-    backup: {
-      synced: 'respaldada',
-      local: 'pendiente de sincronizar',
-      failed: 'solo en este teléfono',
-    },
-    deleteTitle: '¿Eliminar esta prueba?',
-    deleteBody:
-      'Desaparece para toda tu organización y del historial de su equipo.',
-    deleted: 'Prueba eliminada',
-    goneTitle: 'Esta prueba ya no está',
-    goneHint: 'Se eliminó o ya no se comparte contigo.',
   },
   errors: {
     serial_missing: 'Escribe el número de serie.',

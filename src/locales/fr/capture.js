@@ -72,8 +72,6 @@ export default {
     distance: 'Reculez et utilisez le zoom 2×.',
     focus: 'Essuyez son écran, puis touchez pour faire le point.',
   },
-  spokenVerdicts:
-    'Batterie : {{battery}}, santé {{percent}}. Démarrage : {{starting}}. Charge : {{charging}}.',
   samples: {
     title: 'Codes d’exemple',
     lead: 'Ces codes remplacent un testeur. Scannez-en un depuis un autre écran, ou touchez « Essayer ».',
@@ -156,32 +154,6 @@ export default {
       'Ci-dessous, le test déjà enregistré. Le code que vous venez de scanner indique : {{result}}.',
     discardTitle: 'Abandonner le nouveau scan ?',
     saveSeparately: 'Enregistrer comme test distinct',
-  },
-  detail: {
-    title: 'Détail du test',
-    history: 'Historique de l’équipement',
-    attachHint: 'Associez-en un pour suivre son historique',
-    report: 'Rapport',
-    previewReport: 'Aperçu du PDF',
-    testedBy: 'Testé par {{name}}',
-    testedByYou: 'Testé par vous',
-    testedByMember: 'Testé par un membre de l’équipe',
-    addName: 'Ajoutez votre nom pour les rapports et l’équipe',
-    location: 'Position',
-    sharedBy: 'Partagé par {{name}}',
-    readOnly: 'Ce test est en lecture seule.',
-    notBackedUp: 'Ce test n’a pas pu être sauvegardé',
-    backup: {
-      synced: 'sauvegardé',
-      local: 'en attente de synchronisation',
-      failed: 'sur ce téléphone seulement',
-    },
-    deleteTitle: 'Supprimer ce test ?',
-    deleteBody:
-      'Il disparaît pour toute votre organisation, et de l’historique de son équipement.',
-    deleted: 'Test supprimé',
-    goneTitle: 'Ce test n’est plus là',
-    goneHint: 'Il a été supprimé, ou n’est plus partagé avec vous.',
   },
   errors: {
     serial_missing: 'Saisissez le numéro de série.',

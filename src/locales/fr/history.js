@@ -25,5 +25,136 @@ export default {
   warranty: {
     holds: 'Sous garantie',
     until: 'Sous garantie jusqu’au {{date}}',
+    ended: 'Expirée le {{date}}',
+  },
+  testOne: 'Tester',
+  testBoth: 'Tester les 2',
+  testAll: 'Tout tester',
+  resume: 'Reprendre',
+  report: 'Rapport',
+  fitNew: 'Poser du neuf',
+  declined: {
+    done: 'Refusé et retiré des listes de travail',
+    undo: 'Annuler le refus',
+  },
+  health: 'Santé\u00a0: {{percent}}',
+  nextTest: 'Prochain test\u00a0: {{date}}',
+  dueNow: 'Test à faire',
+  visits: 'Visites',
+  tests: 'Tests',
+  tested: '{{some}} sur {{all}}',
+  job: 'Ordre {{job}}',
+  emptyTitle: 'Aucun test pour l’instant',
+  emptyHint: 'Ses tests et leur évolution s’afficheront ici.',
+  notices: {
+    sharedTitle: 'Partagé par {{name}}',
+    sharedBody:
+      'Vous pouvez consulter ses tests et créer des rapports, mais pas le modifier.',
+    sameVin: 'Un autre équipement a ce VIN',
+    open: 'Ouvrir',
+    notBackedUp: 'Cet équipement n’est pas sauvegardé',
+    archivedTitle: 'Archivé',
+    archivedBody: 'Il ne figure sur aucune liste. Un test le fait revenir.',
+    countsDiffer_one:
+      '{{name}} compte {{count}} batterie ici, et vous {{ours}}',
+    countsDiffer_other:
+      '{{name}} compte {{count}} batteries ici, et vous {{ours}}',
+    countsDifferBody:
+      'Tant que ces nombres diffèrent, leurs tests ajoutent des constats sans en lever aucun.',
+    edit: 'Modifier',
+  },
+  menu: {
+    open: 'Autres actions',
+    edit: {
+      title: 'Modifier l’équipement',
+      hint: 'Changer ses informations ou le supprimer',
+    },
+    fitNew: {
+      title: 'Poser du neuf',
+      hint: 'Enregistrer un remplacement et sa garantie',
+    },
+    label: {
+      title: 'Imprimer l’étiquette',
+      hint: 'Un code QR qui lance son prochain test',
+    },
+    merge: {
+      title: 'Fusionner avec…',
+      hint: 'Pour un équipement ajouté deux fois',
+    },
+    archive: {
+      title: 'Archiver',
+      hint: 'Garder son historique et le retirer des listes',
+    },
+    bringBack: {
+      title: 'Réactiver',
+      hint: 'Le remettre dans vos listes',
+    },
+  },
+  details: {
+    plate: 'Plaque',
+    serial: 'N° de série ou de coque',
+    group: 'Groupe',
+    customerName: 'Client',
+    customerPhone: 'Téléphone',
+    customerEmail: 'E-mail',
+    notes: 'Notes',
+  },
+  battery: {
+    earlier_one: '{{count}} test précédent',
+    earlier_other: '{{count}} tests précédents',
+    change: 'Évolution',
+    fitted: 'Posée',
+    warranty: 'Garantie',
+    serial: 'N° de série de la batterie',
+    details: 'Fiche de la batterie',
+    detailsHint: 'Date de pose, garantie et n° de série',
+    locked:
+      'Ces données sont liées au test d’une autre personne. Testez cette batterie pour pouvoir les saisir.',
+    test: 'La tester',
+  },
+  form: {
+    fittedOn: 'Date de pose',
+    day: 'Jour',
+    month: 'Mois',
+    year: 'Année',
+    dateHint: 'Si vous ne connaissez que le mois, laissez le jour vide.',
+    warrantyMonths: 'Garantie en mois',
+    warrantyHint: 'Elle court à partir de la date de pose.',
+    someLocked: 'Vous ne pouvez pas modifier les autres données',
+    saved: 'Fiche de la batterie enregistrée',
+  },
+  chart: {
+    latest: 'Santé par batterie',
+    previous: 'Batterie précédente',
+    next: 'Batterie suivante',
+    trendOf: '{{battery}}\u00a0: évolution',
+    weakest: '{{battery}}, la plus faible',
+    firstTest: 'Un autre test donnera la tendance',
+    hollowDot: 'Un point creux est provisoire',
+    barsLabel: 'Santé actuelle de {{all}} batteries.',
+    weakestLabel: 'La plus faible est la batterie {{position}}, à {{percent}}.',
+    linesLabel: 'Évolution de l’état de santé.',
+    point: '{{percent}} le {{date}}',
+    life_one: '{{battery}}\u00a0: {{last}}.',
+    life_other: '{{battery}}\u00a0: {{count}} tests, de {{first}} à {{last}}.',
+  },
+  forecast: {
+    only: {
+      around: 'Pourrait atteindre {{limit}} vers {{month}}',
+      byNow: 'Pourrait déjà être à {{limit}}',
+    },
+    named: {
+      around: '{{battery}}\u00a0: pourrait atteindre {{limit}} vers {{month}}',
+      byNow: '{{battery}}\u00a0: pourrait déjà être à {{limit}}',
+    },
+    basis_one:
+      'Estimation sur {{tests}} tests\u00a0: {{count}} point perdu par an',
+    basis_other:
+      'Estimation sur {{tests}} tests\u00a0: {{count}} points perdus par an',
+  },
+  errors: {
+    fitting_date_unreal: 'Saisissez une date réelle, avec le mois et l’année.',
+    fitted_after_test:
+      'C’est après son dernier test. Pour une batterie neuve, utilisez Poser du neuf.',
   },
 };
