@@ -12,7 +12,7 @@ import ReportPreviewScreen from './SignedIn/Reports/ReportPreviewScreen.jsx';
 import EditTestScreen from './SignedIn/Review/EditTestScreen.jsx';
 import ReviewScreen from './SignedIn/Review/ReviewScreen.jsx';
 import RoundScreen from './SignedIn/Rounds/RoundScreen.jsx';
-import RoundSummaryScreen from './SignedIn/Rounds/RoundSummaryScreen.jsx';
+import VisitSummaryScreen from './SignedIn/Rounds/VisitSummaryScreen.jsx';
 import TestDetailScreen from './SignedIn/TestDetail/TestDetailScreen.jsx';
 import Launching from './SignedOut/Launching.jsx';
 import OrganizationScreen from './SignedOut/OrganizationScreen.jsx';
@@ -70,7 +70,7 @@ export default function RootStack() {
           <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
           <Stack.Screen name="EditAsset" component={EditAssetScreen} />
           <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />
-          <Stack.Screen name="RoundSummary" component={RoundSummaryScreen} />
+          <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
         </>
       )}
     </Stack.Navigator>

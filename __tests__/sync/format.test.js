@@ -5,7 +5,7 @@ import {
   selectPreferences,
   selectStampLocation,
 } from '../../src/Store/preferences.js';
-import { selectLastOpenRoundAssetId } from '../../src/Store/rounds.js';
+import { selectUnfinishedRound } from '../../src/Store/rounds.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { createVirtualTime, settle } from '../../test/virtualTime.js';
 
@@ -89,7 +89,7 @@ describe('storage in format 1', () => {
       name: 'Ferry',
       sharedBy: shared.sharedBy,
     });
-    expect(phone.select(selectLastOpenRoundAssetId)).toBe(truck.id);
+    expect(phone.select(selectUnfinishedRound).assetId).toBe(truck.id);
   });
 
   test('uploads its whole outbox, and pulls from its cursor', async () => {

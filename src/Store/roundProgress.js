@@ -9,21 +9,23 @@ function nextOpen(batteries, position) {
   return next?.position ?? null;
 }
 
-// A round is the list of its steps: {testId}, {skip: position} or {goTo: position}.
+export const positionsUpTo = batteryCount =>
+  Array.from({ length: batteryCount }, (_, index) => index + 1);
+
+// A round's steps are {testId}, {skip: position} and {goTo: position}.
 // A scan counts where its test is now, so a failed save, a delete or a move opens that battery again.
 // `position` is the battery to test next, and null when none is left.
-export function roundProgress(batteryCount, steps, testOf) {
-  const batteries = Array.from({ length: batteryCount }, (_, index) => ({
-    position: index + 1,
-    test: null,
-    skipped: false,
-  }));
+export function roundProgress({ steps, positions }, batteryCount, testOf) {
+  const batteries = positionsUpTo(batteryCount)
+    .filter(position => !positions || positions.includes(position))
+    .map(position => ({ position, test: null, skipped: false }));
+  const batteryAt = new Map(batteries.map(each => [each.position, each]));
   const scans = [];
   let last = { position: 0 };
   for (const { testId, skip, goTo } of steps) {
     const test = testId && testOf(testId);
     const position = test ? positionOf(test) : (skip ?? goTo);
-    const battery = batteries[position - 1];
+    const battery = batteryAt.get(position);
     if (!battery) {
       continue;
     }

@@ -1,79 +1,131 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { v4 as newId } from 'uuid';
-import { sameReading } from '../../rules/testerCode.js';
+import { VISIT_GAP_MS, visitsOf } from '../../rules/history.js';
 import { selectAssetById } from './assets.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
 import { roundProgress } from './roundProgress.js';
-import { saveTest } from './testEdits.js';
-import { selectTestById, selectTestsWithSameStamp } from './tests.js';
+import { selectTestById, selectTestsOfAsset } from './tests.js';
 
-// Stored for each member: [{assetId, steps}], the round last worked on first.
+// Stored for each member, the round last worked on first: [{id, assetId, steps, workedAt, ...plan}].
+// Rounds stored by 1.0.0 have only `assetId` and `steps`. A plan can hold:
+//   positions  the batteries to test, if not all
+//   jobNumber  given to each test
+//   fitting    {warrantyMonths, batteryCode, serials}, when the batteries are new
+//   followUp   it adds to a finished round, so it is never offered for resuming
 const ROUNDS_KEY = 'rounds';
 const NONE = [];
 
 const selectRounds = state => selectMemberValue(state, ROUNDS_KEY) ?? NONE;
 
-export const selectRoundSteps = (state, assetId) =>
-  selectRounds(state).find(round => round.assetId === assetId)?.steps ?? NONE;
+// A merged asset is found as the one that remains, and so is its round.
+const isOfAsset = (state, assetId) => round =>
+  selectAssetById(state, round.assetId)?.id ===
+  selectAssetById(state, assetId)?.id;
 
-// Of the asset's open round, or of the `steps` of one that has ended.
+export const selectRound = (state, assetId) =>
+  selectRounds(state).find(isOfAsset(state, assetId));
+
+// A round is stored at its first step, so that only opening the camera disturbs no other.
+export function selectLatestOf(state, round) {
+  const stored = selectRound(state, round.assetId);
+  return stored && stored.id === round.id ? stored : round;
+}
+
 export const selectRoundProgress = createSelector(
-  [
-    state => state.records,
-    (state, assetId) => assetId,
-    (state, assetId, steps) => steps ?? selectRoundSteps(state, assetId),
-  ],
-  (records, assetId, steps) =>
-    roundProgress(
-      selectAssetById({ records }, assetId)?.batteryCount ?? 0,
-      steps,
-      testId => {
-        const test = selectTestById({ records }, testId);
-        return test?.assetId === assetId && test;
-      },
-    ),
+  [state => state.records, (state, round) => round],
+  (records, round) => {
+    const asset = selectAssetById({ records }, round.assetId);
+    return roundProgress(round, asset?.batteryCount ?? 0, testId => {
+      const test = selectTestById({ records }, testId);
+      return isOfAsset({ records }, test?.assetId)(round) && test;
+    });
+  },
   { memoize: lruMemoize, memoizeOptions: { maxSize: 8 } },
 );
 
-export const selectHasOpenRound = (state, assetId) =>
-  selectRoundSteps(state, assetId).length > 0 &&
-  selectRoundProgress(state, assetId).testedCount > 0;
+export const selectWorkedAt = (state, round) =>
+  round.workedAt ??
+  Date.parse(selectRoundProgress(state, round).scans.at(-1)?.createdAt);
 
-export const selectLastOpenRoundAssetId = state =>
-  selectRounds(state).find(({ assetId }) => selectHasOpenRound(state, assetId))
-    ?.assetId;
+// After this long, the next scan belongs to another visit.
+export const selectIsStale = (state, round, now) =>
+  Math.abs(now - selectWorkedAt(state, round)) > VISIT_GAP_MS;
 
-export const setRoundSteps = (assetId, steps) => (dispatch, getState) => {
-  const others = selectRounds(getState()).filter(
-    round => round.assetId !== assetId,
+// Whether leaving it unfinished leaves work behind: tests, or serials that were entered for them.
+const holdsWork = (state, round) =>
+  !round.followUp &&
+  Boolean(selectAssetById(state, round.assetId)) &&
+  (selectRoundProgress(state, round).testedCount > 0 ||
+    Object.values(round.fitting?.serials ?? {}).some(Boolean));
+
+// The asset's, or without `assetId` the one last worked on.
+export const selectUnfinishedRound = (state, assetId) =>
+  selectRounds(state).find(
+    round =>
+      (!assetId || isOfAsset(state, assetId)(round)) && holdsWork(state, round),
   );
-  const rounds = steps.length ? [{ assetId, steps }, ...others] : others;
-  return dispatch(setMemberValue(ROUNDS_KEY, rounds));
+
+// The round that testing this asset carries on with, if any.
+export function selectRoundToResume(state, assetId, now) {
+  const round = selectUnfinishedRound(state, assetId);
+  return round && !selectIsStale(state, round, now) ? round : undefined;
+}
+
+// It starts with the job number of a visit that is still going on.
+export function newRound(state, assetId, now) {
+  const visit = visitsOf(selectTestsOfAsset(state, assetId)).at(-1);
+  const tests = now - visit?.endTime <= VISIT_GAP_MS ? visit.tests : [];
+  const jobNumber = tests.findLast(test => test.jobNumber)?.jobNumber ?? null;
+  return { id: newId(), assetId, steps: NONE, workedAt: now, jobNumber };
+}
+
+const storeRound = (assetId, round) => (dispatch, getState) => {
+  const isReplaced = isOfAsset(getState(), assetId);
+  const others = selectRounds(getState()).filter(each => !isReplaced(each));
+  return dispatch(
+    setMemberValue(ROUNDS_KEY, round ? [round, ...others] : others),
+  );
 };
 
-export const endRound = assetId => setRoundSteps(assetId, NONE);
+export const changeRound =
+  (round, changes) =>
+  (dispatch, getState, { clock }) =>
+    dispatch(
+      storeRound(round.assetId, {
+        ...selectLatestOf(getState(), round),
+        ...changes,
+        workedAt: clock.now(),
+      }),
+    );
 
-export const addRoundStep = (assetId, step) => (dispatch, getState) =>
+export const addRoundStep = (round, step) => (dispatch, getState) =>
   dispatch(
-    setRoundSteps(assetId, [...selectRoundSteps(getState(), assetId), step]),
+    changeRound(round, {
+      steps: [...selectLatestOf(getState(), round).steps, step],
+    }),
   );
 
-// The step is written before its test, so no restart can leave a saved test out of the round.
-export const saveRoundScan =
-  (assetId, rawCode) => async (dispatch, getState) => {
-    const { position } = selectRoundProgress(getState(), assetId);
-    if (position === null) {
-      return null;
-    }
-    const id = newId();
-    await dispatch(addRoundStep(assetId, { testId: id }));
-    return dispatch(saveTest({ id, rawCode, assetId, position }));
+// Takes the place of any round that the asset has.
+export const startRound =
+  (assetId, plan) =>
+  (dispatch, getState, { clock }) =>
+    dispatch(changeRound(newRound(getState(), assetId, clock.now()), plan));
+
+// Tests some batteries from a summary: within the round if that is unfinished, else without reopening it.
+export const followUp =
+  (assetId, positions) =>
+  (dispatch, getState, { clock }) => {
+    const round = selectRoundToResume(getState(), assetId, clock.now());
+    const [goTo] = positions.filter(
+      position => round && (round.positions?.includes(position) ?? true),
+    );
+    return dispatch(
+      goTo
+        ? addRoundStep(round, { goTo })
+        : startRound(assetId, { positions, followUp: true }),
+    );
   };
 
-// The newest saved test with these very readings, and whether the asset's open round saved it.
-export function selectRepeatOf(state, assetId, reading) {
-  const isSame = test => sameReading(test, reading);
-  const inRound = selectRoundProgress(state, assetId).scans.findLast(isSame);
-  const test = inRound ?? selectTestsWithSameStamp(state, reading).find(isSame);
-  return test && { test, inRound: Boolean(inRound) };
-}
+export const resumeRound = round => changeRound(round, {});
+
+export const endRound = assetId => storeRound(assetId, null);

@@ -47,7 +47,7 @@ export async function importing({ phone, find, tap, back, stop }) {
 
 export async function round({ phone, cloud, find, tap, back, stop, peek }) {
   const turnOf = position =>
-    find('heading', 'fleet:round.title', { position, all: 40 });
+    find('heading', 'rounds:title.next', { position, count: 40 });
   const testedAt = new Date().toISOString();
 
   await tap(/^Server room UPS/);
@@ -59,9 +59,9 @@ export async function round({ phone, cloud, find, tap, back, stop, peek }) {
   await turnOf(3).waitFor();
   await phone.takeAway();
   await stop('Round', turnOf(3));
-  await peek('Round: list', 'fleet:round.progress', { tested: 2, all: 40 });
-  await tap('fleet:round.finish');
-  await stop('RoundSummary', find('heading', 'fleet:summary.title'));
+  await peek('Round: list', 'rounds:progress', { tested: 2, all: 40 });
+  await tap('rounds:finish');
+  await stop('VisitSummary', find('button', 'rounds:summary.report'));
   await tap('done');
   await back();
 }

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { GAUGE_ZONES, VERDICT_TONES } from '../../look/tokens.js';
+import { GAUGE_ZONES, STATUS_TONES } from '../../look/tokens.js';
+import { findingsOfScan } from './describeScan.js';
 
 const MOST_WITH_GAPS = 60;
 
-// One segment for each battery, in its verdict's colour. It opens the list of batteries.
-function RoundProgress({ progress, onPress }) {
-  const { t } = useTranslation('fleet');
+// One segment for each battery, in its worst finding's colour. It opens the list of batteries.
+function RoundProgress({ progress, standing, onPress }) {
+  const { t } = useTranslation('rounds');
   const { tw, colors } = useLook();
   const { batteries, testedCount } = progress;
 
@@ -20,19 +21,21 @@ function RoundProgress({ progress, onPress }) {
       return colors.white;
     }
     return test
-      ? GAUGE_ZONES[VERDICT_TONES[test.batteryVerdict]]
+      ? GAUGE_ZONES[
+          STATUS_TONES[findingsOfScan(test, standing)[0]?.type ?? 'good']
+        ]
       : colors.glass;
   }
 
   return (
     <Touchable
-      accessibilityHint={t('round.choose')}
+      accessibilityHint={t('choose')}
       onPress={onPress}
       style={tw`min-h-12 flex-1 justify-center gap-1 rounded-xl bg-slate px-3 pb-2.5 pt-1.5`}
     >
       <View style={tw`flex-row items-center gap-1`}>
         <Text weight="semibold" color="white" style={tw`flex-1`}>
-          {t('round.progress', { tested: testedCount, all: batteries.length })}
+          {t('progress', { tested: testedCount, all: batteries.length })}
         </Text>
         <ChevronRight size={16} color={colors.white} />
       </View>

@@ -1,112 +1,153 @@
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import { useCallback, useEffect, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useStore } from 'react-redux';
-import Button from '../../components/ui/Button.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
-import Scanner from '../../components/scanner/Scanner.jsx';
-import { useLook } from '../../context/LookContext.jsx';
+import { useDispatch } from 'react-redux';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
-import { selectRoundSteps } from '../../Store/rounds.js';
+import Scanner from '../../components/scanner/Scanner.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
+import { useLook } from '../../context/LookContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { endRound } from '../../Store/rounds.js';
+import { setRoundJobNumber } from '../../Store/roundScans.js';
 import BatteryPicker from './BatteryPicker.jsx';
+import JobNumberSheet from './JobNumberSheet.jsx';
+import RoundControls from './RoundControls.jsx';
 import RoundProgress from './RoundProgress.jsx';
 import { useRound } from './useRound.js';
+import { useRoundScanner } from './useRoundScanner.js';
 
 // The status and two rows of controls.
 const FOOT_HEIGHT = 236;
 
-function Round({ asset, navigation }) {
-  const { t } = useTranslation('fleet');
-  const { tw } = useLook();
-  const store = useStore();
-  const [choosing, setChoosing] = useState(false);
-  const choose = useCallback(() => setChoosing(true), []);
-  const round = useRound(asset.id, { held: choosing });
-  const { position, batteries, scans, testedCount } = round.progress;
-  const hasTests = testedCount > 0;
+function titleOf(t, { asset, round, position, isRetest }) {
+  const kind = (isRetest && 'retest') || (round.fitting ? 'new' : 'next');
+  return [
+    t(`title.${kind}`, { position, count: asset.batteryCount }),
+    asset.batteryLabels?.[position - 1],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
 
-  const finish = useCallback(() => {
-    const steps = selectRoundSteps(store.getState(), asset.id);
-    if (hasTests) {
-      navigation.replace('RoundSummary', { assetId: asset.id, steps });
+function showResult(navigation, asset, testId) {
+  const route = asset.batteryCount > 1 ? 'VisitSummary' : 'TestDetail';
+  const cameFromIt = navigation.getState().routes.at(-2)?.name === route;
+  navigation[cameFromIt ? 'popTo' : 'replace'](route, {
+    testId,
+    justFinished: true,
+  });
+}
+
+function Round({ asset, params, navigation }) {
+  const { t } = useTranslation('rounds');
+  const { tw } = useLook();
+  const dispatch = useDispatch();
+  const [sheet, setSheet] = useState(null);
+  const choose = useCallback(() => setSheet('batteries'), []);
+  const { round, progress, standing, testId, isStale } = useRound(params);
+  const { position, batteries } = progress;
+  // A frame that arrives as the screen leaves must not open the round again.
+  const held = !useIsFocused() || Boolean(sheet) || isStale;
+  const scanner = useRoundScanner({ asset, round, progress, standing, held });
+  const isRetest = batteries.some(
+    battery => battery.position === position && battery.test,
+  );
+
+  // The result shows first, so that a restart just before still leads to it.
+  const finish = useAction(() => {
+    if (testId) {
+      showResult(navigation, asset, testId);
     } else {
       navigation.goBack();
     }
-  }, [navigation, store, asset.id, hasTests]);
-
+    return dispatch(endRound(asset.id));
+  });
+  const onLastBattery = useEffectEvent(finish.run);
   useEffect(() => {
     if (position === null) {
-      finish();
+      onLastBattery();
     }
-  }, [position, finish]);
+  }, [position]);
 
-  const lastPosition = scans.at(-1)?.position;
-  const isRetest = Boolean(batteries[position - 1]?.test);
-  const controls = [
-    {
-      label: t('round.retest'),
-      disabled: !lastPosition || lastPosition === position,
-      onPress: () => round.goTo(lastPosition),
-    },
-    { label: t(isRetest ? 'round.keep' : 'round.skip'), onPress: round.skip },
-    { label: t('round.finish'), disabled: !hasTests, onPress: finish },
-  ];
+  // A phone that was put away on this screen wakes at the next visit.
+  useEffect(() => {
+    if (isStale) {
+      navigation.goBack();
+    }
+  }, [isStale, navigation]);
 
+  const job = round.jobNumber && t('job.named', { job: round.jobNumber });
   return (
     <>
       <Scanner
         kind="tester"
-        title={t(isRetest ? 'round.retestTitle' : 'round.title', {
-          position: position ?? batteries.length,
-          all: batteries.length,
+        title={titleOf(t, {
+          asset,
+          round,
+          position: position ?? batteries.at(-1)?.position,
+          isRetest,
         })}
-        hint={asset.name}
-        status={round.status}
-        banner={<RoundProgress progress={round.progress} onPress={choose} />}
+        hint={[asset.name, job].filter(Boolean).join(' · ')}
+        status={scanner.status}
+        banner={
+          <>
+            {batteries.length > 1 && (
+              <RoundProgress
+                progress={progress}
+                standing={standing}
+                onPress={choose}
+              />
+            )}
+            <IconButton
+              icon={ClipboardPen}
+              color={job ? 'black' : 'white'}
+              label={t('job.title')}
+              onPress={() => setSheet('job')}
+              style={job ? tw`bg-white` : tw`bg-glass`}
+            />
+          </>
+        }
         footHeight={FOOT_HEIGHT}
-        onCodes={round.onCodes}
+        onCodes={scanner.onCodes}
         onClose={() => navigation.goBack()}
       >
         {({ noCamera }) =>
           !noCamera && (
-            <View style={tw`gap-2`}>
-              <ErrorNotice error={round.error} onRetry={round.retry} />
-              {round.saveSameReadings ? (
-                <Button
-                  icon={CopyPlus}
-                  variant="onCamera"
-                  label={t('round.sameReadings')}
-                  onPress={round.saveSameReadings}
-                />
-              ) : null}
-              <View style={tw`flex-row flex-wrap gap-2`}>
-                {controls.map((control, index) => (
-                  <Button
-                    key={index}
-                    variant="onCamera"
-                    style={tw`min-w-[30%] grow px-1`}
-                    {...control}
-                  />
-                ))}
-              </View>
-            </View>
+            <RoundControls
+              progress={progress}
+              scanner={scanner}
+              isRetest={isRetest}
+              onFinish={finish.run}
+            />
           )
         }
       </Scanner>
-      {choosing && (
+      {sheet === 'batteries' && (
         <BatteryPicker
+          asset={asset}
+          standing={standing}
           batteries={batteries}
           value={position}
-          onPick={round.goTo}
-          onClose={() => setChoosing(false)}
+          onPick={scanner.goTo}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'job' && (
+        <JobNumberSheet
+          value={round.jobNumber}
+          onSave={jobNumber => dispatch(setRoundJobNumber(round, jobNumber))}
+          onClose={() => setSheet(null)}
         />
       )}
     </>
   );
 }
 
-export default function RoundScreen({ route, navigation }) {
-  const asset = useAssetOrLeave(route.params.assetId);
-  return asset ? <Round asset={asset} navigation={navigation} /> : null;
+// Its parameters are {assetId, started?}.
+export default function RoundScreen({ route: { params }, navigation }) {
+  const asset = useAssetOrLeave(params.assetId);
+  return asset ? (
+    <Round asset={asset} params={params} navigation={navigation} />
+  ) : null;
 }

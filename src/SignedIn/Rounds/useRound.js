@@ -1,116 +1,48 @@
-import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector, useStore } from 'react-redux';
-import { positionOf } from '../../../rules/history.js';
-import { useDevice } from '../../context/DeviceContext.jsx';
-import { useFormat } from '../../context/LocaleContext.jsx';
-import { useAction } from '../../hooks/useAction.js';
-import { useTesterScan } from '../../components/scanner/useTesterScan.js';
-import { VERDICT_TONES } from '../../look/tokens.js';
-import { batteryLabel, verdictWord } from '../../present/wording.js';
-import { selectAssetById } from '../../Store/assets.js';
+import { useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { oldestFirst } from '../../../rules/history.js';
+import { isSample } from '../../../rules/samples.js';
+import { useNow } from '../../hooks/useNow.js';
+import { selectVisitStanding } from '../../Store/fleet.js';
 import {
-  addRoundStep,
-  saveRoundScan,
-  selectRepeatOf,
+  newRound,
+  selectIsStale,
+  selectLatestOf,
+  selectRound,
   selectRoundProgress,
+  selectRoundToResume,
 } from '../../Store/rounds.js';
-import { batteryInRound, settingCaution } from './batteryInRound.js';
 
-// The saved code is still in view, so its result needs a moment before "Already saved" takes over.
-const RESULT_MS = 1500;
-const DOUBLE_TAP_MS = 300;
-
-function resultStatus(t, format, test) {
-  const verdict = verdictWord(t, test.batteryVerdict);
-  const percent = format.percent(test.sohPct);
-  return {
-    tone: VERDICT_TONES[test.batteryVerdict],
-    text: t('round.result', { position: test.position, verdict }),
-    detail: settingCaution(t, test) ?? t('battery:healthFigure', { percent }),
-  };
+function roundToOpen(state, { assetId, started }) {
+  const now = Date.now();
+  const stored = started
+    ? selectRound(state, assetId)
+    : selectRoundToResume(state, assetId, now);
+  return stored ?? newRound(state, assetId, now);
 }
 
-function repeatStatus(t, format, { test, itsAsset, isOfThisAsset }) {
-  if (!isOfThisAsset) {
-    const detail = batteryLabel(t, test, itsAsset);
-    return { tone: 'warn', text: t('round.savedElsewhere'), detail };
-  }
-  const position = positionOf(test);
-  return {
-    text: t('round.alreadySaved', { position }),
-    detail: batteryInRound(t, format, { position, test }).subtitle,
-  };
+// Samples have a visit of their own, and a code that was saved earlier may be of an older one.
+function testOfVisit(scans) {
+  const real = scans.filter(test => !isSample(test));
+  return oldestFirst(real.length > 0 ? real : scans).at(-1);
 }
 
-// Saves each new code to the round's next battery. While `held`, codes are ignored.
-export function useRound(assetId, { held }) {
-  const { t } = useTranslation('fleet');
-  const format = useFormat();
-  const { haptics } = useDevice();
+// The round that a route opens: the one just `started`, else the asset's unfinished one, else a new one.
+// `testId` is a test of its visit, once it has any.
+export function useRound(params) {
   const store = useStore();
-  const dispatch = useDispatch();
-  const progress = useSelector(state => selectRoundProgress(state, assetId));
-  const [result, setResult] = useState(null);
-  const lastThunk = useRef(null);
-  const skippedAt = useRef(0);
-
-  useEffect(() => {
-    const timer = result && setTimeout(() => setResult(null), RESULT_MS);
-    return () => clearTimeout(timer);
-  }, [result]);
-
-  const step = useAction(async thunk => {
-    lastThunk.current = thunk;
-    const test = await dispatch(thunk);
-    scan.showStatus(null);
-    setResult(test ? resultStatus(t, format, test) : null);
-    if (test) {
-      haptics.confirm();
-    }
-  });
-
-  const scan = useTesterScan(({ rawCode, reading }) => {
-    // After a failed save, the next battery's code must not take this one's place.
-    if (held || step.error) {
-      return;
-    }
-    const state = store.getState();
-    const repeat = selectRepeatOf(state, assetId, reading);
-    if (!repeat) {
-      step.run(saveRoundScan(assetId, rawCode));
-      return;
-    }
-    const { test, inRound } = repeat;
-    const itsAsset = selectAssetById(state, test.assetId);
-    const isOfThisAsset = test.assetId === assetId;
-    scan.showStatus({
-      ...repeatStatus(t, format, { test, itsAsset, isOfThisAsset }),
-      twin: inRound && test,
-    });
-  });
-
-  // Skipping two by accident would misnumber every battery after them.
-  function skip() {
-    if (Math.abs(Date.now() - skippedAt.current) > DOUBLE_TAP_MS) {
-      skippedAt.current = Date.now();
-      step.run(addRoundStep(assetId, { skip: progress.position }));
-    }
-  }
-
-  const status = scan.status?.tone ? scan.status : (result ?? scan.status);
-  const twin = status?.twin;
+  const now = useNow();
+  const [opened] = useState(() => roundToOpen(store.getState(), params));
+  const round = useSelector(state => selectLatestOf(state, opened));
+  const progress = useSelector(state => selectRoundProgress(state, round));
+  const testId = testOfVisit(progress.scans)?.id;
   return {
+    round,
     progress,
-    status,
-    onCodes: scan.onCodes,
-    error: step.error,
-    retry: () => step.run(lastThunk.current),
-    skip,
-    goTo: position => step.run(addRoundStep(assetId, { goTo: position })),
-    saveSameReadings:
-      twin &&
-      twin.position !== progress.position &&
-      (() => step.run(saveRoundScan(assetId, twin.rawCode))),
+    testId,
+    standing: useSelector(
+      state => testId && selectVisitStanding(state, testId),
+    ),
+    isStale: useSelector(state => selectIsStale(state, round, now)),
   };
 }

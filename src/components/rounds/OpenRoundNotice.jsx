@@ -3,46 +3,70 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { useNow } from '../../hooks/useNow.js';
 import { selectAssetById } from '../../Store/assets.js';
 import {
   endRound,
-  selectHasOpenRound,
-  selectLastOpenRoundAssetId,
+  resumeRound,
+  selectIsStale,
   selectRoundProgress,
+  selectWorkedAt,
+  selectUnfinishedRound,
 } from '../../Store/rounds.js';
 import Dialog from '../ui/Dialog.jsx';
+import ErrorNotice from '../ui/ErrorNotice.jsx';
 import Notice from '../ui/Notice.jsx';
 
-function Offer({ asset, named }) {
-  const { t } = useTranslation('fleet');
+function Offer({ round, named }) {
+  const { t } = useTranslation('rounds');
+  const format = useFormat();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const [ending, setEnding] = useState(false);
-  const tested = useSelector(
-    state => selectRoundProgress(state, asset.id).testedCount,
+  useNow();
+  const asset = useSelector(state => selectAssetById(state, round.assetId));
+  const workedAt = useSelector(state => selectWorkedAt(state, round));
+  const isStale = useSelector(state => selectIsStale(state, round, Date.now()));
+  const { testedCount, batteries } = useSelector(state =>
+    selectRoundProgress(state, round),
   );
-  const progress = t('round.progress', { tested, all: asset.batteryCount });
+  const progress = t('progress', {
+    tested: testedCount,
+    all: batteries.length,
+  });
+  const resume = useAction(async () => {
+    await dispatch(resumeRound(round));
+    navigation.navigate('Round', { assetId: asset.id });
+  });
+
   return (
     <>
       <Notice
-        tone="info"
+        tone={isStale ? 'neutral' : 'info'}
         icon={ListChecks}
-        title={t('round.open')}
+        title={
+          isStale
+            ? t('unfinished.since', { date: format.date(workedAt) })
+            : t('unfinished.title')
+        }
         body={named ? `${asset.name}\n${progress}` : progress}
         action={
-          named && {
-            label: t('round.resume'),
-            onPress: () => navigation.navigate('Round', { assetId: asset.id }),
+          (named || isStale) && {
+            label: t('unfinished.resume'),
+            onPress: resume.run,
           }
         }
         onDismiss={() => setEnding(true)}
       />
+      <ErrorNotice error={resume.error} />
       <Dialog
         visible={ending}
         icon={ListChecks}
-        title={t('round.end.title')}
-        body={t('round.end.body')}
-        confirmLabel={t('round.end.confirm')}
+        title={t('end.title')}
+        body={t('end.body')}
+        confirmLabel={t('end.confirm')}
         onConfirm={() => dispatch(endRound(asset.id))}
         onClose={() => setEnding(false)}
       />
@@ -50,11 +74,11 @@ function Offer({ asset, named }) {
   );
 }
 
-// Offers to resume the round last worked on. With `assetId` it only reports on that asset's round.
+// Offers to resume the round last worked on. With `assetId` it is about that asset's round,
+// which the page's own button resumes until it is stale.
 export default function OpenRoundNotice({ assetId }) {
-  const asset = useSelector(state => {
-    const id = assetId ?? selectLastOpenRoundAssetId(state);
-    return selectHasOpenRound(state, id) && selectAssetById(state, id);
-  });
-  return asset ? <Offer key={asset.id} asset={asset} named={!assetId} /> : null;
+  const round = useSelector(state => selectUnfinishedRound(state, assetId));
+  return round ? (
+    <Offer key={round.assetId} round={round} named={!assetId} />
+  ) : null;
 }

@@ -10,9 +10,11 @@ import fleet from './fleet.js';
 import groups from './groups.js';
 import history from './history.js';
 import home from './home.js';
+import labels from './labels.js';
 import photo from './photo.js';
 import records from './records.js';
 import report from './report.js';
+import rounds from './rounds.js';
 import signIn from './signIn.js';
 import standing from './standing.js';
 import sync from './sync.js';
@@ -32,9 +34,11 @@ export default {
   groups,
   history,
   home,
+  labels,
   photo,
   records,
   report,
+  rounds,
   signIn,
   standing,
   sync,

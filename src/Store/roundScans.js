@@ -1,0 +1,104 @@
+import { v4 as newId } from 'uuid';
+import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { positionOf } from '../../rules/history.js';
+import { readReportCode } from '../../rules/reportCode.js';
+import { isSample } from '../../rules/samples.js';
+import { scanFor } from '../../rules/scans.js';
+import { sameReading } from '../../rules/testerCode.js';
+import { selectAssetById } from './assets.js';
+import {
+  addRoundStep,
+  changeRound,
+  selectLatestOf,
+  selectRoundProgress,
+} from './rounds.js';
+import { selectMember } from './session.js';
+import { editTest, saveTest } from './testEdits.js';
+import { selectTestsWithSameStamp } from './tests.js';
+
+export function selectMayChange(state, test) {
+  const member = selectMember(state);
+  return mayChangeTest(member, scanFor(member, test));
+}
+
+// Only a battery's first test is marked, or a retest would count as yet another battery.
+function newBatteryFields({ fitting }, { position, scans }) {
+  const isMarked = test =>
+    positionOf(test) === position && test.newBattery && !isSample(test);
+  return (
+    fitting &&
+    !scans.some(isMarked) && {
+      newBattery: true,
+      warrantyMonths: fitting.warrantyMonths ?? undefined,
+      batteryCode: fitting.batteryCode ?? undefined,
+      batterySerial: fitting.serials[position] ?? undefined,
+    }
+  );
+}
+
+// The step is written before its test, so no restart can leave a saved test out of the round.
+const addTest = (start, testId, write) => async (dispatch, getState) => {
+  const round = selectLatestOf(getState(), start);
+  const progress = selectRoundProgress(getState(), round);
+  if (progress.position === null) {
+    return null;
+  }
+  const asset = selectAssetById(getState(), round.assetId);
+  const batteryCode = round.fitting?.batteryCode;
+  const isWholePack = progress.batteries.length === asset.batteryCount;
+  await dispatch(addRoundStep(round, { testId }));
+  return dispatch(
+    write({
+      assetId: asset.id,
+      position: progress.position,
+      jobNumber: round.jobNumber ?? undefined,
+      ...newBatteryFields(round, progress),
+      ...(batteryCode && isWholePack && { assetChanges: { batteryCode } }),
+    }),
+  );
+};
+
+// A round never asks for a date: the phone's clock dates a live read, and the tester's a code on a report.
+export function saveRoundScan(round, code) {
+  const id = newId();
+  const { rawCode, number } = readReportCode(code);
+  const datedBy = number === null ? 'phone' : 'tester';
+  return addTest(round, id, fields =>
+    saveTest({ ...fields, id, rawCode, datedBy }),
+  );
+}
+
+// A teammate's test can't be edited, but a second scan of its code shows as one test with it.
+export const takeIntoRound = (round, test) => (dispatch, getState) =>
+  dispatch(
+    selectMayChange(getState(), test)
+      ? addTest(round, test.id, fields => editTest(test.id, fields))
+      : saveRoundScan(round, test.rawCode),
+  );
+
+export const setJobNumber =
+  (tests, jobNumber) => async (dispatch, getState) => {
+    for (const test of tests.filter(each =>
+      selectMayChange(getState(), each),
+    )) {
+      await dispatch(editTest(test.id, { jobNumber }));
+    }
+  };
+
+// For the tests that it has, and those to come.
+export const setRoundJobNumber =
+  (start, jobNumber) => async (dispatch, getState) => {
+    await dispatch(changeRound(start, { jobNumber }));
+    const round = selectLatestOf(getState(), start);
+    const { scans } = selectRoundProgress(getState(), round);
+    await dispatch(setJobNumber(scans, jobNumber));
+  };
+
+// The newest saved test with these very readings, and whether this round saved it.
+export function selectRepeatOf(state, start, reading) {
+  const isSame = test => sameReading(test, reading);
+  const { scans } = selectRoundProgress(state, selectLatestOf(state, start));
+  const inRound = scans.findLast(isSame);
+  const test = inRound ?? selectTestsWithSameStamp(state, reading).find(isSame);
+  return test && { test, inRound: Boolean(inRound) };
+}
