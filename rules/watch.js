@@ -83,7 +83,7 @@ const isFalling = ({ test, time, previous }) =>
 const isWeak = ({ test, peers }) =>
   peers.medianPct !== null && peers.medianPct - test.sohPct >= WATCH_POINTS;
 
-function standsApart({ test, peers }) {
+export function standsApart({ test, peers }) {
   if (peers.medianV === null) {
     return false;
   }

@@ -131,7 +131,12 @@ export function createStandInDevice({
       pickCsv: cancelled,
       clear: done,
     }),
-    sharing: spied({ shareFile: done, shareText: done, composeMail: done }),
+    sharing: spied({
+      shareFile: done,
+      shareText: done,
+      composeMail: done,
+      composeText: done,
+    }),
     printer: spied({ print: done }),
     passkeys: spied({
       isSupported: () => true,

@@ -23,8 +23,8 @@ const AUTHOR = { id: buildId(), displayName: 'Bay 2' };
 export const ISSUER = {
   name: 'Harbor Fleet Service',
   contactLine: '12 Dock Road · 555-0142 · service@example.com',
-  testIntervalDays: 90,
   members: [AUTHOR],
+  connections: [{ id: 'provider', organizationName: 'Quayside Batteries' }],
 };
 
 export const TRUCK = buildAsset({
@@ -43,10 +43,14 @@ export const daysBefore = days =>
 
 export function settingsFor(
   locale = 'en-US',
-  { timeZone = 'America/Chicago', paper = paperFor(locale) } = {},
+  {
+    timeZone = 'America/Chicago',
+    paper = paperFor(locale),
+    now = TESTED_MS + DAY_MS / 4,
+  } = {},
 ) {
   const { t } = createTranslator(locale);
-  return { t, format: createFormat({ locale, timeZone }, t), paper };
+  return { t, format: createFormat({ locale, timeZone }, t), paper, now };
 }
 
 // A test as the store's selectors give it.
@@ -78,7 +82,75 @@ export function quarterly(figures, { reading, ...fields } = {}) {
 }
 
 export function aloneOn(asset, test) {
-  return { test, asset, testsOfAsset: asset && [test], issuer: ISSUER };
+  return {
+    test,
+    asset,
+    testsOfAsset: asset && [test],
+    issuer: ISSUER,
+    intervalDays: 90,
+  };
+}
+
+// The records of an asset with these tests, and of the last of them.
+export const historyOf = (asset, tests) => ({
+  ...aloneOn(asset, tests.at(-1)),
+  testsOfAsset: tests,
+});
+
+// One visit's tests. Each entry is a position's health, its readings and fields, or null to skip it.
+export const visitOn = (daysAgo, entries, usual) =>
+  entries.flatMap((entry, index) => {
+    if (entry === null) {
+      return [];
+    }
+    const {
+      pct = 95,
+      fields,
+      ...reading
+    } = typeof entry === 'number' ? { pct: entry } : entry;
+    return judged(
+      {
+        testedAt: daysBefore(daysAgo - index / 1440),
+        measuredCca: 7 * pct,
+        crankV: null,
+        chargeV: null,
+        ...usual,
+        ...reading,
+      },
+      { position: index + 1, ...fields },
+    );
+  });
+
+export const FOUR_BATTERY_TRUCK = { ...TRUCK, batteryCount: 4 };
+
+// Block 28 has failed, 23 is falling, 7 and 15 float apart, and 31 and 32 were skipped.
+export function troubledString() {
+  const blocks = differences =>
+    Array.from({ length: 40 }, (_, index) =>
+      index + 1 in differences
+        ? differences[index + 1]
+        : { pct: 93 + (index % 5), ocv: (1350 + 2 * (index % 3)) / 100 },
+    );
+  const fields = { jobNumber: '20417', notes: 'Rack 4 was locked.' };
+  const today = {
+    1: { fields },
+    7: { ocv: 12.62 },
+    15: { ocv: 14.9 },
+    23: 72,
+    28: 64,
+    31: null,
+    32: null,
+  };
+  return {
+    ...historyOf(
+      buildAsset({ name: 'String A', kind: 'ups', batteryCount: 40 }),
+      [
+        ...visitOn(80, blocks({ 23: 99, 28: 78 }), { ocv: 13.52 }),
+        ...visitOn(0, blocks(today), { ocv: 13.52 }),
+      ],
+    ),
+    group: { name: 'Elm St exchange', email: 'site@example.com' },
+  };
 }
 
 export function wornTruck() {
@@ -93,6 +165,7 @@ export function wornTruck() {
     asset: TRUCK,
     testsOfAsset: [...worn, ...sound],
     issuer: ISSUER,
+    intervalDays: 90,
   };
 }
 
@@ -118,7 +191,7 @@ export function upsString(batteryCount, rounds = 4) {
     kind: 'ups',
     batteryCount,
   });
-  return { asset, testsOfAsset, issuer: ISSUER, weakPosition };
+  return { ...historyOf(asset, testsOfAsset), weakPosition };
 }
 
 export const filled = (pattern, length) =>
@@ -184,6 +257,38 @@ export function longest(
       name: text('organizationName'),
       contactLine: text('contactLine'),
       members: [{ ...AUTHOR, displayName: text('displayName') }],
+    },
+  };
+}
+
+// Adds the customer, site, job, label and warranty, each at its limit too.
+export function fullest(pattern, options) {
+  const {
+    test: bare,
+    asset,
+    testsOfAsset,
+    ...records
+  } = longest(pattern, options);
+  const text = field => filled(pattern, LIMITS[field]);
+  const test = {
+    ...bare,
+    jobNumber: text('jobNumber'),
+    batterySerial: text('serial'),
+    fittedOn: '2025-09-28',
+    warrantyMonths: 240,
+  };
+  return {
+    ...records,
+    test,
+    testsOfAsset: testsOfAsset.map(each => (each === bare ? test : each)),
+    group: { name: text('groupName') },
+    intervalDays: 90,
+    asset: {
+      ...asset,
+      customerName: text('customerName'),
+      plate: text('plate'),
+      serial: text('serial'),
+      batteryLabels: Array(asset.batteryCount).fill(text('batteryLabel')),
     },
   };
 }

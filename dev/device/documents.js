@@ -57,6 +57,7 @@ export const sharing = {
   shareFile: file => presentSheet('share', { file }),
   shareText: text => presentSheet('share', { text }),
   composeMail: message => presentSheet('mail', message),
+  composeText: message => presentSheet('text', message),
 };
 
 export const printer = {

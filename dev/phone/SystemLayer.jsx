@@ -5,12 +5,14 @@ import PhoneSettings from './PhoneSettings.jsx';
 import ShareSheet from './ShareSheet.jsx';
 import SystemBars from './SystemBars.jsx';
 import { systemSheets } from './systemSheets.js';
+import TextComposer from './TextComposer.jsx';
 
 const SHEETS = {
   mail: MailComposer,
   permission: PermissionPrompt,
   settings: PhoneSettings,
   share: ShareSheet,
+  text: TextComposer,
 };
 
 // What a phone's operating system draws over the app.

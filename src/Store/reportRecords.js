@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { issuerOf } from '../report/issuer.js';
 import { selectAssetById } from './assets.js';
+import { selectIntervalDays } from './fleet.js';
+import { selectGroupById } from './groups.js';
 import {
   selectConnections,
   selectMembers,
@@ -21,9 +23,10 @@ export const selectIssuer = createSelector(
     issuerOf({ sharedBy }, { organization, members, connections }),
 );
 
+// A report is its asset's owner's, also when a connection made the test.
 function selectRecords(state, test, assetId) {
   const asset = selectAssetById(state, assetId);
-  const record = test ?? asset;
+  const record = asset ?? test;
   const issuer = record && selectIssuer(state, record.sharedBy);
   if (!issuer) {
     return null;
@@ -32,6 +35,8 @@ function selectRecords(state, test, assetId) {
     test,
     asset,
     issuer,
+    group: selectGroupById(state, asset?.groupId),
+    intervalDays: record.sharedBy ? 0 : selectIntervalDays(state, assetId),
     testsOfAsset: asset && selectTestsOfAsset(state, asset.id),
   };
 }
@@ -43,8 +48,3 @@ export function selectTestRecords(state, testId) {
 
 export const selectAssetRecords = (state, assetId) =>
   selectRecords(state, null, assetId);
-
-export function selectVisitRecords(state, testId) {
-  const records = selectTestRecords(state, testId);
-  return records?.asset ? records : null;
-}

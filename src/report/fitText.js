@@ -1,18 +1,24 @@
 import { cleanLine } from '../../rules/text.js';
 
-// The page runs no script, so long text is sized here, from generous guesses at its width.
+// The page runs no script, so text is measured here, from generous guesses at its width.
 export const LINE_HEIGHT = 1.3;
 const SMALLEST_SIZE = 9;
 const SMALLEST_WITH_LINE_BREAKS = 10;
 const LINE_JOINER = ' · ';
+const WIDEST_EMS = 1.3;
+const SPACE_EMS = 0.3;
+// Bold type is this much wider.
+const SAFETY = 1.04;
 
 const EMS_BY_LETTERS = [
-  [/[ !'(),.:;Ifijlrt|·]/, 0.4],
-  [/[%@MWmw]/, 1.08],
-  [/[\da-z\u00e0-\u00e5\u00e7-\u00ff-]/, 0.65],
-  [/[!-~]/, 0.8],
-  [/[\u2190-\u2bff\ud800-\udfff]/, 1.3],
-  [/[^]/, 1.08],
+  [/[ !',.:;Iijl|·’í\u00a0\u202f]/, SPACE_EMS],
+  [/[()/frt]/, 0.4],
+  [/[%@MWmw]/, 1],
+  [/[a-z\u00e0-\u00e5\u00e7-\u00ff–-]/, 0.59],
+  [/[\d+−]/, 0.63],
+  [/[!-~]/, 0.76],
+  [/[\u2190-\u2bff\ud800-\udfff]/, WIDEST_EMS],
+  [/[^]/, 1.04],
 ];
 const knownEms = new Map();
 
@@ -24,10 +30,15 @@ function emsOf(word) {
     }
     ems += knownEms.get(letter);
   }
-  return ems;
+  return ems * SAFETY;
 }
 
+export const textWidth = (text, size) => emsOf(text) * size;
+
 function rowsOf(line, emsInRow) {
+  if (line.length * WIDEST_EMS <= emsInRow) {
+    return 1;
+  }
   let rows = 1;
   let used = 0;
   for (const ems of line.split(' ').map(emsOf)) {
@@ -35,37 +46,44 @@ function rowsOf(line, emsInRow) {
       rows += 1;
       used = 0;
     }
-    rows += Math.floor(ems / emsInRow);
-    used += (ems % emsInRow) + emsOf(' ');
+    // A word that is wider than the row leaves up to a letter spare in each row that it fills.
+    const filled = ems > emsInRow ? Math.floor(ems / (emsInRow - 1)) : 0;
+    rows += filled;
+    used += ems - filled * (emsInRow - 1) + SPACE_EMS;
   }
   return rows;
 }
 
+// The most that one paragraph can take of a page's height, in pixels.
+export const textHeight = (text, { width, size }) =>
+  text ? rowsOf(text, width / size) * size * LINE_HEIGHT : 0;
+
+function setAt(size, lines, width) {
+  const heights = lines.map(line => textHeight(line, { width, size }));
+  return { lines, size, height: heights.reduce((sum, each) => sum + each, 0) };
+}
+
 function largestFit(lines, { width, height, size: largest }, smallest) {
-  for (let size = largest; size >= smallest; size -= 1) {
-    const rows = lines.reduce(
-      (sum, line) => sum + rowsOf(line, width / size - 1),
-      0,
-    );
-    if (rows * size * LINE_HEIGHT <= height) {
-      return { lines, size, splitsWords: false };
+  const widestWord = Math.max(...lines.join(' ').split(' ').map(emsOf));
+  const keepsWordsWhole = Math.floor(width / widestWord);
+  const first = Math.max(SMALLEST_SIZE, Math.min(largest, keepsWordsWhole));
+  for (let size = first; size >= Math.min(first, smallest); size -= 1) {
+    const set = setAt(size, lines, width);
+    if (set.height <= height) {
+      return set;
     }
   }
   return null;
 }
 
-// Fits text in a box {width, height, size} and drops none of it: smaller type comes first,
-// then lines are run together, and last words are split.
+// Sets text in a box {width, height, size}, with no letter dropped and no word broken that could stay whole.
+// Smaller type comes first, then lines are run together, and last the box grows.
 export function fitText(text, box) {
   const lines = text.split('\n').map(cleanLine).filter(Boolean);
   const joined = [lines.join(LINE_JOINER)];
-  const packed = [lines.join(' ')];
   return (
     largestFit(lines, box, SMALLEST_WITH_LINE_BREAKS) ??
-    largestFit(joined, box, SMALLEST_SIZE) ?? {
-      lines: packed,
-      size: SMALLEST_SIZE,
-      splitsWords: true,
-    }
+    largestFit(joined, box, SMALLEST_SIZE) ??
+    setAt(SMALLEST_SIZE, joined, box.width)
   );
 }

@@ -5,9 +5,14 @@ const HAND_OVER = {
   save: (file, { files }) => files.save(file),
 };
 
-// Makes the PDF and hands it to the system. Only a save has an outcome that both platforms report.
+// Hands the report to the system: as a PDF, or its summary as a text message.
+// Only a save has an outcome that both platforms report.
 export async function deliverReport(way, report, device) {
-  const { html, name, paper, mail } = report;
+  const { html, name, paper, mail, text } = report;
+  if (way === 'text') {
+    await device.sharing.composeText(text);
+    return { saved: false };
+  }
   const file = await device.files.makePdf({ html, name, paper });
   const outcome = await HAND_OVER[way](file, device, mail);
   return { saved: way === 'save' && outcome };

@@ -1,17 +1,23 @@
 import { cleanLine } from '../../rules/text.js';
+import { joined } from './labelled.js';
 
-// A plain-text message: a summary, signed as the report is. A paragraph is a list of lines.
-export function mailOf({ asset, issuer, subject, paragraphs }) {
+// A plain-text summary, signed as the report is. A paragraph is a list of lines.
+export function mailOf({ asset, group, issuer, subject, paragraphs }) {
+  const signed = [...paragraphs, [issuer.name, issuer.contactLine]];
   return {
-    to: asset?.customerEmail ?? undefined,
+    to: asset?.customerEmail ?? group?.email ?? undefined,
     subject: cleanLine(subject),
-    body: [...paragraphs, [issuer.name, issuer.contactLine]]
-      .map(lines => lines.filter(Boolean).join('\n'))
-      .filter(Boolean)
-      .join('\n\n'),
+    body: joined(
+      signed.map(lines => joined(lines, '\n')),
+      '\n\n',
+    ),
   };
 }
 
-export function labelled(t, label, text) {
-  return t('report:labelled', { replace: { label, text } });
+// A text message has no attachment, so its lines must stand alone.
+export function textOf({ asset, issuer, lines }) {
+  return {
+    to: asset?.customerPhone ?? undefined,
+    body: joined([...lines, issuer.name], '\n'),
+  };
 }

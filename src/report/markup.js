@@ -16,6 +16,9 @@ export function render(value) {
   if (value instanceof Markup) {
     return value.source;
   }
+  if (value?.markup instanceof Markup) {
+    return value.markup.source;
+  }
   if (typeof value === 'number') {
     return String(value);
   }
@@ -26,7 +29,7 @@ export function render(value) {
 }
 
 // The only way to make markup, so whatever else is put into a template comes out as text.
-// Lists are joined, and null, undefined and false leave nothing.
+// Lists are joined, a block {height, markup} gives its markup, and null, undefined and false leave nothing.
 export function html(strings, ...values) {
   let source = strings[0];
   for (let index = 0; index < values.length; index += 1) {

@@ -27,3 +27,9 @@ export function sheetOf(paper) {
     textWidth: width - 2 * SIDE_MARGIN,
   };
 }
+
+// A report's settings with their sheet: the `context` that every part takes.
+export const onPaper = settings => ({
+  ...settings,
+  sheet: sheetOf(settings.paper),
+});

@@ -1,186 +1,134 @@
+import { advise } from '../../rules/advice.js';
+import { forecastBattery } from '../../rules/forecast.js';
 import {
   clockInDoubt,
   effectiveTime,
   positionOf,
+  previousTest,
   trendUpTo,
-  wasCharged,
 } from '../../rules/history.js';
 import { reportNumber } from '../../rules/reportCode.js';
 import { isSample } from '../../rules/samples.js';
 import {
+  findingsOfTest,
+  standingAtVisit,
+  standingOf,
+} from '../../rules/standing.js';
+import { settingInDoubt } from '../../rules/verdicts.js';
+import {
   batteryKindText,
   batteryLabel,
-  batteryRatingText,
-  describeTest,
   positionText,
 } from '../present/wording.js';
-import { codeOfBattery } from './batteryProduct.js';
-import { labelled, mailOf } from './mail.js';
-import { technicianOf } from './issuer.js';
+import { labelled } from './labelled.js';
 import { pdfName } from './naming.js';
-import { sheetOf } from './paper.js';
+import { batteryRecord } from './oneTest/batteryRecord.js';
+import { testFacts } from './oneTest/testFacts.js';
+import { testMessages } from './oneTest/testMessages.js';
+import { testWords } from './oneTest/testWords.js';
+import { flowPages } from './pageFlow.js';
+import { onPaper } from './paper.js';
 import { closing } from './parts/closing.js';
 import { reportDocument } from './parts/document.js';
-import { assetFacts, facts } from './parts/facts.js';
-import { masthead } from './parts/masthead.js';
-import { cautionNotice, notices } from './parts/notices.js';
+import { pageHeads } from './parts/masthead.js';
+import { notices, sampleNotice } from './parts/notices.js';
 import { readings } from './parts/readings.js';
 import { reasoning } from './parts/reasoning.js';
-import { systemCell, verdictCard } from './parts/verdictCard.js';
+import { verdictCard } from './parts/verdictCard.js';
 import { trendOfBattery } from './trends.js';
 
-function placeText(t, test, asset) {
-  const position = positionOf(test);
-  const total = asset?.sharedBy ? 0 : asset?.batteryCount;
-  return total > 1 && position <= total
-    ? t('report:positionOf', { position, total })
-    : positionText(t, test, asset);
-}
-
-function batteryFacts(records, trend, { t }) {
-  const { test, asset } = records;
-  const place = placeText(t, test, asset);
+function subjectOf(records) {
+  const { test, asset, testsOfAsset: tests = [] } = records;
   return {
-    heading: t('battery:battery'),
-    lead: place ?? batteryKindText(t, test),
-    lines: [
-      {
-        text: place
-          ? batteryRatingText(t, test)
-          : t('report:rated', { cca: test.ratedCca }),
-      },
-      { label: t('report:code'), text: codeOfBattery(trend, records) },
-      { text: test.newBattery && t('battery:newBattery') },
-    ],
+    ...records,
+    standing: asset && standingAtVisit({ asset, tests }, test.id),
+    findings: findingsOfTest(test, { asset, tests }),
+    life: trendUpTo(test, tests),
   };
 }
 
-function testFacts({ test, issuer }, { t }) {
-  return {
-    heading: t('report:test'),
-    lead: t('report:number', { number: reportNumber(test) }),
-    lines: [
-      { label: t('report:technician'), text: technicianOf(test, issuer) },
-      { label: t('battery:fields.testerSerial'), text: test.testerSerial },
-    ],
-  };
+// An estimate speaks of the future, so only a battery's latest test has one, and only while nothing is wrong.
+function trendOf(
+  { test, life, asset, testsOfAsset: tests, intervalDays },
+  context,
+) {
+  const { now } = context;
+  const { status, batteries } = standingOf({ asset, tests, intervalDays, now });
+  const isLatest = batteries[positionOf(test) - 1]?.test?.id === test.id;
+  const forecast = status === 'good' && isLatest && forecastBattery(life, now);
+  return trendOfBattery(
+    { life, previous: previousTest(test, tests), forecast },
+    context,
+  );
 }
 
-function sampleNotice(t) {
-  return {
-    title: t('report:sample.title'),
-    body: t('report:sample.body'),
-    tone: 'info',
-  };
+function chargeText({ test, asset }, { t, format }) {
+  const { onFloat, chargePct } = advise(test, asset?.kind);
+  if (onFloat) {
+    return t('report:meanings.ocvOnFloat');
+  }
+  const charge = t('battery:about', { percent: format.percent(chargePct) });
+  return chargePct !== null && t('report:meanings.ocvWithCharge', { charge });
 }
 
-function sections(records, described, context) {
-  const { test, asset, testsOfAsset, issuer } = records;
-  const { battery, starting, charging, cautions, charge } = described;
+function pagesOf(subject, { words, about }, context) {
+  const { test, issuer, life } = subject;
   const { t, format } = context;
-  const trend = asset ? trendUpTo(test, testsOfAsset) : [test];
-  const title = t('report:testTitle');
-  const times = [
+  const lines = [
     format.timestamp(effectiveTime(test)),
     clockInDoubt(test) &&
       t('report:testerClock', { time: format.dateAndTime(test.testedAt) }),
   ];
-  const cells = [
-    systemCell(t, t('battery:startingSystem'), starting),
-    systemCell(t, t('battery:chargingSystem'), charging),
-  ];
-  return [
-    masthead({ issuer, title, times }, context),
-    facts(
-      [
-        assetFacts(t, asset),
-        batteryFacts(records, trend, context),
-        testFacts(records, context),
-      ],
+  const frame = {
+    ...pageHeads(
+      { issuer, title: t('report:testTitle'), lines, about },
       context,
     ),
-    notices([
-      ...(isSample(test) ? [sampleNotice(t)] : []),
-      ...cautions.map(cautionNotice),
-    ]),
-    verdictCard(
-      { test, heading: t('battery:battery'), battery, cells },
-      context,
-    ),
-    readings({ test, charge }, context),
-    trend.length > 1
-      ? trendOfBattery(trend, context)
-      : reasoning(test, context),
-    closing(test, context),
-  ];
-}
-
-function summary(
-  test,
-  { battery, starting, charging, cautions },
-  { t, format },
-) {
-  const health = wasCharged(test)
-    ? 'battery:stateOfHealth'
-    : 'report:provisionalHealth';
-  return [
-    [
-      t('report:mail.testAttached', {
-        date: format.longDate(effectiveTime(test)),
-      }),
-      isSample(test) && t('report:sample.body'),
-    ],
-    [
-      labelled(t, t('battery:battery'), battery.word),
-      labelled(t, t(health), format.percent(test.sohPct)),
-      labelled(t, t('battery:startingSystem'), starting.word),
-      labelled(t, t('battery:chargingSystem'), charging.word),
-    ],
-    [
-      battery.advice,
-      ...cautions.map(
-        ({ prominent, title, body }) => prominent && labelled(t, title, body),
-      ),
-    ],
-  ];
-}
-
-// Records are {test, asset?, testsOfAsset?, issuer}.
-// Settings are {t, format, paper, backdrop?}, the last being the colour behind the pages on a screen.
-export function testReport(records, settings) {
-  const { test, asset, issuer } = records;
-  const { t, format, paper } = settings;
-  const context = { ...settings, sheet: sheetOf(paper) };
-  const described = describeTest(test, {
-    t,
-    format,
-    testIntervalDays: issuer.testIntervalDays,
-    assetKind: asset?.kind,
-  });
-  const kind = t(isSample(test) ? 'report:sample.title' : 'report:testTitle');
-  const title = labelled(
-    t,
-    kind,
-    asset ? batteryLabel(t, test, asset) : batteryKindText(t, test),
-  );
-  const page = {
-    sections: sections(records, described, context),
     footnotes: [t('report:footnotes.health'), t('report:footnotes.code')],
   };
+  const opening = [
+    testFacts(subject, context),
+    notices(
+      [...(isSample(test) ? [sampleNotice(t)] : []), ...words.cautions],
+      context,
+    ),
+    verdictCard(test, words, context),
+    readings({ test, charge: chargeText(subject, context) }, context),
+  ];
+  const ending = [batteryRecord(subject, context), closing(test, context)];
+  const pagesWith = middle =>
+    flowPages({ ...frame, blocks: [...opening, middle, ...ending] }, context);
+  const whole = pagesWith(
+    life.length > 1
+      ? trendOf(subject, context)
+      : !settingInDoubt(test) && reasoning(test, context),
+  );
+  // The chart gives way when very long text would otherwise take a second page.
+  const shorter = pagesWith(null);
+  return shorter.length < whole.length ? shorter : whole;
+}
+
+// Records are {test, issuer, intervalDays?, asset?, group?, testsOfAsset?}.
+// Settings are {t, format, paper, now, backdrop?}, the last being the colour behind the pages on a screen.
+export function testReport(records, settings) {
+  const { test, asset } = records;
+  const { t, format, paper } = settings;
+  const context = onPaper(settings);
+  const subject = subjectOf(records);
+  const words = testWords(subject, context);
+  const kind = t(isSample(test) ? 'report:sample.title' : 'report:testTitle');
+  const about = asset ? batteryLabel(t, test, asset) : batteryKindText(t, test);
+  const title = labelled(t, kind, about);
+  const pages = pagesOf(subject, { words, about }, context);
   return {
     paper,
-    html: reportDocument({ title, pages: [page] }, context),
+    html: reportDocument({ title, pages }, context),
     name: pdfName([
       kind,
       asset?.name ?? reportNumber(test),
-      positionText(t, test, asset),
+      positionText(t, test, asset && { batteryCount: asset.batteryCount }),
       format.date(effectiveTime(test)),
     ]),
-    mail: mailOf({
-      asset,
-      issuer,
-      subject: title,
-      paragraphs: summary(test, described, context),
-    }),
+    ...testMessages(subject, { title, words }, context),
   };
 }

@@ -1,47 +1,57 @@
-import { forecastBattery } from '../../rules/forecast.js';
-import { wasCharged } from '../../rules/history.js';
+import { batteryLives } from '../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
-import { healthChart, lineChart } from '../present/chartGeometry.js';
+import { healthChart } from '../present/chartGeometry.js';
 import { healthChangeText } from '../present/healthChange.js';
-import { chartSize, legend, trendChart } from './parts/charts.js';
+import { joined } from './labelled.js';
+import { chartSize } from './parts/chartFrame.js';
 import { colors, seriesColors } from './parts/palette.js';
-import { stringTrend } from './stringTrend.js';
+import { legend, trendChart } from './parts/trendChart.js';
 
-function remarksOn({ lines }, forecast, { t, format }) {
-  const estimate =
-    forecast &&
-    t(forecast.position ? 'report:trend.forecastOf' : 'report:trend.forecast', {
-      position: forecast.position,
-      limit: format.percent(GOOD_HEALTH_PCT),
-      month: format.monthAndYear(forecast.limitTime),
-    });
-  const anyHollow = lines.some(({ dots }) => dots.some(dot => dot.provisional));
-  return [estimate, anyHollow && t('report:trend.hollowDot')]
-    .filter(Boolean)
-    .join(' ');
+// Leave the position out of the forecast where the report is of one battery.
+export function estimateText(forecast, { t, format }) {
+  const { position, limitTime, reached } = forecast;
+  return t(position ? 'report:trend.forecastOf' : 'report:trend.forecast', {
+    context: reached ? 'reached' : undefined,
+    position,
+    limit: format.percent(GOOD_HEALTH_PCT),
+    month: format.monthAndYear(limitTime),
+  });
 }
 
-// One battery's tests, oldest first.
-export function trendOfBattery(tests, context) {
-  const { t } = context;
-  const first = tests.slice(0, -1).find(wasCharged);
-  const chart = healthChart([{ tests }], chartSize(context));
+function remarksOn({ lines }, forecast, context) {
+  const anyHollow = lines.some(({ dots }) => dots.some(dot => dot.provisional));
+  return joined([
+    forecast && estimateText(forecast, context),
+    anyHollow && context.t('report:trend.hollowDot'),
+  ]);
+}
+
+// `life` is one battery's tests, oldest first, and `previous` what the last one's change is measured from.
+export function trendOfBattery({ life, previous, forecast }, context) {
+  const chart = healthChart([{ tests: life }], chartSize(context));
   return trendChart(
     {
       chart,
       penOf: () => ({ color: colors.brand, index: 0 }),
-      heading: t('report:trend.ofBattery'),
-      caption: healthChangeText(tests.at(-1), first, context),
-      remark: remarksOn(chart, forecastBattery(tests), context),
+      heading: context.t('report:trend.ofBattery'),
+      caption: healthChangeText(life.at(-1), previous, context),
+      remark: remarksOn(
+        chart,
+        forecast && { ...forecast, position: null },
+        context,
+      ),
     },
     context,
   );
 }
 
-export function trendOfEach({ lives, rows, forecast }, context) {
+export function trendOfEach({ batteries, visits }, context) {
   const { t } = context;
+  const lives = batteryLives(
+    visits.flatMap(({ tests }) => tests).filter(test => !test.addsOnly),
+  );
   const chart = healthChart(lives, chartSize(context));
-  const pens = rows.flatMap(({ position, test }, index) => {
+  const pens = batteries.flatMap(({ position, test }, index) => {
     const label = t('battery:position', { position });
     return test ? [{ position, index, color: seriesColors[index], label }] : [];
   });
@@ -50,34 +60,8 @@ export function trendOfEach({ lives, rows, forecast }, context) {
       chart,
       penOf: line => pens.find(({ position }) => position === line.position),
       heading: t('report:trend.ofAsset'),
-      caption: legend(pens),
-      remark: remarksOn(chart, forecast, context),
-    },
-    context,
-  );
-}
-
-// Too many batteries for a line each: their average and their lowest. Nothing after a single round.
-export function trendOfString({ lives, forecast }, context) {
-  const { t } = context;
-  const rounds = stringTrend(lives);
-  if (rounds.length < 2) {
-    return null;
-  }
-  const series = ['average', 'lowest'].map((figure, index) => ({
-    index,
-    color: [colors.brand, colors.ink][index],
-    label: t(`report:trend.${figure}`),
-    points: rounds.map(round => ({ time: round.time, pct: round[figure] })),
-  }));
-  const chart = lineChart(series, chartSize(context));
-  return trendChart(
-    {
-      chart,
-      penOf: line => line,
-      heading: t('report:trend.ofAsset'),
-      caption: legend(series),
-      remark: remarksOn(chart, forecast, context),
+      legend: legend(pens),
+      remark: remarksOn(chart, null, context),
     },
     context,
   );

@@ -1,9 +1,9 @@
 import { assetReport } from '../../report/assetReport.js';
 import { testReport } from '../../report/testReport.js';
+import { visitReport } from '../../report/visitReport.js';
 import {
   selectAssetRecords,
   selectTestRecords,
-  selectVisitRecords,
 } from '../../Store/reportRecords.js';
 
 // Each kind of report, under the key that names it in a subject such as {testId}.
@@ -12,7 +12,7 @@ import {
 //   texts                     whether the report has a summary to send as a text message
 //   title                     the words above its preview, if not "Report"
 export const REPORT_KINDS = {
-  testId: { select: selectTestRecords, build: testReport },
-  assetId: { select: selectAssetRecords, build: assetReport },
-  visitOf: { select: selectVisitRecords, build: assetReport },
+  testId: { select: selectTestRecords, build: testReport, texts: true },
+  assetId: { select: selectAssetRecords, build: assetReport, texts: true },
+  visitOf: { select: selectTestRecords, build: visitReport, texts: true },
 };

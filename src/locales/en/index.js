@@ -5,6 +5,7 @@ import capture from './capture.js';
 import common from './common.js';
 import connections from './connections.js';
 import csv from './csv.js';
+import customer from './customer.js';
 import device from './device.js';
 import fleet from './fleet.js';
 import groups from './groups.js';
@@ -20,6 +21,7 @@ import standing from './standing.js';
 import sync from './sync.js';
 import team from './team.js';
 import testDetail from './testDetail.js';
+import visitReport from './visitReport.js';
 
 export default {
   account,
@@ -29,6 +31,7 @@ export default {
   common,
   connections,
   csv,
+  customer,
   device,
   fleet,
   groups,
@@ -44,4 +47,5 @@ export default {
   sync,
   team,
   testDetail,
+  visitReport,
 };

@@ -8,7 +8,8 @@ const QR_COLUMN = 122;
 const USUAL_QR = { side: 92 };
 const DENSE_QR = { side: 108, correction: 'L' };
 const DENSE_FROM_LENGTH = 180;
-const NOTES_HEIGHT = 106;
+const HEADING_HEIGHT = 16;
+const NOTES_HEIGHT = 92;
 
 export const CLOSING_STYLES = css`
   .closing {
@@ -35,26 +36,25 @@ export const CLOSING_STYLES = css`
   }
 `;
 
-function reportQr(test, label) {
-  const code = writeReportCode(test);
-  const form = code.length >= DENSE_FROM_LENGTH ? DENSE_QR : USUAL_QR;
-  return qrCode(code, { label, ...form });
-}
-
-// The notes, or lines to write some on, beside the tester's code.
+// The notes, or lines to write some on, beside the code that opens the test.
 export function closing(test, { t, sheet }) {
-  const { notes } = test;
-  const box = {
-    width: sheet.textWidth - QR_COLUMN,
+  const width = sheet.textWidth - QR_COLUMN;
+  const notes = userText(test.notes ?? '', {
+    width,
     height: NOTES_HEIGHT,
     size: 13,
-  };
+  });
+  const code = writeReportCode(test);
+  const form = code.length >= DENSE_FROM_LENGTH ? DENSE_QR : USUAL_QR;
   const ruled = html`<div class="ruled"></div>`;
-  return html`<section class="closing">
+  const markup = html`<section class="closing">
     <div class="notes">
       <h2>${t('report:notes')}</h2>
-      ${notes ? userText(notes, box) : [ruled, ruled]}
+      ${test.notes ? notes : [ruled, ruled]}
     </div>
-    <div class="code">${reportQr(test, t('report:testerCode'))}</div>
+    <div class="code">
+      ${qrCode(code, { label: t('report:testerCode'), ...form })}
+    </div>
   </section>`;
+  return { height: Math.max(form.side, HEADING_HEIGHT + notes.height), markup };
 }

@@ -1,19 +1,26 @@
+import { LINE_HEIGHT, textHeight } from '../fitText.js';
 import { css, html, render } from '../markup.js';
 import { PAPER_POINTS } from '../paper.js';
-import { TABLE_STYLES } from './batteryTable.js';
-import { CHART_STYLES } from './charts.js';
+import { CAPTION_STYLES } from './caption.js';
+import { CHART_STYLES } from './chartFrame.js';
 import { CLOSING_STYLES } from './closing.js';
 import { FACTS_STYLES } from './facts.js';
+import { HEADLINE_STYLES } from './headline.js';
 import { ICON_STYLES } from './icons.js';
 import { MASTHEAD_STYLES } from './masthead.js';
 import { NOTICE_STYLES } from './notices.js';
 import { colors, tones } from './palette.js';
+import { PARAGRAPH_STYLES } from './paragraphs.js';
 import { READINGS_STYLES } from './readings.js';
 import { REASONING_STYLES } from './reasoning.js';
-import { USER_TEXT_STYLES } from './userText.js';
+import { STRIP_STYLES } from './strip.js';
+import { TABLE_STYLES } from './table.js';
 import { VERDICT_CARD_STYLES } from './verdictCard.js';
 
 const SCREEN_MARGIN = 24;
+const MARGINS = { top: 34, bottom: 24 };
+const FOOTER = { size: 10, frame: 17, folioWidth: 120, folioHeight: 26 };
+export const SMALLEST_GAP = 7;
 
 // Sections start at their most compact, and then they and the gaps grow to fill the page.
 const PAGE_STYLES = css`
@@ -26,11 +33,12 @@ const PAGE_STYLES = css`
   body {
     color: ${colors.ink};
     font:
-      12px/1.3 Inter,
+      12px/${LINE_HEIGHT} Inter,
       -apple-system,
       Roboto,
       Arial,
       sans-serif;
+    overflow-wrap: break-word;
     font-variant-ligatures: none;
     text-rendering: geometricPrecision;
     -webkit-text-size-adjust: none;
@@ -44,7 +52,7 @@ const PAGE_STYLES = css`
     page-break-before: always;
   }
   .gap {
-    flex: 1 0 7px;
+    flex: 1 0 ${SMALLEST_GAP}px;
     max-height: 26px;
   }
   h2 {
@@ -66,7 +74,7 @@ const PAGE_STYLES = css`
     padding-top: 6px;
     border-top: 1px solid ${colors.line};
     color: ${colors.muted};
-    font-size: 10px;
+    font-size: ${FOOTER.size}px;
   }
   .folio {
     flex: none;
@@ -87,7 +95,7 @@ const STYLES = html`${[
       }
     `,
   ),
-  USER_TEXT_STYLES,
+  CAPTION_STYLES,
   ICON_STYLES,
   MASTHEAD_STYLES,
   FACTS_STYLES,
@@ -96,7 +104,10 @@ const STYLES = html`${[
   READINGS_STYLES,
   REASONING_STYLES,
   CHART_STYLES,
+  HEADLINE_STYLES,
+  STRIP_STYLES,
   TABLE_STYLES,
+  PARAGRAPH_STYLES,
   CLOSING_STYLES,
 ]}`;
 
@@ -113,7 +124,7 @@ function paperStyles({ paper, sheet, backdrop = colors.line }) {
     }
     article {
       min-height: ${sheet.height}px;
-      padding: 34px ${sheet.sideMargin}px 24px;
+      padding: ${MARGINS.top}px ${sheet.sideMargin}px ${MARGINS.bottom}px;
       background: ${colors.white};
     }
     @media screen {
@@ -131,11 +142,19 @@ function paperStyles({ paper, sheet, backdrop = colors.line }) {
   `;
 }
 
+// The height that a page with these footnotes has for its sections.
+export function roomOnPage(footnotes, { sheet }) {
+  const box = { width: sheet.textWidth - FOOTER.folioWidth, size: FOOTER.size };
+  const notes = footnotes.reduce((sum, note) => sum + textHeight(note, box), 0);
+  const footer = FOOTER.frame + Math.max(notes, FOOTER.folioHeight);
+  return sheet.height - MARGINS.top - MARGINS.bottom - footer;
+}
+
 function page({ sections, footnotes }, folio) {
   const gap = html`<div class="gap"></div>`;
   return html`<article>
     <div class="body">
-      ${sections.filter(Boolean).map((section, index) => [index > 0 && gap, section])}
+      ${sections.map((section, index) => [index > 0 && gap, section])}
     </div>
     <footer>
       <div>${footnotes.map(footnote => html`<p>${footnote}</p>`)}</div>
@@ -156,7 +175,7 @@ export function paperDocument({ title, styles, body }, context) {
           <meta charset="utf-8" />
           <meta
             http-equiv="Content-Security-Policy"
-            content="default-src 'none'; style-src 'unsafe-inline'"
+            content="default-src 'none'; style-src 'unsafe-inline'; img-src data:"
           />
           <meta name="viewport" content="width=${screenWidth}" />
           <meta name="format-detection" content="telephone=no" />

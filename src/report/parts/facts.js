@@ -1,11 +1,14 @@
-import { vehicleText } from '../../present/wording.js';
+import { fitText } from '../fitText.js';
 import { css, html } from '../markup.js';
 import { colors } from './palette.js';
 import { userText } from './userText.js';
 
-const COLUMN_SHARES = [0.37, 0.3, 0.33];
+// The asset's column is the widest, for its VIN.
+const COLUMN_SHARES = { 3: [0.37, 0.31, 0.32], 4: [0.21, 0.28, 0.26, 0.25] };
+const SIZES = { 3: { lead: 15, line: 12 }, 4: { lead: 14, line: 11 } };
 const GUTTER = 14;
-const LABEL_WIDTH = 66;
+const HEADING_HEIGHT = 16;
+const LINE_GAP = 2;
 
 export const FACTS_STYLES = css`
   .facts {
@@ -21,56 +24,44 @@ export const FACTS_STYLES = css`
     font-weight: 700;
   }
   .fact {
-    display: flex;
-    align-items: baseline;
-    gap: 5px;
-    margin-top: 2px;
+    margin-top: ${LINE_GAP}px;
   }
-  .fact > div {
-    min-width: 0;
-  }
-  .fact > span {
-    flex: none;
+  .fact span {
     color: ${colors.muted};
   }
 `;
 
-function column({ heading, lead, lines }, width) {
-  return html`<div style="width: ${width}px">
+function fact({ label = '', text }, box) {
+  const { size, height } = fitText(`${label} ${text}`, box);
+  const markup = html`<p class="fact" style="font-size: ${size}px">
+    <span>${label}</span> <bdi>${text}</bdi>
+  </p>`;
+  return { height: height + LINE_GAP, markup };
+}
+
+function column({ heading, lead, lines }, width, sizes) {
+  const first = userText(lead, { width, height: 38, size: sizes.lead });
+  const rest = lines
+    .filter(({ text }) => text)
+    .map(line => fact(line, { width, height: 32, size: sizes.line }));
+  const markup = html`<div style="width: ${width}px">
     <h2>${heading}</h2>
-    <div class="lead">${userText(lead, { width, height: 44, size: 15 })}</div>
-    ${lines
-      .filter(({ text }) => text)
-      .map(
-        ({ label, text }) =>
-          html`<div class="fact">
-            ${label && html`<span>${label}</span>`}
-            ${userText(text, { width: label ? width - LABEL_WIDTH : width, height: 32, size: 12 })}
-          </div>`,
-      )}
+    <div class="lead">${first}</div>
+    ${rest}
   </div>`;
+  const height = rest.reduce((sum, line) => sum + line.height, first.height);
+  return { height: HEADING_HEIGHT + height, markup };
 }
 
-// Three columns of {heading, lead, lines: [{label?, text}]}. A line with no text is left out.
+// Three or four columns of {heading, lead, lines: [{label?, text}]}. What is empty is left out.
 export function facts(columns, { sheet }) {
-  const widthOf = index =>
-    Math.floor((sheet.textWidth - 2 * GUTTER) * COLUMN_SHARES[index]);
-  return html`<section class="facts">
-    ${columns.map((each, index) => column(each, widthOf(index)))}
-  </section>`;
-}
-
-export function assetFacts(t, asset) {
-  const heading = t('report:asset');
-  if (!asset) {
-    return { heading, lead: t('battery:noAsset'), lines: [] };
-  }
+  const shown = columns.filter(Boolean);
+  const room = sheet.textWidth - (shown.length - 1) * GUTTER;
+  const drawn = COLUMN_SHARES[shown.length].map((share, index) =>
+    column(shown[index], Math.floor(room * share), SIZES[shown.length]),
+  );
   return {
-    heading,
-    lead: asset.name,
-    lines: [
-      { text: vehicleText(asset) || t(`battery:kinds.${asset.kind}`) },
-      { label: t('battery:vin'), text: asset.vin },
-    ],
+    height: Math.max(...drawn.map(({ height }) => height)),
+    markup: html`<section class="facts">${drawn}</section>`,
   };
 }

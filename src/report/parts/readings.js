@@ -1,3 +1,4 @@
+import { batteryStatusOf, measured } from '../../../rules/findings.js';
 import { wasCharged } from '../../../rules/history.js';
 import { GAUGE_ZONES } from '../../look/tokens.js';
 import { gaugesOf } from '../../present/gauges.js';
@@ -7,6 +8,7 @@ import { colors, tones } from './palette.js';
 
 const GAUGE_WIDTH = 320;
 const BAR_MIDDLE = 9;
+const LEAST_HEIGHT = 150;
 
 export const READINGS_STYLES = css`
   .readings {
@@ -93,20 +95,20 @@ function signsOf(test) {
   const charged = wasCharged(test);
   return {
     measuredCca: charged ? test.batteryVerdict : 'not_tested',
-    ocv: charged ? 'ok' : test.batteryVerdict,
-    crankV: test.startingVerdict,
-    chargeV: test.chargingVerdict,
+    ocv: charged ? 'ok' : batteryStatusOf(test),
+    crankV: measured('starting', test) ? test.startingVerdict : 'not_tested',
+    chargeV: measured('charging', test) ? test.chargingVerdict : 'not_tested',
   };
 }
 
+// `charge` says what the resting voltage means, where it means something.
 export function readings({ test, charge }, context) {
   const { t } = context;
   const signs = signsOf(test);
   const meaningOf = key =>
-    key === 'ocv' && charge
-      ? t('report:meanings.ocvWithCharge', { charge })
-      : t(`report:meanings.${key}`, { rated: test.ratedCca });
-  return html`<section class="readings">
+    (key === 'ocv' && charge) ||
+    t(`report:meanings.${key}`, { rated: test.ratedCca });
+  const markup = html`<section class="readings">
     <h2>${t('battery:readings')}</h2>
     ${gaugesOf(test, context).map(
       reading =>
@@ -121,4 +123,5 @@ export function readings({ test, charge }, context) {
         </div>`,
     )}
   </section>`;
+  return { height: LEAST_HEIGHT, markup };
 }

@@ -3,6 +3,8 @@ import { css, html } from '../markup.js';
 import { signed } from './icons.js';
 import { colors } from './palette.js';
 
+const LEAST_HEIGHT = 108;
+
 export const REASONING_STYLES = css`
   .reasoning {
     flex-grow: 3;
@@ -71,8 +73,9 @@ export function reasoning(test, { t, format }) {
       </p>
     </div>`;
   }
-  return html`<section class="reasoning">
+  const markup = html`<section class="reasoning">
     <h2>${t('report:checks.heading')}</h2>
     <div class="checks">${CHECKS.map(step)}</div>
   </section>`;
+  return { height: LEAST_HEIGHT, markup };
 }

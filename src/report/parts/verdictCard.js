@@ -1,12 +1,19 @@
+import { textHeight } from '../fitText.js';
 import { css, html } from '../markup.js';
 import { batteryDrawing } from './batteryDrawing.js';
-import { verdictMark } from './icons.js';
+import { signed, toneOfSign } from './icons.js';
+import { largeTitle } from './largeTitle.js';
 import { colors } from './palette.js';
+
+const MOST_GROWTH = 90;
+const ADVICE_SIZE = 14;
+// What the styles below take of the card's width and height, around its words.
+const HERO = { taken: 244, frame: 32, least: 119 };
+const CELL = { taken: 42, frame: 34 };
 
 export const VERDICT_CARD_STYLES = css`
   .card {
     flex-grow: 5.5;
-    max-height: 280px;
     border: 1.5px solid var(--ink);
     border-radius: 14px;
   }
@@ -31,20 +38,10 @@ export const VERDICT_CARD_STYLES = css`
   }
   .finding {
     align-self: center;
-    font-size: 14px;
-    line-height: 1.35;
+    font-size: ${ADVICE_SIZE}px;
   }
   .finding h2 {
     color: ${colors.slate};
-  }
-  .finding .verdict {
-    margin-bottom: 3px;
-    font-size: 34px;
-    line-height: 42px;
-  }
-  .finding .icon {
-    width: 32px;
-    height: 32px;
   }
   .cells {
     flex-grow: 1;
@@ -68,53 +65,41 @@ export const VERDICT_CARD_STYLES = css`
     color: ${colors.ink};
     font-size: 14px;
   }
-  .cells .tally {
-    display: flex;
-    flex-direction: column;
-    align-items: center;
-    padding: 0 6px;
-    text-align: center;
-  }
-  .tally p {
-    margin-top: 2px;
-    font-size: 10px;
-  }
-  .tally b {
-    color: ${colors.ink};
-    font-size: 22px;
-  }
-  .tally.none b,
-  .tally.none .verdict {
-    color: ${colors.muted};
-    font-weight: 400;
-  }
 `;
 
-// A battery's verdict and advice, above a row of cells.
-export function verdictCard({ test, heading, battery, cells }, context) {
-  return html`<section class="card ${battery.tone}">
-    <div class="hero">
-      <div class="drawing">${batteryDrawing(test, context)}</div>
-      <div class="finding">
-        <h2>${heading}</h2>
-        ${verdictMark(context.t, battery.verdict)}
-        <p>${battery.advice}</p>
-      </div>
-    </div>
-    <div class="cells">${cells}</div>
-  </section>`;
-}
-
-export function systemCell(t, name, { verdict, advice }) {
+function systemCell({ name, verdict, word, advice }) {
   return html`<div>
-    <h3>${name} ${verdictMark(t, verdict)}</h3>
+    <h3>${name} ${signed(verdict, word)}</h3>
     <p>${advice}</p>
   </div>`;
 }
 
-export function tallyCell(t, { verdict, count, which }) {
-  return html`<div class="tally ${count === 0 && 'none'}">
-    <b>${count}</b> ${verdictMark(t, verdict)}
-    <p>${count > 0 && which}</p>
-  </div>`;
+// A test's headline and advice beside its battery, above what it found of each system.
+export function verdictCard(test, { headline, systems }, context) {
+  const { sign, heading, title, advice } = headline;
+  const { sheet } = context;
+  const width = sheet.textWidth - HERO.taken;
+  const signedTitle = largeTitle({ sign, title }, { width, size: 34 });
+  const words =
+    signedTitle.height + textHeight(advice, { width, size: ADVICE_SIZE });
+  const cellBox = { width: sheet.textWidth / 2 - CELL.taken, size: 12 };
+  const height =
+    Math.max(HERO.least, HERO.frame + words) +
+    CELL.frame +
+    Math.max(...systems.map(system => textHeight(system.advice, cellBox)));
+  const markup = html`<section
+    class="card ${toneOfSign(sign)}"
+    style="max-height: ${height + MOST_GROWTH}px"
+  >
+    <div class="hero">
+      <div class="drawing">${batteryDrawing(test, context)}</div>
+      <div class="finding">
+        <h2>${heading}</h2>
+        ${signedTitle}
+        <p>${advice}</p>
+      </div>
+    </div>
+    <div class="cells">${systems.map(systemCell)}</div>
+  </section>`;
+  return { height, markup };
 }

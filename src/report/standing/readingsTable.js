@@ -1,0 +1,123 @@
+import { wasCharged } from '../../../rules/history.js';
+import { statusWord } from '../../present/findings.js';
+import { testedByText } from '../issuer.js';
+import { joined, labelled } from '../labelled.js';
+import { table } from '../parts/table.js';
+import { batteryResultText, dateOf } from '../resultText.js';
+import { noTestText } from './findingRows.js';
+import {
+  batteryColumn,
+  positionsCell,
+  RESULT_WIDTH,
+} from './standingTables.js';
+
+const FIGURE_WIDTHS = {
+  health: 68,
+  previous: 54,
+  change: 54,
+  cca: 94,
+  volts: 60,
+  tested: 104,
+};
+const AFTER_RESULT = Object.keys(FIGURE_WIDTHS).length;
+const MOST_ROOMY_ROWS = 24;
+
+function changeText({ position, change }, { replacements }, t) {
+  if (change !== null) {
+    return `${['−', '', '+'][Math.sign(change) + 1]}${Math.abs(change)}`;
+  }
+  return (
+    replacements.some(each => each.position === position) &&
+    t('visitReport:readings.new')
+  );
+}
+
+function skippedCells({ test }, { asset, issuer }, context) {
+  const { t } = context;
+  const last = () =>
+    t('visitReport:resultOn', {
+      result: batteryResultText(test, context),
+      date: dateOf(test, context),
+    });
+  return [
+    { sign: 'untested', text: statusWord(t, 'untested') },
+    {
+      text: test
+        ? labelled(t, t('visitReport:readings.lastResult'), last())
+        : noTestText(t, asset),
+      note: test && testedByText(t, test, issuer),
+      span: AFTER_RESULT,
+    },
+  ];
+}
+
+function testedCells(battery, subject, context) {
+  const { test, previous, status, inLastVisit } = battery;
+  const { t, format } = context;
+  return [
+    { sign: status, text: statusWord(t, status) },
+    {
+      text: format.percent(test.sohPct),
+      note: !wasCharged(test) && t('visitReport:readings.provisional'),
+    },
+    previous && format.percent(previous.sohPct),
+    changeText(battery, subject, t),
+    `${format.integer(test.measuredCca)} / ${format.integer(test.ratedCca)}`,
+    format.volts(test.ocv),
+    {
+      text: dateOf(test, context),
+      note: joined(
+        [
+          !inLastVisit && t('visitReport:readings.older'),
+          testedByText(t, test, subject.issuer),
+        ],
+        ' · ',
+      ),
+    },
+  ];
+}
+
+// A row for each battery. One that the last visit left out is Not tested in that visit's report,
+// and keeps its older result, marked, in the asset's.
+export function readingsTable(subject, context) {
+  const { asset, standing, ofVisit } = subject;
+  const { t } = context;
+  function rowOf(battery) {
+    const hasResult = ofVisit ? battery.inLastVisit : battery.test;
+    const cells = (hasResult ? testedCells : skippedCells)(
+      battery,
+      subject,
+      context,
+    );
+    return {
+      cells: [positionsCell([battery.position], asset), ...cells],
+      quiet: !battery.inLastVisit,
+    };
+  }
+  const figures = (key, width) => ({
+    heading: t(`visitReport:readings.${key}`),
+    kind: 'figures',
+    width,
+    share: 1,
+  });
+  return table(
+    {
+      heading: t(
+        ofVisit
+          ? 'visitReport:readings.ofVisit'
+          : 'visitReport:readings.ofAsset',
+      ),
+      columns: [
+        batteryColumn(t, asset),
+        { heading: t('visitReport:result'), width: RESULT_WIDTH },
+        ...Object.entries(FIGURE_WIDTHS).map(([key, width]) =>
+          figures(key, width),
+        ),
+      ],
+      rows: standing.batteries.map(rowOf),
+      dense: standing.batteries.length > MOST_ROOMY_ROWS,
+      keepWhole: true,
+    },
+    context,
+  );
+}

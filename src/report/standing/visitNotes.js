@@ -1,0 +1,44 @@
+import { positionOf } from '../../../rules/history.js';
+import { positionText } from '../../present/wording.js';
+import { customerAdvice } from '../customerAdvice.js';
+import { labelled } from '../labelled.js';
+import { paragraphs } from '../parts/paragraphs.js';
+import { alike, rangesText } from '../runs.js';
+
+// "Battery 2 (Starter)" or "Batteries 3, 7–9". Null for no battery, and for an asset's only one.
+export function batteriesText(t, positions, asset) {
+  const count = new Set(positions).size;
+  if (count > 1) {
+    return t('battery:positions', { count, positions: rangesText(positions) });
+  }
+  return count === 1
+    ? positionText(t, { position: positions[0] }, asset)
+    : null;
+}
+
+// The notes and cautions of the last visit's tests, each once.
+export function visitNotes(subject, context) {
+  const { asset, visit } = subject;
+  const { t } = context;
+  const saidOf = textsOf =>
+    visit.tests.flatMap(test =>
+      textsOf(test).map(text => ({ text, position: positionOf(test) })),
+    );
+  const said = [
+    ...saidOf(({ notes }) => (notes ? [notes] : [])),
+    ...saidOf(test =>
+      customerAdvice(test, subject, t).cautions.map(
+        ({ title, body }) => `${title}. ${body}`,
+      ),
+    ),
+  ];
+  const texts = alike(said, ({ text }) => text).map(same => {
+    const which = batteriesText(
+      t,
+      same.map(({ position }) => position),
+      asset,
+    );
+    return which ? labelled(t, which, same[0].text) : same[0].text;
+  });
+  return paragraphs({ heading: t('report:notes'), texts }, context);
+}
