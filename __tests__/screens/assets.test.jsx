@@ -1,28 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AppError } from '../../rules/appError.js';
-import { DAY_MS } from '../../rules/history.js';
 import { selectAssets } from '../../src/Store/assets.js';
-import { buildAsset, buildTest, deleted, edited } from '../../test/records.js';
+import { testOf } from '../../test/datedTests.js';
+import { buildAsset, deleted, edited } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { uploadRecords } from '../../test/uploadRecords.js';
 
 const VIN = '1XPBD49X3LD900505';
-
-const testOf = (asset, daysAgo, { position, newBattery, ...reading } = {}) =>
-  buildTest({
-    assetId: asset.id,
-    position,
-    newBattery,
-    reading: {
-      testedAt: new Date(Date.now() - daysAgo * DAY_MS).toISOString(),
-      ratedCca: 1000,
-      measuredCca: 900,
-      ...reading,
-    },
-  });
-
-const textsLike = pattern =>
-  screen.queryAllByText(pattern).map(({ props }) => props.children);
 
 async function open(records, tab = 'Assets') {
   const app = await renderApp(records);
@@ -30,79 +14,6 @@ async function open(records, tab = 'Assets') {
   await app.pressText(tab);
   return app;
 }
-
-describe('the list', () => {
-  test('it shows the worst current verdict, keeps one VIN together, and filters', async () => {
-    const truck = buildAsset({
-      name: 'Unit 2',
-      kind: 'heavy_duty',
-      vin: VIN,
-      batteryCount: 2,
-    });
-    const app = await open({
-      assets: [
-        truck,
-        buildAsset({ name: 'Unit 10 Café', kind: 'marine' }),
-        buildAsset({ name: 'Unit 30', vin: VIN }),
-      ],
-      tests: [
-        testOf(truck, 9, { position: 1, ocv: 9 }),
-        testOf(truck, 2, { position: 2, measuredCca: 600 }),
-        testOf(truck, 1, { position: 1 }),
-      ],
-    });
-    expect(textsLike(/^Unit/)).toEqual(['Unit 2', 'Unit 30', 'Unit 10 Café']);
-    expect(screen.getAllByText('Same VIN')).toHaveLength(2);
-    expect(screen.getByRole('button', { name: /Unit 2/ })).toHaveTextContent(
-      /Replace.*60% health/,
-    );
-
-    await app.press('Heavy duty', 'radio');
-    expect(textsLike(/^Unit/)).toEqual(['Unit 2']);
-    await app.type('Search', 'CAFE');
-    expect(await screen.findByText('No asset matches')).toBeOnTheScreen();
-    await app.press('All', 'radio');
-    expect(textsLike(/^Unit/)).toEqual(['Unit 10 Café']);
-  });
-
-  test('someone with one car meets no filters, positions or rounds', async () => {
-    const car = buildAsset({ name: 'Hatchback' });
-    const app = await open({ assets: [car], tests: [testOf(car, 1)] });
-    expect(screen.queryByLabelText('Search')).toBeNull();
-    await app.press(/Hatchback/);
-    expect(textsLike(/Battery 1|round|batteries/i)).toEqual([]);
-    await app.press('Test battery');
-    expect(
-      await screen.findByRole('heading', { name: 'New test' }),
-    ).toBeOnTheScreen();
-  });
-
-  test('each work list says why an asset is on it', async () => {
-    const [truck, stale, unseen, fresh] = [4, 1, 1, 1].map(
-      (batteryCount, index) =>
-        buildAsset({ name: `Unit ${index}`, batteryCount }),
-    );
-    const tests = [
-      testOf(truck, 1, { position: 1, measuredCca: 500 }),
-      testOf(truck, 1, { position: 2, ocv: 12.1 }),
-      testOf(truck, 1, { position: 3, ocv: 9 }),
-      testOf(stale, 91),
-      testOf(fresh, 89),
-    ];
-    const app = await open(
-      { assets: [truck, stale, unseen, fresh], tests },
-      'Home',
-    );
-    await app.press('Replace: 1');
-    expect(screen.getByText('Batteries 1, 3')).toBeOnTheScreen();
-    await app.press('Retest 1', 'radio');
-    expect(screen.getByText('Battery 2')).toBeOnTheScreen();
-    await app.press('Due 3', 'radio');
-    expect(textsLike(/^Unit/).sort()).toEqual(['Unit 0', 'Unit 1', 'Unit 2']);
-    expect(screen.getByText('1 of 4 never tested')).toBeOnTheScreen();
-    expect(screen.getByText('Never tested')).toBeOnTheScreen();
-  });
-});
 
 describe('the form', () => {
   test('a scanned VIN, pickers and typed text make an asset', async () => {

@@ -20,7 +20,7 @@ export async function signingIn(guide) {
 
   await stop('Home: empty', find('heading', 'home:empty.title'));
   await openTab('assets');
-  await stop('Assets: empty', find('heading', 'fleet:list.emptyTitle'));
+  await stop('Assets: empty', find('heading', 'assetList:empty.title'));
 
   const me = await bodyOf(user.get('/me'));
   await fillOrganization(cloud, { ...user, ...me });

@@ -7,7 +7,7 @@ const CSV_WITH_A_BAD_ROW = [
 export async function assets(guide) {
   const { find, tap, type, openTab, back, stop, peek } = guide;
   await openTab('assets');
-  await stop('Assets', find('radio', 'fleet:list.all'));
+  await stop('Assets', find('radio', 'assetList:all'));
   await tap(/^Server room UPS/);
   await stop('AssetHistory: string', find('heading', 'fleet:chart.latest'));
   await back();

@@ -1,7 +1,7 @@
 export async function home({ find, tap, back, stop }) {
   await stop('Home', find('button', /^Truck 14/));
-  await tap('home:tiles.replace');
-  await stop('WorkList', find('heading', 'fleet:work.title'));
+  await tap('standing:lists.replace');
+  await stop('WorkList', find('heading', 'work:title'));
   await back();
 }
 

@@ -1,81 +1,121 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { WORK_LISTS } from '../../../rules/findings.js';
+import { usePullToSync } from '../../components/backup/usePullToSync.js';
+import MatchesElsewhere from '../../components/groups/MatchesElsewhere.jsx';
+import { useChosenGroup } from '../../components/groups/useChosenGroup.js';
+import { useGroupSearch } from '../../components/groups/useGroupSearch.js';
 import Button from '../../components/ui/Button.jsx';
 import Chips from '../../components/ui/Chips.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import Text from '../../components/ui/Text.jsx';
-import { useFormat } from '../../context/LocaleContext.jsx';
+import SearchBox from '../../components/ui/SearchBox.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
+import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
-import { selectAssetStandings, selectWorkList } from '../../Store/fleet.js';
-import { selectOrganization } from '../../Store/session.js';
-import AssetRow from './list/AssetRow.jsx';
-import { workReason } from './list/workReason.js';
+import { selectWorkCounts, selectWorkList } from '../../Store/fleet.js';
+import { selectOverdueCount } from '../../Store/overdueCount.js';
+import NoMatchingAsset from './list/NoMatchingAsset.jsx';
+import WorkRow from './list/WorkRow.jsx';
+
+function useWorkRows(filter) {
+  const { t } = useTranslation('work');
+  const { list } = filter;
+  const assets = useSelector(state => selectWorkList(state, filter));
+  const overdueCount = useSelector(state => selectOverdueCount(state, filter));
+  return useMemo(() => {
+    const [overdue, rest] = [t('overdue'), t(`${list}.title`)];
+    return withSectionTitles(assets, (asset, index) =>
+      index < overdueCount ? overdue : rest,
+    );
+  }, [assets, overdueCount, list, t]);
+}
 
 export default function WorkListScreen({ route, navigation }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('work');
   const format = useFormat();
   const now = useNow();
   const { list } = route.params;
-  const work = useSelector(state => selectWorkList(state, now));
-  const standings = useSelector(selectAssetStandings);
-  const days = useSelector(
-    state => selectOrganization(state)?.testIntervalDays,
+  const search = useGroupSearch();
+  const { typed, setTyped, query, groupId } = search;
+  const filter = { list, groupId, query, now };
+  const rows = useWorkRows(filter);
+  const counts = useSelector(state =>
+    selectWorkCounts(state, { groupId, now }),
   );
-  useHeader({ title: t('work.title') });
+  const pullToSync = usePullToSync();
+  const group = useChosenGroup();
+  useHeader({
+    title: t('title'),
+    subtitle: search.widened ? t('groups:all') : group?.name,
+  });
 
-  function renderAsset({ item: asset }) {
-    const standing = standings.get(asset.id);
-    const detail = workReason(t, format, { list, asset, standing });
-    return <AssetRow asset={asset} standing={standing} detail={detail} />;
-  }
+  const selectHasHiddenMatch = state =>
+    selectWorkList(state, { ...filter, groupId: null }).length >
+    selectWorkList(state, filter).length;
 
   const header = (
     <>
       <Chips
         scroll
-        label={t('work.title')}
-        options={Object.entries(work).map(([value, assets]) => ({
+        label={t('title')}
+        options={WORK_LISTS.map(value => ({
           value,
-          label: `${t(`home:tiles.${value}`)} ${format.integer(assets.length)}`,
+          label: [
+            t(`standing:lists.${value}`),
+            counts[value] > 0 && format.integer(counts[value]),
+          ]
+            .filter(Boolean)
+            .join(' '),
+          quiet: counts[value] === 0,
         }))}
         value={list}
         onChange={chosen => navigation.setParams({ list: chosen })}
       />
-      {work[list].length > 0 && (
-        <Text color="muted">{t(`work.${list}.hint`, { count: days })}</Text>
+      {(typed !== '' || counts[list] > 0) && (
+        <SearchBox
+          value={typed}
+          onChangeText={setTyped}
+          placeholder={t('search')}
+        />
       )}
+      <MatchesElsewhere search={search} selectHasAny={selectHasHiddenMatch} />
     </>
+  );
+
+  const empty = query ? (
+    <NoMatchingAsset clearLabel={t('showAll')} onClear={() => setTyped('')} />
+  ) : (
+    <EmptyState
+      icon={CircleCheck}
+      tone="good"
+      title={t(`${list}.emptyTitle`)}
+      hint={t(`${list}.emptyHint`)}
+    >
+      <Button
+        variant="secondary"
+        label={t('assetList:showAll')}
+        onPress={() =>
+          navigation.navigate('AssetsTab', { screen: 'Assets', pop: true })
+        }
+      />
+    </EmptyState>
   );
 
   return (
     <Screen scroll={false}>
       <List
-        data={work[list]}
-        renderItem={renderAsset}
+        data={rows}
+        renderItem={({ item }) => (
+          <WorkRow asset={item} list={list} now={now} namesGroup={!groupId} />
+        )}
         header={header}
-        empty={
-          <EmptyState
-            icon={CircleCheck}
-            tone="good"
-            title={t(`work.${list}.emptyTitle`)}
-            hint={t(`work.${list}.emptyHint`)}
-          >
-            <Button
-              variant="secondary"
-              label={t('list.showAll')}
-              onPress={() =>
-                navigation.navigate('AssetsTab', {
-                  screen: 'Assets',
-                  pop: true,
-                })
-              }
-            />
-          </EmptyState>
-        }
+        empty={empty}
+        {...pullToSync}
       />
     </Screen>
   );

@@ -13,17 +13,17 @@ import MenuRow from '../../components/ui/MenuRow.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
-import TestRow from '../../components/tests/TestRow.jsx';
+import RecentRow from '../../components/tests/RecentRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
-import { useRecentTests } from '../../components/tests/useRecentTests.js';
+import { useRecentRows } from '../../components/tests/useRecentRows.js';
 import { selectConnectionById } from '../../Store/connections.js';
 import ConnectionDialog from './ConnectionDialog.jsx';
 
-const renderTest = ({ item }) => <TestRow test={item} />;
+const renderRow = ({ item }) => <RecentRow row={item} />;
 
 function SharedTests({ connection, onRevoke }) {
   const { t } = useTranslation('connections');
@@ -31,7 +31,7 @@ function SharedTests({ connection, onRevoke }) {
   const format = useFormat();
   const admin = useIsAdmin();
   const [query, setQuery] = useState('');
-  const { tests, showMore } = useRecentTests({
+  const { rows, showMore } = useRecentRows({
     query,
     sharedBy: connection.id,
   });
@@ -41,8 +41,8 @@ function SharedTests({ connection, onRevoke }) {
 
   return (
     <List
-      data={tests}
-      renderItem={renderTest}
+      data={rows}
+      renderItem={renderRow}
       onEndReached={showMore}
       {...pullToSync}
       header={
@@ -66,14 +66,14 @@ function SharedTests({ connection, onRevoke }) {
               />
             )}
           </Card>
-          {(query !== '' || tests.length > 0) && (
+          {(query !== '' || rows.length > 0) && (
             <>
+              <SectionTitle>{t('tests.heading')}</SectionTitle>
               <SearchBox
                 value={query}
                 onChangeText={setQuery}
                 placeholder={t('home:searchHint')}
               />
-              <SectionTitle>{t('tests.heading')}</SectionTitle>
             </>
           )}
         </>

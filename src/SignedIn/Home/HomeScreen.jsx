@@ -1,20 +1,23 @@
+import { useScrollToTop } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useDeferredValue, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import PasskeyOffer from '../../components/account/PasskeyOffer.jsx';
+import { usePullToSync } from '../../components/backup/usePullToSync.js';
+import MatchesElsewhere from '../../components/groups/MatchesElsewhere.jsx';
+import { useGroupSearch } from '../../components/groups/useGroupSearch.js';
+import OpenRoundNotice from '../../components/rounds/OpenRoundNotice.jsx';
+import RecentRow from '../../components/tests/RecentRow.jsx';
+import { useRecentRows } from '../../components/tests/useRecentRows.js';
 import Button from '../../components/ui/Button.jsx';
 import List from '../../components/ui/List.jsx';
-import OpenRoundNotice from '../../components/rounds/OpenRoundNotice.jsx';
-import PasskeyOffer from '../../components/account/PasskeyOffer.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
-import SectionTitle from '../../components/ui/SectionTitle.jsx';
-import TestRow from '../../components/tests/TestRow.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
-import { usePullToSync } from '../../components/backup/usePullToSync.js';
-import { useRecentTests } from '../../components/tests/useRecentTests.js';
+import { useOnChange } from '../../hooks/useOnChange.js';
 import { selectAssetCount } from '../../Store/fleet.js';
+import { selectJustSavedTestId, selectRecentTests } from '../../Store/tests.js';
 import HomeHeader from './HomeHeader.jsx';
 import NoTests from './NoTests.jsx';
 import SyncNotices from './SyncNotices.jsx';
@@ -22,52 +25,66 @@ import WorkTiles from './WorkTiles.jsx';
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation('home');
-  const { tw } = useLook();
   const now = useNow();
-  const [typed, setTyped] = useState('');
-  const query = useDeferredValue(typed.trim());
-  const { tests, showMore } = useRecentTests({ query });
-  const hasFleet = useSelector(state => selectAssetCount(state) > 1);
+  const search = useGroupSearch();
+  const { typed, setTyped, query, groupId } = search;
+  const { rows, showMore } = useRecentRows({ query, groupId, now });
+  const hasSeveralAssets = useSelector(state => selectAssetCount(state) > 1);
   const pullToSync = usePullToSync();
+  const list = useRef(null);
   const searching = typed !== '' || query !== '';
+
+  useScrollToTop(list);
+  useOnChange(useSelector(selectJustSavedTestId), () => {
+    setTyped('');
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  });
+
+  const selectHasHiddenMatch = state =>
+    selectRecentTests(state, { query, groupId, outside: true, limit: 1 })
+      .length > 0;
 
   // A search clears the room above the keyboard for its results.
   const header = (
     <>
       <SyncNotices />
       {!searching && <OpenRoundNotice />}
-      <Button
-        icon={ScanLine}
-        label={t('capture:title')}
-        onPress={() => navigation.navigate('Capture')}
-        style={tw`min-h-14`}
-      />
-      {!searching && hasFleet && <WorkTiles now={now} />}
+      {!searching && hasSeveralAssets && (
+        <WorkTiles groupId={groupId} now={now} />
+      )}
       {!searching && <PasskeyOffer />}
-      {(searching || tests.length > 0) && (
+      {(searching || rows.length > 0 || groupId !== null) && (
         <SearchBox
           value={typed}
           onChangeText={setTyped}
           placeholder={t('searchHint')}
         />
       )}
-      {tests.length > 0 && (
-        <SectionTitle style={tw`pt-1`}>
-          {t(query ? 'matching' : 'recent')}
-        </SectionTitle>
-      )}
+      <MatchesElsewhere search={search} selectHasAny={selectHasHiddenMatch} />
     </>
   );
 
   return (
     <>
       <HomeHeader now={now} />
-      <Screen scroll={false}>
+      <Screen
+        scroll={false}
+        footer={
+          <Button
+            icon={ScanLine}
+            label={t('capture:title')}
+            onPress={() => navigation.navigate('Capture')}
+          />
+        }
+      >
         <List
-          data={tests}
-          renderItem={({ item }) => <TestRow test={item} now={now} />}
+          ref={list}
+          data={rows}
+          renderItem={({ item }) => (
+            <RecentRow row={item} searched={query !== ''} />
+          )}
           header={header}
-          empty={<NoTests query={query} onClear={() => setTyped('')} />}
+          empty={<NoTests search={search} />}
           {...pullToSync}
           onEndReached={showMore}
         />

@@ -3,19 +3,6 @@ export default {
     own: '{{name}} was deleted',
     shared: '{{name}} is no longer shared with you',
   },
-  list: {
-    search: 'Name, VIN or battery code',
-    all: 'All',
-    count_one: '{{count, number}} asset',
-    count_other: '{{count, number}} assets',
-    sameVin: 'Same VIN',
-    emptyTitle: 'No assets yet',
-    emptyHint:
-      'Add a vehicle, boat or standby system to follow its batteries over time.',
-    noMatchTitle: 'No asset matches',
-    noMatchHint: 'Try fewer letters, or part of the VIN.',
-    showAll: 'Show all assets',
-  },
   form: {
     addTitle: 'Add asset',
     editTitle: 'Edit asset',
@@ -90,30 +77,5 @@ export default {
     },
     basis_one: 'Estimate from {{tests}} tests: {{count}} point lost a year',
     basis_other: 'Estimate from {{tests}} tests: {{count}} points lost a year',
-  },
-  work: {
-    title: 'Work list',
-    several: '{{some}} of {{all}} batteries',
-    neverTested: 'Never tested',
-    untested: '{{some}} of {{all}} never tested',
-    testedOn: 'Tested {{date}}',
-    replace: {
-      hint: 'A battery failed its latest test. The weakest come first.',
-      emptyTitle: 'Nothing to replace',
-      emptyHint: 'An asset shows here when one of its batteries fails a test.',
-    },
-    retest: {
-      hint: 'A battery was too flat to judge. Charge it, then test it again.',
-      emptyTitle: 'Nothing to retest',
-      emptyHint: 'An asset shows here when a battery is too flat to judge.',
-    },
-    due: {
-      hint_one:
-        'Not tested in the last day, the interval in Settings. The longest wait comes first.',
-      hint_other:
-        'Not tested in the last {{count}} days, the interval in Settings. The longest wait comes first.',
-      emptyTitle: 'Nothing is due',
-      emptyHint: 'An asset shows here when it is time to test it again.',
-    },
   },
 };

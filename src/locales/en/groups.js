@@ -10,10 +10,10 @@ export default {
   manage: 'Manage groups',
   emptyTitle: 'No groups yet',
   emptyHint:
-    'Make one for each depot, site or customer, to see its work on its own.',
-  elsewhere_one: '{{count, number}} match in another group',
-  elsewhere_other: '{{count, number}} matches in other groups',
-  moreElsewhere: 'There are matches in other groups',
+    'Make a group for each depot, site or customer, to see its work on its own.',
+  noMatch: 'No group matches',
+  noMatchHint: 'Try fewer letters.',
+  elsewhere: 'Matches in other groups',
   showElsewhere: 'Show',
   searchingAll: 'Matches from all groups',
   form: {
@@ -21,10 +21,10 @@ export default {
     editTitle: 'Edit group',
     name: 'Name',
     namePlaceholder: 'Such as North depot',
-    nameTaken: 'Another group has this name.',
     email: 'E-mail (optional)',
     emailHint: 'Reports go to it when an asset has no address of its own.',
     gone: 'This group has been deleted',
+    goneBody: 'Saving makes it again, with no assets.',
     delete: 'Delete group',
     deleteTitle: 'Delete {{name}}?',
     deleteEmpty: 'It has no assets.',
@@ -35,6 +35,7 @@ export default {
   interval: {
     title: 'Test interval',
     inherit: 'Default: {{interval}}',
+    inheritEach: 'Default',
     days_one: '{{count}} day',
     days_other: '{{count}} days',
     never: 'Never',
@@ -44,4 +45,5 @@ export default {
     every_other: 'Every {{count}} days',
     neverDue: 'Never due',
   },
+  errors: { group_name_taken: 'Another group has this name.' },
 };

@@ -1,15 +1,18 @@
 export default {
-  searchHint: 'VIN, battery code or name',
-  recent: 'Recent tests',
-  matching: 'Matching tests',
-  tiles: { replace: 'Replace', retest: 'Retest', due: 'Due' },
+  searchHint: 'Name, plate, VIN or customer',
   empty: {
     title: 'No tests yet',
     hint: 'Tap “New test” and scan the code on your tester. No tester at hand? Try a sample.',
   },
+  emptyGroup: {
+    title: 'No tests in this group',
+    hint: 'Its assets’ tests will show here. You can choose another group at the top.',
+  },
   noMatch: {
     title: 'No matching tests',
-    hint: 'Search by an asset’s name, part of a VIN or a battery code.',
+    hint: 'Try a name, plate, phone, part of a VIN, or a job or report number.',
+    showAssets_one: 'Show the matching asset',
+    showAssets_other: 'Show {{count, number}} matching assets',
     showAll: 'Show all tests',
   },
   offline: {

@@ -1,6 +1,8 @@
 import account from './account.js';
 import assetForm from './assetForm.js';
+import assetList from './assetList.js';
 import battery from './battery.js';
+import bulk from './bulk.js';
 import capture from './capture.js';
 import common from './common.js';
 import connections from './connections.js';
@@ -16,17 +18,21 @@ import photo from './photo.js';
 import records from './records.js';
 import report from './report.js';
 import rounds from './rounds.js';
+import rows from './rows.js';
 import signIn from './signIn.js';
 import standing from './standing.js';
 import sync from './sync.js';
 import team from './team.js';
 import testDetail from './testDetail.js';
 import visitReport from './visitReport.js';
+import work from './work.js';
 
 export default {
   account,
   assetForm,
+  assetList,
   battery,
+  bulk,
   capture,
   common,
   connections,
@@ -42,10 +48,12 @@ export default {
   records,
   report,
   rounds,
+  rows,
   signIn,
   standing,
   sync,
   team,
   testDetail,
   visitReport,
+  work,
 };

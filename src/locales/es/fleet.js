@@ -3,19 +3,6 @@ export default {
     own: 'Se eliminó {{name}}',
     shared: '{{name}} ya no se comparte contigo',
   },
-  list: {
-    search: 'Nombre, VIN o código',
-    all: 'Todos',
-    count_one: '{{count, number}} equipo',
-    count_other: '{{count, number}} equipos',
-    sameVin: 'Mismo VIN',
-    emptyTitle: 'Aún no hay equipos',
-    emptyHint:
-      'Añade un vehículo, una embarcación o un sistema de respaldo para seguir sus baterías.',
-    noMatchTitle: 'Ningún equipo coincide',
-    noMatchHint: 'Prueba con menos letras o con parte del VIN.',
-    showAll: 'Ver todos los equipos',
-  },
   form: {
     addTitle: 'Añadir equipo',
     editTitle: 'Editar equipo',
@@ -97,31 +84,5 @@ export default {
       'Estimación con {{tests}} pruebas: pierde {{count}} punto al año',
     basis_other:
       'Estimación con {{tests}} pruebas: pierde {{count}} puntos al año',
-  },
-  work: {
-    title: 'Lista de trabajo',
-    several: '{{some}} de {{all}} baterías',
-    neverTested: 'Nunca probado',
-    untested: '{{some}} de {{all}} sin probar',
-    testedOn: 'Probado el {{date}}',
-    replace: {
-      hint: 'Una batería falló en su última prueba. Las más débiles van primero.',
-      emptyTitle: 'Nada que sustituir',
-      emptyHint:
-        'Un equipo aparece aquí cuando una de sus baterías falla una prueba.',
-    },
-    retest: {
-      hint: 'Una batería estaba demasiado descargada para evaluarla. Cárgala y repite la prueba.',
-      emptyTitle: 'Nada que repetir',
-      emptyHint:
-        'Un equipo aparece aquí cuando una batería está demasiado descargada para evaluarla.',
-    },
-    due: {
-      hint_one: 'Sin probar en el último día. El intervalo está en Ajustes.',
-      hint_other:
-        'Sin probar en los últimos {{count}} días. El intervalo está en Ajustes.',
-      emptyTitle: 'Todo al día',
-      emptyHint: 'Un equipo aparece aquí cuando toca probarlo de nuevo.',
-    },
   },
 };

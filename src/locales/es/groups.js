@@ -10,10 +10,10 @@ export default {
   manage: 'Gestionar grupos',
   emptyTitle: 'Aún no hay grupos',
   emptyHint:
-    'Crea uno por cada base, sede o cliente para ver su trabajo por separado.',
-  elsewhere_one: '{{count, number}} resultado en otro grupo',
-  elsewhere_other: '{{count, number}} resultados en otros grupos',
-  moreElsewhere: 'Hay resultados en otros grupos',
+    'Crea un grupo por cada base, sede o cliente para ver su trabajo por separado.',
+  noMatch: 'Ningún grupo coincide',
+  noMatchHint: 'Prueba con menos letras.',
+  elsewhere: 'Resultados en otros grupos',
   showElsewhere: 'Ver',
   searchingAll: 'Resultados de todos los grupos',
   form: {
@@ -21,11 +21,11 @@ export default {
     editTitle: 'Editar grupo',
     name: 'Nombre',
     namePlaceholder: 'Por ejemplo, Base norte',
-    nameTaken: 'Otro grupo ya tiene este nombre.',
     email: 'Correo (opcional)',
     emailHint:
       'Recibe los informes de los equipos que no tienen correo propio.',
     gone: 'Este grupo se ha eliminado',
+    goneBody: 'Al guardar se crea de nuevo, sin equipos.',
     delete: 'Eliminar grupo',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteEmpty: 'No tiene equipos.',
@@ -36,6 +36,7 @@ export default {
   interval: {
     title: 'Intervalo de pruebas',
     inherit: 'Por defecto: {{interval}}',
+    inheritEach: 'Por defecto',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
     never: 'Nunca',
@@ -45,4 +46,5 @@ export default {
     every_other: 'Cada {{count}} días',
     neverDue: 'Nunca vence',
   },
+  errors: { group_name_taken: 'Otro grupo ya tiene este nombre.' },
 };

@@ -1,15 +1,18 @@
 export default {
-  searchHint: 'VIN, código o nombre',
-  recent: 'Pruebas recientes',
-  matching: 'Pruebas encontradas',
-  tiles: { replace: 'Sustituir', retest: 'Repetir', due: 'Vencidos' },
+  searchHint: 'Nombre, placa, VIN o cliente',
   empty: {
     title: 'Aún no hay pruebas',
     hint: 'Toca «Nueva prueba» y escanea el código de tu probador. ¿No lo tienes a mano? Usa un ejemplo.',
   },
+  emptyGroup: {
+    title: 'No hay pruebas en este grupo',
+    hint: 'Las pruebas de sus equipos aparecerán aquí. Puedes elegir otro grupo arriba.',
+  },
   noMatch: {
     title: 'Ninguna prueba coincide',
-    hint: 'Busca por el nombre de un equipo, parte de un VIN o un código de batería.',
+    hint: 'Prueba con un nombre, una placa, un teléfono, parte de un VIN o un número de orden o de informe.',
+    showAssets_one: 'Ver el equipo que coincide',
+    showAssets_other: 'Ver los {{count, number}} equipos que coinciden',
     showAll: 'Ver todas las pruebas',
   },
   offline: {

@@ -3,19 +3,6 @@ export default {
     own: '{{name}} a été supprimé',
     shared: '{{name}} n’est plus partagé avec vous',
   },
-  list: {
-    search: 'Nom, VIN ou code batterie',
-    all: 'Tous',
-    count_one: '{{count, number}} équipement',
-    count_other: '{{count, number}} équipements',
-    sameVin: 'Même VIN',
-    emptyTitle: 'Aucun équipement',
-    emptyHint:
-      'Ajoutez un véhicule, un bateau ou une alimentation de secours pour suivre ses batteries.',
-    noMatchTitle: 'Aucun équipement ne correspond',
-    noMatchHint: 'Essayez avec moins de lettres, ou une partie du VIN.',
-    showAll: 'Voir tout le parc',
-  },
   form: {
     addTitle: 'Nouvel équipement',
     editTitle: 'Modifier l’équipement',
@@ -98,33 +85,5 @@ export default {
     basis_one: 'Estimation sur {{tests}} tests : {{count}} point perdu par an',
     basis_other:
       'Estimation sur {{tests}} tests : {{count}} points perdus par an',
-  },
-  work: {
-    title: 'Liste de travail',
-    several: '{{some}} batteries sur {{all}}',
-    neverTested: 'Jamais testé',
-    untested: '{{some}} sur {{all}} sans test',
-    testedOn: 'Testé le {{date}}',
-    replace: {
-      hint: 'Une batterie a échoué à son dernier test. Les plus faibles sont en tête.',
-      emptyTitle: 'Rien à remplacer',
-      emptyHint:
-        'Un équipement apparaît ici quand une de ses batteries échoue à un test.',
-    },
-    retest: {
-      hint: 'Une batterie était trop déchargée pour être évaluée. Chargez-la, puis retestez-la.',
-      emptyTitle: 'Rien à retester',
-      emptyHint:
-        'Un équipement apparaît ici quand une batterie est trop déchargée pour être évaluée.',
-    },
-    due: {
-      hint_one:
-        'Sans test depuis un jour. L’intervalle se trouve dans les réglages.',
-      hint_other:
-        'Sans test depuis {{count}} jours. L’intervalle se trouve dans les réglages.',
-      emptyTitle: 'Tout est à jour',
-      emptyHint:
-        'Un équipement apparaît ici quand il est temps de le retester.',
-    },
   },
 };

@@ -10,10 +10,10 @@ export default {
   manage: 'Gérer les groupes',
   emptyTitle: 'Aucun groupe pour l’instant',
   emptyHint:
-    'Créez-en un par dépôt, site ou client, pour suivre son travail à part.',
-  elsewhere_one: '{{count, number}} résultat dans un autre groupe',
-  elsewhere_other: '{{count, number}} résultats dans d’autres groupes',
-  moreElsewhere: 'Il y a des résultats dans d’autres groupes',
+    'Créez un groupe par dépôt, site ou client, pour suivre son travail à part.',
+  noMatch: 'Aucun groupe ne correspond',
+  noMatchHint: 'Essayez avec moins de lettres.',
+  elsewhere: 'Résultats dans d’autres groupes',
   showElsewhere: 'Afficher',
   searchingAll: 'Résultats de tous les groupes',
   form: {
@@ -21,10 +21,10 @@ export default {
     editTitle: 'Modifier le groupe',
     name: 'Nom',
     namePlaceholder: 'Par exemple, Dépôt nord',
-    nameTaken: 'Un autre groupe porte ce nom.',
     email: 'E-mail (facultatif)',
     emailHint: 'Reçoit les rapports des équipements sans adresse propre.',
     gone: 'Ce groupe a été supprimé',
+    goneBody: 'L’enregistrer le recrée, sans équipement.',
     delete: 'Supprimer le groupe',
     deleteTitle: 'Supprimer {{name}} ?',
     deleteEmpty: 'Il ne contient aucun équipement.',
@@ -35,6 +35,7 @@ export default {
   interval: {
     title: 'Intervalle de test',
     inherit: 'Par défaut : {{interval}}',
+    inheritEach: 'Par défaut',
     days_one: '{{count}} jour',
     days_other: '{{count}} jours',
     never: 'Jamais',
@@ -44,4 +45,5 @@ export default {
     every_other: 'Tous les {{count}} jours',
     neverDue: 'Sans échéance',
   },
+  errors: { group_name_taken: 'Un autre groupe porte ce nom.' },
 };

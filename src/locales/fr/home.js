@@ -1,15 +1,18 @@
 export default {
-  searchHint: 'VIN, code batterie ou nom',
-  recent: 'Tests récents',
-  matching: 'Tests trouvés',
-  tiles: { replace: 'Remplacer', retest: 'Retester', due: 'À tester' },
+  searchHint: 'Nom, plaque, VIN ou client',
   empty: {
     title: 'Aucun test pour l’instant',
     hint: 'Touchez « Nouveau test » et scannez le code de votre testeur. Pas de testeur sous la main ? Essayez un exemple.',
   },
+  emptyGroup: {
+    title: 'Aucun test dans ce groupe',
+    hint: 'Les tests de ses équipements s’afficheront ici. Vous pouvez choisir un autre groupe en haut.',
+  },
   noMatch: {
     title: 'Aucun test ne correspond',
-    hint: 'Cherchez par nom d’équipement, partie de VIN ou code batterie.',
+    hint: 'Essayez un nom, une plaque, un téléphone, une partie de VIN ou un numéro d’intervention ou de rapport.',
+    showAssets_one: 'Voir l’équipement trouvé',
+    showAssets_other: 'Voir les {{count, number}} équipements trouvés',
     showAll: 'Afficher tous les tests',
   },
   offline: {

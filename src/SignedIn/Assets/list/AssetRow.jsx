@@ -1,44 +1,40 @@
-import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
+import Hand from 'lucide-react-native/icons/hand';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { kindIcon } from '../../../components/ui/icons.js';
-import Pill from '../../../components/ui/Pill.jsx';
-import RecordRow from '../../../components/ui/RecordRow.jsx';
 import { syncBadge } from '../../../components/backup/syncBadge.js';
-import VerdictPill from '../../../components/results/VerdictPill.jsx';
+import SummaryRow from '../../../components/tests/SummaryRow.jsx';
+import ChoiceMark from '../../../components/ui/ChoiceMark.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
-import { VERDICT_TONES } from '../../../look/tokens.js';
+import { assetSummary } from '../../../present/rowSummaries.js';
 import { assetFacts } from '../assetFacts.js';
+import { useAssetRow } from './useAssetRow.js';
 
-// An asset with its worst current verdict. It opens the asset's history.
-function AssetRow({ asset, standing, detail, sharesVin }) {
-  const { t } = useTranslation('fleet');
+// An asset with its standing. It opens the asset's page or, given `onTick`, is a tick box.
+function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
+  const { t } = useTranslation('assetList');
   const format = useFormat();
-  const navigation = useNavigation();
-  const verdict = standing.verdict ?? 'not_tested';
-  const badges = [
-    sharesVin && { label: t('list.sameVin'), icon: Copy, tone: 'warn' },
-    syncBadge(t, asset),
-  ].filter(Boolean);
+  const { standing, rowWith } = useAssetRow({ asset, now, namesGroup });
+  const tickBox = onTick && {
+    role: 'checkbox',
+    'aria-checked': ticked,
+    leading: <ChoiceMark tickBox chosen={ticked} />,
+    onPress: () => onTick(asset.id),
+  };
   return (
-    <RecordRow
-      icon={kindIcon(asset.kind)}
-      tone={VERDICT_TONES[verdict]}
-      title={asset.name}
-      detail={detail ?? assetFacts(t, asset, standing).join(' · ')}
-      pill={<VerdictPill verdict={verdict} />}
-      note={
-        standing.weakest &&
-        t('battery:healthFigure', {
-          percent: format.percent(standing.weakest.sohPct),
-        })
-      }
-      onPress={() => navigation.navigate('AssetHistory', { assetId: asset.id })}
-    >
-      {badges.length > 0 &&
-        badges.map(badge => <Pill key={badge.label} {...badge} />)}
-    </RecordRow>
+    <SummaryRow
+      {...rowWith(assetFacts(t, asset))}
+      summary={assetSummary(asset, standing, { t, format, now })}
+      badges={[
+        standing.findings[0]?.declined && {
+          label: t('standing:declined'),
+          icon: Hand,
+        },
+        sharesVin && { label: t('sameVin'), icon: Copy, tone: 'warn' },
+        syncBadge(t, asset),
+      ]}
+      {...tickBox}
+    />
   );
 }
 

@@ -1,15 +1,22 @@
-// Keeps the order, but moves each asset up beside the first that has its VIN.
-export function withSameVinTogether(assets) {
-  const groups = new Map();
-  const repeatedVins = new Set();
-  for (const asset of assets) {
-    const key = asset.vin ?? asset.id;
-    if (groups.has(key)) {
-      groups.get(key).push(asset);
-      repeatedVins.add(key);
-    } else {
-      groups.set(key, [asset]);
+export function repeatedVinsOf(assets) {
+  const [seen, repeated] = [new Set(), new Set()];
+  for (const { vin } of assets) {
+    if (vin) {
+      (seen.has(vin) ? repeated : seen).add(vin);
     }
   }
-  return { ordered: [...groups.values()].flat(), repeatedVins };
+  return repeated;
+}
+
+// Keeps the order, but moves each asset up beside the first that has its VIN.
+export function withSameVinTogether(assets, repeatedVins) {
+  if (repeatedVins.size === 0) {
+    return assets;
+  }
+  const twins = new Map([...repeatedVins].map(vin => [vin, []]));
+  assets.forEach(asset => twins.get(asset.vin)?.push(asset));
+  return assets.flatMap(asset => {
+    const together = twins.get(asset.vin) ?? [asset];
+    return together[0] === asset ? together : [];
+  });
 }

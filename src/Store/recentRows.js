@@ -1,0 +1,64 @@
+import { positionOf, visitsOf } from '../../rules/history.js';
+import { memoizeIn } from '../../rules/memoize.js';
+import { isSample } from '../../rules/samples.js';
+import { selectAssetById } from './assets.js';
+import { selectRecentTests, selectTestsOfAsset } from './tests.js';
+
+const isOfSeveralBatteries = ({ tests }) =>
+  tests.some(test => positionOf(test) !== positionOf(tests[0]));
+
+// From each test's id to its visit, for visits to several batteries. Samples make visits of their own.
+function indexVisits(tests, batteryCount) {
+  const fitted = tests.filter(
+    test => !test.addsOnly && positionOf(test) <= batteryCount,
+  );
+  const visits = [
+    ...visitsOf(fitted.filter(isSample)),
+    ...visitsOf(fitted.filter(test => !isSample(test))),
+  ].filter(isOfSeveralBatteries);
+  return new Map(
+    visits.flatMap(visit => visit.tests.map(({ id }) => [id, visit])),
+  );
+}
+
+const visitIndexOf = memoizeIn(new WeakMap(), tests =>
+  memoizeIn(new Map(), batteryCount => indexVisits(tests, batteryCount)),
+);
+
+function visitOf(state, test) {
+  const asset = selectAssetById(state, test.assetId);
+  return asset?.batteryCount > 1
+    ? visitIndexOf(selectTestsOfAsset(state, asset.id))(asset.batteryCount).get(
+        test.id,
+      )
+    : undefined;
+}
+
+// A row keeps its reference for as long as its test does.
+const rowMaker = isVisit =>
+  memoizeIn(new WeakMap(), test => ({ id: test.id, test, isVisit }));
+const [testRow, visitRow] = [rowMaker(false), rowMaker(true)];
+
+// A search that finds one test of a visit, as by its battery's serial, leads to that test.
+function rowsOf(state, tests, searched) {
+  const rows = new Map();
+  for (const test of tests) {
+    const visit = visitOf(state, test);
+    const first = rows.get(visit)?.test;
+    const isVisit = visit && (first || !searched);
+    rows.set(visit ?? test, (isVisit ? visitRow : testRow)(first ?? test));
+  }
+  return [...rows.values()];
+}
+
+// The first `limit` rows of selectRecentTests, as {id, test, isVisit}. A visit to several batteries is one row,
+// held by its newest test, so no page ends in the middle of one.
+export function selectRecentRows(state, { limit, ...filter }) {
+  for (let most = 4 * limit; ; most *= 4) {
+    const tests = selectRecentTests(state, { ...filter, limit: most });
+    const rows = rowsOf(state, tests, Boolean(filter.query));
+    if (rows.length > limit || tests.length < most) {
+      return rows.slice(0, limit);
+    }
+  }
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { effectiveTime } from '../../../rules/history.js';
+import { useFormat } from '../../context/LocaleContext.jsx';
+import { partTestedText, visitSummary } from '../../present/rowSummaries.js';
+import { batteryKindText, batteryLabel } from '../../present/wording.js';
+import { selectAssetById } from '../../Store/assets.js';
+import { selectVisitStanding } from '../../Store/fleet.js';
+import { useSharerName } from '../connections/useSharerName.js';
+import { kindIcon, STATUS_ICONS } from '../ui/icons.js';
+import SummaryRow from './SummaryRow.jsx';
+import { testBadges } from './testBadges.js';
+import TestRow from './TestRow.jsx';
+
+// Its section names the day that it was saved, so only a test made on another day needs a date.
+function timeText(test, format) {
+  const time = effectiveTime(test);
+  return format.date(time) === format.date(test.createdAt)
+    ? format.time(time)
+    : format.shortDay(time);
+}
+
+// A row of useRecentRows. Among a search's results, it names the plate and customer that may have found it.
+function RecentRow({ row: { test, isVisit }, searched }) {
+  const { t } = useTranslation('rows');
+  const format = useFormat();
+  const navigation = useNavigation();
+  const asset = useSelector(state => selectAssetById(state, test.assetId));
+  const standing = useSelector(
+    state => asset?.batteryCount > 1 && selectVisitStanding(state, test.id),
+  );
+  const sharer = useSharerName(test);
+  const owner = searched ? [asset?.plate, asset?.customerName] : [];
+  const who = [...owner, sharer && t('by', { name: sharer })].filter(Boolean);
+  const detailWith = what =>
+    [...(who.length > 0 ? who : [what]), timeText(test, format)].join(' · ');
+
+  if (isVisit) {
+    return (
+      <SummaryRow
+        icon={kindIcon(asset.kind)}
+        title={asset.name}
+        detail={detailWith(t('battery:count', { count: asset.batteryCount }))}
+        summary={standing && visitSummary(asset, standing, { t, format })}
+        badges={testBadges(t, standing?.visit.tests ?? [test])}
+        onPress={() => navigation.navigate('VisitSummary', { testId: test.id })}
+      />
+    );
+  }
+  const partTested = standing && partTestedText(t, standing);
+  return (
+    <TestRow
+      test={test}
+      asset={asset}
+      icon={kindIcon(asset?.kind)}
+      title={batteryLabel(t, test, asset)}
+      detail={detailWith(batteryKindText(t, test))}
+      badges={[
+        partTested && { label: partTested, icon: STATUS_ICONS.untested },
+      ]}
+    />
+  );
+}
+
+export default memo(RecentRow);

@@ -1,0 +1,50 @@
+export default {
+  select: 'Select',
+  title: 'Select assets',
+  selectAll: 'Select all',
+  selectNone: 'Select none',
+  selected_one: '{{count, number}} selected',
+  selected_other: '{{count, number}} selected',
+  hidden_one: '{{count, number}} is not in this list',
+  hidden_other: '{{count, number}} are not in this list',
+  apply_one: 'Change {{count, number}} asset',
+  apply_other: 'Change {{count, number}} assets',
+  changed_one: '{{count, number}} asset changed',
+  changed_other: '{{count, number}} assets changed',
+  archived: 'Archived',
+  unarchived: 'Back in use',
+  undone: 'Change undone',
+  spared_one: '{{count, number}} asset was changed since, and stays as it is.',
+  spared_other:
+    '{{count, number}} assets were changed since, and stay as they are.',
+  groupId: { action: 'Group' },
+  batteryCount: {
+    action: 'Batteries',
+    title: 'Number of batteries',
+    label: 'Batteries in each asset',
+  },
+  testIntervalDays: {
+    action: 'Interval',
+    title: 'Test interval',
+    lead: 'By default an asset follows its group, or else your organization.',
+    inherited: 'Default interval',
+  },
+  more: { action: 'More' },
+  kind: {
+    action: 'Set kind',
+    title: 'Kind',
+    hint: 'Car, heavy duty, marine and others',
+  },
+  labels: {
+    action: 'Print labels',
+    hint: 'A QR code that starts each asset’s test',
+  },
+  archive: {
+    action: 'Archive',
+    hint: 'Off every list until the next test. History is kept',
+  },
+  unarchive: {
+    action: 'Bring back',
+    hint: 'Out of the archive, and onto the lists again',
+  },
+};

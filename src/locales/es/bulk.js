@@ -1,0 +1,50 @@
+export default {
+  select: 'Seleccionar',
+  title: 'Seleccionar equipos',
+  selectAll: 'Marcar todos',
+  selectNone: 'Desmarcar',
+  selected_one: '{{count, number}} seleccionado',
+  selected_other: '{{count, number}} seleccionados',
+  hidden_one: '{{count, number}} no está en esta lista',
+  hidden_other: '{{count, number}} no están en esta lista',
+  apply_one: 'Cambiar {{count, number}} equipo',
+  apply_other: 'Cambiar {{count, number}} equipos',
+  changed_one: '{{count, number}} equipo cambiado',
+  changed_other: '{{count, number}} equipos cambiados',
+  archived: 'En el archivo',
+  unarchived: 'De nuevo en uso',
+  undone: 'Cambio deshecho',
+  spared_one: '{{count, number}} equipo cambió después y se queda como está.',
+  spared_other:
+    '{{count, number}} equipos cambiaron después y se quedan como están.',
+  groupId: { action: 'Grupo' },
+  batteryCount: {
+    action: 'Baterías',
+    title: 'Número de baterías',
+    label: 'Baterías de cada equipo',
+  },
+  testIntervalDays: {
+    action: 'Intervalo',
+    title: 'Intervalo de pruebas',
+    lead: 'Por defecto, un equipo sigue el de su grupo o, si no, el de tu organización.',
+    inherited: 'Intervalo por defecto',
+  },
+  more: { action: 'Más' },
+  kind: {
+    action: 'Cambiar el tipo',
+    title: 'Tipo',
+    hint: 'Automóvil, vehículo pesado, embarcación y otros',
+  },
+  labels: {
+    action: 'Imprimir etiquetas',
+    hint: 'Un código QR que inicia la prueba de cada equipo',
+  },
+  archive: {
+    action: 'Archivar',
+    hint: 'Fuera de las listas hasta la próxima prueba. El historial se conserva',
+  },
+  unarchive: {
+    action: 'Desarchivar',
+    hint: 'Fuera del archivo y de vuelta en las listas',
+  },
+};

@@ -1,0 +1,17 @@
+export default {
+  by: 'Por {{name}}',
+  lowest: 'mínimo {{percent}}',
+  lesser: '{{word}}: {{figure}}',
+  partTested: 'Probadas: {{some}} de {{all}}',
+  newBatteries_one: 'Batería nueva',
+  newBatteries_other: '{{count}} baterías nuevas',
+  battery: {
+    good: 'Batería buena, {{health}}',
+    watch: 'Vigilar la batería, {{health}}',
+  },
+  and: {
+    charging_high: 'y carga alta',
+    charging_low: 'y carga baja',
+    starting_low: 'y arranque bajo',
+  },
+};

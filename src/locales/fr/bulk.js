@@ -1,0 +1,50 @@
+export default {
+  select: 'Sélectionner',
+  title: 'Sélection',
+  selectAll: 'Tout cocher',
+  selectNone: 'Tout décocher',
+  selected_one: '{{count, number}} sélectionné',
+  selected_other: '{{count, number}} sélectionnés',
+  hidden_one: '{{count, number}} n’est pas dans cette liste',
+  hidden_other: '{{count, number}} ne sont pas dans cette liste',
+  apply_one: 'Modifier {{count, number}} équipement',
+  apply_other: 'Modifier {{count, number}} équipements',
+  changed_one: '{{count, number}} équipement modifié',
+  changed_other: '{{count, number}} équipements modifiés',
+  archived: 'Dans les archives',
+  unarchived: 'De nouveau en service',
+  undone: 'Modification annulée',
+  spared_one: '{{count, number}} équipement a changé depuis et reste tel quel.',
+  spared_other:
+    '{{count, number}} équipements ont changé depuis et restent tels quels.',
+  groupId: { action: 'Groupe' },
+  batteryCount: {
+    action: 'Batteries',
+    title: 'Nombre de batteries',
+    label: 'Batteries par équipement',
+  },
+  testIntervalDays: {
+    action: 'Intervalle',
+    title: 'Intervalle de test',
+    lead: 'Par défaut, un équipement suit celui de son groupe, sinon celui de votre organisation.',
+    inherited: 'Intervalle par défaut',
+  },
+  more: { action: 'Plus' },
+  kind: {
+    action: 'Changer le type',
+    title: 'Type',
+    hint: 'Voiture, poids lourd, bateau et autres',
+  },
+  labels: {
+    action: 'Imprimer des étiquettes',
+    hint: 'Un code QR qui lance le test de chaque équipement',
+  },
+  archive: {
+    action: 'Archiver',
+    hint: 'Hors des listes jusqu’au prochain test. L’historique est conservé',
+  },
+  unarchive: {
+    action: 'Désarchiver',
+    hint: 'Hors des archives, et de retour dans les listes',
+  },
+};

@@ -1,0 +1,17 @@
+export default {
+  by: 'Par {{name}}',
+  lowest: 'minimum {{percent}}',
+  lesser: '{{word}} : {{figure}}',
+  partTested: 'Testées : {{some}} sur {{all}}',
+  newBatteries_one: 'Batterie neuve',
+  newBatteries_other: '{{count}} batteries neuves',
+  battery: {
+    good: 'Batterie bonne, {{health}}',
+    watch: 'Batterie à surveiller, {{health}}',
+  },
+  and: {
+    charging_high: 'et charge élevée',
+    charging_low: 'et charge faible',
+    starting_low: 'et démarrage faible',
+  },
+};
