@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
+import { Provider } from 'react-redux';
 import App from '../App.jsx';
 import { beginSession, startApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
@@ -27,7 +28,11 @@ createRoot(part('phone')).render(
   <App device={browserDevice} server={server} store={store} />,
 );
 createRoot(part('system')).render(<SystemLayer />);
-createRoot(part('workbench')).render(<Workbench onToken={signIn} />);
+createRoot(part('workbench')).render(
+  <Provider store={store}>
+    <Workbench onToken={signIn} />
+  </Provider>,
+);
 
 // Browser tests and screenshot scripts work the bench through this.
 window.voltmarkBench = { signIn, change: world.change };

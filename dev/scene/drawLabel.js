@@ -19,6 +19,13 @@ const LABELS = {
     smallPrint: 'LEAD-ACID · KEEP UPRIGHT · RECYCLE',
     barsWidth: 330,
   },
+  asset: {
+    surface: ['#8A929C', '#4A515A'],
+    band: '#0F766E',
+    title: 'SCAN TO TEST',
+    smallPrint: 'VOLTMARK',
+    barsWidth: BARS_HEIGHT,
+  },
 };
 
 function drawBars(context, barcode, symbology, barsWidth) {
@@ -30,7 +37,8 @@ function drawBars(context, barcode, symbology, barsWidth) {
   context.drawImage(barcode, -width / 2, -height / 2, width, height);
 }
 
-export function drawLabel(context, { kind, text, symbology }, barcode) {
+export function drawLabel(context, subject, barcode) {
+  const { kind, text, symbology, caption = text } = subject;
   const { surface, band, title, smallPrint, barsWidth } = LABELS[kind];
   const pen = penFor(context);
   context.rotate(-0.015);
@@ -47,7 +55,7 @@ export function drawLabel(context, { kind, text, symbology }, barcode) {
   pen.box('#F7F6F1', [-264, -178, 528, 356], 14);
   pen.box(band, [-264, -178, 528, 70], [14, 14, 0, 0]);
   pen.text(title, [0, -133], { fill: '#FFFFFF', font: `27px ${SANS}` });
-  pen.text(text, [0, 102], {
+  pen.text(caption, [0, 102], {
     fill: INK,
     font: `bold 28px ${MONO}`,
     maxWidth: 460,

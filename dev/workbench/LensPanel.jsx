@@ -8,6 +8,7 @@ const SUBJECTS = {
   tester: 'The tester stays in view until you take it away.',
   vin: 'The vehicle’s label stays in view until you take it away.',
   battery: 'The product’s label stays in view until you take it away.',
+  asset: 'The QR label stays in view until you take it away.',
   webcam: 'Your webcam runs whenever the phone’s camera is open.',
 };
 

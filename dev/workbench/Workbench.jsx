@@ -1,5 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { bringIntoView } from '../phone/frame.js';
+import AssetLabelPanel from './AssetLabelPanel.jsx';
 import icon from './icon.svg';
 import InboxPanel from './InboxPanel.jsx';
 import LabelsPanel from './LabelsPanel.jsx';
@@ -37,6 +38,7 @@ export default function Workbench({ onToken }) {
           <TesterPanel />
           <LensPanel />
           <LabelsPanel />
+          <AssetLabelPanel />
         </div>
       </div>
     </>

@@ -1,6 +1,8 @@
 import { assetReport } from '../../report/assetReport.js';
+import { labelSheets } from '../../report/labelSheets.js';
 import { testReport } from '../../report/testReport.js';
 import { visitReport } from '../../report/visitReport.js';
+import { selectLabelRecords } from '../../Store/labels.js';
 import {
   selectAssetRecords,
   selectTestRecords,
@@ -15,4 +17,9 @@ export const REPORT_KINDS = {
   testId: { select: selectTestRecords, build: testReport, texts: true },
   assetId: { select: selectAssetRecords, build: assetReport, texts: true },
   visitOf: { select: selectTestRecords, build: visitReport, texts: true },
+  labelsOf: {
+    select: selectLabelRecords,
+    build: labelSheets,
+    title: 'labels:title',
+  },
 };

@@ -1,15 +1,22 @@
 import QRCode from 'qrcode';
 import { html } from '../markup.js';
 
+// A line for each run of dark squares, which keeps hundreds of labels small enough for a web view.
+function pathOf({ size, data }) {
+  let path = '';
+  for (let row = 0; row < size; row += 1) {
+    const squares = data.subarray(row * size, (row + 1) * size).join('');
+    const lines = squares.replace(/0+|1+/g, run =>
+      run[0] === '1' ? `h${run.length}` : `m${run.length} 0`,
+    );
+    path += `M0 ${row + 0.5}${lines}`;
+  }
+  return path;
+}
+
 // `side` is in pixels, or a length with its unit. The caller leaves the white margin around it.
 export function qrCode(text, { label, side, correction = 'M' }) {
   const { modules } = QRCode.create(text, { errorCorrectionLevel: correction });
-  let path = '';
-  for (let row = 0; row < modules.size; row += 1) {
-    for (let column = 0; column < modules.size; column += 1) {
-      path += modules.get(row, column) ? `M${column} ${row}h1v1h-1z` : '';
-    }
-  }
   return html`<svg
     role="img"
     aria-label="${label}"
@@ -17,6 +24,6 @@ export function qrCode(text, { label, side, correction = 'M' }) {
     height="${side}"
     viewBox="0 0 ${modules.size} ${modules.size}"
   >
-    <path d="${path}" />
+    <path stroke="#000" d="${pathOf(modules)}" />
   </svg>`;
 }
