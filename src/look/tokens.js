@@ -71,7 +71,7 @@ export const TONES = {
 // White text keeps a contrast of 4.5 on every stop.
 export const GRADIENTS = {
   good: ['#15803D', '#065F46'],
-  warn: ['#B45309', '#92400E'],
+  warn: ['#A16207', '#854D0E'],
   bad: ['#DC2626', '#991B1B'],
   info: ['#2563EB', '#3730A3'],
   neutral: ['#4B5563', '#374151'],

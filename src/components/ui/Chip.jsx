@@ -10,7 +10,7 @@ export default function Chip({ label, icon: Icon, chosen, quiet, ...props }) {
       role="radio"
       aria-checked={chosen}
       style={[
-        tw`min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 rounded-full border ${narrow ? 'px-3' : 'px-4'}`,
+        tw`min-h-12 min-w-12 shrink flex-row items-center justify-center gap-1.5 rounded-full border px-3`,
         chosen ? tw`border-accent bg-accent` : tw`border-edge bg-card`,
       ]}
       {...props}
