@@ -13,10 +13,7 @@ import {
   readInviteCode,
   spaceJoinCode,
 } from '../../rules/accounts/joinCodes.js';
-import {
-  accountDeletionOutcome,
-  mayChangeTest,
-} from '../../rules/accounts/roles.js';
+import { leavingOutcome, mayChangeTest } from '../../rules/accounts/roles.js';
 
 const resultOf = ({ ok, value, reason }) => (ok ? value : { reason });
 
@@ -124,6 +121,6 @@ describe('roles', () => {
     ['blocked', admin, [admin, technician, removedAdmin]],
     ['endsOrganization', admin, [admin, removedAdmin]],
   ])('deleting an account: %s', (outcome, member, team) => {
-    expect(accountDeletionOutcome(member, team)).toBe(outcome);
+    expect(leavingOutcome(member, team)).toBe(outcome);
   });
 });

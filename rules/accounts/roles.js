@@ -2,6 +2,8 @@ export const ROLES = ['admin', 'technician'];
 
 export const isAdmin = member => member?.role === 'admin';
 
+export const isActive = member => member?.status === 'active';
+
 // Covers editing and deleting. A connected organization's tests are read-only for everyone.
 export const mayChangeTest = (member, test) =>
   Boolean(member) &&
@@ -9,13 +11,13 @@ export const mayChangeTest = (member, test) =>
   (isAdmin(member) || test.authorId === member.id);
 
 const activeOthers = (member, team) =>
-  team.filter(other => other.id !== member.id && other.status === 'active');
+  team.filter(other => other.id !== member.id && isActive(other));
 
 export const isOnlyAdmin = (member, team) =>
   isAdmin(member) && !activeOthers(member, team).some(isAdmin);
 
-// What deleting this member's account would do.
-export function accountDeletionOutcome(member, team) {
+// What it would do if this member left, or deleted their account.
+export function leavingOutcome(member, team) {
   if (!member) {
     return 'accountOnly';
   }

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { createTurns } from './turns.js';
 
 // Under the phone's 10 s, so that it hears a 5xx instead of timing out.
 const CONNECT_TIMEOUT_MS = 8000;
@@ -30,7 +31,12 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: workTimeoutMs,
+    // A statement, because PgBouncer refuses this as a start-up parameter.
+    onConnect: client =>
+      client.query({
+        text: `set idle_in_transaction_session_timeout = ${workTimeoutMs}`,
+        query_timeout: CONNECT_TIMEOUT_MS,
+      }),
     keepAlive: true,
   });
   // A lost connection emits an error, idle or in use, and an unheard one would end the process.
@@ -64,6 +70,13 @@ export async function inTransaction(db, work, config) {
     client.release();
   }
 }
+
+const turnsOf = onceFor(createTurns);
+
+// For a transaction that locks the rows with these ids. It queues for them in this process first,
+// so that however many wait for one row, they hold one of the pool's connections.
+export const inLockingTransaction = (db, ids, work) =>
+  turnsOf(db)(ids, () => inTransaction(db, work));
 
 // For the queries of every sync: building one costs Drizzle more than running it costs PostgreSQL.
 // Gives a function of a database or transaction, and the values of the query's placeholders.

@@ -5,15 +5,24 @@ import { liftDeadline } from './connect.js';
 
 const migrationsFolder = fileURLToPath(new URL('migrations', import.meta.url));
 
-// Servers that start together take turns, and all but the first find nothing to do.
-export async function migrateDatabase(db) {
+async function withoutDeadline(db, work) {
   const client = await db.$client.connect();
   liftDeadline(client);
   try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder });
+    await work(client);
   } finally {
-    // Closing the connection frees the lock.
+    // Closing the connection frees its locks.
     client.release(true);
   }
 }
+
+// Servers that start together take turns, and all but the first find nothing to do.
+export const migrateDatabase = db =>
+  withoutDeadline(db, async client => {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle({ client }), { migrationsFolder });
+  });
+
+// A restored database has no statistics, and plans its queries badly without them.
+export const analyzeDatabase = db =>
+  withoutDeadline(db, client => client.query('analyze'));

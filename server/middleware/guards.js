@@ -1,5 +1,8 @@
-import { isAdmin } from '../../rules/accounts/roles.js';
-import { adminOnly, Refusal, signedOut } from '../refusal.js';
+import {
+  checkIsAdmin,
+  checkIsMember,
+  signedOut,
+} from '../../rules/accounts/access.js';
 import { identifyCaller } from '../services/sessions.js';
 
 // Sets request.caller to {tokenHash, user, member}. The member is null without an organization.
@@ -12,23 +15,13 @@ export const requireSignIn = context => async (request, _response, next) => {
   next();
 };
 
-export const requireMember = context => [
+const requiring = check => context => [
   requireSignIn(context),
   ({ caller }, _response, next) => {
-    if (!caller.member) {
-      const message = 'Create or join an organization first.';
-      throw new Refusal(403, 'no_organization', message);
-    }
+    check(caller.member);
     next();
   },
 ];
 
-export const requireAdmin = context => [
-  ...requireMember(context),
-  ({ caller }, _response, next) => {
-    if (!isAdmin(caller.member)) {
-      throw adminOnly();
-    }
-    next();
-  },
-];
+export const requireMember = requiring(checkIsMember);
+export const requireAdmin = requiring(checkIsAdmin);

@@ -1,6 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
-import { Refusal } from '../refusal.js';
+import { readDisplayName } from '../../rules/accounts/fields.js';
+import { Refusal } from '../../rules/refusal.js';
 
 const SMALL_BODY_BYTES = 32 * 1024;
 
@@ -14,6 +15,8 @@ export const byRule = (read, type = z.string()) =>
     }
     return value;
   });
+
+export const DISPLAY_NAME = byRule(readDisplayName, z.string().nullable());
 
 export const jsonBody = (shape, limit = SMALL_BODY_BYTES) => {
   const schema = z.object(shape);

@@ -1,34 +1,48 @@
 import { Router } from 'express';
-import { z } from 'zod';
-import { readDisplayName } from '../../rules/accounts/fields.js';
-import { requireMember, requireSignIn } from '../middleware/guards.js';
-import { byRule, jsonBody } from '../middleware/input.js';
-import { deleteAccount } from '../services/accountDeletion.js';
 import {
   describeMember,
-  describeOrganization,
-  findOrganization,
-} from '../services/organizationSummary.js';
+  describeMembership,
+  membershipStatus,
+} from '../../rules/accounts/views.js';
+import { requireMember, requireSignIn } from '../middleware/guards.js';
+import { checkId, DISPLAY_NAME, jsonBody } from '../middleware/input.js';
+import { deleteAccount } from '../services/accountDeletion.js';
+import { issuePhoneKey } from '../services/knownPhones.js';
+import { findMemberships } from '../services/membership.js';
+import { findOrganization } from '../services/organizationSummary.js';
 import { setDisplayName } from '../services/team.js';
 
 export function accountRoutes(context) {
-  const router = Router();
+  const { db } = context;
+  const router = Router().param('id', checkId);
+  const signedIn = requireSignIn(context);
 
-  router.get('/me', requireSignIn(context), async ({ caller }, response) => {
+  router.get('/me', signedIn, async ({ caller }, response) => {
     const { user, member } = caller;
-    const organization =
-      member && (await findOrganization(context.db, member.orgId));
+    const organization = member && (await findOrganization(db, member.orgId));
     response.json({
       account: user,
-      member: organization ? describeMember(member) : null,
-      organization: organization ? describeOrganization(organization) : null,
+      phoneKey: issuePhoneKey(context, caller),
+      ...describeMembership({ organization, member }),
     });
   });
+
+  router.get(
+    '/me/memberships/:id',
+    signedIn,
+    async ({ caller, params }, response) => {
+      const status = membershipStatus(
+        await findOrganization(db, params.id),
+        await findMemberships(db, caller.user.id),
+      );
+      response.json({ status });
+    },
+  );
 
   router.patch(
     '/me',
     requireMember(context),
-    jsonBody({ displayName: byRule(readDisplayName, z.string().nullable()) }),
+    jsonBody({ displayName: DISPLAY_NAME }),
     async ({ caller, body }, response) => {
       const member = await setDisplayName(
         context,
@@ -39,15 +53,11 @@ export function accountRoutes(context) {
     },
   );
 
-  router.delete(
-    '/me',
-    requireSignIn(context),
-    async ({ caller, query }, response) => {
-      const keepOrganization = query.keepOrganization === 'true';
-      await deleteAccount(context, caller.user, { keepOrganization });
-      response.sendStatus(204);
-    },
-  );
+  router.delete('/me', signedIn, async ({ caller, query }, response) => {
+    const keepOrganization = query.keepOrganization === 'true';
+    await deleteAccount(context, caller.user, { keepOrganization });
+    response.sendStatus(204);
+  });
 
   return router;
 }

@@ -11,7 +11,11 @@ export function authRoutes(context) {
 
   router.post(
     '/auth/code',
-    jsonBody({ email: byRule(readEmail), language: z.string().nullish() }),
+    jsonBody({
+      email: byRule(readEmail),
+      language: z.string().nullish(),
+      phoneKey: z.string().nullish(),
+    }),
     async ({ body, ip }, response) => {
       const requestId = await sendSignInCode(context, { ...body, network: ip });
       response.json({ requestId });

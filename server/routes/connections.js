@@ -1,18 +1,10 @@
 import { Router } from 'express';
+import { CONNECTION_STEPS } from '../../rules/accounts/connections.js';
 import { readConnectionCode } from '../../rules/accounts/joinCodes.js';
+import { describeConnection } from '../../rules/accounts/views.js';
 import { requireAdmin } from '../middleware/guards.js';
 import { byRule, checkId, jsonBody } from '../middleware/input.js';
-import {
-  requestConnection,
-  setConnectionStatus,
-} from '../services/connections.js';
-import { describeConnection } from '../services/organizationSummary.js';
-
-const STATUS_AFTER = {
-  accept: 'accepted',
-  decline: 'declined',
-  revoke: 'revoked',
-};
+import { requestConnection, stepConnection } from '../services/connections.js';
 
 export function connectionRoutes(context) {
   const router = Router().param('id', checkId);
@@ -31,16 +23,16 @@ export function connectionRoutes(context) {
     },
   );
 
-  for (const [action, status] of Object.entries(STATUS_AFTER)) {
+  for (const step of CONNECTION_STEPS) {
     router.post(
-      `/connections/:id/${action}`,
+      `/connections/:id/${step}`,
       admin,
       async ({ caller, params }, response) => {
-        const changed = await setConnectionStatus(
+        const changed = await stepConnection(
           context,
           caller.member,
           params.id,
-          status,
+          step,
         );
         response.json({ connection: describeConnection(changed) });
       },

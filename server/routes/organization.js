@@ -6,22 +6,24 @@ import {
   readTestInterval,
 } from '../../rules/accounts/fields.js';
 import { readInviteCode } from '../../rules/accounts/joinCodes.js';
-import { requireAdmin, requireSignIn } from '../middleware/guards.js';
-import { byRule, jsonBody } from '../middleware/input.js';
-import { joinByInvite } from '../services/invites.js';
+import { WAYS_TO_MOVE } from '../../rules/accounts/team.js';
 import {
+  describeMembership,
+  describeOrganization,
+} from '../../rules/accounts/views.js';
+import {
+  requireAdmin,
+  requireMember,
+  requireSignIn,
+} from '../middleware/guards.js';
+import { byRule, DISPLAY_NAME, jsonBody } from '../middleware/input.js';
+import { joinByInvite } from '../services/joining.js';
+import {
+  countRecords,
   createOrganization,
   updateOrganization,
 } from '../services/organizations.js';
-import {
-  describeMember,
-  describeOrganization,
-} from '../services/organizationSummary.js';
-
-const describeMembership = ({ organization, member }) => ({
-  organization: describeOrganization(organization),
-  member: describeMember(member),
-});
+import { leaveTeam } from '../services/team.js';
 
 export function organizationRoutes(context) {
   const router = Router();
@@ -29,9 +31,12 @@ export function organizationRoutes(context) {
   router.post(
     '/org',
     requireSignIn(context),
-    jsonBody({ name: byRule(readOrganizationName) }),
+    jsonBody({
+      name: byRule(readOrganizationName),
+      displayName: DISPLAY_NAME.optional(),
+    }),
     async ({ caller, body }, response) => {
-      const created = await createOrganization(context, caller.user, body.name);
+      const created = await createOrganization(context, caller.user, body);
       response.json(describeMembership(created));
     },
   );
@@ -39,13 +44,34 @@ export function organizationRoutes(context) {
   router.post(
     '/org/join',
     requireSignIn(context),
-    jsonBody({ code: byRule(readInviteCode) }),
+    jsonBody({
+      code: byRule(readInviteCode),
+      displayName: DISPLAY_NAME.optional(),
+      move: z.enum(WAYS_TO_MOVE).optional(),
+    }),
     async ({ caller, body, ip }, response) => {
-      const joined = await joinByInvite(context, caller.user, {
+      const joined = await joinByInvite(context, caller, {
         ...body,
         network: ip,
       });
       response.json(describeMembership(joined));
+    },
+  );
+
+  router.post(
+    '/org/leave',
+    requireMember(context),
+    async ({ caller }, response) => {
+      await leaveTeam(context, caller.member);
+      response.sendStatus(204);
+    },
+  );
+
+  router.get(
+    '/org/totals',
+    requireMember(context),
+    async ({ caller }, response) => {
+      response.json(await countRecords(context, caller.member));
     },
   );
 

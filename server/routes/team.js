@@ -1,34 +1,46 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { ROLES } from '../../rules/accounts/roles.js';
+import {
+  describeForAdmin,
+  describeInvite,
+  describeMember,
+} from '../../rules/accounts/views.js';
 import { requireAdmin } from '../middleware/guards.js';
-import { checkId, jsonBody } from '../middleware/input.js';
+import { checkId, DISPLAY_NAME, jsonBody } from '../middleware/input.js';
 import {
   cancelInvite,
   createInvite,
   listInvites,
 } from '../services/invites.js';
-import { describeMember } from '../services/organizationSummary.js';
-import { changeRole, listMembers, removeMember } from '../services/team.js';
+import {
+  listMembers,
+  removeTeammate,
+  updateTeammate,
+} from '../services/team.js';
 
 export function teamRoutes(context) {
   const router = Router().param('id', checkId);
   const admin = requireAdmin(context);
 
   router.get('/org/members', admin, async ({ caller }, response) => {
-    response.json({ members: await listMembers(context, caller.member) });
+    const team = await listMembers(context, caller.member);
+    response.json({ members: team.map(describeForAdmin) });
   });
 
   router.patch(
     '/org/members/:id',
     admin,
-    jsonBody({ role: z.enum(ROLES) }),
+    jsonBody({
+      role: z.enum(ROLES).optional(),
+      displayName: DISPLAY_NAME.optional(),
+    }),
     async ({ caller, params, body }, response) => {
-      const member = await changeRole(
+      const member = await updateTeammate(
         context,
         caller.member,
         params.id,
-        body.role,
+        body,
       );
       response.json({ member: describeMember(member) });
     },
@@ -37,18 +49,20 @@ export function teamRoutes(context) {
   router.delete(
     '/org/members/:id',
     admin,
-    async ({ caller, params }, response) => {
-      await removeMember(context, caller.member, params.id);
+    async ({ caller, params, query }, response) => {
+      const erase = query.erase === 'true';
+      await removeTeammate(context, caller.member, params.id, { erase });
       response.sendStatus(204);
     },
   );
 
   router.get('/org/invites', admin, async ({ caller }, response) => {
-    response.json({ invites: await listInvites(context, caller.member) });
+    const open = await listInvites(context, caller.member);
+    response.json({ invites: open.map(describeInvite) });
   });
 
   router.post('/org/invites', admin, async ({ caller }, response) => {
-    response.json(await createInvite(context, caller.member));
+    response.json(describeInvite(await createInvite(context, caller.member)));
   });
 
   router.delete(

@@ -1,40 +1,34 @@
-import { and, eq } from 'drizzle-orm';
-import { inTransaction } from '../db/connect.js';
+import { eq } from 'drizzle-orm';
+import { signedOut } from '../../rules/accounts/access.js';
+import { isActive } from '../../rules/accounts/roles.js';
+import { inLockingTransaction } from '../db/connect.js';
 import { users } from '../db/schema/accounts.js';
 import { members } from '../db/schema/organizations.js';
-import { Refusal, signedOut } from '../refusal.js';
+import { lockOrganizations } from './organizationLock.js';
 
-export const isActive = eq(members.status, 'active');
+export const findMemberships = (db, userId) =>
+  db.select().from(members).where(eq(members.userId, userId));
 
-// Makes one user's creating, joining and deleting take turns, and returns their active member row.
-// Take it before any organization's lock.
-export async function lockMembership(tx, userId) {
-  const [user] = await tx
-    .select()
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) {
-    throw signedOut();
-  }
-  const [member] = await tx
-    .select()
-    .from(members)
-    .where(and(eq(members.userId, userId), isActive));
-  return member;
-}
-
-export const asNewcomer = (db, user, work) =>
-  inTransaction(db, async tx => {
-    if (await lockMembership(tx, user.id)) {
-      const message = 'You already belong to an organization.';
-      throw new Refusal(409, 'already_in_organization', message);
+// Makes one user's creating, joining and deleting take turns. Runs
+// work(tx, {member, memberships, locked}) with the user locked, and then the organizations that
+// `idsToLock(memberships)` names. `member` is their active one, if any.
+export async function asUser(db, user, work, idsToLock = () => []) {
+  const expected = idsToLock(await findMemberships(db, user.id));
+  return inLockingTransaction(db, [user.id, ...expected], async tx => {
+    const [found] = await tx
+      .select()
+      .from(users)
+      .where(eq(users.id, user.id))
+      .for('no key update');
+    if (!found) {
+      throw signedOut('account_deleted');
     }
-    return work(tx);
+    const memberships = await findMemberships(tx, user.id);
+    const locked = await lockOrganizations(tx, idsToLock(memberships));
+    return work(tx, {
+      member: memberships.find(isActive),
+      memberships,
+      locked,
+    });
   });
-
-export const findActiveMembers = (tx, orgId) =>
-  tx
-    .select()
-    .from(members)
-    .where(and(eq(members.orgId, orgId), isActive));
+}

@@ -1,8 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
-import { isAdmin } from '../../rules/accounts/roles.js';
-import { inTransaction, prepared } from '../db/connect.js';
+import {
+  checkIsAdmin,
+  checkIsMember,
+  signedOut,
+} from '../../rules/accounts/access.js';
+import { isActive } from '../../rules/accounts/roles.js';
+import { inLockingTransaction, prepared } from '../db/connect.js';
 import { members, organizations } from '../db/schema/organizations.js';
-import { adminOnly, memberRemoved, signedOut } from '../refusal.js';
 
 const lockRows = prepared('lock organizations', db =>
   db
@@ -43,11 +47,12 @@ export async function takeVersions(tx, orgId, count) {
 // Runs work(tx, {member, organization, locked}) under the lock. The member is read again,
 // because they may have been removed or demoted while waiting for it.
 export const asMember = (db, { id, orgId }, work, alsoLock = []) =>
-  inTransaction(db, async tx => {
+  inLockingTransaction(db, [orgId, ...alsoLock], async tx => {
     const locked = await lockOrganizations(tx, [orgId, ...alsoLock]);
     const [member] = await memberById(tx, { id });
-    if (member?.status !== 'active') {
-      throw member?.userId ? memberRemoved() : signedOut();
+    checkIsMember(member);
+    if (!isActive(member)) {
+      throw signedOut(member.userId ? 'member_removed' : 'account_deleted');
     }
     const organization = locked.find(row => row.id === orgId);
     return work(tx, { member, organization, locked });
@@ -58,9 +63,7 @@ export const asAdmin = (db, caller, work, alsoLock) =>
     db,
     caller,
     (tx, held) => {
-      if (!isAdmin(held.member)) {
-        throw adminOnly();
-      }
+      checkIsAdmin(held.member);
       return work(tx, held);
     },
     alsoLock,

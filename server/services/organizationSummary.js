@@ -1,5 +1,8 @@
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import { OPEN_STATUSES } from '../../rules/accounts/connections.js';
+import { describeSummary } from '../../rules/accounts/views.js';
 import { prepared } from '../db/connect.js';
+import { users } from '../db/schema/accounts.js';
 import {
   connections,
   members,
@@ -7,29 +10,6 @@ import {
 } from '../db/schema/organizations.js';
 
 const ORG_ID = sql.placeholder('orgId');
-
-export const describeMember = ({ id, role, displayName }) => ({
-  id,
-  role,
-  displayName,
-});
-
-export const describeOrganization = organization => ({
-  id: organization.id,
-  name: organization.name,
-  contactLine: organization.contactLine,
-  testIntervalDays: organization.testIntervalDays,
-  connectionCode: organization.connectionCode,
-});
-
-export const describeConnection = ({ connection, other }) => ({
-  id: connection.id,
-  status: connection.status,
-  direction: connection.fromOrgId === other.id ? 'incoming' : 'outgoing',
-  organizationName: other.name,
-  acceptedAt: connection.acceptedAt,
-  updatedAt: connection.updatedAt,
-});
 
 const organizationById = prepared('organization by id', db =>
   db.select().from(organizations).where(eq(organizations.id, ORG_ID)),
@@ -61,11 +41,7 @@ export const findConnections = (db, orgId, condition) =>
     .orderBy(organizations.name, connections.id);
 
 const openConnections = prepared('open connections', db =>
-  findConnections(
-    db,
-    ORG_ID,
-    inArray(connections.status, ['pending', 'accepted']),
-  ),
+  findConnections(db, ORG_ID, inArray(connections.status, OPEN_STATUSES)),
 );
 
 export const findOpenConnections = (db, orgId) =>
@@ -73,22 +49,18 @@ export const findOpenConnections = (db, orgId) =>
 
 const everyMember = prepared('every member', db =>
   db
-    .select()
+    .select({ ...getTableColumns(members), email: users.email })
     .from(members)
+    .leftJoin(users, eq(users.id, members.userId))
     .where(eq(members.orgId, ORG_ID))
     .orderBy(members.joinedAt, members.id),
 );
 
-// What every member may know about their organization. It holds no e-mail address.
-export async function summarizeOrganization(
-  db,
-  { member, organization, open },
-) {
-  const team = await everyMember(db, { orgId: organization.id });
-  return {
-    organization: describeOrganization(organization),
-    member: describeMember(member),
-    members: team.map(row => ({ ...describeMember(row), status: row.status })),
-    connections: open.map(describeConnection),
-  };
-}
+// Former members included, each with their address unless the account was deleted.
+export const findTeam = (db, orgId) => everyMember(db, { orgId });
+
+export const summarizeOrganization = async (db, parts) =>
+  describeSummary({
+    ...parts,
+    team: await findTeam(db, parts.organization.id),
+  });

@@ -1,15 +1,23 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
   CONNECTION_CODE_LENGTH,
   JOIN_CODE_ALPHABET,
 } from '../../rules/accounts/joinCodes.js';
+import { admitted } from '../../rules/accounts/team.js';
 import { members, organizations } from '../db/schema/organizations.js';
-import { asNewcomer } from './membership.js';
+import { assets, tests } from '../db/schema/records.js';
+import { asUser } from './membership.js';
 import { asAdmin } from './organizationLock.js';
 import { randomCode } from './secrets.js';
 
-export const createOrganization = ({ db, clock }, user, name) =>
-  asNewcomer(db, user, async tx => {
+export const createOrganization = (
+  { db, clock },
+  user,
+  { name, displayName },
+) =>
+  asUser(db, user, async (tx, held) => {
+    checkIsNewcomer(held.member);
     const [organization] = await tx
       .insert(organizations)
       .values({
@@ -23,8 +31,7 @@ export const createOrganization = ({ db, clock }, user, name) =>
       .values({
         orgId: organization.id,
         userId: user.id,
-        role: 'admin',
-        joinedAt: clock.now(),
+        ...admitted('admin', clock.now(), { displayName }),
       })
       .returning();
     return { organization, member };
@@ -40,3 +47,13 @@ export const updateOrganization = ({ db }, admin, changes) =>
       .returning();
     return updated;
   });
+
+// Its members, invites, connections and records go with it.
+export const eraseOrganization = (tx, orgId) =>
+  tx.delete(organizations).where(eq(organizations.id, orgId));
+
+export async function countRecords({ db }, { orgId }) {
+  const count = table =>
+    db.$count(table, and(eq(table.orgId, orgId), isNull(table.deletedAt)));
+  return { assets: await count(assets), tests: await count(tests) };
+}

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull } from 'drizzle-orm';
+import { Refusal } from '../../rules/refusal.js';
 import { addSeconds, MINUTE } from '../clock.js';
 import { passkeyChallenges } from '../db/schema/accounts.js';
-import { Refusal } from '../refusal.js';
 import { relyingParty } from './relyingParty.js';
 
 export const CHALLENGE_SECONDS = 5 * MINUTE;

@@ -10,8 +10,8 @@ import {
   isoUint8Array,
 } from '@simplewebauthn/server/helpers';
 import { and, eq } from 'drizzle-orm';
+import { Refusal } from '../../rules/refusal.js';
 import { passkeys } from '../db/schema/accounts.js';
-import { Refusal } from '../refusal.js';
 import {
   CHALLENGE_SECONDS,
   issueChallenge,

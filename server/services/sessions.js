@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { signedOut } from '../../rules/accounts/access.js';
 import { addSeconds, DAY, MINUTE } from '../clock.js';
 import { prepared } from '../db/connect.js';
-import { sessions, users } from '../db/schema/accounts.js';
+import { endedSessions, sessions, users } from '../db/schema/accounts.js';
 import { members } from '../db/schema/organizations.js';
-import { memberRemoved, signedOut } from '../refusal.js';
 
 export const SESSION_IDLE_SECONDS = 30 * DAY;
 
@@ -26,7 +26,6 @@ const findSession = prepared('find session', db =>
   db
     .select({
       lastUsedAt: sessions.lastUsedAt,
-      memberRemovedAt: sessions.memberRemovedAt,
       user: { id: users.id, email: users.email },
       member: members,
     })
@@ -51,10 +50,11 @@ export async function identifyCaller({ db, clock }, token) {
   const usedAfter = addSeconds(now, -SESSION_IDLE_SECONDS);
   const [found] = await findSession(db, { tokenHash, usedAfter });
   if (!found) {
-    throw signedOut();
-  }
-  if (found.memberRemovedAt) {
-    throw memberRemoved();
+    const [ended] = await db
+      .select()
+      .from(endedSessions)
+      .where(eq(endedSessions.tokenHash, tokenHash));
+    throw signedOut(ended?.reason);
   }
   if (found.lastUsedAt < addSeconds(now, -NOTE_USE_SECONDS)) {
     await db.update(sessions).set({ lastUsedAt: now }).where(thisSession);
@@ -64,4 +64,19 @@ export async function identifyCaller({ db, clock }, token) {
 
 export async function closeSession({ db }, { tokenHash }) {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+// Signs out every phone of a user, with a reason that makes them erase the organization's records.
+export async function endSessions(tx, userId, reason) {
+  const ofUser = eq(sessions.userId, userId);
+  await tx.insert(endedSessions).select(
+    tx
+      .select({
+        tokenHash: sessions.tokenHash,
+        reason: sql`${reason}::text`.as('reason'),
+      })
+      .from(sessions)
+      .where(ofUser),
+  );
+  await tx.delete(sessions).where(ofUser);
 }

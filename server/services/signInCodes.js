@@ -4,48 +4,37 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MINUTES,
 } from '../../rules/accounts/fields.js';
-import { addSeconds, DAY, HOUR, MINUTE } from '../clock.js';
+import { Refusal } from '../../rules/refusal.js';
+import { addSeconds, MINUTE } from '../clock.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { signInMail } from '../mail/signInMail.js';
-import { Refusal } from '../refusal.js';
+import { readPhoneKey } from './knownPhones.js';
 import { hmac, randomCode } from './secrets.js';
 import { openSession } from './sessions.js';
-import { limitGuesses, refund, spend } from './throttle.js';
+import { chargesForGuessing, chargesForSending } from './signInAllowances.js';
+import { limitGuesses, refundAll, spendAll } from './throttle.js';
 
 const TRIES_FOR_A_CODE = 5;
-
-const CODES_TO_AN_ADDRESS = {
-  name: 'codes to an address',
-  limit: 5,
-  seconds: 15 * MINUTE,
-  code: 'too_many_codes',
-};
-// Wide, because a mobile carrier puts many phones behind one network address.
-const CODES_FROM_A_NETWORK = {
-  name: 'codes from a network',
-  limit: 300,
-  seconds: HOUR,
-  code: 'too_many_codes',
-};
-const WRONG_CODES = [
-  { name: 'wrong codes in an hour', limit: 10, seconds: HOUR },
-  { name: 'wrong codes in a day', limit: 30, seconds: DAY },
-].map(allowance => ({ ...allowance, code: 'too_many_guesses' }));
 
 const codeHmac = (settings, requestId, code) =>
   hmac(settings, 'sign-in code', requestId, code);
 
 // Never looks at the users table, so known and unknown addresses get the same answer.
-export async function sendSignInCode(context, { email, language, network }) {
+export async function sendSignInCode(
+  context,
+  { email, language, network, phoneKey },
+) {
   const { db, clock, mailer, settings, log } = context;
-  await spend(context, CODES_FROM_A_NETWORK, network);
-  await spend(context, CODES_TO_AN_ADDRESS, email);
+  const phoneId = readPhoneKey(context, email, phoneKey ?? '');
+  const charges = chargesForSending({ email, phoneId, network });
+  await spendAll(context, charges);
 
   const id = randomUUID();
   const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
   await db.insert(signInCodes).values({
     id,
     email,
+    phoneId,
     codeHmac: codeHmac(settings, id, code),
     expiresAt: addSeconds(clock.now(), SIGN_IN_CODE_MINUTES * MINUTE),
   });
@@ -54,12 +43,15 @@ export async function sendSignInCode(context, { email, language, network }) {
   } catch (err) {
     log.error({ err }, 'could not send a sign-in code');
     await db.delete(signInCodes).where(eq(signInCodes.id, id));
-    await refund(context, CODES_TO_AN_ADDRESS, email);
     if (err.command === 'RCPT TO' && err.responseCode >= 500) {
+      await refundAll(
+        context,
+        charges.filter(([, subject]) => subject !== network),
+      );
       const message = 'The mail server refused this address.';
       throw new Refusal(400, 'email_undeliverable', message);
     }
-    await refund(context, CODES_FROM_A_NETWORK, network);
+    await refundAll(context, charges);
     throw new Refusal(503, 'mail_unavailable', 'The code could not be sent.');
   }
   return id;
@@ -87,7 +79,7 @@ export async function signInWithCode(context, { requestId, code, network }) {
   const matches = eq(signInCodes.codeHmac, codeHmac(settings, id, code));
   const redeemed = await limitGuesses(
     context,
-    WRONG_CODES.map(allowance => [allowance, email]),
+    chargesForGuessing(request),
     async () =>
       (await db.delete(signInCodes).where(and(thisRequest, matches))).rowCount,
   );
@@ -102,8 +94,7 @@ export async function signInWithCode(context, { requestId, code, network }) {
   }
 
   // A code that was used was wanted, so only unused ones count against sending.
-  await refund(context, CODES_TO_AN_ADDRESS, email);
-  await refund(context, CODES_FROM_A_NETWORK, network);
+  await refundAll(context, chargesForSending({ ...request, network }));
   const [user] = await db
     .insert(users)
     .values({ email, createdAt: clock.now() })

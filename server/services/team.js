@@ -1,26 +1,24 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { isAdmin, isOnlyAdmin } from '../../rules/accounts/roles.js';
-import { sessions, users } from '../db/schema/accounts.js';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
+import { isActive } from '../../rules/accounts/roles.js';
+import { planMemberChange } from '../../rules/accounts/team.js';
 import { invites, members } from '../db/schema/organizations.js';
-import { Refusal } from '../refusal.js';
-import { findActiveMembers, isActive } from './membership.js';
-import { asAdmin, asMember } from './organizationLock.js';
+import { tests } from '../db/schema/records.js';
+import { asAdmin, asMember, takeVersions } from './organizationLock.js';
+import { findTeam } from './organizationSummary.js';
+import { endSessions } from './sessions.js';
 
-export const listMembers = ({ db }, { orgId }) =>
-  db
-    .select({
-      id: members.id,
-      role: members.role,
-      displayName: members.displayName,
-      email: users.email,
-      joinedAt: members.joinedAt,
-    })
-    .from(members)
-    .innerJoin(users, eq(users.id, members.userId))
-    .where(and(eq(members.orgId, orgId), isActive))
-    .orderBy(members.joinedAt, users.email);
+export const listMembers = async ({ db }, { orgId }) =>
+  (await findTeam(db, orgId)).filter(isActive);
 
-export async function updateMember(tx, id, changes) {
+// Call under the organization's lock.
+async function changeMember(tx, { id, orgId }, wanted, now) {
+  const team = await findTeam(tx, orgId);
+  const { changes, cancelsInvites } = planMemberChange(team, id, wanted, now);
+  if (cancelsInvites) {
+    await tx
+      .delete(invites)
+      .where(and(eq(invites.orgId, orgId), isNull(invites.usedBy)));
+  }
   const [member] = await tx
     .update(members)
     .set(changes)
@@ -29,47 +27,66 @@ export async function updateMember(tx, id, changes) {
   return member;
 }
 
-async function findTeammate(tx, orgId, id) {
-  const team = await findActiveMembers(tx, orgId);
-  const member = team.find(row => row.id === id);
-  if (!member) {
-    throw new Refusal(404, 'member_not_found', 'The team has no such member.');
+export const endMembership = (tx, member, now) =>
+  changeMember(tx, member, { status: 'removed' }, now);
+
+// The tests get new versions, so that every phone pulls them again without the coordinates.
+async function eraseCoordinates(tx, { id, orgId }) {
+  const inOrganization = eq(tests.orgId, orgId);
+  const stamped = and(
+    inOrganization,
+    eq(tests.authorId, id),
+    isNotNull(tests.lat),
+  );
+  const count = await tx.$count(tests, stamped);
+  if (count === 0) {
+    return;
   }
-  return { member, team };
+  const firstVersion = await takeVersions(tx, orgId, count);
+  const numbered = tx
+    .select({ id: tests.id, place: sql`row_number() over () - 1`.as('place') })
+    .from(tests)
+    .where(stamped)
+    .as('numbered');
+  await tx
+    .update(tests)
+    .set({
+      lat: null,
+      lng: null,
+      version: sql`${firstVersion} + ${numbered.place}`,
+    })
+    .from(numbered)
+    .where(and(inOrganization, eq(tests.id, numbered.id)));
 }
 
-export const setDisplayName = ({ db }, member, displayName) =>
-  asMember(db, member, tx => updateMember(tx, member.id, { displayName }));
-
-// Call under the lock before a member is demoted, removed or deleted.
-export async function giveUpAdminRights(tx, member, team) {
-  if (isOnlyAdmin(member, team)) {
-    throw new Refusal(409, 'last_admin', 'Make another member an admin first.');
-  }
-  // An admin has seen every open invite, and could come back with one.
-  if (isAdmin(member)) {
-    await tx
-      .delete(invites)
-      .where(and(eq(invites.orgId, member.orgId), isNull(invites.usedBy)));
-  }
+// Leaves a nameless author for the member's tests.
+export async function erasePersonalData(tx, member, now) {
+  await eraseCoordinates(tx, member);
+  await tx
+    .update(members)
+    .set({ userId: null, displayName: null, changedAt: now })
+    .where(eq(members.id, member.id));
 }
 
-export const changeRole = ({ db }, admin, id, role) =>
+export const setDisplayName = ({ db, clock }, member, displayName) =>
+  asMember(db, member, tx =>
+    changeMember(tx, member, { displayName }, clock.now()),
+  );
+
+export const leaveTeam = ({ db, clock }, member) =>
+  asMember(db, member, tx => endMembership(tx, member, clock.now()));
+
+export const updateTeammate = ({ db, clock }, admin, id, changes) =>
+  asAdmin(db, admin, tx =>
+    changeMember(tx, { id, orgId: admin.orgId }, changes, clock.now()),
+  );
+
+export const removeTeammate = ({ db, clock }, admin, id, { erase }) =>
   asAdmin(db, admin, async tx => {
-    const { member, team } = await findTeammate(tx, admin.orgId, id);
-    if (!isAdmin({ role })) {
-      await giveUpAdminRights(tx, member, team);
+    const now = clock.now();
+    const removed = await endMembership(tx, { id, orgId: admin.orgId }, now);
+    await endSessions(tx, removed.userId, 'member_removed');
+    if (erase) {
+      await erasePersonalData(tx, removed, now);
     }
-    return updateMember(tx, id, { role });
-  });
-
-export const removeMember = ({ db, clock }, admin, id) =>
-  asAdmin(db, admin, async tx => {
-    const { member, team } = await findTeammate(tx, admin.orgId, id);
-    await giveUpAdminRights(tx, member, team);
-    await updateMember(tx, id, { status: 'removed' });
-    await tx
-      .update(sessions)
-      .set({ memberRemovedAt: clock.now() })
-      .where(eq(sessions.userId, member.userId));
   });

@@ -1,8 +1,8 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { Refusal } from '../../rules/refusal.js';
 import { addSeconds } from '../clock.js';
 import { prepared } from '../db/connect.js';
 import { throttles } from '../db/schema/accounts.js';
-import { Refusal } from '../refusal.js';
 import { hmac } from './secrets.js';
 
 // An allowance is {name, limit, seconds, code?}: each subject may spend `limit` in `seconds`.
@@ -48,7 +48,7 @@ export async function spend({ db, clock, settings }, allowance, subject) {
   }
 }
 
-export async function refund({ db, settings }, allowance, subject) {
+async function refund({ db, settings }, allowance, subject) {
   const key = keyOf(settings, allowance, subject);
   await db
     .update(throttles)
@@ -56,14 +56,22 @@ export async function refund({ db, settings }, allowance, subject) {
     .where(and(eq(throttles.key, key), gt(throttles.spent, 0)));
 }
 
-// Runs a guess at a secret. Only one that finds nothing stays counted against each [allowance, subject].
-export async function limitGuesses(context, charges, guess) {
-  for (const [allowance, subject] of charges) {
-    await spend(context, allowance, subject);
+// A charge is [allowance, subject]. One that is refused leaves the later ones unspent.
+export async function spendAll(context, charges) {
+  for (const charge of charges) {
+    await spend(context, ...charge);
   }
+}
+
+export const refundAll = (context, charges) =>
+  Promise.all(charges.map(charge => refund(context, ...charge)));
+
+// Runs a guess at a secret. Only one that finds nothing stays counted.
+export async function limitGuesses(context, charges, guess) {
+  await spendAll(context, charges);
   const found = await guess();
   if (found) {
-    await Promise.all(charges.map(charge => refund(context, ...charge)));
+    await refundAll(context, charges);
   }
   return found;
 }

@@ -1,15 +1,15 @@
 import {
-  readDisplayName,
   readEmail,
   readSignInCode,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MINUTES,
 } from '../../rules/accounts/fields.js';
-import { accountDeletionOutcome } from '../../rules/accounts/roles.js';
+import { endsWithout } from '../../rules/accounts/team.js';
+import { membershipStatus } from '../../rules/accounts/views.js';
+import { eraseOrganization } from './organizations.js';
 import { refuse, valueOf } from './refusal.js';
-import { store } from './sync.js';
-import { cancelInvitesKnownTo } from './team.js';
-import { connectionsOf, membershipView, memberView, teamOf } from './views.js';
+import { endSessions, erasePersonalData, leaveTeam } from './team.js';
+import { membershipView, organizationOf, teamOf } from './views.js';
 
 const TRIES = 5;
 
@@ -49,41 +49,29 @@ function signOut({ data, token }) {
 
 const describeCaller = ({ data, user, member }) => ({
   account: user,
-  ...(member
-    ? membershipView(data, member)
-    : { member: null, organization: null }),
+  phoneKey: `known-to.${user.id}`,
+  ...membershipView(data, member),
 });
 
-function rename({ member, body }) {
-  member.displayName = valueOf(readDisplayName(body.displayName));
-  return { member: memberView(member) };
-}
+const membershipsOf = ({ data, user }) =>
+  data.members.filter(({ email }) => email === user.email);
 
-function deleteAccount({ data, user, member, query }) {
-  const outcome = accountDeletionOutcome(member, teamOf(data, member?.orgId));
-  if (outcome === 'blocked') {
-    refuse(409, 'last_admin');
+const describeStatus = call => ({
+  status: membershipStatus(
+    organizationOf(call.data, call.id),
+    membershipsOf(call),
+  ),
+});
+
+function deleteAccount(call) {
+  const { data, user, member, query } = call;
+  if (member) {
+    const mustStay = query.keepOrganization === 'true';
+    const ends = endsWithout(member, teamOf(data, member.orgId), { mustStay });
+    (ends ? eraseOrganization : leaveTeam)(call);
   }
-  if (outcome === 'endsOrganization') {
-    if (query.keepOrganization === 'true') {
-      refuse(409, 'last_member');
-    }
-    for (const connection of connectionsOf(data, member.orgId)) {
-      connection.status = 'revoked';
-    }
-  }
-  cancelInvitesKnownTo(data, member);
-  for (const own of data.members.filter(({ email }) => email === user.email)) {
-    Object.assign(own, { status: 'removed', displayName: null, email: null });
-    Object.values(data.tests)
-      .filter(test => test.authorId === own.id && (test.lat ?? null) !== null)
-      .forEach(test => store(data, 'tests', { ...test, lat: null, lng: null }));
-  }
-  for (const [token, { email }] of Object.entries(data.sessions)) {
-    if (email === user.email) {
-      signOut({ data, token });
-    }
-  }
+  membershipsOf(call).forEach(each => erasePersonalData(call, each));
+  endSessions(call, user.email, 'account_deleted');
   delete data.users[user.email];
 }
 
@@ -93,6 +81,6 @@ export const ACCOUNT_ROUTES = [
   ['POST /auth/verify', 'anyone', verifyCode],
   ['POST /auth/signout', 'user', signOut],
   ['GET /me', 'user', describeCaller],
-  ['PATCH /me', 'member', rename],
+  ['GET /me/memberships/:id', 'user', describeStatus],
   ['DELETE /me', 'user', deleteAccount],
 ];

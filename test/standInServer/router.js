@@ -1,33 +1,36 @@
-import { isAdmin } from '../../rules/accounts/roles.js';
+import {
+  checkIsAdmin,
+  checkIsMember,
+  signedOut,
+} from '../../rules/accounts/access.js';
+import { isActive } from '../../rules/accounts/roles.js';
+import { Refusal } from '../../rules/refusal.js';
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { CONNECTION_ROUTES } from './connections.js';
-import { Refusal, refuse } from './refusal.js';
+import { ORGANIZATION_ROUTES } from './organizations.js';
+import { refuse } from './refusal.js';
 import { SYNC_ROUTES } from './sync.js';
 import { TEAM_ROUTES } from './team.js';
-import { isActive } from './views.js';
 
 const ROUTES = [
   ...ACCOUNT_ROUTES,
+  ...ORGANIZATION_ROUTES,
   ...TEAM_ROUTES,
   ...CONNECTION_ROUTES,
   ...SYNC_ROUTES,
 ];
 const ID = /[\da-f-]{36}/;
+const CHECKS = { member: checkIsMember, admin: checkIsAdmin };
 
 function identify(data, token, access) {
-  const { email, removed } = data.sessions[token] ?? refuse(401, 'signed_out');
-  if (removed) {
-    refuse(401, 'member_removed');
+  const { email, reason } = data.sessions[token] ?? {};
+  if (!email) {
+    throw signedOut(reason);
   }
   const member = data.members.find(
     each => each.email === email && isActive(each),
   );
-  if (access !== 'user' && !member) {
-    refuse(403, 'no_organization');
-  }
-  if (access === 'admin' && !isAdmin(member)) {
-    refuse(403, 'admin_only');
-  }
+  CHECKS[access]?.(member);
   return { user: data.users[email], member };
 }
 

@@ -7,16 +7,7 @@ import {
 } from '../../rules/sync/push.js';
 import { isInWindow, windowsOf } from '../../rules/sync/sharing.js';
 import { refuse } from './refusal.js';
-import {
-  connectionsOf,
-  connectionView,
-  isOpen,
-  membershipView,
-  memberView,
-  organizationOf,
-  otherSideOf,
-  teamOf,
-} from './views.js';
+import { openConnectionsOf, organizationOf, summaryView } from './views.js';
 
 export function store(data, table, record) {
   const version = (organizationOf(data, record.orgId).version += 1);
@@ -71,22 +62,11 @@ function snapshotOf(data) {
 
 async function pull({ data, member, query, now }) {
   const { orgId } = member;
-  const open = connectionsOf(data, orgId).filter(isOpen);
-  const windows = windowsOf(
-    open.map(connection => ({
-      connection,
-      other: otherSideOf(data, connection, orgId),
-    })),
-  );
+  const windows = windowsOf(openConnectionsOf(data, orgId));
   const organization = organizationOf(data, orgId);
   return {
     serverTime: now,
-    ...membershipView(data, member),
-    members: teamOf(data, orgId).map(each => ({
-      ...memberView(each),
-      status: each.status,
-    })),
-    connections: open.map(each => connectionView(data, each, orgId)),
+    ...summaryView(data, member),
     ...(await pullPage(
       { since: query.since, organization, windows },
       snapshotOf(data),

@@ -1,4 +1,8 @@
-export const isActive = member => member.status === 'active';
+import { isOpen } from '../../rules/accounts/connections.js';
+import {
+  describeMembership,
+  describeSummary,
+} from '../../rules/accounts/views.js';
 
 export const teamOf = (data, orgId) =>
   data.members.filter(member => member.orgId === orgId);
@@ -6,35 +10,29 @@ export const teamOf = (data, orgId) =>
 export const organizationOf = (data, orgId) =>
   data.organizations.find(({ id }) => id === orgId);
 
-export const otherSideOf = (data, { fromOrgId, toOrgId }, orgId) =>
-  organizationOf(data, fromOrgId === orgId ? toOrgId : fromOrgId);
-
+// Each is {connection, other}.
 export const connectionsOf = (data, orgId) =>
-  data.connections.filter(
-    ({ fromOrgId, toOrgId }) => fromOrgId === orgId || toOrgId === orgId,
-  );
+  data.connections.flatMap(connection => {
+    const sides = [connection.fromOrgId, connection.toOrgId];
+    const otherId = sides.find(id => id !== orgId);
+    return sides.includes(orgId)
+      ? { connection, other: organizationOf(data, otherId) }
+      : [];
+  });
 
-export const isOpen = ({ status }) =>
-  status === 'pending' || status === 'accepted';
+export const openConnectionsOf = (data, orgId) =>
+  connectionsOf(data, orgId).filter(({ connection }) => isOpen(connection));
 
-export const memberView = ({ id, role, displayName }) => ({
-  id,
-  role,
-  displayName,
-});
+export const membershipView = (data, member) =>
+  describeMembership({
+    organization: organizationOf(data, member?.orgId),
+    member,
+  });
 
-export const organizationView = ({ version, epoch, ...shown }) => shown;
-
-export const membershipView = (data, member) => ({
-  organization: organizationView(organizationOf(data, member.orgId)),
-  member: memberView(member),
-});
-
-export const connectionView = (data, connection, orgId) => ({
-  id: connection.id,
-  status: connection.status,
-  direction: connection.toOrgId === orgId ? 'incoming' : 'outgoing',
-  organizationName: otherSideOf(data, connection, orgId).name,
-  acceptedAt: connection.acceptedAt,
-  updatedAt: connection.updatedAt,
-});
+export const summaryView = (data, member) =>
+  describeSummary({
+    organization: organizationOf(data, member.orgId),
+    member,
+    team: teamOf(data, member.orgId),
+    open: openConnectionsOf(data, member.orgId),
+  });

@@ -16,11 +16,15 @@ export const sessions = pgTable(
     tokenHash: text().primaryKey(),
     userId: owningUser().notNull(),
     lastUsedAt: moment().notNull(),
-    // The row outlives a removal so that the phone can be told why it was signed out.
-    memberRemovedAt: moment(),
   },
   table => [index('sessions_user').on(table.userId)],
 );
+
+// Names nobody. It lets a phone be told that its member or account is gone, however late it asks.
+export const endedSessions = pgTable('ended_sessions', {
+  tokenHash: text().primaryKey(),
+  reason: text().notNull(),
+});
 
 export const signInCodes = pgTable(
   'sign_in_codes',
@@ -28,6 +32,8 @@ export const signInCodes = pgTable(
     id: uuid().primaryKey(),
     email: text().notNull(),
     codeHmac: text().notNull(),
+    // Set when a phone that has signed in to this address before asked for it.
+    phoneId: text(),
     tries: integer().notNull().default(0),
     expiresAt: moment().notNull(),
   },

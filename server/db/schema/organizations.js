@@ -52,6 +52,10 @@ export const members = pgTable(
     status: memberStatus().notNull().default('active'),
     displayName: text(),
     joinedAt: moment().notNull(),
+    // When the role or status last changed.
+    changedAt: moment(),
+    // Their member id in the organization whose records they brought along.
+    broughtFrom: uuid(),
   },
   table => [
     index('members_organization').on(table.orgId),

@@ -7,7 +7,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { accountDeletionOutcome } from '../../../rules/accounts/roles.js';
+import { leavingOutcome } from '../../../rules/accounts/roles.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import { selectAssets } from '../../Store/assets.js';
 import {
@@ -22,7 +22,7 @@ import Consequences from '../ui/Consequences.jsx';
 import Dialog from '../ui/Dialog.jsx';
 
 const selectOutcome = state =>
-  accountDeletionOutcome(selectMember(state), selectMembers(state));
+  leavingOutcome(selectMember(state), selectMembers(state));
 
 function WhatGoes({ outcome, name }) {
   const { t } = useTranslation('account');

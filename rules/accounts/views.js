@@ -1,0 +1,77 @@
+import { isAdmin } from './roles.js';
+
+export const describeMember = ({ id, role, displayName }) => ({
+  id,
+  role,
+  displayName,
+});
+
+export const describeOrganization = organization => ({
+  id: organization.id,
+  name: organization.name,
+  contactLine: organization.contactLine,
+  testIntervalDays: organization.testIntervalDays,
+  connectionCode: organization.connectionCode,
+});
+
+export function describeMembership({ organization, member }) {
+  if (!organization) {
+    return { organization: null, member: null };
+  }
+  return {
+    organization: describeOrganization(organization),
+    member: describeMember(member),
+    ...(member.broughtFrom && { broughtFrom: member.broughtFrom }),
+  };
+}
+
+// How a user with these memberships stands with an organization that their phone remembers.
+export function membershipStatus(organization, memberships) {
+  if (!organization) {
+    return 'no_such_organization';
+  }
+  const member = memberships.find(({ orgId }) => orgId === organization.id);
+  return member?.status ?? 'never_joined';
+}
+
+export const describeInvite = ({ id, code, expiresAt }) => ({
+  id,
+  code,
+  expiresAt,
+});
+
+// `other` is the organization at the connection's far end.
+export const describeConnection = ({ connection, other }) => ({
+  id: connection.id,
+  status: connection.status,
+  direction: connection.fromOrgId === other.id ? 'incoming' : 'outgoing',
+  organizationName: other.name,
+  acceptedAt: connection.acceptedAt,
+  updatedAt: connection.updatedAt,
+});
+
+// For the Team screen, which only admins have.
+export const describeForAdmin = teammate => ({
+  ...describeMember(teammate),
+  email: teammate.email,
+  joinedAt: teammate.joinedAt,
+});
+
+const describeTeammate = (teammate, viewer) => ({
+  ...describeMember(teammate),
+  status: teammate.status,
+  ...(isAdmin(viewer) && {
+    email: teammate.displayName ? null : teammate.email,
+    // With these, an admin's phone can repeat what a restore from backup undid.
+    changedAt: teammate.changedAt ?? teammate.joinedAt,
+    accountDeleted: !teammate.email,
+  }),
+});
+
+// What a pull tells `member` about their organization. `team` includes former members.
+export const describeSummary = ({ organization, member, team, open }) => ({
+  organization: describeOrganization(organization),
+  member: describeMember(member),
+  members: team.map(teammate => describeTeammate(teammate, member)),
+  connections: open.map(describeConnection),
+});

@@ -1,0 +1,35 @@
+import { inArray, sql } from 'drizzle-orm';
+import { OPEN_STATUSES } from '../../rules/accounts/connections.js';
+import { inTransaction } from '../db/connect.js';
+import { passkeyChallenges, signInCodes } from '../db/schema/accounts.js';
+import {
+  connections,
+  invites,
+  organizations,
+} from '../db/schema/organizations.js';
+
+const revokeConnections = (tx, now) =>
+  tx
+    .update(connections)
+    .set({ status: 'revoked', revokedAt: now, updatedAt: now })
+    .where(inArray(connections.status, OPEN_STATUSES));
+
+// A backup can't tell which connections were revoked since, or which codes were used, so all of
+// them end. The new epochs make phones upload what the backup lacks. Gives how many of each.
+export const prepareRestoredDatabase = ({ db, clock }, { keepConnections }) =>
+  inTransaction(db, async tx => {
+    const renewed = await tx
+      .update(organizations)
+      .set({ epoch: sql`gen_random_uuid()` });
+    const revoked = keepConnections
+      ? { rowCount: 0 }
+      : await revokeConnections(tx, clock.now());
+    const cancelled = await tx.delete(invites);
+    await tx.delete(signInCodes);
+    await tx.delete(passkeyChallenges);
+    return {
+      organizations: renewed.rowCount,
+      connections: revoked.rowCount,
+      invites: cancelled.rowCount,
+    };
+  });
