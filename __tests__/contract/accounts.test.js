@@ -37,6 +37,7 @@ describeBothServers(server => {
     );
     expect(await bodyOf(newcomer.get('/me'))).toEqual({
       account: { id, email: newcomer.email },
+      phoneKey: expect.any(String),
       member: null,
       organization: null,
     });
@@ -123,7 +124,7 @@ describeBothServers(server => {
       await bodyOf(admin.patch(`/org/members/${member.id}`, { role: 'admin' })),
     ).toEqual({ member: { ...member, role: 'admin' } });
     expect((await admin.delete('/me')).status).toBe(204);
-    expect(await outcomeOf(admin.get('/me'))).toBe('401 signed_out');
+    expect(await outcomeOf(admin.get('/me'))).toBe('401 account_deleted');
     expect(await bodyOf(heir.get('/org/invites'))).toEqual({ invites: [] });
     expect(await outcomeOf(heir.delete('/me?keepOrganization=true'))).toBe(
       '409 last_member',

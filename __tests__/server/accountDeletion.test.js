@@ -56,7 +56,7 @@ test('no table holds the address, name or id of a deleted account', async () => 
   for (const trace of [email, 'Night shift', account.id]) {
     expect(await tablesHolding(trace)).toEqual([]);
   }
-  expect(await outcomeOf(tablet.get('/me'))).toBe('401 signed_out');
+  expect(await outcomeOf(tablet.get('/me'))).toBe('401 account_deleted');
   expect(await outcomeOf(signInWithPasskey(server.stranger, passkey))).toBe(
     '400 passkey_unknown',
   );

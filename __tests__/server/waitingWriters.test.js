@@ -1,13 +1,25 @@
-import { bodyOf, outcomeOf } from '../../test/apiClient.js';
+import {
+  apiClient,
+  bodyOf,
+  outcomeOf,
+  outcomesOf,
+  times,
+} from '../../test/apiClient.js';
 import { holdLock } from '../../test/databaseLocks.js';
 import { startRealServer } from '../../test/realServer.js';
 import { buildTest } from '../../test/records.js';
+import { startServerProcess } from '../../test/serverProcess.js';
 
 let server;
+let secondProcess;
 beforeAll(async () => {
   server = await startRealServer();
+  secondProcess = await startServerProcess(server.environment);
 });
-afterAll(() => server.stop());
+afterAll(async () => {
+  await secondProcess.stop();
+  await server.stop();
+});
 
 const pathOf = ({ member }) => `/org/members/${member.id}`;
 
@@ -34,7 +46,7 @@ test.each([
     'deletes their account',
     (_admin, user) => user.delete('/me'),
     pushStamped,
-    '401 signed_out',
+    '401 account_deleted',
   ],
 ])(
   'a write that waits for the lock while its caller %s is refused',
@@ -47,10 +59,43 @@ test.each([
     const lock = await holdLock(server, 'lock table members in share mode');
     const changing = outcomeOf(change(admin, user));
     await lock.untilWaiting(1);
-    const writing = outcomeOf(write(user));
+    const writing = outcomeOf(
+      write({ ...user, ...apiClient(secondProcess.url, user.token) }),
+    );
     await lock.untilWaiting(2);
     await lock.release();
 
     expect(await Promise.all([changing, writing])).toEqual(['ok', refusal]);
   },
 );
+
+test('however many wait behind a slow account deletion, other organizations are served', async () => {
+  const leaver = await server.createAdmin();
+  const partners = await Promise.all(times(12, () => server.createAdmin()));
+  for (const partner of partners) {
+    await server.connect(leaver, partner);
+  }
+  await bodyOf(pushStamped(leaver));
+  const lock = await holdLock(
+    server,
+    'select from tests where org_id = $1 for update',
+    [leaver.organization.id],
+  );
+  const deleting = outcomeOf(leaver.delete('/me'));
+  await lock.untilWaiting(1);
+  const waiting = outcomesOf([
+    ...times(20, () => pushStamped(leaver)),
+    ...times(20, () => leaver.delete('/me')),
+  ]);
+  await leaver.get('/me');
+
+  const served = await outcomesOf([
+    ...partners.map(pushStamped),
+    server.stranger.get('/health'),
+  ]);
+  await lock.release();
+
+  expect(new Set(served)).toEqual(new Set(['ok']));
+  expect(await deleting).toBe('ok');
+  expect(await waiting).not.toContain('500 server_error');
+});

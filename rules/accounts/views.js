@@ -61,7 +61,9 @@ const describeTeammate = (teammate, viewer) => ({
   ...describeMember(teammate),
   status: teammate.status,
   ...(isAdmin(viewer) && {
-    email: teammate.displayName ? null : teammate.email,
+    // Where nothing else names them. The phone knows its own member's address.
+    email:
+      teammate.displayName || teammate.id === viewer.id ? null : teammate.email,
     // With these, an admin's phone can repeat what a restore from backup undid.
     changedAt: teammate.changedAt ?? teammate.joinedAt,
     accountDeleted: !teammate.email,
