@@ -4,6 +4,7 @@ import {
   onAndroid,
   refusal,
 } from './support/nativeModules.js';
+import { Linking } from 'react-native';
 import { printer } from '../../src/device/printer.js';
 import { sharing } from '../../src/device/sharing.js';
 
@@ -140,5 +141,42 @@ describe('the print dialog', () => {
     await expect(printer.print(FILE)).rejects.toMatchObject(
       refusal('print_failed'),
     );
+  });
+});
+
+describe('a text message', () => {
+  const opened = () => Linking.openURL.mock.lastCall[0];
+
+  test.each([
+    ['+1 (206) 555-0100', '+12065550100'],
+    ['(206) 555.0100 ext. 12', '2065550100'],
+    ['+44 (0)20 7946 0000', '+442079460000'],
+    ['555-0100 / 555-0101', '5550100'],
+    ['030/5550100', '0305550100'],
+    ['206\u2011555\u20130100', '2065550100'],
+    [undefined, ''],
+  ])('to %j is addressed in this platform’s form', async (to, number) => {
+    await sharing.composeText({ to, body: 'Grúa #3\nOK?' });
+
+    expect(opened()).toBe(
+      `sms:${number}${onAndroid ? '?' : '&'}body=Gr%C3%BAa%20%233%0AOK%3F`,
+    );
+  });
+
+  test('arrives whole, also where it is decoded twice', async () => {
+    await sharing.composeText({ body: 'A&B+: 58%' });
+    const once = decodeURIComponent(opened().split('body=')[1]);
+    const shown = onAndroid
+      ? new URLSearchParams(`body=${once}`).get('body')
+      : once;
+
+    expect(shown.normalize('NFKC')).toBe('A&B+: 58%');
+  });
+
+  test('goes to the share sheet where no app takes it', async () => {
+    Linking.openURL.mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
+    await sharing.composeText({ to: '555-0100', body: 'Replace' });
+
+    expect(sent(RNShare.open).message).toBe('Replace');
   });
 });

@@ -46,3 +46,12 @@ export function clippedText({ runs, width, height }) {
     )
     .map(({ text }) => text);
 }
+
+// A report's words as its HTML has them, for checks that need no PDF.
+export const wordsOf = ({ html }) =>
+  html
+    .slice(html.indexOf('<body'))
+    .replace(/<[^>]+>/g, ' ')
+    .replace(/\s+/g, ' ');
+
+export const pagesPlanned = ({ html }) => html.split('<article').length - 1;

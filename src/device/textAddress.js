@@ -4,10 +4,19 @@ import { Platform } from 'react-native';
 // and "%" would throw. These look-alikes read the same however often they are decoded.
 const FULL_WIDTH = { '%': '％', '&': '＆', '+': '＋' };
 
-// The first number in what was typed, less an extension, and the (0) that is dialled only within a country.
+const SHORTEST_NUMBER = 7;
+// In "+44 (0)20", the 0 is dialled only from within the country.
+const TRUNK_ZERO = /(\+[\d\s]+)\(0\)/;
+
+// The first number in what was typed. A word, a comma or a slash ends it, once it is long enough to be one.
 function dialled(phone) {
-  const [number = ''] = /\+?\s*\d[\d\s().-]*/.exec(phone) ?? [];
-  return number.replace(/^(\+[\d\s]+)\(0\)/, '$1').replace(/[^+\d]/g, '');
+  return phone
+    .replace(TRUNK_ZERO, '$1')
+    .split(/[a-z,;/#]+/i)
+    .map(part => part.replace(/[^+\d]/g, ''))
+    .reduce((number, part) =>
+      number.length < SHORTEST_NUMBER ? number + part : number,
+    );
 }
 
 // The sms: address of a draft. iOS wants "&" before the body, where Android wants the standard "?".

@@ -5,10 +5,7 @@ const FEWEST_ROWS_AT_A_BREAK = 2;
 const heightOf = ({ height, rows = [] }) =>
   rows.reduce((sum, row) => sum + row.height, height);
 
-// Cuts blocks into the pages that reportDocument takes, because WebKit neither repeats a table's header
-// nor keeps a row whole. A block is {height, markup}, where the height is the most that it needs.
-// One that can be cut is {height, rows, draw(rows), keepWhole?}: its rows are blocks, and its height is its frame's.
-export function flowPages({ head, runningHead, blocks, footnotes }, context) {
+function cutIntoPages({ head, runningHead, blocks, footnotes }, context) {
   const room = roomOnPage(footnotes, context);
   const pages = [];
   let left = 0;
@@ -58,3 +55,19 @@ export function flowPages({ head, runningHead, blocks, footnotes }, context) {
   }
   return pages;
 }
+
+// Cuts blocks into the pages that reportDocument takes, because WebKit neither repeats a table's header
+// nor keeps a row whole. A block is {height, markup}, where the height is the most that it needs.
+// One that can be cut is {height, rows, draw(rows), keepWhole?}: its rows are blocks, and its height is its frame's.
+// A block that is `spare` is left out where that saves a page.
+export function flowPages(content, context) {
+  const whole = cutIntoPages(content, context);
+  const blocks = content.blocks.filter(block => !block?.spare);
+  if (whole.length === 1 || blocks.length === content.blocks.length) {
+    return whole;
+  }
+  const shorter = cutIntoPages({ ...content, blocks }, context);
+  return shorter.length < whole.length ? shorter : whole;
+}
+
+export const spare = block => block && { ...block, spare: true };

@@ -26,7 +26,7 @@ import { batteryRecord } from './oneTest/batteryRecord.js';
 import { testFacts } from './oneTest/testFacts.js';
 import { testMessages } from './oneTest/testMessages.js';
 import { testWords } from './oneTest/testWords.js';
-import { flowPages } from './pageFlow.js';
+import { flowPages, spare } from './pageFlow.js';
 import { onPaper } from './paper.js';
 import { closing } from './parts/closing.js';
 import { reportDocument } from './parts/document.js';
@@ -79,14 +79,7 @@ function pagesOf(subject, { words, about }, context) {
     clockInDoubt(test) &&
       t('report:testerClock', { time: format.dateAndTime(test.testedAt) }),
   ];
-  const frame = {
-    ...pageHeads(
-      { issuer, title: t('report:testTitle'), lines, about },
-      context,
-    ),
-    footnotes: [t('report:footnotes.health'), t('report:footnotes.code')],
-  };
-  const opening = [
+  const blocks = [
     testFacts(subject, context),
     notices(
       [...(isSample(test) ? [sampleNotice(t)] : []), ...words.cautions],
@@ -94,18 +87,25 @@ function pagesOf(subject, { words, about }, context) {
     ),
     verdictCard(test, words, context),
     readings({ test, charge: chargeText(subject, context) }, context),
+    spare(
+      life.length > 1
+        ? trendOf(subject, context)
+        : !settingInDoubt(test) && reasoning(test, context),
+    ),
+    batteryRecord(subject, context),
+    closing(test, context),
   ];
-  const ending = [batteryRecord(subject, context), closing(test, context)];
-  const pagesWith = middle =>
-    flowPages({ ...frame, blocks: [...opening, middle, ...ending] }, context);
-  const whole = pagesWith(
-    life.length > 1
-      ? trendOf(subject, context)
-      : !settingInDoubt(test) && reasoning(test, context),
+  return flowPages(
+    {
+      ...pageHeads(
+        { issuer, title: t('report:testTitle'), lines, about },
+        context,
+      ),
+      blocks,
+      footnotes: [t('report:footnotes.health'), t('report:footnotes.code')],
+    },
+    context,
   );
-  // The chart gives way when very long text would otherwise take a second page.
-  const shorter = pagesWith(null);
-  return shorter.length < whole.length ? shorter : whole;
 }
 
 // Records are {test, issuer, intervalDays?, asset?, group?, testsOfAsset?}.

@@ -2,6 +2,7 @@ import { batteryLives } from '../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
 import { healthChart } from '../present/chartGeometry.js';
 import { healthChangeText } from '../present/healthChange.js';
+import { positionText } from '../present/wording.js';
 import { joined } from './labelled.js';
 import { chartSize } from './parts/chartFrame.js';
 import { colors, seriesColors } from './parts/palette.js';
@@ -45,14 +46,15 @@ export function trendOfBattery({ life, previous, forecast }, context) {
   );
 }
 
-export function trendOfEach({ batteries, visits }, context) {
+export function trendOfEach({ asset, standing }, context) {
+  const { batteries, visits } = standing;
   const { t } = context;
   const lives = batteryLives(
     visits.flatMap(({ tests }) => tests).filter(test => !test.addsOnly),
   );
   const chart = healthChart(lives, chartSize(context));
   const pens = batteries.flatMap(({ position, test }, index) => {
-    const label = t('battery:position', { position });
+    const label = positionText(t, { position }, asset);
     return test ? [{ position, index, color: seriesColors[index], label }] : [];
   });
   return trendChart(
@@ -60,7 +62,7 @@ export function trendOfEach({ batteries, visits }, context) {
       chart,
       penOf: line => pens.find(({ position }) => position === line.position),
       heading: t('report:trend.ofAsset'),
-      legend: legend(pens),
+      legend: legend(pens, context),
       remark: remarksOn(chart, null, context),
     },
     context,

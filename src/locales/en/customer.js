@@ -5,18 +5,19 @@ export default {
     ageing:
       'It is ageing, so plan to replace it before very hot or cold weather.',
     topUp: 'Its charge is a little low, so have it topped up.',
-    tooFlat: 'It is too flat to judge, so its health figure is provisional.',
+    tooFlat:
+      'The battery is too flat to judge, so its health figure is provisional.',
     chargeRetest: 'Have it charged and tested again, and ask what ran it down.',
     shortedCell:
       'A cell may have failed: if it reads this low after charging, have it replaced.',
     notHoldingCharge:
       'It is not holding charge on the charger, so a cell may have failed. Have it replaced if a retest reads the same.',
-    weak: 'It has lost too much of its strength, and may fail when you need it.',
+    weak: 'The battery has lost too much of its strength, and may fail when you need it.',
     confirmAndReplace: 'Have it replaced.',
     retestAndReplace:
       'It had just been charged, so have it tested again at rest, and replaced if it still fails.',
     badCell:
-      'Its voltage points to a failed cell, which charging will not mend.',
+      'The battery’s voltage points to a failed cell, which charging will not mend.',
     healthMisleads: 'Its health figure is provisional.',
     doNotCharge:
       'Have it replaced, and never charge it if it is hot, swollen or frozen.',
@@ -51,7 +52,7 @@ export default {
   },
   cautions: {
     voltageSetting:
-      'The tester’s 6/12 V setting does not seem to match this battery, so the result can’t be relied on. Have it tested again.',
+      'This reading does not fit the battery, so it can’t be relied on. Ask us to check the tester’s 6/12 V setting and test it again.',
     surfaceCharge:
       'It had just been charged, so its voltage reads high. A test after it has rested would show its true charge.',
     testerClock:

@@ -18,6 +18,10 @@ export default {
   skipped_one: '{{count}} battery was not tested at this visit.',
   skipped_other: '{{count}} batteries were not tested at this visit.',
   figuresOf: 'The figures are from the last visit, on {{date}}.',
+  leftOut_one: 'It left out {{count}} battery.',
+  leftOut_other: 'It left out {{count}} batteries.',
+  countedOtherwise:
+    'Another organization that tests this asset counts its batteries differently, so its tests add findings but clear none.',
   both: '{{first}}, and {{second}}',
   which: {
     only: 'the battery',
@@ -54,6 +58,7 @@ export default {
   systems: {
     heading: 'Starting and charging',
     system: 'System',
+    neither: 'Neither was tested.',
     normal: 'Normal',
   },
   bars: {
@@ -66,7 +71,7 @@ export default {
     band: 'The band is {{volts}} V either side of the median',
   },
   readings: {
-    ofVisit: 'Every reading',
+    ofVisit: 'Each battery’s readings',
     ofAsset: 'Latest result of each battery',
     health: 'Health',
     previous: 'Before',

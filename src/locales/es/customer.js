@@ -5,14 +5,14 @@ export default {
       'Está envejeciendo: conviene prever su cambio antes del calor o el frío intensos.',
     topUp: 'Su carga es algo baja: conviene recargarla.',
     tooFlat:
-      'Está demasiado descargada para evaluarla; su salud es provisional.',
+      'La batería está demasiado descargada para evaluarla; su salud es provisional.',
     chargeRetest:
       'Hay que cargarla, repetir la prueba y averiguar por qué se descargó.',
     shortedCell:
       'Puede tener una celda dañada: si marca lo mismo tras cargarla, hay que sustituirla.',
     notHoldingCharge:
       'No retiene la carga del cargador y puede tener una celda dañada. Si otra prueba lo confirma, hay que sustituirla.',
-    weak: 'Ha perdido demasiada fuerza y puede fallar cuando haga falta.',
+    weak: 'La batería ha perdido demasiada fuerza y puede fallar cuando haga falta.',
     confirmAndReplace: 'Hay que sustituirla.',
     retestAndReplace:
       'Estaba recién cargada: hay que repetir la prueba en reposo y sustituirla si vuelve a fallar.',

@@ -18,6 +18,10 @@ export default {
   skipped_one: '{{count}} batería no se probó en esta visita.',
   skipped_other: '{{count}} baterías no se probaron en esta visita.',
   figuresOf: 'Las cifras son de la última visita, del {{date}}.',
+  leftOut_one: 'En ella quedó {{count}} batería sin probar.',
+  leftOut_other: 'En ella quedaron {{count}} baterías sin probar.',
+  countedOtherwise:
+    'Otra organización que prueba este equipo cuenta sus baterías de otro modo: sus pruebas añaden hallazgos, pero no anulan ninguno.',
   both: '{{first}} y {{second}}',
   which: {
     only: 'la batería',
@@ -54,6 +58,7 @@ export default {
   systems: {
     heading: 'Arranque y carga',
     system: 'Sistema',
+    neither: 'No se probó ninguno de los dos.',
     normal: 'Valor normal',
   },
   bars: {
@@ -66,7 +71,7 @@ export default {
     band: 'La franja abarca {{volts}} V a cada lado de la mediana',
   },
   readings: {
-    ofVisit: 'Todas las lecturas',
+    ofVisit: 'Lecturas de cada batería',
     ofAsset: 'Último resultado de cada batería',
     health: 'Salud',
     previous: 'Antes',

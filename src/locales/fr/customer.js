@@ -5,14 +5,14 @@ export default {
       'Elle vieillit : prévoyez son remplacement avant les fortes chaleurs ou les grands froids.',
     topUp: 'Sa charge est un peu basse : faites-la compléter.',
     tooFlat:
-      'Elle est trop déchargée pour être jugée ; sa santé est provisoire.',
+      'La batterie est trop déchargée pour être jugée ; sa santé est provisoire.',
     chargeRetest:
       'Faites-la charger et retester, et demandez ce qui l’a déchargée.',
     shortedCell:
       'Un élément est peut-être défectueux : si cela persiste après la charge, faites-la remplacer.',
     notHoldingCharge:
       'Elle ne tient pas la charge sur le chargeur : un élément est peut-être défectueux. Faites-la remplacer si un autre test le confirme.',
-    weak: 'Elle a perdu trop de puissance et peut lâcher au mauvais moment.',
+    weak: 'La batterie a perdu trop de puissance et peut lâcher au mauvais moment.',
     confirmAndReplace: 'Faites-la remplacer.',
     retestAndReplace:
       'Elle venait d’être chargée : faites-la retester au repos, puis remplacer si elle échoue encore.',

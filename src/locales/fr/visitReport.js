@@ -19,6 +19,10 @@ export default {
   skipped_other:
     '{{count}} batteries n’ont pas été testées lors de cette visite.',
   figuresOf: 'Les chiffres sont ceux de la dernière visite, le {{date}}.',
+  leftOut_one: '{{count}} batterie n’y a pas été testée.',
+  leftOut_other: '{{count}} batteries n’y ont pas été testées.',
+  countedOtherwise:
+    'Une autre organisation qui teste cet équipement compte ses batteries autrement : ses tests ajoutent des constats, mais n’en lèvent aucun.',
   both: '{{first}} et {{second}}',
   which: {
     only: 'la batterie',
@@ -55,6 +59,7 @@ export default {
   systems: {
     heading: 'Démarrage et charge',
     system: 'Circuit',
+    neither: 'Aucun des deux n’a été testé.',
     normal: 'Valeur normale',
   },
   bars: {
@@ -67,7 +72,7 @@ export default {
     band: 'La bande couvre {{volts}} V de part et d’autre de la médiane',
   },
   readings: {
-    ofVisit: 'Toutes les mesures',
+    ofVisit: 'Mesures de chaque batterie',
     ofAsset: 'Dernier résultat de chaque batterie',
     health: 'Santé',
     previous: 'Avant',

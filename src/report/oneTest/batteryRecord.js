@@ -68,7 +68,7 @@ export function batteryRecord(subject, context) {
   const noteOn = other =>
     joined([dateOf(other, context), testedByText(t, other, issuer)], ' · ');
   const results = [
-    {
+    (known.length > 0 || isAnother(life[0])) && {
       label: t('report:record.firstTest'),
       text: batteryResultText(life[0], context),
       note: noteOn(life[0]),

@@ -9,17 +9,26 @@ import { dateOf } from '../resultText.js';
 // The e-mail and the text message of a test's report. Both name every finding.
 export function testMessages(subject, { title, words }, context) {
   const { test, issuer } = subject;
-  const { battery, systems, faults } = words;
+  const { headline, battery, systems, faults } = words;
   const { t, format } = context;
   const origin = [
     isSample(test) && t('report:sample.body'),
     testedByText(t, test, issuer),
   ];
-  const verdict = [
+  const ofBattery = [
     labelled(t, t('battery:battery'), battery.word),
     labelled(t, t('battery:stateOfHealth'), healthText(test, context)),
   ];
-  const faultLine = ({ word, reading }) => labelled(t, word, reading);
+  const ofSystems = systems.map(({ name, word }) => labelled(t, name, word));
+  const ofFaults = faults.map(({ word, reading, advice }) => [
+    labelled(t, word, reading),
+    advice,
+  ]);
+  // Each leads with what the page's headline does.
+  const inOrder = verdict =>
+    headline.sign === battery.sign
+      ? [verdict, ...ofFaults]
+      : [...ofFaults, verdict];
   const date = format.longDate(effectiveTime(test));
   return {
     mail: mailOf({
@@ -27,12 +36,7 @@ export function testMessages(subject, { title, words }, context) {
       subject: title,
       paragraphs: [
         [t('report:mail.testAttached', { date }), ...origin],
-        ...faults.map(fault => [faultLine(fault), fault.advice]),
-        [
-          ...verdict,
-          ...systems.map(({ name, word }) => labelled(t, name, word)),
-        ],
-        [battery.advice],
+        ...inOrder([...ofBattery, ...ofSystems, battery.advice]),
       ],
     }),
     text: textOf({
@@ -40,9 +44,7 @@ export function testMessages(subject, { title, words }, context) {
       lines: [
         `${title}, ${dateOf(test, context)}`,
         ...origin,
-        ...faults.map(fault => `${faultLine(fault)}. ${fault.advice}`),
-        ...verdict,
-        battery.advice,
+        ...inOrder([...ofBattery, battery.advice]).flat(),
       ],
     }),
   };

@@ -6,8 +6,6 @@ import { colors } from './palette.js';
 export const FIGURE_WIDTH = 40;
 const PLOT_MARGIN = 19;
 const REMARK_SIZE = 11;
-// A legend can take a line of its own.
-const LEGEND_HEIGHT = 15;
 
 export const CHART_STYLES = css`
   .chart {
@@ -124,7 +122,7 @@ export function chartBlock(content, { sheet }) {
   const { heading, caption, legend, remark, drawing, least, most } = content;
   const frame =
     CAPTION_HEIGHT +
-    (legend ? LEGEND_HEIGHT : 0) +
+    (legend?.height ?? 0) +
     2 * PLOT_MARGIN +
     textHeight(remark, { width: sheet.textWidth, size: REMARK_SIZE });
   const markup = html`<section

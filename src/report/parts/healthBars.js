@@ -71,7 +71,8 @@ function bar(battery, { width, withFigure, format }) {
 }
 
 // Each battery's health at a standing's last visit, with a dash where it was the visit before.
-export function healthBars({ batteries }, context) {
+export function healthBars({ asset, standing }, context) {
+  const { batteries } = standing;
   const { t, format } = context;
   const axis = positionAxis(batteries, context);
   const { plot, pitch, slots } = axis;
@@ -94,7 +95,7 @@ export function healthBars({ batteries }, context) {
         healthGrid({ plot, healthTicks: HEALTH_TICKS }, format),
         slots.map(slot => bar(slot, shape)),
         limitLine({ plot, limitY: yOf(GOOD_HEALTH_PCT) }),
-        positionLabels(axis, standsOut),
+        positionLabels(axis, standsOut, asset.batteryLabels),
       ],
       least: 60,
       most: 150,

@@ -1,5 +1,8 @@
+import { textWidth } from '../fitText.js';
+import { joined } from '../labelled.js';
 import { chartSize, labelBelow, withRoom } from './chartFrame.js';
 
+const LABEL_SIZE = 11;
 const LABEL_WIDTH = 22;
 const STEPS = [1, 5, 10, 20];
 
@@ -17,15 +20,19 @@ export function positionAxis(batteries, context) {
   return { plot, pitch, slots };
 }
 
-// Round numbers, and in bold each battery that `standsOut`, as far as there is room.
-export function positionLabels({ pitch, slots }, standsOut) {
+// Round numbers, and in bold each battery that `standsOut`, with their `labels`, as far as there is room.
+export function positionLabels({ pitch, slots }, standsOut, labels) {
+  const nameOf = ({ position }) => {
+    const named = joined([position, labels?.[position - 1]], ' · ');
+    return textWidth(named, LABEL_SIZE) < pitch ? named : position;
+  };
   const step = STEPS.find(each => each * pitch >= LABEL_WIDTH);
   const round = slots.filter(
     ({ position }) => position === 1 || position % step === 0,
   );
   return withRoom([...slots.filter(standsOut), ...round], LABEL_WIDTH).map(
     slot =>
-      labelBelow(slot.position, {
+      labelBelow(nameOf(slot), {
         x: slot.x,
         kind: standsOut(slot) && 'figure',
       }),

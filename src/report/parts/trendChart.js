@@ -1,3 +1,4 @@
+import { textWidth } from '../fitText.js';
 import { html } from '../markup.js';
 import {
   band,
@@ -11,6 +12,7 @@ import {
 } from './chartFrame.js';
 import { colors } from './palette.js';
 
+const KEY = { size: 11, height: 15, strokeRoom: 42 };
 // Dashes tell lines apart in black and white.
 const DASHES = ['none', '8 4', '2 4', '12 4 2 4', '5 7', '16 5'];
 
@@ -27,14 +29,23 @@ function stroke(path, { color, index }) {
   />`;
 }
 
-export function legend(pens) {
-  return pens.map(
+// A block that may need lines of its own under the heading.
+export function legend(pens, { sheet }) {
+  const widest = Math.max(
+    ...pens.map(({ label }) => textWidth(label, KEY.size)),
+  );
+  const perLine = Math.floor(sheet.textWidth / (widest + KEY.strokeRoom));
+  const keys = pens.map(
     pen =>
       html`<span class="key"
         ><svg width="24" height="8">${stroke('M1 4h22', pen)}</svg>
-        ${pen.label}</span
+        <bdi>${pen.label}</bdi></span
       > `,
   );
+  return {
+    height: KEY.height * Math.ceil(pens.length / perLine),
+    markup: html`${keys}`,
+  };
 }
 
 // `penOf(line)` gives a line's {color, index}. A hollow dot is a provisional figure.

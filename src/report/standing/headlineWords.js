@@ -42,12 +42,14 @@ function remarksOn({ standing, asset, visit, ofVisit }, { t, format }) {
     stringHasFailed
       ? t('battery:advice.wholeString')
       : isString && counts.replace > 0 && t('customer:weakestInString'),
-    ofVisit &&
-      counts.untested > 0 &&
-      t('visitReport:skipped', { count: counts.untested }),
     !ofVisit &&
       visit &&
       t('visitReport:figuresOf', { date: format.date(visit.endTime) }),
+    visit &&
+      counts.untested > 0 &&
+      t(ofVisit ? 'visitReport:skipped' : 'visitReport:leftOut', {
+        count: counts.untested,
+      }),
   ];
 }
 
@@ -73,7 +75,7 @@ function readingFigures(test, { t, format }) {
 }
 
 // The last visit's batteries by result: [{label, value, tone, none}].
-export function countFigures({ counts }, { t, format }) {
+function countFigures({ counts }, { t, format }) {
   return [
     ['good', statusWord(t, 'good'), 'good'],
     ['watch', t('report:goodButWatch'), 'warn'],

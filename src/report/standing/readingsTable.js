@@ -19,7 +19,7 @@ const FIGURE_WIDTHS = {
   volts: 60,
   tested: 104,
 };
-const AFTER_RESULT = Object.keys(FIGURE_WIDTHS).length;
+const COMPARISONS = ['previous', 'change'];
 const MOST_ROOMY_ROWS = 24;
 
 function changeText({ position, change }, { replacements }, t) {
@@ -32,7 +32,7 @@ function changeText({ position, change }, { replacements }, t) {
   );
 }
 
-function skippedCells({ test }, { asset, issuer }, context) {
+function skippedCells({ test }, { asset, issuer, keys }, context) {
   const { t } = context;
   const last = () =>
     t('visitReport:resultOn', {
@@ -46,7 +46,7 @@ function skippedCells({ test }, { asset, issuer }, context) {
         ? labelled(t, t('visitReport:readings.lastResult'), last())
         : noTestText(t, asset),
       note: test && testedByText(t, test, issuer),
-      span: AFTER_RESULT,
+      span: keys.length,
     },
   ];
 }
@@ -54,26 +54,24 @@ function skippedCells({ test }, { asset, issuer }, context) {
 function testedCells(battery, subject, context) {
   const { test, previous, status, inLastVisit } = battery;
   const { t, format } = context;
-  return [
-    { sign: status, text: statusWord(t, status) },
-    {
+  const marks = [
+    !inLastVisit && t('visitReport:readings.older'),
+    testedByText(t, test, subject.issuer),
+  ];
+  const figures = {
+    health: {
       text: format.percent(test.sohPct),
       note: !wasCharged(test) && t('visitReport:readings.provisional'),
     },
-    previous && format.percent(previous.sohPct),
-    changeText(battery, subject, t),
-    `${format.integer(test.measuredCca)} / ${format.integer(test.ratedCca)}`,
-    format.volts(test.ocv),
-    {
-      text: dateOf(test, context),
-      note: joined(
-        [
-          !inLastVisit && t('visitReport:readings.older'),
-          testedByText(t, test, subject.issuer),
-        ],
-        ' · ',
-      ),
-    },
+    previous: previous && format.percent(previous.sohPct),
+    change: changeText(battery, subject, t),
+    cca: `${format.integer(test.measuredCca)} / ${format.integer(test.ratedCca)}`,
+    volts: format.volts(test.ocv),
+    tested: { text: dateOf(test, context), note: joined(marks, ' · ') },
+  };
+  return [
+    { sign: status, text: statusWord(t, status) },
+    ...subject.keys.map(key => figures[key]),
   ];
 }
 
@@ -82,11 +80,18 @@ function testedCells(battery, subject, context) {
 export function readingsTable(subject, context) {
   const { asset, standing, ofVisit } = subject;
   const { t } = context;
+  const compares =
+    subject.replacements.length > 0 ||
+    standing.batteries.some(({ previous }) => previous);
+  const keys = Object.keys(FIGURE_WIDTHS).filter(
+    key => compares || !COMPARISONS.includes(key),
+  );
+  const shown = { ...subject, keys };
   function rowOf(battery) {
     const hasResult = ofVisit ? battery.inLastVisit : battery.test;
     const cells = (hasResult ? testedCells : skippedCells)(
       battery,
-      subject,
+      shown,
       context,
     );
     return {
@@ -94,10 +99,10 @@ export function readingsTable(subject, context) {
       quiet: !battery.inLastVisit,
     };
   }
-  const figures = (key, width) => ({
+  const figures = key => ({
     heading: t(`visitReport:readings.${key}`),
     kind: 'figures',
-    width,
+    width: FIGURE_WIDTHS[key],
     share: 1,
   });
   return table(
@@ -110,9 +115,7 @@ export function readingsTable(subject, context) {
       columns: [
         batteryColumn(t, asset),
         { heading: t('visitReport:result'), width: RESULT_WIDTH },
-        ...Object.entries(FIGURE_WIDTHS).map(([key, width]) =>
-          figures(key, width),
-        ),
+        ...keys.map(figures),
       ],
       rows: standing.batteries.map(rowOf),
       dense: standing.batteries.length > MOST_ROOMY_ROWS,

@@ -2,7 +2,7 @@ import { replacementsOf } from '../../../rules/replacements.js';
 import { MOST_LINES } from '../../present/chartGeometry.js';
 import { joined, labelled } from '../labelled.js';
 import { pdfName } from '../naming.js';
-import { flowPages } from '../pageFlow.js';
+import { flowPages, spare } from '../pageFlow.js';
 import { reportDocument } from '../parts/document.js';
 import { floatChart } from '../parts/floatChart.js';
 import { headline } from '../parts/headline.js';
@@ -37,15 +37,20 @@ export function describeStanding(records, context) {
 }
 
 // A visit sets each battery against its last. An asset's report shows the whole history, where lines can.
-function healthChart({ standing, ofVisit }, context) {
+function healthChart(subject, context) {
+  const { standing, ofVisit } = subject;
   const { batteries } = standing;
   const hasHistory = batteries.some(({ previous }) => previous);
   if (batteries.length === 1) {
     return hasHistory && trendOfBattery(batteries[0], context);
   }
-  return hasHistory && !ofVisit && batteries.length <= MOST_LINES
-    ? trendOfEach(standing, context)
-    : healthBars(standing, context);
+  if (batteries.length > MOST_LINES) {
+    return healthBars(subject, context);
+  }
+  // For a few batteries, the table says all that bars do.
+  return hasHistory && !ofVisit
+    ? trendOfEach(subject, context)
+    : spare(healthBars(subject, context));
 }
 
 export function standingPages(subject, context) {

@@ -5,6 +5,7 @@ import { warrantyText } from '../../present/batteryFacts.js';
 import { gaugesOf } from '../../present/gauges.js';
 import { verdictWord } from '../../present/wording.js';
 import { joined } from '../labelled.js';
+import { paragraphs } from '../parts/paragraphs.js';
 import { table } from '../parts/table.js';
 import { batteryResultText, SYSTEMS_SHOWN, VOLTS_OF } from '../resultText.js';
 import { rangesText } from '../runs.js';
@@ -44,8 +45,8 @@ export function findingsTable({ rows, asset }, context) {
       columns: [
         batteryColumn(t, asset),
         { heading: t('visitReport:findings.finding'), width: RESULT_WIDTH },
-        { heading: t('visitReport:findings.reading'), share: 5 },
-        { heading: t('visitReport:findings.advice'), share: 6 },
+        { heading: t('visitReport:findings.reading'), share: 2 },
+        { heading: t('visitReport:findings.advice'), share: 3 },
       ],
       rows: rows.map((row, index) => ({ cells: cellsOf(row, index) })),
     },
@@ -106,20 +107,25 @@ function systemCells(system, subject, context) {
 
 // A standby string has no engine, so its report mentions only what was measured.
 export function systemsTable(subject, context) {
-  const { asset, standing, visit } = subject;
+  const { asset, standing } = subject;
   const { t } = context;
-  const hasEngine = visit && !isStandby(asset.kind);
+  const hasEngine = !isStandby(asset.kind);
+  const heading = t('visitReport:systems.heading');
+  if (!SYSTEMS_SHOWN.some(system => standing.systems[system])) {
+    const texts = hasEngine ? [t('visitReport:systems.neither')] : [];
+    return paragraphs({ heading, texts }, context);
+  }
   return table(
     {
-      heading: t('visitReport:systems.heading'),
+      heading,
       columns: [
         {
           ...batteryColumn(t, asset),
           heading: t('visitReport:systems.system'),
         },
         { heading: t('visitReport:result'), width: RESULT_WIDTH },
-        { heading: t('visitReport:findings.reading'), share: 5 },
-        { heading: t('visitReport:systems.normal'), share: 6 },
+        { heading: t('visitReport:findings.reading'), share: 2 },
+        { heading: t('visitReport:systems.normal'), share: 3 },
       ],
       rows: SYSTEMS_SHOWN.filter(
         system => hasEngine || standing.systems[system],

@@ -40,5 +40,12 @@ export function visitNotes(subject, context) {
     );
     return which ? labelled(t, which, same[0].text) : same[0].text;
   });
+  if (
+    subject.standing.visits.some(({ tests }) =>
+      tests.some(test => test.addsOnly),
+    )
+  ) {
+    texts.push(t('visitReport:countedOtherwise'));
+  }
   return paragraphs({ heading: t('report:notes'), texts }, context);
 }
