@@ -1,5 +1,5 @@
 import { batteryStatusOf } from './findings.js';
-import { batteryLives, DAY_MS, effectiveTime, wasCharged } from './history.js';
+import { DAY_MS, effectiveTime, wasCharged } from './history.js';
 import { GOOD_HEALTH_PCT } from './verdicts.js';
 
 const YEAR_MS = 365 * DAY_MS;
@@ -74,20 +74,6 @@ export function forecastBattery(tests, now = -Infinity) {
     pointsPerYear: Math.round(fallPerMs * YEAR_MS),
     testCount: points.length,
   };
-}
-
-// The forecasts for the batteries that an asset holds now, soonest first, each with its position.
-export function forecastAsset(asset, testsOfAsset) {
-  const fitted = new Map(
-    batteryLives(testsOfAsset).map(({ position, tests }) => [position, tests]),
-  );
-  return [...fitted]
-    .filter(([position]) => position <= (asset.batteryCount ?? 1))
-    .flatMap(([position, tests]) => {
-      const forecast = forecastBattery(tests);
-      return forecast ? [{ position, ...forecast }] : [];
-    })
-    .sort((first, second) => first.limitTime - second.limitTime);
 }
 
 // The estimates for a standing's batteries that have no finding, soonest first, each with its position.

@@ -4,6 +4,7 @@ import FatalError from './components/ui/FatalError.jsx';
 import { useLook } from './context/LookContext.jsx';
 import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import EditAssetScreen from './SignedIn/Assets/EditAssetScreen.jsx';
+import EditBatteryScreen from './SignedIn/Assets/EditBatteryScreen.jsx';
 import ImportAssetsScreen from './SignedIn/Assets/ImportAssetsScreen.jsx';
 import CaptureScreen from './SignedIn/Capture/CaptureScreen.jsx';
 import SampleCodesScreen from './SignedIn/Capture/SampleCodesScreen.jsx';
@@ -69,6 +70,7 @@ export default function RootStack() {
           <Stack.Screen name="ReportHeader" component={ReportHeaderScreen} />
           <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
           <Stack.Screen name="EditAsset" component={EditAssetScreen} />
+          <Stack.Screen name="EditBattery" component={EditBatteryScreen} />
           <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />
           <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
         </>

@@ -18,3 +18,19 @@ export const testOf = (
       ...reading,
     },
   });
+
+// The same at `pct` health, with no system tested unless `reading` says so. Other fields go on the test.
+export const batteryTestOf = (
+  asset,
+  daysAgo,
+  pct,
+  { reading, ...fields } = {},
+) => ({
+  ...testOf(asset, daysAgo, {
+    measuredCca: 10 * pct,
+    crankV: null,
+    chargeV: null,
+    ...reading,
+  }),
+  ...fields,
+});

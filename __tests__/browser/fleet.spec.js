@@ -53,7 +53,8 @@ test('Acceptance check 12: the 3 tests of a deleted asset remain, with “No ass
 
   await tap(/Assets/, 'tab');
   await tap(/^Van 3.*Car/);
-  await tap('Edit asset');
+  await tap('More actions');
+  await tap(/^Edit asset/);
   await tap('Delete asset');
   await expect(screen.getByText(/Its 3 tests stay/)).toBeVisible();
   await tap('Delete');

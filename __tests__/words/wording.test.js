@@ -85,3 +85,14 @@ test('numbers and days follow the locale and the time zone', () => {
   expect(format.when('2026-05-11T21:30Z', now)).toBe('Yesterday, 23:30');
   expect(format.when('2025-05-11T12:00Z', now)).toBe('11. Mai 2025');
 });
+
+test.each([
+  ['en-US', '1,100 CCA', 'High'],
+  ['de-DE', '1.100 CCA', 'High'],
+  ['es-MX', '1,100 CCA', 'Tensión alta'],
+  ['fr-FR', '1\u202f100 CCA', 'Tension haute'],
+])('%s writes %s, and a system’s verdict as %s', (locale, cca, verdict) => {
+  const words = wordsFor(locale);
+  expect(gaugesOf({ ...sixVolt, measuredCca: 1100 }, words)[0].value).toBe(cca);
+  expect(describeTest(sixVolt, words).charging.word).toBe(verdict);
+});

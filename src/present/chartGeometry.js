@@ -15,6 +15,7 @@ const TIME_LABEL_WIDTH = 60;
 const TIME_LABEL_GAP = 80;
 const POSITION_LABEL_GAP = 32;
 const POSITION_STEPS = [1, 2, 5, 10, 20, 40, 60, 120];
+const LINE_LABEL_HEIGHT = 12;
 const WIDEST_BAR = 28;
 
 const round = value => Math.round(value * 10) / 10;
@@ -109,6 +110,22 @@ export function healthChart(lives, size) {
   return lineChart(series, size);
 }
 
+// Where to number each position's latest line: level with its end, or just under the number above.
+export function lineEnds({ lines, plot }) {
+  const latest = new Map(
+    lines.map(({ position, points }) => [position, points.at(-1)]),
+  );
+  let above = -Infinity;
+  return [...latest]
+    .sort(([, first], [, second]) => first.y - second.y)
+    .map(([position, { test, y }], index) => {
+      const lowest =
+        plot.bottom - (latest.size - 1 - index) * LINE_LABEL_HEIGHT;
+      above = Math.min(Math.max(y, above + LINE_LABEL_HEIGHT), lowest);
+      return { position, test, y: above };
+    });
+}
+
 export function nearestPoint({ lines }, x, y) {
   const distance = point => Math.hypot(point.x - x, point.y - y);
   return lines
@@ -118,20 +135,21 @@ export function nearestPoint({ lines }, x, y) {
     );
 }
 
-// One bar for each position of an assetStanding(). An untested one has no test and no height.
-export function healthBars({ latest, weakest }, size) {
+// One bar for each of a standing's batteries. An untested one has no test and no height.
+export function healthBars(batteries, size) {
   const plot = plotOf(size);
   const { yOf, ...health } = healthAxis(plot, 0);
-  const slot = (plot.right - plot.left - DOT_ROOM) / latest.length;
+  const slot = (plot.right - plot.left - DOT_ROOM) / batteries.length;
   const width = round(Math.min(WIDEST_BAR, slot * 0.72));
-  const bars = latest.map((test, index) => {
+  const bars = batteries.map(({ position, test, status }, index) => {
     const centre = round(plot.left + (index + 0.5) * slot);
     // A dead battery keeps a stub, so that it differs from an untested one.
     const y = test ? Math.min(yOf(test.sohPct), plot.bottom - 2) : plot.bottom;
     return {
-      position: index + 1,
+      position,
       test,
-      isWeakest: test !== null && test === weakest,
+      status,
+      provisional: test !== null && !wasCharged(test),
       centre,
       x: round(centre - width / 2),
       y,

@@ -2,7 +2,7 @@ import { advise } from '../../rules/advice.js';
 import { SYSTEMS } from '../../rules/findings.js';
 import { DAY_MS, effectiveTime, wasCharged } from '../../rules/history.js';
 import { STATUS_TONES } from '../look/tokens.js';
-import { describeTest, positionText } from './wording.js';
+import { positionText } from './wording.js';
 
 // `status` is a finding's type, or 'good'.
 export const statusWord = (t, status) => t(`standing:status.${status}`);
@@ -92,16 +92,4 @@ export function nextStepText({ type, test }, { asset, standing }, { t }) {
       )) ||
     null
   );
-}
-
-// The whole advice for a tested finding. `words` are describeTest's.
-export function findingAdvice({ type, test }, { asset, standing }, words) {
-  const described = describeTest(test, {
-    ...words,
-    assetKind: asset?.kind,
-    standing,
-  });
-  return type === 'check_setting'
-    ? described.cautions.find(({ prominent }) => prominent).body
-    : described[partOf(type)].advice;
 }

@@ -9,12 +9,20 @@ export async function assets(guide) {
   await openTab('assets');
   await stop('Assets', find('radio', 'assetList:all'));
   await tap(/^Server room UPS/);
-  await stop('AssetHistory: string', find('heading', 'fleet:chart.latest'));
+  await stop('AssetHistory: string', find('heading', 'history:chart.latest'));
+  await tap('battery:position', { position: 40 });
+  await stop('AssetHistory: battery', find('button', 'history:battery.test'));
+  await tap('history:battery.details');
+  await stop('EditBattery', find('heading', 'history:battery.details'));
+  await back();
+  await find('heading', /^Server room UPS/).waitFor();
   await back();
   await tap(/^Box truck 5/);
-  await stop('AssetHistory', find('img', 'fleet:chart.linesLabel'));
+  await stop('AssetHistory', find('img', 'history:chart.linesLabel'));
 
-  await tap('fleet:form.editTitle');
+  await tap('history:menu.open');
+  await stop('AssetHistory: menu', find('dialog', /^Box truck 5/));
+  await tap('history:menu.edit.title');
   await type('fleet:form.name', '');
   await tap('save');
   await stop('EditAsset', guide.phone.screen.getByRole('alert'));
@@ -51,7 +59,7 @@ export async function round({ phone, cloud, find, tap, back, stop, peek }) {
   const testedAt = new Date().toISOString();
 
   await tap(/^Server room UPS/);
-  await tap('fleet:history.testAll');
+  await tap('history:testAll');
   for (const [index, measuredCca] of [640, 385].entries()) {
     await turnOf(index + 1).waitFor();
     await phone.showCode(cloud.buildCode({ testedAt, measuredCca }));

@@ -1,50 +1,63 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { useMemo } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { assetStanding } from '../../../rules/history.js';
-import BatteryTestRow from '../../components/tests/BatteryTestRow.jsx';
+import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import SectionTitle from '../../components/ui/SectionTitle.jsx';
-import { useFormat } from '../../context/LocaleContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
-import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useNow } from '../../hooks/useNow.js';
+import { vehicleText } from '../../present/wording.js';
+import { selectStanding } from '../../Store/fleet.js';
+import { selectGroupById } from '../../Store/groups.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import AssetActions from './history/AssetActions.jsx';
-import AssetCard from './history/AssetCard.jsx';
+import AssetDetails from './history/AssetDetails.jsx';
 import AssetNotices from './history/AssetNotices.jsx';
+import AssetSheets from './history/AssetSheets.jsx';
+import BatterySection from './history/BatterySection.jsx';
+import Findings from './history/Findings.jsx';
+import Forecast from './history/Forecast.jsx';
 import HealthOverview from './history/HealthOverview.jsx';
 import { timelineOf } from './history/timeline.js';
+import VisitRow from './history/VisitRow.jsx';
 
-function History({ asset, navigation }) {
-  const { t } = useTranslation('fleet');
-  const { tw } = useLook();
-  const format = useFormat();
+function useVisitRows(asset, tests) {
+  const { t } = useTranslation('history');
+  return useMemo(() => {
+    const sectionTitle = t(asset.batteryCount > 1 ? 'visits' : 'tests');
+    return tests.length > 0
+      ? [{ id: 'title', sectionTitle }, ...timelineOf(asset, tests)]
+      : [];
+  }, [asset, tests, t]);
+}
+
+function History({ asset }) {
+  const { t } = useTranslation('history');
   const now = useNow();
+  const [sheet, show] = useState(null);
   const tests = useSelector(state => selectTestsOfAsset(state, asset.id));
-  const standing = useMemo(() => assetStanding(asset, tests), [asset, tests]);
-  const timeline = useMemo(() => timelineOf(tests), [tests]);
-  const hasResults = standing.weakest !== null;
+  const standing = useSelector(state => selectStanding(state, asset.id, now));
+  const group = useSelector(state => selectGroupById(state, asset.groupId));
+  const rows = useVisitRows(asset, tests);
+  const hasResults = standing.visits.length > 0;
+  const page = { asset, standing, now };
   useHeader({
     title: asset.name,
+    subtitle: [
+      vehicleText(asset) || t(`battery:kinds.${asset.kind}`),
+      group?.name ?? asset.plate,
+    ]
+      .filter(Boolean)
+      .join(' · '),
     action: !asset.sharedBy && {
-      icon: Pencil,
-      label: t('form.editTitle'),
-      onPress: () => navigation.navigate('EditAsset', { assetId: asset.id }),
+      icon: Ellipsis,
+      label: t('menu.open'),
+      onPress: () => show({ name: 'menu' }),
     },
   });
-
-  const renderRow = ({ item }) =>
-    item.test ? (
-      <BatteryTestRow test={item.test} asset={asset} />
-    ) : (
-      <SectionTitle style={tw`pt-1`}>{format.day(item.day, now)}</SectionTitle>
-    );
 
   return (
     <Screen
@@ -56,32 +69,44 @@ function History({ asset, navigation }) {
       }
     >
       <List
-        data={timeline}
-        renderItem={renderRow}
+        data={rows}
+        renderItem={({ item }) => (
+          <VisitRow asset={asset} visit={item} now={now} />
+        )}
         header={
           <>
-            <AssetNotices asset={asset} />
-            <AssetCard asset={asset} standing={standing} />
-            {hasResults && (
-              <HealthOverview asset={asset} tests={tests} standing={standing} />
+            <AssetNotices asset={asset} archived={standing.archived} />
+            <Findings {...page} onFitNew={() => show({ name: 'fitNew' })} />
+            <BatterySection
+              {...page}
+              onPress={position => show({ name: 'battery', position })}
+            />
+            {standing.batteries.some(({ test }) => test) && (
+              // A new test takes the chart's card off the one that was tapped.
+              <HealthOverview
+                key={tests.length}
+                asset={asset}
+                standing={standing}
+              />
             )}
+            <Forecast {...page} />
+            <AssetDetails asset={asset} group={group} />
           </>
         }
         empty={
           <EmptyState
             icon={ChartLine}
-            title={t('history.emptyTitle')}
-            hint={t('history.emptyHint')}
+            title={t('emptyTitle')}
+            hint={t('emptyHint')}
           />
         }
       />
+      {sheet && <AssetSheets {...page} sheet={sheet} show={show} />}
     </Screen>
   );
 }
 
-export default function AssetHistoryScreen({ route, navigation }) {
+export default function AssetHistoryScreen({ route }) {
   const asset = useAssetOrLeave(route.params.assetId);
-  return asset ? (
-    <History key={asset.id} asset={asset} navigation={navigation} />
-  ) : null;
+  return asset ? <History key={asset.id} asset={asset} /> : null;
 }

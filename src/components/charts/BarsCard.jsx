@@ -3,32 +3,39 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { positionOf } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import { healthText, statusWord } from '../../present/findings.js';
+import { positionText } from '../../present/wording.js';
 import { useAnnouncement } from '../ui/useAnnouncement.js';
 import Card from '../ui/Card.jsx';
-import { verdictWord } from '../../present/wording.js';
 import IconButton from '../ui/IconButton.jsx';
 import SectionTitle from '../ui/SectionTitle.jsx';
 import ChosenTest from './ChosenTest.jsx';
 import HealthBars from './HealthBars.jsx';
 
-// A long string's bars, above the battery at position `chosen`, which by default is the weakest.
-export default function BarsCard({ standing, chosen, onChoose }) {
-  const { t } = useTranslation('fleet');
+// A long string's bars, above the battery at position `chosen`.
+export default function BarsCard({ asset, standing, chosen, onChoose }) {
+  const { t } = useTranslation('history');
   const { tw } = useLook();
   const format = useFormat();
   const [stepped, setStepped] = useState(false);
-  const weakest = positionOf(standing.weakest);
-  const position = chosen ?? weakest;
-  const titleKey = position === weakest ? 'chart.weakest' : 'battery:position';
-  const title = t(titleKey, { position });
-  const test = standing.latest[position - 1];
-  const count = standing.latest.length;
-  const result = test
-    ? `${verdictWord(t, test.batteryVerdict)}, ${format.percent(test.sohPct)}`
-    : verdictWord(t, 'not_tested');
+  const { batteries, lowestPct } = standing;
+  const count = batteries.length;
+  const weakest = batteries.find(
+    each => each.test?.sohPct === lowestPct && wasCharged(each.test),
+  );
+  const { test, status } = batteries[chosen - 1];
+  const battery = positionText(t, { position: chosen }, asset);
+  const title =
+    chosen === weakest?.position ? t('chart.weakest', { battery }) : battery;
+  const result = [
+    statusWord(t, status),
+    test && healthText(test, { t, format }),
+  ]
+    .filter(Boolean)
+    .join(', ');
   // The step buttons keep the focus, so what they change is spoken.
   useAnnouncement(stepped && `${title}: ${result}`);
   // A bar can be far narrower than a finger.
@@ -47,11 +54,16 @@ export default function BarsCard({ standing, chosen, onChoose }) {
     <Card>
       <View style={tw`-my-3 -mr-3 min-h-12 flex-row items-center`}>
         <SectionTitle style={tw`flex-1`}>{t('chart.latest')}</SectionTitle>
-        {stepButton(ChevronLeft, 'previous', position - 1 || count)}
-        {stepButton(ChevronRight, 'next', (position % count) + 1)}
+        {stepButton(ChevronLeft, 'previous', chosen - 1 || count)}
+        {stepButton(ChevronRight, 'next', (chosen % count) + 1)}
       </View>
-      <HealthBars standing={standing} chosen={position} onChoose={onChoose} />
-      <ChosenTest test={test} title={title} />
+      <HealthBars
+        batteries={batteries}
+        weakest={weakest}
+        chosen={chosen}
+        onChoose={onChoose}
+      />
+      <ChosenTest asset={asset} test={test} title={title} />
     </Card>
   );
 }

@@ -1,24 +1,24 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { G, Path, Rect } from 'react-native-svg';
-import { positionOf } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { VERDICT_TONES } from '../../look/tokens.js';
+import { STATUS_TONES } from '../../look/tokens.js';
 import { healthBars, nearestBar } from '../../present/chartGeometry.js';
 import ChartCanvas from './ChartCanvas.jsx';
 import ChartLabel from './ChartLabel.jsx';
 
 const HEIGHT = 168;
-const QUIET_OPACITY = 0.55;
+const QUIET_OPACITY = 0.4;
 const THINNEST_PICKED_OUT = 3;
 
-const isPickedOut = ({ test, isWeakest, position }, chosen) =>
-  position === chosen || isWeakest || (test && test.batteryVerdict !== 'good');
+const isPickedOut = ({ status, position }, chosen) =>
+  position === chosen || ['bad', 'warn'].includes(STATUS_TONES[status]);
 
 function Bar({ bar, plot, chosen, pickedOut }) {
   const { colors, tones } = useLook();
-  const { test, centre } = bar;
+  const { test, status, provisional, centre } = bar;
+  const color = test ? tones[STATUS_TONES[status]].ink : colors.well;
   const y = test ? bar.y : plot.top;
   const width = pickedOut
     ? Math.max(bar.width, THINNEST_PICKED_OUT)
@@ -31,9 +31,8 @@ function Bar({ bar, plot, chosen, pickedOut }) {
         width={width}
         height={plot.bottom - y}
         rx={Math.min(3, width / 2)}
-        fill={
-          test ? tones[VERDICT_TONES[test.batteryVerdict]].ink : colors.well
-        }
+        fill={provisional ? colors.card : color}
+        stroke={provisional ? color : 'none'}
         opacity={test && !pickedOut ? QUIET_OPACITY : 1}
       />
       {chosen && <Path d={`M${centre} ${y - 3}l-5 -7h10z`} fill={colors.ink} />}
@@ -41,17 +40,17 @@ function Bar({ bar, plot, chosen, pickedOut }) {
   );
 }
 
-// Each battery's latest health, from an assetStanding() that has a test. `chosen` is a position.
-export default function HealthBars({ standing, chosen, onChoose }) {
-  const { t } = useTranslation('fleet');
+// Each battery's latest health, with a provisional one hollow. `chosen` is a position.
+export default function HealthBars({ batteries, weakest, chosen, onChoose }) {
+  const { t } = useTranslation('history');
   const format = useFormat();
-  const layOut = useCallback(size => healthBars(standing, size), [standing]);
+  const layOut = useCallback(size => healthBars(batteries, size), [batteries]);
 
   const draw = ({ plot, bars, positionTicks }) => [
     // In a long string the bars that are picked out overlap the rest, so they go on top.
     ...[false, true].flatMap(pickedOut =>
       bars
-        .filter(bar => Boolean(isPickedOut(bar, chosen)) === pickedOut)
+        .filter(bar => isPickedOut(bar, chosen) === pickedOut)
         .map(bar => (
           <Bar
             key={bar.position}
@@ -72,11 +71,16 @@ export default function HealthBars({ standing, chosen, onChoose }) {
   return (
     <ChartCanvas
       height={HEIGHT}
-      label={t('chart.barsLabel', {
-        all: standing.latest.length,
-        position: positionOf(standing.weakest),
-        percent: format.percent(standing.weakest.sohPct),
-      })}
+      label={[
+        t('chart.barsLabel', { all: batteries.length }),
+        weakest &&
+          t('chart.weakestLabel', {
+            position: weakest.position,
+            percent: format.percent(weakest.test.sohPct),
+          }),
+      ]
+        .filter(Boolean)
+        .join(' ')}
       layOut={layOut}
       draw={draw}
       onTap={(chart, x) => onChoose(nearestBar(chart, x).position)}

@@ -4,22 +4,29 @@ import { Circle, G, Path } from 'react-native-svg';
 import { effectiveTime } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { healthChart, nearestPoint } from '../../present/chartGeometry.js';
+import {
+  healthChart,
+  lineEnds,
+  nearestPoint,
+} from '../../present/chartGeometry.js';
+import { healthText } from '../../present/findings.js';
+import { positionText } from '../../present/wording.js';
 import ChartCanvas from './ChartCanvas.jsx';
 import ChartLabel from './ChartLabel.jsx';
 
-const HEIGHT = 176;
+const HEIGHT = 168;
+const ROOM_FOR_NUMBERS = 10;
 
-// A hollow dot is a provisional figure, from a battery that was not charged.
+// A hollow dot is a provisional figure.
 function Dot({ point, color, radius }) {
   const { colors } = useLook();
   return (
     <Circle
       cx={point.x}
       cy={point.y}
-      r={radius}
+      r={point.provisional ? radius + 1 : radius}
       stroke={color}
-      strokeWidth={2}
+      strokeWidth={1.5}
       fill={point.provisional ? colors.card : color}
     />
   );
@@ -34,57 +41,86 @@ function BatteryLine({ line, color, chosenId }) {
         d={line.path}
         fill="none"
         stroke={color}
-        strokeWidth={crowded ? 1.5 : 2.5}
+        strokeWidth={chosen && !crowded ? 2.5 : 1.75}
         strokeLinejoin="round"
       />
       {line.dots.map(point => (
-        <Dot key={point.test.id} point={point} color={color} radius={3} />
+        <Dot
+          key={point.test.id}
+          point={point}
+          color={color}
+          radius={chosen ? 2.5 : 1.75}
+        />
       ))}
       {chosen && (
         <G>
           <Circle
             cx={chosen.x}
             cy={chosen.y}
-            r={10}
+            r={9}
             fill={color}
             opacity={0.25}
           />
-          <Dot point={chosen} color={color} radius={4} />
+          <Dot point={chosen} color={color} radius={3.5} />
         </G>
       )}
     </G>
   );
 }
 
-function lifeInWords(t, format, { position, tests }) {
+function lifeInWords({ position, tests }, asset, { t, format }) {
   const [first, last] = [tests[0], tests.at(-1)].map(test =>
     t('chart.point', {
-      percent: format.percent(test.sohPct),
+      percent: healthText(test, { t, format }),
       date: format.date(effectiveTime(test)),
     }),
   );
-  return t('chart.life', { count: tests.length, position, first, last });
+  const battery = positionText(t, { position }, asset) ?? t('battery:battery');
+  return t('chart.life', { count: tests.length, battery, first, last });
 }
 
-// One line for each of batteryLives(), which must not be empty.
-export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
-  const { t } = useTranslation('fleet');
+// One line for each of batteryLives(), which must not be empty. `colorOf` gets a line's last test.
+// When `numbered`, each position's line ends in its number.
+export default function HealthLines({
+  asset,
+  lives,
+  numbered,
+  colorOf,
+  chosenId,
+  onChoose,
+}) {
+  const { t } = useTranslation('history');
   const { colors } = useLook();
   const format = useFormat();
-  const layOut = useCallback(size => healthChart(lives, size), [lives]);
+  const right = numbered ? ROOM_FOR_NUMBERS : 0;
+  const layOut = useCallback(
+    size => healthChart(lives, { ...size, inset: { right } }),
+    [lives, right],
+  );
 
-  const draw = ({ plot, lines, timeTicks }) => [
-    ...lines.map(line => (
+  const draw = chart => [
+    ...chart.lines.map(line => (
       <BatteryLine
         key={line.key}
         line={line}
-        color={colorOf(line.position)}
+        color={colorOf(line.points.at(-1).test)}
         chosenId={chosenId}
       />
     )),
-    ...timeTicks.map(({ time, style, x, labelX, anchor }) => (
+    ...(numbered ? lineEnds(chart) : []).map(({ position, test, y }) => (
+      <ChartLabel
+        key={position}
+        x={chart.plot.right + right}
+        y={y + 4}
+        anchor="end"
+        fill={colorOf(test)}
+      >
+        {position}
+      </ChartLabel>
+    )),
+    ...chart.timeTicks.map(({ time, style, x, labelX, anchor }) => (
       <G key={time}>
-        <Path d={`M${x} ${plot.bottom}v5`} stroke={colors.muted} />
+        <Path d={`M${x} ${chart.plot.bottom}v5`} stroke={colors.muted} />
         <ChartLabel x={labelX} y={HEIGHT - 4} anchor={anchor}>
           {format[style](time)}
         </ChartLabel>
@@ -97,7 +133,7 @@ export default function HealthLines({ lives, colorOf, chosenId, onChoose }) {
       height={HEIGHT}
       label={[
         t('chart.linesLabel'),
-        ...lives.map(life => lifeInWords(t, format, life)),
+        ...lives.map(life => lifeInWords(life, asset, { t, format })),
       ].join(' ')}
       layOut={layOut}
       draw={draw}

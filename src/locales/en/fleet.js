@@ -36,46 +36,4 @@ export default {
     deleteBody_other:
       'Its {{count, number}} tests stay, shown as “No asset”. This can’t be undone.',
   },
-  history: {
-    testOne: 'Test battery',
-    testBoth: 'Test both',
-    testAll: 'Test all',
-    resume: 'Resume round',
-    report: 'Report',
-    emptyTitle: 'No tests yet',
-    emptyHint: 'Its tests and their trend will show here.',
-    sharedTitle: 'Shared by {{name}}',
-    sharedBody: 'You can read its tests and make reports, but not change it.',
-    sameVin: 'Another asset has this VIN',
-    open: 'Open',
-    notBackedUp: 'This asset is not backed up',
-  },
-  chart: {
-    latest: 'Health by battery',
-    previous: 'Previous battery',
-    next: 'Next battery',
-    trendOf: 'Battery {{position}} over time',
-    weakest: 'Battery {{position}} is the weakest',
-    firstTest: 'The next test starts a trend',
-    provisional: 'provisional figure',
-    barsLabel:
-      'Latest health of {{all}} batteries. The weakest is battery {{position}}, at {{percent}}.',
-    linesLabel: 'State of health over time.',
-    point: '{{percent}} on {{date}}',
-    life_one: 'Battery {{position}}: {{last}}.',
-    life_other:
-      'Battery {{position}}: {{count}} tests, from {{first}} to {{last}}.',
-  },
-  forecast: {
-    only: {
-      around: 'May reach {{limit}} around {{month}}',
-      byNow: 'May be down to {{limit}} by now',
-    },
-    named: {
-      around: 'Battery {{position}} may reach {{limit}} around {{month}}',
-      byNow: 'Battery {{position}} may be down to {{limit}} by now',
-    },
-    basis_one: 'Estimate from {{tests}} tests: {{count}} point lost a year',
-    basis_other: 'Estimate from {{tests}} tests: {{count}} points lost a year',
-  },
 };

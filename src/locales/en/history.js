@@ -31,7 +31,6 @@ export default {
   testAll: 'Test all',
   resume: 'Resume round',
   report: 'Report',
-  fitNew: 'Fit new',
   declined: {
     done: 'Declined, and off the work lists',
     undo: 'Undo declined',
@@ -41,7 +40,7 @@ export default {
   dueNow: 'Test due',
   visits: 'Visits',
   tests: 'Tests',
-  tested: '{{some}} of {{all}}',
+  tested: '{{all}} of {{all}}',
   job: 'Job {{job}}',
   emptyTitle: 'No tests yet',
   emptyHint: 'Its tests and their trend will show here.',

@@ -40,49 +40,4 @@ export default {
     deleteBody_other:
       'Sus {{count, number}} pruebas se conservan como “Sin equipo”. No se puede deshacer.',
   },
-  history: {
-    testOne: 'Probar batería',
-    testBoth: 'Probar ambas',
-    testAll: 'Probar todas',
-    resume: 'Seguir ronda',
-    report: 'Informe',
-    emptyTitle: 'Aún no hay pruebas',
-    emptyHint: 'Aquí verás sus pruebas y su evolución.',
-    sharedTitle: 'Compartido por {{name}}',
-    sharedBody: 'Puedes ver sus pruebas y crear informes, pero no modificarlo.',
-    sameVin: 'Otro equipo tiene este VIN',
-    open: 'Abrir',
-    notBackedUp: 'Este equipo no tiene copia de seguridad',
-  },
-  chart: {
-    latest: 'Salud por batería',
-    previous: 'Batería anterior',
-    next: 'Batería siguiente',
-    trendOf: 'Evolución de la batería {{position}}',
-    weakest: 'La batería {{position}} es la más débil',
-    firstTest: 'Otra prueba dará la tendencia',
-    provisional: 'cifra provisional',
-    barsLabel:
-      'Salud actual de {{all}} baterías. La más débil es la batería {{position}}, con {{percent}}.',
-    linesLabel: 'Evolución del estado de salud.',
-    point: '{{percent}} el {{date}}',
-    life_one: 'Batería {{position}}: {{last}}.',
-    life_other:
-      'Batería {{position}}: {{count}} pruebas, de {{first}} a {{last}}.',
-  },
-  forecast: {
-    only: {
-      around: 'Puede llegar al {{limit}} hacia {{month}}',
-      byNow: 'Puede haber bajado ya al {{limit}}',
-    },
-    named: {
-      around:
-        'La batería {{position}} puede llegar al {{limit}} hacia {{month}}',
-      byNow: 'La batería {{position}} puede haber bajado ya al {{limit}}',
-    },
-    basis_one:
-      'Estimación con {{tests}} pruebas: pierde {{count}} punto al año',
-    basis_other:
-      'Estimación con {{tests}} pruebas: pierde {{count}} puntos al año',
-  },
 };

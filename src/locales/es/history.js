@@ -32,7 +32,6 @@ export default {
   testAll: 'Probar todas',
   resume: 'Seguir ronda',
   report: 'Informe',
-  fitNew: 'Instalar nueva',
   declined: {
     done: 'Rechazado: sale de las listas de trabajo',
     undo: 'Anular rechazo',
@@ -42,7 +41,7 @@ export default {
   dueNow: 'Prueba pendiente',
   visits: 'Visitas',
   tests: 'Pruebas',
-  tested: '{{some}} de {{all}}',
+  tested: '{{all}} de {{all}}',
   job: 'Orden {{job}}',
   emptyTitle: 'Aún no hay pruebas',
   emptyHint: 'Aquí verás sus pruebas y su evolución.',
@@ -68,7 +67,7 @@ export default {
       hint: 'Cambia sus datos o elimínalo',
     },
     fitNew: {
-      title: 'Instalar nueva',
+      title: 'Montar nueva',
       hint: 'Registra una sustitución y su garantía',
     },
     label: {
@@ -153,6 +152,6 @@ export default {
   errors: {
     fitting_date_unreal: 'Escribe una fecha real, con su mes y su año.',
     fitted_after_test:
-      'Es posterior a su última prueba. Si es otra batería, usa «Instalar nueva».',
+      'Es posterior a su última prueba. Si es otra batería, usa «Montar nueva».',
   },
 };

@@ -41,49 +41,4 @@ export default {
     deleteBody_other:
       'Ses {{count, number}} tests sont conservés, avec la mention « Sans équipement ». Cette action est définitive.',
   },
-  history: {
-    testOne: 'Tester',
-    testBoth: 'Tester les 2',
-    testAll: 'Tout tester',
-    resume: 'Reprendre',
-    report: 'Rapport',
-    emptyTitle: 'Aucun test pour l’instant',
-    emptyHint: 'Ses tests et leur évolution s’afficheront ici.',
-    sharedTitle: 'Partagé par {{name}}',
-    sharedBody:
-      'Vous pouvez consulter ses tests et créer des rapports, mais pas le modifier.',
-    sameVin: 'Un autre équipement a ce VIN',
-    open: 'Ouvrir',
-    notBackedUp: 'Cet équipement n’est pas sauvegardé',
-  },
-  chart: {
-    latest: 'Santé par batterie',
-    previous: 'Batterie précédente',
-    next: 'Batterie suivante',
-    trendOf: 'Évolution de la batterie {{position}}',
-    weakest: 'La batterie {{position}} est la plus faible',
-    firstTest: 'Un autre test donnera la tendance',
-    provisional: 'valeur provisoire',
-    barsLabel:
-      'Santé actuelle de {{all}} batteries. La plus faible est la batterie {{position}}, à {{percent}}.',
-    linesLabel: 'Évolution de l’état de santé.',
-    point: '{{percent}} le {{date}}',
-    life_one: 'Batterie {{position}} : {{last}}.',
-    life_other:
-      'Batterie {{position}} : {{count}} tests, de {{first}} à {{last}}.',
-  },
-  forecast: {
-    only: {
-      around: 'Pourrait atteindre {{limit}} vers {{month}}',
-      byNow: 'Pourrait déjà être à {{limit}}',
-    },
-    named: {
-      around:
-        'La batterie {{position}} pourrait atteindre {{limit}} vers {{month}}',
-      byNow: 'La batterie {{position}} pourrait déjà être à {{limit}}',
-    },
-    basis_one: 'Estimation sur {{tests}} tests : {{count}} point perdu par an',
-    basis_other:
-      'Estimation sur {{tests}} tests : {{count}} points perdus par an',
-  },
 };

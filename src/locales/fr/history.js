@@ -32,7 +32,6 @@ export default {
   testAll: 'Tout tester',
   resume: 'Reprendre',
   report: 'Rapport',
-  fitNew: 'Poser du neuf',
   declined: {
     done: 'Refusé et retiré des listes de travail',
     undo: 'Annuler le refus',
@@ -42,7 +41,7 @@ export default {
   dueNow: 'Test à faire',
   visits: 'Visites',
   tests: 'Tests',
-  tested: '{{some}} sur {{all}}',
+  tested: '{{all}} sur {{all}}',
   job: 'Ordre {{job}}',
   emptyTitle: 'Aucun test pour l’instant',
   emptyHint: 'Ses tests et leur évolution s’afficheront ici.',
@@ -70,7 +69,7 @@ export default {
       hint: 'Changer ses informations ou le supprimer',
     },
     fitNew: {
-      title: 'Poser du neuf',
+      title: 'Poser une neuve',
       hint: 'Enregistrer un remplacement et sa garantie',
     },
     label: {
@@ -155,6 +154,6 @@ export default {
   errors: {
     fitting_date_unreal: 'Saisissez une date réelle, avec le mois et l’année.',
     fitted_after_test:
-      'C’est après son dernier test. Pour une batterie neuve, utilisez Poser du neuf.',
+      'C’est après son dernier test. Pour une batterie neuve, utilisez Poser une neuve.',
   },
 };

@@ -10,7 +10,7 @@ import { useLook } from '../../../context/LookContext.jsx';
 const TEST_WORDS = { 1: 'testOne', 2: 'testBoth' };
 
 export default function AssetActions({ asset, hasResults }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('history');
   const { tw } = useLook();
   const navigation = useNavigation();
   const { id: assetId, batteryCount } = asset;
@@ -22,7 +22,7 @@ export default function AssetActions({ asset, hasResults }) {
       {!asset.sharedBy && (
         <Button
           icon={ScanLine}
-          label={t(`history.${word}`)}
+          label={t(word)}
           onPress={start}
           style={tw`min-w-[48%] shrink grow`}
         />
@@ -31,7 +31,7 @@ export default function AssetActions({ asset, hasResults }) {
         <Button
           variant="secondary"
           icon={FileText}
-          label={t('history.report')}
+          label={t('report')}
           onPress={() => navigation.navigate('ReportPreview', { assetId })}
           style={tw`shrink grow`}
         />

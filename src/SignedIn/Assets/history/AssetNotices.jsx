@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,38 @@ import FailedBackupNotice from '../../../components/backup/FailedBackupNotice.js
 import Notice from '../../../components/ui/Notice.jsx';
 import OpenRoundNotice from '../../../components/rounds/OpenRoundNotice.jsx';
 import { useSharerName } from '../../../components/connections/useSharerName.js';
-import { selectAssetWithVin } from '../../../Store/assets.js';
+import {
+  selectAssetWithVin,
+  selectJoinedAssets,
+} from '../../../Store/assets.js';
+import { useAssetChange } from './useAssetChange.js';
 
-export default function AssetNotices({ asset }) {
-  const { t } = useTranslation('fleet');
+function CountsDiffer({ asset, theirs }) {
+  const { t } = useTranslation('history');
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon={Link2}
+      title={t('notices.countsDiffer', {
+        name: useSharerName(theirs),
+        count: theirs.batteryCount,
+        ours: asset.batteryCount,
+      })}
+      body={t('notices.countsDifferBody')}
+      action={{
+        label: t('notices.edit'),
+        onPress: () => navigation.navigate('EditAsset', { assetId: asset.id }),
+      }}
+    />
+  );
+}
+
+export default function AssetNotices({ asset, archived }) {
+  const { t } = useTranslation('history');
   const navigation = useNavigation();
   const sharerName = useSharerName(asset);
+  const change = useAssetChange(asset);
+  const joined = useSelector(state => selectJoinedAssets(state, asset.id));
   const twin = useSelector(state =>
     selectAssetWithVin(state, asset.vin, asset.id),
   );
@@ -22,8 +49,8 @@ export default function AssetNotices({ asset }) {
       <Notice
         tone="info"
         icon={Link2}
-        title={t('history.sharedTitle', { name: sharerName })}
-        body={t('history.sharedBody')}
+        title={t('notices.sharedTitle', { name: sharerName })}
+        body={t('notices.sharedBody')}
       />
     ) : null;
   }
@@ -32,17 +59,38 @@ export default function AssetNotices({ asset }) {
     <>
       {asset.syncState === 'failed' && (
         <FailedBackupNotice
-          title={t('history.notBackedUp')}
+          title={t('notices.notBackedUp')}
           failure={asset.failure}
         />
       )}
+      {archived && (
+        <Notice
+          role="status"
+          tone="neutral"
+          icon={Archive}
+          title={t('notices.archivedTitle')}
+          body={t('notices.archivedBody')}
+          action={{
+            label: t('menu.bringBack.title'),
+            onPress: () => change({ archivedAt: null }),
+          }}
+        />
+      )}
+      {joined
+        .filter(
+          ({ batteryCount }) =>
+            batteryCount && batteryCount !== asset.batteryCount,
+        )
+        .map(theirs => (
+          <CountsDiffer key={theirs.id} asset={asset} theirs={theirs} />
+        ))}
       {twin ? (
         <Notice
           icon={Copy}
-          title={t('history.sameVin')}
+          title={t('notices.sameVin')}
           body={twin.name}
           action={{
-            label: t('history.open'),
+            label: t('notices.open'),
             onPress: () =>
               navigation.replace('AssetHistory', { assetId: twin.id }),
           }}

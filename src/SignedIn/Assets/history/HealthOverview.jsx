@@ -1,63 +1,64 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { forecastAsset } from '../../../../rules/forecast.js';
+import { rankOfStatus } from '../../../../rules/findings.js';
 import { batteryLives, positionOf } from '../../../../rules/history.js';
 import BarsCard from '../../../components/charts/BarsCard.jsx';
+import TrendCard from '../../../components/charts/TrendCard.jsx';
 import { MOST_LINES } from '../../../present/chartGeometry.js';
-import Forecast from './Forecast.jsx';
-import TrendCard from './TrendCard.jsx';
+import { positionText } from '../../../present/wording.js';
+import { testsAt } from './timeline.js';
 
-// The charts and an estimate, for an asset whose `standing` has a test. They start at the weakest battery.
+const worstOf = ({ batteries }) =>
+  batteries
+    .filter(({ test }) => test)
+    .sort(
+      (first, second) =>
+        rankOfStatus(first.status) - rankOfStatus(second.status) ||
+        first.test.sohPct - second.test.sohPct,
+    )[0];
+
+// The charts, for a `standing` with a tested battery. They start at the worst one.
 // A long string shows bars, and the trend of the one battery chosen among them.
-export default function HealthOverview({ asset, tests, standing }) {
-  const { t } = useTranslation('fleet');
+export default function HealthOverview({ asset, standing }) {
+  const { t } = useTranslation('history');
   const [tapped, setTapped] = useState({});
-  const position = tapped.position ?? positionOf(standing.weakest);
-  const latest = standing.latest[position - 1];
-  const isLongString = asset.batteryCount > MOST_LINES;
-  const onlyDrawn = isLongString && position;
-
-  const lives = useMemo(() => {
-    const isDrawn = test =>
-      onlyDrawn
-        ? positionOf(test) === onlyDrawn
-        : positionOf(test) <= asset.batteryCount;
-    return batteryLives(tests.filter(isDrawn));
-  }, [tests, onlyDrawn, asset.batteryCount]);
-
-  const forecasts = useMemo(() => forecastAsset(asset, tests), [asset, tests]);
-  const forecast =
-    forecasts.find(each => each.position === tapped.position) ?? forecasts[0];
+  const worst = worstOf(standing);
+  const battery = standing.batteries[tapped.position - 1] ?? worst;
+  const isLongString = standing.batteries.length > MOST_LINES;
+  const onlyDrawn = isLongString ? battery.position : undefined;
+  const tests = useMemo(
+    () => testsAt(standing, onlyDrawn),
+    [standing, onlyDrawn],
+  );
+  const lives = useMemo(() => batteryLives(tests), [tests]);
 
   return (
     <>
       {isLongString && (
         <BarsCard
+          asset={asset}
           standing={standing}
-          chosen={position}
-          onChoose={chosen => setTapped({ position: chosen })}
+          chosen={battery.position}
+          onChoose={position => setTapped({ position })}
         />
       )}
-      {!isLongString ||
-      (latest && lives.flatMap(life => life.tests).length > 1) ? (
+      {(!isLongString || tests.length > 1) && (
         <TrendCard
           title={t(isLongString ? 'chart.trendOf' : 'battery:stateOfHealth', {
-            position,
+            battery: positionText(t, battery, asset),
           })}
           asset={asset}
+          standing={standing}
           lives={lives}
           chosen={
             tests.find(({ id }) => id === tapped.testId) ??
-            latest ??
-            standing.weakest
+            battery.test ??
+            worst.test
           }
           onChoose={test =>
             setTapped({ position: positionOf(test), testId: test.id })
           }
         />
-      ) : null}
-      {forecast && (
-        <Forecast forecast={forecast} named={asset.batteryCount > 1} />
       )}
     </>
   );

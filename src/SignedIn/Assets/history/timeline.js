@@ -1,17 +1,25 @@
-import { effectiveTime, oldestFirst } from '../../../../rules/history.js';
+import { positionOf, visitsOf } from '../../../../rules/history.js';
+import { isSample } from '../../../../rules/samples.js';
 
-// Rows for a list, newest first: {id, day} for each day's heading, then {id, test} for its tests.
-export function timelineOf(tests) {
-  const rows = [];
-  let lastDay = null;
-  for (const test of oldestFirst(tests).reverse()) {
-    const time = effectiveTime(test);
-    const day = new Date(time).toDateString();
-    if (day !== lastDay) {
-      rows.push({ id: day, day: time });
-      lastDay = day;
-    }
-    rows.push({ id: test.id, test });
-  }
-  return rows;
+// The tests behind a standing's batteries, or behind one position, oldest first.
+export const testsAt = ({ visits }, position) =>
+  visits
+    .flatMap(({ tests }) => tests)
+    .filter(
+      test => !test.addsOnly && (!position || positionOf(test) === position),
+    );
+
+// Rows for an asset's page, newest first: [{id, tests, endTime}], where `id` is the last test's.
+// Several batteries make one row a visit. A test that no visit's summary would show has a row of its own.
+export function timelineOf({ batteryCount }, tests) {
+  const isSummed = test =>
+    batteryCount > 1 && !test.addsOnly && positionOf(test) <= batteryCount;
+  const summed = tests.filter(isSummed);
+  return [
+    ...visitsOf(summed.filter(test => !isSample(test))),
+    ...visitsOf(summed.filter(isSample)),
+    ...tests.filter(test => !isSummed(test)).flatMap(test => visitsOf([test])),
+  ]
+    .map(visit => ({ ...visit, id: visit.tests.at(-1).id }))
+    .sort((first, second) => second.endTime - first.endTime);
 }
