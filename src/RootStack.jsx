@@ -18,7 +18,7 @@ import TestDetailScreen from './SignedIn/TestDetail/TestDetailScreen.jsx';
 import Launching from './SignedOut/Launching.jsx';
 import OrganizationScreen from './SignedOut/OrganizationScreen.jsx';
 import SignInScreen from './SignedOut/SignInScreen.jsx';
-import { selectStage, startApp } from './Store/session.js';
+import { selectMember, selectStage, startApp } from './Store/session.js';
 import TabShell from './TabShell.jsx';
 
 const Stack = createNativeStackNavigator();
@@ -28,6 +28,7 @@ export default function RootStack() {
   const { stackOptions } = useLook();
   const dispatch = useDispatch();
   const stage = useSelector(selectStage);
+  const memberId = useSelector(state => selectMember(state)?.id);
 
   if (stage === 'starting') {
     return <Launching />;
@@ -52,7 +53,8 @@ export default function RootStack() {
         />
       )}
       {stage === 'signedIn' && (
-        <>
+        // Moving to another organization starts again from Home.
+        <Stack.Group navigationKey={memberId}>
           <Stack.Group screenOptions={FULL_SCREEN}>
             <Stack.Screen
               name="Tabs"
@@ -73,7 +75,7 @@ export default function RootStack() {
           <Stack.Screen name="EditBattery" component={EditBatteryScreen} />
           <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />
           <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
-        </>
+        </Stack.Group>
       )}
     </Stack.Navigator>
   );

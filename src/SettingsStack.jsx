@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLook } from './context/LookContext.jsx';
 import { useIsAdmin } from './components/account/useIsAdmin.js';
+import JoinTeamScreen from './SignedIn/Settings/JoinTeamScreen.jsx';
 import PasskeysScreen from './SignedIn/Settings/PasskeysScreen.jsx';
 import SettingsScreen from './SignedIn/Settings/SettingsScreen.jsx';
 import TeamScreen from './SignedIn/Team/TeamScreen.jsx';
@@ -14,6 +15,7 @@ export default function SettingsStack() {
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
       {admin && <Stack.Screen name="Team" component={TeamScreen} />}
     </Stack.Navigator>
   );

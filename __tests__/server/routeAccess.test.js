@@ -146,6 +146,10 @@ const ROUTES = {
   'GET /me': { may: SIGNED_IN },
   'PATCH /me': { may: MEMBERS, body: () => ({ displayName: 'Bay 2' }) },
   'DELETE /me': { may: SIGNED_IN, changesCallers: true },
+  'GET /organizations/:id': {
+    may: SIGNED_IN,
+    id: ({ admin }) => admin.organization.id,
+  },
   'GET /me/passkeys': { may: SIGNED_IN },
   'POST /me/passkeys/options': { may: SIGNED_IN },
   'POST /me/passkeys': { may: SIGNED_IN, body: passkeyToAdd },
@@ -158,6 +162,16 @@ const ROUTES = {
     changesCallers: true,
     body: () => ({ name: 'Valley Haulage' }),
   },
+  'POST /org/leave': {
+    may: {
+      ...MEMBERS,
+      unconnected: '409 last_admin',
+      connected: '409 last_admin',
+      admin: '409 last_admin',
+    },
+    changesCallers: true,
+  },
+  'GET /org/totals': { may: MEMBERS },
   'POST /org/join': { may: NEWCOMERS, changesCallers: true, body: inviteCode },
   'PATCH /org': { may: ADMINS, body: () => ({ testIntervalDays: 30 }) },
   'GET /org/members': { may: ADMINS },

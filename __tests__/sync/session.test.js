@@ -6,11 +6,12 @@ import {
   setStampLocation,
 } from '../../src/Store/preferences.js';
 import {
-  beginSession,
   createOrganization,
   deleteAccount,
   joinOrganization,
-  requestCode,
+} from '../../src/Store/membership.js';
+import {
+  beginSession,
   selectAccount,
   selectMembers,
   selectOrganization,
@@ -22,6 +23,7 @@ import {
   updateOrganization,
   verifyCode,
 } from '../../src/Store/session.js';
+import { requestCode } from '../../src/Store/signIn.js';
 import { bodyOf, newAddress } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildTest } from '../../test/records.js';

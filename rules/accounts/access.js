@@ -4,6 +4,7 @@ import { isAdmin } from './roles.js';
 // The only reasons for a 401 that make a phone erase its copy of the records.
 const GONE = new Map([
   ['member_removed', 'An admin removed you from the team.'],
+  ['member_left', 'You left the organization on another phone.'],
   ['account_deleted', 'The account was deleted.'],
 ]);
 

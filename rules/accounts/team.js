@@ -5,7 +5,7 @@ import { isActive, isAdmin, isOnlyAdmin, leavingOutcome } from './roles.js';
 const MAX_OPEN_INVITES = 100;
 
 // What becomes of the organization of someone who joins another.
-export const WAYS_TO_MOVE = ['leave', 'erase'];
+export const WAYS_TO_MOVE = ['leave', 'bring', 'erase'];
 
 export const inviteNotFound = () =>
   new Refusal(
@@ -34,12 +34,21 @@ export function admitted(role, now, { displayName, former, move }) {
   };
 }
 
-// Plans a new role, status or name for one of `team`.
-export function planMemberChange(team, id, changes, now) {
-  const member = team.find(each => each.id === id && isActive(each));
+function findIn(team, id) {
+  const member = team.find(each => each.id === id);
   if (!member) {
     throw new Refusal(404, 'member_not_found', 'The team has no such member.');
   }
+  return member;
+}
+
+// A former member's name and coordinates can still be erased.
+export const findRemovable = (team, id, { erase }) =>
+  findIn(erase ? team : team.filter(isActive), id);
+
+// Plans a new role, status or name for one of `team`.
+export function planMemberChange(team, id, changes, now) {
+  const member = findIn(team.filter(isActive), id);
   const after = { ...member, ...changes };
   const stepsDown = isAdmin(member) && !(isAdmin(after) && isActive(after));
   if (stepsDown && isOnlyAdmin(member, team)) {

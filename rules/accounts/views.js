@@ -25,15 +25,6 @@ export function describeMembership({ organization, member }) {
   };
 }
 
-// How a user with these memberships stands with an organization that their phone remembers.
-export function membershipStatus(organization, memberships) {
-  if (!organization) {
-    return 'no_such_organization';
-  }
-  const member = memberships.find(({ orgId }) => orgId === organization.id);
-  return member?.status ?? 'never_joined';
-}
-
 export const describeInvite = ({ id, code, expiresAt }) => ({
   id,
   code,

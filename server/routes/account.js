@@ -2,13 +2,11 @@ import { Router } from 'express';
 import {
   describeMember,
   describeMembership,
-  membershipStatus,
 } from '../../rules/accounts/views.js';
 import { requireMember, requireSignIn } from '../middleware/guards.js';
 import { checkId, DISPLAY_NAME, jsonBody } from '../middleware/input.js';
 import { deleteAccount } from '../services/accountDeletion.js';
 import { issuePhoneKey } from '../services/knownPhones.js';
-import { findMemberships } from '../services/membership.js';
 import { findOrganization } from '../services/organizationSummary.js';
 import { setDisplayName } from '../services/team.js';
 
@@ -27,17 +25,10 @@ export function accountRoutes(context) {
     });
   });
 
-  router.get(
-    '/me/memberships/:id',
-    signedIn,
-    async ({ caller, params }, response) => {
-      const status = membershipStatus(
-        await findOrganization(db, params.id),
-        await findMemberships(db, caller.user.id),
-      );
-      response.json({ status });
-    },
-  );
+  // Tells a phone whether a restore lost the organization whose records it holds.
+  router.get('/organizations/:id', signedIn, async ({ params }, response) => {
+    response.json({ exists: Boolean(await findOrganization(db, params.id)) });
+  });
 
   router.patch(
     '/me',

@@ -62,7 +62,7 @@ export function organizationRoutes(context) {
     '/org/leave',
     requireMember(context),
     async ({ caller }, response) => {
-      await leaveTeam(context, caller.member);
+      await leaveTeam(context, caller);
       response.sendStatus(204);
     },
   );

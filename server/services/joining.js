@@ -11,6 +11,7 @@ import { guessJoinCode } from './joinCodeGuesses.js';
 import { asUser } from './membership.js';
 import { eraseOrganization } from './organizations.js';
 import { findTeam } from './organizationSummary.js';
+import { endOtherSessions } from './sessions.js';
 import { endMembership } from './team.js';
 
 // Someone who rejoins gets their old member id, and so their tests and unsent work.
@@ -77,6 +78,9 @@ export async function joinByInvite(context, caller, request) {
       .where(and(hasCode, isUsable(clock)));
     if (!rowCount) {
       throw inviteNotFound();
+    }
+    if (former) {
+      await endOtherSessions(tx, caller);
     }
     if (formerEnds) {
       await eraseOrganization(tx, former.orgId);

@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { signedOut } from '../../rules/accounts/access.js';
 import { addSeconds, DAY, MINUTE } from '../clock.js';
 import { prepared } from '../db/connect.js';
@@ -67,8 +67,11 @@ export async function closeSession({ db }, { tokenHash }) {
 }
 
 // Signs out every phone of a user, with a reason that makes them erase the organization's records.
-export async function endSessions(tx, userId, reason) {
-  const ofUser = eq(sessions.userId, userId);
+export async function endSessions(tx, userId, reason, sparedHash = '') {
+  const ofUser = and(
+    eq(sessions.userId, userId),
+    ne(sessions.tokenHash, sparedHash),
+  );
   await tx.insert(endedSessions).select(
     tx
       .select({
@@ -80,3 +83,6 @@ export async function endSessions(tx, userId, reason) {
   );
   await tx.delete(sessions).where(ofUser);
 }
+
+export const endOtherSessions = (tx, { user, tokenHash }) =>
+  endSessions(tx, user.id, 'member_left', tokenHash);

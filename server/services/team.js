@@ -1,11 +1,11 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { isActive } from '../../rules/accounts/roles.js';
-import { planMemberChange } from '../../rules/accounts/team.js';
+import { findRemovable, planMemberChange } from '../../rules/accounts/team.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { tests } from '../db/schema/records.js';
 import { asAdmin, asMember, takeVersions } from './organizationLock.js';
 import { findTeam } from './organizationSummary.js';
-import { endSessions } from './sessions.js';
+import { endOtherSessions, endSessions } from './sessions.js';
 
 export const listMembers = async ({ db }, { orgId }) =>
   (await findTeam(db, orgId)).filter(isActive);
@@ -73,8 +73,11 @@ export const setDisplayName = ({ db, clock }, member, displayName) =>
     changeMember(tx, member, { displayName }, clock.now()),
   );
 
-export const leaveTeam = ({ db, clock }, member) =>
-  asMember(db, member, tx => endMembership(tx, member, clock.now()));
+export const leaveTeam = ({ db, clock }, caller) =>
+  asMember(db, caller.member, async tx => {
+    await endMembership(tx, caller.member, clock.now());
+    await endOtherSessions(tx, caller);
+  });
 
 export const updateTeammate = ({ db, clock }, admin, id, changes) =>
   asAdmin(db, admin, tx =>
@@ -84,9 +87,14 @@ export const updateTeammate = ({ db, clock }, admin, id, changes) =>
 export const removeTeammate = ({ db, clock }, admin, id, { erase }) =>
   asAdmin(db, admin, async tx => {
     const now = clock.now();
-    const removed = await endMembership(tx, { id, orgId: admin.orgId }, now);
-    await endSessions(tx, removed.userId, 'member_removed');
+    const member = findRemovable(await findTeam(tx, admin.orgId), id, {
+      erase,
+    });
+    if (isActive(member)) {
+      await endMembership(tx, member, now);
+      await endSessions(tx, member.userId, 'member_removed');
+    }
     if (erase) {
-      await erasePersonalData(tx, removed, now);
+      await erasePersonalData(tx, member, now);
     }
   });

@@ -3,6 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { readEmail } from '../../rules/accounts/fields.js';
+import LeftBehindNotices from '../components/account/LeftBehindNotices.jsx';
 import Button from '../components/ui/Button.jsx';
 import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import Notice from '../components/ui/Notice.jsx';
@@ -27,6 +28,7 @@ export default function AddressStep({ onSend }) {
           body={t(`signedOut.${signOutReason}.body`)}
         />
       )}
+      <LeftBehindNotices />
       <OneFieldForm
         rule={readEmail}
         onSubmit={onSend}

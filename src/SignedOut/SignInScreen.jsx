@@ -1,6 +1,11 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
-import { requestCode } from '../Store/session.js';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  forgetCodeRequest,
+  requestCode,
+  selectCodeRequest,
+} from '../Store/signIn.js';
 import AddressStep from './AddressStep.jsx';
 import CodeStep from './CodeStep.jsx';
 
@@ -8,31 +13,31 @@ import CodeStep from './CodeStep.jsx';
 export default function SignInScreen({ navigation, route }) {
   const { i18n } = useTranslation();
   const dispatch = useDispatch();
+  const request = useSelector(selectCodeRequest);
+  const awaitedAt = request?.email;
+  const email = route.params?.email;
+  const sendCode = to => dispatch(requestCode(to, i18n.language));
 
-  async function sendCode(email) {
-    return {
-      email,
-      requestId: await dispatch(requestCode(email, i18n.language)),
-    };
-  }
+  useEffect(() => {
+    if (email) {
+      return navigation.addListener('beforeRemove', () =>
+        dispatch(forgetCodeRequest()),
+      );
+    }
+    if (awaitedAt) {
+      navigation.push(route.name, { email: awaitedAt });
+    }
+  }, [dispatch, navigation, route.name, email, awaitedAt]);
 
-  if (!route.params) {
-    return (
-      <AddressStep
-        onSend={async email =>
-          navigation.push(route.name, await sendCode(email))
-        }
-      />
-    );
-  }
-  const { email, requestId } = route.params;
-  return (
+  return email ? (
     <CodeStep
-      key={requestId}
+      key={request?.requestId}
       email={email}
-      requestId={requestId}
-      onResend={async () => navigation.setParams(await sendCode(email))}
+      requestId={request?.requestId}
+      onResend={() => sendCode(email)}
       onChangeAddress={navigation.goBack}
     />
+  ) : (
+    <AddressStep onSend={sendCode} />
   );
 }

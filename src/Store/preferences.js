@@ -1,7 +1,32 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { AppError } from '../../rules/appError.js';
+import { PAPER_POINTS } from '../report/paper.js';
 import { memberKeys, PREFERENCES_KEY } from '../sync/keys.js';
+import {
+  isListOf,
+  isObject,
+  isText,
+  readSoundFields,
+} from '../sync/soundFields.js';
 import { memberClosed } from './actions.js';
+
+export const THEMES = ['system', 'light', 'dark'];
+
+const orNone = check => value => (value ?? null) === null || check(value);
+
+// A stored value that fails its check is dropped, and its default applies.
+const PREFERENCES = {
+  theme: theme => THEMES.includes(theme),
+  paper: orNone(paper => Object.keys(PAPER_POINTS).includes(paper)),
+};
+const MEMBER_VALUES = {
+  chosenGroupId: orNone(isText),
+  rounds: isListOf(
+    round =>
+      isListOf(isObject)(round?.steps) &&
+      orNone(Array.isArray)(round.positions),
+  ),
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -23,8 +48,18 @@ export const preferencesSlice = createSlice({
     }),
 });
 
-export const { preferencesChanged, memberValuesChanged } =
-  preferencesSlice.actions;
+const { preferencesChanged } = preferencesSlice.actions;
+export const { memberValuesChanged } = preferencesSlice.actions;
+
+export const restorePreferences = () => async (dispatch, getState, services) =>
+  dispatch(
+    preferencesChanged(
+      await readSoundFields(services, PREFERENCES_KEY, PREFERENCES),
+    ),
+  );
+
+export const readMemberValues = (services, keys) =>
+  readSoundFields(services, keys.values, MEMBER_VALUES);
 
 export const selectPreferences = state => state.preferences.phone;
 export const selectMemberValue = (state, key) => state.preferences.member[key];

@@ -1,34 +1,39 @@
-import { AppError } from '../../rules/appError.js';
-import { accountPrefix } from '../sync/keys.js';
+import { isOpen } from '../../rules/accounts/connections.js';
+import { required } from '../api/client.js';
+import { updateProfile } from './profile.js';
+import { closeEngine, endSession } from './sessionEnd.js';
 import {
-  changeMembership,
   checkMembership,
-  closeEngine,
-  endSession,
   orStorageFailed,
   restoreSession,
   storeSession,
-  updateProfile,
 } from './sessionSteps.js';
+import { readPhoneKey } from './signIn.js';
+import { statusChanged } from './syncStatus.js';
 
 export const selectStage = state => state.session.stage;
 export const selectAccount = state => state.session.account;
 export const selectMember = state => state.session.member;
 export const selectOrganization = state => state.session.organization;
-export const selectMembers = state => state.session.members;
 export const selectConnections = state => state.session.connections;
-export const selectSignOutReason = state => state.session.signOutReason;
+export const selectSignOutReason = state => state.session.signIn.reason ?? null;
+// Former members included. For an admin, those with no name have an `email`.
+export const selectMembers = state => state.session.members;
 
 // Needs no network. Dispatched again, it does nothing unless storage had failed.
 export const startApp =
   () =>
-  async (dispatch, getState, { device, inTurn }) => {
+  async (dispatch, getState, { device, live, inTurn }) => {
+    live.stopWatchingNetwork ??= device.network.subscribe(
+      (online, connected = online) => dispatch(statusChanged({ connected })),
+    );
     await inTurn(async () => {
       if (['starting', 'storageFailed'].includes(selectStage(getState()))) {
         await dispatch(orStorageFailed(restoreSession()));
       }
     });
-    if (selectStage(getState()) === 'noOrganization') {
+    const { account, member } = getState().session;
+    if (account && !(member && (await dispatch(readPhoneKey(account.email))))) {
       dispatch(checkMembership());
     }
   };
@@ -36,20 +41,11 @@ export const startApp =
 // Ends the store's timers and subscriptions.
 export const stopApp =
   () =>
-  (dispatch, getState, { inTurn }) =>
-    inTurn(() => dispatch(closeEngine()));
-
-function required(value) {
-  if (!value) {
-    throw new AppError('bad_answer');
-  }
-  return value;
-}
-
-export const requestCode =
-  (email, language) =>
-  async (dispatch, getState, { api }) =>
-    required((await api.post('/auth/code', { email, language }))?.requestId);
+  (dispatch, getState, { live, inTurn }) => {
+    live.stopWatchingNetwork?.();
+    live.stopWatchingNetwork = null;
+    return inTurn(() => dispatch(closeEngine()));
+  };
 
 export const beginSession =
   token =>
@@ -70,26 +66,6 @@ export const verifyCode =
     await dispatch(beginSession(live.verified.token));
     live.verified = null;
   };
-
-const enterOrganization =
-  (path, body) =>
-  async (dispatch, getState, { api }) => {
-    try {
-      await dispatch(changeMembership(await api.post(path, body)));
-    } catch (error) {
-      // An earlier try may have worked, though its answer never arrived.
-      if (error.code === 'already_in_organization') {
-        await dispatch(checkMembership());
-      }
-      if (!selectMember(getState())) {
-        throw error;
-      }
-    }
-  };
-
-export const createOrganization = name => enterOrganization('/org', { name });
-export const joinOrganization = code =>
-  enterOrganization('/org/join', { code });
 
 export const updateOrganization =
   changes =>
@@ -113,9 +89,7 @@ export const updateDisplayName =
 export const applyConnection = connection => (dispatch, getState) => {
   const known = selectConnections(getState());
   const byId = new Map([...known, connection].map(each => [each.id, each]));
-  const connections = [...byId.values()].filter(
-    ({ status }) => status === 'pending' || status === 'accepted',
-  );
+  const connections = [...byId.values()].filter(isOpen);
   return dispatch(updateProfile({ connections }));
 };
 
@@ -125,17 +99,4 @@ export const signOut =
     // Signing out works offline too: a token that the server never hears about expires unused.
     api.post('/auth/signout').catch(() => {});
     await dispatch(endSession(null));
-  };
-
-// With `keepOrganization`, the server refuses if the organization would go too.
-export const deleteAccount =
-  ({ keepOrganization } = {}) =>
-  async (dispatch, getState, { api, disk }) => {
-    const { id } = selectAccount(getState());
-    await api.delete(keepOrganization ? '/me?keepOrganization=true' : '/me');
-    // A sync may have met the 401 first, and someone else may have signed in since.
-    if ([id, undefined].includes(selectAccount(getState())?.id)) {
-      await dispatch(endSession(null));
-    }
-    await disk.remove(await disk.keysUnder(accountPrefix(id)));
   };

@@ -8,18 +8,22 @@ export const NO_PROFILE = {
   connections: [],
 };
 
-const initialState = { stage: 'starting', signOutReason: null, ...NO_PROFILE };
+// `signIn` is what the Sign in screen shows: {reason, address} of a 401, and a `codeRequest`.
+const initialState = { stage: 'starting', signIn: {}, ...NO_PROFILE };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
     storageFailed: () => ({ ...initialState, stage: 'storageFailed' }),
-    signedOut: (state, { payload: signOutReason }) => ({
+    signedOut: (state, { payload }) => ({
       ...initialState,
       stage: 'signedOut',
-      signOutReason,
+      signIn: { ...state.signIn, ...payload },
     }),
+    signInChanged(state, { payload }) {
+      Object.assign(state.signIn, payload);
+    },
     // Membership decides where a sign-in leads, be it the first or the fiftieth.
     signedIn: (state, { payload: profile }) => ({
       ...initialState,
@@ -30,5 +34,10 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { storageFailed, signedOut, signedIn, profileChanged } =
-  sessionSlice.actions;
+export const {
+  storageFailed,
+  signedOut,
+  signInChanged,
+  signedIn,
+  profileChanged,
+} = sessionSlice.actions;

@@ -1,70 +1,37 @@
 import { AppError } from '../../rules/appError.js';
 import { openEngine } from '../sync/engine.js';
 import {
-  ACCOUNTS_PREFIX,
   FORMAT_KEY,
   FORMAT_VERSION,
-  isCacheKey,
   memberKeys,
-  PREFERENCES_KEY,
   PROFILE_KEY,
+  SIGN_IN_KEY,
 } from '../sync/keys.js';
-import { memberClosed, recordsChanged } from './actions.js';
-import { memberValuesChanged, preferencesChanged } from './preferences.js';
 import {
-  NO_PROFILE,
-  profileChanged,
-  signedIn,
-  signedOut,
-  storageFailed,
-} from './sessionSlice.js';
+  addressTag,
+  readFormerMemberIds,
+  releaseCaches,
+} from '../sync/leftBehind.js';
+import { regainKeys } from '../sync/regain.js';
+import { memberClosed, recordsChanged } from './actions.js';
+import {
+  memberValuesChanged,
+  readMemberValues,
+  restorePreferences,
+} from './preferences.js';
+import { profileIn, takeSummary } from './profile.js';
+import { clearSession, closeEngine, leaveBehind } from './sessionEnd.js';
+import { signedIn, signedOut, storageFailed } from './sessionSlice.js';
+import { keepPhoneKey, restoreSignIn } from './signIn.js';
 import { statusChanged } from './syncStatus.js';
 
 // A phone is signed in while it has both a token in the keychain and a profile in storage.
 // Whatever changes either runs `inTurn`, so that a sign-in never overlaps a sign-out.
 
-const profileIn = source =>
-  Object.fromEntries(
-    Object.entries(NO_PROFILE).map(([part, none]) => [
-      part,
-      source[part] ?? none,
-    ]),
-  );
-
-// Parts that are equal keep their references, so an idle sync redraws nothing.
-export const updateProfile =
-  parts =>
-  (dispatch, getState, { disk, inTurn }) => {
-    const memberId = (parts.member ?? getState().session.member)?.id;
-    return inTurn(async () => {
-      const { session } = getState();
-      const changed = Object.entries(parts).filter(
-        ([part, value]) =>
-          JSON.stringify(value) !== JSON.stringify(session[part]),
-      );
-      if (changed.length > 0 && memberId && session.member?.id === memberId) {
-        const changes = Object.fromEntries(changed);
-        await disk.write([
-          [PROFILE_KEY, profileIn({ ...session, ...changes })],
-        ]);
-        dispatch(profileChanged(changes));
-      }
-    });
-  };
-
-export const closeEngine =
-  () =>
-  async (dispatch, getState, { live }) => {
-    const { engine } = live;
-    live.engine = null;
-    await engine?.close();
-  };
-
 const engineListener = dispatch => ({
   onRecords: changes => dispatch(recordsChanged(changes)),
   onStatus: changes => dispatch(statusChanged(changes)),
-  onPage: ({ member, organization, members, connections }) =>
-    dispatch(updateProfile({ member, organization, members, connections })),
+  onPage: page => dispatch(takeSummary(page)),
   onMembershipLost: () => dispatch(checkMembership()),
 });
 
@@ -77,11 +44,12 @@ const openProfile = profile => async (dispatch, getState, services) => {
   }
   const memberId = profile.member.id;
   const keys = memberKeys(profile.account.id, memberId);
-  const [values] = await services.disk.read([keys.values]);
+  const values = await readMemberValues(services, keys);
   const engine = await openEngine({
     ...services,
     keys,
     memberId,
+    formerMemberIds: await readFormerMemberIds(services, keys),
     listener: engineListener(dispatch),
   });
   services.live.engine = engine;
@@ -90,10 +58,6 @@ const openProfile = profile => async (dispatch, getState, services) => {
   engine.start();
   dispatch(signedIn(profile));
 };
-
-async function eraseCaches(disk) {
-  await disk.remove((await disk.keysUnder(ACCOUNTS_PREFIX)).filter(isCacheKey));
-}
 
 // A read error is never taken for empty storage: the app stops, and offers to try again.
 export const orStorageFailed =
@@ -108,17 +72,15 @@ export const orStorageFailed =
 export const restoreSession =
   () =>
   async (dispatch, getState, { device, api, disk }) => {
-    const [format, preferences, profile] = await disk.read([
-      FORMAT_KEY,
-      PREFERENCES_KEY,
-      PROFILE_KEY,
-    ]);
-    if (format === null) {
+    const [format, profile] = await disk.read([FORMAT_KEY, PROFILE_KEY]);
+    // A member's keys in format 1 are upgraded when they are opened.
+    if (format === null || format === 1) {
       await disk.write([[FORMAT_KEY, FORMAT_VERSION]]);
     } else if (format !== FORMAT_VERSION) {
       throw new Error(`Unknown storage format ${format}`);
     }
-    dispatch(preferencesChanged(preferences));
+    await dispatch(restorePreferences());
+    await dispatch(restoreSignIn());
 
     if (!profile) {
       // The iOS keychain outlives the app, and a sign-out may have been interrupted.
@@ -133,77 +95,63 @@ export const restoreSession =
       api.setToken(token);
       await dispatch(openProfile(profile));
     } else {
-      dispatch(signedOut(null));
+      dispatch(signedOut());
     }
   };
 
-// Keeps the member's outbox, which uploads when they sign in again.
-const clearSession =
-  reason =>
-  async (dispatch, getState, { device, api, disk }) => {
-    api.setToken(null);
-    await dispatch(closeEngine());
-    const steps = await Promise.allSettled([
-      disk.remove([PROFILE_KEY]),
-      device.keychain.clear(),
-      eraseCaches(disk),
-      device.files.clear(),
+// Replaces the stored profile with the one in `answer`, which `token` was given.
+// Interrupted at any point, this never pairs one account's token with another's profile.
+const replaceProfile =
+  (token, answer) => async (dispatch, getState, services) => {
+    const { device, disk } = services;
+    const [earlier] = await disk.read([PROFILE_KEY]);
+    await dispatch(leaveBehind(earlier ?? {}, { keepCache: true }));
+    if (earlier?.account.id !== answer.account.id) {
+      await disk.remove([PROFILE_KEY]);
+    }
+    const address = addressTag(answer.account.email);
+    await releaseCaches(
+      services,
+      ({ label, memberId }) =>
+        label.address !== address || memberId === answer.broughtFrom,
+    );
+    const members = await regainKeys(services, token, answer);
+    const profile = profileIn({ ...answer, members });
+    await device.keychain.write(token);
+    await disk.write([[PROFILE_KEY, profile]]);
+    await disk.remove([
+      SIGN_IN_KEY,
+      memberKeys(answer.account.id, answer.member?.id).label,
     ]);
-    steps
-      .filter(({ status }) => status === 'rejected')
-      .forEach(step =>
-        device.crashes.record('sign_out_incomplete', step.reason),
-      );
-    dispatch(signedOut(reason));
-    dispatch(memberClosed());
-  };
-
-export const endSession =
-  reason =>
-  (dispatch, getState, { api, inTurn }) => {
-    // At once, so that answers still on their way are dropped.
-    api.setToken(null);
-    return inTurn(() => dispatch(clearSession(reason)));
+    return profile;
   };
 
 export const storeSession =
   (token, answer) =>
-  (dispatch, getState, { device, api, disk, inTurn }) =>
+  (dispatch, getState, { api, inTurn }) =>
     inTurn(async () => {
       if (getState().session.account) {
         await dispatch(clearSession(null));
       }
-      const profile = profileIn(answer);
-      // Interrupted at any point, this never pairs one account's token with another's profile.
-      await disk.remove([PROFILE_KEY]);
-      await eraseCaches(disk);
-      await device.keychain.write(token);
-      await disk.write([[PROFILE_KEY, profile]]);
+      await dispatch(keepPhoneKey(answer));
+      const profile = await dispatch(replaceProfile(token, answer));
       api.setToken(token);
       await dispatch(orStorageFailed(openProfile(profile)));
     });
 
-const moveTo =
-  profile =>
-  async (dispatch, getState, { disk }) => {
-    await dispatch(closeEngine());
-    await eraseCaches(disk);
-    await disk.write([[PROFILE_KEY, profile]]);
-    await dispatch(openProfile(profile));
-  };
+const moveTo = (token, answer) => async dispatch => {
+  await dispatch(closeEngine());
+  await dispatch(openProfile(await dispatch(replaceProfile(token, answer))));
+};
 
 export const changeMembership =
-  ({ member, organization }) =>
-  (dispatch, getState, { disk, inTurn }) =>
+  membership =>
+  (dispatch, getState, { api, inTurn }) =>
     inTurn(async () => {
-      const { session } = getState();
-      if (session.account && session.member?.id !== member?.id) {
-        const profile = profileIn({
-          account: session.account,
-          member,
-          organization,
-        });
-        await dispatch(orStorageFailed(moveTo(profile)));
+      const { account, member } = getState().session;
+      if (account && api.token() && member?.id !== membership.member?.id) {
+        const answer = { ...membership, account };
+        await dispatch(orStorageFailed(moveTo(api.token(), answer)));
       }
     });
 
@@ -211,11 +159,13 @@ export const changeMembership =
 export const checkMembership =
   () =>
   async (dispatch, getState, { device, api }) => {
+    const memberId = () => getState().session.member?.id;
     try {
-      const { stage } = getState().session;
+      const asked = memberId();
       const answer = await api.get('/me');
       // A slow answer is out of date once the user has created or joined an organization.
-      if (answer?.account && getState().session.stage === stage) {
+      if (answer?.account && memberId() === asked) {
+        await dispatch(keepPhoneKey(answer));
         await dispatch(changeMembership(answer));
       }
     } catch (error) {

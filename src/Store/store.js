@@ -6,8 +6,8 @@ import { createQueue } from '../sync/queue.js';
 import { recordsChanged } from './actions.js';
 import { preferencesSlice } from './preferences.js';
 import { recordsReducer } from './records/reducer.js';
+import { endSession } from './sessionEnd.js';
 import { sessionSlice } from './sessionSlice.js';
-import { endSession } from './sessionSteps.js';
 import { syncStatusSlice } from './syncStatus.js';
 
 // The development checks would walk every test on every action. The rest of the state is small,
@@ -21,6 +21,7 @@ export function createAppStore({ device, server, clock = systemClock }) {
     api: createApi({
       server,
       clock,
+      isConnected: () => store.getState().syncStatus.connected,
       onSignedOut: reason => store.dispatch(endSession(reason)),
     }),
     disk: createDisk(device.storage),

@@ -2,7 +2,9 @@ import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { memberClosed, recordsChanged } from './actions.js';
 
 const initialState = {
+  // Whether the server answers, and whether the phone has a network at all.
   online: true,
+  connected: null,
   downloaded: false,
   syncing: false,
   progress: null,
@@ -26,7 +28,10 @@ export const syncStatusSlice = createSlice({
       .addCase(recordsChanged, (state, { payload }) =>
         Object.assign(state, payload.counts),
       )
-      .addCase(memberClosed, () => initialState),
+      .addCase(memberClosed, ({ connected }) => ({
+        ...initialState,
+        connected,
+      })),
 });
 
 export const { statusChanged } = syncStatusSlice.actions;

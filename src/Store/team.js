@@ -1,8 +1,8 @@
+import { updateProfile } from './profile.js';
 import { selectMember } from './session.js';
-import { updateProfile } from './sessionSteps.js';
 import { syncNow } from './syncStatus.js';
 
-// Addresses and invite codes are for admins only, so they are fetched when shown and never stored.
+// For admins only, so it is fetched when shown and never stored.
 export const loadTeam =
   () =>
   async (dispatch, getState, { api }) => {
@@ -23,10 +23,11 @@ export const cancelInvite =
   (dispatch, getState, { api }) =>
     api.delete(`/org/invites/${id}`);
 
-export const changeRole =
-  (id, role) =>
+// `changes` has a role, a displayName or both.
+export const changeMember =
+  (id, changes) =>
   async (dispatch, getState, { api }) => {
-    const { member } = await api.patch(`/org/members/${id}`, { role });
+    const { member } = await api.patch(`/org/members/${id}`, changes);
     if (id === selectMember(getState()).id) {
       await dispatch(updateProfile({ member }));
     }

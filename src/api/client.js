@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { meansGone } from '../../rules/accounts/access.js';
 import { AppError } from '../../rules/appError.js';
 
 const TIMEOUT_MS = 10_000;
@@ -24,7 +25,15 @@ function readAnswer(response) {
   return response.data;
 }
 
-export function createApi({ server, clock, onSignedOut }) {
+// For a part of an answer that our own server always gives.
+export function required(value) {
+  if (!value) {
+    throw new AppError('bad_answer');
+  }
+  return value;
+}
+
+export function createApi({ server, clock, isConnected, onSignedOut }) {
   const client = axios.create({
     baseURL: server.url,
     adapter: server.adapter,
@@ -43,7 +52,9 @@ export function createApi({ server, clock, onSignedOut }) {
     } catch (error) {
       const timedOut =
         limit.signal.aborted || TIMEOUT_CODES.includes(error.code);
-      throw new AppError(timedOut ? 'timeout' : 'offline');
+      // A phone with a network is not offline, and gets a sentence that says so.
+      const details = isConnected() ? { context: 'connected' } : {};
+      throw new AppError(timedOut ? 'timeout' : 'offline', details);
     } finally {
       cancelLimit();
     }
@@ -57,8 +68,8 @@ export function createApi({ server, clock, onSignedOut }) {
       throw new AppError('signed_out');
     }
     if (token && response.status === 401) {
-      const removed = response.data?.error?.code === 'member_removed';
-      const reason = removed ? 'member_removed' : 'signed_out';
+      const code = response.data?.error?.code;
+      const reason = meansGone(code) ? code : 'signed_out';
       await onSignedOut(reason);
       throw new AppError(reason);
     }
@@ -72,6 +83,7 @@ export function createApi({ server, clock, onSignedOut }) {
     delete: call('delete'),
     // Tries a token that is not yet the phone's.
     getWith: async (token, url) => readAnswer(await send(token, { url })),
+    token: () => currentToken,
     setToken(token) {
       currentToken = token;
     },

@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 
 // "Online" means that our own API answers. NetInfo's default asks Google.
+// The listener also hears whether the phone has a network at all.
 export function createNetwork(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/ping`,
@@ -10,7 +11,10 @@ export function createNetwork(apiUrl) {
   return {
     subscribe: listener =>
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected === false ? false : (isInternetReachable ?? null)),
+        listener(
+          isConnected === false ? false : (isInternetReachable ?? null),
+          isConnected,
+        ),
       ),
   };
 }

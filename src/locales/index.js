@@ -34,6 +34,7 @@ export function errorText(t, { code, details }) {
   return t([`errors.${code}`, 'common:errors.unexpected'], {
     ns: NAMESPACES,
     count: details?.count,
+    context: details?.context,
     replace: details,
   });
 }

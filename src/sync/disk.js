@@ -3,13 +3,15 @@ import { createQueue } from './queue.js';
 
 // Older SQLite binds at most 999 values in one query.
 export const KEYS_PER_CALL = 500;
+// A cache's values are large, and a copy holds these in memory.
+const KEYS_PER_COPY = 20;
 
 // JSON over the storage adapter. Calls are queued, because Android runs them in any order.
 export function createDisk(storage) {
   const inTurn = createQueue();
-  const inChunks = (list, call) =>
+  const inChunks = (list, call, size = KEYS_PER_CALL) =>
     inTurn(async () => {
-      for (const chunk of chunksOf(list, KEYS_PER_CALL)) {
+      for (const chunk of chunksOf(list, size)) {
         await call(chunk);
       }
     });
@@ -21,6 +23,13 @@ export function createDisk(storage) {
       texts.push(...chunk.map(key => found[key]));
     });
     return texts;
+  }
+
+  async function copyChunk(pairs) {
+    const texts = await storage.getMany(pairs.map(([from]) => from));
+    await storage.setMany(
+      Object.fromEntries(pairs.map(([from, to]) => [to, texts[from]])),
+    );
   }
 
   const keysUnder = async prefix =>
@@ -42,6 +51,8 @@ export function createDisk(storage) {
           ),
         ),
       ),
+    // Takes [from, to] pairs of keys.
+    copy: pairs => inChunks(pairs, copyChunk, KEYS_PER_COPY),
     remove: keys => inChunks(keys, chunk => storage.removeMany(chunk)),
   };
 }

@@ -4,9 +4,17 @@ export const FORMAT_VERSION = 1;
 export const FORMAT_KEY = 'format';
 export const PREFERENCES_KEY = 'preferences';
 export const PROFILE_KEY = 'profile';
+export const SIGN_IN_KEY = 'signIn';
 export const ACCOUNTS_PREFIX = 'account/';
 
+export const knownAddressKey = tag => `address/${tag}`;
+
 export const accountPrefix = accountId => `${ACCOUNTS_PREFIX}${accountId}/`;
+
+export function ownerOfKey(key) {
+  const [, accountId, memberId] = key.split('/');
+  return { accountId, memberId };
+}
 
 export const isCacheKey = key => key.split('/')[3] === 'cache';
 
@@ -17,6 +25,9 @@ export function memberKeys(accountId, memberId) {
     clock: `${prefix}clock`,
     outboxPrefix: `${prefix}outbox/`,
     outboxEntry: (kind, id) => `${prefix}outbox/${kind}/${id}`,
+    prefix,
+    label: `${prefix}label`,
+    formerIds: `${prefix}formerIds`,
     cachePrefix: `${prefix}cache/`,
     cacheIndex: `${prefix}cache/index`,
     cacheSegment: (kind, number) => `${prefix}cache/${kind}/${number}`,

@@ -1,6 +1,11 @@
 export const isObject = value =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
 
+export const isText = value => typeof value === 'string';
+
+export const isListOf = isItem => value =>
+  Array.isArray(value) && value.every(isItem);
+
 function parsed(text) {
   try {
     return JSON.parse(text);

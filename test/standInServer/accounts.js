@@ -5,10 +5,9 @@ import {
   SIGN_IN_CODE_MINUTES,
 } from '../../rules/accounts/fields.js';
 import { endsWithout } from '../../rules/accounts/team.js';
-import { membershipStatus } from '../../rules/accounts/views.js';
 import { eraseOrganization } from './organizations.js';
 import { refuse, valueOf } from './refusal.js';
-import { endSessions, erasePersonalData, leaveTeam } from './team.js';
+import { endMembership, endSessions, erasePersonalData } from './team.js';
 import { membershipView, organizationOf, teamOf } from './views.js';
 
 const TRIES = 5;
@@ -56,11 +55,8 @@ const describeCaller = ({ data, user, member }) => ({
 const membershipsOf = ({ data, user }) =>
   data.members.filter(({ email }) => email === user.email);
 
-const describeStatus = call => ({
-  status: membershipStatus(
-    organizationOf(call.data, call.id),
-    membershipsOf(call),
-  ),
+const lookUp = ({ data, id }) => ({
+  exists: Boolean(organizationOf(data, id)),
 });
 
 function deleteAccount(call) {
@@ -68,7 +64,7 @@ function deleteAccount(call) {
   if (member) {
     const mustStay = query.keepOrganization === 'true';
     const ends = endsWithout(member, teamOf(data, member.orgId), { mustStay });
-    (ends ? eraseOrganization : leaveTeam)(call);
+    (ends ? eraseOrganization : endMembership)(call);
   }
   membershipsOf(call).forEach(each => erasePersonalData(call, each));
   endSessions(call, user.email, 'account_deleted');
@@ -81,6 +77,6 @@ export const ACCOUNT_ROUTES = [
   ['POST /auth/verify', 'anyone', verifyCode],
   ['POST /auth/signout', 'user', signOut],
   ['GET /me', 'user', describeCaller],
-  ['GET /me/memberships/:id', 'user', describeStatus],
+  ['GET /organizations/:id', 'user', lookUp],
   ['DELETE /me', 'user', deleteAccount],
 ];

@@ -18,7 +18,7 @@ import {
 } from '../../rules/accounts/team.js';
 import { describeOrganization } from '../../rules/accounts/views.js';
 import { fieldsOf, valueOf } from './refusal.js';
-import { isUsable, leaveTeam } from './team.js';
+import { endMembership, endOtherSessions, isUsable } from './team.js';
 import { membershipView, organizationOf, teamOf } from './views.js';
 
 const ORGANIZATION_FIELDS = {
@@ -89,10 +89,13 @@ function join(call) {
     former &&
     endsByMove(former, teamOf(data, former.orgId), { orgId, move: body.move });
   if (former && !formerEnds) {
-    leaveTeam(call);
+    endMembership(call);
   }
   const member = admit(call, orgId, 'technician');
   invite.usedBy = member.id;
+  if (former) {
+    endOtherSessions(call);
+  }
   if (formerEnds) {
     eraseOrganization(call);
   }

@@ -7,6 +7,7 @@ import {
 import { isActive } from '../../rules/accounts/roles.js';
 import {
   checkRoomForInvite,
+  findRemovable,
   inviteNotFound,
   planMemberChange,
 } from '../../rules/accounts/team.js';
@@ -71,16 +72,19 @@ function changeMember(call, id, wanted) {
   return Object.assign(plan.member, plan.changes);
 }
 
-const endMembership = (call, id) =>
+export const endMembership = (call, id = call.member.id) =>
   changeMember(call, id, { status: 'removed' });
 
-export function endSessions({ data }, email, reason) {
+export function endSessions({ data }, email, reason, spared) {
   for (const [token, session] of Object.entries(data.sessions)) {
-    if (session.email === email) {
+    if (session.email === email && token !== spared) {
       data.sessions[token] = { reason };
     }
   }
 }
+
+export const endOtherSessions = call =>
+  endSessions(call, call.user.email, 'member_left', call.token);
 
 export function erasePersonalData({ data, now }, member) {
   const changedAt = now.toISOString();
@@ -100,15 +104,21 @@ const rename = call =>
 const updateTeammate = call =>
   update(call, call.id, { role: accepted, displayName: readDisplayName });
 
-export function leaveTeam(call) {
-  endMembership(call, call.member.id);
+function leaveTeam(call) {
+  endMembership(call);
+  endOtherSessions(call);
 }
 
 function removeTeammate(call) {
-  const removed = endMembership(call, call.id);
-  endSessions(call, removed.email, 'member_removed');
-  if (call.query.erase === 'true') {
-    erasePersonalData(call, removed);
+  const erase = call.query.erase === 'true';
+  const team = teamOf(call.data, call.member.orgId);
+  const member = findRemovable(team, call.id, { erase });
+  if (isActive(member)) {
+    endMembership(call, member.id);
+    endSessions(call, member.email, 'member_removed');
+  }
+  if (erase) {
+    erasePersonalData(call, member);
   }
 }
 

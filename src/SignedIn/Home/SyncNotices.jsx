@@ -1,10 +1,12 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../components/ui/Button.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';
+import { cutOffText } from '../../components/backup/cutOffText.js';
 import FailedBackupNotice from '../../components/backup/FailedBackupNotice.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import ProgressBar from '../../components/ui/ProgressBar.jsx';
@@ -15,8 +17,9 @@ export default function SyncNotices() {
   const dispatch = useDispatch();
   const {
     online,
+    connected,
     progress,
-    waitingTestCount,
+    waitingCount,
     failedCount,
     discardableCount,
     failure,
@@ -27,12 +30,12 @@ export default function SyncNotices() {
       {online === false && (
         <Notice
           role="status"
-          icon={WifiOff}
-          title={t('offline.title')}
+          icon={connected ? CloudOff : WifiOff}
+          title={cutOffText(t, { connected })}
           body={
-            waitingTestCount
-              ? t('offline.waiting', { count: waitingTestCount })
-              : t('offline.nothingWaiting')
+            waitingCount
+              ? t('account:backup.waiting', { count: waitingCount })
+              : t('sync:cutOff.resumes')
           }
         />
       )}

@@ -6,6 +6,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { cutOffText } from '../../components/backup/cutOffText.js';
 import Card from '../../components/ui/Card.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
@@ -41,7 +42,8 @@ export default function BackupCard() {
   const [title, body] = [
     status.waitingCount > 0 &&
       t('backup.waiting', { count: status.waitingCount }),
-    status.online ? failure : t('backup.offline'),
+    status.online ? failure : cutOffText(t, status),
+    !status.online && t('sync:cutOff.resumes'),
   ].filter(Boolean);
 
   return (

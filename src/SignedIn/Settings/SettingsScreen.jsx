@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button.jsx';
 import Card from '../../components/ui/Card.jsx';
 import DeleteAccountDialog from '../../components/account/DeleteAccountDialog.jsx';
+import LeftBehindNotices from '../../components/account/LeftBehindNotices.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
@@ -20,6 +21,7 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import BackupCard from './BackupCard.jsx';
 import LocationRow from './LocationRow.jsx';
+import MembershipRows from './MembershipRows.jsx';
 import ProfileCard from './ProfileCard.jsx';
 import TestIntervalRow from './TestIntervalRow.jsx';
 import ThemeChoice from './ThemeChoice.jsx';
@@ -47,6 +49,7 @@ export default function SettingsScreen({ navigation }) {
     <Screen>
       <ProfileCard />
       <BackupCard />
+      <LeftBehindNotices />
 
       <Section title={t('settings.organization')}>
         {admin && (
@@ -87,6 +90,7 @@ export default function SettingsScreen({ navigation }) {
           subtitle={t('settings.passkeysHint')}
           onPress={() => navigation.navigate('Passkeys')}
         />
+        <MembershipRows />
         <MenuRow
           icon={Trash}
           tone="bad"

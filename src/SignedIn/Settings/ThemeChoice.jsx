@@ -9,8 +9,11 @@ import Text from '../../components/ui/Text.jsx';
 import Touchable from '../../components/ui/Touchable.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { selectPreferences, setPreference } from '../../Store/preferences.js';
-import LivePreview from './LivePreview.jsx';
+import {
+  selectPreferences,
+  setPreference,
+  THEMES,
+} from '../../Store/preferences.js';
 
 const THEME_ICONS = { system: Smartphone, light: Sun, dark: Moon };
 
@@ -50,7 +53,7 @@ export default function ThemeChoice() {
         aria-label={t('theme.title')}
         style={tw`flex-row flex-wrap gap-2`}
       >
-        {Object.keys(THEME_ICONS).map(theme => (
+        {THEMES.map(theme => (
           <ThemeTile
             key={theme}
             theme={theme}
@@ -60,7 +63,6 @@ export default function ThemeChoice() {
         ))}
       </View>
       <ErrorNotice error={choose.error} />
-      <LivePreview />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Ticket from 'lucide-react-native/icons/ticket';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
@@ -15,19 +16,19 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { selectMember, selectMembers } from '../../Store/session.js';
-import { changeRole, removeMember } from '../../Store/team.js';
+import { changeMember, removeMember } from '../../Store/team.js';
+import NameForm from './NameForm.jsx';
 import { ROLE_LOOKS } from './roleLooks.js';
 
+const toRole = role => ({
+  ...ROLE_LOOKS[role],
+  thunk: id => changeMember(id, { role }),
+});
+
 const CHANGES = {
-  promote: { ...ROLE_LOOKS.admin, thunk: id => changeRole(id, 'admin') },
-  demote: {
-    ...ROLE_LOOKS.technician,
-    thunk: id => changeRole(id, 'technician'),
-  },
-  stepDown: {
-    ...ROLE_LOOKS.technician,
-    thunk: id => changeRole(id, 'technician'),
-  },
+  promote: toRole('admin'),
+  demote: toRole('technician'),
+  stepDown: toRole('technician'),
   remove: { icon: UserMinus, tone: 'bad', thunk: removeMember },
 };
 
@@ -51,6 +52,7 @@ export default function MemberSheet({ member, onChanged, onClose }) {
     useSelector(selectMembers),
   );
   const [listing, setListing] = useState(true);
+  const [naming, setNaming] = useState(false);
   const [chosen, setChosen] = useState(null);
   const name = member.displayName ?? member.email;
 
@@ -67,6 +69,12 @@ export default function MemberSheet({ member, onChanged, onClose }) {
       await onChanged();
     }
     toast({ message: t(`${chosen}.done`, { name }) });
+  }
+
+  async function finishNaming() {
+    await onChanged();
+    onClose();
+    toast({ message: t('rename.done') });
   }
 
   return chosen ? (
@@ -96,15 +104,24 @@ export default function MemberSheet({ member, onChanged, onClose }) {
           {t('joined', { date: format.date(member.joinedAt) })}
         </Text>
       </View>
-      {changes.length === 0 ? (
+      {changes.length === 0 && !naming && (
         <Notice
           tone="info"
           icon={ROLE_LOOKS.admin.icon}
           title={t('onlyAdmin.title')}
           body={t('onlyAdmin.body')}
         />
+      )}
+      {naming ? (
+        <NameForm member={member} onSaved={finishNaming} />
       ) : (
         <View style={tw`-mx-4 border-t border-line pt-2`}>
+          <MenuRow
+            icon={Pencil}
+            title={t('rename.action')}
+            subtitle={t('rename.hint')}
+            onPress={() => setNaming(true)}
+          />
           {changes.map(change => (
             <MenuRow
               key={change}

@@ -1,34 +1,28 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Building from 'lucide-react-native/icons/building';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { leavingOutcome } from '../../../rules/accounts/roles.js';
 import { useToast } from '../../context/ToastContext.jsx';
-import { selectAssets } from '../../Store/assets.js';
-import {
-  deleteAccount,
-  selectMember,
-  selectMembers,
-  selectOrganization,
-} from '../../Store/session.js';
+import { deleteAccount, selectLeavingOutcome } from '../../Store/membership.js';
+import { selectOrganization } from '../../Store/session.js';
 import { selectSyncStatus, syncNow } from '../../Store/syncStatus.js';
-import { selectOwnTests } from '../../Store/tests.js';
 import Consequences from '../ui/Consequences.jsx';
 import Dialog from '../ui/Dialog.jsx';
-
-const selectOutcome = state =>
-  leavingOutcome(selectMember(state), selectMembers(state));
+import LastAdminDialog from './LastAdminDialog.jsx';
+import { useLeftBehind } from './useLeftBehind.js';
+import { useTotals } from './useTotals.js';
 
 function WhatGoes({ outcome, name }) {
   const { t } = useTranslation('account');
-  const testCount = useSelector(state => selectOwnTests(state).length);
-  const assetCount = useSelector(state => selectAssets(state).length);
-  const { waitingCount } = useSelector(selectSyncStatus);
+  const records = useTotals().text;
+  const waitingCount = useLeftBehind().leftBehind.reduce(
+    (sum, { tests }) => sum + tests.length,
+    useSelector(selectSyncStatus).waitingCount,
+  );
   return (
     <Consequences
       items={[
@@ -42,10 +36,7 @@ function WhatGoes({ outcome, name }) {
           icon: Building,
           tone: 'bad',
           title: t('deletion.organization.title', { name }),
-          body: t('deletion.organization.body', {
-            tests: t('deletion.tests', { count: testCount }),
-            assets: t('deletion.assets', { count: assetCount }),
-          }),
+          body: t('deletion.organization.body', { records }),
         },
         waitingCount > 0 && {
           icon: CloudUpload,
@@ -68,7 +59,7 @@ function OpenDialog({ onClose, onOpenTeam }) {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();
   const toast = useToast();
-  const outcome = useSelector(selectOutcome);
+  const outcome = useSelector(selectLeavingOutcome);
   const name = useSelector(selectOrganization)?.name;
 
   // What will go depends on who is in the team right now.
@@ -89,16 +80,7 @@ function OpenDialog({ onClose, onOpenTeam }) {
   }
 
   return outcome === 'blocked' ? (
-    <Dialog
-      visible
-      tone="warn"
-      icon={ShieldCheck}
-      title={t('deletion.blocked.title')}
-      body={t('deletion.blocked.body', { name })}
-      confirmLabel={t('deletion.blocked.action')}
-      onConfirm={onOpenTeam}
-      onClose={onClose}
-    />
+    <LastAdminDialog onOpenTeam={onOpenTeam} onClose={onClose} />
   ) : (
     <Dialog
       visible

@@ -20,20 +20,12 @@ export default {
     never: 'Not yet',
     now: 'Back up now',
     busy: 'Backing up',
-    offline: 'You’re offline. Backup resumes by itself.',
     waiting_one: '{{count}} change is not backed up',
     waiting_other: '{{count}} changes are not backed up',
   },
   interval: {
-    title: 'Test interval',
-    every_one: 'Every day',
-    every_other: 'Every {{count}} days',
-    days_one: '{{count}} day',
-    days_other: '{{count}} days',
     setByAdmin: 'set by an admin',
-    lead: 'An asset is listed as Due on Home once its last test is older than this. It applies to your whole team.',
-    usual: 'Usual intervals',
-    label: 'Days between tests',
+    lead: 'An asset is listed as Due once its last test is older than this. It applies to your whole team, unless an asset or its group has its own interval.',
   },
   location: {
     title: 'Location stamping',
@@ -45,11 +37,6 @@ export default {
     },
   },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
-  preview: {
-    title: 'Preview',
-    asset: 'Example van',
-    due: 'Due {{date}}',
-  },
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
@@ -70,22 +57,13 @@ export default {
     },
     organization: {
       title: '{{name}} is erased too',
-      body: 'You’re its last member. That erases {{tests}} and {{assets}}, and ends its connections. To keep a copy, export from Assets first.',
+      body: 'You’re its last member. That erases {{records}}, and ends its connections. To keep a copy, export from Assets first.',
     },
-    tests_one: '{{count}} test',
-    tests_other: '{{count}} tests',
-    assets_one: '{{count}} asset',
-    assets_other: '{{count}} assets',
     waitingGoes_one: 'It will be lost.',
     waitingGoes_other: 'They will be lost.',
     kept: {
       title: 'Your tests stay',
       body: '{{name}} keeps them with their notes, without your name.',
-    },
-    blocked: {
-      title: 'Choose another admin first',
-      body: 'You’re the only admin of {{name}}. Make another member an admin, and then delete your account.',
-      action: 'Open Team',
     },
   },
   passkeys: {
@@ -133,8 +111,8 @@ export default {
     organization_name_too_short: 'Enter a name of at least 2 characters.',
     organization_name_too_long: `Shorten the name to ${LIMITS.organizationName} characters.`,
     contact_line_too_long: `Shorten the contact line to ${LIMITS.contactLine} characters.`,
-    display_name_too_long: `Shorten your name to ${LIMITS.displayName} characters.`,
-    test_interval_invalid: `Enter a whole number from 1 to ${MAX_TEST_INTERVAL_DAYS}.`,
+    display_name_too_long: `Shorten the name to ${LIMITS.displayName} characters.`,
+    test_interval_invalid: `Enter a whole number of days up to ${MAX_TEST_INTERVAL_DAYS}.`,
     last_member:
       'You’re now the last member, so the organization would be erased too. Nothing was deleted.',
   },

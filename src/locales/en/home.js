@@ -15,13 +15,6 @@ export default {
     showAssets_other: 'Show {{count, number}} matching assets',
     showAll: 'Show all tests',
   },
-  offline: {
-    title: 'You’re offline',
-    waiting_one: '{{count}} test is waiting to sync',
-    waiting_other: '{{count}} tests are waiting to sync',
-    nothingWaiting:
-      'Keep testing. Your work will sync when you’re back online.',
-  },
   failed_one: '{{count}} change could not be backed up',
   failed_other: '{{count}} changes could not be backed up',
   discardRefused: 'Discard refused changes',

@@ -20,17 +20,27 @@ export default {
   signedOut: {
     signed_out: {
       title: 'You were signed out',
-      body: 'Sign in again. Tests that were waiting to sync are still on this phone.',
+      body: 'Sign in again. Nothing on this phone was erased.',
     },
     member_removed: {
       title: 'You were removed from your organization',
-      body: 'It keeps your backed-up tests. Any others upload from this phone if you rejoin. Sign in to create or join an organization.',
+      body: 'It keeps your backed-up tests. Sign in to create or join an organization.',
+    },
+    member_left: {
+      title: 'You left your organization on another phone',
+      body: 'Sign in again to carry on here.',
+    },
+    account_deleted: {
+      title: 'Your account was deleted',
+      body: 'Signing in with the same address starts a new one.',
     },
   },
   organization: {
     title: 'Create or join an organization',
     lead: 'It holds your tests and assets. One person is enough.',
     name: 'Organization name',
+    yourName: 'Your name',
+    yourNamePlaceholder: 'Shown on your tests and reports',
     namePlaceholder: 'Your shop, fleet or own name',
     create: 'Create organization',
     invite: 'Invite code',

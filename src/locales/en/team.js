@@ -14,6 +14,12 @@ export default {
     body: 'To step down, make another member an admin first.',
   },
   invitesEnd: 'Any open invites will be cancelled.',
+  rename: {
+    action: 'Change name',
+    hint: 'Shown on their tests and reports',
+    label: 'Name',
+    done: 'Name saved',
+  },
   promote: {
     action: 'Make admin',
     hint: 'Manages the team and connections',

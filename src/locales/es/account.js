@@ -20,20 +20,12 @@ export default {
     never: 'Aún no hay',
     now: 'Hacer copia ahora',
     busy: 'Haciendo copia',
-    offline: 'Sin conexión. La copia se reanudará sola.',
     waiting_one: '{{count}} cambio sin copia de seguridad',
     waiting_other: '{{count}} cambios sin copia de seguridad',
   },
   interval: {
-    title: 'Intervalo de pruebas',
-    every_one: 'Cada día',
-    every_other: 'Cada {{count}} días',
-    days_one: '{{count}} día',
-    days_other: '{{count}} días',
     setByAdmin: 'lo fija un administrador',
-    lead: 'Inicio indica que toca probar un equipo cuando su última prueba supera este plazo. Se aplica a todo tu personal.',
-    usual: 'Intervalos habituales',
-    label: 'Días entre pruebas',
+    lead: 'Toca probar un equipo cuando su última prueba supera este plazo. Se aplica a todo tu personal, salvo que el equipo o su grupo tenga su propio intervalo.',
   },
   location: {
     title: 'Registrar ubicación',
@@ -45,11 +37,6 @@ export default {
     },
   },
   theme: { title: 'Tema', system: 'Sistema', light: 'Claro', dark: 'Oscuro' },
-  preview: {
-    title: 'Vista previa',
-    asset: 'Furgoneta',
-    due: 'Próxima: {{date}}',
-  },
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar sesión?',
@@ -70,22 +57,13 @@ export default {
     },
     organization: {
       title: 'También se borra {{name}}',
-      body: 'Eres su último miembro. Se borran {{tests}} y {{assets}}, y terminan sus conexiones. Para guardar una copia, exporta antes desde Equipos.',
+      body: 'Eres su último miembro. Se borran {{records}}, y terminan sus conexiones. Para guardar una copia, exporta antes desde Equipos.',
     },
-    tests_one: '{{count}} prueba',
-    tests_other: '{{count}} pruebas',
-    assets_one: '{{count}} equipo',
-    assets_other: '{{count}} equipos',
     waitingGoes_one: 'Se perderá.',
     waitingGoes_other: 'Se perderán.',
     kept: {
       title: 'Tus pruebas se quedan',
       body: '{{name}} las conserva con sus notas, sin tu nombre.',
-    },
-    blocked: {
-      title: 'Elige antes otro administrador',
-      body: 'Solo tú administras {{name}}. Haz administrador a otro miembro y luego elimina tu cuenta.',
-      action: 'Abrir Personal',
     },
   },
   passkeys: {
@@ -139,8 +117,8 @@ export default {
     organization_name_too_short: 'Escribe un nombre de al menos 2 caracteres.',
     organization_name_too_long: `Acorta el nombre a ${LIMITS.organizationName} caracteres.`,
     contact_line_too_long: `Acorta la línea de contacto a ${LIMITS.contactLine} caracteres.`,
-    display_name_too_long: `Acorta tu nombre a ${LIMITS.displayName} caracteres.`,
-    test_interval_invalid: `Escribe un número entero de 1 a ${MAX_TEST_INTERVAL_DAYS}.`,
+    display_name_too_long: `Acorta el nombre a ${LIMITS.displayName} caracteres.`,
+    test_interval_invalid: `Escribe un número entero de días, hasta ${MAX_TEST_INTERVAL_DAYS}.`,
     last_member:
       'Ahora eres el último miembro, así que también se borraría la organización. No se eliminó nada.',
   },

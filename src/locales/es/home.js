@@ -15,13 +15,6 @@ export default {
     showAssets_other: 'Ver los {{count, number}} equipos que coinciden',
     showAll: 'Ver todas las pruebas',
   },
-  offline: {
-    title: 'Sin conexión',
-    waiting_one: '{{count}} prueba pendiente de sincronizar',
-    waiting_other: '{{count}} pruebas pendientes de sincronizar',
-    nothingWaiting:
-      'Sigue probando. Todo se sincronizará al volver la conexión.',
-  },
   failed_one: 'No se pudo respaldar {{count}} cambio',
   failed_other: 'No se pudieron respaldar {{count}} cambios',
   discardRefused: 'Descartar los cambios rechazados',

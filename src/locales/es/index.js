@@ -14,6 +14,7 @@ import groups from './groups.js';
 import history from './history.js';
 import home from './home.js';
 import labels from './labels.js';
+import membership from './membership.js';
 import photo from './photo.js';
 import records from './records.js';
 import report from './report.js';
@@ -44,6 +45,7 @@ export default {
   history,
   home,
   labels,
+  membership,
   photo,
   records,
   report,

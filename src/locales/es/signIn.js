@@ -20,17 +20,27 @@ export default {
   signedOut: {
     signed_out: {
       title: 'Tu sesión se cerró',
-      body: 'Vuelve a iniciar sesión. Las pruebas pendientes siguen en este teléfono.',
+      body: 'Vuelve a iniciar sesión. No se borró nada de este teléfono.',
     },
     member_removed: {
       title: 'Te quitaron de tu organización',
-      body: 'Conserva tus pruebas ya sincronizadas. Las demás se subirán desde este teléfono si vuelves a unirte. Inicia sesión para crear una organización o unirte a una.',
+      body: 'Conserva tus pruebas ya sincronizadas. Inicia sesión para crear una organización o unirte a una.',
+    },
+    member_left: {
+      title: 'Saliste de tu organización desde otro teléfono',
+      body: 'Vuelve a iniciar sesión para seguir aquí.',
+    },
+    account_deleted: {
+      title: 'Tu cuenta se eliminó',
+      body: 'Si inicias sesión con el mismo correo, se creará una nueva.',
     },
   },
   organization: {
     title: 'Crea una organización o únete a una',
     lead: 'Guarda tus pruebas y equipos. Basta con una persona.',
     name: 'Nombre de la organización',
+    yourName: 'Tu nombre',
+    yourNamePlaceholder: 'Para tus pruebas e informes',
     namePlaceholder: 'Tu taller, flota o nombre',
     create: 'Crear organización',
     invite: 'Código de invitación',

@@ -14,6 +14,12 @@ export default {
     body: 'Para dejar el rol, haz antes administrador a otro miembro.',
   },
   invitesEnd: 'Se cancelarán las invitaciones abiertas.',
+  rename: {
+    action: 'Cambiar nombre',
+    hint: 'Figura en sus pruebas e informes',
+    label: 'Nombre',
+    done: 'Nombre guardado',
+  },
   promote: {
     action: 'Hacer administrador',
     hint: 'Gestiona el personal y las conexiones',

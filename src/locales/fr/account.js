@@ -20,20 +20,12 @@ export default {
     never: 'Pas encore',
     now: 'Sauvegarder maintenant',
     busy: 'Sauvegarde en cours',
-    offline: 'Hors ligne. La sauvegarde reprendra toute seule.',
     waiting_one: '{{count}} modification non sauvegardée',
     waiting_other: '{{count}} modifications non sauvegardées',
   },
   interval: {
-    title: 'Intervalle de test',
-    every_one: 'Tous les jours',
-    every_other: 'Tous les {{count}} jours',
-    days_one: '{{count}} jour',
-    days_other: '{{count}} jours',
     setByAdmin: 'fixé par un administrateur',
-    lead: 'L’accueil signale un équipement à tester quand son dernier test dépasse ce délai. Il vaut pour toute votre équipe.',
-    usual: 'Intervalles courants',
-    label: 'Jours entre deux tests',
+    lead: 'Un équipement est à tester quand son dernier test dépasse ce délai. Il vaut pour toute votre équipe, sauf si l’équipement ou son groupe a son propre intervalle.',
   },
   location: {
     title: 'Enregistrer le lieu',
@@ -45,11 +37,6 @@ export default {
     },
   },
   theme: { title: 'Thème', system: 'Système', light: 'Clair', dark: 'Sombre' },
-  preview: {
-    title: 'Aperçu',
-    asset: 'Fourgon',
-    due: 'À tester le {{date}}',
-  },
   signOut: {
     action: 'Se déconnecter',
     title: 'Se déconnecter\u00a0?',
@@ -70,22 +57,13 @@ export default {
     },
     organization: {
       title: '{{name}} disparaît aussi',
-      body: 'Vous en êtes le dernier membre. Cela efface {{tests}} et {{assets}}, et met fin à ses connexions. Pour garder une copie, exportez d’abord depuis Parc.',
+      body: 'Vous en êtes le dernier membre. Cela efface {{records}}, et met fin à ses connexions. Pour garder une copie, exportez d’abord depuis Parc.',
     },
-    tests_one: '{{count}} test',
-    tests_other: '{{count}} tests',
-    assets_one: '{{count}} équipement',
-    assets_other: '{{count}} équipements',
     waitingGoes_one: 'Elle sera perdue.',
     waitingGoes_other: 'Elles seront perdues.',
     kept: {
       title: 'Vos tests restent',
       body: '{{name}} les garde avec leurs notes, sans votre nom.',
-    },
-    blocked: {
-      title: 'Choisissez d’abord un autre administrateur',
-      body: 'Personne d’autre n’administre {{name}}. Nommez un autre administrateur, puis supprimez votre compte.',
-      action: 'Ouvrir Équipe',
     },
   },
   passkeys: {
@@ -135,8 +113,8 @@ export default {
     organization_name_too_short: 'Saisissez un nom d’au moins 2 caractères.',
     organization_name_too_long: `Réduisez le nom à ${LIMITS.organizationName} caractères.`,
     contact_line_too_long: `Réduisez la ligne de contact à ${LIMITS.contactLine} caractères.`,
-    display_name_too_long: `Réduisez votre nom à ${LIMITS.displayName} caractères.`,
-    test_interval_invalid: `Saisissez un nombre entier de 1 à ${MAX_TEST_INTERVAL_DAYS}.`,
+    display_name_too_long: `Réduisez le nom à ${LIMITS.displayName} caractères.`,
+    test_interval_invalid: `Saisissez un nombre entier de jours, jusqu’à ${MAX_TEST_INTERVAL_DAYS}.`,
     last_member:
       'Vous êtes maintenant le dernier membre\u00a0: l’organisation serait effacée aussi. Rien n’a été supprimé.',
   },

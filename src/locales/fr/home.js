@@ -15,13 +15,6 @@ export default {
     showAssets_other: 'Voir les {{count, number}} équipements trouvés',
     showAll: 'Afficher tous les tests',
   },
-  offline: {
-    title: 'Vous êtes hors ligne',
-    waiting_one: '{{count}} test en attente de synchronisation',
-    waiting_other: '{{count}} tests en attente de synchronisation',
-    nothingWaiting:
-      'Continuez vos tests. Tout sera synchronisé au retour du réseau.',
-  },
   failed_one: '{{count}} modification n’a pas pu être sauvegardée',
   failed_other: '{{count}} modifications n’ont pas pu être sauvegardées',
   discardRefused: 'Abandonner les modifications refusées',

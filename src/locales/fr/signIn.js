@@ -20,17 +20,27 @@ export default {
   signedOut: {
     signed_out: {
       title: 'Votre session a pris fin',
-      body: 'Reconnectez-vous. Les tests en attente sont toujours sur ce téléphone.',
+      body: 'Reconnectez-vous. Rien n’a été effacé de ce téléphone.',
     },
     member_removed: {
       title: 'Vous ne faites plus partie de votre organisation',
-      body: 'Elle conserve vos tests sauvegardés. Les autres partiront de ce téléphone si vous y revenez. Connectez-vous pour créer ou rejoindre une organisation.',
+      body: 'Elle conserve vos tests sauvegardés. Connectez-vous pour créer ou rejoindre une organisation.',
+    },
+    member_left: {
+      title: 'Vous avez quitté votre organisation depuis un autre téléphone',
+      body: 'Reconnectez-vous pour continuer ici.',
+    },
+    account_deleted: {
+      title: 'Votre compte a été supprimé',
+      body: 'Vous connecter avec la même adresse en créera un nouveau.',
     },
   },
   organization: {
     title: 'Créer ou rejoindre une organisation',
     lead: 'Elle regroupe vos tests et équipements. Une personne suffit.',
     name: 'Nom de l’organisation',
+    yourName: 'Votre nom',
+    yourNamePlaceholder: 'Pour vos tests et rapports',
     namePlaceholder: 'Votre atelier, flotte ou nom',
     create: 'Créer l’organisation',
     invite: 'Code d’invitation',

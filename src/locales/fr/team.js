@@ -14,6 +14,12 @@ export default {
     body: 'Pour quitter ce rôle, nommez d’abord un autre administrateur.',
   },
   invitesEnd: 'Les invitations en cours seront annulées.',
+  rename: {
+    action: 'Changer le nom',
+    hint: 'Figure sur ses tests et rapports',
+    label: 'Nom',
+    done: 'Nom enregistré',
+  },
   promote: {
     action: 'Nommer administrateur',
     hint: 'Gère l’équipe et les connexions',

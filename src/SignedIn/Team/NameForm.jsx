@@ -1,0 +1,41 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { readDisplayName } from '../../../rules/accounts/fields.js';
+import Button from '../../components/ui/Button.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import { useAction } from '../../hooks/useAction.js';
+import { changeMember } from '../../Store/team.js';
+
+export default function NameForm({ member, onSaved }) {
+  const { t } = useTranslation('team');
+  const dispatch = useDispatch();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { name: member.displayName ?? '' },
+  });
+  const save = useAction(
+    handleSubmit(async ({ name }) => {
+      const displayName = readDisplayName(name).value;
+      await dispatch(changeMember(member.id, { displayName }));
+      await onSaved();
+    }),
+  );
+  return (
+    <>
+      <FormField
+        control={control}
+        name="name"
+        rule={readDisplayName}
+        label={t('rename.label')}
+        hint={t('rename.hint')}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={() => save.run()}
+      />
+      <ErrorNotice error={save.error} />
+      <Button label={t('common:save')} busy={save.busy} onPress={save.run} />
+    </>
+  );
+}

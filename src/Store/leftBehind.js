@@ -1,0 +1,56 @@
+import { meansGone } from '../../rules/accounts/access.js';
+import { testsWriter } from '../spreadsheet/writeTestsCsv.js';
+import {
+  addressTag,
+  eraseKeysUnder,
+  findLeftBy,
+  readUnsent,
+} from '../sync/leftBehind.js';
+import { toRow } from '../sync/rows.js';
+
+// Someone who was just told that they are gone may still take what they made.
+function addressOf({ account, signIn }) {
+  if (account) {
+    return addressTag(account.email);
+  }
+  return meansGone(signIn.reason) ? signIn.address : null;
+}
+
+// What this phone still holds from the user's earlier organizations.
+export const loadLeftBehind = () => async (dispatch, getState, services) => {
+  const { session } = getState();
+  const found = [];
+  for (const left of await findLeftBy(services, addressOf(session))) {
+    const { label, keys, memberId } = left;
+    const { tests } = await readUnsent(services, keys);
+    if (memberId !== session.member?.id && (label.team || tests.length > 0)) {
+      found.push({
+        prefix: keys.outboxPrefix,
+        organizationName: label.organization.name,
+        holdsRecords: Boolean(label.team),
+        assets: label.assets ?? [],
+        tests,
+      });
+    }
+  }
+  return found;
+};
+
+export const exportUnsent =
+  ({ tests, assets }, t) =>
+  (dispatch, getState, { device }) => {
+    const { head, linesOf } = testsWriter(
+      { assets, members: [], connections: [] },
+      { t, locale: device.about.locale },
+    );
+    return device.files.writeText({
+      parts: [head, linesOf(tests.map(test => toRow('tests', test, 'local')))],
+      name: t('membership:unsent.fileName'),
+      mimeType: 'text/csv',
+    });
+  };
+
+export const discardUnsent =
+  ({ prefix }) =>
+  (dispatch, getState, { disk }) =>
+    eraseKeysUnder(disk, prefix);

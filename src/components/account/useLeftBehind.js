@@ -1,0 +1,7 @@
+import { useServerData } from '../../hooks/useServerData.js';
+import { loadLeftBehind } from '../../Store/leftBehind.js';
+
+export function useLeftBehind() {
+  const { data = [], reload } = useServerData(loadLeftBehind);
+  return { leftBehind: data, reload };
+}
