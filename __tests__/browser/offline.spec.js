@@ -27,7 +27,7 @@ test('Acceptance check 7: a test saved in airplane mode is pending, then reaches
 
   await expect(rowOn(phone)).toContainText('Pending');
   await expect(
-    phone.screen.getByText('1 test is waiting to sync'),
+    phone.screen.getByText('1 change is not backed up'),
   ).toBeVisible();
   await expect(second.screen.getByText('No tests yet')).toBeVisible();
   expect((await admin.get('/sync')).body.tests).toEqual([]);

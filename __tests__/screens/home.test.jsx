@@ -46,7 +46,7 @@ test('counts the tests that wait while offline, and clears their badges afterwar
   const app = await renderApp();
   await app.setOnline(false);
   await act(() => app.store.dispatch(saveTest({ rawCode: buildCode() })));
-  expect(screen.getByText('1 test is waiting to sync')).toBeOnTheScreen();
+  expect(screen.getByText('1 change is not backed up')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 
   await app.setOnline(true);

@@ -1,5 +1,6 @@
 import { saveAssets } from '../../src/Store/assetEdits.js';
-import { requestCode, stopApp } from '../../src/Store/session.js';
+import { stopApp } from '../../src/Store/session.js';
+import { requestCode } from '../../src/Store/signIn.js';
 import { discardRefused, retryFailed } from '../../src/Store/syncStatus.js';
 import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
