@@ -9,6 +9,7 @@ import { selectAssetById } from './assets.js';
 import {
   addRoundStep,
   changeRound,
+  selectIsStale,
   selectLatestOf,
   selectRoundProgress,
 } from './rounds.js';
@@ -37,26 +38,31 @@ function newBatteryFields({ fitting }, { position, scans }) {
 }
 
 // The step is written before its test, so no restart can leave a saved test out of the round.
-const addTest = (start, testId, write) => async (dispatch, getState) => {
-  const round = selectLatestOf(getState(), start);
-  const progress = selectRoundProgress(getState(), round);
-  if (progress.position === null) {
-    return null;
-  }
-  const asset = selectAssetById(getState(), round.assetId);
-  const batteryCode = round.fitting?.batteryCode;
-  const isWholePack = progress.batteries.length === asset.batteryCount;
-  await dispatch(addRoundStep(round, { testId }));
-  return dispatch(
-    write({
-      assetId: asset.id,
-      position: progress.position,
-      jobNumber: round.jobNumber ?? undefined,
-      ...newBatteryFields(round, progress),
-      ...(batteryCode && isWholePack && { assetChanges: { batteryCode } }),
-    }),
-  );
-};
+const addTest =
+  (start, testId, write) =>
+  async (dispatch, getState, { clock }) => {
+    const round = selectLatestOf(getState(), start);
+    const progress = selectRoundProgress(getState(), round);
+    if (
+      progress.position === null ||
+      selectIsStale(getState(), round, clock.now())
+    ) {
+      return null;
+    }
+    const asset = selectAssetById(getState(), round.assetId);
+    const batteryCode = round.fitting?.batteryCode;
+    const isWholePack = progress.batteries.length === asset.batteryCount;
+    await dispatch(addRoundStep(round, { testId }));
+    return dispatch(
+      write({
+        assetId: asset.id,
+        position: progress.position,
+        jobNumber: round.jobNumber ?? undefined,
+        ...newBatteryFields(round, progress),
+        ...(batteryCode && isWholePack && { assetChanges: { batteryCode } }),
+      }),
+    );
+  };
 
 // A round never asks for a date: the phone's clock dates a live read, and the tester's a code on a report.
 export function saveRoundScan(round, code) {

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { oldestFirst } from '../../../rules/history.js';
 import { isSample } from '../../../rules/samples.js';
-import { useNow } from '../../hooks/useNow.js';
+import { useIsStale } from '../../components/rounds/useIsStale.js';
 import { selectVisitStanding } from '../../Store/fleet.js';
 import {
   newRound,
-  selectIsStale,
   selectLatestOf,
   selectRound,
   selectRoundProgress,
@@ -31,7 +30,6 @@ function testOfVisit(scans) {
 // `testId` is a test of its visit, once it has any.
 export function useRound(params) {
   const store = useStore();
-  const now = useNow();
   const [opened] = useState(() => roundToOpen(store.getState(), params));
   const round = useSelector(state => selectLatestOf(state, opened));
   const progress = useSelector(state => selectRoundProgress(state, round));
@@ -43,6 +41,6 @@ export function useRound(params) {
     standing: useSelector(
       state => testId && selectVisitStanding(state, testId),
     ),
-    isStale: useSelector(state => selectIsStale(state, round, now)),
+    isStale: useIsStale(round),
   };
 }

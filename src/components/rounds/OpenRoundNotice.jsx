@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { useNow } from '../../hooks/useNow.js';
 import { selectAssetById } from '../../Store/assets.js';
 import {
   endRound,
   resumeRound,
-  selectIsStale,
   selectRoundProgress,
   selectWorkedAt,
   selectUnfinishedRound,
@@ -18,6 +16,7 @@ import {
 import Dialog from '../ui/Dialog.jsx';
 import ErrorNotice from '../ui/ErrorNotice.jsx';
 import Notice from '../ui/Notice.jsx';
+import { useIsStale } from './useIsStale.js';
 
 function Offer({ round, named }) {
   const { t } = useTranslation('rounds');
@@ -25,10 +24,9 @@ function Offer({ round, named }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const [ending, setEnding] = useState(false);
-  useNow();
   const asset = useSelector(state => selectAssetById(state, round.assetId));
   const workedAt = useSelector(state => selectWorkedAt(state, round));
-  const isStale = useSelector(state => selectIsStale(state, round, Date.now()));
+  const isStale = useIsStale(round);
   const { testedCount, batteries } = useSelector(state =>
     selectRoundProgress(state, round),
   );
