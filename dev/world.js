@@ -8,7 +8,7 @@ const DEFAULTS = {
   cameraPermission: 'granted',
   locationPermission: 'denied',
   phoneSize: 'regular',
-  // null, {kind: 'webcam'} or {kind: 'tester' | 'vin' | 'battery', text, symbology}
+  // null, {kind: 'webcam'} or {kind: 'tester' | 'vin' | 'battery' | 'asset', text, symbology, caption?}
   inView: null,
 };
 

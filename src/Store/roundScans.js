@@ -1,17 +1,15 @@
 import { v4 as newId } from 'uuid';
 import { mayChangeTest } from '../../rules/accounts/roles.js';
-import { positionOf } from '../../rules/history.js';
 import { readReportCode } from '../../rules/reportCode.js';
-import { isSample } from '../../rules/samples.js';
 import { scanFor } from '../../rules/scans.js';
 import { sameReading } from '../../rules/testerCode.js';
 import { selectAssetById } from './assets.js';
+import { addRoundStep, changeRound } from './roundEdits.js';
 import {
-  addRoundStep,
-  changeRound,
   selectIsStale,
   selectLatestOf,
   selectRoundProgress,
+  selectUntestedFitting,
 } from './rounds.js';
 import { selectMember } from './session.js';
 import { editTest, saveTest } from './testEdits.js';
@@ -22,19 +20,20 @@ export function selectMayChange(state, test) {
   return mayChangeTest(member, scanFor(member, test));
 }
 
-// Only a battery's first test is marked, or a retest would count as yet another battery.
-function newBatteryFields({ fitting }, { position, scans }) {
-  const isMarked = test =>
-    positionOf(test) === position && test.newBattery && !isSample(test);
-  return (
-    fitting &&
-    !scans.some(isMarked) && {
-      newBattery: true,
-      warrantyMonths: fitting.warrantyMonths ?? undefined,
-      batteryCode: fitting.batteryCode ?? undefined,
-      batterySerial: fitting.serials[position] ?? undefined,
-    }
-  );
+function selectNewBatteryFields(state, round, { batteryCount }, position) {
+  const fitting = selectUntestedFitting(state, round);
+  if (!fitting || !(position in fitting.serials)) {
+    return {};
+  }
+  const { warrantyMonths, batteryCode, serials } = fitting;
+  const isWholePack = Object.keys(serials).length === batteryCount;
+  return {
+    newBattery: true,
+    warrantyMonths: warrantyMonths ?? undefined,
+    batteryCode: batteryCode ?? undefined,
+    batterySerial: serials[position] ?? undefined,
+    assetChanges: batteryCode && isWholePack ? { batteryCode } : undefined,
+  };
 }
 
 // The step is written before its test, so no restart can leave a saved test out of the round.
@@ -50,16 +49,13 @@ const addTest =
       return null;
     }
     const asset = selectAssetById(getState(), round.assetId);
-    const batteryCode = round.fitting?.batteryCode;
-    const isWholePack = progress.batteries.length === asset.batteryCount;
     await dispatch(addRoundStep(round, { testId }));
     return dispatch(
       write({
         assetId: asset.id,
         position: progress.position,
         jobNumber: round.jobNumber ?? undefined,
-        ...newBatteryFields(round, progress),
-        ...(batteryCode && isWholePack && { assetChanges: { batteryCode } }),
+        ...selectNewBatteryFields(getState(), round, asset, progress.position),
       }),
     );
   };

@@ -1,8 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { v4 as newId } from 'uuid';
-import { VISIT_GAP_MS, visitsOf } from '../../rules/history.js';
+import { positionOf, VISIT_GAP_MS, visitsOf } from '../../rules/history.js';
+import { isSample } from '../../rules/samples.js';
 import { selectAssetById } from './assets.js';
-import { selectMemberValue, setMemberValue } from './preferences.js';
+import { selectMemberValue } from './preferences.js';
 import { roundProgress } from './roundProgress.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
@@ -10,9 +11,9 @@ import { selectTestById, selectTestsOfAsset } from './tests.js';
 // Rounds stored by 1.0.0 have only `assetId` and `steps`. A plan can hold:
 //   positions  the batteries to test, if not all
 //   jobNumber  given to each test
-//   fitting    {warrantyMonths, batteryCode, serials}, when the batteries are new
-//   followUp   it adds to a finished round, so it is never offered for resuming
-const ROUNDS_KEY = 'rounds';
+//   fitting    {warrantyMonths, batteryCode, serials}, where `serials` has an entry for each new battery's position
+//   finished   it is over, or only adds to one that is, so it is never offered for resuming
+export const ROUNDS_KEY = 'rounds';
 const NONE = [];
 
 const selectRounds = state => selectMemberValue(state, ROUNDS_KEY) ?? NONE;
@@ -24,6 +25,9 @@ const isOfAsset = (state, assetId) => round =>
 
 export const selectRound = (state, assetId) =>
   selectRounds(state).find(isOfAsset(state, assetId));
+
+export const selectOtherRounds = (state, assetId) =>
+  selectRounds(state).filter(round => !isOfAsset(state, assetId)(round));
 
 // A round is stored at its first step, so that only opening the camera disturbs no other.
 export function selectLatestOf(state, round) {
@@ -43,6 +47,20 @@ export const selectRoundProgress = createSelector(
   { memoize: lruMemoize, memoizeOptions: { maxSize: 8 } },
 );
 
+// The round's fitting, less the batteries that it has marked as new: a retest is not yet another battery.
+// Null once there are none left.
+export function selectUntestedFitting(state, round) {
+  const marked = selectRoundProgress(state, round)
+    .scans.filter(test => test.newBattery && !isSample(test))
+    .map(positionOf);
+  const left = Object.entries(round.fitting?.serials ?? {}).filter(
+    ([position]) => !marked.includes(Number(position)),
+  );
+  return left.length > 0
+    ? { ...round.fitting, serials: Object.fromEntries(left) }
+    : null;
+}
+
 export const selectWorkedAt = (state, round) =>
   round.workedAt ??
   Date.parse(selectRoundProgress(state, round).scans.at(-1)?.createdAt);
@@ -53,7 +71,7 @@ export const selectIsStale = (state, round, now) =>
 
 // Whether leaving it unfinished leaves work behind: tests, or serials that were entered for them.
 const holdsWork = (state, round) =>
-  !round.followUp &&
+  !round.finished &&
   Boolean(selectAssetById(state, round.assetId)) &&
   (selectRoundProgress(state, round).testedCount > 0 ||
     Object.values(round.fitting?.serials ?? {}).some(Boolean));
@@ -78,54 +96,3 @@ export function newRound(state, assetId, now) {
   const jobNumber = tests.findLast(test => test.jobNumber)?.jobNumber ?? null;
   return { id: newId(), assetId, steps: NONE, workedAt: now, jobNumber };
 }
-
-const storeRound = (assetId, round) => (dispatch, getState) => {
-  const isReplaced = isOfAsset(getState(), assetId);
-  const others = selectRounds(getState()).filter(each => !isReplaced(each));
-  return dispatch(
-    setMemberValue(ROUNDS_KEY, round ? [round, ...others] : others),
-  );
-};
-
-export const changeRound =
-  (round, changes) =>
-  (dispatch, getState, { clock }) =>
-    dispatch(
-      storeRound(round.assetId, {
-        ...selectLatestOf(getState(), round),
-        ...changes,
-        workedAt: clock.now(),
-      }),
-    );
-
-export const addRoundStep = (round, step) => (dispatch, getState) =>
-  dispatch(
-    changeRound(round, {
-      steps: [...selectLatestOf(getState(), round).steps, step],
-    }),
-  );
-
-// Takes the place of any round that the asset has.
-export const startRound =
-  (assetId, plan) =>
-  (dispatch, getState, { clock }) =>
-    dispatch(changeRound(newRound(getState(), assetId, clock.now()), plan));
-
-// Tests some batteries from a summary: within the round if that is unfinished, else without reopening it.
-export const followUp =
-  (assetId, positions) =>
-  (dispatch, getState, { clock }) => {
-    const round = selectRoundToResume(getState(), assetId, clock.now());
-    const [goTo] = positions.filter(
-      position => round && (round.positions?.includes(position) ?? true),
-    );
-    return dispatch(
-      goTo
-        ? addRoundStep(round, { goTo })
-        : startRound(assetId, { positions, followUp: true }),
-    );
-  };
-
-export const resumeRound = round => changeRound(round, {});
-
-export const endRound = assetId => storeRound(assetId, null);

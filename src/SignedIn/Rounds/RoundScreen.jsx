@@ -8,7 +8,7 @@ import Scanner from '../../components/scanner/Scanner.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { endRound } from '../../Store/rounds.js';
+import { finishRound } from '../../Store/roundEdits.js';
 import { setRoundJobNumber } from '../../Store/roundScans.js';
 import BatteryPicker from './BatteryPicker.jsx';
 import JobNumberSheet from './JobNumberSheet.jsx';
@@ -21,7 +21,8 @@ import { useRoundScanner } from './useRoundScanner.js';
 const FOOT_HEIGHT = 236;
 
 function titleOf(t, { asset, round, position, isRetest }) {
-  const kind = (isRetest && 'retest') || (round.fitting ? 'new' : 'next');
+  const isNew = position in (round.fitting?.serials ?? {});
+  const kind = (isRetest && 'retest') || (isNew ? 'new' : 'next');
   return [
     t(`title.${kind}`, { position, count: asset.batteryCount }),
     asset.batteryLabels?.[position - 1],
@@ -61,7 +62,7 @@ function Round({ asset, params, navigation }) {
     } else {
       navigation.goBack();
     }
-    return dispatch(endRound(asset.id));
+    return dispatch(finishRound(round));
   });
   const onLastBattery = useEffectEvent(finish.run);
   useEffect(() => {

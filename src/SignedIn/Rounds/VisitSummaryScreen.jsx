@@ -28,6 +28,7 @@ import { useVisit } from './summary/useVisit.js';
 import VisitActions from './summary/VisitActions.jsx';
 import VisitCautions from './summary/VisitCautions.jsx';
 import VisitFigures from './summary/VisitFigures.jsx';
+import VisitRecord from './summary/VisitRecord.jsx';
 import VisitRows from './summary/VisitRows.jsx';
 
 function Summary({ visit, justFinished, now, navigation }) {
@@ -110,7 +111,8 @@ function Summary({ visit, justFinished, now, navigation }) {
           />
         )}
         ListFooterComponent={
-          <View style={leftOut.length > 0 && tw`pt-3`}>
+          <View style={[tw`gap-3`, leftOut.length > 0 && tw`pt-3`]}>
+            <VisitRecord asset={asset} standing={standing} now={now} />
             <VisitRows
               asset={asset}
               standing={standing}

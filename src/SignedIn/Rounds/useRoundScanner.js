@@ -9,7 +9,7 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { batteryLabel, positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
-import { addRoundStep } from '../../Store/rounds.js';
+import { addRoundStep } from '../../Store/roundEdits.js';
 import {
   saveRoundScan,
   selectRepeatOf,
@@ -66,7 +66,7 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
       return {
         text: t('alreadySaved', { position: positionOf(test) }),
         detail,
-        twin: (inRound || round.followUp) && test,
+        twin: (inRound || round.finished) && test,
       };
     }
     return itsAsset || test.sharedBy

@@ -9,7 +9,7 @@ import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import { useAction } from '../../hooks/useAction.js';
 import { positionText } from '../../present/wording.js';
 import { positionsUpTo } from '../../Store/roundProgress.js';
-import { startRound } from '../../Store/rounds.js';
+import { startRound } from '../../Store/roundEdits.js';
 import ScannedField from '../scanner/ScannedField.jsx';
 import Button from '../ui/Button.jsx';
 import DiscardDialog from '../ui/DiscardDialog.jsx';

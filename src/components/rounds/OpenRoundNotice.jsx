@@ -6,9 +6,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { selectAssetById } from '../../Store/assets.js';
+import { dropRound, resumeRound } from '../../Store/roundEdits.js';
 import {
-  endRound,
-  resumeRound,
   selectRoundProgress,
   selectWorkedAt,
   selectUnfinishedRound,
@@ -65,7 +64,7 @@ function Offer({ round, named }) {
         title={t('end.title')}
         body={t('end.body')}
         confirmLabel={t('end.confirm')}
-        onConfirm={() => dispatch(endRound(asset.id))}
+        onConfirm={() => dispatch(dropRound(asset.id))}
         onClose={() => setEnding(false)}
       />
     </>

@@ -41,6 +41,9 @@ export default {
     report: 'Report',
     retest: 'Retest a battery',
     history: 'Asset history',
+    fitted: 'Fitted new',
+    replaced: '{{after}}; the old one read {{before}}',
+    notes: 'Notes',
     leftOut: 'Skipped',
     skipped: {
       named_one: 'Skipped: {{numbers}}',

@@ -41,6 +41,9 @@ export default {
     report: 'Informe',
     retest: 'Repetir una batería',
     history: 'Historial del equipo',
+    fitted: 'Nuevas',
+    replaced: '{{after}}; la anterior marcó {{before}}',
+    notes: 'Notas',
     leftOut: 'Omitidas',
     skipped: {
       named_one: 'Omitida: {{numbers}}',

@@ -41,6 +41,9 @@ export default {
     report: 'Rapport',
     retest: 'Retester une batterie',
     history: 'Historique de l’équipement',
+    fitted: 'Posées neuves',
+    replaced: '{{after}} ; l’ancienne était à {{before}}',
+    notes: 'Notes',
     leftOut: 'Passées',
     skipped: {
       named_one: 'Passée : {{numbers}}',

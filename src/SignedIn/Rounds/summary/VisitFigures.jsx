@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAuthorName } from '../../../components/tests/useAuthorName.js';
 import { LIST_ICONS, STATUS_ICONS } from '../../../components/ui/icons.js';
 import StatTile from '../../../components/ui/StatTile.jsx';
 import Text from '../../../components/ui/Text.jsx';
@@ -26,7 +27,8 @@ export default function VisitFigures({ standing, leftOut, justFinished }) {
   const { t } = useTranslation('rounds');
   const { tw } = useLook();
   const format = useFormat();
-  const { batteries, counts, findings } = standing;
+  const { batteries, counts, findings, visit } = standing;
+  const authors = new Set(visit.tests.map(useAuthorName()).filter(Boolean));
   const systemFaults = findings.filter(({ position }) => !position);
   return (
     <>
@@ -38,6 +40,9 @@ export default function VisitFigures({ standing, leftOut, justFinished }) {
               tested: batteries.length - leftOut.length,
               all: batteries.length,
             })}
+          </Text>
+          <Text color="muted">
+            {[format.time(visit.endTime), ...authors].join(' · ')}
           </Text>
           {systemFaults.length > 0 && (
             <Text weight="semibold" tone="warn">
