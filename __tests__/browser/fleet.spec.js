@@ -3,39 +3,9 @@ import Papa from 'papaparse';
 import { bodyOf } from '../../test/apiClient.js';
 import { readPdf } from '../../test/pdf.js';
 import { expect, test } from './support/fixtures.js';
+import { signInWith, thumbOn } from './support/thumb.js';
 
 const VIN = '1XPBD49X3LD900505';
-
-// Counts every tap, the one on a file in the system's picker too.
-function thumbOn({ page, screen }) {
-  const thumb = {
-    taps: 0,
-    async tap(name, role = 'button') {
-      thumb.taps += 1;
-      await screen.getByRole(role, { name, exact: true }).click();
-    },
-    async chooseFile(buffer) {
-      const chooser = page.waitForEvent('filechooser');
-      await thumb.tap('Choose CSV file');
-      thumb.taps += 1;
-      await (
-        await chooser
-      ).setFiles({ name: 'fleet.csv', mimeType: 'text/csv', buffer });
-    },
-    async openFiles() {
-      await thumb.tap(/Assets/, 'tab');
-      await thumb.tap('Import and export');
-    },
-  };
-  return thumb;
-}
-
-async function signInWith(records, { cloud, phone }) {
-  const admin = await cloud.createAdmin();
-  await cloud.seed(admin, records);
-  await phone.signIn(admin);
-  return admin;
-}
 
 const onServer = admin => bodyOf(admin.get('/sync'));
 const rowsOf = bytes =>

@@ -1,5 +1,4 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Hand from 'lucide-react-native/icons/hand';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { syncBadge } from '../../../components/backup/syncBadge.js';
@@ -26,10 +25,7 @@ function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
       {...rowWith(assetFacts(t, asset))}
       summary={assetSummary(asset, standing, { t, format, now })}
       badges={[
-        standing.findings[0]?.declined && {
-          label: t('standing:declined'),
-          icon: Hand,
-        },
+        standing.findings[0]?.declined && { label: t('standing:declined') },
         sharesVin && { label: t('sameVin'), icon: Copy, tone: 'warn' },
         syncBadge(t, asset),
       ]}
