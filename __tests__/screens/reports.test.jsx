@@ -37,7 +37,7 @@ async function openTest(options = vanRecords()) {
 
 async function openPreview(options) {
   const app = await openTest(options);
-  await app.user.press(screen.getByText('Preview the PDF'));
+  await app.user.press(screen.getByText(/^Preview the PDF/));
   return app;
 }
 

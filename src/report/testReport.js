@@ -48,16 +48,20 @@ function subjectOf(records) {
 }
 
 // An estimate speaks of the future, so only a battery's latest test has one, and only while nothing is wrong.
-function trendOf(
-  { test, life, asset, testsOfAsset: tests, intervalDays },
-  context,
-) {
-  const { now } = context;
+function mayEstimate({ test, asset, testsOfAsset: tests, intervalDays }, now) {
   const { status, batteries } = standingOf({ asset, tests, intervalDays, now });
-  const isLatest = batteries[positionOf(test) - 1]?.test?.id === test.id;
-  const forecast = status === 'good' && isLatest && forecastBattery(life, now);
+  return (
+    status === 'good' && batteries[positionOf(test) - 1]?.test.id === test.id
+  );
+}
+
+function trendOf(subject, context) {
+  const { test, life, testsOfAsset } = subject;
+  const estimate = forecastBattery(life, context.now);
+  const forecast =
+    estimate && mayEstimate(subject, context.now) ? estimate : null;
   return trendOfBattery(
-    { life, previous: previousTest(test, tests), forecast },
+    { life, previous: previousTest(test, testsOfAsset), forecast },
     context,
   );
 }

@@ -26,14 +26,16 @@ const ICONS = {
 // Screen widths, at the usual text size.
 const EQUAL_TILES_FROM = 375;
 const ONE_ROW_FROM = 320;
+// Icons stay level when one label takes two lines.
+const IN_ONE_ROW = 'min-w-11 justify-start pt-2.5';
 
 // On a narrow screen each tile is as wide as its word, and only "Save PDF" can take two lines.
 function tileClasses(way, room) {
   if (room >= EQUAL_TILES_FROM) {
-    return 'min-w-11 basis-0 px-0';
+    return `${IN_ONE_ROW} basis-0 px-0`;
   }
   return room >= ONE_ROW_FROM
-    ? `min-w-11 px-0.5 ${way === 'save' ? 'shrink' : 'shrink-0'}`
+    ? `${IN_ONE_ROW} basis-auto px-0.5 ${way === 'save' ? 'shrink' : 'shrink-0'}`
     : 'basis-1/4 px-0';
 }
 
@@ -73,7 +75,7 @@ export default function ReportTiles({ build, texts }) {
             busy={busy && way === lastWay}
             disabled={busy}
             onPress={() => run(way)}
-            style={tw`justify-start pt-2.5 ${tileClasses(way, room)}`}
+            style={tw`${tileClasses(way, room)}`}
           />
         ))}
       </View>

@@ -104,7 +104,7 @@ export default {
     mail: 'E-mail',
     text: 'SMS',
     print: 'Imprimer',
-    save: 'Exporter le PDF',
+    save: 'Exporter le\u00a0PDF',
   },
   saved: 'PDF enregistré',
   making: 'Préparation du rapport…',

@@ -4,7 +4,12 @@ import {
   isInWarranty,
 } from '../../../rules/batteryIdentity.js';
 import { measured } from '../../../rules/findings.js';
-import { batteryLives, DAY_MS, effectiveTime } from '../../../rules/history.js';
+import {
+  batteryLives,
+  DAY_MS,
+  effectiveTime,
+  positionOf,
+} from '../../../rules/history.js';
 import { testedByText } from '../issuer.js';
 import { joined } from '../labelled.js';
 import { strip } from '../parts/strip.js';
@@ -12,7 +17,10 @@ import { batteryResultText, dateOf, systemResultText } from '../resultText.js';
 
 // A serial or a fitting date that was entered at a later test is true of this one too.
 function identityOf({ test, life, testsOfAsset = [] }) {
-  const whole = batteryLives(testsOfAsset).find(
+  const inItsPlace = testsOfAsset.filter(
+    each => positionOf(each) === positionOf(test),
+  );
+  const whole = batteryLives(inItsPlace).find(
     ({ tests }) => tests[0].id === life[0].id,
   );
   const identity = batteryIdentity(whole?.tests ?? life);
