@@ -40,11 +40,17 @@ const BATTERY_ADVICE = {
   bad_cell: () => ['badCell', 'healthMisleads', 'doNotCharge'],
 };
 
-function startingAdvice({ startingVerdict, batteryVerdict }) {
-  if (startingVerdict !== 'low') {
-    return startingVerdict;
+// Any battery of a pack can pull the cranking voltage down.
+function startingAdvice(test, standing) {
+  if (test.startingVerdict !== 'low') {
+    return test.startingVerdict;
   }
-  return batteryVerdict === 'good' ? 'checkStarter' : 'fixBatteryFirst';
+  const pack = standing?.batteries.flatMap(battery => battery.test ?? []) ?? [];
+  return [test, ...pack].every(
+    ({ batteryVerdict }) => batteryVerdict === 'good',
+  )
+    ? 'checkStarter'
+    : 'fixBatteryFirst';
 }
 
 function chargingAdvice({ chargingVerdict, chargeV, nominalV }) {
@@ -79,7 +85,7 @@ export function advise(test, assetKind, standing) {
       peersOnFloat: battery?.peers.onFloat,
       watched: battery?.status === 'watch' && battery.test.id === test.id,
     }),
-    starting: startingAdvice(test),
+    starting: startingAdvice(test, standing),
     charging: chargingAdvice(test),
     cautions: [
       wrongSetting && 'voltageSetting',

@@ -70,9 +70,16 @@ test('the charging faults are halved for 6 V', () => {
   ]);
 });
 
-test('low cranking blames the starter only when the battery is good', () => {
+test('low cranking blames the starter only when every battery is good', () => {
   expect(adviceFor({ crankV: 9 }).starting).toBe('checkStarter');
   expect(adviceFor({ crankV: 9, ocv: 12.1 }).starting).toBe('fixBatteryFirst');
+  const batteries = ['good', 'replace'].map(batteryVerdict => ({
+    test: { batteryVerdict },
+    peers: {},
+  }));
+  expect(adviceFor({ crankV: 9 }, 'heavy_duty', { batteries }).starting).toBe(
+    'fixBatteryFirst',
+  );
 });
 
 test.each([

@@ -130,7 +130,7 @@ describe('charts', () => {
       50,
       130,
     );
-    await app.pressText('61%');
+    await app.pressText('61% health');
     expect(
       await screen.findByText(/gives 610 of its rated 1,000 CCA/),
     ).toBeOnTheScreen();
@@ -145,9 +145,9 @@ describe('charts', () => {
 
     expect(screen.getByText('Battery 3 is the weakest')).toBeOnTheScreen();
     await app.press('Next battery');
-    expect(screen.getByText('35% (provisional)')).toBeOnTheScreen();
+    expect(screen.getByText(/^35% \(provisional\)/)).toBeOnTheScreen();
     tapChart(/of 8 batteries. The weakest is battery 3, at 64%/, 50, 80);
-    expect(screen.getByText('90%')).toBeOnTheScreen();
+    expect(screen.getByText('90% health')).toBeOnTheScreen();
   });
 
   test('the chart’s card moves on to a new test', async () => {
@@ -157,12 +157,12 @@ describe('charts', () => {
       batteryTestOf(van, 30, 95),
     ]);
     tapChart(/over time/, 50, 20);
-    expect(screen.getAllByText('96%')).toHaveLength(2);
+    expect(screen.getAllByText('96% health')).toHaveLength(2);
 
     await uploadRecords(app.me, { tests: [batteryTestOf(van, 1, 94)] });
     await app.sync();
-    expect(screen.getAllByText('96%')).toHaveLength(1);
-    expect(screen.getAllByText('94%')).toHaveLength(2);
+    expect(screen.getAllByText('96% health')).toHaveLength(1);
+    expect(screen.getAllByText('94% health')).toHaveLength(2);
   });
 });
 
@@ -244,7 +244,7 @@ describe('a battery in place', () => {
       signedInAs: server.addTechnician(admin),
       assets: [],
     });
-    await app.pressText('90% health');
+    await app.press(/^90% health/);
 
     expect(
       screen.getByText(/once you have tested this battery/),

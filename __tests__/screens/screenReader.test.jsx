@@ -28,6 +28,7 @@ test('a string’s chart is read in words, and stepped through battery by batter
     buildTest({
       assetId: ups.id,
       position: index + 1,
+      createdAt: new Date().toISOString(),
       reading: { measuredCca },
     }),
   );

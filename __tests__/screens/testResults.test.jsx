@@ -33,7 +33,7 @@ test('a Watch stands above its pass, with the change since the visit before', as
     van,
     [
       batteryTestOf(van, 90, 99),
-      batteryTestOf(van, 1, 67),
+      batteryTestOf(van, 1.01, 67),
       batteryTestOf(van, 1, 72),
     ],
     72,
