@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { create } from 'twrnc';
-import { COLORS, FONTS, SERIES, TONES, TYPE_SIZES } from './tokens.js';
+import { COLORS, FONTS, TONES, TYPE_SIZES } from './tokens.js';
 
 // No fontWeight: on iOS it would override the weight in the family's name.
 const face = fontFamily => ({ fontFamily });
@@ -12,7 +12,6 @@ function createLook(scheme) {
     dark,
     colors,
     tones: TONES[scheme],
-    series: SERIES[scheme],
     tw: create({ theme: { colors } }),
     navigationTheme: {
       ...(dark ? DarkTheme : DefaultTheme),

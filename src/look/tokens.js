@@ -80,11 +80,15 @@ export const GRADIENTS = {
 
 export const GAUGE_ZONES = { good: '#86EFAC', warn: '#FDE047', bad: '#FCA5A5' };
 
-// One colour for each battery's line. Red is kept for the 70% limit.
-export const SERIES = {
-  light: ['#2563EB', '#9333EA', '#0F766E', '#C2410C', '#BE185D', '#4D7C0F'],
-  dark: ['#60A5FA', '#C084FC', '#2DD4BF', '#FB923C', '#F472B6', '#A3E635'],
-};
+// One colour for each battery's line on a report. Red is kept for the 70% limit.
+export const SERIES = [
+  '#2563EB',
+  '#9333EA',
+  '#0F766E',
+  '#C2410C',
+  '#BE185D',
+  '#4D7C0F',
+];
 
 // Android finds a weight only by its file's name, so each is its own family.
 export const FONTS = {

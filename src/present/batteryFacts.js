@@ -59,3 +59,15 @@ export function identityFacts(life, now, { t, format }) {
     { label: t('battery:batteryCode'), value: batteryCode, copy: true },
   ];
 }
+
+// A standing's batteries, each with the test behind its status, which a connection may have added.
+export function batteriesAsFound({ batteries, findings }) {
+  const added = findings.filter(({ test }) => test?.addsOnly);
+  return batteries.map(battery => {
+    const finding = added.find(
+      ({ position, type }) =>
+        position === battery.position && type === battery.status,
+    );
+    return finding ? { ...battery, test: finding.test } : battery;
+  });
+}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LocaleContext.jsx';
+import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { healthText, statusWord } from '../../present/findings.js';
 import { positionText } from '../../present/wording.js';
 import BatteryGrid from './BatteryGrid.jsx';
@@ -19,7 +20,7 @@ export default function Batteries({
 }) {
   const { t } = useTranslation('standing');
   const format = useFormat();
-  const batteries = standing.batteries.map(battery => {
+  const batteries = batteriesAsFound(standing).map(battery => {
     const { status, test } =
       ofVisit && !battery.inLastVisit
         ? { status: 'untested', test: null }

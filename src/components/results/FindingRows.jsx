@@ -42,13 +42,9 @@ function FindingRow({ finding, asset, standing, now }) {
     battery?.test === test &&
     hasFailed(test) &&
     warrantyText(battery.life, now, { t, format });
-  const origin = [
-    // A visit's own screen gives its date once.
-    !standing.visit?.tests.includes(test) &&
-      format.shortDay(effectiveTime(test), now),
-    sharerName && t('by', { name: sharerName }),
-  ];
-  const remarks = [!declined && step, warranty].filter(Boolean);
+  // A visit's own screen gives its date once.
+  const isDated = !standing.visit?.tests.includes(test);
+  const remark = [!declined && step, warranty].filter(Boolean).join('. ');
   return (
     <RecordRow
       leading={
@@ -60,14 +56,26 @@ function FindingRow({ finding, asset, standing, now }) {
         )
       }
       title={title}
-      detail={[reading, ...origin].filter(Boolean).join(' · ')}
-      pill={declined && <Pill label={t('standing:declined')} />}
+      detail={
+        sharerName ? `${reading} · ${t('by', { name: sharerName })}` : reading
+      }
+      pill={
+        isDated && (
+          <Text size="xs" color="muted">
+            {format.shortDay(effectiveTime(test), now)}
+          </Text>
+        )
+      }
+      chevron
       onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
     >
-      {remarks.length > 0 && (
-        <Text size="xs" weight="medium" style={tw`shrink`}>
-          {remarks.join('. ')}
-        </Text>
+      {(declined || remark !== '') && (
+        <>
+          {declined && <Pill label={t('standing:declined')} />}
+          <Text size="xs" weight="medium" style={tw`shrink`}>
+            {remark}
+          </Text>
+        </>
       )}
     </RecordRow>
   );

@@ -32,7 +32,7 @@ export default {
   resume: 'Resume round',
   report: 'Report',
   declined: {
-    done: 'Declined, and off the work lists',
+    meaning: 'What was declined is on no work list.',
     undo: 'Undo declined',
   },
   health: '{{percent}} health',

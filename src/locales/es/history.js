@@ -33,7 +33,7 @@ export default {
   resume: 'Seguir ronda',
   report: 'Informe',
   declined: {
-    done: 'Rechazado: sale de las listas de trabajo',
+    meaning: 'Lo rechazado no figura en las listas de trabajo.',
     undo: 'Anular rechazo',
   },
   health: 'Salud: {{percent}}',

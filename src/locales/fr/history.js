@@ -33,7 +33,7 @@ export default {
   resume: 'Reprendre',
   report: 'Rapport',
   declined: {
-    done: 'Refusé et retiré des listes de travail',
+    meaning: 'Ce qui est refusé ne figure sur aucune liste de travail.',
     undo: 'Annuler le refus',
   },
   health: 'Santé\u00a0: {{percent}}',

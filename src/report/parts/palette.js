@@ -3,4 +3,4 @@ import { COLORS, SERIES, TONES } from '../../look/tokens.js';
 // Paper is white whatever the app's theme.
 export const colors = COLORS.light;
 export const tones = TONES.light;
-export const seriesColors = SERIES.light;
+export const seriesColors = SERIES;

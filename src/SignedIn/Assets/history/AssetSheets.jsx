@@ -1,4 +1,4 @@
-import { hasFailed } from '../../../../rules/findings.js';
+import { LIST_OF_FINDING } from '../../../../rules/findings.js';
 import FitNewSheet from '../../../components/rounds/FitNewSheet.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';
 import AssetMenu from './AssetMenu.jsx';
@@ -6,7 +6,9 @@ import BatterySheet from './BatterySheet.jsx';
 
 // Fit new starts with the batteries that failed, or else with the whole pack.
 function positionsToFit({ batteries }) {
-  const failed = batteries.filter(({ test }) => test && hasFailed(test));
+  const failed = batteries.filter(
+    ({ status }) => LIST_OF_FINDING[status] === 'replace',
+  );
   return (failed.length > 0 ? failed : batteries).map(
     ({ position }) => position,
   );

@@ -9,7 +9,7 @@ import SectionTitle from '../../../components/ui/SectionTitle.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { ageText } from '../../../present/batteryFacts.js';
+import { ageText, batteriesAsFound } from '../../../present/batteryFacts.js';
 import { healthText } from '../../../present/findings.js';
 import { batteryKindText } from '../../../present/wording.js';
 
@@ -51,7 +51,7 @@ export default function BatterySection({ asset, standing, now, onPress }) {
   const { t } = useTranslation('history');
   const { tw } = useLook();
   const format = useFormat();
-  const { batteries } = standing;
+  const batteries = batteriesAsFound(standing);
   const hasOne = batteries.length === 1;
   if (hasOne && !batteries[0].test) {
     return null;

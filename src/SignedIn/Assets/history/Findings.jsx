@@ -5,6 +5,7 @@ import { LIST_OF_FINDING } from '../../../../rules/findings.js';
 import { declinableTestIds } from '../../../../rules/standing.js';
 import FindingRows from '../../../components/results/FindingRows.jsx';
 import Button from '../../../components/ui/Button.jsx';
+import Text from '../../../components/ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { useAssetChange } from './useAssetChange.js';
 
@@ -13,9 +14,8 @@ function Answers({ asset, standing, onFitNew }) {
   const { tw } = useLook();
   const change = useAssetChange(asset);
   const testIds = declinableTestIds(standing);
-  const declinedBefore = asset.declinedTestIds ?? null;
   const declinedCount = testIds.filter(id =>
-    declinedBefore?.includes(id),
+    asset.declinedTestIds?.includes(id),
   ).length;
   const isOfBattery = standing.findings.some(
     ({ type }) => type === 'watch' || LIST_OF_FINDING[type] === 'replace',
@@ -26,6 +26,11 @@ function Answers({ asset, standing, onFitNew }) {
   };
   return (
     <View style={tw`flex-row flex-wrap gap-2 p-3`}>
+      {declinedCount > 0 && (
+        <Text size="xs" color="muted" style={tw`w-full`}>
+          {t('declined.meaning')}
+        </Text>
+      )}
       {isOfBattery && (
         <Button
           {...button}
@@ -38,15 +43,7 @@ function Answers({ asset, standing, onFitNew }) {
         <Button
           {...button}
           label={t('standing:declined')}
-          onPress={() =>
-            change(
-              { declinedTestIds: testIds },
-              {
-                message: t('declined.done'),
-                undo: { declinedTestIds: declinedBefore },
-              },
-            )
-          }
+          onPress={() => change({ declinedTestIds: testIds })}
         />
       )}
       {declinedCount > 0 && (
