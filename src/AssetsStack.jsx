@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLook } from './context/LookContext.jsx';
-import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import AssetsScreen from './SignedIn/Assets/AssetsScreen.jsx';
 
 const Stack = createNativeStackNavigator();
@@ -10,7 +9,6 @@ export default function AssetsStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="Assets" component={AssetsScreen} />
-      <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
     </Stack.Navigator>
   );
 }

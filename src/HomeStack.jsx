@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useLook } from './context/LookContext.jsx';
-import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import WorkListScreen from './SignedIn/Assets/WorkListScreen.jsx';
 import HomeScreen from './SignedIn/Home/HomeScreen.jsx';
 
@@ -18,7 +17,6 @@ export default function HomeStack() {
         options={{ headerShown: false, title: t('tabs.home') }}
       />
       <Stack.Screen name="WorkList" component={WorkListScreen} />
-      <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
     </Stack.Navigator>
   );
 }
