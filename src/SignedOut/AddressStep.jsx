@@ -21,7 +21,11 @@ export default function AddressStep({ onSend }) {
   const dispatch = useDispatch();
   const passkey = useAction(() => dispatch(signInWithPasskey()));
   return (
-    <WelcomePage title={t('address.title')} lead={t('address.lead')}>
+    <WelcomePage
+      compact={Boolean(signOutReason)}
+      title={t('address.title')}
+      lead={t('address.lead')}
+    >
       {signOutReason && (
         <Notice
           title={t(`signedOut.${signOutReason}.title`)}

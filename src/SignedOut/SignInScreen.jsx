@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
@@ -10,24 +10,35 @@ import AddressStep from './AddressStep.jsx';
 import CodeStep from './CodeStep.jsx';
 
 // The code step is a second copy of this route, so that going back returns to the address.
+// After a restart, the first copy shows it.
 export default function SignInScreen({ navigation, route }) {
   const { i18n } = useTranslation();
   const dispatch = useDispatch();
   const request = useSelector(selectCodeRequest);
-  const awaitedAt = request?.email;
-  const email = route.params?.email;
+  const [email, setEmail] = useState(request?.email);
   const sendCode = to => dispatch(requestCode(to, i18n.language));
 
-  useEffect(() => {
-    if (email) {
-      return navigation.addListener('beforeRemove', () =>
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
         dispatch(forgetCodeRequest()),
-      );
+      ),
+    [dispatch, navigation],
+  );
+
+  async function askForCode(to) {
+    await sendCode(to);
+    navigation.push(route.name);
+  }
+
+  function changeAddress() {
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      dispatch(forgetCodeRequest());
+      setEmail(null);
     }
-    if (awaitedAt) {
-      navigation.push(route.name, { email: awaitedAt });
-    }
-  }, [dispatch, navigation, route.name, email, awaitedAt]);
+  }
 
   return email ? (
     <CodeStep
@@ -35,9 +46,9 @@ export default function SignInScreen({ navigation, route }) {
       email={email}
       requestId={request?.requestId}
       onResend={() => sendCode(email)}
-      onChangeAddress={navigation.goBack}
+      onChangeAddress={changeAddress}
     />
   ) : (
-    <AddressStep onSend={sendCode} />
+    <AddressStep onSend={askForCode} />
   );
 }

@@ -101,7 +101,7 @@ export default function SettingsScreen({ navigation }) {
       </Section>
 
       <Button
-        variant="danger"
+        variant="dangerOutline"
         icon={LogOut}
         label={t('signOut.action')}
         onPress={() => setDialog('signOut')}

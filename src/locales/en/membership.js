@@ -14,9 +14,9 @@ export default {
   },
   join: {
     title: 'Join a team',
-    hint: 'Move to another organization with an invite',
+    hint: 'Move with an invite code',
     unavailable: 'Can’t join a team right now',
-    codeHint: 'An admin of that team makes one under Team.',
+    codeHint: 'Ask one of the team’s admins for it.',
     records: 'Your records',
     closes:
       'You’re the only member of {{name}}, so it closes when you join, and its connections end. It holds {{records}}.',

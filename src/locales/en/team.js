@@ -16,7 +16,7 @@ export default {
   invitesEnd: 'Any open invites will be cancelled.',
   rename: {
     action: 'Change name',
-    hint: 'Shown on their tests and reports',
+    hint: 'Shown on tests and reports',
     label: 'Name',
     done: 'Name saved',
   },

@@ -16,7 +16,7 @@ export default {
   invitesEnd: 'Se cancelarán las invitaciones abiertas.',
   rename: {
     action: 'Cambiar nombre',
-    hint: 'Figura en sus pruebas e informes',
+    hint: 'Figura en pruebas e informes',
     label: 'Nombre',
     done: 'Nombre guardado',
   },

@@ -16,7 +16,7 @@ export default {
   invitesEnd: 'Les invitations en cours seront annulées.',
   rename: {
     action: 'Changer le nom',
-    hint: 'Figure sur ses tests et rapports',
+    hint: 'Figure sur les tests et rapports',
     label: 'Nom',
     done: 'Nom enregistré',
   },
