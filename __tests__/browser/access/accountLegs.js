@@ -22,6 +22,10 @@ export async function signingIn(guide) {
   await openTab('assets');
   await stop('Assets: empty', find('heading', 'assetList:empty.title'));
 
+  await openTab('settings');
+  await tap('membership:join.title');
+  await stop('JoinTeam', find('textbox', 'signIn:organization.invite'));
+
   const me = await bodyOf(user.get('/me'));
   await fillOrganization(cloud, { ...user, ...me });
   await phone.restart();
@@ -42,8 +46,10 @@ export async function settings(guide) {
   const { phone, find, tap, openTab, back, stop, peek } = guide;
   await openTab('settings');
   await stop('Settings', find('switch', 'account:location.title'));
-  await peek('Settings: interval', 'account:interval.title');
+  await peek('Settings: interval', 'groups:interval.title');
   await peek('Settings: sign out', 'account:signOut.action');
+
+  await peek('Settings: last admin', 'membership:leave.action');
 
   await tap('team:title');
   await peek('Team: invite', 'team:invite.create');
