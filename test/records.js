@@ -94,6 +94,13 @@ export function createBuilders(seed) {
     ...fields,
   });
 
+  const buildGroup = fields => ({
+    id: buildId(),
+    updatedAt: nextTime(),
+    name: `Depot ${minutes}`,
+    ...fields,
+  });
+
   function fleetAsset(index) {
     const [label, kind, batteryCount, make, model, vinStart] =
       FLEET_MODELS[index % FLEET_MODELS.length];
@@ -149,11 +156,17 @@ export function createBuilders(seed) {
     return { assets, tests };
   }
 
-  return { buildId, buildCode, buildTest, buildAsset, buildFleet };
+  return { buildId, buildCode, buildTest, buildAsset, buildGroup, buildFleet };
 }
 
-export const { buildId, buildCode, buildTest, buildAsset, buildFleet } =
-  createBuilders(0);
+export const {
+  buildId,
+  buildCode,
+  buildTest,
+  buildAsset,
+  buildGroup,
+  buildFleet,
+} = createBuilders(0);
 
 export function edited(record, changes) {
   const updatedAt = iso(Date.parse(record.updatedAt) + 1000);

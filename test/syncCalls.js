@@ -1,3 +1,4 @@
+import { byKind } from '../rules/records/kinds.js';
 import { bodyOf } from './apiClient.js';
 
 // `user` is a member from accountHelpers, on either server.
@@ -21,8 +22,7 @@ export async function pullAll(user, since) {
   }
   return {
     ...pages.at(-1),
-    assets: pages.flatMap(page => page.assets),
-    tests: pages.flatMap(page => page.tests),
+    ...byKind(kind => pages.flatMap(page => page[kind])),
     pages,
   };
 }

@@ -5,7 +5,7 @@ import {
   TESTER_PRESETS,
 } from '../../dev/workbench/testerPresets.js';
 import { assetStanding, workNeeded } from '../../rules/history.js';
-import { checkAsset, checkTest } from '../../rules/records/checks.js';
+import { checkRecord } from '../../rules/records/checks.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 import { readVin } from '../../rules/vin.js';
@@ -20,7 +20,10 @@ test('every demo record is valid, check digits included', () => {
     [...HARBOR_FLEET, ...NORTHSIDE_MARINE],
     'T1',
   );
-  const checks = [...assets.map(checkAsset), ...tests.map(checkTest)];
+  const checks = [
+    ...assets.map(asset => checkRecord('assets', asset)),
+    ...tests.map(each => checkRecord('tests', each)),
+  ];
 
   expect(checks.filter(({ ok }) => !ok)).toEqual([]);
   expect(

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { ASSET_KINDS } from '../../rules/assetKinds.js';
-import { ASSET_FIELDS, checkAsset } from '../../rules/records/checks.js';
+import { checkRecord } from '../../rules/records/checks.js';
+import { IMPORTED_FIELDS } from '../../src/spreadsheet/readAssetRow.js';
 import { standingOf } from '../../rules/standing.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
@@ -229,11 +230,11 @@ describe('assets', () => {
       customerEmail: fc.constantFrom(null, '+desk@example.com'),
       batteryCount: fc.integer({ min: 1, max: 240 }),
     })
-    .map(fields => checkAsset(buildAsset(fields)).record)
+    .map(fields => checkRecord('assets', buildAsset(fields)).record)
     .filter(Boolean);
   const fieldsOf = asset =>
     Object.fromEntries(
-      Object.keys(ASSET_FIELDS).map(name => [name, asset[name]]),
+      IMPORTED_FIELDS.map(name => [name, asset[name] ?? null]),
     );
 
   test.each(LOCALES)(

@@ -3,8 +3,7 @@ import { selectAssets } from '../../src/Store/assets.js';
 import {
   deleteTest,
   editTest,
-  UNDO_MS,
-  undoDelete,
+  restoreTest,
 } from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { settle } from '../../test/virtualTime.js';
@@ -186,20 +185,20 @@ describe('a delete', () => {
     await phone.dispatch(deleteTest(saved.id));
     expect(phone.tests()).toEqual([]);
 
-    await time.advance(UNDO_MS);
+    await time.advance(6000);
     await phone.sync();
     expect((await onServer()).tests[0].deletedAt).toBeUndefined();
 
     await time.advance(1000);
     expect((await onServer()).tests[0].deletedAt).toBeDefined();
-    await expect(phone.dispatch(undoDelete(saved.id))).rejects.toThrow(
+    await expect(phone.dispatch(restoreTest(saved.id))).rejects.toThrow(
       'undo_expired',
     );
   });
 
   test('that is undone never reaches the server', async () => {
     await phone.dispatch(deleteTest(saved.id));
-    await phone.dispatch(undoDelete(saved.id));
+    await phone.dispatch(restoreTest(saved.id));
     await time.advance(60_000);
 
     expect(phone.test(saved.id).syncState).toBe('synced');
@@ -213,7 +212,7 @@ describe('a delete', () => {
       phone.dispatch(deleteTest(saved.id)),
       phone.dispatch(deleteTest(saved.id)),
     ]);
-    await phone.dispatch(undoDelete(saved.id));
+    await phone.dispatch(restoreTest(saved.id));
     await phone.start();
 
     expect(phone.test(saved.id)).toMatchObject({

@@ -1,5 +1,7 @@
 import { LIMITS } from '../limits.js';
-import { isInWindow, ownAsset, ownTest, sharedView } from './sharing.js';
+import { byKind, KINDS } from '../records/kinds.js';
+import { isInWindow, sharedRecords } from './sharing.js';
+import { ownView } from './views.js';
 
 const OWN = 'own';
 const PLACE = /^(\w+)-(\d{1,15})$/;
@@ -47,8 +49,8 @@ async function sharedChanges(changes, window, source) {
     ...tests.filter(test => !test.deletedAt).map(test => test.assetId),
     ...(await source.idsWithSharedTests(changedIds, window)),
   ]);
-  const assets = await source.assetsWithIds([...assetIds].filter(Boolean));
-  return sharedView({ assets, tests }, window);
+  const assets = await source.withIds('assets', [...assetIds].filter(Boolean));
+  return sharedRecords({ assets, tests }, window);
 }
 
 const eachOnce = records => [
@@ -61,38 +63,43 @@ function progressOf(streams) {
   return length ? (total('at') - total('start')) / length : 1;
 }
 
+// A phone on a slow link asks for smaller pages.
+const pageSizeOf = limit =>
+  limit >= 1 ? Math.min(Math.floor(limit), LIMITS.pullPage) : LIMITS.pullPage;
+
 // One page of changes. `source` reads one snapshot of the stored records:
-//   changes(orgId, after, upTo) -> {assets, tests} with those versions, in order
+//   changes(orgId, after, upTo) -> each kind's records with those versions, in order
 //   idsWithSharedTests(assetIds, window) -> those that a live test in the window names
-//   assetsWithIds(assetIds) -> those assets, whoever owns them
-export async function pullPage({ since, organization, windows }, source) {
+//   withIds(kind, ids) -> those records, whoever owns them
+export async function pullPage(
+  { since, limit, organization, windows },
+  source,
+) {
   const { epoch } = organization;
   const known = streamsOf(organization, windows);
   const resumed = resume(known, since || epoch, epoch);
   const streams = resumed ?? resume(known, epoch, epoch);
   const parts = [];
-  let room = LIMITS.pullPage;
+  const pageSize = pageSizeOf(Number(limit));
+  let room = pageSize;
   for (const stream of streams) {
     // Edits leave gaps among the versions, so a stretch of them may fill only part of the page.
-    while (room > LIMITS.pullPage / 4 && stream.at < stream.end) {
+    while (room > pageSize / 4 && stream.at < stream.end) {
       const after = stream.at;
       stream.at = Math.min(after + room, stream.end);
-      const { assets, tests } = await source.changes(
-        stream.orgId,
-        after,
-        stream.at,
-      );
-      room -= assets.length + tests.length;
+      const changes = await source.changes(stream.orgId, after, stream.at);
+      room -= KINDS.reduce((count, kind) => count + changes[kind].length, 0);
       parts.push(
         stream.window
-          ? await sharedChanges({ assets, tests }, stream.window, source)
-          : { assets: assets.map(ownAsset), tests: tests.map(ownTest) },
+          ? await sharedChanges(changes, stream.window, source)
+          : byKind(kind => changes[kind].map(each => ownView(kind, each))),
       );
     }
   }
+  const records = byKind(kind => parts.flatMap(part => part[kind] ?? []));
   return {
-    assets: eachOnce(parts.flatMap(part => part.assets)),
-    tests: parts.flatMap(part => part.tests),
+    ...records,
+    assets: eachOnce(records.assets),
     cursor: writeCursor(epoch, streams),
     more: streams.some(({ at, end }) => at < end),
     progress: progressOf(streams),

@@ -1,200 +1,107 @@
+import { isAdmin } from '../accounts/roles.js';
 import { DAY_MS } from '../history.js';
 import { LIMITS } from '../limits.js';
-import { keyOfTest, mergeAdditions, readingKey } from './duplicateScans.js';
-import { checkAsset, checkDelete, checkTest } from '../records/checks.js';
-import { mayChangeTest } from '../accounts/roles.js';
+import { byKind, DECLARATIONS, KINDS } from '../records/kinds.js';
+import { Refusal } from '../refusal.js';
+import { carryToOtherScans, mergeTwins } from './duplicates.js';
+import { createDraft } from './draft.js';
+import { followMergedParents } from './merges.js';
+import { settleOffer, toOffer } from './offers.js';
+import { CLOCK_TOLERANCE_MS, latestCredibleStamp, toStamp } from './stamps.js';
 
-const APPLIED = { status: 'applied' };
-const SUPERSEDED = { status: 'superseded' };
-const refused = reason => ({ status: 'refused', reason });
+const listsOf = body => byKind(kind => body?.[kind] ?? []);
 
-// Why a whole push is turned away, as {status, code, message}, or null.
-export function pushRefusal(body, member) {
-  const { memberId, assets = [], tests = [] } = body ?? {};
-  if (!memberId || !Array.isArray(assets) || !Array.isArray(tests)) {
-    const message = 'Send a memberId, with assets and tests as lists.';
-    return { status: 400, code: 'bad_request', message };
+// Throws if the whole push is to be turned away.
+export function checkPushBody(body, member, now) {
+  const lists = Object.values(listsOf(body));
+  if (!body?.memberId || !lists.every(Array.isArray)) {
+    const message = `Send a memberId, with ${KINDS.join(', ')} as lists.`;
+    throw new Refusal(400, 'bad_request', message);
   }
-  if (memberId !== member.id) {
+  if (body.memberId !== member.id) {
     const message = 'The memberId is not yours.';
-    return { status: 403, code: 'push_of_another_member', message };
+    throw new Refusal(403, 'push_of_another_member', message);
   }
-  if (assets.length + tests.length > LIMITS.pushBatch) {
+  if (lists.flat().length > LIMITS.pushBatch) {
     const message = `Send at most ${LIMITS.pushBatch} records at once.`;
-    return { status: 413, code: 'push_too_large', message };
+    throw new Refusal(413, 'push_too_large', message);
   }
-  return null;
-}
-
-const checkedWith = checkLive => given => {
-  const { record, reason, reading } = (
-    given?.deletedAt ? checkDelete : checkLive
-  )(given);
-  return {
-    id: typeof given?.id === 'string' ? given.id : null,
-    record,
-    reason,
-    key: reading && readingKey(reading),
-  };
-};
-
-// Turns records into offers. It needs nothing that is stored, so it runs before any lock is taken.
-export function checkPush({ assets = [], tests = [] }) {
-  return {
-    assets: assets.map(checkedWith(checkAsset)),
-    tests: tests.map(checkedWith(checkTest)),
-  };
-}
-
-// Later records of a push see what its earlier ones wrote.
-function createDraft(storedRecords, orgId) {
-  const records = new Map(storedRecords.map(record => [record.id, record]));
-  const writes = new Map();
-  return {
-    get: id => records.get(id),
-    put(record) {
-      record.orgId = orgId;
-      records.set(record.id, record);
-      writes.set(record.id, record);
-    },
-    settle(offers, decide) {
-      const outcomeOf = offer => {
-        if (offer.reason) {
-          return refused(offer.reason);
-        }
-        const stored = records.get(offer.record.id);
-        return stored && stored.orgId !== orgId
-          ? refused('record_of_another_organization')
-          : decide(offer, stored);
-      };
-      // Deletes go first, so that a new scan is not merged into a test that the same push deletes.
-      const deletes = offers.filter(offer => offer.record?.deletedAt);
-      const early = new Map(deletes.map(offer => [offer, outcomeOf(offer)]));
-      const results = offers.map(offer => ({
-        id: offer.id,
-        ...(early.get(offer) ?? outcomeOf(offer)),
-      }));
-      return { results, writes: [...writes.values()] };
-    },
-  };
-}
-
-// A delete always wins, and otherwise the last update. A merge is no delete: its author may still edit.
-function isSuperseded(record, stored) {
-  if (stored.deletedAt && !stored.mergedInto) {
-    return true;
+  if (Math.abs(Date.parse(body.sentAt) - now) > CLOCK_TOLERANCE_MS) {
+    const message = 'Your clock is wrong. Correct the times and send again.';
+    throw new Refusal(409, 'clock_wrong', message);
   }
-  return !record.deletedAt && record.updatedAt <= stored.updatedAt;
 }
 
-// `storedAssets` holds every asset with an offered id. Gives {results, writes}.
-export function planAssets(offers, storedAssets, member) {
-  const draft = createDraft(storedAssets, member.orgId);
-  return draft.settle(offers, ({ record }, stored) => {
-    if (stored && isSuperseded(record, stored)) {
-      return SUPERSEDED;
-    }
-    draft.put({ ...stored, ...record });
-    return APPLIED;
-  });
+// Needs nothing that is stored, so it runs before any lock is taken.
+export function checkPush(body) {
+  const lists = listsOf(body);
+  return byKind(kind => lists[kind].map(given => toOffer(kind, given)));
 }
 
-// Only the author adds coordinates, so nobody's stale copy brings erased ones back.
-function editedTest(stored, record, member) {
-  const addsPlace = stored.authorId === member.id && record.lat !== null;
-  const { lat, lng } = addsPlace ? record : stored;
-  const { rawCode, createdAt, authorId } = stored;
-  return { ...record, rawCode, createdAt, authorId, lat, lng };
-}
-
-// A time saved far ahead would make the test its battery's latest until that day came.
-function withCredibleTime(test, now) {
-  return Date.parse(test.createdAt) - now > DAY_MS
-    ? { ...test, createdAt: now.toISOString() }
-    : test;
-}
-
-// `storedTests` holds every test with an offered id, and the organization's live and merged tests
-// with an offered key, in the order they arrived. Gives {results, writes}.
-export function planTests(offers, storedTests, member, now) {
-  const draft = createDraft(storedTests, member.orgId);
-  const idsByKey = new Map();
-  const remember = (key, id) =>
-    idsByKey.get(key)?.push(id) ?? idsByKey.set(key, [id]);
-  storedTests
-    .filter(test => test.orgId === member.orgId && !test.deletedAt)
-    .forEach(test => remember(keyOfTest(test), test.id));
-
-  const mergedIds = new Set(
-    storedTests
-      .filter(test => test.mergedInto && test.rawCode)
-      .map(({ id }) => id),
+async function settleKind(draft, kind, offers, writer) {
+  const { unique, parent } = DECLARATIONS[kind];
+  await draft.load(
+    kind,
+    offers.flatMap(({ change }) => change?.id ?? []),
   );
-
-  // The tombstone is dated by the merge, and keeps the scan's content until the purge.
-  function markMerged(test, mergedInto) {
-    mergedIds.add(test.id);
-    draft.put({ ...test, deletedAt: now.toISOString(), mergedInto });
-    return { status: 'merged', mergedInto };
+  // A merge may name a record that the same push makes.
+  const merges = offers.filter(({ change }) => change?.mergedInto);
+  const outcomes = new Map();
+  for (const offer of [
+    ...offers.filter(each => !merges.includes(each)),
+    ...merges,
+  ]) {
+    outcomes.set(offer, await settleOffer(draft, kind, offer, writer));
   }
-
-  function addOrMerge(test, key) {
-    for (const twin of (idsByKey.get(key) ?? []).map(draft.get)) {
-      const additions = !twin.deletedAt && mergeAdditions(twin, test);
-      if (additions) {
-        // The twin keeps its stamp, so an edit that its author has under way still wins.
-        if (Object.keys(additions).length > 0) {
-          draft.put({ ...twin, ...additions });
-        }
-        return markMerged(test, twin.id);
-      }
-    }
-    draft.put(test);
-    remember(key, test.id);
-    return APPLIED;
+  if (unique) {
+    await mergeTwins(draft, kind, writer);
   }
-
-  // An edit made before a merge knew nothing of it, and has just replaced what the scan added.
-  function mergeAgainAfter(edit) {
-    [...mergedIds]
-      .map(draft.get)
-      .filter(
-        scan => scan.mergedInto === edit.id && scan.deletedAt > edit.updatedAt,
-      )
-      .forEach(scan =>
-        addOrMerge(
-          { ...scan, deletedAt: null, mergedInto: null },
-          keyOfTest(scan),
-        ),
-      );
+  if (parent) {
+    await followMergedParents(draft, kind);
   }
-
-  return draft.settle(offers, ({ record, key }, stored) => {
-    if (stored && isSuperseded(record, stored)) {
-      return stored.mergedInto
-        ? { status: 'merged', mergedInto: stored.mergedInto }
-        : SUPERSEDED;
-    }
-    if (stored && !mayChangeTest(member, stored)) {
-      return refused('test_of_another_member');
-    }
-    const authorId = stored?.authorId ?? member.id;
-    const test = withCredibleTime({ authorId, ...record }, now);
-    if (record.deletedAt) {
-      draft.put({ ...stored, ...test, mergedInto: null });
-      return APPLIED;
-    }
-    if (!stored) {
-      return addOrMerge(test, key);
-    }
-    if (stored.mergedInto) {
-      const twin = draft.get(stored.mergedInto);
-      return twin && !twin.deletedAt
-        ? addOrMerge(test, key)
-        : markMerged(test, stored.mergedInto);
-    }
-    draft.put(editedTest(stored, record, member));
-    mergeAgainAfter(record);
-    return APPLIED;
+  return offers.map(offer => {
+    const outcome = outcomes.get(offer);
+    const mergedInto =
+      !outcome.reason && draft.get(kind, offer.change.id).mergedInto;
+    return mergedInto
+      ? { id: offer.id, status: 'merged', mergedInto }
+      : { id: offer.id, ...outcome };
   });
+}
+
+// Decides a push, and gives each kind's {results, writes}. `source` reads the stored records:
+//   withIds(kind, ids) -> those records, whoever owns them
+//   mergedAmong(kind, ids) -> the same, but only those that are merged
+// and of the member's organization:
+//   withKeys(kind, keys) -> at least the live records with those unique keys
+//   childrenOf(kind, parentIds) -> the records that belong to those parents, deleted ones too
+//   testedAt(times) -> at least the tests with those testers' times, deleted ones too
+//   team() -> every member that it has had, with the `userId` of those who have an account
+export async function planPush(offers, { member, organization, now }, source) {
+  const isRecovery =
+    organization.epoch !== organization.firstEpoch &&
+    offers.tests.some(offer => offer.offeredAgain);
+  const writer = {
+    member,
+    now: toStamp(now),
+    latestStamp: latestCredibleStamp(now.getTime()),
+    team: isRecovery ? await source.team() : null,
+  };
+  const draft = createDraft(member.orgId, source);
+  const results = {};
+  for (const kind of KINDS) {
+    results[kind] = await settleKind(draft, kind, offers[kind], writer);
+  }
+  if (isAdmin(member)) {
+    await carryToOtherScans(draft);
+  }
+
+  const writes = byKind(draft.written);
+  const purgeAt = toStamp(now.getTime() + LIMITS.restoreDays * DAY_MS);
+  for (const record of Object.values(writes).flat()) {
+    if (record.deletedAt) {
+      record.purgeAt ??= purgeAt;
+    }
+  }
+  return { results, writes };
 }

@@ -1,43 +1,4 @@
-const TOMBSTONE = ['id', 'deletedAt', 'updatedAt'];
-const SHARED_TEST = [
-  'id',
-  'rawCode',
-  'createdAt',
-  'updatedAt',
-  'assetId',
-  'position',
-  'newBattery',
-  'batteryCode',
-];
-const SHARED_ASSET = [
-  'id',
-  'updatedAt',
-  'name',
-  'kind',
-  'vin',
-  'make',
-  'model',
-  'year',
-  'batteryCode',
-];
-const OWN_TEST = [...SHARED_TEST, 'authorId', 'notes', 'lat', 'lng'];
-const OWN_ASSET = [...SHARED_ASSET, 'batteryCount', 'notes', 'customerEmail'];
-
-// A field that is not listed never leaves the server. Empty ones are left out.
-const viewOf = (liveFields, deletedFields) => record => {
-  const view = {};
-  for (const field of record.deletedAt ? deletedFields : liveFields) {
-    if ((record[field] ?? false) !== false) {
-      view[field] = record[field];
-    }
-  }
-  return view;
-};
-
-export const ownTest = viewOf(OWN_TEST, [...TOMBSTONE, 'mergedInto']);
-export const ownAsset = viewOf(OWN_ASSET, TOMBSTONE);
-const sharedTest = viewOf(SHARED_TEST, TOMBSTONE);
-const sharedAsset = viewOf(SHARED_ASSET, TOMBSTONE);
+import { sharedView } from './views.js';
 
 // An accepted connection opens a window on the organization at its other end.
 export function windowsOf(connections) {
@@ -67,7 +28,7 @@ export function isInWindow(test, window) {
 
 // What the other organization receives. `assets` holds those that its tests name: one of a third
 // organization is left out, and so is its id.
-export function sharedView({ assets, tests }, window) {
+export function sharedRecords({ assets, tests }, window) {
   const sharedBy = window.connectionId;
   const foreignIds = new Set(
     assets.filter(({ orgId }) => orgId !== window.orgId).map(({ id }) => id),
@@ -75,11 +36,11 @@ export function sharedView({ assets, tests }, window) {
   return {
     assets: assets
       .filter(asset => !foreignIds.has(asset.id))
-      .map(asset => ({ ...sharedAsset(asset), sharedBy })),
+      .map(asset => ({ ...sharedView('assets', asset), sharedBy })),
     tests: tests
       .map(test =>
         foreignIds.has(test.assetId) ? { ...test, assetId: null } : test,
       )
-      .map(test => ({ ...sharedTest(test), sharedBy })),
+      .map(test => ({ ...sharedView('tests', test), sharedBy })),
   };
 }

@@ -2,10 +2,9 @@ import { constants } from 'node:zlib';
 import compression from 'compression';
 import express, { Router } from 'express';
 import { LIMITS } from '../../rules/limits.js';
-import { pushRefusal } from '../../rules/sync/push.js';
+import { checkPushBody } from '../../rules/sync/push.js';
 import { MINUTE } from '../clock.js';
 import { requireMember } from '../middleware/guards.js';
-import { Refusal } from '../refusal.js';
 import { pull } from '../services/sync/pull.js';
 import { push } from '../services/sync/push.js';
 import { spend } from '../services/throttle.js';
@@ -33,10 +32,7 @@ export function syncRoutes(context) {
     memberAtRate('pushes', LIMITS.pushesPerMinute),
     express.json({ limit: LIMITS.pushBytes }),
     async ({ caller, body }, response) => {
-      const refusal = pushRefusal(body, caller.member);
-      if (refusal) {
-        throw new Refusal(refusal.status, refusal.code, refusal.message);
-      }
+      checkPushBody(body, caller.member, context.clock.now());
       const results = await push(context, caller.member, body);
       response.json({ serverTime: context.clock.now(), ...results });
     },
@@ -46,11 +42,10 @@ export function syncRoutes(context) {
     '/sync',
     memberAtRate('pulls', LIMITS.pullsPerMinute),
     async ({ caller, query }, response) => {
-      const page = await pull(
-        context,
-        caller.member,
-        String(query.since ?? ''),
-      );
+      const page = await pull(context, caller.member, {
+        since: String(query.since ?? ''),
+        limit: query.limit,
+      });
       response.json({ serverTime: context.clock.now(), ...page });
     },
   );

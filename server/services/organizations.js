@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, isNull } from 'drizzle-orm';
 import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
@@ -18,10 +19,13 @@ export const createOrganization = (
 ) =>
   asUser(db, user, async (tx, held) => {
     checkIsNewcomer(held.member);
+    const epoch = randomUUID();
     const [organization] = await tx
       .insert(organizations)
       .values({
         name,
+        epoch,
+        firstEpoch: epoch,
         connectionCode: randomCode(JOIN_CODE_ALPHABET, CONNECTION_CODE_LENGTH),
         createdAt: clock.now(),
       })

@@ -12,6 +12,7 @@ const initialState = {
   waitingTestCount: 0,
   failedCount: 0,
   discardableCount: 0,
+  strandedAssetIds: [],
   recordFailure: null,
   syncFailure: null,
   lastBackedUpAt: null,

@@ -1,43 +1,48 @@
-import { AppError } from '../../rules/appError.js';
+import { v4 as newId } from 'uuid';
 import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { AppError } from '../../rules/appError.js';
+import { isSameTest, scanFor, scansOf } from '../../rules/scans.js';
+import { isLive, survivingRow } from '../sync/rows.js';
+import { deletedTests } from './deleted.js';
 import { selectStampLocation } from './preferences.js';
 import { selectMember } from './session.js';
 import { selectTestById } from './tests.js';
-import { checkedAsset, checkedTest, engineOf } from './writing.js';
+import {
+  creation,
+  creationOrEdit,
+  deletion,
+  edit,
+  restoration,
+  write,
+} from './writing.js';
 
-export { UNDO_MS } from '../sync/edits.js';
-
-const EDITABLE_FIELDS = ['assetId', 'position', 'newBattery', 'notes'];
-
-function changeableTest(state, id) {
+// The scans of a test that the member's change goes to, their own first. If they may change none,
+// that is one scan, and the write is refused.
+function scansToChange(state, id) {
   const test = selectTestById(state, id);
-  if (!test) {
-    throw new AppError('test_deleted');
-  }
-  if (!mayChangeTest(selectMember(state), test)) {
-    throw new AppError(
-      test.sharedBy
-        ? 'record_of_another_organization'
-        : 'test_of_another_member',
-    );
-  }
-  return test;
+  const member = selectMember(state);
+  const others = test
+    ? scansOf(test).filter(scan => mayChangeTest(member, scan))
+    : [];
+  return test ? [...new Set([scanFor(member, test), ...others])] : [];
 }
 
-// A new asset and its test reach the disk together or not at all.
-const writeTest =
-  (fieldsAt, newAsset) => async (dispatch, getState, services) => {
-    const { tests } = await engineOf(services).save(now => {
-      const assets = newAsset ? [checkedAsset(newAsset, now)] : [];
-      const { authorId, assetId, ...fields } = fieldsAt(now);
-      const test = checkedTest(
-        { ...fields, assetId: assets[0]?.id ?? assetId },
-        now,
-      );
-      return { assets, tests: [{ ...test, authorId }] };
-    });
-    return selectTestById(getState(), tests[0].id);
-  };
+// The changes to a test's asset, and the test's fields with a new asset's id.
+function withAsset(save, { newAsset, assetChanges, ...fields }, assetId) {
+  if (newAsset) {
+    const id = newAsset.id ?? newId();
+    const assets = creationOrEdit(save, 'assets', { ...newAsset, id });
+    return { assets, fields: { ...fields, assetId: id } };
+  }
+  // A test is never refused over its asset, which a teammate may just have deleted.
+  const id = fields.assetId === undefined ? assetId : fields.assetId;
+  const hasAsset = id && isLive(survivingRow(save.rowOf, 'assets', id));
+  const assets =
+    assetChanges && hasAsset
+      ? edit(save, 'assets', { ...assetChanges, id })
+      : [];
+  return { assets, fields };
+}
 
 // A phone that is pocketed after Save goes on looking when it wakes, wherever it is by then.
 const LATEST_FIX_MS = 60_000;
@@ -47,53 +52,91 @@ const stampLocation =
   async (dispatch, getState, { device, clock }) => {
     const askedAt = clock.now();
     const place = await device.location.locate();
-    // By now the test may be deleted or merged, or someone else may have signed in.
-    const test = selectTestById(getState(), id);
+    // By now the test may be deleted, or someone else may have signed in.
+    const isOwnScan = scan =>
+      scan.id === id && scan.authorId === selectMember(getState())?.id;
     if (
       place &&
       clock.now() - askedAt <= LATEST_FIX_MS &&
-      test?.id === id &&
-      test.authorId === selectMember(getState())?.id
+      scansToChange(getState(), id).some(isOwnScan)
     ) {
       await dispatch(
-        writeTest(() => ({ ...changeableTest(getState(), id), ...place })),
+        write(save => ({ tests: edit(save, 'tests', { ...place, id }) })),
       );
     }
   };
 
+// `newAsset` or `assetChanges` among the fields reaches the disk with the test, or neither does.
 export const saveTest =
-  ({ newAsset, ...fields }) =>
+  given =>
   async (dispatch, getState, { device }) => {
-    const authorId = selectMember(getState())?.id;
-    const test = await dispatch(
-      writeTest(now => ({ ...fields, authorId, createdAt: now }), newAsset),
+    const id = given.id ?? newId();
+    await dispatch(
+      write((save, state) => {
+        const { assets, fields } = withAsset(save, given);
+        const [test] = creation(save, 'tests', {
+          ...fields,
+          id,
+          createdAt: true,
+        });
+        return {
+          assets,
+          tests: [{ ...test, authorId: selectMember(state)?.id }],
+        };
+      }),
     );
     if (selectStampLocation(getState())) {
-      dispatch(stampLocation(test?.id)).catch(error =>
+      dispatch(stampLocation(id)).catch(error =>
         device.crashes.record('location_stamp_failed', error),
       );
     }
-    return test;
+    return selectTestById(getState(), id);
   };
 
-// A field that is left out keeps its value, and null clears it.
-export const editTest = (id, changes) => (dispatch, getState) => {
-  const given = EDITABLE_FIELDS.filter(field => changes[field] !== undefined);
-  const edits = Object.fromEntries(given.map(field => [field, changes[field]]));
-  return dispatch(
-    writeTest(
-      () => ({ ...changeableTest(getState(), id), ...edits }),
-      changes.newAsset,
-    ),
+// A field that is left out keeps its value, and null clears it. Notes are each scanner's own.
+export const editTest = (id, changes) => async (dispatch, getState) => {
+  let editedId;
+  await dispatch(
+    write((save, state) => {
+      const [own, ...others] = scansToChange(state, id);
+      if (!own) {
+        throw new AppError('test_deleted');
+      }
+      editedId = own.id;
+      const { assets, fields } = withAsset(save, changes, own.assetId);
+      const { notes, ...common } = fields;
+      const edits = [
+        { ...fields, id: own.id },
+        ...others.map(scan => ({ ...common, id: scan.id })),
+      ];
+      return {
+        assets,
+        tests: edits.flatMap(each => edit(save, 'tests', each)),
+      };
+    }),
   );
+  return selectTestById(getState(), editedId);
 };
 
-export const deleteTest = id => async (dispatch, getState, services) => {
-  if (selectTestById(getState(), id)) {
-    await engineOf(services).deleteTest(changeableTest(getState(), id).id);
-  }
-};
+export const deleteTest = id =>
+  write((save, state) => ({
+    tests: scansToChange(state, id).flatMap(scan =>
+      deletion(save, 'tests', scan.id),
+    ),
+  }));
 
-export const undoDelete = id => async (dispatch, getState, services) => {
-  await engineOf(services).undoDelete(id);
+// Brings back what deleteTest(id) took.
+export const restoreTest = id => async (dispatch, getState) => {
+  const shown = selectTestById(getState(), id);
+  const deleted = (await dispatch(deletedTests())).find(test =>
+    shown
+      ? isSameTest(test, shown)
+      : scansOf(test).some(scan => scan.id === id),
+  );
+  const ids = deleted ? scansOf(deleted).map(scan => scan.id) : [id];
+  await dispatch(
+    write(save => ({
+      tests: ids.flatMap(scanId => restoration(save, 'tests', scanId)),
+    })),
+  );
 };

@@ -1,6 +1,18 @@
-import { v4 as newId } from 'uuid';
+// What the thunks that change records share. Each builder takes the `{now, rowOf}` of a save, and
+// gives a list of changes, which is empty if there is nothing to do.
 import { AppError } from '../../rules/appError.js';
-import { checkAsset, checkTest } from '../../rules/records/checks.js';
+import { checkChange, checkRecord } from '../../rules/records/checks.js';
+import { FIELDS, isSameValue } from '../../rules/records/kinds.js';
+import { writeRefusal } from '../../rules/sync/permissions.js';
+import { fromOwnView } from '../../rules/sync/views.js';
+import { isLive, survivingRow } from '../sync/rows.js';
+import { selectMember } from './session.js';
+
+const DELETED = {
+  groups: 'group_deleted',
+  assets: 'asset_deleted',
+  tests: 'test_deleted',
+};
 
 export function engineOf({ live }) {
   if (!live.engine) {
@@ -9,18 +21,94 @@ export function engineOf({ live }) {
   return live.engine;
 }
 
-// The server's own checks, so that nothing is saved here that it would refuse later.
-const checkedWith = check => (fields, now) => {
-  const { ok, record, reason, field } = check({
-    ...fields,
-    id: fields.id ?? newId(),
-    updatedAt: now,
-  });
+// The server's own checks and vetoes, so that nothing is saved here that it would refuse later.
+function recordIn({ ok, record, reason, field }) {
   if (!ok) {
     throw new AppError(reason, { field });
   }
   return record;
-};
+}
 
-export const checkedAsset = checkedWith(checkAsset);
-export const checkedTest = checkedWith(checkTest);
+function assertAllowed(kind, change, row, member) {
+  const before = fromOwnView(row);
+  const reason = row.sharedBy
+    ? 'record_of_another_organization'
+    : writeRefusal(
+        kind,
+        { before, after: { ...before, ...change } },
+        { member },
+      );
+  if (reason) {
+    throw new AppError(reason);
+  }
+}
+
+// `build(save, state)` gives changes by kind. They reach the disk together, or not at all.
+export const write = build => async (dispatch, getState, services) =>
+  engineOf(services).save(save => {
+    const changes = build(save, getState());
+    const member = selectMember(getState());
+    for (const [kind, list] of Object.entries(changes)) {
+      list.forEach(change =>
+        assertAllowed(kind, change, save.rowOf(kind, change.id), member),
+      );
+    }
+    return changes;
+  });
+
+// For a field that holds a time, `true` stands for now.
+function declaredPart(kind, fields, now) {
+  const part = { id: fields.id, updatedAt: now };
+  for (const { name, byClock } of FIELDS[kind]) {
+    part[name] = byClock && fields[name] === true ? now : fields[name];
+  }
+  return part;
+}
+
+export function creation({ now }, kind, fields) {
+  const record = recordIn(checkRecord(kind, declaredPart(kind, fields, now)));
+  return [
+    Object.fromEntries(
+      Object.entries(record).filter(([, value]) => value !== null),
+    ),
+  ];
+}
+
+// Only what differs is sent, with any field that shares its stamp.
+export function edit({ now, rowOf }, kind, fields) {
+  const row = survivingRow(rowOf, kind, fields.id);
+  if (!isLive(row)) {
+    throw new AppError(DELETED[kind]);
+  }
+  const given = recordIn(checkChange(kind, declaredPart(kind, fields, now)));
+  const stamps = FIELDS[kind]
+    .filter(
+      ({ name, fixed }) =>
+        !fixed && name in given && !isSameValue(given[name], row[name]),
+    )
+    .map(({ stamp }) => stamp);
+  const change = { id: row.id };
+  for (const { name, stamp } of FIELDS[kind]) {
+    if (stamps.includes(stamp)) {
+      change[name] = (name in given ? given : row)[name] ?? null;
+    }
+  }
+  return stamps.length ? [change] : [];
+}
+
+// A new record, unless the phone knows its id.
+export function creationOrEdit(save, kind, fields) {
+  const row = save.rowOf(kind, fields.id);
+  return (isLive(row) || row.deletedAt ? edit : creation)(save, kind, fields);
+}
+
+export const deletion = ({ now, rowOf }, kind, id) =>
+  isLive(rowOf(kind, id)) ? [{ id, deletedAt: now }] : [];
+
+export function restoration({ now, rowOf }, kind, id) {
+  const row = rowOf(kind, id);
+  if (!isLive(row) && !row.was) {
+    throw new AppError('restore_expired');
+  }
+  return row.was ? [{ id, restoredAt: now }] : [];
+}

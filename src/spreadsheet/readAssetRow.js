@@ -45,14 +45,19 @@ const readKind = text =>
   text ? ASSET_FIELDS.kind(kindOfWord(text)) : { ok: true, value: null };
 
 const READERS = {
-  ...ASSET_FIELDS,
+  name: ASSET_FIELDS.name,
   kind: orNoValue(readKind),
   vin: orNoValue(ASSET_FIELDS.vin),
+  make: ASSET_FIELDS.make,
+  model: ASSET_FIELDS.model,
   year: orNoValue(unformatted(ASSET_FIELDS.year)),
   batteryCode: orNoValue(unformatted(readBatteryCode)),
   batteryCount: orNoValue(unformatted(ASSET_FIELDS.batteryCount)),
   customerEmail: orNoValue(ASSET_FIELDS.customerEmail),
+  notes: ASSET_FIELDS.notes,
 };
+
+export const IMPORTED_FIELDS = Object.keys(READERS);
 
 // Most of a column's cells repeat, so each distinct one is read once.
 function columnReader(read) {

@@ -1,10 +1,11 @@
-import { byKind, KINDS, toRow } from './rows.js';
+import { byKind, KINDS } from '../../rules/records/kinds.js';
+import { toRow } from './rows.js';
 import { createSegments } from './segments.js';
 
 const EMPTY_INDEX = {
   cursor: null,
   connectionIds: [],
-  segmentCounts: { assets: 0, tests: 0 },
+  segmentCounts: byKind(() => 0),
 };
 
 const emptyCache = () => ({
@@ -96,7 +97,7 @@ export async function openCache({ disk, keys, crashes }, onChange) {
     cursor: () => index.cursor,
     get: (kind, id) => rows[kind].get(id),
     all: kind => rows[kind].all(),
-    freeze: kind => rows[kind].freeze(),
+    deleted: kind => rows[kind].all().filter(row => row.was),
     addPage,
     clear,
   };

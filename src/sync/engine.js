@@ -1,15 +1,14 @@
 import { AppError } from '../../rules/appError.js';
-import { createServerClock } from './clock.js';
+import { openStoredClock } from './storedClock.js';
 import { createEdits } from './edits.js';
 import { pull } from './pull.js';
 import { entriesToSend, push, renewTries } from './push.js';
 import { openReplica } from './replica.js';
 import { createScheduler } from './scheduler.js';
-
-const toMinute = time => `${time.slice(0, 16)}:00.000Z`;
+import { latestWaitingMs } from './trueTime.js';
 
 // Keeps one member's records in step with the server. The listener has
-// onRecords({assets, tests, counts}), onStatus(changes), onPage(page) and onMembershipLost().
+// onRecords({groups, assets, tests, counts}), onStatus(changes), onPage(page) and onMembershipLost().
 export async function openEngine({
   device,
   api,
@@ -17,24 +16,31 @@ export async function openEngine({
   clock,
   keys,
   memberId,
+  formerMemberIds = [],
   listener,
 }) {
   const { crashes } = device;
-  let [stored] = await disk.read([keys.clock]);
+  const storedClock = await openStoredClock(
+    { disk, device, clock },
+    keys.clock,
+  );
+  const { serverClock } = storedClock;
   const replica = await openReplica(
     { disk, keys, crashes },
     listener.onRecords,
+    storedClock.lastBackedUpAt(),
   );
+  serverClock.adopt(serverClock.known(), latestWaitingMs(replica.outbox));
   const sync = {
     api,
     clock,
     memberId,
+    formerMemberIds,
     replica,
-    serverClock: createServerClock(clock, stored?.offsetMs ?? 0),
-    // Entries that the server has taken, and that wait for a pull.
-    accepted: new Set(),
-    // Deleted tests that can still be brought back, by id.
-    held: new Map(),
+    serverClock,
+    storeClock: storedClock.store,
+    // Entries that the server has taken and that wait for a pull, each with its result's status.
+    accepted: new Map(),
     isOffline: () => networkOnline === false,
   };
   const scheduler = createScheduler(clock, run);
@@ -50,20 +56,10 @@ export async function openEngine({
     }
   }
 
-  // To the minute, so that most idle syncs change nothing on disk or on screen.
-  async function noteBackup(serverTime) {
+  async function noteBackup(lastPage) {
     const allSent = replica.outbox.all().length === 0;
-    const next = {
-      offsetMs: sync.serverClock.offsetMs(),
-      lastBackedUpAt: allSent
-        ? toMinute(serverTime)
-        : (stored?.lastBackedUpAt ?? null),
-    };
-    if (JSON.stringify(next) !== JSON.stringify(stored)) {
-      await replica.change(() => disk.write([[keys.clock, next]]));
-      stored = next;
-      report({ lastBackedUpAt: next.lastBackedUpAt });
-    }
+    await replica.change(() => storedClock.noteSync(lastPage, allSent));
+    report({ lastBackedUpAt: storedClock.lastBackedUpAt() });
   }
 
   async function onPage(page) {
@@ -97,7 +93,7 @@ export async function openEngine({
       retryDue = true;
       return pushThenPull();
     }
-    await noteBackup(lastPage.serverTime);
+    await noteBackup(lastPage);
     if (pushError) {
       throw pushError;
     }
@@ -151,7 +147,7 @@ export async function openEngine({
   function start() {
     listener.onRecords(replica.snapshot());
     report({
-      lastBackedUpAt: stored?.lastBackedUpAt ?? null,
+      lastBackedUpAt: storedClock.lastBackedUpAt(),
       downloaded: Boolean(replica.cache.cursor()),
       syncing: !replica.cache.cursor(),
     });
@@ -171,7 +167,6 @@ export async function openEngine({
     closed = true;
     scheduler.stop();
     subscriptions.forEach(unsubscribe => unsubscribe());
-    sync.held.forEach(({ cancel }) => cancel());
     return replica.close();
   }
 

@@ -1,5 +1,5 @@
 // The layout of the phone's storage, which docs/phone-storage.md describes.
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const FORMAT_KEY = 'format';
 export const PREFERENCES_KEY = 'preferences';
@@ -23,6 +23,7 @@ export function memberKeys(accountId, memberId) {
   return {
     values: `${prefix}values`,
     clock: `${prefix}clock`,
+    stranded: `${prefix}stranded`,
     outboxPrefix: `${prefix}outbox/`,
     outboxEntry: (kind, id) => `${prefix}outbox/${kind}/${id}`,
     prefix,

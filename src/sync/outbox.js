@@ -1,10 +1,28 @@
+import { byKind, KINDS } from '../../rules/records/kinds.js';
 import { chunksOf } from './chunks.js';
 import { KEYS_PER_CALL } from './disk.js';
-import { byKind } from './rows.js';
+import { FORMAT_VERSION } from './keys.js';
 
 export const MAX_TRIES = 5;
 
-export const newEntry = (kind, record) => ({ kind, record, tries: 0 });
+// `record` is a change: all of a new record, or what was edited in one.
+export const newEntry = (kind, record) => ({
+  format: FORMAT_VERSION,
+  kind,
+  record,
+  tries: 0,
+});
+
+export const withNewTries = ({ refused, failure, ...entry }) => ({
+  ...entry,
+  tries: 0,
+});
+
+// A delete, merge or restore that the server refused has not happened.
+export function standingChange({ record, refused }) {
+  const { deletedAt, restoredAt, mergedInto, ...edits } = record;
+  return refused ? edits : record;
+}
 
 // Sending a refused record again would get the same answer, so it fails at once.
 export const hasFailed = entry =>
@@ -15,13 +33,31 @@ export const hasFailed = entry =>
 export async function openOutbox({ disk, keys, crashes }, onChange) {
   const entries = byKind(() => new Map());
   const keyOf = ({ kind, record }) => keys.outboxEntry(kind, record.id);
+  const merges = new Set();
+
+  // A waiting merge also shows in its survivor, so this gives the ids of all the rows that change.
+  function replace(kind, id, entry) {
+    const old = entries[kind].get(id);
+    merges.delete(old);
+    if (entry) {
+      entries[kind].set(id, entry);
+    } else {
+      entries[kind].delete(id);
+    }
+    if (entry?.record.mergedInto) {
+      merges.add(entry);
+    }
+    return [id, old?.record.mergedInto, entry?.record.mergedInto].filter(
+      Boolean,
+    );
+  }
 
   for (const text of await disk.readTexts(
     await disk.keysUnder(keys.outboxPrefix),
   )) {
     try {
       const entry = JSON.parse(text);
-      entries[entry.kind].set(entry.record.id, entry);
+      replace(entry.kind, entry.record.id, entry);
     } catch (error) {
       crashes.record('outbox_entry_unreadable', error);
     }
@@ -31,8 +67,8 @@ export async function openOutbox({ disk, keys, crashes }, onChange) {
     for (const chunk of chunksOf(list, KEYS_PER_CALL)) {
       await disk.write(chunk.map(entry => [keyOf(entry), entry]));
       for (const entry of chunk) {
-        entries[entry.kind].set(entry.record.id, entry);
-        onChange(entry.kind, entry.record.id);
+        const { kind, record } = entry;
+        replace(kind, record.id, entry).forEach(id => onChange(kind, id));
       }
     }
   }
@@ -41,8 +77,7 @@ export async function openOutbox({ disk, keys, crashes }, onChange) {
     for (const chunk of chunksOf(list, KEYS_PER_CALL)) {
       await disk.remove(chunk.map(keyOf));
       for (const { kind, record } of chunk) {
-        entries[kind].delete(record.id);
-        onChange(kind, record.id);
+        replace(kind, record.id).forEach(id => onChange(kind, id));
       }
     }
   }
@@ -51,7 +86,11 @@ export async function openOutbox({ disk, keys, crashes }, onChange) {
     get: (kind, id) => entries[kind].get(id),
     // False once the record has been changed again, or has gone.
     holds: entry => entries[entry.kind].get(entry.record.id) === entry,
-    all: () => [...entries.assets.values(), ...entries.tests.values()],
+    all: () => KINDS.flatMap(kind => [...entries[kind].values()]),
+    mergesInto: (kind, id) =>
+      [...merges].filter(
+        entry => entry.kind === kind && standingChange(entry).mergedInto === id,
+      ),
     put,
     remove,
   };

@@ -1,7 +1,15 @@
 import { AppError } from '../../rules/appError.js';
-import { mayChangeTest } from '../../rules/accounts/roles.js';
-import { newEntry } from './outbox.js';
-import { isDeleted, KINDS, toRecord } from './rows.js';
+import { LIMITS } from '../../rules/limits.js';
+import { KINDS } from '../../rules/records/kinds.js';
+import { applyChange } from '../../rules/sync/changes.js';
+import { fromOwnView } from '../../rules/sync/views.js';
+import { withNewTries } from './outbox.js';
+import { offerCacheAgain } from './recovery.js';
+import { adoptTime } from './trueTime.js';
+
+const SMALLEST_PAGE = 10;
+// A page of twice the size would still arrive well within a request's time.
+const QUICK_PAGE_MS = 2500;
 
 function isPage(answer) {
   return (
@@ -14,9 +22,25 @@ function isPage(answer) {
   );
 }
 
-async function fetchPage({ api, clock, serverClock, memberId }, cursor) {
-  const sentAt = clock.now();
-  const page = await api.get(`/sync?since=${encodeURIComponent(cursor)}`);
+// Gives the page, and the time as measured by it. A page that doesn't arrive in time makes the
+// next one smaller, and that is asked for at once where the page is known to be a full one.
+async function fetchPage(sync, cursor, isFull) {
+  const { api, clock, serverClock, memberId } = sync;
+  const size = sync.pageSize ?? LIMITS.pullPage;
+  const limit = size < LIMITS.pullPage ? `&limit=${size}` : '';
+  const sentMs = clock.now();
+  let page;
+  try {
+    page = await api.get(`/sync?since=${encodeURIComponent(cursor)}${limit}`);
+  } catch (error) {
+    if (error.code === 'timeout' && size > SMALLEST_PAGE) {
+      sync.pageSize = Math.max(SMALLEST_PAGE, Math.floor(size / 5));
+      if (isFull) {
+        return fetchPage(sync, cursor, isFull);
+      }
+    }
+    throw error;
+  }
   if (!isPage(page)) {
     throw new AppError('bad_answer');
   }
@@ -24,44 +48,46 @@ async function fetchPage({ api, clock, serverClock, memberId }, cursor) {
   if (page.member.id !== memberId) {
     throw new AppError('no_organization');
   }
-  serverClock.correct(page.serverTime, sentAt);
-  return page;
+  if (clock.now() - sentMs < QUICK_PAGE_MS) {
+    sync.pageSize = Math.min(LIMITS.pullPage, size * 2);
+  }
+  return { page, time: serverClock.measure(page.serverTime, sentMs) };
 }
 
-// True once the cache shows the entry applied or superseded.
-function isSettled({ kind, record }, cache) {
-  const row = cache.get(kind, record.id);
+// True once the cache shows the entry applied or superseded. Where the server found nothing new in
+// it, the end of the pull shows all that there is to see.
+function isSettled(entry, { replica, accepted }, page) {
+  const cached = fromOwnView(replica.cache.get(entry.kind, entry.record.id));
+  if (!cached || cached.sharedBy) {
+    return false;
+  }
+  const status = accepted.get(entry) ?? 'applied';
   return (
-    isDeleted(row) || (!record.deletedAt && row?.updatedAt >= record.updatedAt)
+    applyChange(entry.kind, cached, entry.record) === cached ||
+    (!page.more && status !== 'applied')
   );
 }
 
-// The server was restored from a backup, so this phone may hold records that it has lost.
-async function offerCacheAgain({ outbox, cache }, member) {
-  const mayWrite = (kind, row) =>
-    !row.sharedBy &&
-    !row.mergedInto &&
-    (kind === 'assets' || row.deletedAt || mayChangeTest(member, row));
-  // The uploader becomes a lost test's author, so its maker could no longer erase its coordinates.
-  const offered = row =>
-    row.authorId === member.id ? row : { ...row, lat: null, lng: null };
-  await outbox.put(
-    KINDS.flatMap(kind =>
-      cache
-        .all(kind)
-        .filter(row => mayWrite(kind, row) && !outbox.get(kind, row.id))
-        .map(row => ({
-          ...newEntry(kind, toRecord(kind, offered(row))),
-          offeredAgain: true,
-        })),
-    ),
-  );
-  await cache.clear();
-}
-
-async function storePage({ cache, outbox }, page) {
+async function storePage(sync, { page, time }) {
+  const { replica } = sync;
+  const { cache, outbox, stranded } = replica;
+  const isCached = ({ kind, record }) => cache.get(kind, record.id);
+  await adoptTime(sync, time);
+  // An edit is refused while the server lacks its record, which another phone may bring back.
+  const orphans = outbox
+    .all()
+    .filter(entry => entry.refused && !isCached(entry));
   await cache.addPage(page);
-  await outbox.remove(outbox.all().filter(entry => isSettled(entry, cache)));
+  await outbox.put(orphans.filter(isCached).map(withNewTries));
+
+  const settled = outbox.all().filter(entry => isSettled(entry, sync, page));
+  await stranded.noteAmong(settled, replica);
+  await outbox.remove(settled);
+}
+
+async function startOver(sync, { page, time }) {
+  await adoptTime(sync, time);
+  await offerCacheAgain(sync, page.member);
 }
 
 // Storing a page holds the thread, and a request leaves only once the thread is free.
@@ -69,22 +95,24 @@ const letRequestLeave = () => new Promise(resolve => setTimeout(resolve, 0));
 
 async function pullPages(sync, onPage) {
   const { replica } = sync;
-  let arriving = fetchPage(sync, replica.cache.cursor() ?? '');
+  const cursor = replica.cache.cursor() ?? '';
+  let arriving = fetchPage(sync, cursor, !cursor);
   for (let number = 1; ; number += 1) {
-    const page = await arriving;
+    const arrived = await arriving;
+    const { page } = arrived;
     if (page.reset) {
-      await replica.change(() => offerCacheAgain(replica, page.member));
+      await replica.change(() => startOver(sync, arrived));
       return page;
     }
     if (page.more) {
       // The next page travels while this one is stored. If it fails, that is met in its turn.
-      arriving = fetchPage(sync, page.cursor);
+      arriving = fetchPage(sync, page.cursor, true);
       arriving.catch(() => {});
       await letRequestLeave();
     }
     // Screens hear of pages 1, 2, 4, 8 and so on, since a full page reworks most of their indexes.
     const quiet = page.more && !Number.isInteger(Math.log2(number));
-    await replica.change(() => storePage(replica, page), { quiet });
+    await replica.change(() => storePage(sync, arrived), { quiet });
     await onPage(page);
     if (!page.more) {
       return page;

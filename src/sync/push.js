@@ -1,46 +1,67 @@
 import { AppError } from '../../rules/appError.js';
 import { LIMITS } from '../../rules/limits.js';
-import { chunksOf } from './chunks.js';
-import { hasFailed, MAX_TRIES } from './outbox.js';
-import { byKind, KINDS } from './rows.js';
+import { byKind, KINDS } from '../../rules/records/kinds.js';
+import { toStamp } from '../../rules/sync/stamps.js';
+import { hasFailed, MAX_TRIES, withNewTries } from './outbox.js';
+import { askTime, hasDoubtfulTimes } from './trueTime.js';
+
+// A character takes up to three bytes.
+const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
 
 // These say nothing about the records that were sent.
 const NOT_TRIES = [
   'offline',
+  'clock_wrong',
   'signed_out',
   'member_removed',
   'no_organization',
 ];
 
 const isLiveTest = ({ kind, record }) => kind === 'tests' && !record.deletedAt;
-const isTestDelete = ({ kind, record }) =>
-  kind === 'tests' && Boolean(record.deletedAt);
 
-// Assets, then deletes, then tests. A deleted test's code may have been scanned again, and a new
-// test that overtook the delete would be merged into the old one and go with it.
-export function entriesToSend({ replica, accepted, held }) {
-  const unsent = replica.outbox
+// Parents go before their children, and a merge after the record that it names. Tests come last,
+// oldest first, so that an admin's delete never takes a later scan of the same code.
+const rankOf = entry =>
+  KINDS.indexOf(entry.kind) * 2 +
+  (entry.record.mergedInto || isLiveTest(entry) ? 1 : 0);
+
+const savedAt = ({ record }) => record.createdAt ?? '';
+
+export const entriesToSend = ({ replica, accepted }) =>
+  replica.outbox
     .all()
-    .filter(entry => !accepted.has(entry) && !entry.refused);
-  const due = unsent.filter(entry => !hasFailed(entry));
-  const assets = due.filter(({ kind }) => kind === 'assets');
-  if (held.size > 0 || assets.length === due.length) {
-    return assets;
-  }
-  const tests = due
-    .filter(isLiveTest)
-    .sort((first, second) =>
-      first.record.createdAt < second.record.createdAt ? -1 : 1,
+    .filter(entry => !accepted.has(entry) && !hasFailed(entry))
+    .sort(
+      (first, second) =>
+        rankOf(first) - rankOf(second) ||
+        Number(savedAt(first) > savedAt(second)) -
+          Number(savedAt(first) < savedAt(second)),
     );
-  return [...assets, ...unsent.filter(isTestDelete), ...tests];
+
+function batchesOf(entries, size) {
+  const batches = [];
+  let room = 0;
+  for (const entry of entries) {
+    const { length } = JSON.stringify(entry.record);
+    if (length > room || batches.at(-1).length >= size) {
+      batches.push([]);
+      room = BATCH_CHARACTERS;
+    }
+    batches.at(-1).push(entry);
+    room -= length;
+  }
+  return batches;
 }
 
-async function send({ api, memberId }, batch) {
+const changeOf = ({ record, offeredAgain }) =>
+  offeredAgain ? { ...record, offeredAgain } : record;
+
+async function send({ api, memberId, serverClock }, batch) {
   const answer = await api.post('/sync', {
     memberId,
-    ...byKind(kind =>
-      batch.filter(entry => entry.kind === kind).map(({ record }) => record),
-    ),
+    // The server turns the batch away if this shows that its stamps are wrong.
+    sentAt: toStamp(serverClock.now()),
+    ...byKind(kind => batch.filter(entry => entry.kind === kind).map(changeOf)),
   });
   if (!KINDS.every(kind => Array.isArray(answer?.[kind]))) {
     throw new AppError('bad_answer');
@@ -73,7 +94,7 @@ function noteResults({ replica, accepted }, batch, results) {
     batch.forEach((entry, index) => {
       const { status, reason } = results[index];
       if (status !== 'refused') {
-        accepted.add(entry);
+        accepted.set(entry, status);
       } else if (outbox.holds(entry)) {
         refused.push({ ...entry, refused: true, failure: reason });
       }
@@ -99,12 +120,11 @@ async function runLane(sync, queue) {
   }
 }
 
-// An entry stays in the outbox when the server accepts it: only a pull clears it.
-export async function push(sync) {
+async function sendWaiting(sync) {
   const entries = entriesToSend(sync);
   const tries = Math.min(entries[0]?.tries ?? 0, MAX_TRIES);
   // Each try halves the batch, so that a slow link still gets one through in time.
-  const batches = chunksOf(entries, LIMITS.pushBatch >> tries);
+  const batches = batchesOf(entries, LIMITS.pushBatch >> tries);
   // Live tests come last and may arrive in any order, so one batch travels while another is stored.
   const mayOverlap = ([first]) => tries === 0 && isLiveTest(first);
   await runLane(
@@ -117,6 +137,22 @@ export async function push(sync) {
   await Promise.all(lanes);
 }
 
+// An entry stays in the outbox when the server accepts it: only a pull clears it.
+export async function push(sync) {
+  if (hasDoubtfulTimes(sync)) {
+    await askTime(sync);
+  }
+  try {
+    await sendWaiting(sync);
+  } catch (error) {
+    if (error.code !== 'clock_wrong') {
+      throw error;
+    }
+    await askTime(sync);
+    await sendWaiting(sync);
+  }
+}
+
 // Gives failed entries their tries back.
 export function renewTries({ replica }, { includeRefused }) {
   const { outbox } = replica;
@@ -125,12 +161,7 @@ export function renewTries({ replica }, { includeRefused }) {
       outbox
         .all()
         .filter(entry => hasFailed(entry) && (includeRefused || !entry.refused))
-        .map(({ kind, record, offeredAgain }) => ({
-          kind,
-          record,
-          tries: 0,
-          offeredAgain,
-        })),
+        .map(withNewTries),
     ),
   );
 }

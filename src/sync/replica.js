@@ -1,12 +1,21 @@
 import { AppError } from '../../rules/appError.js';
+import { byKind, isWhole, KINDS } from '../../rules/records/kinds.js';
+import { applyChange } from '../../rules/sync/changes.js';
+import { additionsOf } from '../../rules/sync/merges.js';
+import { fromOwnView, ownView } from '../../rules/sync/views.js';
 import { openCache } from './cache.js';
-import { hasFailed, openOutbox } from './outbox.js';
+import { hasFailed, openOutbox, standingChange } from './outbox.js';
+import { upgradeOutbox } from './outboxUpgrade.js';
 import { createQueue } from './queue.js';
-import { byKind, goneRow, isDeleted, KINDS, toRow } from './rows.js';
+import { goneRow, toRow } from './rows.js';
+import { openStranded } from './stranded.js';
 
-// A refused change to a record that the server has. The only copy of a record never is.
+// A refused change, unless it is the only copy of a record.
 export const isDiscardable = ({ kind, record, refused }, cache) =>
-  Boolean(refused && (record.deletedAt || cache.get(kind, record.id)));
+  Boolean(
+    refused &&
+    (record.deletedAt || !isWhole(kind, record) || cache.get(kind, record.id)),
+  );
 
 function countEntries(entries, cache) {
   const failed = entries.filter(hasFailed);
@@ -24,7 +33,7 @@ function countEntries(entries, cache) {
 
 // One member's records on this phone: the outbox laid over the cache.
 // `onChange` gets the rows that changed and the outbox's counts.
-export async function openReplica(storage, onChange) {
+export async function openReplica(storage, onChange, lastBackedUpAt) {
   const changedIds = byKind(() => new Set());
   const outbox = await openOutbox(storage, (kind, id) =>
     changedIds[kind].add(id),
@@ -32,59 +41,96 @@ export async function openReplica(storage, onChange) {
   const cache = await openCache(storage, (kind, id) =>
     changedIds[kind].add(id),
   );
+  await upgradeOutbox({ outbox, cache }, lastBackedUpAt);
+  KINDS.forEach(kind => changedIds[kind].clear());
+  let strandedChanged = false;
+  const stranded = await openStranded(storage, () => (strandedChanged = true));
+  const counts = () => ({
+    ...countEntries(outbox.all(), cache),
+    strandedAssetIds: stranded.assetIds(),
+  });
   const inTurn = createQueue();
   let closed = false;
 
+  function recordOf(kind, id) {
+    const entry = outbox.get(kind, id);
+    const cached = fromOwnView(cache.get(kind, id));
+    return entry ? applyChange(kind, cached, standingChange(entry)) : cached;
+  }
+
+  // With what the merges that are waiting will add to it.
+  function mergedRecordOf(kind, id, path = []) {
+    return outbox
+      .mergesInto(kind, id)
+      .filter(({ record }) => !path.includes(record.id))
+      .map(({ record }) => mergedRecordOf(kind, record.id, [...path, id]))
+      .reduce(
+        (kept, merged) =>
+          kept && { ...kept, ...additionsOf(kind, kept, merged) },
+        recordOf(kind, id),
+      );
+  }
+
   function rowOf(kind, id) {
     const entry = outbox.get(kind, id);
-    const cached = cache.get(kind, id);
-    if (!entry || isDeleted(cached)) {
-      return cached ?? goneRow(id);
+    if (!entry && outbox.mergesInto(kind, id).length === 0) {
+      return cache.get(kind, id) ?? goneRow(id);
     }
-    if (!hasFailed(entry)) {
-      return toRow(kind, entry.record, 'local');
+    const record = mergedRecordOf(kind, id);
+    // An edit shows once its record has been pulled.
+    if (!record?.deletedAt && !isWhole(kind, record)) {
+      return goneRow(id);
     }
-    // A refused delete brings the record back, with the reason.
-    const comesBack = entry.refused && entry.record.deletedAt && cached;
+    if (!entry || !hasFailed(entry)) {
+      return toRow(kind, ownView(kind, record), 'local');
+    }
     return {
-      ...toRow(kind, comesBack ? cached : entry.record, 'failed'),
+      ...toRow(kind, ownView(kind, record), 'failed'),
       failure: entry.failure,
+      ...(entry.refused && entry.record.deletedAt && { refusedDelete: true }),
     };
   }
 
-  // Every row, and `findTest` so that the store need not index the tests' ids a second time.
+  // The tombstones that can still be restored.
+  async function deletedRows(kind, now) {
+    const waiting = outbox
+      .all()
+      .filter(entry => entry.kind === kind && entry.record.deletedAt);
+    const records = [
+      ...(await cache.deleted(kind)),
+      ...waiting.map(({ record }) => record),
+    ];
+    return [...new Set(records.map(({ id }) => id))]
+      .map(id => rowOf(kind, id))
+      .filter(row => row.was && !(row.purgeAt <= now));
+  }
+
   function snapshot() {
-    const entries = outbox.all();
-    const waiting = byKind(() => new Map());
-    entries.forEach(({ kind, record: { id } }) =>
-      waiting[kind].set(id, rowOf(kind, id)),
+    const waiting = byKind(() => new Set());
+    for (const { kind, record } of outbox.all()) {
+      waiting[kind].add(record.id).add(record.mergedInto ?? record.id);
+    }
+    const rows = byKind(kind =>
+      cache
+        .all(kind)
+        .filter(({ id }) => !waiting[kind].has(id))
+        .concat([...waiting[kind]].map(id => rowOf(kind, id))),
     );
-    const rows = byKind(kind => {
-      const coversCache = [...waiting[kind].keys()].some(id =>
-        cache.get(kind, id),
-      );
-      const cached = coversCache
-        ? cache.all(kind).filter(({ id }) => !waiting[kind].has(id))
-        : cache.all(kind);
-      return cached.concat([...waiting[kind].values()]);
-    });
-    const findCached = cache.freeze('tests');
-    return {
-      ...rows,
-      findTest: id => waiting.tests.get(id) ?? findCached(id),
-      counts: countEntries(entries, cache),
-    };
+    return { ...rows, counts: counts() };
   }
 
   function announce() {
-    if (closed || KINDS.every(kind => changedIds[kind].size === 0)) {
+    const hasNews =
+      strandedChanged || KINDS.some(kind => changedIds[kind].size > 0);
+    if (closed || !hasNews) {
       return;
     }
+    strandedChanged = false;
     const rows = byKind(kind =>
       [...changedIds[kind]].map(id => rowOf(kind, id)),
     );
     KINDS.forEach(kind => changedIds[kind].clear());
-    onChange({ ...rows, counts: countEntries(outbox.all(), cache) });
+    onChange({ ...rows, counts: counts() });
   }
 
   // Every write goes through here, so that none decides on what another is about to change.
@@ -109,5 +155,15 @@ export async function openReplica(storage, onChange) {
     return inTurn(() => {});
   }
 
-  return { outbox, cache, rowOf, snapshot, change, announce, close };
+  return {
+    outbox,
+    cache,
+    stranded,
+    rowOf,
+    deletedRows,
+    snapshot,
+    change,
+    announce,
+    close,
+  };
 }

@@ -3,7 +3,11 @@ import { deleteAsset, saveAsset } from '../../src/Store/assetEdits.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import { selectMember } from '../../src/Store/session.js';
 import { retryFailed } from '../../src/Store/syncStatus.js';
-import { deleteTest, editTest, undoDelete } from '../../src/Store/testEdits.js';
+import {
+  deleteTest,
+  editTest,
+  restoreTest,
+} from '../../src/Store/testEdits.js';
 
 // What users did and were told, against which the outcome is checked.
 export const createLedger = () => ({
@@ -68,7 +72,7 @@ async function removeTest(phone, world) {
   await store.dispatch(deleteTest(test.id));
   if (dice.chance(0.3)) {
     await time.sleep(dice.below(9000));
-    await store.dispatch(undoDelete(test.id));
+    await store.dispatch(restoreTest(test.id));
     deletion.undone = true;
     return;
   }

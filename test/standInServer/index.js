@@ -1,5 +1,6 @@
 import { URL } from 'node:url';
 import axios, { AxiosError } from 'axios';
+import { byKind } from '../../rules/records/kinds.js';
 import { accountHelpers } from '../apiClient.js';
 import { createBuilders, seededRandom } from '../records.js';
 import { refusalAnswer, route } from './router.js';
@@ -72,8 +73,7 @@ export function createStandInServer({
     members: [],
     invites: [],
     connections: [],
-    assets: {},
-    tests: {},
+    ...byKind(() => ({})),
   };
   const requests = [];
   let fault = null;

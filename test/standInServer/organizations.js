@@ -54,7 +54,8 @@ function createOrganization(call) {
     testIntervalDays: DEFAULT_TEST_INTERVAL_DAYS,
     connectionCode: newCode(JOIN_CODE_ALPHABET, CONNECTION_CODE_LENGTH),
     version: 0,
-    epoch: newId(),
+    epoch: member.orgId,
+    firstEpoch: member.orgId,
   });
   return membershipView(data, member);
 }

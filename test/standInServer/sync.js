@@ -1,12 +1,8 @@
+import { byKind, DECLARATIONS, KINDS } from '../../rules/records/kinds.js';
 import { pullPage } from '../../rules/sync/pull.js';
-import {
-  checkPush,
-  planAssets,
-  planTests,
-  pushRefusal,
-} from '../../rules/sync/push.js';
+import { checkPush, checkPushBody, planPush } from '../../rules/sync/push.js';
 import { isInWindow, windowsOf } from '../../rules/sync/sharing.js';
-import { refuse } from './refusal.js';
+import { createQueue } from '../../src/sync/queue.js';
 import { openConnectionsOf, organizationOf, summaryView } from './views.js';
 
 export function store(data, table, record) {
@@ -15,49 +11,47 @@ export function store(data, table, record) {
   data[table][record.id] = { ...record, version, firstVersion };
 }
 
-function push({ data, member, body, now }) {
-  const refusal = pushRefusal(body, member);
-  if (refusal) {
-    refuse(refusal.status, refusal.code);
-  }
-  const offers = checkPush(body);
-  const apply = (table, plan) => {
-    const stored = Object.values(data[table]);
-    const { results, writes } = plan(
-      offers[table],
-      stored,
-      member,
-      new Date(now),
-    );
-    writes.forEach(record => store(data, table, record));
-    return results;
-  };
+// What planPush and pullPage read.
+function sourceOf(data, ownId) {
+  const heldBy = (orgId, records) =>
+    Object.values(records).filter(record => record.orgId === orgId);
+  const withIds = (kind, ids) => ids.flatMap(id => data[kind][id] ?? []);
   return {
-    serverTime: now,
-    assets: apply('assets', planAssets),
-    tests: apply('tests', planTests),
-  };
-}
-
-function snapshotOf(data) {
-  const assets = Object.values(data.assets);
-  const tests = Object.values(data.tests);
-  return {
-    changes(orgId, after, upTo) {
-      const among = records =>
-        records
-          .filter(each => each.orgId === orgId)
+    withIds,
+    mergedAmong: (kind, ids) =>
+      withIds(kind, ids).filter(each => each.mergedInto),
+    withKeys: kind => heldBy(ownId, data[kind]),
+    childrenOf: (kind, parentIds) =>
+      heldBy(ownId, data[kind]).filter(record =>
+        parentIds.includes(record[DECLARATIONS[kind].parent.field]),
+      ),
+    testedAt: () => heldBy(ownId, data.tests).filter(test => test.rawCode),
+    team: () => heldBy(ownId, data.members),
+    changes: (orgId, after, upTo) =>
+      byKind(kind =>
+        heldBy(orgId, data[kind])
           .filter(({ version }) => version > after && version <= upTo)
-          .sort((first, second) => first.version - second.version);
-      return { assets: among(assets), tests: among(tests) };
-    },
+          .sort((first, second) => first.version - second.version),
+      ),
     idsWithSharedTests: (ids, window) =>
-      tests
+      Object.values(data.tests)
         .filter(test => !test.deletedAt && isInWindow(test, window))
         .map(test => test.assetId)
         .filter(id => ids.includes(id)),
-    assetsWithIds: ids => assets.filter(asset => ids.includes(asset.id)),
   };
+}
+
+async function push({ data, member, body, now }) {
+  checkPushBody(body, member, now);
+  const { results, writes } = await planPush(
+    checkPush(body),
+    { member, organization: organizationOf(data, member.orgId), now },
+    sourceOf(data, member.orgId),
+  );
+  KINDS.forEach(kind =>
+    writes[kind].forEach(record => store(data, kind, record)),
+  );
+  return { serverTime: now, ...results };
 }
 
 async function pull({ data, member, query, now }) {
@@ -68,13 +62,16 @@ async function pull({ data, member, query, now }) {
     serverTime: now,
     ...summaryView(data, member),
     ...(await pullPage(
-      { since: query.since, organization, windows },
-      snapshotOf(data),
+      { ...query, organization, windows },
+      sourceOf(data, orgId),
     )),
   };
 }
 
+// Stands in for the organization's lock and a pull's snapshot.
+const inTurn = createQueue();
+
 export const SYNC_ROUTES = [
-  ['POST /sync', 'member', push],
-  ['GET /sync', 'member', pull],
+  ['POST /sync', 'member', call => inTurn(() => push(call))],
+  ['GET /sync', 'member', call => inTurn(() => pull(call))],
 ];

@@ -33,6 +33,8 @@ export const organizations = pgTable('organizations', {
   version: counter().notNull().default(0),
   // A restore from backup changes it, which tells phones that their cursors are void.
   epoch: uuid().notNull().defaultRandom(),
+  // It differs from the epoch once there has been a restore.
+  firstEpoch: uuid(),
   createdAt: moment().notNull(),
 });
 

@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  date,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uuid,
@@ -11,28 +13,52 @@ import {
 import { counter, moment } from './columns.js';
 import { owningOrganization } from './organizations.js';
 
-// What a bare tombstone keeps. The content columns are nullable, so that the purge can erase them.
+// A table has these, and a column for each field that rules/records declares.
+// Those are all nullable, so that the purge can erase them.
 const syncColumns = () => ({
   id: uuid().primaryKey(),
   orgId: owningOrganization(),
   version: counter().notNull(),
   updatedAt: moment().notNull(),
+  // Null until the record is edited.
+  stamps: jsonb(),
+  // The last stamps that were too far ahead to be believed.
+  claimed: text(),
   deletedAt: moment(),
+  restoredAt: moment(),
+  mergedInto: uuid(),
   // By the server's clock; null again once the content is erased.
   purgeAt: moment(),
 });
 
+const whereSet = (name, column, ...more) =>
+  index(name)
+    .on(column, ...more)
+    .where(sql`${column} is not null`);
+
 const syncIndexes = (name, table) => [
   index(`${name}_version`).on(table.orgId, table.version),
-  index(`${name}_purge`)
-    .on(table.purgeAt)
-    .where(sql`${table.purgeAt} is not null`),
+  whereSet(`${name}_purge`, table.purgeAt),
 ];
+
+export const groups = pgTable(
+  'groups',
+  {
+    ...syncColumns(),
+    replaced: jsonb(),
+    name: text(),
+    email: text(),
+    testIntervalDays: integer(),
+  },
+  table => syncIndexes('groups', table),
+);
 
 export const assets = pgTable(
   'assets',
   {
     ...syncColumns(),
+    replaced: jsonb(),
+    movedFrom: uuid(),
     name: text(),
     kind: text(),
     vin: text(),
@@ -41,11 +67,30 @@ export const assets = pgTable(
     year: integer(),
     batteryCode: text(),
     batteryCount: integer(),
-    notes: text(),
+    batteryLabels: text().array(),
+    plate: text(),
+    serial: text(),
+    groupId: uuid(),
+    customerName: text(),
+    customerPhone: text(),
     customerEmail: text(),
+    notes: text(),
+    testIntervalDays: integer(),
+    declinedTestIds: uuid().array(),
+    archivedAt: moment(),
+    linkedAssetIds: uuid().array(),
   },
-  table => syncIndexes('assets', table),
+  table => [
+    ...syncIndexes('assets', table),
+    whereSet('assets_vin', table.vin),
+    whereSet('assets_group', table.groupId),
+  ],
 );
+
+// The tester's time in a code, to the minute. It finds a test's other scans, and new tests sit
+// side by side in its index.
+export const testerMinute = rawCode =>
+  sql`(left(split_part(${rawCode}, '|t=', 2), 16) collate "C")`;
 
 // Readings and verdicts have no columns: they follow from rawCode.
 export const tests = pgTable(
@@ -55,26 +100,25 @@ export const tests = pgTable(
     // The version at which the server first received it.
     firstVersion: counter().notNull(),
     authorId: uuid(),
-    assetId: uuid(),
-    mergedInto: uuid(),
+    movedFrom: uuid(),
     rawCode: text(),
-    // Of the organization and the readings, to find the other scans of a live test.
-    readingHash: counter(),
     createdAt: moment(),
+    datedBy: text(),
+    assetId: uuid(),
     position: integer(),
     newBattery: boolean(),
     batteryCode: text(),
+    batterySerial: text(),
+    fittedOn: date(),
+    warrantyMonths: integer(),
+    jobNumber: text(),
     notes: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
   },
   table => [
     ...syncIndexes('tests', table),
-    index('tests_reading')
-      .on(table.readingHash)
-      .where(sql`${table.readingHash} is not null`),
-    index('tests_asset')
-      .on(table.assetId, table.firstVersion)
-      .where(sql`${table.assetId} is not null`),
+    index('tests_tester_minute').on(table.orgId, testerMinute(table.rawCode)),
+    whereSet('tests_asset', table.assetId, table.firstVersion),
   ],
 );

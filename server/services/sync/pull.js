@@ -1,15 +1,16 @@
 import { and, eq, gt, gte, isNull, sql } from 'drizzle-orm';
+import { signedOut } from '../../../rules/accounts/access.js';
+import { KINDS } from '../../../rules/records/kinds.js';
 import { pullPage } from '../../../rules/sync/pull.js';
 import { windowsOf } from '../../../rules/sync/sharing.js';
 import { inTransaction } from '../../db/connect.js';
 import { tests } from '../../db/schema/records.js';
-import { signedOut } from '../../refusal.js';
 import {
   findOpenConnections,
   findOrganization,
   summarizeOrganization,
 } from '../organizationSummary.js';
-import { assetRows, testRows } from './recordRows.js';
+import { recordRows } from './recordRows.js';
 
 const ONE_SNAPSHOT = {
   isolationLevel: 'repeatable read',
@@ -33,16 +34,21 @@ async function findIdsWithSharedTests(tx, assetIds, window) {
 }
 
 const snapshotOf = tx => ({
-  changes: async (...versions) => ({
-    assets: await assetRows.withVersions(tx, ...versions),
-    tests: await testRows.withVersions(tx, ...versions),
-  }),
+  async changes(orgId, after, upTo) {
+    const inStretch = sql`org_id = ${orgId} and version > ${after} and version <= ${upTo}`;
+    const changes = {};
+    for (const kind of KINDS) {
+      changes[kind] = await recordRows[kind].where(tx, inStretch);
+    }
+    return changes;
+  },
   idsWithSharedTests: (ids, window) =>
     ids.length ? findIdsWithSharedTests(tx, ids, window) : [],
-  assetsWithIds: id => assetRows.matching(tx, { id }),
+  withIds: (kind, ids) =>
+    recordRows[kind].lookUp(tx, recordRows[kind].table.id, ids),
 });
 
-export function pull({ db }, member, since) {
+export function pull({ db }, member, { since, limit }) {
   const readPage = async tx => {
     const organization = await findOrganization(tx, member.orgId);
     if (!organization) {
@@ -52,7 +58,10 @@ export function pull({ db }, member, since) {
     const windows = windowsOf(open);
     return {
       ...(await summarizeOrganization(tx, { member, organization, open })),
-      ...(await pullPage({ since, organization, windows }, snapshotOf(tx))),
+      ...(await pullPage(
+        { since, limit, organization, windows },
+        snapshotOf(tx),
+      )),
     };
   };
   return inTransaction(db, readPage, ONE_SNAPSHOT);

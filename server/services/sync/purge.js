@@ -1,45 +1,46 @@
-import { getTableColumns, inArray, lte } from 'drizzle-orm';
-import { addSeconds, DAY } from '../../clock.js';
-import { assets, tests } from '../../db/schema/records.js';
+import { and, eq, inArray, lte } from 'drizzle-orm';
+import { KINDS } from '../../../rules/records/kinds.js';
+import { bareTombstone } from '../../../rules/sync/purge.js';
+import { inLockingTransaction } from '../../db/connect.js';
+import { lockOrganizations } from '../organizationLock.js';
+import { writeRecords } from './push.js';
+import { recordRows } from './recordRows.js';
 
-const KEPT_SECONDS = 30 * DAY;
+// Writers wait for the lock meanwhile.
 const ROWS_AT_ONCE = 1000;
 
-// The author may still edit a merged scan. The last two tell whether a connected organization
-// had the test, and so needs its tombstone.
-const BARE_TOMBSTONE = [
-  'id',
-  'orgId',
-  'version',
-  'updatedAt',
-  'deletedAt',
-  'mergedInto',
-  'authorId',
-  'firstVersion',
-  'createdAt',
-];
+async function purgeKind(db, kind, now) {
+  const { table, where } = recordRows[kind];
+  const isDue = lte(table.purgeAt, now);
 
-export const purgeTime = receivedAt => addSeconds(receivedAt, KEPT_SECONDS);
+  const purgeSome = orgId =>
+    inLockingTransaction(db, [orgId], async tx => {
+      await lockOrganizations(tx, [orgId]);
+      const dueIds = tx
+        .select({ id: table.id })
+        .from(table)
+        .where(and(isDue, eq(table.orgId, orgId)))
+        .limit(ROWS_AT_ONCE);
+      const due = await where(tx, inArray(table.id, dueIds));
+      await writeRecords(tx, orgId, kind, due.map(bareTombstone));
+      return due.length;
+    });
 
-// Phones see the same tombstone before and after, so this takes no version and no organization's lock.
-export async function purgeDeleted({ db, clock }) {
-  for (const table of [assets, tests]) {
-    const content = Object.keys(getTableColumns(table))
-      .filter(name => !BARE_TOMBSTONE.includes(name))
-      .map(name => [name, null]);
-    // Other server processes pass over the rows that this one holds.
-    const due = db
-      .select({ id: table.id })
-      .from(table)
-      .where(lte(table.purgeAt, clock.now()))
-      .limit(ROWS_AT_ONCE)
-      .for('update', { skipLocked: true });
-    let erased;
+  const owners = await db
+    .selectDistinct({ orgId: table.orgId })
+    .from(table)
+    .where(isDue);
+  for (const { orgId } of owners) {
+    let purged;
     do {
-      erased = await db
-        .update(table)
-        .set(Object.fromEntries(content))
-        .where(inArray(table.id, due));
-    } while (erased.rowCount > 0);
+      purged = await purgeSome(orgId);
+    } while (purged === ROWS_AT_ONCE);
+  }
+}
+
+// The bare tombstones get new versions, so that phones erase their copies of the content too.
+export async function purgeDeleted({ db, clock }) {
+  for (const kind of KINDS) {
+    await purgeKind(db, kind, clock.now());
   }
 }

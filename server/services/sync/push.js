@@ -1,71 +1,71 @@
-import { hash } from 'node:crypto';
-import { keyOfTest } from '../../../rules/sync/duplicateScans.js';
-import { checkPush, planAssets, planTests } from '../../../rules/sync/push.js';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { DECLARATIONS, KINDS } from '../../../rules/records/kinds.js';
+import { checkPush, planPush } from '../../../rules/sync/push.js';
+import { members } from '../../db/schema/organizations.js';
+import { testerMinute, tests } from '../../db/schema/records.js';
 import { asMember, takeVersions } from '../organizationLock.js';
-import { purgeTime } from './purge.js';
-import { assetRows, testRows } from './recordRows.js';
+import { recordRows } from './recordRows.js';
 
-// Only finds the candidates for a merge, so a collision is harmless.
-const readingHash = (orgId, key) =>
-  parseInt(hash('sha256', orgId + key).slice(0, 12), 16);
+// planPush describes each of these.
+function sourceOf(tx, orgId) {
+  const tableOf = kind => recordRows[kind].table;
+  const isOurs = kind => eq(tableOf(kind).orgId, orgId);
+  const lookUp = (kind, field, values, condition) =>
+    recordRows[kind].lookUp(tx, tableOf(kind)[field], values, condition);
 
-const offeredIds = offers => offers.flatMap(({ record }) => record?.id ?? []);
+  return {
+    withIds: (kind, ids) => lookUp(kind, 'id', ids),
+    mergedAmong: (kind, ids) =>
+      lookUp(kind, 'id', ids, isNotNull(tableOf(kind).mergedInto)),
+    withKeys(kind, keys) {
+      const { field, fold } = DECLARATIONS[kind].unique;
+      const isLive = and(isOurs(kind), isNull(tableOf(kind).deletedAt));
+      // PostgreSQL folds text by its own locale, so folded keys are compared by the caller.
+      return fold
+        ? recordRows[kind].where(tx, isLive)
+        : lookUp(kind, field, keys, isLive);
+    },
+    childrenOf: (kind, parentIds) =>
+      lookUp(kind, DECLARATIONS[kind].parent.field, parentIds, isOurs(kind)),
+    testedAt: times =>
+      recordRows.tests.lookUp(
+        tx,
+        testerMinute(tests.rawCode),
+        [...new Set(times.map(time => time.slice(0, 16)))],
+        isOurs('tests'),
+      ),
+    team: () => tx.select().from(members).where(eq(members.orgId, orgId)),
+  };
+}
 
-async function write({ tx, member, now }, rows, records) {
+// Gives the records new versions, so that phones pull them. It needs the organization's lock.
+export async function writeRecords(tx, orgId, kind, records) {
   if (records.length === 0) {
     return;
   }
-  const first = await takeVersions(tx, member.orgId, records.length);
+  const first = await takeVersions(tx, orgId, records.length);
   records.forEach((record, index) => {
     record.version = first + index;
     // A row that exists keeps its own.
     record.firstVersion = record.version;
-    record.purgeAt = record.deletedAt && purgeTime(now);
   });
-  if ((await rows.write(tx, records)) < records.length) {
+  if ((await recordRows[kind].write(tx, records)) < records.length) {
     // This rolls back, and the phone's next try gets a refusal for that record alone.
     throw new Error('Another organization took a pushed id meanwhile');
   }
 }
 
-async function pushAssets(writer, offers) {
-  const { tx, member } = writer;
-  const stored = await assetRows.matching(tx, { id: offeredIds(offers) });
-  const { results, writes } = planAssets(offers, stored, member);
-  await write(writer, assetRows, writes);
-  return results;
-}
-
-async function pushTests(writer, offers) {
-  const { tx, member, now } = writer;
-  const hashOf = key => readingHash(member.orgId, key);
-  const hashByCode = new Map(
-    offers
-      .filter(({ key }) => key)
-      .map(({ record, key }) => [record.rawCode, hashOf(key)]),
-  );
-  const stored = await testRows.matching(tx, {
-    id: offeredIds(offers),
-    readingHash: [...hashByCode.values()],
-  });
-  stored.sort((first, second) => first.firstVersion - second.firstVersion);
-  const { results, writes } = planTests(offers, stored, member, now);
-  for (const test of writes.filter(
-    each => !each.deletedAt || each.mergedInto,
-  )) {
-    test.readingHash = hashByCode.get(test.rawCode) ?? hashOf(keyOfTest(test));
-  }
-  await write(writer, testRows, writes);
-  return results;
-}
-
 export function push({ db, clock }, caller, body) {
-  const { assets, tests } = checkPush(body);
-  return asMember(db, caller, async (tx, { member }) => {
-    const writer = { tx, member, now: clock.now() };
-    return {
-      assets: assets.length ? await pushAssets(writer, assets) : [],
-      tests: tests.length ? await pushTests(writer, tests) : [],
-    };
+  const offers = checkPush(body);
+  return asMember(db, caller, async (tx, { member, organization }) => {
+    const { results, writes } = await planPush(
+      offers,
+      { member, organization, now: clock.now() },
+      sourceOf(tx, member.orgId),
+    );
+    for (const kind of KINDS) {
+      await writeRecords(tx, member.orgId, kind, writes[kind]);
+    }
+    return results;
   });
 }

@@ -1,22 +1,19 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { assets, tests } from '../../db/schema/records.js';
+import { byKind } from '../../../rules/records/kinds.js';
+import * as schema from '../../db/schema/records.js';
 
-const NEVER_READ = ['version', 'purgeAt', 'readingHash'];
 const SET_ONCE = ['id', 'orgId', 'firstVersion'];
 
 const quoted = field => `"${toSnakeCase(field)}"`;
 
-function asRuleValue(field, { dataType }) {
-  if (dataType === 'date') {
-    return `to_char(${quoted(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-  }
-  // pg would give a bigint as text.
-  return dataType === 'number' ? `${quoted(field)}::float8` : quoted(field);
-}
+const asRuleValue = (field, { dataType }) =>
+  dataType === 'date'
+    ? `to_char(${quoted(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
+    : quoted(field);
 
-// Reads and writes sets of records as rules/ takes them, with ISO times. PostgreSQL names and
-// converts the fields, because mapping each one through Drizzle costs more than the query.
+// Reads and writes sets of records as rules/ takes them: with ISO times, and without nulls. They
+// travel as JSON, because mapping each field through Drizzle costs more than the query.
 function rowsOf(table) {
   const columns = getTableColumns(table);
   const listOf = (leftOut, describe) =>
@@ -27,7 +24,7 @@ function rowsOf(table) {
         .join(', '),
     );
   const fields = listOf(
-    NEVER_READ,
+    ['version'],
     (field, column) => `${asRuleValue(field, column)} as "${field}"`,
   );
   const names = listOf([], quoted);
@@ -37,27 +34,33 @@ function rowsOf(table) {
     field => `${quoted(field)} = excluded.${quoted(field)}`,
   );
 
-  // Told of 250 values, PostgreSQL scans the table or stops to compile the query. The inner
-  // select hides their number, and "offset 0" makes it look each one up in the index.
-  const lookUp = ([field, values]) => sql`
-    select found.*
-    from unnest((select ${sql.param(values)}::${sql.raw(columns[field].getSQLType())}[])) as wanted,
-      lateral (select ${fields} from ${table} where ${columns[field]} = wanted offset 0) as found`;
+  async function read(tx, query) {
+    const { rows } = await tx.execute(
+      sql`select json_strip_nulls(json_agg(found)) as records from (${query}) as found`,
+    );
+    return rows[0].records ?? [];
+  }
 
   return {
-    async withVersions(tx, orgId, after, upTo) {
-      const { rows } = await tx.execute(sql`
-        select ${fields} from ${table}
-        where org_id = ${orgId} and version > ${after} and version <= ${upTo}
-        order by version`);
-      return rows;
-    },
+    table,
 
-    // The records in which any field of `wanted` has one of its listed values.
-    async matching(tx, wanted) {
-      const lookUps = Object.entries(wanted).map(lookUp);
-      return (await tx.execute(sql.join(lookUps, sql` union `))).rows;
-    },
+    where: (tx, condition) =>
+      read(
+        tx,
+        sql`select ${fields} from ${table} where ${condition} order by version`,
+      ),
+
+    // The records in which `key`, which has an index, has one of the values. Told of 250 values,
+    // PostgreSQL scans the table or stops to compile the query. The inner select hides their
+    // number, and "offset 0" makes it look each one up.
+    lookUp: (tx, key, values, condition = sql`true`) =>
+      read(
+        tx,
+        sql`
+        select each.*
+        from unnest((select ${sql.param(values)}::${sql.raw(key.getSQLType?.() ?? 'text')}[])) as wanted,
+          lateral (select ${fields} from ${table} where ${key} = wanted and ${condition} offset 0) as each`,
+      ),
 
     // Returns how many were written: a row that another organization holds is left alone.
     async write(tx, rows) {
@@ -71,5 +74,4 @@ function rowsOf(table) {
   };
 }
 
-export const assetRows = rowsOf(assets);
-export const testRows = rowsOf(tests);
+export const recordRows = byKind(kind => rowsOf(schema[kind]));

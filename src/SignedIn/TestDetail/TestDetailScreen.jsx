@@ -21,7 +21,7 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectMember } from '../../Store/session.js';
-import { deleteTest, UNDO_MS, undoDelete } from '../../Store/testEdits.js';
+import { deleteTest, restoreTest } from '../../Store/testEdits.js';
 import { selectTestById } from '../../Store/tests.js';
 import TestFacts from './TestFacts.jsx';
 import TestNotes from './TestNotes.jsx';
@@ -63,7 +63,7 @@ export default function TestDetailScreen({ navigation, route }) {
   const deleteWords = `delete.${leavesOthers ? 'scan' : 'test'}`;
 
   function undo() {
-    dispatch(undoDelete(test.id)).catch(error =>
+    dispatch(restoreTest(test.id)).catch(error =>
       toast({ tone: 'bad', message: errorText(error) }),
     );
   }
@@ -77,7 +77,6 @@ export default function TestDetailScreen({ navigation, route }) {
     toast({
       tone: 'neutral',
       message: t(`${deleteWords}.done`),
-      durationMs: UNDO_MS,
       action: { label: t('common:undo'), onPress: undo },
     });
   }

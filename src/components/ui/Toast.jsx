@@ -18,7 +18,7 @@ export default function Toast({
   message,
   tone = 'good',
   action,
-  durationMs = 3000,
+  durationMs = action ? 6000 : 3000,
   onHide,
 }) {
   const { tw, colors } = useLook();

@@ -18,6 +18,5 @@ export default {
     server_error: 'The server had a problem. Try again in a moment.',
     test_deleted: 'This test has been deleted.',
     asset_deleted: 'This asset has been deleted. Add it again as a new asset.',
-    undo_expired: 'It’s too late to undo this delete.',
   },
 };

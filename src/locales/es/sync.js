@@ -20,6 +20,5 @@ export default {
     test_deleted: 'Esta prueba se ha eliminado.',
     asset_deleted:
       'Este equipo se ha eliminado. Añádelo otra vez como equipo nuevo.',
-    undo_expired: 'Ya es tarde para deshacer esta eliminación.',
   },
 };

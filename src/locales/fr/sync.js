@@ -20,6 +20,5 @@ export default {
     test_deleted: 'Ce test a été supprimé.',
     asset_deleted:
       'Cet équipement a été supprimé. Ajoutez-le comme nouvel équipement.',
-    undo_expired: 'Il est trop tard pour annuler cette suppression.',
   },
 };

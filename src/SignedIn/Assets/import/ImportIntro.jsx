@@ -1,7 +1,7 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
+import { IMPORTED_FIELDS } from '../../../spreadsheet/readAssetRow.js';
 import Card from '../../../components/ui/Card.jsx';
 import EmptyState from '../../../components/ui/EmptyState.jsx';
 import Pill from '../../../components/ui/Pill.jsx';
@@ -23,7 +23,7 @@ export default function ImportIntro() {
       <Card>
         <SectionTitle>{t('import.columnsTitle')}</SectionTitle>
         <View style={tw`flex-row flex-wrap gap-2`}>
-          {Object.keys(ASSET_FIELDS).map(field => (
+          {IMPORTED_FIELDS.map(field => (
             <Pill
               key={field}
               label={t(`columns.${field}`)}

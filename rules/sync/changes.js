@@ -1,0 +1,74 @@
+// How a change alters a record. The server, the outbox and the screens' rows all use this.
+import { DECLARATIONS, FIELDS, isWhole } from '../records/kinds.js';
+import { firstStamp, later, stampOf } from './stamps.js';
+
+export const LIVE = { deletedAt: null, mergedInto: null, purgeAt: null };
+
+// The fields for which the change holds a later entry than the record.
+export const winningFields = (kind, record, change) =>
+  FIELDS[kind].filter(
+    field =>
+      change[field.name] !== undefined &&
+      !field.fixed &&
+      stampOf(change, field) > stampOf(record, field),
+  );
+
+function restamped(record, stamp, parts) {
+  return {
+    ...record,
+    ...parts,
+    stamps: { ...record.stamps, ...parts.stamps, first: firstStamp(record) },
+    updatedAt: later(record.updatedAt, stamp),
+  };
+}
+
+function withEdits(kind, record, change) {
+  const fields = winningFields(kind, record, change);
+  const parts = { stamps: {} };
+  for (const field of fields) {
+    parts[field.name] = change[field.name];
+    parts.stamps[field.stamp] = stampOf(change, field);
+  }
+  if (record.movedFrom && DECLARATIONS[kind].parent.field in parts) {
+    parts.movedFrom = null;
+  }
+  return fields.length
+    ? restamped(record, Object.values(parts.stamps).reduce(later), parts)
+    : record;
+}
+
+function withRestore(record, { restoredAt }) {
+  if (!restoredAt || restoredAt <= record.restoredAt) {
+    return record;
+  }
+  return restamped(record, restoredAt, {
+    restoredAt,
+    ...(restoredAt > record.deletedAt && LIVE),
+  });
+}
+
+// Edits play no part here: only a later restore outranks a delete.
+function withDelete(record, { deletedAt, mergedInto }) {
+  if (!deletedAt || deletedAt <= (record.deletedAt ?? record.restoredAt)) {
+    return record;
+  }
+  return restamped(record, deletedAt, {
+    deletedAt,
+    mergedInto: record.mergedInto ?? mergedInto,
+  });
+}
+
+// Lays a change over a record, or over an earlier change. Each field keeps its latest entry with
+// that entry's stamp. If nothing in the change is new, the record itself is returned.
+export const withChange = (kind, record, change) =>
+  withDelete(withRestore(withEdits(kind, record, change), change), change);
+
+// The same where the record may be unknown, or a delete may have overtaken it.
+export function applyChange(kind, record, change) {
+  if (!record) {
+    return change;
+  }
+  return isWhole(kind, change) && !isWhole(kind, record)
+    ? withChange(kind, change, record)
+    : withChange(kind, record, change);
+}

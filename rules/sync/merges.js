@@ -1,0 +1,99 @@
+// A merged record is a tombstone with `mergedInto`. It keeps its own content, and in `replaced`
+// what the survivor had where it filled something in, so that a restore can undo the merge.
+import {
+  DECLARATIONS,
+  FIELDS,
+  isBlank,
+  isSameValue,
+} from '../records/kinds.js';
+import { winningFields, withChange } from './changes.js';
+import { firstStamp, stampOf } from './stamps.js';
+
+const ageOf = record => firstStamp(record) + record.id;
+
+export const olderFirst = (first, second) =>
+  ageOf(first) < ageOf(second) ? -1 : 1;
+
+// What a merged record adds to the survivor. These take no stamps, so an edit that someone has
+// under way still wins. Nor do they replace an entry made after the merge.
+export function additionsOf(kind, survivor, merged) {
+  const additions = {};
+  for (const field of FIELDS[kind]) {
+    const [kept, other] = [survivor[field.name], merged[field.name]];
+    if (!isBlank(other) && stampOf(survivor, field) <= merged.deletedAt) {
+      const value = isBlank(kept) ? other : field.inMerge?.(kept, other);
+      if (value !== undefined && value !== kept) {
+        additions[field.name] = value;
+      }
+    }
+  }
+  return additions;
+}
+
+export function completeMerge(draft, kind, merged, survivor) {
+  const additions = additionsOf(kind, survivor, merged);
+  const names = Object.keys(additions);
+  if (names.length > 0) {
+    draft.put(kind, { ...survivor, ...additions });
+  }
+  draft.put(kind, {
+    ...merged,
+    mergedInto: survivor.id,
+    replaced: names.map(name => [name, survivor[name] ?? null]),
+  });
+  draft.unsettledParents[kind].add(merged.id);
+}
+
+// The survivor gives back what it was given, unless that has been changed since.
+export async function undoMerge(draft, kind, merged) {
+  const { id } = await draft.loadSurvivor(kind, merged.mergedInto);
+  draft.unsettledParents[kind].add(id);
+  const survivor = draft.get(kind, merged.mergedInto);
+  const givenBack = (merged.replaced ?? []).filter(
+    ([name]) =>
+      isSameValue(survivor[name], merged[name]) &&
+      !(survivor.stamps?.[name] > merged.deletedAt),
+  );
+  if (givenBack.length > 0) {
+    draft.put(kind, { ...survivor, ...Object.fromEntries(givenBack) });
+  }
+}
+
+// An edit made without knowing of the merge is meant for the survivor. It clears only a value
+// that its maker could see.
+export async function forwardEdit(draft, kind, merged, change) {
+  const survivor = await draft.loadSurvivor(kind, merged.mergedInto);
+  const edit = { updatedAt: change.updatedAt, stamps: change.stamps };
+  for (const { name, inMerge } of winningFields(kind, merged, change)) {
+    if (!isBlank(change[name])) {
+      edit[name] = inMerge?.(survivor[name], change[name]) ?? change[name];
+    } else if (isSameValue(survivor[name], merged[name])) {
+      edit[name] = change[name];
+    }
+  }
+  return { before: survivor, after: withChange(kind, survivor, edit) };
+}
+
+// Points records at what their parent was merged into. `movedFrom` keeps the parent that someone
+// chose, to which they return if the merge is undone.
+export async function followMergedParents(draft, kind) {
+  const { kind: parentKind, field } = DECLARATIONS[kind].parent;
+  const unsettled = [...draft.unsettledParents[parentKind]];
+  const stored = unsettled.length
+    ? await draft.source.childrenOf(kind, unsettled)
+    : [];
+  const chosenBy = record => record.movedFrom ?? record[field];
+  const records = [
+    ...new Set([...draft.written(kind), ...draft.remember(kind, stored)]),
+  ].filter(chosenBy);
+
+  await draft.loadMerges(parentKind, records.map(chosenBy));
+  for (const record of records) {
+    const chosen = chosenBy(record);
+    const parentId = draft.survivorOf(parentKind, chosen);
+    if (parentId !== record[field]) {
+      const movedFrom = parentId === chosen ? null : chosen;
+      draft.put(kind, { ...record, [field]: parentId, movedFrom });
+    }
+  }
+}

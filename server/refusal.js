@@ -1,2 +1,0 @@
-export { signedOut } from '../rules/accounts/access.js';
-export { Refusal } from '../rules/refusal.js';

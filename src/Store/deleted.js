@@ -1,0 +1,45 @@
+// Deleted records are few and seldom wanted, so they are read from the replica and not indexed.
+import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { asOneTest, groupScans } from '../../rules/scans.js';
+import { toRow } from '../sync/rows.js';
+import { selectMember } from './session.js';
+import { engineOf } from './writing.js';
+
+const newestFirst = (first, second) =>
+  first.deletedAt + first.id < second.deletedAt + second.id ? 1 : -1;
+
+// Each as the row that it was, with the tombstone's deletedAt, purgeAt and mergedInto.
+const deletedRows = kind => async (dispatch, getState, services) =>
+  (await engineOf(services).deletedRows(kind))
+    .map(({ was, ...tombstone }) => ({
+      ...toRow(kind, was, 'synced'),
+      ...tombstone,
+    }))
+    .sort(newestFirst);
+
+export const deletedGroups = () => deletedRows('groups');
+
+export const deletedAssets = () => deletedRows('assets');
+
+// Those that the member may restore. Scans that went in one delete are one test.
+export const deletedTests = () => async (dispatch, getState) => {
+  const scansByTime = new Map();
+  for (const scan of await dispatch(deletedRows('tests'))) {
+    if (scan.testedAt && mayChangeTest(selectMember(getState()), scan)) {
+      scansByTime.set(scan.deletedAt, [
+        ...(scansByTime.get(scan.deletedAt) ?? []),
+        scan,
+      ]);
+    }
+  }
+  return [...scansByTime.values()]
+    .flatMap(scans => groupScans(scans))
+    .map(scans => asOneTest(...scans));
+};
+
+// Assets that a teammate deleted while this phone's test or edit was on its way to them.
+export const selectStrandedAssetIds = state =>
+  state.syncStatus.strandedAssetIds;
+
+export const forgetStranded = assetId => (dispatch, getState, services) =>
+  engineOf(services).forgetStranded(assetId);

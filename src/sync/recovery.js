@@ -1,0 +1,44 @@
+import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { DECLARATIONS, KINDS } from '../../rules/records/kinds.js';
+import { applyChange } from '../../rules/sync/changes.js';
+import { fromOwnView, isMergedScan, ownView } from '../../rules/sync/views.js';
+import { newEntry } from './outbox.js';
+
+// The record as it was entered: without a row's additions, and under the parent that was chosen.
+function enteredRecord(kind, row) {
+  const { was, purgeAt, movedFrom, ...record } = fromOwnView(
+    ownView(kind, fromOwnView(row)),
+  );
+  return movedFrom
+    ? { ...record, [DECLARATIONS[kind].parent.field]: movedFrom }
+    : record;
+}
+
+// The server was restored from a backup, so this phone may hold records, deletes and restores
+// that it has lost. The stamps go with them, so the server takes only what it lacks.
+export async function offerCacheAgain({ replica, formerMemberIds }, member) {
+  const { outbox, cache } = replica;
+
+  function entriesFor(kind, row) {
+    const cached = enteredRecord(kind, row);
+    if (formerMemberIds.includes(cached.authorId)) {
+      cached.authorId = member.id;
+    }
+    if (cached.authorId && !mayChangeTest(member, cached)) {
+      return [];
+    }
+    const waiting = outbox.get(kind, row.id);
+    const record = waiting ? applyChange(kind, cached, waiting.record) : cached;
+    return [{ ...newEntry(kind, record), offeredAgain: true }];
+  }
+
+  for (const kind of KINDS) {
+    const rows = await cache.all(kind);
+    await outbox.put(
+      rows
+        .filter(row => !row.sharedBy && !isMergedScan(kind, row))
+        .flatMap(row => entriesFor(kind, row)),
+    );
+  }
+  await cache.clear();
+}
