@@ -14,6 +14,11 @@ export const TEST_LOGINS = {
     email: 'desk@northside-marine.test',
     hint: 'A boatyard, to try sharing',
   },
+  oneCar: {
+    label: 'car owner',
+    email: 'owner@home-garage.test',
+    hint: 'One car, and no fleet tools',
+  },
   empty: {
     label: 'empty organization',
     email: 'owner@corner-garage.test',

@@ -1,4 +1,4 @@
-import { TRUCK_14 } from '../../dev/demo/fleets.js';
+import { TRUCK_14 } from '../../dev/demo/harborFleet.js';
 import { expect, test } from './support/fixtures.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });

@@ -1,6 +1,6 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import { useState } from 'react';
-import { TRUCK_14 } from '../demo/fleets.js';
+import { TRUCK_14 } from '../demo/harborFleet.js';
 import { SYMBOLOGIES, SYMBOLOGIES_OF_KIND } from '../scene/barcodes.js';
 import Entry from './Entry.jsx';
 import Panel from './Panel.jsx';

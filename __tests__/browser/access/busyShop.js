@@ -1,4 +1,4 @@
-import { HARBOR_FLEET } from '../../../dev/demo/fleets.js';
+import { HARBOR_FLEET } from '../../../dev/demo/harborFleet.js';
 import { recordsOf } from '../../../dev/demo/records.js';
 import { bodyOf } from '../../../test/apiClient.js';
 
