@@ -6,8 +6,11 @@ import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import EditAssetScreen from './SignedIn/Assets/EditAssetScreen.jsx';
 import EditBatteryScreen from './SignedIn/Assets/EditBatteryScreen.jsx';
 import ImportAssetsScreen from './SignedIn/Assets/ImportAssetsScreen.jsx';
+import SelectAssetsScreen from './SignedIn/Assets/SelectAssetsScreen.jsx';
 import CaptureScreen from './SignedIn/Capture/CaptureScreen.jsx';
 import SampleCodesScreen from './SignedIn/Capture/SampleCodesScreen.jsx';
+import EditGroupScreen from './SignedIn/Groups/EditGroupScreen.jsx';
+import GroupsScreen from './SignedIn/Groups/GroupsScreen.jsx';
 import ReportHeaderScreen from './SignedIn/Reports/ReportHeaderScreen.jsx';
 import ReportPreviewScreen from './SignedIn/Reports/ReportPreviewScreen.jsx';
 import EditTestScreen from './SignedIn/Review/EditTestScreen.jsx';
@@ -73,6 +76,9 @@ export default function RootStack() {
           <Stack.Screen name="AssetHistory" component={AssetHistoryScreen} />
           <Stack.Screen name="EditAsset" component={EditAssetScreen} />
           <Stack.Screen name="EditBattery" component={EditBatteryScreen} />
+          <Stack.Screen name="SelectAssets" component={SelectAssetsScreen} />
+          <Stack.Screen name="Groups" component={GroupsScreen} />
+          <Stack.Screen name="EditGroup" component={EditGroupScreen} />
           <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />
           <Stack.Screen name="VisitSummary" component={VisitSummaryScreen} />
         </Stack.Group>

@@ -45,5 +45,4 @@ export default {
     every_other: 'Every {{count}} days',
     neverDue: 'Never due',
   },
-  errors: { group_name_taken: 'Another group has this name.' },
 };

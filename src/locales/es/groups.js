@@ -46,5 +46,4 @@ export default {
     every_other: 'Cada {{count}} días',
     neverDue: 'Nunca vence',
   },
-  errors: { group_name_taken: 'Otro grupo ya tiene este nombre.' },
 };

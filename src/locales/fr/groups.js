@@ -45,5 +45,4 @@ export default {
     every_other: 'Tous les {{count}} jours',
     neverDue: 'Sans échéance',
   },
-  errors: { group_name_taken: 'Un autre groupe porte ce nom.' },
 };

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { refused } from '../../../rules/checkResult.js';
+import { GROUP_FIELDS } from '../../../rules/records/checks.js';
+import { uniqueKey } from '../../../rules/records/kinds.js';
+import { intervalDaysOf } from '../../../rules/standing.js';
+import IntervalField from '../../components/groups/IntervalField.jsx';
+import Button from '../../components/ui/Button.jsx';
+import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
+import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
+import FormField from '../../components/ui/FormField.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Screen from '../../components/ui/Screen.jsx';
+import { useHeader } from '../../components/ui/useHeader.jsx';
+import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
+import { useAction } from '../../hooks/useAction.js';
+import { saveGroup } from '../../Store/groupEdits.js';
+import { selectGroupById, selectGroups } from '../../Store/groups.js';
+import { selectOrganization } from '../../Store/session.js';
+import DeleteGroup from './DeleteGroup.jsx';
+
+export default function EditGroupScreen({ navigation, route }) {
+  const { t } = useTranslation('groups');
+  const dispatch = useDispatch();
+  const organization = useSelector(selectOrganization);
+  const groups = useSelector(selectGroups);
+  const group = useSelector(state =>
+    selectGroupById(state, route.params?.groupId),
+  );
+  const [opened] = useState(group);
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: {
+      name: opened?.name ?? '',
+      email: opened?.email ?? '',
+      testIntervalDays: String(opened?.testIntervalDays ?? ''),
+    },
+  });
+  const { isDirty, dirtyFields } = formState;
+  const guard = useLeaveGuard(isDirty);
+  useHeader({ title: t(opened ? 'form.editTitle' : 'form.addTitle') });
+
+  function readName(text) {
+    const result = GROUP_FIELDS.name(text);
+    const key = result.ok && uniqueKey('groups', { name: result.value });
+    const isTaken = groups.some(
+      other => other.id !== group?.id && uniqueKey('groups', other) === key,
+    );
+    return isTaken ? refused('group_name_taken') : result;
+  }
+
+  function leave() {
+    guard.release();
+    navigation.goBack();
+  }
+
+  // An edit saves only what was changed, so a teammate's change to another field survives it.
+  const save = useAction(
+    handleSubmit(async values => {
+      const changes = Object.fromEntries(
+        Object.entries(values).filter(([name]) => dirtyFields[name]),
+      );
+      await dispatch(saveGroup(group ? { id: group.id, ...changes } : values));
+      leave();
+    }),
+  );
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={save.error} />
+          <Button
+            label={t('common:save')}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </>
+      }
+    >
+      {opened && !group && (
+        <Notice title={t('form.gone')} body={t('form.goneBody')} />
+      )}
+      <FormField
+        control={control}
+        name="name"
+        rule={readName}
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoFocus={!opened}
+      />
+      <FormField
+        control={control}
+        name="email"
+        rule={GROUP_FIELDS.email}
+        label={t('form.email')}
+        hint={t('form.emailHint')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <IntervalField
+        control={control}
+        name="testIntervalDays"
+        rule={GROUP_FIELDS.testIntervalDays}
+        inheritedDays={intervalDaysOf(null, null, organization)}
+      />
+      {opened && <DeleteGroup group={opened} onDeleted={leave} />}
+      <DiscardDialog guard={guard} />
+    </Screen>
+  );
+}
