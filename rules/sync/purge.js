@@ -1,3 +1,7 @@
+import { DAY_MS } from '../history.js';
+import { LIMITS } from '../limits.js';
+import { toStamp } from './stamps.js';
+
 // The last two tell whether a connected organization had the test, and so needs its tombstone.
 const KEPT = [
   'id',
@@ -13,3 +17,14 @@ const KEPT = [
 // What is left of a deleted record once it can't be restored any more.
 export const bareTombstone = record =>
   Object.fromEntries(KEPT.map(name => [name, record[name]]));
+
+// Gives each newly deleted record among a plan's writes the time at which its content goes.
+export function withPurgeTimes(writes, now) {
+  const purgeAt = toStamp(now.getTime() + LIMITS.restoreDays * DAY_MS);
+  for (const record of Object.values(writes).flat()) {
+    if (record.deletedAt) {
+      record.purgeAt ??= purgeAt;
+    }
+  }
+  return writes;
+}

@@ -1,12 +1,13 @@
 import { isAdmin } from '../accounts/roles.js';
-import { DAY_MS } from '../history.js';
 import { LIMITS } from '../limits.js';
 import { byKind, DECLARATIONS, KINDS } from '../records/kinds.js';
 import { Refusal } from '../refusal.js';
+import { keepEarlierTestsUnshared } from './bringing.js';
 import { carryToOtherScans, mergeTwins } from './duplicates.js';
 import { createDraft } from './draft.js';
 import { followMergedParents } from './merges.js';
 import { settleOffer, toOffer } from './offers.js';
+import { withPurgeTimes } from './purge.js';
 import { CLOCK_TOLERANCE_MS, latestCredibleStamp, toStamp } from './stamps.js';
 
 const listsOf = body => byKind(kind => body?.[kind] ?? []);
@@ -96,12 +97,7 @@ export async function planPush(offers, { member, organization, now }, source) {
     await carryToOtherScans(draft);
   }
 
-  const writes = byKind(draft.written);
-  const purgeAt = toStamp(now.getTime() + LIMITS.restoreDays * DAY_MS);
-  for (const record of Object.values(writes).flat()) {
-    if (record.deletedAt) {
-      record.purgeAt ??= purgeAt;
-    }
-  }
+  const writes = withPurgeTimes(byKind(draft.written), now);
+  keepEarlierTestsUnshared(writes.tests, member);
   return { results, writes };
 }

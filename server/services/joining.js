@@ -12,6 +12,7 @@ import { asUser } from './membership.js';
 import { eraseOrganization } from './organizations.js';
 import { findTeam } from './organizationSummary.js';
 import { endOtherSessions } from './sessions.js';
+import { bringRecords } from './sync/bringing.js';
 import { endMembership } from './team.js';
 
 // Someone who rejoins gets their old member id, and so their tests and unsent work.
@@ -81,6 +82,9 @@ export async function joinByInvite(context, caller, request) {
     }
     if (former) {
       await endOtherSessions(tx, caller);
+    }
+    if (formerEnds && move === 'bring') {
+      await bringRecords(tx, former, member, now);
     }
     if (formerEnds) {
       await eraseOrganization(tx, former.orgId);

@@ -17,6 +17,7 @@ import {
   inviteNotFound,
 } from '../../rules/accounts/team.js';
 import { describeOrganization } from '../../rules/accounts/views.js';
+import { bringRecords } from './bringing.js';
 import { fieldsOf, valueOf } from './refusal.js';
 import { endMembership, endOtherSessions, isUsable } from './team.js';
 import { membershipView, organizationOf, teamOf } from './views.js';
@@ -75,7 +76,7 @@ export function eraseOrganization({ data, member: { orgId } }) {
   }
 }
 
-function join(call) {
+async function join(call) {
   const { data, member: former, body, now } = call;
   const code = valueOf(readInviteCode(body.code));
   const invite = data.invites.find(each => each.code === code);
@@ -96,6 +97,9 @@ function join(call) {
   invite.usedBy = member.id;
   if (former) {
     endOtherSessions(call);
+  }
+  if (formerEnds && body.move === 'bring') {
+    await bringRecords(call, former, member);
   }
   if (formerEnds) {
     eraseOrganization(call);

@@ -7,12 +7,13 @@ import { openConnectionsOf, organizationOf, summaryView } from './views.js';
 
 export function store(data, table, record) {
   const version = (organizationOf(data, record.orgId).version += 1);
-  const firstVersion = data[table][record.id]?.firstVersion ?? version;
+  const firstVersion =
+    (data[table][record.id] ?? record).firstVersion ?? version;
   data[table][record.id] = { ...record, version, firstVersion };
 }
 
 // What planPush and pullPage read.
-function sourceOf(data, ownId) {
+export function sourceOf(data, ownId) {
   const heldBy = (orgId, records) =>
     Object.values(records).filter(record => record.orgId === orgId);
   const withIds = (kind, ids) => ids.flatMap(id => data[kind][id] ?? []);

@@ -7,7 +7,7 @@ import { asMember, takeVersions } from '../organizationLock.js';
 import { recordRows } from './recordRows.js';
 
 // planPush describes each of these.
-function sourceOf(tx, orgId) {
+export function sourceOf(tx, orgId) {
   const tableOf = kind => recordRows[kind].table;
   const isOurs = kind => eq(tableOf(kind).orgId, orgId);
   const lookUp = (kind, field, values, condition) =>
@@ -47,7 +47,7 @@ export async function writeRecords(tx, orgId, kind, records) {
   records.forEach((record, index) => {
     record.version = first + index;
     // A row that exists keeps its own.
-    record.firstVersion = record.version;
+    record.firstVersion ??= record.version;
   });
   if ((await recordRows[kind].write(tx, records)) < records.length) {
     // This rolls back, and the phone's next try gets a refusal for that record alone.

@@ -1,0 +1,79 @@
+import { saveAsset } from '../../src/Store/assetEdits.js';
+import { selectAssets } from '../../src/Store/assets.js';
+import { loadLeftBehind } from '../../src/Store/leftBehind.js';
+import { leaveOrganization, moveToTeam } from '../../src/Store/membership.js';
+import { selectOrganization, selectStage } from '../../src/Store/session.js';
+import { editTest } from '../../src/Store/testEdits.js';
+import { bodyOf } from '../../test/apiClient.js';
+import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import { buildAsset, buildCode } from '../../test/records.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
+
+const VIN = '1HGCM82633A004352';
+
+let time, server, admin, phone, phoneOf, team, code;
+
+beforeEach(async () => {
+  ({ time, server, admin, phone, phoneOf } = await createHeadlessTeam());
+  team = await server.createAdmin('Quay Motors');
+  ({ code } = await bodyOf(team.post('/org/invites')));
+});
+
+const save = (onPhone, measuredCca, fields) =>
+  onPhone.save({ rawCode: buildCode({ measuredCca }), ...fields });
+
+test('bringing records takes the unsent work of both phones along', async () => {
+  const van = buildAsset({ vin: VIN, updatedAt: '2020-01-01T00:00:00.000Z' });
+  await uploadRecords(team, { assets: [van] });
+  const sent = await save(phone, 501);
+  await phone.sync();
+  const tablet = await phoneOf(admin);
+  await tablet.setOnline(false);
+  await tablet.dispatch(editTest(sent.id, { notes: 'Loose clamp' }));
+  await save(tablet, 502);
+  server.fail(500, { only: 'POST /sync' });
+  const twin = await phone.dispatch(
+    saveAsset({ name: 'My van', kind: 'car', vin: VIN }),
+  );
+  const unsent = await save(phone, 503, { assetId: twin.id });
+
+  await phone.dispatch(moveToTeam(code, 'bring'));
+  server.recover();
+  await tablet.setOnline(true);
+  await tablet.signIn(admin.email);
+  await time.advance(31_000);
+
+  expect((await bodyOf(team.get('/sync'))).tests).toHaveLength(3);
+  expect(phone.select(selectAssets)).toMatchObject([{ id: van.id }]);
+  expect(phone.test(unsent.id).assetId).toBe(van.id);
+  expect(phone.test(sent.id).notes).toBe('Loose clamp');
+  expect([phone, tablet].flatMap(each => each.keys(admin.member.id))).toEqual(
+    [],
+  );
+});
+
+test('erasing leaves nothing on the phone, even when the answer is lost', async () => {
+  await save(phone, 501);
+  server.fail('lostAnswer', { only: '/org/join' });
+  await phone.dispatch(moveToTeam(code, 'erase'));
+  await phone.sync();
+
+  expect(phone.select(selectOrganization).name).toBe('Quay Motors');
+  expect(phone.tests()).toEqual([]);
+  expect(phone.keys(admin.member.id)).toEqual([]);
+});
+
+test('leaving erases the cache, and keeps a test that could not be sent for export', async () => {
+  const bay = await phoneOf(await server.addTechnician(admin));
+  await save(bay, 501);
+  await bay.sync();
+  server.fail(500, { only: 'POST /sync' });
+  const { id } = await save(bay, 502);
+  await bay.dispatch(leaveOrganization());
+
+  expect(bay.select(selectStage)).toBe('noOrganization');
+  expect(bay.keys('/cache/')).toEqual([]);
+  expect(await bay.dispatch(loadLeftBehind())).toMatchObject([
+    { holdsRecords: false, tests: [{ id }] },
+  ]);
+});
