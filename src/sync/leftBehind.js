@@ -1,4 +1,5 @@
 import { v5 as hashedId } from 'uuid';
+import { isWhole } from '../../rules/records/kinds.js';
 import { ACCOUNTS_PREFIX, isCacheKey, memberKeys, ownerOfKey } from './keys.js';
 import { openOutbox } from './outbox.js';
 import { isListOf, isObject, readSoundFields } from './soundFields.js';
@@ -40,7 +41,7 @@ export async function readUnsent({ disk, device }, keys) {
       .all()
       .filter(({ kind, offeredAgain }) => kind === wanted && !offeredAgain)
       .map(({ record }) => record)
-      .filter(({ createdAt, deletedAt }) => createdAt && !deletedAt);
+      .filter(record => isWhole(wanted, record) && !record.deletedAt);
   return { tests: newRecords('tests'), assets: newRecords('assets') };
 }
 
