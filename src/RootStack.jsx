@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useDispatch, useSelector } from 'react-redux';
+import { withWholeHistory } from './components/backup/withWholeHistory.jsx';
 import FatalError from './components/ui/FatalError.jsx';
 import { useLook } from './context/LookContext.jsx';
 import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
@@ -40,7 +41,10 @@ export default function RootStack() {
     return <FatalError cause="storage" onRetry={() => dispatch(startApp())} />;
   }
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      screenLayout={withWholeHistory}
+    >
       {stage === 'signedOut' && (
         <Stack.Screen
           name="SignIn"

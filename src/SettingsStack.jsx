@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { withWholeHistory } from './components/backup/withWholeHistory.jsx';
 import { useLook } from './context/LookContext.jsx';
 import { useIsAdmin } from './components/account/useIsAdmin.js';
 import JoinTeamScreen from './SignedIn/Settings/JoinTeamScreen.jsx';
@@ -12,7 +13,10 @@ export default function SettingsStack() {
   const { stackOptions } = useLook();
   const admin = useIsAdmin();
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator
+      screenOptions={stackOptions}
+      screenLayout={withWholeHistory}
+    >
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Passkeys" component={PasskeysScreen} />
       <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />

@@ -84,6 +84,7 @@ function storeOf(phone, run, { server, time, adapters }) {
     },
     device: {
       ...memoryOf(phone, run),
+      about: { version: '0.0.0' },
       network: sourceOf(run.network),
       lifecycle: sourceOf(run.lifecycle),
       location: { locate: () => phone.locate() },

@@ -26,6 +26,9 @@ function writeCursor(epoch, streams) {
   return [epoch, ...places].join('.');
 }
 
+// A cursor from the start that keeps its epoch, so that a restore is still noticed.
+export const rewind = cursor => cursor.split('.')[0];
+
 // The streams with the place that the cursor holds in each, or null if this database never gave it.
 function resume(streams, cursor, epoch) {
   const [cursorEpoch, ...parts] = cursor.split('.');

@@ -1,6 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { positionOf } from '../../rules/history.js';
+import { isArchived } from '../../rules/standing.js';
 import { isLive } from '../sync/rows.js';
+import { savedAtOf } from '../sync/testLines.js';
 import { createListSelector } from './listSelector.js';
 import {
   assetsInGroup,
@@ -12,7 +14,11 @@ import {
 } from './records/assetIndex.js';
 import { sortedByName } from './records/byName.js';
 import { summaryOf } from './records/summaries.js';
-import { rememberedTestsOf } from './records/testReader.js';
+import {
+  linesOfAsset,
+  rememberedTestsOf,
+  testOf,
+} from './records/testReader.js';
 import { matchingAssetIds } from './records/testSearch.js';
 
 const selectTable = state => state.records.index.assets;
@@ -25,6 +31,15 @@ const namedInGroup = weakMapMemoize((assets, groupId) =>
 export const selectAssets = (state, groupId) =>
   namedInGroup(selectTable(state), groupId ?? null);
 
+function isArchivedIn(records, asset) {
+  const testsSince = () =>
+    linesOfAsset(records.index, asset)
+      .filter(line => savedAtOf(line) > asset.archivedAt)
+      .flatMap(line => testOf(records.index, line) ?? []);
+  const summary = asset.archivedAt ? summaryOf(records, asset) : {};
+  return summary ? Boolean(summary.archived) : isArchived(asset, testsSince());
+}
+
 // By name. `archived` chooses the archived assets instead of the others.
 export const selectAssetList = createListSelector(
   [
@@ -36,13 +51,11 @@ export const selectAssetList = createListSelector(
   ],
   (records, assets, query, kind, archived) => {
     const matching = query ? matchingAssetIds(records.index, query) : null;
-    const isArchived = asset =>
-      Boolean(asset.archivedAt && summaryOf(records, asset).archived);
     return assets.filter(
       asset =>
         (!matching || matching.has(asset.id)) &&
         (!kind || asset.kind === kind) &&
-        isArchived(asset) === archived,
+        isArchivedIn(records, asset) === archived,
     );
   },
 );

@@ -45,7 +45,7 @@ const visitStandingOnce = weakMapMemoize((asset, tests, intervalDays, testId) =>
 
 function fromHistory(state, assetId, work, argument) {
   const asset = selectAssetById(state, assetId);
-  return asset
+  return asset && !state.records.unread
     ? work(
         asset,
         selectTestsOfAsset(state, assetId),
@@ -56,7 +56,7 @@ function fromHistory(state, assetId, work, argument) {
 }
 
 // These two unpack the asset's whole history: ask for the rows on screen, never for a whole list.
-// They give null where there is no such asset.
+// They give null where there is no such asset, and while older tests are being read.
 export const selectStanding = (state, assetId, now) =>
   fromHistory(state, assetId, standingOnce, now);
 
@@ -71,31 +71,25 @@ const rankOn = (list, asset, summary, { groups, organization, now }) =>
     ? dueRankOf(summary, intervalOf(asset, groups, organization), now)
     : summary[list];
 
-function countWork(assets, summaryFor, groupId, setting) {
-  const counted = groupId
-    ? assets.filter(asset => asset.groupId === groupId)
-    : assets;
-  const summaries = counted.map(summaryFor);
-  return WORK_LISTS.map(
-    list =>
-      summaries.filter(
-        (summary, at) =>
-          rankOn(list, counted[at], summary, setting) !== undefined,
-      ).length,
-  );
-}
-
 // A save changes one bucket of each table, so only that one is counted again.
 const countBucket = weakMapMemoize(
-  (assets, summaries, groups, organization, groupId, now) =>
-    countWork(oursIn(assets), ({ id }) => summaries.get(id), groupId, {
-      groups,
-      organization,
-      now,
-    }),
+  (bucket, summaries, groups, organization, groupId, now) => {
+    const setting = { groups, organization, now };
+    const counts = WORK_LISTS.map(() => 0);
+    for (const asset of oursIn(bucket)) {
+      if (!groupId || asset.groupId === groupId) {
+        const summary = summaries.get(asset.id);
+        for (let at = 0; at < counts.length; at += 1) {
+          const rank = rankOn(WORK_LISTS[at], asset, summary, setting);
+          counts[at] += rank === undefined ? 0 : 1;
+        }
+      }
+    }
+    return counts;
+  },
 );
 
-// {replace, retest, check, due}: how many assets each work list has.
+// {replace, retest, check, due}: how many assets each work list has. Null while assets are being summed up.
 export const selectWorkCounts = createSelector(
   [
     selectRecords,
@@ -103,24 +97,12 @@ export const selectWorkCounts = createSelector(
     (state, { groupId }) => groupId ?? null,
     (state, { now }) => now,
   ],
-  (records, organization, groupId, now) => {
-    const { assets, groups } = records.index;
-    const counts = records.summaries.table.map((summaries, number) =>
-      summaries.size === oursIn(assets[number]).length
-        ? countBucket(
-            assets[number],
-            summaries,
-            groups,
-            organization,
-            groupId,
-            now,
-          )
-        : countWork(
-            oursIn(assets[number]),
-            asset => summaryOf(records, asset),
-            groupId,
-            { groups, organization, now },
-          ),
+  ({ index: { assets, groups }, summaries }, organization, groupId, now) => {
+    if (summaries.missing.length > 0) {
+      return null;
+    }
+    const counts = summaries.table.map((bucket, number) =>
+      countBucket(assets[number], bucket, groups, organization, groupId, now),
     );
     return Object.fromEntries(
       WORK_LISTS.map((list, at) => [
@@ -136,7 +118,7 @@ export const selectWorkCounts = createSelector(
   },
 );
 
-// The assets on one list, worst first. Equals go by name.
+// The assets on one list, worst first. Equals go by name. Empty while assets are being summed up.
 export const selectWorkList = createListSelector(
   [
     selectRecords,
@@ -147,7 +129,7 @@ export const selectWorkList = createListSelector(
   ],
   (records, organization, assets, list, now) => {
     const setting = { groups: records.index.groups, organization, now };
-    return assets
+    return (records.summaries.missing.length > 0 ? [] : assets)
       .map((asset, place) => ({
         asset,
         place,

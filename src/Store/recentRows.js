@@ -1,4 +1,9 @@
-import { positionOf, visitsOf } from '../../rules/history.js';
+import {
+  DAY_MS,
+  effectiveTime,
+  positionOf,
+  visitsOf,
+} from '../../rules/history.js';
 import { memoizeIn } from '../../rules/memoize.js';
 import { isSample } from '../../rules/samples.js';
 import { selectAssetById } from './assets.js';
@@ -25,13 +30,17 @@ const visitIndexOf = memoizeIn(new WeakMap(), tests =>
   memoizeIn(new Map(), batteryCount => indexVisits(tests, batteryCount)),
 );
 
+// The month in which a test's visit began, allowing it a week. Tests saved before that need not be unpacked.
+const monthOfVisit = memoizeIn(new WeakMap(), test =>
+  new Date(effectiveTime(test) - 7 * DAY_MS).toISOString().slice(0, 7),
+);
+
 function visitOf(state, test) {
   const asset = selectAssetById(state, test.assetId);
-  return asset?.batteryCount > 1
-    ? visitIndexOf(selectTestsOfAsset(state, asset.id))(asset.batteryCount).get(
-        test.id,
-      )
-    : undefined;
+  if (asset?.batteryCount > 1) {
+    const tests = selectTestsOfAsset(state, asset.id, monthOfVisit(test));
+    return visitIndexOf(tests)(asset.batteryCount).get(test.id);
+  }
 }
 
 // A row keeps its reference for as long as its test does.

@@ -13,13 +13,14 @@ import {
   releaseCaches,
 } from '../sync/leftBehind.js';
 import { regainKeys } from '../sync/regain.js';
-import { memberClosed, recordsChanged } from './actions.js';
+import { memberClosed } from './actions.js';
 import {
   memberValuesChanged,
   readMemberValues,
   restorePreferences,
 } from './preferences.js';
 import { profileIn, takeSummary } from './profile.js';
+import { receiveRecords, sumUp } from './readiness.js';
 import { clearSession, closeEngine, leaveBehind } from './sessionEnd.js';
 import { signedIn, signedOut, storageFailed } from './sessionSlice.js';
 import { keepPhoneKey, restoreSignIn } from './signIn.js';
@@ -29,7 +30,8 @@ import { statusChanged } from './syncStatus.js';
 // Whatever changes either runs `inTurn`, so that a sign-in never overlaps a sign-out.
 
 const engineListener = dispatch => ({
-  onRecords: changes => dispatch(recordsChanged(changes)),
+  onRecords: changes => dispatch(receiveRecords(changes)),
+  onSyncEnded: () => dispatch(sumUp()),
   onStatus: changes => dispatch(statusChanged(changes)),
   onPage: page => dispatch(takeSummary(page)),
   onMembershipLost: () => dispatch(checkMembership()),

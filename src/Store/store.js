@@ -26,6 +26,7 @@ export function createAppStore({ device, server, clock = systemClock }) {
     }),
     disk: createDisk(device.storage),
     inTurn: createQueue(),
+    summingInTurn: createQueue(),
     // What a sign-in holds that is not state: its sync engine, and a token on its way to the keychain.
     live: { engine: null, verified: null },
   };

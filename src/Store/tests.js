@@ -33,10 +33,11 @@ export function selectTestById(state, id) {
 }
 
 // In no order. They include those of assets merged into it, and of connections' assets joined to it.
-export function selectTestsOfAsset(state, assetId) {
+// `savedFrom`, a month such as '2027-01', leaves out those saved before it.
+export function selectTestsOfAsset(state, assetId, savedFrom) {
   const index = selectIndex(state);
   const asset = survivorOf(index.assets, assetId);
-  return asset ? rememberedTestsOf(index, asset) : NONE;
+  return asset ? rememberedTestsOf(index, asset, savedFrom) : NONE;
 }
 
 function newestOfAny(index, filters, limit = Infinity) {
@@ -52,6 +53,7 @@ function newestOfAny(index, filters, limit = Infinity) {
 export const selectRecentTests = createListSelector(
   [
     selectIndex,
+    state => state.records.unread?.newest ?? '',
     selectJustSavedTestId,
     (state, { query }) => query?.trim() ?? '',
     (state, { groupId }) => groupId ?? null,
@@ -59,7 +61,16 @@ export const selectRecentTests = createListSelector(
     (state, { sharedBy }) => sharedBy,
     (state, { limit }) => limit,
   ],
-  (index, justSavedId, query, groupId, outside, sharedBy, limit) => {
+  (
+    index,
+    newestUnread,
+    justSavedId,
+    query,
+    groupId,
+    outside,
+    sharedBy,
+    limit,
+  ) => {
     const shows = groupId && showsInGroup(index, groupId, justSavedId);
     const isWanted = line =>
       (shows ? shows(line) : true) !== outside &&
@@ -69,7 +80,10 @@ export const selectRecentTests = createListSelector(
     const filters = query
       ? filtersFor(index, query).map(each => narrowed(each, isWanted))
       : [{ passes: isWanted, few }];
-    return newestOfAny(index, filters, limit);
+    // While older tests are being read, the list ends where it could have a gap.
+    return newestOfAny(index, filters, limit).filter(
+      test => test.createdAt > newestUnread,
+    );
   },
 );
 

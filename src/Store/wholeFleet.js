@@ -7,6 +7,7 @@ import { homeOfKey, isOurs, ownRows } from './records/assetIndex.js';
 import { newestFirst, savedDays } from './records/newestTests.js';
 import { summaryOf } from './records/summaries.js';
 import {
+  linesOfAsset,
   linesWithNoAsset,
   passingScanOf,
   standsForTest,
@@ -17,6 +18,14 @@ import {
 // Work over every record, in slices. Both walks take mapInSlices' `onProgress` and `signal`.
 // Tests are unpacked for `work` and then let go: keep what you need of them, not the tests.
 
+// UntilRead keeps screens from asking too early. A file made from part of a history would look whole.
+function wholeIndexOf({ records }) {
+  if (records.unread) {
+    throw new Error('The older tests have not been read yet');
+  }
+  return records.index;
+}
+
 // Resolves to work({asset, tests, intervalDays}) for each of our assets, or one group's, by name.
 export const mapAssets = (state, work, { groupId, ...options } = {}) =>
   mapInSlices(
@@ -24,7 +33,7 @@ export const mapAssets = (state, work, { groupId, ...options } = {}) =>
     asset =>
       work({
         asset,
-        tests: testsOfAsset(state.records.index, asset, passingScanOf),
+        tests: testsOfAsset(wholeIndexOf(state), asset, passingScanOf),
         intervalDays: selectIntervalDays(state, asset.id),
       }),
     options,
@@ -43,7 +52,7 @@ const testsOfDay = (index, lines) =>
 // They are our own tests, and connections' tests of our assets.
 // No test happened after it was saved, so `savedFrom` (a time in ms) passes over the days before a period.
 export function mapDays(state, work, { savedFrom = 0, ...options } = {}) {
-  const { index } = state.records;
+  const index = wholeIndexOf(state);
   const firstDay = new Date(savedFrom).toISOString().slice(0, 10);
   return mapInSlices(
     savedDays(index.tests).filter(([day]) => day >= firstDay),
@@ -61,7 +70,10 @@ export const selectTestCount = createSelector(
       line => !sharedByOf(line) && standsForTest(index, line),
     );
     return ownRows(index.assets).reduce(
-      (count, asset) => count + summaryOf(records, asset).testCount,
+      (count, asset) =>
+        count +
+        (summaryOf(records, asset)?.testCount ??
+          linesOfAsset(index, asset).length),
       withNoAsset.length,
     );
   },

@@ -8,7 +8,7 @@ import { createScheduler } from './scheduler.js';
 import { latestWaitingMs } from './trueTime.js';
 
 // Keeps one member's records in step with the server. The listener has
-// onRecords({groups, assets, tests, counts}), onStatus(changes), onPage(page) and onMembershipLost().
+// onRecords({groups, assets, tests, counts}), onStatus(changes), onPage(page), onSyncEnded() and onMembershipLost().
 export async function openEngine({
   device,
   api,
@@ -26,7 +26,7 @@ export async function openEngine({
   );
   const { serverClock } = storedClock;
   const replica = await openReplica(
-    { disk, keys, crashes },
+    { disk, keys, crashes, release: device.about.version },
     listener.onRecords,
     storedClock.lastBackedUpAt(),
   );
@@ -93,6 +93,10 @@ export async function openEngine({
       retryDue = true;
       return pushThenPull();
     }
+    // After an upgrade, the cache asks for everything again.
+    if (replica.cache.cursor() !== lastPage.cursor) {
+      return pushThenPull();
+    }
     await noteBackup(lastPage);
     if (pushError) {
       throw pushError;
@@ -117,6 +121,7 @@ export async function openEngine({
     if (error?.code === 'no_organization' && !closed) {
       listener.onMembershipLost();
     }
+    await listener.onSyncEnded();
     return !error;
   }
 
@@ -145,7 +150,7 @@ export async function openEngine({
   }
 
   function start() {
-    listener.onRecords(replica.snapshot());
+    replica.start();
     report({
       lastBackedUpAt: storedClock.lastBackedUpAt(),
       downloaded: Boolean(replica.cache.cursor()),
@@ -175,6 +180,7 @@ export async function openEngine({
     start,
     syncNow: syncAfresh,
     retryFailed,
+    storeSummaries: replica.storeSummaries,
     close,
   };
 }

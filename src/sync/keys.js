@@ -31,6 +31,8 @@ export function memberKeys(accountId, memberId) {
     formerIds: `${prefix}formerIds`,
     cachePrefix: `${prefix}cache/`,
     cacheIndex: `${prefix}cache/index`,
+    summariesMark: `${prefix}cache/summaries/mark`,
+    summariesPart: number => `${prefix}cache/summaries/${number}`,
     cacheSegment: (kind, number) => `${prefix}cache/${kind}/${number}`,
   };
 }

@@ -1,6 +1,7 @@
 import { AppError } from '../../rules/appError.js';
 import { LIMITS } from '../../rules/limits.js';
 import { KINDS } from '../../rules/records/kinds.js';
+import { giveWay } from '../../rules/slices.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView } from '../../rules/sync/views.js';
 import { withNewTries } from './outbox.js';
@@ -90,14 +91,11 @@ async function startOver(sync, { page, time }) {
   await offerCacheAgain(sync, page.member);
 }
 
-// Storing a page holds the thread, and a request leaves only once the thread is free.
-const letRequestLeave = () => new Promise(resolve => setTimeout(resolve, 0));
-
 async function pullPages(sync, onPage) {
   const { replica } = sync;
   const cursor = replica.cache.cursor() ?? '';
   let arriving = fetchPage(sync, cursor, !cursor);
-  for (let number = 1; ; number += 1) {
+  for (;;) {
     const arrived = await arriving;
     const { page } = arrived;
     if (page.reset) {
@@ -108,11 +106,10 @@ async function pullPages(sync, onPage) {
       // The next page travels while this one is stored. If it fails, that is met in its turn.
       arriving = fetchPage(sync, page.cursor, true);
       arriving.catch(() => {});
-      await letRequestLeave();
+      // A request leaves only once the thread is free.
+      await giveWay();
     }
-    // Screens hear of pages 1, 2, 4, 8 and so on, since a full page reworks most of their indexes.
-    const quiet = page.more && !Number.isInteger(Math.log2(number));
-    await replica.change(() => storePage(sync, arrived), { quiet });
+    await replica.change(() => storePage(sync, arrived));
     await onPage(page);
     if (!page.more) {
       return page;
@@ -122,7 +119,7 @@ async function pullPages(sync, onPage) {
 
 // Resolves to the last page. If that says `reset`, the sync has to start again.
 export async function pull(sync, onPage) {
-  const lastPage = await pullPages(sync, onPage).finally(sync.replica.announce);
+  const lastPage = await pullPages(sync, onPage);
   // Whatever the server accepted and this pull did not show is sent again.
   sync.accepted.clear();
   return lastPage;

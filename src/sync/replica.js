@@ -1,14 +1,20 @@
 import { AppError } from '../../rules/appError.js';
 import { byKind, isWhole, KINDS } from '../../rules/records/kinds.js';
+import { giveWay } from '../../rules/slices.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { additionsOf } from '../../rules/sync/merges.js';
 import { fromOwnView, ownView } from '../../rules/sync/views.js';
 import { openCache } from './cache.js';
+import { createFeed } from './feed.js';
 import { hasFailed, openOutbox, standingChange } from './outbox.js';
 import { upgradeOutbox } from './outboxUpgrade.js';
 import { createQueue } from './queue.js';
 import { goneRow, toRow } from './rows.js';
+import { openStoredSummaries } from './storedSummaries.js';
 import { openStranded } from './stranded.js';
+
+// Fewer records than this are summed up as quickly as their summaries would be read.
+const FEWEST_WITH_SUMMARIES = 500;
 
 // A refused change, unless it is the only copy of a record.
 export const isDiscardable = ({ kind, record, refused }, cache) =>
@@ -35,12 +41,11 @@ function countEntries(entries, cache) {
 // `onChange` gets the rows that changed and the outbox's counts.
 export async function openReplica(storage, onChange, lastBackedUpAt) {
   const changedIds = byKind(() => new Set());
-  const outbox = await openOutbox(storage, (kind, id) =>
-    changedIds[kind].add(id),
-  );
-  const cache = await openCache(storage, (kind, id) =>
-    changedIds[kind].add(id),
-  );
+  const noteChange = (kind, id) => changedIds[kind].add(id);
+  const summaries = await openStoredSummaries(storage);
+  const ofRecords = { ...storage, disk: summaries.recordsDisk };
+  const outbox = await openOutbox(ofRecords, noteChange);
+  const cache = await openCache(ofRecords, noteChange);
   await upgradeOutbox({ outbox, cache }, lastBackedUpAt);
   KINDS.forEach(kind => changedIds[kind].clear());
   let strandedChanged = false;
@@ -105,37 +110,48 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
       .filter(row => row.was && !(row.purgeAt <= now));
   }
 
-  function snapshot() {
-    const waiting = byKind(() => new Set());
-    for (const { kind, record } of outbox.all()) {
-      waiting[kind].add(record.id).add(record.mergedInto ?? record.id);
-    }
-    const rows = byKind(kind =>
-      cache
-        .all(kind)
-        .filter(({ id }) => !waiting[kind].has(id))
-        .concat([...waiting[kind]].map(id => rowOf(kind, id))),
-    );
-    return { ...rows, counts: counts() };
+  const feed = createFeed({ outbox, cache, rowOf });
+  const tell = rows =>
+    closed || onChange({ ...rows, unread: cache.unread(), counts: counts() });
+
+  // Summaries of a cache that could not be read say nothing of what is left.
+  const tellAll = () =>
+    tell({
+      ...feed.allRows(),
+      opens: true,
+      summaries: cache.cursor() && summaries.parts(),
+    });
+
+  // Announces what has been read, and then reads the older tests. Every write waits for those.
+  function start() {
+    inTurn(async () => {
+      while (cache.unread() && !closed) {
+        await giveWay();
+        const lines = await cache.readMore();
+        if (lines) {
+          tell(feed.olderRows(lines));
+        } else {
+          tellAll();
+        }
+      }
+    });
+    tellAll();
   }
 
   function announce() {
     const hasNews =
       strandedChanged || KINDS.some(kind => changedIds[kind].size > 0);
-    if (closed || !hasNews) {
+    if (!hasNews) {
       return;
     }
     strandedChanged = false;
-    const rows = byKind(kind =>
-      [...changedIds[kind]].map(id => rowOf(kind, id)),
-    );
+    const rows = feed.rowsWith(changedIds);
     KINDS.forEach(kind => changedIds[kind].clear());
-    onChange({ ...rows, counts: counts() });
+    tell(rows);
   }
 
   // Every write goes through here, so that none decides on what another is about to change.
-  // A quiet change is announced with the next one.
-  const change = (work, { quiet } = {}) =>
+  const change = work =>
     inTurn(async () => {
       if (closed) {
         throw new AppError('signed_out');
@@ -143,11 +159,17 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
       try {
         return await work();
       } finally {
-        if (!quiet) {
-          announce();
-        }
+        announce();
       }
     });
+
+  // `partsNow()` is asked between writes, when the store has heard of them all. It gives null unless they are whole.
+  const storeSummaries = partsNow =>
+    inTurn(() => {
+      const parts =
+        !closed && cache.size() >= FEWEST_WITH_SUMMARIES && partsNow();
+      return parts && summaries.store(parts);
+    }).catch(error => storage.crashes.record('summaries_not_stored', error));
 
   // Resolves once the write in progress has ended.
   function close() {
@@ -161,9 +183,9 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
     stranded,
     rowOf,
     deletedRows,
-    snapshot,
+    start,
     change,
-    announce,
+    storeSummaries,
     close,
   };
 }

@@ -1,4 +1,4 @@
-import { readTesterCode } from '../../rules/testerCode.js';
+import { readAcceptedCode } from '../../rules/acceptedCode.js';
 import { judge } from '../../rules/verdicts.js';
 
 // A row is a record as screens show it: with its sync state, and a test's readings and verdicts.
@@ -9,7 +9,7 @@ export function toRow(kind, record, syncState) {
   if (kind !== 'tests') {
     return Object.assign({}, record, { syncState });
   }
-  const { reading } = readTesterCode(record.rawCode);
+  const reading = readAcceptedCode(record.rawCode);
   // A newer release may accept codes that this one cannot read. Those are kept, but not shown.
   return reading
     ? Object.assign({}, record, reading, judge(reading), { syncState })

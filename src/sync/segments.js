@@ -1,78 +1,64 @@
 // Android cannot read a stored value of over 2 MB.
 const SEGMENT_ROWS = 250;
 
-const rowAt = (segments, place) =>
-  place === undefined
-    ? undefined
-    : segments[Math.floor(place / SEGMENT_ROWS)]?.[place % SEGMENT_ROWS];
+const numberOf = place => Math.floor(place / SEGMENT_ROWS);
 
 // Rows in arrival order. A row stays in its segment, so a change rewrites one small value.
-export function createSegments(segments) {
-  let places = new Map();
+export function createSegments(idOf) {
+  const segments = [];
+  const places = new Map();
 
-  function notePlaces(rows, number) {
-    for (let index = 0; index < rows.length; index += 1) {
-      places.set(rows[index].id, number * SEGMENT_ROWS + index);
+  function put(number, rows) {
+    segments[number] = rows;
+    for (let at = 0; at < rows.length; at += 1) {
+      places.set(idOf(rows[at]), number * SEGMENT_ROWS + at);
     }
   }
-  segments.forEach(notePlaces);
 
-  // Finds rows as they are now, whatever changes later.
-  function freeze() {
-    const [placesNow, segmentsNow] = [places, [...segments]];
-    return id => rowAt(segmentsNow, placesNow.get(id));
+  function get(id) {
+    const place = places.get(id);
+    return place === undefined
+      ? undefined
+      : segments[numberOf(place)][place % SEGMENT_ROWS];
   }
 
-  // Works on copies, which `commit` takes up once they are on disk.
-  function plan(rows, isDropped) {
-    const next = [...segments];
-    const copyOf = number => {
-      if (next[number] === segments[number]) {
-        next[number] = [...(segments[number] ?? [])];
+  // `changed` has new copies of segments by number, which `commit` takes up once they are on disk.
+  function plan(rows, droppedIds) {
+    const changed = new Map();
+    function copyOf(number) {
+      if (!changed.has(number)) {
+        changed.set(number, [...(segments[number] ?? [])]);
       }
-      return next[number];
-    };
+      return changed.get(number);
+    }
 
+    let end = segments.length * SEGMENT_ROWS;
+    end -= SEGMENT_ROWS - (segments.at(-1)?.length ?? SEGMENT_ROWS);
     for (const row of rows) {
-      const place = places.get(row.id);
-      if (place === undefined) {
-        const last = next.length - 1;
-        copyOf(next[last]?.length < SEGMENT_ROWS ? last : last + 1).push(row);
-      } else {
-        copyOf(Math.floor(place / SEGMENT_ROWS))[place % SEGMENT_ROWS] = row;
-      }
+      const place = places.get(idOf(row)) ?? end++;
+      copyOf(numberOf(place))[place % SEGMENT_ROWS] = row;
     }
 
-    const dropped = [];
-    if (isDropped) {
-      next.forEach((segment, number) => {
-        if (segment.some(isDropped)) {
-          dropped.push(...segment.filter(isDropped));
-          next[number] = segment.filter(row => !isDropped(row));
-        }
-      });
-    }
-
-    const changed = [...next.entries()].filter(
-      ([number, segment]) => segment !== segments[number],
+    const isKept = row => !droppedIds.has(idOf(row));
+    new Set([...droppedIds].map(id => numberOf(places.get(id)))).forEach(
+      number => changed.set(number, copyOf(number).filter(isKept)),
     );
+
+    // Gives the ids of the rows that changed.
     function commit() {
-      // Only a drop moves rows, which `freeze` must not see.
-      places = dropped.length ? new Map(places) : places;
-      dropped.forEach(({ id }) => places.delete(id));
-      for (const [number, segment] of changed) {
-        segments[number] = segment;
-        notePlaces(segment, number);
-      }
-      return [...rows, ...dropped].map(({ id }) => id);
+      droppedIds.forEach(id => places.delete(id));
+      changed.forEach((segment, number) => put(number, segment));
+      return [...rows.map(idOf), ...droppedIds];
     }
-    return { changed, count: next.length, commit };
+    return { changed, count: Math.ceil(end / SEGMENT_ROWS), commit };
   }
 
   return {
-    get: id => rowAt(segments, places.get(id)),
-    freeze,
+    put,
+    get,
     plan,
-    all: () => [].concat(...segments),
+    size: () => places.size,
+    map: work => segments.map(work),
+    all: () => [].concat(...segments.filter(Boolean)),
   };
 }

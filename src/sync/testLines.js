@@ -3,7 +3,7 @@ import { SEARCHED_TEST_FIELDS } from '../../rules/search.js';
 import { judge } from '../../rules/verdicts.js';
 
 // On disk and in memory a test is one line of text, with tabs between its columns.
-// It takes a fifth of an object's room, and is unpacked only when something shows or counts it.
+// It takes under half of an object's room, and is unpacked only when something shows or counts it.
 // Readings and verdicts are left out, so they always follow the rules of the running release.
 
 const LEFT_OUT = new Set([
@@ -15,6 +15,9 @@ const LEFT_OUT = new Set([
 ]);
 
 export function packTest(row) {
+  if (row.deletedAt || !row.rawCode) {
+    return [row.id, '', row.sharedBy, JSON.stringify(row), ''].join('\t');
+  }
   let searched;
   let others = row.movedFrom ? { assetId: row.assetId } : undefined;
   for (const field in row) {
@@ -43,16 +46,19 @@ export function packTest(row) {
 
 export function unpackTest(line) {
   const cells = line.split('\t');
+  if (isTombstone(line)) {
+    return JSON.parse(cells[3]);
+  }
   const row = {
     id: cells[0],
-    createdAt: cells[1] || undefined,
+    createdAt: cells[1],
     sharedBy: cells[2] || undefined,
     assetId: cells[3] || undefined,
     authorId: cells[4] || undefined,
-    updatedAt: cells[5] || cells[1] || undefined,
+    updatedAt: cells[5] || cells[1],
     position: Number(cells[6]) || undefined,
     datedBy: cells[7] || undefined,
-    rawCode: cells[8] || undefined,
+    rawCode: cells[8],
   };
   // A newer release may accept codes that this one cannot read. Those are kept, but not shown.
   const reading = readAcceptedCode(cells[8]);
@@ -75,8 +81,11 @@ export const isTombstone = line => line[ID_END + 1] === '\t';
 export const isWaiting = line => line[line.length - 1] !== '\t';
 export const savedAtOf = line => line.slice(ID_END + 1, TIME_END);
 export const savedDayOf = line => line.slice(ID_END + 1, ID_END + 11);
-export const sharedByOf = line =>
-  line.slice(TIME_END + 1, line.indexOf('\t', TIME_END + 1));
+
+export function sharedByOf(line) {
+  const start = line.indexOf('\t', ID_END + 1) + 1;
+  return line.slice(start, line.indexOf('\t', start));
+}
 
 // Another organization's test never counts toward one of our assets, whatever id it names.
 export const assetKeyFor = ({ sharedBy, id }) =>

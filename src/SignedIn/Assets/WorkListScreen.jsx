@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { WORK_LISTS } from '../../../rules/findings.js';
+import UntilReady from '../../components/backup/UntilReady.jsx';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
 import MatchesElsewhere from '../../components/groups/MatchesElsewhere.jsx';
 import { useChosenGroup } from '../../components/groups/useChosenGroup.js';
@@ -67,16 +68,16 @@ export default function WorkListScreen({ route, navigation }) {
           value,
           label: [
             t(`standing:lists.${value}`),
-            counts[value] > 0 && format.integer(counts[value]),
+            counts?.[value] > 0 && format.integer(counts?.[value]),
           ]
             .filter(Boolean)
             .join(' '),
-          quiet: counts[value] === 0,
+          quiet: counts?.[value] === 0,
         }))}
         value={list}
         onChange={chosen => navigation.setParams({ list: chosen })}
       />
-      {(typed !== '' || counts[list] > 0) && (
+      {(typed !== '' || counts?.[list] > 0) && (
         <SearchBox
           value={typed}
           onChangeText={setTyped}
@@ -114,7 +115,7 @@ export default function WorkListScreen({ route, navigation }) {
           <WorkRow asset={item} list={list} now={now} namesGroup={!groupId} />
         )}
         header={header}
-        empty={empty}
+        empty={<UntilReady after="summing">{empty}</UntilReady>}
         {...pullToSync}
       />
     </Screen>

@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import PasskeyOffer from '../../components/account/PasskeyOffer.jsx';
+import UntilReady from '../../components/backup/UntilReady.jsx';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
 import MatchesElsewhere from '../../components/groups/MatchesElsewhere.jsx';
 import { useGroupSearch } from '../../components/groups/useGroupSearch.js';
@@ -17,6 +18,7 @@ import SearchBox from '../../components/ui/SearchBox.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { useOnChange } from '../../hooks/useOnChange.js';
 import { selectAssetCount } from '../../Store/fleet.js';
+import { selectIsHistoryRead } from '../../Store/readiness.js';
 import { selectJustSavedTestId, selectRecentTests } from '../../Store/tests.js';
 import HomeHeader from './HomeHeader.jsx';
 import NoTests from './NoTests.jsx';
@@ -30,6 +32,7 @@ export default function HomeScreen({ navigation }) {
   const { typed, setTyped, query, groupId } = search;
   const { rows, showMore } = useRecentRows({ query, groupId, now });
   const hasSeveralAssets = useSelector(state => selectAssetCount(state) > 1);
+  const isRead = useSelector(selectIsHistoryRead);
   const pullToSync = usePullToSync();
   const list = useRef(null);
   const searching = typed !== '' || query !== '';
@@ -48,7 +51,9 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <SyncNotices />
-      {!searching && <OpenRoundNotice />}
+      <UntilReady after="reading">
+        {!searching && <OpenRoundNotice />}
+      </UntilReady>
       {!searching && hasSeveralAssets && (
         <WorkTiles groupId={groupId} now={now} />
       )}
@@ -84,7 +89,7 @@ export default function HomeScreen({ navigation }) {
             <RecentRow row={item} searched={query !== ''} />
           )}
           header={header}
-          empty={<NoTests search={search} />}
+          empty={isRead ? <NoTests search={search} /> : null}
           {...pullToSync}
           onEndReached={showMore}
         />

@@ -3,21 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { WORK_LISTS } from '../../../rules/findings.js';
+import UntilReady from '../../components/backup/UntilReady.jsx';
 import { LIST_ICONS } from '../../components/ui/icons.js';
 import StatTile from '../../components/ui/StatTile.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { LIST_TONES } from '../../look/tokens.js';
 import { selectWorkCounts } from '../../Store/fleet.js';
+import { selectIsHistoryRead } from '../../Store/readiness.js';
 
 export default function WorkTiles({ groupId, now }) {
   const { t } = useTranslation('standing');
   const { tw } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
+  const isRead = useSelector(selectIsHistoryRead);
   const counts = useSelector(state =>
     selectWorkCounts(state, { groupId, now }),
   );
+  if (!counts) {
+    return isRead && <UntilReady after="summing" />;
+  }
   return (
     <View style={tw`flex-row flex-wrap gap-2`}>
       {WORK_LISTS.map(list => (

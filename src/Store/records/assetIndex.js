@@ -107,7 +107,7 @@ function withRows(table, rows) {
 
 // Gives the new tables, and the ids of the assets whose own fields changed.
 export function indexAssets(index, rows) {
-  const { table: groups } = withRows(index.groups, rows.groups ?? NONE);
+  const { table: groups } = withRows(index.groups, rows.groups);
   const place = asset => placeInGroup(groups, asset);
   const regrouped = (groups === index.groups ? NONE : ownRows(index.assets))
     .filter(asset => place(asset) !== asset)

@@ -1,29 +1,44 @@
 import { workSummaryOf } from '../../../rules/workSummary.js';
 import { assetKeyOf, isTombstone } from '../../sync/testLines.js';
-import { homeOf, homeOfKey, isOurs, partsOf } from './assetIndex.js';
+import {
+  homeOf,
+  homeOfKey,
+  isOurs,
+  oursIn,
+  ownRows,
+  partsOf,
+} from './assetIndex.js';
 import { EMPTY_TABLE, lookUp, NONE, withChanges } from './table.js';
-import { linesOfAsset, passingScanOf, testsOfAsset } from './testReader.js';
+import { passingScanOf, testsOfAsset } from './testReader.js';
 
 // `table` has each of our assets' work summary, except for the ids in `missing`.
 export const NO_SUMMARIES = { table: EMPTY_TABLE, missing: NONE };
 
 // How many tests are summed up in one go. An asset itself costs as much as a few.
-const TESTS_AT_ONCE = 3000;
+const TESTS_AT_ONCE = 2000;
 const TESTS_PER_ASSET = 4;
 
-const workOut = (index, asset) =>
-  workSummaryOf(asset, testsOfAsset(index, asset, passingScanOf));
+// Stored summaries are a table's buckets. One that lacks an asset is of no use.
+export function openSummaries(assets, stored) {
+  const isWhole = assets.every(
+    (bucket, number) => oursIn(bucket).length === stored?.[number]?.size,
+  );
+  return isWhole
+    ? { table: stored, missing: NONE }
+    : { table: EMPTY_TABLE, missing: ownRows(assets).map(({ id }) => id) };
+}
 
-export const summaryOf = ({ index, summaries }, asset) =>
-  lookUp(summaries.table, asset.id) ?? workOut(index, asset);
+// Undefined while it is missing.
+export const summaryOf = ({ summaries }, { id }) => lookUp(summaries.table, id);
 
 // Works out as many of the missing summaries as can be done without holding up the screen.
 export function sumUpSome(index, { table, missing }) {
   const changes = new Map();
   for (let work = 0; changes.size < missing.length && work < TESTS_AT_ONCE;) {
     const asset = lookUp(index.assets, missing[changes.size]);
-    work += linesOfAsset(index, asset).length + TESTS_PER_ASSET;
-    changes.set(asset.id, workOut(index, asset));
+    const tests = testsOfAsset(index, asset, passingScanOf);
+    work += tests.length + TESTS_PER_ASSET;
+    changes.set(asset.id, workSummaryOf(asset, tests));
   }
   return {
     table: withChanges(table, changes),
@@ -51,14 +66,19 @@ export function touchedIds(before, after, assetIds, { removed, added }) {
   return [...ids];
 }
 
-export function withoutSummaries(index, { table, missing }, ids) {
+export function withoutSummaries({ table, missing }, ids, before, after) {
+  const isOursIn =
+    ({ assets }) =>
+    id =>
+      isOurs(lookUp(assets, id));
+  const [wasOurs, isStillOurs] = [before, after].map(isOursIn);
+  const wasMissing = id => wasOurs(id) && !lookUp(table, id);
   const known = ids.filter(id => lookUp(table, id));
-  const next = new Set(missing);
-  ids.forEach(id =>
-    isOurs(lookUp(index.assets, id)) ? next.add(id) : next.delete(id),
-  );
+  const hasLeft = id => wasMissing(id) && !isStillOurs(id);
   return {
     table: withChanges(table, new Map(known.map(id => [id, undefined]))),
-    missing: [...next],
+    missing: (ids.some(hasLeft) ? missing.filter(isStillOurs) : missing).concat(
+      ids.filter(id => !wasMissing(id) && isStillOurs(id)),
+    ),
   };
 }

@@ -11,14 +11,13 @@ import { EMPTY_TABLE, listAt, withItems } from './table.js';
 const idKey = id => id.slice(-3);
 const idKeyOf = line => idKey(idOf(line));
 
-// Each table lists tests' packed lines. Only `byId` and `deleted` have tombstones.
+// Each table lists tests' packed lines. Only `byId` has tombstones.
 export const NO_TESTS = {
   byId: EMPTY_TABLE,
   byAsset: EMPTY_TABLE,
   bySavedDay: EMPTY_TABLE,
   byTestedDay: EMPTY_TABLE,
   waiting: EMPTY_TABLE,
-  deleted: EMPTY_TABLE,
 };
 
 // The few lines whose ids end like this text.
@@ -54,6 +53,5 @@ export function indexTests(tests, changes) {
         bySavedDay: withItems(tests.bySavedDay, savedDayOf, live),
         byTestedDay: withItems(tests.byTestedDay, testedDayOf, live),
         waiting: withItems(tests.waiting, idKeyOf, where(isWaiting)),
-        deleted: withItems(tests.deleted, idKeyOf, where(isTombstone)),
       };
 }

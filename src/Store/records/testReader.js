@@ -5,12 +5,13 @@ import { isLive } from '../../sync/rows.js';
 import {
   assetKeyFor,
   idOf,
+  savedAtOf,
   scanKeyOf,
   testedDayOf,
   unpackTest,
 } from '../../sync/testLines.js';
 import { sameItems } from '../listSelector.js';
-import { assetKeysOf, homeOf, homeOfKey } from './assetIndex.js';
+import { assetKeysOf, homeOf, homeOfKey, partsOf } from './assetIndex.js';
 import { gather, listAt, listsBy, lookUp, NONE } from './table.js';
 import { linesNear } from './testIndex.js';
 
@@ -83,18 +84,24 @@ export const standsForTest = (index, line) =>
 
 export const eachOnce = tests => [...new Set(tests)].filter(isLive);
 
-export const linesOfAsset = ({ assets, tests }, asset) =>
-  NONE.concat(
-    ...assetKeysOf(assets, asset).map(key => listAt(tests.byAsset, key)),
-  );
+const listsOfAsset = ({ assets, tests }, asset) =>
+  assetKeysOf(assets, asset).map(key => listAt(tests.byAsset, key));
+
+export const linesOfAsset = (index, asset) =>
+  NONE.concat(...listsOfAsset(index, asset));
+
+const unattachedLines = ({ tests }, { sharedBy }) =>
+  listAt(tests.byAsset, assetKeyFor({ sharedBy }));
 
 // A second scan is on this asset or on none, so most lines need no look at the rest of their day.
-export function testsOfAsset(index, asset, read = scanOf) {
-  const unattached = byScanKey(
-    listAt(index.tests.byAsset, assetKeyFor({ sharedBy: asset.sharedBy })),
-  );
+export function testsOfAsset(index, asset, read, savedFrom = '') {
+  const unattached = byScanKey(unattachedLines(index, asset));
+  const all = linesOfAsset(index, asset);
+  const lines = savedFrom
+    ? all.filter(line => savedAtOf(line) >= savedFrom)
+    : all;
   const tests = [];
-  listsBy(linesOfAsset(index, asset), scanKeyOf).forEach((alike, key) => {
+  listsBy(lines, scanKeyOf).forEach((alike, key) => {
     if (alike.length > 1 || unattached.has(key)) {
       tests.push(...eachOnce(alike.map(line => testOf(index, line, read))));
     } else {
@@ -104,17 +111,24 @@ export function testsOfAsset(index, asset, read = scanOf) {
   return tests.filter(isLive);
 }
 
-const lastTestsOf = new WeakMap();
+const lastAnswers = weakMapMemoize(() => ({ inputs: NONE, tests: NONE }));
 
-// The list keeps its reference while its tests do, so that a standing is not worked out again.
-export const rememberedTestsOf = weakMapMemoize((index, asset) => {
-  const tests = testsOfAsset(index, asset);
-  const last = lastTestsOf.get(asset);
-  if (!last || !sameItems(last, tests)) {
-    lastTestsOf.set(asset, tests);
+// Worked out again only when the asset's own records change, and the same list while its tests are.
+export function rememberedTestsOf(index, asset, savedFrom) {
+  const last = lastAnswers(asset, savedFrom);
+  const inputs = [
+    homeOf(index.assets, asset.id, asset.sharedBy),
+    unattachedLines(index, asset),
+    ...partsOf(index.assets, asset.id),
+    ...listsOfAsset(index, asset),
+  ];
+  if (!sameItems(inputs, last.inputs)) {
+    const tests = testsOfAsset(index, asset, scanOf, savedFrom);
+    last.inputs = inputs;
+    last.tests = sameItems(tests, last.tests) ? last.tests : tests;
   }
-  return lastTestsOf.get(asset);
-});
+  return last.tests;
+}
 
 // A key ends in its asset's id, so both tables keep them in buckets of the same number.
 const strayKeysIn = weakMapMemoize((lists, assets) =>

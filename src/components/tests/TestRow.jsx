@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { faultsOf } from '../../../rules/findings.js';
 import { findingsOfTest } from '../../../rules/standing.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { testSummary } from '../../present/rowSummaries.js';
+import { selectIsHistoryRead } from '../../Store/readiness.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import SummaryRow from './SummaryRow.jsx';
 import { testBadges } from './testBadges.js';
@@ -19,9 +21,11 @@ export default function TestRow({ test, asset, badges = [], ...props }) {
     () => findingsOfTest(test, { asset, tests }),
     [test, asset, tests],
   );
+  // Only the earlier tests can tell Good from Watch.
+  const isSure = useSelector(selectIsHistoryRead) || faultsOf(test).length > 0;
   return (
     <SummaryRow
-      summary={testSummary(test, findings, { t, format })}
+      summary={isSure ? testSummary(test, findings, { t, format }) : null}
       badges={[...badges, ...testBadges(t, [test])]}
       onPress={() => navigation.navigate('TestDetail', { testId: test.id })}
       {...props}

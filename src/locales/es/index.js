@@ -16,6 +16,7 @@ import home from './home.js';
 import labels from './labels.js';
 import membership from './membership.js';
 import photo from './photo.js';
+import readiness from './readiness.js';
 import records from './records.js';
 import report from './report.js';
 import rounds from './rounds.js';
@@ -47,6 +48,7 @@ export default {
   labels,
   membership,
   photo,
+  readiness,
   records,
   report,
   rounds,
