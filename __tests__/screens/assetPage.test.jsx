@@ -162,7 +162,7 @@ describe('charts', () => {
     await uploadRecords(app.me, { tests: [batteryTestOf(van, 1, 94)] });
     await app.sync();
     expect(screen.getAllByText('96% health')).toHaveLength(1);
-    expect(screen.getAllByText('94% health')).toHaveLength(2);
+    expect(screen.getByText('940 CCA · 12.68 V')).toBeOnTheScreen();
   });
 });
 
@@ -244,7 +244,7 @@ describe('a battery in place', () => {
       signedInAs: server.addTechnician(admin),
       assets: [],
     });
-    await app.press(/^90% health/);
+    await app.pressText('12 V AGM · 1,000 CCA');
 
     expect(
       screen.getByText(/once you have tested this battery/),

@@ -36,7 +36,7 @@ function warrantyFact(identity, now, { t, format }) {
     });
   return (
     count &&
-    [t('history:age.months', { count }), end].filter(Boolean).join(' · ')
+    [t('history:age.months', { count }), end].filter(Boolean).join('\n')
   );
 }
 

@@ -24,7 +24,7 @@ function summaryOf(findings, figure, t) {
 }
 
 // "87% health", or "35% (provisional)".
-function healthFigure(test, { t, format }) {
+export function healthFigure(test, { t, format }) {
   const percent = healthText(test, { t, format });
   return wasCharged(test) ? t('battery:healthFigure', { percent }) : percent;
 }

@@ -28,7 +28,10 @@ export default function TestNotices({ test, rescanned, differingScan }) {
         />
       ) : null}
       {test.syncState === 'failed' && (
-        <FailedBackupNotice title={t('notBackedUp')} failure={test.failure} />
+        <FailedBackupNotice
+          title={t(test.refusedDelete ? 'notDeleted' : 'notBackedUp')}
+          failure={test.failure}
+        />
       )}
     </>
   );

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { positionOf, wasCharged } from '../../../rules/history.js';
 import { useLook } from '../../context/LookContext.jsx';
 import { STATUS_TONES } from '../../look/tokens.js';
+import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { positionText } from '../../present/wording.js';
 import Card from '../ui/Card.jsx';
 import SectionTitle from '../ui/SectionTitle.jsx';
@@ -23,6 +24,7 @@ export default function TrendCard({
   const { tw, colors, tones } = useLook();
   const tests = lives.flatMap(life => life.tests);
   const positions = [...new Set(lives.map(({ position }) => position))];
+  const batteries = batteriesAsFound(standing);
   const numbered = positions.length > 1;
   const labelOf = position => asset.batteryLabels?.[position - 1];
   const legend = [
@@ -33,7 +35,7 @@ export default function TrendCard({
   ].filter(Boolean);
 
   function colorOf(lastTest) {
-    const { test, status } = standing.batteries[positionOf(lastTest) - 1];
+    const { test, status } = batteries[positionOf(lastTest) - 1];
     const tone = test.id === lastTest.id && STATUS_TONES[status];
     if (tone === 'bad' || tone === 'warn') {
       return tones[tone].ink;

@@ -26,7 +26,7 @@ const DUE_TYPES = ['untested', 'overdue'];
 
 function FindingRow({ finding, asset, standing, now }) {
   const { t } = useTranslation('history');
-  const { tw, cramped } = useLook();
+  const { tw, narrow, cramped } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
   const { type, position, test, declined } = finding;
@@ -43,7 +43,14 @@ function FindingRow({ finding, asset, standing, now }) {
     hasFailed(test) &&
     warrantyText(battery.life, now, { t, format });
   // A visit's own screen gives its date once.
-  const isDated = !standing.visit?.tests.includes(test);
+  const day =
+    !standing.visit?.tests.includes(test) &&
+    format.shortDay(effectiveTime(test), now);
+  const facts = [
+    reading,
+    narrow && day,
+    sharerName && t('by', { name: sharerName }),
+  ];
   const remark = [!declined && step, warranty].filter(Boolean).join('. ');
   return (
     <RecordRow
@@ -56,13 +63,12 @@ function FindingRow({ finding, asset, standing, now }) {
         )
       }
       title={title}
-      detail={
-        sharerName ? `${reading} · ${t('by', { name: sharerName })}` : reading
-      }
+      detail={facts.filter(Boolean).join(' · ')}
       pill={
-        isDated && (
+        day &&
+        !narrow && (
           <Text size="xs" color="muted">
-            {format.shortDay(effectiveTime(test), now)}
+            {day}
           </Text>
         )
       }

@@ -35,7 +35,6 @@ export default {
     meaning: 'What was declined is on no work list.',
     undo: 'Undo declined',
   },
-  health: '{{percent}} health',
   nextTest: 'Next test: {{date}}',
   dueNow: 'Test due',
   visits: 'Visits',
@@ -50,6 +49,7 @@ export default {
     sameVin: 'Another asset has this VIN',
     open: 'Open',
     notBackedUp: 'This asset is not backed up',
+    notDeleted: 'This asset could not be deleted',
     archivedTitle: 'Archived',
     archivedBody: 'It is on no list. Testing it brings it back.',
     countsDiffer_one:

@@ -31,6 +31,7 @@ export default {
   sharedBy: 'Shared by {{name}}',
   readOnly: 'This test is read-only.',
   notBackedUp: 'This test could not be backed up',
+  notDeleted: 'This test could not be deleted',
   backup: {
     synced: 'backed up',
     local: 'waiting to sync',

@@ -31,6 +31,7 @@ export default {
   sharedBy: 'Compartida por {{name}}',
   readOnly: 'Esta prueba es de solo lectura.',
   notBackedUp: 'No se pudo respaldar esta prueba',
+  notDeleted: 'No se pudo eliminar esta prueba',
   backup: {
     synced: 'respaldada',
     local: 'pendiente de sincronizar',

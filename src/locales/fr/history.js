@@ -36,7 +36,6 @@ export default {
     meaning: 'Ce qui est refusé ne figure sur aucune liste de travail.',
     undo: 'Annuler le refus',
   },
-  health: 'Santé\u00a0: {{percent}}',
   nextTest: 'Prochain test\u00a0: {{date}}',
   dueNow: 'Test à faire',
   visits: 'Visites',
@@ -52,6 +51,7 @@ export default {
     sameVin: 'Un autre équipement a ce VIN',
     open: 'Ouvrir',
     notBackedUp: 'Cet équipement n’est pas sauvegardé',
+    notDeleted: 'Cet équipement n’a pas pu être supprimé',
     archivedTitle: 'Archivé',
     archivedBody: 'Il ne figure sur aucune liste. Un test le fait revenir.',
     countsDiffer_one:

@@ -31,6 +31,7 @@ export default {
   sharedBy: 'Partagé par {{name}}',
   readOnly: 'Ce test est en lecture seule.',
   notBackedUp: 'Ce test n’a pas pu être sauvegardé',
+  notDeleted: 'Ce test n’a pas pu être supprimé',
   backup: {
     synced: 'sauvegardé',
     local: 'en attente de synchronisation',

@@ -59,7 +59,9 @@ export default function AssetNotices({ asset, archived }) {
     <>
       {asset.syncState === 'failed' && (
         <FailedBackupNotice
-          title={t('notices.notBackedUp')}
+          title={t(
+            asset.refusedDelete ? 'notices.notDeleted' : 'notices.notBackedUp',
+          )}
           failure={asset.failure}
         />
       )}

@@ -10,7 +10,7 @@ import Text from '../../../components/ui/Text.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { ageText, batteriesAsFound } from '../../../present/batteryFacts.js';
-import { healthText } from '../../../present/findings.js';
+import { healthFigure } from '../../../present/rowSummaries.js';
 import { batteryKindText } from '../../../present/wording.js';
 
 function nextTestText({ archived, lists, dueTime }, now, { t, format }) {
@@ -35,9 +35,7 @@ function OnlyBattery({ battery: { test, status, life }, now, onPress }) {
       <RecordRow
         chevron
         icon={BatteryMedium}
-        title={t('history:health', {
-          percent: healthText(test, { t, format }),
-        })}
+        title={healthFigure(test, { t, format })}
         detail={facts.filter(Boolean).join(' · ')}
         pill={<FindingPill status={status} />}
         onPress={() => onPress(1)}

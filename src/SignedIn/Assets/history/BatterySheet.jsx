@@ -104,6 +104,25 @@ export default function BatterySheet({
       visible
       title={positionText(t, { position }, asset) ?? t('battery:battery')}
       onClose={() => closeThen()}
+      footer={
+        !asset.sharedBy && (
+          <View style={tw`flex-row flex-wrap gap-2`}>
+            <Button
+              icon={ScanLine}
+              label={t('battery.test')}
+              onPress={() => open('Capture', { assetId: asset.id, position })}
+              style={half}
+            />
+            <Button
+              variant="secondary"
+              icon={Replace}
+              label={t('rounds:fit.open')}
+              onPress={() => closeThen(onFitNew)}
+              style={half}
+            />
+          </View>
+        )
+      }
     >
       {battery?.test ? (
         <Tested
@@ -115,23 +134,6 @@ export default function BatterySheet({
         />
       ) : (
         <Text color="muted">{t('standing:reading.untested')}</Text>
-      )}
-      {!asset.sharedBy && (
-        <View style={tw`flex-row flex-wrap gap-2`}>
-          <Button
-            icon={ScanLine}
-            label={t('battery.test')}
-            onPress={() => open('Capture', { assetId: asset.id, position })}
-            style={half}
-          />
-          <Button
-            variant="secondary"
-            icon={Replace}
-            label={t('rounds:fit.open')}
-            onPress={() => closeThen(onFitNew)}
-            style={half}
-          />
-        </View>
       )}
     </Sheet>
   );
