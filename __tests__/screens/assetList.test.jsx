@@ -21,17 +21,18 @@ test('it shows each standing, keeps one VIN together, and filters', async () => 
     batteryCount: 2,
   });
   const app = await openAssets({
-    assets: [
-      truck,
-      buildAsset({ name: 'Unit 10 Café', kind: 'marine' }),
-      buildAsset({ name: 'Unit 30', vin: VIN }),
-    ],
+    assets: [truck, buildAsset({ name: 'Unit 10 Café', kind: 'marine' })],
     tests: [
       testOf(truck, 9, { position: 1, ocv: 9 }),
       testOf(truck, 2, { position: 2, measuredCca: 600 }),
       testOf(truck, 1, { position: 1 }),
     ],
   });
+  // The server would merge the two.
+  await app.setOnline(false);
+  await act(() =>
+    app.store.dispatch(saveAsset({ name: 'Unit 30', kind: 'car', vin: VIN })),
+  );
   expect(textsLike(/^Unit/)).toEqual(['Unit 2', 'Unit 30', 'Unit 10 Café']);
   expect(screen.getAllByText('Same VIN')).toHaveLength(2);
   expect(rowOf('Unit 2')).toHaveTextContent(/Replace.*Battery 2/);

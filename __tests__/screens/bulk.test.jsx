@@ -37,6 +37,7 @@ test('ticked assets move to a group made on the spot, also those that a search h
   await changed();
   const [{ id }] = selectGroups(app.store.getState());
   expect(app.valuesOf('groupId')).toEqual([id, id, null]);
+  expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
 });
 
 test('assets that differ get no interval until one is chosen, and Undo gives each its own back', async () => {
@@ -97,4 +98,13 @@ test('they are archived, and brought back', async () => {
   await app.pressText('Bring back');
   await screen.findByText('Back in use');
   expect(textsLike(/^Unit/)).toHaveLength(3);
+});
+
+test('their labels are printed', async () => {
+  const app = await tickFirstTwo();
+  await app.press('More');
+  await app.press(/Print labels/);
+  const { html } = (await screen.findByTestId('report-view')).props;
+  expect(html).toMatch(/Unit 1.*Unit 2/s);
+  expect(html).not.toContain('Unit 3');
 });

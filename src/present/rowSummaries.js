@@ -99,3 +99,9 @@ export function assetSummary(asset, standing, { t, format, now }) {
       : standingFigure(asset, standing, { t, format });
   return summaryOf(standing.findings, figure, t);
 }
+
+// "ZZX 4410 · Quay Bakery · North depot", less what the asset's name already says.
+export const ownerText = (asset, group) =>
+  [...new Set([asset.plate, asset.customerName, group?.name])]
+    .filter(part => part && !asset.name.includes(part))
+    .join(' · ');

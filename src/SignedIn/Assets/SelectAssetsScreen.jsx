@@ -47,7 +47,8 @@ export default function SelectAssetsScreen({ navigation, route }) {
     <Screen
       scroll={false}
       footer={
-        <BulkActions assets={selection.assets} onMoved={selection.clear} />
+        // Ticks left over would join the next batch unnoticed.
+        <BulkActions assets={selection.assets} onChanged={selection.clear} />
       }
     >
       <List

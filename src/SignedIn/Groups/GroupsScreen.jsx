@@ -2,7 +2,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import Folders from 'lucide-react-native/icons/folders';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { groupsNamedLike } from '../../components/groups/groupsNamedLike.js';
@@ -13,14 +13,21 @@ import RecordRow from '../../components/ui/RecordRow.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { selectAssets } from '../../Store/assets.js';
+import { selectAssetList } from '../../Store/assets.js';
 import { selectGroups } from '../../Store/groups.js';
 
 const SEARCH_FROM_GROUPS = 9;
 
-function GroupRow({ group, onPress }) {
+function countByGroup(assets) {
+  const counts = new Map();
+  for (const { groupId } of assets) {
+    counts.set(groupId, (counts.get(groupId) ?? 0) + 1);
+  }
+  return counts;
+}
+
+function GroupRow({ group, count, onPress }) {
   const { t } = useTranslation('groups');
-  const count = useSelector(state => selectAssets(state, group.id).length);
   const days = group.testIntervalDays;
   return (
     <RecordRow
@@ -43,6 +50,8 @@ function GroupRow({ group, onPress }) {
 export default function GroupsScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const groups = useSelector(selectGroups);
+  const assets = useSelector(state => selectAssetList(state, {}));
+  const counts = useMemo(() => countByGroup(assets), [assets]);
   const [typed, setTyped] = useState('');
   useHeader({ title: t('title') });
 
@@ -54,6 +63,7 @@ export default function GroupsScreen({ navigation }) {
   const renderGroup = ({ item }) => (
     <GroupRow
       group={item}
+      count={counts.get(item.id) ?? 0}
       onPress={() => navigation.navigate('EditGroup', { groupId: item.id })}
     />
   );

@@ -17,6 +17,7 @@ import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { useOnChange } from '../../hooks/useOnChange.js';
+import { selectAssetList } from '../../Store/assets.js';
 import { selectAssetCount } from '../../Store/fleet.js';
 import { selectIsHistoryRead } from '../../Store/readiness.js';
 import { selectJustSavedTestId, selectRecentTests } from '../../Store/tests.js';
@@ -43,9 +44,14 @@ export default function HomeScreen({ navigation }) {
     list.current.scrollToOffset({ offset: 0, animated: false });
   });
 
+  // With no test to show, an untested asset in another group is worth a mention too.
   const selectHasHiddenMatch = state =>
     selectRecentTests(state, { query, groupId, outside: true, limit: 1 })
-      .length > 0;
+      .length > 0 ||
+    (rows.length === 0 &&
+      selectAssetList(state, { query }).some(
+        asset => asset.groupId !== groupId,
+      ));
 
   // A search clears the room above the keyboard for its results.
   const header = (

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { effectiveTime } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { partTestedText, visitSummary } from '../../present/rowSummaries.js';
+import {
+  ownerText,
+  partTestedText,
+  visitSummary,
+} from '../../present/rowSummaries.js';
 import { batteryKindText, batteryLabel } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectVisitStanding } from '../../Store/fleet.js';
@@ -32,17 +36,17 @@ function RecentRow({ row: { test, isVisit }, searched }) {
     state => asset?.batteryCount > 1 && selectVisitStanding(state, test.id),
   );
   const sharer = useSharerName(test);
-  const owner = searched ? [asset?.plate, asset?.customerName] : [];
-  const who = [...owner, sharer && t('by', { name: sharer })].filter(Boolean);
-  const detailWith = what =>
-    [...(who.length > 0 ? who : [what]), timeText(test, format)].join(' · ');
+  const rowWith = batteries => ({
+    icon: kindIcon(asset?.kind),
+    detail: `${sharer ? t('by', { name: sharer }) : batteries} · ${timeText(test, format)}`,
+    owner: searched && asset && ownerText(asset),
+  });
 
   if (isVisit) {
     return (
       <SummaryRow
-        icon={kindIcon(asset.kind)}
         title={asset.name}
-        detail={detailWith(t('battery:count', { count: asset.batteryCount }))}
+        {...rowWith(t('battery:count', { count: asset.batteryCount }))}
         summary={standing && visitSummary(asset, standing, { t, format })}
         badges={testBadges(t, standing?.visit.tests ?? [test])}
         onPress={() => navigation.navigate('VisitSummary', { testId: test.id })}
@@ -54,9 +58,8 @@ function RecentRow({ row: { test, isVisit }, searched }) {
     <TestRow
       test={test}
       asset={asset}
-      icon={kindIcon(asset?.kind)}
       title={batteryLabel(t, test, asset)}
-      detail={detailWith(batteryKindText(t, test))}
+      {...rowWith(batteryKindText(t, test))}
       badges={[
         partTested && { label: partTested, icon: STATUS_ICONS.untested },
       ]}

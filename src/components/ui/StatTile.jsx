@@ -6,16 +6,17 @@ import Touchable from './Touchable.jsx';
 
 // Tiles share a wrapping row. One with a `tone` is filled, unless its figure is zero.
 export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
-  const { tw, colors, narrow } = useLook();
+  const { tw, colors, narrow, cramped } = useLook();
   const Tile = onPress ? Touchable : View;
   const isZero = String(figure) === '0';
   const filled = Boolean(tone) && !isZero;
   const Face = filled ? Gradient : View;
   const ink = (filled && 'white') || (isZero ? 'muted' : 'ink');
+  const hasRoomForIcon = String(figure).length <= (narrow ? 2 : 3);
   return (
     <Tile
       accessible
-      style={tw`min-w-[22%] shrink grow`}
+      style={tw`shrink grow ${cramped ? 'min-w-[45%]' : 'min-w-[20%]'}`}
       {...(onPress && {
         'aria-label': `${label}: ${figure}`,
         onPress: () => onPress(),
@@ -24,7 +25,7 @@ export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
       <Face
         {...(filled && { tone })}
         style={[
-          tw`grow rounded-2xl py-2.5 ${narrow ? 'px-2' : 'px-2.5'}`,
+          tw`grow rounded-2xl py-2.5 ${narrow ? 'px-[7px]' : 'px-2.5'}`,
           !filled && tw`border border-line bg-card`,
         ]}
       >
@@ -32,7 +33,7 @@ export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
           <Text size="verdict" weight="bold" color={ink}>
             {figure}
           </Text>
-          {Icon && <Icon size={16} color={colors[ink]} />}
+          {Icon && hasRoomForIcon && <Icon size={16} color={colors[ink]} />}
         </View>
         <Text size="xs" weight="semibold" color={ink}>
           {label}

@@ -24,17 +24,14 @@ const TILES = [
   ['more', Ellipsis],
 ];
 
-// What can be done with the ticked assets. `onMoved` is called once they have gone into the archive or come out of it.
-export default function BulkActions({ assets, onMoved }) {
+// What can be done with the ticked assets.
+export default function BulkActions({ assets, onChanged }) {
   const { t } = useTranslation('bulk');
   const { tw } = useLook();
   const navigation = useNavigation();
   const [sheet, setSheet] = useState(null);
   const [lastTile, setLastTile] = useState(null);
-  const bulk = useBulkChange(
-    assets,
-    field => field === 'archivedAt' && onMoved(),
-  );
+  const bulk = useBulkChange(assets, onChanged);
   const { outcome, busy } = bulk;
   const close = () => setSheet(null);
 

@@ -46,7 +46,7 @@ export function useBulkChange(assets, onChanged) {
       title: t('changed', { count: change.assets.length }),
       body: VALUE_TEXTS[field](t, value, store.getState()),
     });
-    onChanged(field);
+    onChanged();
   }
 
   async function undo() {

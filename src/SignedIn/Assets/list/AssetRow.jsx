@@ -6,14 +6,13 @@ import SummaryRow from '../../../components/tests/SummaryRow.jsx';
 import ChoiceMark from '../../../components/ui/ChoiceMark.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { assetSummary } from '../../../present/rowSummaries.js';
-import { assetFacts } from '../assetFacts.js';
 import { useAssetRow } from './useAssetRow.js';
 
 // An asset with its standing. It opens the asset's page or, given `onTick`, is a tick box.
 function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
   const { t } = useTranslation('assetList');
   const format = useFormat();
-  const { standing, rowWith } = useAssetRow({ asset, now, namesGroup });
+  const { standing, row } = useAssetRow({ asset, now, namesGroup });
   const tickBox = onTick && {
     role: 'checkbox',
     'aria-checked': ticked,
@@ -22,7 +21,7 @@ function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
   };
   return (
     <SummaryRow
-      {...rowWith(assetFacts(t, asset))}
+      {...row}
       summary={assetSummary(asset, standing, { t, format, now })}
       badges={[
         standing.findings[0]?.declined && { label: t('standing:declined') },

@@ -3,17 +3,19 @@ import { View } from 'react-native';
 import GroupChooser from '../../../components/groups/GroupChooser.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import Touchable from '../../../components/ui/Touchable.jsx';
+import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 
 // The line over a fleet's list: its group, how many assets it shows, and an `action` of {label, onPress} on them.
 export default function ListToolbar({ count, action }) {
   const { t } = useTranslation('assetList');
-  const { tw } = useLook();
+  const { tw, narrow } = useLook();
+  const format = useFormat();
   return (
-    <View style={tw`-my-2.5 flex-row flex-wrap items-center`}>
-      <GroupChooser style={tw`max-w-full`} />
-      <Text color="muted" style={tw`grow`}>
-        {t('count', { count })}
+    <View style={tw`-my-2.5 flex-row items-center`}>
+      <GroupChooser style={tw`shrink`} />
+      <Text color="muted" style={tw`shrink-0 grow`}>
+        {narrow ? format.integer(count) : t('count', { count })}
       </Text>
       {count > 0 && (
         <Touchable

@@ -4,18 +4,18 @@ import { syncBadge } from '../../../components/backup/syncBadge.js';
 import SummaryRow from '../../../components/tests/SummaryRow.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { workReason } from '../../../present/workReason.js';
-import { assetFacts } from '../assetFacts.js';
 import { useAssetRow } from './useAssetRow.js';
 
 // An asset with the finding that put it on this list.
 function WorkRow({ asset, list, now, namesGroup }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { standing, rowWith } = useAssetRow({ asset, now, namesGroup });
+  const { standing, row } = useAssetRow({ asset, now, namesGroup });
   const reason = workReason(list, { asset, standing }, { t, format, now });
   return (
     <SummaryRow
-      {...rowWith(reason.detail ? [reason.detail] : assetFacts(t, asset))}
+      {...row}
+      detail={reason.detail ?? row.detail}
       summary={reason}
       badges={[syncBadge(t, asset)]}
     />
