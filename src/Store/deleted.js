@@ -8,7 +8,7 @@ import { engineOf } from './writing.js';
 const newestFirst = (first, second) =>
   first.deletedAt + first.id < second.deletedAt + second.id ? 1 : -1;
 
-// Each as the row that it was, with the tombstone's deletedAt, purgeAt and mergedInto.
+// Each as the row that it was, with the tombstone's deletedAt, daysLeft and mergedInto.
 const deletedRows = kind => async (dispatch, getState, services) =>
   (await engineOf(services).deletedRows(kind))
     .map(({ was, ...tombstone }) => ({
@@ -16,8 +16,6 @@ const deletedRows = kind => async (dispatch, getState, services) =>
       ...tombstone,
     }))
     .sort(newestFirst);
-
-export const deletedGroups = () => deletedRows('groups');
 
 export const deletedAssets = () => deletedRows('assets');
 
@@ -36,6 +34,12 @@ export const deletedTests = () => async (dispatch, getState) => {
     .flatMap(scans => groupScans(scans))
     .map(scans => asOneTest(...scans));
 };
+
+export const recentlyDeleted = () => async dispatch => ({
+  assets: await dispatch(deletedAssets()),
+  tests: await dispatch(deletedTests()),
+  groups: await dispatch(deletedRows('groups')),
+});
 
 // Assets that a teammate deleted while this phone's test or edit was on its way to them.
 export const selectStrandedAssetIds = state =>

@@ -104,7 +104,7 @@ export const editTest = (id, changes) => async (dispatch, getState) => {
       }
       editedId = own.id;
       const { assets, fields } = withAsset(save, changes, own.assetId);
-      const { notes, ...common } = fields;
+      const { notes, lat, lng, ...common } = fields;
       const edits = [
         { ...fields, id: own.id },
         ...others.map(scan => ({ ...common, id: scan.id })),

@@ -1,3 +1,5 @@
+import { DAY_MS } from '../../rules/history.js';
+import { LIMITS } from '../../rules/limits.js';
 import { KINDS } from '../../rules/records/kinds.js';
 import { withChange } from '../../rules/sync/changes.js';
 import {
@@ -54,8 +56,18 @@ export function createEdits({ replica, serverClock }, requestSync) {
   const forgetStranded = assetId =>
     replica.change(() => replica.stranded.forget(assetId));
 
-  const deletedRows = kind =>
-    replica.deletedRows(kind, toStamp(serverClock.now()));
+  // The days count from when the server received the delete.
+  async function deletedRows(kind) {
+    const nowMs = serverClock.now();
+    const daysUntil = time => Math.ceil((Date.parse(time) - nowMs) / DAY_MS);
+    return (await replica.deletedRows(kind, toStamp(nowMs))).map(row => ({
+      ...row,
+      daysLeft: Math.min(
+        LIMITS.restoreDays,
+        row.purgeAt ? daysUntil(row.purgeAt) : Infinity,
+      ),
+    }));
+  }
 
   return { save, discardRefused, forgetStranded, deletedRows };
 }

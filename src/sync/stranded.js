@@ -21,7 +21,7 @@ export async function openStranded({ disk, keys, crashes }, onChange) {
   );
 
   async function store(ids) {
-    if (ids.length !== assetIds.length) {
+    if (ids.join() !== assetIds.join()) {
       await disk.write([[keys.stranded, { assetIds: ids }]]);
       assetIds = ids;
       onChange();
@@ -35,7 +35,8 @@ export async function openStranded({ disk, keys, crashes }, onChange) {
       const found = settled
         .map(entry => deletedAssetOf(entry, rowOf))
         .filter(id => id && !outbox.get('assets', id)?.record.deletedAt);
-      return store([...new Set([...assetIds, ...found])]);
+      const stillDeleted = assetIds.filter(id => rowOf('assets', id).was);
+      return store([...new Set([...stillDeleted, ...found])]);
     },
     forget: assetId => store(assetIds.filter(id => id !== assetId)),
   };

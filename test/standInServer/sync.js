@@ -27,7 +27,11 @@ export function sourceOf(data, ownId) {
         parentIds.includes(record[DECLARATIONS[kind].parent.field]),
       ),
     testedAt: () => heldBy(ownId, data.tests).filter(test => test.rawCode),
-    team: () => heldBy(ownId, data.members),
+    team: () =>
+      heldBy(ownId, data.members).map(({ id, email }) => ({
+        id,
+        userId: data.users[email]?.id,
+      })),
     changes: (orgId, after, upTo) =>
       byKind(kind =>
         heldBy(orgId, data[kind])

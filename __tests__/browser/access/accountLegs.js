@@ -51,6 +51,10 @@ export async function settings(guide) {
 
   await peek('Settings: last admin', 'membership:leave.action');
 
+  await tap('deleted:title');
+  await stop('RecentlyDeleted', find('button', 'deleted:restore'));
+  await back();
+
   await tap('team:title');
   await peek('Team: invite', 'team:invite.create');
   await stop('Team', find('heading', 'team:invite.open', { count: 1 }));

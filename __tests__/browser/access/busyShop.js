@@ -5,6 +5,8 @@ import { bodyOf } from '../../../test/apiClient.js';
 // Gives an organization a fleet, a technician and a connection in every state.
 export async function fillOrganization(cloud, admin) {
   await cloud.seed(admin, recordsOf(HARBOR_FLEET, 'T0042187'));
+  const sold = cloud.buildAsset({ name: 'Sold pickup' });
+  await cloud.seed(admin, { assets: [{ ...sold, deletedAt: sold.updatedAt }] });
   const technician = await cloud.addTechnician(admin);
   await bodyOf(technician.patch('/me', { displayName: 'Bay 2' }));
 

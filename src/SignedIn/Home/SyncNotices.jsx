@@ -11,6 +11,7 @@ import FailedBackupNotice from '../../components/backup/FailedBackupNotice.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import { discardRefused, selectSyncStatus } from '../../Store/syncStatus.js';
+import StrandedNotices from './StrandedNotices.jsx';
 
 export default function SyncNotices() {
   const { t } = useTranslation('home');
@@ -70,6 +71,7 @@ export default function SyncNotices() {
         onConfirm={() => dispatch(discardRefused())}
         onClose={() => setDiscarding(false)}
       />
+      <StrandedNotices />
       {progress !== null && (
         <Notice tone="info" icon={CloudDownload} title={t('downloading')}>
           <ProgressBar

@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Trash from 'lucide-react-native/icons/trash';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -67,6 +68,12 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('ReportHeader')}
         />
         <TestIntervalRow />
+        <MenuRow
+          icon={Undo2}
+          title={t('deleted:title')}
+          subtitle={t('deleted:settingsHint')}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
       </Section>
 
       <Section title={t('settings.testing')}>

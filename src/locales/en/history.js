@@ -47,7 +47,6 @@ export default {
     sharedTitle: 'Shared by {{name}}',
     sharedBody: 'You can read its tests and make reports, but not change it.',
     sameVin: 'Another asset has this VIN',
-    open: 'Open',
     notBackedUp: 'This asset is not backed up',
     notDeleted: 'This asset could not be deleted',
     archivedTitle: 'Archived',

@@ -17,6 +17,7 @@ export default {
       'This network isn’t reaching Voltmark. Sign in to the Wi-Fi or use mobile data, then try again.',
     server_error: 'The server had a problem. Try again in a moment.',
     test_deleted: 'This test has been deleted.',
-    asset_deleted: 'This asset has been deleted. Add it again as a new asset.',
+    asset_deleted:
+      'This asset has been deleted. Restore it from Recently deleted, in Settings.',
   },
 };

@@ -48,7 +48,6 @@ export default {
     sharedTitle: 'Compartido por {{name}}',
     sharedBody: 'Puedes ver sus pruebas y crear informes, pero no modificarlo.',
     sameVin: 'Otro equipo tiene este VIN',
-    open: 'Abrir',
     notBackedUp: 'Este equipo no tiene copia de seguridad',
     notDeleted: 'No se pudo eliminar este equipo',
     archivedTitle: 'Archivado',

@@ -49,7 +49,6 @@ export default {
     sharedBody:
       'Vous pouvez consulter ses tests et créer des rapports, mais pas le modifier.',
     sameVin: 'Un autre équipement a ce VIN',
-    open: 'Ouvrir',
     notBackedUp: 'Cet équipement n’est pas sauvegardé',
     notDeleted: 'Cet équipement n’a pas pu être supprimé',
     archivedTitle: 'Archivé',

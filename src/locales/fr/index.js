@@ -8,6 +8,7 @@ import common from './common.js';
 import connections from './connections.js';
 import csv from './csv.js';
 import customer from './customer.js';
+import deleted from './deleted.js';
 import device from './device.js';
 import fleet from './fleet.js';
 import groups from './groups.js';
@@ -40,6 +41,7 @@ export default {
   connections,
   csv,
   customer,
+  deleted,
   device,
   fleet,
   groups,

@@ -19,6 +19,6 @@ export default {
       'Le serveur a rencontré un problème. Réessayez dans un instant.',
     test_deleted: 'Ce test a été supprimé.',
     asset_deleted:
-      'Cet équipement a été supprimé. Ajoutez-le comme nouvel équipement.',
+      'Cet équipement a été supprimé. Restaurez-le depuis Supprimés récemment, dans Réglages.',
   },
 };

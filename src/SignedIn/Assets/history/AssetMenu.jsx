@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Replace from 'lucide-react-native/icons/replace';
@@ -14,7 +15,13 @@ import { selectAssetCount } from '../../../Store/fleet.js';
 import { useAssetChange } from './useAssetChange.js';
 
 // `closeThen(next)` closes the sheet before something else opens.
-export default function AssetMenu({ asset, archived, onFitNew, closeThen }) {
+export default function AssetMenu({
+  asset,
+  archived,
+  onFitNew,
+  onMerge,
+  closeThen,
+}) {
   const { t } = useTranslation('history');
   const { tw } = useLook();
   const navigation = useNavigation();
@@ -32,6 +39,7 @@ export default function AssetMenu({ asset, archived, onFitNew, closeThen }) {
       QrCode,
       () => navigation.navigate('ReportPreview', { labelsOf: [asset.id] }),
     ],
+    hasOthers && ['merge', Merge, onMerge],
     archived
       ? ['bringBack', ArchiveRestore, () => change({ archivedAt: null })]
       : ['archive', Archive, () => change({ archivedAt: true })],

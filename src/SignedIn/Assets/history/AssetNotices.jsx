@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import Copy from 'lucide-react-native/icons/copy';
 import Link2 from 'lucide-react-native/icons/link-2';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import MergeDialog from '../../../components/assets/MergeDialog.jsx';
 import FailedBackupNotice from '../../../components/backup/FailedBackupNotice.jsx';
 import Notice from '../../../components/ui/Notice.jsx';
 import OpenRoundNotice from '../../../components/rounds/OpenRoundNotice.jsx';
@@ -34,9 +36,33 @@ function CountsDiffer({ asset, theirs }) {
   );
 }
 
+function SameVin({ asset, twin }) {
+  const { t } = useTranslation('history');
+  const [merging, setMerging] = useState(false);
+  return (
+    <>
+      <Notice
+        icon={Copy}
+        title={t('notices.sameVin')}
+        body={twin.name}
+        action={{
+          label: t('deleted:merge.action'),
+          onPress: () => setMerging(true),
+        }}
+      />
+      {merging && (
+        <MergeDialog
+          asset={asset}
+          otherId={twin.id}
+          onClose={() => setMerging(false)}
+        />
+      )}
+    </>
+  );
+}
+
 export default function AssetNotices({ asset, archived }) {
   const { t } = useTranslation('history');
-  const navigation = useNavigation();
   const sharerName = useSharerName(asset);
   const change = useAssetChange(asset);
   const joined = useSelector(state => selectJoinedAssets(state, asset.id));
@@ -86,18 +112,7 @@ export default function AssetNotices({ asset, archived }) {
         .map(theirs => (
           <CountsDiffer key={theirs.id} asset={asset} theirs={theirs} />
         ))}
-      {twin ? (
-        <Notice
-          icon={Copy}
-          title={t('notices.sameVin')}
-          body={twin.name}
-          action={{
-            label: t('notices.open'),
-            onPress: () =>
-              navigation.replace('AssetHistory', { assetId: twin.id }),
-          }}
-        />
-      ) : null}
+      {twin ? <SameVin asset={asset} twin={twin} /> : null}
       <OpenRoundNotice assetId={asset.id} />
     </>
   );

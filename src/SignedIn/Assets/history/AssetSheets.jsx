@@ -1,4 +1,5 @@
 import { LIST_OF_FINDING } from '../../../../rules/findings.js';
+import MergeSheet from '../../../components/assets/MergeSheet.jsx';
 import FitNewSheet from '../../../components/rounds/FitNewSheet.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';
 import AssetMenu from './AssetMenu.jsx';
@@ -38,8 +39,11 @@ export default function AssetSheets({
           archived={standing.archived}
           closeThen={closeThen}
           onFitNew={() => show({ name: 'fitNew' })}
+          onMerge={() => show({ name: 'merge' })}
         />
       );
+    case 'merge':
+      return <MergeSheet asset={asset} onClose={close} />;
     case 'battery':
       return (
         <BatterySheet

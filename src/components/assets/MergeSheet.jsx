@@ -1,0 +1,73 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { vehicleText } from '../../present/wording.js';
+import { selectAssetList } from '../../Store/assets.js';
+import { kindIcon } from '../ui/icons.js';
+import { modalGone } from '../ui/modalGone.js';
+import PickerSheet from '../ui/PickerSheet.jsx';
+import MergeDialog from './MergeDialog.jsx';
+
+const TELLING_FIELDS = ['vin', 'plate', 'serial', 'name'];
+
+// The other assets that match the search, likely duplicates first.
+function optionsFor(state, asset, query, t) {
+  const options = [false, true]
+    .flatMap(archived => selectAssetList(state, { query, archived }))
+    .filter(other => other.id !== asset.id)
+    .map(other => {
+      const same = TELLING_FIELDS.find(
+        field => asset[field] && asset[field] === other[field],
+      );
+      return {
+        value: other.id,
+        title: other.name,
+        subtitle: [
+          same && t(`merge.same.${same}`),
+          vehicleText(other),
+          other.plate ?? other.vin ?? other.serial,
+        ]
+          .filter(Boolean)
+          .join(' · '),
+        icon: kindIcon(other.kind),
+        tone: same ? 'info' : 'neutral',
+      };
+    });
+  return ['info', 'neutral'].flatMap(tone =>
+    options.filter(option => option.tone === tone),
+  );
+}
+
+// Asks which asset this one duplicates, and merges the two. Mount it only while it is open.
+export default function MergeSheet({ asset, onClose }) {
+  const { t } = useTranslation('deleted');
+  const store = useStore();
+  const [step, setStep] = useState('picking');
+  const [otherId, setOtherId] = useState(null);
+
+  useEffect(() => {
+    if (step === 'closed') {
+      onClose();
+    }
+  }, [step, onClose]);
+
+  async function confirm(id) {
+    setOtherId(id);
+    setStep('picked');
+    await modalGone();
+    setStep('confirming');
+  }
+
+  return step === 'confirming' ? (
+    <MergeDialog asset={asset} otherId={otherId} onClose={onClose} />
+  ) : (
+    <PickerSheet
+      visible={step === 'picking'}
+      title={t('merge.pick', { name: asset.name })}
+      searchPlaceholder={t('home:searchHint')}
+      options={query => optionsFor(store.getState(), asset, query, t)}
+      onPick={confirm}
+      onClose={() => setStep('closed')}
+    />
+  );
+}
