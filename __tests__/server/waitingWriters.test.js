@@ -99,3 +99,16 @@ test('however many wait behind a slow account deletion, other organizations are 
   expect(await deleting).toBe('ok');
   expect(await waiting).not.toContain('500 server_error');
 });
+
+test('one member’s slow pulls don’t use up the pool', async () => {
+  const admin = await server.createAdmin();
+  await bodyOf(pushStamped(admin));
+  const lock = await holdLock(server, 'lock table tests');
+  const pulling = outcomesOf(times(20, () => admin.get('/sync')));
+  await lock.untilWaiting(1);
+
+  const other = await server.createAdmin().finally(lock.release);
+
+  expect(await outcomeOf(other.get('/sync'))).toBe('ok');
+  expect(new Set(await pulling)).toEqual(new Set(['ok']));
+});

@@ -1,3 +1,4 @@
+import { createOrganization } from '../../src/Store/membership.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
 import {
   selectMembers,
@@ -100,6 +101,30 @@ describe('after a restore, the tests come back from a phone that', () => {
     const again = await server.createAdmin('quayside motors', email);
     await comeBack(owner, email);
     expect(authorsOf(await bodyOf(again.get('/sync')))).toEqual(fourBy(again));
+  });
+
+  test('belongs to a team that was lost whole, whose admin’s phone returns first', async () => {
+    const backup = server.backUp();
+    const owner = await server.createAdmin('Quayside Motors');
+    const { email } = await server.addTechnician(owner);
+    const bay = await phoneOf({ email });
+    await work(bay);
+    const desk = await phoneOf(owner);
+    await desk.sync();
+    server.restore(backup);
+    await Promise.all([desk.sync(), bay.setOnline(true)]);
+
+    await desk.signIn(owner.email);
+    await desk.dispatch(createOrganization('Quayside Motors'));
+    await desk.sync();
+    const rejoined = await server.addTechnician(
+      await server.signIn(owner.email),
+      email,
+    );
+    await comeBack(bay, email);
+    expect(authorsOf(await bodyOf(rejoined.get('/sync')))).toEqual(
+      fourBy(rejoined),
+    );
   });
 
   test.each([0, 1, 2, 3, 4, 5, 6, 7, 8, 9])(

@@ -168,6 +168,20 @@ test('signing out erases the cache and the address', async () => {
   expect([...phone.stored].join()).not.toContain(admin.email);
 });
 
+test('a phone that has signed in before says so when it asks for a code, for that address only', async () => {
+  await phone.dispatch(signOut());
+  await phone.start();
+  const keys = [];
+  phone.link = (send, { data }) => {
+    keys.push(JSON.parse(data).phoneKey);
+    return send();
+  };
+  await phone.dispatch(requestCode(admin.email, 'en'));
+  await phone.dispatch(requestCode(newAddress(), 'en'));
+
+  expect(keys).toEqual([expect.any(String), undefined]);
+});
+
 test('signing out tells the server, and works offline too', async () => {
   const offline = await phoneOf(admin);
   await offline.setOnline(false);

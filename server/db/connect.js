@@ -73,10 +73,13 @@ export async function inTransaction(db, work, config) {
 
 const turnsOf = onceFor(createTurns);
 
+// Runs `work` once no other work in this process holds one of these ids.
+export const inTurn = (db, ids, work) => turnsOf(db)(ids, work);
+
 // For a transaction that locks the rows with these ids. It queues for them in this process first,
 // so that however many wait for one row, they hold one of the pool's connections.
 export const inLockingTransaction = (db, ids, work) =>
-  turnsOf(db)(ids, () => inTransaction(db, work));
+  inTurn(db, ids, () => inTransaction(db, work));
 
 // For the queries of every sync: building one costs Drizzle more than running it costs PostgreSQL.
 // Gives a function of a database or transaction, and the values of the query's placeholders.

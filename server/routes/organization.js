@@ -34,6 +34,7 @@ export function organizationRoutes(context) {
     jsonBody({
       name: byRule(readOrganizationName),
       displayName: DISPLAY_NAME.optional(),
+      madeAgain: z.boolean().optional(),
     }),
     async ({ caller, body }, response) => {
       const created = await createOrganization(context, caller.user, body);

@@ -1,21 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
   CONNECTION_CODE_LENGTH,
   JOIN_CODE_ALPHABET,
 } from '../../rules/accounts/joinCodes.js';
 import { admitted } from '../../rules/accounts/team.js';
+import { inTurn } from '../db/connect.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { assets, tests } from '../db/schema/records.js';
 import { asUser } from './membership.js';
 import { asAdmin } from './organizationLock.js';
 import { randomCode } from './secrets.js';
 
+const wasRestored = async tx =>
+  (await tx.$count(
+    organizations,
+    sql`${organizations.epoch} is distinct from ${organizations.firstEpoch}`,
+  )) > 0;
+
+// One that is `madeAgain` after a restore lost it counts as restored, so its tests keep their authors.
 export const createOrganization = (
   { db, clock },
   user,
-  { name, displayName },
+  { name, displayName, madeAgain },
 ) =>
   asUser(db, user, async (tx, held) => {
     checkIsNewcomer(held.member);
@@ -25,7 +33,7 @@ export const createOrganization = (
       .values({
         name,
         epoch,
-        firstEpoch: epoch,
+        firstEpoch: madeAgain && (await wasRestored(tx)) ? null : epoch,
         connectionCode: randomCode(JOIN_CODE_ALPHABET, CONNECTION_CODE_LENGTH),
         createdAt: clock.now(),
       })
@@ -56,8 +64,11 @@ export const updateOrganization = ({ db }, admin, changes) =>
 export const eraseOrganization = (tx, orgId) =>
   tx.delete(organizations).where(eq(organizations.id, orgId));
 
-export async function countRecords({ db }, { orgId }) {
+export function countRecords({ db }, { id, orgId }) {
   const count = table =>
     db.$count(table, and(eq(table.orgId, orgId), isNull(table.deletedAt)));
-  return { assets: await count(assets), tests: await count(tests) };
+  return inTurn(db, [id], async () => ({
+    assets: await count(assets),
+    tests: await count(tests),
+  }));
 }

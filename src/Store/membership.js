@@ -12,6 +12,7 @@ import {
   readUnsent,
   releaseCaches,
 } from '../sync/leftBehind.js';
+import { hasName } from '../sync/regain.js';
 import { endSession } from './sessionEnd.js';
 import { signInChanged } from './sessionSlice.js';
 import { changeMembership, checkMembership } from './sessionSteps.js';
@@ -48,8 +49,15 @@ const askToMove =
     }
   };
 
-export const createOrganization = (name, displayName) =>
-  askToMove('/org', { name, displayName });
+export const createOrganization =
+  (name, displayName) => async (dispatch, getState, services) => {
+    const { email } = getState().session.account;
+    const left = await findLeftBy(services, addressTag(email));
+    const madeAgain = left.some(
+      ({ label }) => label.team && hasName(label.organization, name),
+    );
+    await dispatch(askToMove('/org', { name, displayName, madeAgain }));
+  };
 
 export const joinOrganization = (code, displayName) =>
   askToMove('/org/join', { code, displayName });

@@ -1,9 +1,12 @@
 import { memberKeys } from './keys.js';
 import { addressTag, findLeftBy, handOver } from './leftBehind.js';
 
+export const hasName = (organization, name) =>
+  organization.name?.toLowerCase() === name.toLowerCase();
+
 // An organization that was made after the backup is lost whole, and its admin creates it again.
 async function wasMadeAgain({ api }, token, former, organization) {
-  if (former.name?.toLowerCase() !== organization.name.toLowerCase()) {
+  if (!hasName(former, organization.name)) {
     return false;
   }
   const answer = await api

@@ -48,6 +48,9 @@ function createOrganization(call) {
   const name = valueOf(readOrganizationName(body.name));
   checkIsNewcomer(call.member);
   const member = admit(call, newId(), 'admin');
+  const wasRestored = data.organizations.some(
+    each => each.epoch !== each.firstEpoch,
+  );
   data.organizations.push({
     id: member.orgId,
     name,
@@ -56,7 +59,7 @@ function createOrganization(call) {
     connectionCode: newCode(JOIN_CODE_ALPHABET, CONNECTION_CODE_LENGTH),
     version: 0,
     epoch: member.orgId,
-    firstEpoch: member.orgId,
+    firstEpoch: body.madeAgain && wasRestored ? null : member.orgId,
   });
   return membershipView(data, member);
 }

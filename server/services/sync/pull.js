@@ -3,7 +3,7 @@ import { signedOut } from '../../../rules/accounts/access.js';
 import { KINDS } from '../../../rules/records/kinds.js';
 import { pullPage } from '../../../rules/sync/pull.js';
 import { windowsOf } from '../../../rules/sync/sharing.js';
-import { inTransaction } from '../../db/connect.js';
+import { inTransaction, inTurn } from '../../db/connect.js';
 import { tests } from '../../db/schema/records.js';
 import {
   findOpenConnections,
@@ -64,5 +64,8 @@ export function pull({ db }, member, { since, limit }) {
       )),
     };
   };
-  return inTransaction(db, readPage, ONE_SNAPSHOT);
+  // However many pages a member asks for at once, they get one connection.
+  return inTurn(db, [member.id], () =>
+    inTransaction(db, readPage, ONE_SNAPSHOT),
+  );
 }
