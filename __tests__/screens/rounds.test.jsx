@@ -180,3 +180,41 @@ test('a block that floats apart from the others is a Watch as it is read', async
   }
   expect(await screen.findByText('Battery 3: Watch')).toBeOnTheScreen();
 });
+
+test('a code that was saved with no asset is taken into the round when asked', async () => {
+  const loose = buildTest({
+    createdAt: new Date().toISOString(),
+    notes: 'Loose clamp',
+  });
+  const app = await startRound({}, () => ({ tests: [loose] }));
+  await app.showCode(loose.rawCode);
+  expect(app.saved()).toEqual([]);
+  await app.press('Use it for battery 1');
+  await screen.findByText('Battery 2 of 4');
+  expect(app.tests()).toMatchObject([
+    { id: loose.id, position: 1, notes: 'Loose clamp' },
+  ]);
+});
+
+test('a job number reaches the tests before it, after it and from the summary, all dated by the phone', async () => {
+  const app = await startRound({ batteryCount: 3 });
+  await app.showCode(codeOf(650));
+  await app.press('Job number');
+  await app.type('Job or work order', ' 20417 ');
+  await app.press('Save');
+  await screen.findByText('Truck 7 · Job 20417');
+  await app.showCode(codeOf(660));
+  await app.press('Skip');
+  await app.press('Test battery 3');
+  await app.showCode(codeOf(670));
+  await screen.findByText('3 of 3 tested');
+  expect(app.tests()).toMatchObject(
+    Array(3).fill({ jobNumber: '20417', datedBy: 'phone' }),
+  );
+
+  await app.press(/Job 20417/);
+  await app.type('Job or work order', '20418');
+  await app.press('Save');
+  await screen.findByText('Job 20418');
+  expect(app.tests()).toMatchObject(Array(3).fill({ jobNumber: '20418' }));
+});

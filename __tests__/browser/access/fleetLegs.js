@@ -68,8 +68,10 @@ export async function round({ phone, cloud, find, tap, back, stop, peek }) {
   await phone.takeAway();
   await stop('Round', turnOf(3));
   await peek('Round: list', 'rounds:progress', { tested: 2, all: 40 });
+  await peek('Round: job number', 'rounds:job.title');
   await tap('rounds:finish');
   await stop('VisitSummary', find('button', 'rounds:summary.report'));
+  await peek('VisitSummary: fit new', 'rounds:fit.open');
   await tap('done');
   await back();
 }

@@ -1,5 +1,4 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { writeAssetLabel } from '../../../rules/assetLabel.js';
 
 // Tall enough for the whole 390 by 844 screen.
 export const WINDOW = {
@@ -43,7 +42,6 @@ export function phoneOn(page) {
     showVin: (text, symbology = 'code-39') => holdUp('vin', text, symbology),
     showBatteryCode: (text, symbology = 'upc-a') =>
       holdUp('battery', text, symbology),
-    showLabel: assetId => holdUp('asset', writeAssetLabel(assetId), 'qr'),
     takeAway: () => change({ inView: null }),
     setAirplaneMode: airplaneMode => change({ airplaneMode }),
     // Any switch of dev/world.js, such as {lens: 'none'} or {cameraPermission: 'blocked'}.

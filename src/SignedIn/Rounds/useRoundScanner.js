@@ -60,10 +60,11 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
   function repeatStatus({ test, inRound }) {
     const itsAsset = selectAssetById(store.getState(), test.assetId);
     const when = format.when(test.createdAt);
-    const { word, lines } = describe(test);
+    const { tone, word, lines } = describe(test);
     const detail = [word, ...lines, ...(inRound ? [] : [when])].join(' · ');
     if (itsAsset?.id === asset.id) {
       return {
+        tone: inRound && tone !== 'good' ? tone : undefined,
         text: t('alreadySaved', { position: positionOf(test) }),
         detail,
         twin: (inRound || round.finished) && test,
@@ -109,8 +110,10 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
   function resultStatus() {
     const { tone, word, lines, needsAttention } = describe(saved.test);
     const battery = positionText(t, saved.test, asset);
+    const isUrgent = scan.status?.tone && !scan.status.twin;
+    const shows = saved.fresh ? !isUrgent : needsAttention && !scan.status;
     return (
-      (saved.fresh ? !scan.status?.tone : needsAttention && !scan.status) && {
+      shows && {
         tone,
         text: battery ? t('standing:ofBattery', { battery, word }) : word,
         detail: lines.join(' · '),

@@ -33,7 +33,7 @@ export default {
     title: 'Job number',
     label: 'Job or work order',
     hint: 'Every test of this round gets it, and it prints on the report.',
-    named: 'Job {{job}}',
+    named: 'Job\u00a0{{job}}',
     add: 'Add a job number',
   },
   summary: {

@@ -33,7 +33,7 @@ export default {
     title: 'Número de orden',
     label: 'Orden de trabajo',
     hint: 'Se añade a todas las pruebas de esta ronda y sale en el informe.',
-    named: 'Orden {{job}}',
+    named: 'Orden\u00a0{{job}}',
     add: 'Añadir número de orden',
   },
   summary: {

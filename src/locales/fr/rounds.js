@@ -33,7 +33,7 @@ export default {
     title: 'Numéro d’intervention',
     label: 'Intervention ou ordre de travail',
     hint: 'Il est donné à tous les tests de cette tournée et figure sur le rapport.',
-    named: 'Intervention {{job}}',
+    named: 'Intervention\u00a0{{job}}',
     add: 'Ajouter un numéro d’intervention',
   },
   summary: {

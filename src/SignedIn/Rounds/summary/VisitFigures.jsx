@@ -41,9 +41,11 @@ export default function VisitFigures({ standing, leftOut, justFinished }) {
               all: batteries.length,
             })}
           </Text>
-          <Text color="muted">
-            {[format.time(visit.endTime), ...authors].join(' · ')}
-          </Text>
+          {authors.size > 0 && (
+            <Text color="muted">
+              {t('history:by', { name: [...authors].join(', ') })}
+            </Text>
+          )}
           {systemFaults.length > 0 && (
             <Text weight="semibold" tone="warn">
               {systemFaults.map(({ type }) => statusWord(t, type)).join(' · ')}
