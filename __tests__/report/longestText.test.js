@@ -4,13 +4,8 @@ import { visitReport } from '../../src/report/visitReport.js';
 import { drawPdf } from '../../test/pdf.js';
 import { logoOf, MAGENTA } from './logos.js';
 import { clippedText, pagesPlanned, setUpPrinter } from './printing.js';
-import {
-  filled,
-  fullest,
-  settingsFor,
-  visitOn,
-  wornTruck,
-} from './subjects.js';
+import { filled, fullest } from './longestSubjects.js';
+import { settingsFor, visitOn, wornTruck } from './subjects.js';
 
 const print = setUpPrinter();
 const KINDS = { test: testReport, visit: visitReport, asset: assetReport };

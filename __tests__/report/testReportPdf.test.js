@@ -4,10 +4,10 @@ import { PAPER_POINTS } from '../../src/report/paper.js';
 import { testReport } from '../../src/report/testReport.js';
 import { drawPdf } from '../../test/pdf.js';
 import { clippedText, setUpPrinter } from './printing.js';
+import { longest } from './longestSubjects.js';
 import {
   aloneOn,
   judged,
-  longest,
   ISSUER,
   settingsFor,
   TRUCK,

@@ -14,6 +14,8 @@ export const dateOf = (test, { format }) => format.date(effectiveTime(test));
 export const batteryResultText = (test, context) =>
   `${statusWord(context.t, batteryStatusOf(test))}, ${healthText(test, context)}`;
 
-// "OK, 14.10 V"
-export const systemResultText = (system, test, { t, format }) =>
-  `${verdictWord(t, test[`${system}Verdict`])}, ${format.volts(test[VOLTS_OF[system]])}`;
+// "OK, 14.10 V". A line never breaks before the unit.
+export function systemResultText(system, test, { t, format }) {
+  const volts = format.volts(test[VOLTS_OF[system]]).replace(' ', '\u00a0');
+  return `${verdictWord(t, test[`${system}Verdict`])}, ${volts}`;
+}

@@ -6,6 +6,7 @@ import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { LOOKS } from '../../look/themes.js';
+import { labelled } from '../../report/labelled.js';
 
 // Paper is white whatever the app's theme.
 const paper = LOOKS.light.tw;
@@ -52,9 +53,7 @@ export default function HeaderPreview({ control }) {
         <View style={paper`h-0.5 bg-brand`} />
         {displayName ? (
           <Text size="xs" style={paper`text-slate`}>
-            {t('labelled', {
-              replace: { label: t('technician'), text: displayName },
-            })}
+            {labelled(t, t('technician'), displayName)}
           </Text>
         ) : (
           <View style={paper`my-1 h-2 w-2/5 rounded-full bg-line`} />

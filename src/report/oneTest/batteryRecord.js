@@ -12,6 +12,7 @@ import {
 } from '../../../rules/history.js';
 import { testedByText } from '../issuer.js';
 import { joined } from '../labelled.js';
+import { spare } from '../pageFlow.js';
 import { strip } from '../parts/strip.js';
 import { batteryResultText, dateOf, systemResultText } from '../resultText.js';
 
@@ -87,7 +88,7 @@ export function batteryRecord(subject, context) {
       note: noteOn(charging),
     },
   ];
-  return strip(
+  const block = strip(
     {
       heading: t('report:record.heading'),
       caption: known.length > 0 && t('report:record.notApproval'),
@@ -95,4 +96,5 @@ export function batteryRecord(subject, context) {
     },
     context,
   );
+  return known.length > 0 ? block : spare(block);
 }
