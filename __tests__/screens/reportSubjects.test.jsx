@@ -101,12 +101,13 @@ describe('a report that takes a while', () => {
     expect(REPORT_KINDS.testId.build).toHaveBeenCalledTimes(1);
   });
 
-  test('is told to stop when its preview is left', async () => {
+  test('is told to stop when its preview closes', async () => {
     const held = holdBuild();
     const app = await openVan();
 
     await app.press(/Preview the PDF/);
-    await app.press('Go back');
+    expect(held.signal.aborted).toBe(false);
+    screen.unmount();
 
     expect(held.signal.aborted).toBe(true);
   });
