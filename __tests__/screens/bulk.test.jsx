@@ -51,6 +51,7 @@ test('assets that differ get no interval until one is chosen, and Undo gives eac
   await changed();
   expect(app.valuesOf('testIntervalDays')).toEqual([0, 0, null]);
 
+  await app.press('Done');
   await app.press('Undo');
   await screen.findByText('Change undone');
   expect(app.valuesOf('testIntervalDays')).toEqual([30, null, null]);

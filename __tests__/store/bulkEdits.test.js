@@ -4,7 +4,7 @@ import {
   saveAssets,
 } from '../../src/Store/assetEdits.js';
 import { selectAssetList, selectAssets } from '../../src/Store/assets.js';
-import { changeAssets, undoChange } from '../../src/Store/bulkEdits.js';
+import { changeAssets, undoBulkChange } from '../../src/Store/bulkEdits.js';
 import { saveGroup } from '../../src/Store/groupEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 
@@ -29,12 +29,12 @@ beforeEach(async () => {
 
 test('Undo gives each asset its own earlier value, on a teammate’s phone too', async () => {
   const other = await team.phoneOf(team.admin);
-  const change = await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
+  await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
   await phone.sync();
   await other.sync();
   expect(valuesOf('batteryCount', other)).toEqual([4, 4, 4]);
 
-  expect(await phone.dispatch(undoChange(change))).toBe(0);
+  expect(await phone.dispatch(undoBulkChange())).toBe(0);
   await phone.sync();
   await other.sync();
   expect(valuesOf('batteryCount', other)).toEqual([1, 2, 1]);
@@ -42,7 +42,7 @@ test('Undo gives each asset its own earlier value, on a teammate’s phone too',
 
 test('Undo spares a teammate’s later edits, to that field and to others', async () => {
   const other = await team.phoneOf(team.admin);
-  const change = await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
+  await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
   await phone.sync();
   await other.sync();
   await other.dispatch(saveAsset({ id: ids[0], batteryCount: 3 }));
@@ -50,18 +50,18 @@ test('Undo spares a teammate’s later edits, to that field and to others', asyn
   await other.sync();
   await phone.sync();
 
-  expect(await phone.dispatch(undoChange(change))).toBe(1);
+  expect(await phone.dispatch(undoBulkChange())).toBe(1);
   expect(valuesOf('batteryCount')).toEqual([3, 2, 1]);
   expect(valuesOf('notes')).toEqual([null, 'Sleeper cab', null]);
 });
 
 test('Undo hides no test of an added battery, and brings back no deleted asset', async () => {
-  const change = await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
+  await phone.dispatch(changeAssets(ids, 'batteryCount', 4));
   await phone.save({ assetId: ids[0], position: 3 });
   await phone.save({ assetId: ids[1], position: 2 });
   await phone.dispatch(deleteAsset(ids[2]));
 
-  expect(await phone.dispatch(undoChange(change))).toBe(2);
+  expect(await phone.dispatch(undoBulkChange())).toBe(2);
   expect(valuesOf('batteryCount')).toEqual([4, 2]);
 });
 
@@ -71,20 +71,20 @@ test('a move is undone after its new group became one with a teammate’s', asyn
   const theirs = await other.dispatch(saveGroup({ name: 'North depot' }));
   await other.sync();
   const ours = await phone.dispatch(saveGroup({ name: 'North depot' }));
-  const change = await phone.dispatch(changeAssets(ids, 'groupId', ours.id));
+  await phone.dispatch(changeAssets(ids, 'groupId', ours.id));
   await phone.setOnline(true);
   await phone.sync();
   expect(valuesOf('groupId')).toEqual(ids.map(() => theirs.id));
 
-  expect(await phone.dispatch(undoChange(change))).toBe(0);
+  expect(await phone.dispatch(undoBulkChange())).toBe(0);
   expect(valuesOf('groupId')).toEqual([null, null, null]);
 });
 
 test('archiving is undone after it has synced', async () => {
-  const change = await phone.dispatch(changeAssets(ids, 'archivedAt', true));
+  await phone.dispatch(changeAssets(ids, 'archivedAt', true));
   await phone.sync();
   expect(phone.select(selectAssetList, {})).toEqual([]);
 
-  await phone.dispatch(undoChange(change));
+  await phone.dispatch(undoBulkChange());
   expect(phone.select(selectAssetList, {})).toHaveLength(3);
 });

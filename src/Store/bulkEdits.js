@@ -1,55 +1,67 @@
+import { createAction } from '@reduxjs/toolkit';
 import { positionOf } from '../../rules/history.js';
+import { memberClosed } from './actions.js';
 import { saveAssets } from './assetEdits.js';
 import { selectAssetById } from './assets.js';
 import { selectGroupById } from './groups.js';
+import { linesOfAsset } from './records/testReader.js';
 import { selectTestsOfAsset } from './tests.js';
 
-const countTestsPast = (state, { id, batteryCount }) =>
-  selectTestsOfAsset(state, id).filter(test => positionOf(test) > batteryCount)
-    .length;
+export const bulkChangeMade = createAction('bulkChange/made');
+export const forgetBulkChange = createAction('bulkChange/forgotten');
 
-// What must still be so for a change of this field to be undone.
-function markOf(state, field, before) {
-  const value = selectAssetById(state, before.id)?.[field] ?? null;
-  // Undoing would hide a test made since on one of the added batteries.
-  return field === 'batteryCount'
-    ? `${value} ${countTestsPast(state, before)}`
-    : value;
+// The change that can be undone, as {field, value, edits}, or null. A slice would walk and freeze every edit.
+export function bulkChangeReducer(change = null, action) {
+  if (forgetBulkChange.match(action) || memberClosed.match(action)) {
+    return null;
+  }
+  return bulkChangeMade.match(action) ? action.payload : change;
 }
 
-// Gives one field of many assets one value. The result is for undoChange.
+export const selectBulkChange = state => state.bulkChange;
+
+// It unpacks no test, so it can be asked of a whole fleet.
+const scanCountOf = (state, asset) =>
+  linesOfAsset(state.records.index, asset).length;
+
+// Gives one field of many assets one value.
 export const changeAssets =
   (ids, field, value) => async (dispatch, getState) => {
-    const assets = ids
-      .map(id => selectAssetById(getState(), id))
-      .filter(Boolean);
-    await dispatch(
+    const state = getState();
+    const assets = ids.map(id => selectAssetById(state, id)).filter(Boolean);
+    const saved = await dispatch(
       saveAssets(assets.map(({ id }) => ({ id, [field]: value }))),
     );
-    const marks = assets.map(before => markOf(getState(), field, before));
-    return { field, assets, marks };
+    const edits = assets.map((asset, index) => ({
+      id: asset.id,
+      before: asset[field] ?? null,
+      after: saved[index]?.[field] ?? null,
+      scanCount: scanCountOf(state, asset),
+    }));
+    dispatch(bulkChangeMade({ field, value, edits }));
   };
 
-// Leaves alone each asset whose field was changed again since. Gives how many those are.
-export const undoChange =
-  ({ field, assets, marks }) =>
-  async (dispatch, getState) => {
-    const state = getState();
-    // Two phones' groups of one name become one, which is nobody's edit.
-    const current = mark =>
-      field === 'groupId' ? selectGroupById(state, mark)?.id : mark;
-    const untouched = assets.filter(
-      (before, index) =>
-        selectAssetById(state, before.id)?.id === before.id &&
-        current(markOf(state, field, before)) === current(marks[index]),
-    );
-    await dispatch(
-      saveAssets(
-        untouched.map(before => ({
-          id: before.id,
-          [field]: before[field] ?? null,
-        })),
-      ),
-    );
-    return assets.length - untouched.length;
-  };
+function mayUndo(state, field, { id, before, after, scanCount }) {
+  const asset = selectAssetById(state, id);
+  // Two phones' groups of one name become one, which is nobody's edit.
+  const given = field === 'groupId' ? selectGroupById(state, after)?.id : after;
+  if (asset?.id !== id || (asset[field] ?? null) !== (given ?? null)) {
+    return false;
+  }
+  const wouldHideNewTest =
+    field === 'batteryCount' &&
+    scanCountOf(state, asset) !== scanCount &&
+    selectTestsOfAsset(state, id).some(test => positionOf(test) > before);
+  return !wouldHideNewTest;
+}
+
+// Leaves alone each asset that was changed again since. Resolves to how many those are.
+export const undoBulkChange = () => async (dispatch, getState) => {
+  const { field, edits } = selectBulkChange(getState());
+  const undone = edits.filter(edit => mayUndo(getState(), field, edit));
+  await dispatch(
+    saveAssets(undone.map(({ id, before }) => ({ id, [field]: before }))),
+  );
+  dispatch(forgetBulkChange());
+  return edits.length - undone.length;
+};

@@ -4,6 +4,7 @@ import { systemClock } from '../sync/clock.js';
 import { createDisk } from '../sync/disk.js';
 import { createQueue } from '../sync/queue.js';
 import { recordsChanged } from './actions.js';
+import { bulkChangeMade, bulkChangeReducer } from './bulkEdits.js';
 import { preferencesSlice } from './preferences.js';
 import { recordsReducer } from './records/reducer.js';
 import { endSession } from './sessionEnd.js';
@@ -12,7 +13,10 @@ import { syncStatusSlice } from './syncStatus.js';
 
 // The development checks would walk every test on every action. The rest of the state is small,
 // so a slow check means only a busy machine.
-const DEVELOPMENT_CHECKS = { ignoredPaths: ['records'], warnAfter: 1000 };
+const DEVELOPMENT_CHECKS = {
+  ignoredPaths: ['records', 'bulkChange'],
+  warnAfter: 1000,
+};
 
 export function createAppStore({ device, server, clock = systemClock }) {
   const services = {
@@ -36,6 +40,7 @@ export function createAppStore({ device, server, clock = systemClock }) {
       preferences: preferencesSlice.reducer,
       syncStatus: syncStatusSlice.reducer,
       records: recordsReducer,
+      bulkChange: bulkChangeReducer,
     },
     middleware: defaults =>
       defaults({
@@ -43,7 +48,7 @@ export function createAppStore({ device, server, clock = systemClock }) {
         immutableCheck: DEVELOPMENT_CHECKS,
         serializableCheck: {
           ...DEVELOPMENT_CHECKS,
-          ignoredActions: [recordsChanged.type],
+          ignoredActions: [recordsChanged.type, bulkChangeMade.type],
         },
       }),
   });

@@ -49,9 +49,12 @@ function standingFigure(
   { t, format },
 ) {
   const worst = findings.find(each => !isOfSystem(each));
+  if (!worst?.test && batteries.every(({ test }) => !test)) {
+    return null;
+  }
   if (batteries.length === 1) {
     const test = worst?.test ?? batteries[0].test;
-    return test && batteryFigure(test, findings, { t, format });
+    return batteryFigure(test, findings, { t, format });
   }
   if (!worst) {
     return t('rows:lowest', { percent: format.percent(lowestPct) });

@@ -19,6 +19,7 @@ import {
   selectJustAddedAssetId,
 } from '../../Store/assets.js';
 import { selectNeedsFleetTools } from '../../Store/fleetTools.js';
+import UndoNotice from './bulk/UndoNotice.jsx';
 import AssetFilters from './list/AssetFilters.jsx';
 import AssetRow from './list/AssetRow.jsx';
 import FilesSheet from './list/FilesSheet.jsx';
@@ -85,6 +86,7 @@ export default function AssetsScreen({ navigation, route }) {
 
   const header = (
     <>
+      <UndoNotice />
       <AssetFilters filter={filter} />
       {needsFleetTools && <ListToolbar count={count} action={select} />}
       {!needsFleetTools && count > 0 && (

@@ -1,10 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useNow } from '../../hooks/useNow.js';
+import { selectBulkChange } from '../../Store/bulkEdits.js';
 import BulkActions from './bulk/BulkActions.jsx';
+import UndoNotice from './bulk/UndoNotice.jsx';
 import { useSelection } from './bulk/useSelection.js';
 import AssetFilters from './list/AssetFilters.jsx';
 import AssetRow from './list/AssetRow.jsx';
@@ -17,6 +20,7 @@ export default function SelectAssetsScreen({ navigation, route }) {
   const now = useNow();
   const filter = useAssetFilter(route.params);
   const selection = useSelection(filter.assets);
+  const canUndo = useSelector(selectBulkChange) !== null;
   const count = selection.assets.length;
   useHeader({
     title: count ? t('selected', { count }) : t('title'),
@@ -43,14 +47,16 @@ export default function SelectAssetsScreen({ navigation, route }) {
     </>
   );
 
+  // A change clears the ticks, which would otherwise join the next batch unnoticed.
+  const footer =
+    canUndo && count === 0 ? (
+      <UndoNotice role="status" />
+    ) : (
+      <BulkActions assets={selection.assets} onChanged={selection.clear} />
+    );
+
   return (
-    <Screen
-      scroll={false}
-      footer={
-        // Ticks left over would join the next batch unnoticed.
-        <BulkActions assets={selection.assets} onChanged={selection.clear} />
-      }
-    >
+    <Screen scroll={false} footer={footer}>
       <List
         data={filter.assets}
         renderItem={({ item }) => (

@@ -12,7 +12,10 @@ export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
   const filled = Boolean(tone) && !isZero;
   const Face = filled ? Gradient : View;
   const ink = (filled && 'white') || (isZero ? 'muted' : 'ink');
-  const hasRoomForIcon = String(figure).length <= (narrow ? 2 : 3);
+  // A long figure gives up size and then its icon, so that four tiles still share a line.
+  const { length } = String(figure);
+  const longSize = narrow ? 'md' : 'xl';
+  const hasRoomForIcon = length <= (narrow ? 2 : 3);
   return (
     <Tile
       accessible
@@ -29,8 +32,12 @@ export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
           !filled && tw`border border-line bg-card`,
         ]}
       >
-        <View style={tw`flex-row items-center justify-between gap-1`}>
-          <Text size="verdict" weight="bold" color={ink}>
+        <View style={tw`min-h-8 flex-row items-center justify-between gap-1`}>
+          <Text
+            size={length > 2 ? longSize : 'verdict'}
+            weight="bold"
+            color={ink}
+          >
             {figure}
           </Text>
           {Icon && hasRoomForIcon && <Icon size={16} color={colors[ink]} />}

@@ -6,14 +6,16 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useFewerBatteriesCheck } from '../../../components/assets/useFewerBatteriesCheck.jsx';
 import GroupPicker from '../../../components/groups/GroupPicker.jsx';
 import ActionTile from '../../../components/ui/ActionTile.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';
-import Notice from '../../../components/ui/Notice.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
+import { useAction } from '../../../hooks/useAction.js';
+import { changeAssets } from '../../../Store/bulkEdits.js';
 import MoreSheet from './MoreSheet.jsx';
-import { useBulkChange } from './useBulkChange.js';
 import { VALUE_INPUTS } from './valueInputs.jsx';
 import ValueSheet from './ValueSheet.jsx';
 
@@ -29,48 +31,37 @@ export default function BulkActions({ assets, onChanged }) {
   const { t } = useTranslation('bulk');
   const { tw } = useLook();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const [sheet, setSheet] = useState(null);
   const [lastTile, setLastTile] = useState(null);
-  const bulk = useBulkChange(assets, onChanged);
-  const { outcome, busy } = bulk;
+  const fewerBatteries = useFewerBatteriesCheck();
+  const ids = () => assets.map(({ id }) => id);
   const close = () => setSheet(null);
+
+  const change = useAction(async (field, value) => {
+    await modalGone();
+    if (
+      field !== 'batteryCount' ||
+      (await fewerBatteries.allows(assets, value))
+    ) {
+      await dispatch(changeAssets(ids(), field, value));
+      onChanged();
+    }
+  });
 
   const moreActions = {
     kind: () => modalGone().then(() => setSheet('kind')),
-    labels: () =>
-      navigation.navigate('ReportPreview', {
-        labelsOf: assets.map(({ id }) => id),
-      }),
-    archive: () => bulk.apply('archivedAt', true),
-    unarchive: () => bulk.apply('archivedAt', null),
+    labels: () => navigation.navigate('ReportPreview', { labelsOf: ids() }),
+    archive: () => change.run('archivedAt', true),
+    unarchive: () => change.run('archivedAt', null),
   };
-
-  function undo() {
-    setLastTile(null);
-    bulk.undo();
-  }
 
   return (
     <>
-      {outcome && (
-        <Notice
-          role="status"
-          tone="good"
-          title={outcome.title}
-          body={outcome.body}
-          action={
-            outcome.change && {
-              label: t('common:undo'),
-              busy: busy && !lastTile,
-              onPress: undo,
-            }
-          }
-        />
-      )}
-      <ErrorNotice error={bulk.error} />
+      <ErrorNotice error={change.error} />
       <GroupPicker
         visible={sheet === 'groupId'}
-        onPick={id => bulk.apply('groupId', id)}
+        onPick={id => change.run('groupId', id)}
         onClose={close}
       />
       <View style={tw`flex-row flex-wrap gap-2`}>
@@ -79,8 +70,8 @@ export default function BulkActions({ assets, onChanged }) {
             key={name}
             icon={icon}
             label={t(`${name}.action`)}
-            busy={busy && lastTile === name}
-            disabled={busy || assets.length === 0}
+            busy={change.busy && lastTile === name}
+            disabled={change.busy || assets.length === 0}
             onPress={() => {
               setLastTile(name);
               setSheet(name);
@@ -102,12 +93,12 @@ export default function BulkActions({ assets, onChanged }) {
           name={sheet}
           onApply={value => {
             close();
-            bulk.apply(sheet, value);
+            change.run(sheet, value);
           }}
           onClose={close}
         />
       )}
-      {bulk.dialog}
+      {fewerBatteries.dialog}
     </>
   );
 }

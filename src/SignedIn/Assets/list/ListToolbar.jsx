@@ -9,10 +9,12 @@ import { useLook } from '../../../context/LookContext.jsx';
 // The line over a fleet's list: its group, how many assets it shows, and an `action` of {label, onPress} on them.
 export default function ListToolbar({ count, action }) {
   const { t } = useTranslation('assetList');
-  const { tw, narrow } = useLook();
+  const { tw, narrow, cramped } = useLook();
   const format = useFormat();
   return (
-    <View style={tw`-my-2.5 flex-row items-center`}>
+    <View
+      style={tw`-my-2.5 flex-row items-center ${cramped ? 'flex-wrap' : ''}`}
+    >
       <GroupChooser style={tw`shrink`} />
       <Text color="muted" style={tw`shrink-0 grow`}>
         {narrow ? format.integer(count) : t('count', { count })}
