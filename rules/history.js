@@ -75,7 +75,8 @@ export function visitsOf(tests) {
 export function batteryLives(tests) {
   const lives = [];
   const current = new Map();
-  for (const test of oldestFirst(tests.filter(each => !isSample(each)))) {
+  const isOfKnownBattery = test => !isSample(test) && !test.addsOnly;
+  for (const test of oldestFirst(tests.filter(isOfKnownBattery))) {
     const position = positionOf(test);
     if (test.newBattery || !current.has(position)) {
       current.set(position, { position, tests: [] });

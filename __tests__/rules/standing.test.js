@@ -179,10 +179,11 @@ test('a provisional figure is neither the lowest nor a change', () => {
 test('a retest’s change is since the earlier visit, not since the test before it', () => {
   const tests = [
     tested(60, { pct: 95 }),
+    tested(30, { pct: 71, addsOnly: true }),
     tested(2 * HOUR, { pct: 80 }),
     tested(HOUR, { pct: 85 }),
   ];
-  expect(previousTest(tests[2], tests)).toBe(tests[0]);
+  expect(previousTest(tests.at(-1), tests)).toBe(tests[0]);
   expect(standing(CAR, tests).batteries[0].change).toBe(-10);
 });
 
