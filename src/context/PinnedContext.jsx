@@ -8,6 +8,11 @@ export default function Pinned({ children }) {
   return <PinnedContext value={PINNED_GROWTH}>{children}</PinnedContext>;
 }
 
+// Wraps a sheet or dialog, which scrolls even when a pinned control opened it.
+export function Unpinned({ children }) {
+  return <PinnedContext value={Infinity}>{children}</PinnedContext>;
+}
+
 export function useMostGrowth(size) {
   return Math.min(MOST_GROWTH[size], useContext(PinnedContext));
 }

@@ -68,7 +68,7 @@ export default function WorkListScreen({ route, navigation }) {
           value,
           label: [
             t(`standing:lists.${value}`),
-            counts?.[value] > 0 && format.integer(counts?.[value]),
+            counts?.[value] > 0 && format.integer(counts[value]),
           ]
             .filter(Boolean)
             .join(' '),

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
+import { Unpinned } from '../../context/PinnedContext.jsx';
 import { PASS_TOUCHES } from '../../look/touches.js';
 
 // The scrim behind a sheet or dialog. It closes without an animation, so that iOS can present the next one at once.
@@ -26,7 +27,7 @@ export default function Overlay({ label, onClose, style, children }) {
         onAccessibilityEscape={onClose}
         style={[tw`flex-1`, PASS_TOUCHES, { marginTop: top }, style]}
       >
-        {children}
+        <Unpinned>{children}</Unpinned>
       </KeyboardAvoidingView>
     </Modal>
   );
