@@ -67,6 +67,7 @@ describeBothServers(server => {
         { ...member, status: 'active' },
       ],
       connections: [],
+      groups: [],
       assets: [],
       tests: [],
       cursor: expect.stringMatching(/^[\w.-]+$/),

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
 import { buildAsset, buildTest } from '../../test/records.js';
@@ -85,6 +86,33 @@ describeBothServers(server => {
     expect(
       await bodyOf(mover.get(`/organizations/${mover.organization.id}`)),
     ).toEqual({ exists: false });
+  });
+
+  test('repeated team changes end with the latest, whichever admin’s phone sends first', async () => {
+    const admin = await server.createAdmin();
+    const technician = await server.addTechnician(admin);
+    await uploadRecords(technician, { tests: [buildTest({ lat: 1, lng: 2 })] });
+    const current = async () => (await pullPage(admin)).members[1];
+    const joined = await current();
+    await sleep(10);
+    const repeat = (laterMs, changes) =>
+      bodyOf(
+        admin.post(`${pathOf(technician)}/repeat`, {
+          ...joined,
+          ...changes,
+          changedAt: new Date(Date.parse(joined.changedAt) + laterMs),
+        }),
+      );
+
+    await repeat(-1, { status: 'removed' });
+    await repeat(2, { role: 'admin' });
+    await repeat(1, { role: 'technician' });
+    expect(await current()).toMatchObject({ role: 'admin', status: 'active' });
+
+    await repeat(3, { status: 'removed' });
+    await repeat(4, { status: 'removed', accountDeleted: true });
+    expect(await current()).toMatchObject({ status: 'removed', email: null });
+    expect((await pullPage(admin)).tests[0].lat).toBeUndefined();
   });
 
   test('a name is given on creating or joining, or by an admin, and only admins get an address instead', async () => {

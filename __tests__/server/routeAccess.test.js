@@ -186,6 +186,16 @@ const ROUTES = {
     changesCallers: true,
     id: ourTechnician,
   },
+  'POST /org/members/:id/repeat': {
+    may: ourAdminElse('404 member_not_found'),
+    id: ({ technician }) => technician.member.id,
+    body: () => ({
+      role: 'technician',
+      status: 'active',
+      accountDeleted: false,
+      changedAt: '2020-01-01T00:00:00.000Z',
+    }),
+  },
   'GET /org/invites': { may: ADMINS },
   'POST /org/invites': { may: ADMINS },
   'DELETE /org/invites/:id': {

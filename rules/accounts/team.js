@@ -42,9 +42,15 @@ function findIn(team, id) {
   return member;
 }
 
-// A former member's name and coordinates can still be erased.
-export const findRemovable = (team, id, { erase }) =>
-  findIn(erase ? team : team.filter(isActive), id);
+// A restore from backup undoes later changes to the team. This gives the member if `known`, an
+// admin's phone's copy of them, is the later one. The change keeps its first time, so that
+// a phone that knows of a still later one can repeat that too.
+export function findOutdated(team, id, known, now) {
+  const member = findIn(team, id);
+  const changedAt = new Date(known.changedAt);
+  const isLater = changedAt > new Date(member.changedAt ?? member.joinedAt);
+  return isLater && changedAt <= now ? member : null;
+}
 
 // Plans a new role, status or name for one of `team`.
 export function planMemberChange(team, id, changes, now) {

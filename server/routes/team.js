@@ -16,6 +16,7 @@ import {
 import {
   listMembers,
   removeTeammate,
+  repeatChange,
   updateTeammate,
 } from '../services/team.js';
 
@@ -49,9 +50,23 @@ export function teamRoutes(context) {
   router.delete(
     '/org/members/:id',
     admin,
-    async ({ caller, params, query }, response) => {
-      const erase = query.erase === 'true';
-      await removeTeammate(context, caller.member, params.id, { erase });
+    async ({ caller, params }, response) => {
+      await removeTeammate(context, caller.member, params.id);
+      response.sendStatus(204);
+    },
+  );
+
+  router.post(
+    '/org/members/:id/repeat',
+    admin,
+    jsonBody({
+      role: z.enum(ROLES),
+      status: z.enum(['active', 'removed']),
+      accountDeleted: z.boolean(),
+      changedAt: z.iso.datetime(),
+    }),
+    async ({ caller, params, body }, response) => {
+      await repeatChange(context, caller.member, params.id, body);
       response.sendStatus(204);
     },
   );

@@ -1,6 +1,6 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import { isActive } from '../../rules/accounts/roles.js';
-import { findRemovable, planMemberChange } from '../../rules/accounts/team.js';
+import { findOutdated, planMemberChange } from '../../rules/accounts/team.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { tests } from '../db/schema/records.js';
 import { asAdmin, asMember, takeVersions } from './organizationLock.js';
@@ -84,17 +84,25 @@ export const updateTeammate = ({ db, clock }, admin, id, changes) =>
     changeMember(tx, { id, orgId: admin.orgId }, changes, clock.now()),
   );
 
-export const removeTeammate = ({ db, clock }, admin, id, { erase }) =>
+async function remove(tx, member, now) {
+  const { userId } = await endMembership(tx, member, now);
+  await endSessions(tx, userId, 'member_removed');
+}
+
+export const removeTeammate = ({ db, clock }, admin, id) =>
+  asAdmin(db, admin, tx => remove(tx, { id, orgId: admin.orgId }, clock.now()));
+
+export const repeatChange = ({ db, clock }, admin, id, known) =>
   asAdmin(db, admin, async tx => {
-    const now = clock.now();
-    const member = findRemovable(await findTeam(tx, admin.orgId), id, {
-      erase,
-    });
+    const team = await findTeam(tx, admin.orgId);
+    const member = findOutdated(team, id, known, clock.now());
+    const changedAt = new Date(known.changedAt);
     if (isActive(member)) {
-      await endMembership(tx, member, now);
-      await endSessions(tx, member.userId, 'member_removed');
+      await (isActive(known)
+        ? changeMember(tx, member, { role: known.role }, changedAt)
+        : remove(tx, member, changedAt));
     }
-    if (erase) {
-      await erasePersonalData(tx, member, now);
+    if (member && !isActive(known) && known.accountDeleted) {
+      await erasePersonalData(tx, member, changedAt);
     }
   });

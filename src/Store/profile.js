@@ -1,4 +1,4 @@
-import { isActive, isAdmin } from '../../rules/accounts/roles.js';
+import { isAdmin } from '../../rules/accounts/roles.js';
 import { PROFILE_KEY } from '../sync/keys.js';
 import { NO_PROFILE, profileChanged } from './sessionSlice.js';
 
@@ -31,14 +31,17 @@ export const updateProfile =
     });
   };
 
-const NOTHING_TO_REPEAT = ['member_not_found', 'last_admin', 'admin_only'];
+const NOTHING_TO_REPEAT = ['last_admin', 'admin_only'];
 
 async function repeatChange(api, teammate) {
-  const path = `/org/members/${teammate.id}`;
+  const { id, role, status, accountDeleted, changedAt } = teammate;
   try {
-    await (isActive(teammate)
-      ? api.patch(path, { role: teammate.role })
-      : api.delete(`${path}?erase=${teammate.accountDeleted}`));
+    await api.post(`/org/members/${id}/repeat`, {
+      role,
+      status,
+      accountDeleted,
+      changedAt,
+    });
   } catch (error) {
     if (!NOTHING_TO_REPEAT.includes(error.code)) {
       throw error;

@@ -7,7 +7,7 @@ import {
 import { isActive } from '../../rules/accounts/roles.js';
 import {
   checkRoomForInvite,
-  findRemovable,
+  findOutdated,
   inviteNotFound,
   planMemberChange,
 } from '../../rules/accounts/team.js';
@@ -110,15 +110,18 @@ function leaveTeam(call) {
 }
 
 function removeTeammate(call) {
-  const erase = call.query.erase === 'true';
-  const team = teamOf(call.data, call.member.orgId);
-  const member = findRemovable(team, call.id, { erase });
+  endSessions(call, endMembership(call, call.id).email, 'member_removed');
+}
+
+function repeatChange(call) {
+  const { data, id, body: known, now } = call;
+  const member = findOutdated(teamOf(data, call.member.orgId), id, known, now);
+  const backdated = { ...call, now: new Date(known.changedAt) };
   if (isActive(member)) {
-    endMembership(call, member.id);
-    endSessions(call, member.email, 'member_removed');
+    (isActive(known) ? updateTeammate : removeTeammate)(backdated);
   }
-  if (erase) {
-    erasePersonalData(call, member);
+  if (member && !isActive(known) && known.accountDeleted) {
+    erasePersonalData(backdated, member);
   }
 }
 
@@ -128,6 +131,7 @@ export const TEAM_ROUTES = [
   ['GET /org/members', 'admin', listMembers],
   ['PATCH /org/members/:id', 'admin', updateTeammate],
   ['DELETE /org/members/:id', 'admin', removeTeammate],
+  ['POST /org/members/:id/repeat', 'admin', repeatChange],
   ['GET /org/invites', 'admin', listInvites],
   ['POST /org/invites', 'admin', createInvite],
   ['DELETE /org/invites/:id', 'admin', cancelInvite],

@@ -40,7 +40,7 @@ export default {
     lead: 'It holds your tests and assets. One person is enough.',
     name: 'Organization name',
     yourName: 'Your name',
-    yourNamePlaceholder: 'Shown on your tests and reports',
+    yourNamePlaceholder: 'For tests and reports',
     namePlaceholder: 'Your shop, fleet or own name',
     create: 'Create organization',
     invite: 'Invite code',

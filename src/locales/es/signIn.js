@@ -40,7 +40,7 @@ export default {
     lead: 'Guarda tus pruebas y equipos. Basta con una persona.',
     name: 'Nombre de la organización',
     yourName: 'Tu nombre',
-    yourNamePlaceholder: 'Para tus pruebas e informes',
+    yourNamePlaceholder: 'Para pruebas e informes',
     namePlaceholder: 'Tu taller, flota o nombre',
     create: 'Crear organización',
     invite: 'Código de invitación',

@@ -40,7 +40,7 @@ export default {
     lead: 'Elle regroupe vos tests et équipements. Une personne suffit.',
     name: 'Nom de l’organisation',
     yourName: 'Votre nom',
-    yourNamePlaceholder: 'Pour vos tests et rapports',
+    yourNamePlaceholder: 'Pour tests et rapports',
     namePlaceholder: 'Votre atelier, flotte ou nom',
     create: 'Créer l’organisation',
     invite: 'Code d’invitation',
