@@ -20,7 +20,7 @@ async function confirmDeletion(phone, user, promise) {
   await expect(
     phone.screen.getByRole('button', { name: 'Send code' }),
   ).toBeVisible();
-  expect(await outcomeOf(user.get('/me'))).toBe('401 signed_out');
+  expect(await outcomeOf(user.get('/me'))).toBe('401 account_deleted');
 }
 
 test('a passkey added from Home signs in, until it is removed', async ({

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { saveAsset } from '../../src/Store/assetEdits.js';
-import { saveTest } from '../../src/Store/testEdits.js';
+import { deleteTest, saveTest } from '../../src/Store/testEdits.js';
 import { bodyOf, times } from '../../test/apiClient.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
@@ -36,17 +36,17 @@ describe('someone who made an organization by mistake joins a team', () => {
     const app = await renderApp({ tests: [buildTest()] });
     const { admin, code } = await teamInvite(app.server);
     await app.pressText('Settings');
-    await app.pressText('Join a team');
+    await app.pressText('Join another organization');
     await app.type('Invite code', code);
     return { app, teamTotals: () => bodyOf(admin.get('/org/totals')) };
   }
 
   test('with their records, once they have chosen to', async () => {
     const { app, teamTotals } = await enterInvite();
-    await app.press('Join team');
+    await app.press('Join organization');
     await shown(/Choose whether to bring/);
     await app.pressText('Bring them along');
-    await app.press('Join team');
+    await app.press('Join organization');
 
     await onHomeOf('Quay Motors');
     expect(await teamTotals()).toEqual({ tests: 1, assets: 0 });
@@ -55,7 +55,7 @@ describe('someone who made an organization by mistake joins a team', () => {
   test('without them, after confirming', async () => {
     const { app, teamTotals } = await enterInvite();
     await app.pressText('Erase them');
-    await app.press('Join team');
+    await app.press('Join organization');
     await shown('Erase 1 test and 0 assets?');
     await app.press('Erase and join');
 
@@ -164,6 +164,29 @@ test('a stopped server is not called offline, and Home and Settings count the sa
   await app.pressText('Team');
   await shown(/Can’t reach the Voltmark server/);
   expect(screen.queryByText(/offline/)).toBeNull();
+});
+
+test('a test whose delete was refused is not said to be only on this phone', async () => {
+  const { admin, app } = await asTechnician();
+  const asset = buildAsset({ name: 'Van 12' });
+  const saved = buildTest({ assetId: asset.id });
+  const setRole = role =>
+    admin.patch(`/org/members/${app.me.member.id}`, { role });
+  await uploadRecords(admin, { assets: [asset], tests: [saved] });
+  await setRole('admin');
+  await app.sync();
+  await app.setOnline(false);
+  await act(() => app.store.dispatch(deleteTest(saved.id)));
+  await setRole('technician');
+  await app.restart();
+  await app.setOnline(true);
+  await shown('1 change could not be backed up');
+  await app.pressText('Van 12');
+
+  expect(await shown(/ · backed up/)).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/only on this phone|test could not be backed up/),
+  ).toBeNull();
 });
 
 test('an admin names a member', async () => {

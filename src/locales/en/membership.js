@@ -13,9 +13,9 @@ export default {
     action: 'Open Team',
   },
   join: {
-    title: 'Join a team',
+    title: 'Join another organization',
     hint: 'Move with an invite code',
-    unavailable: 'Can’t join a team right now',
+    unavailable: 'Can’t join right now',
     codeHint: 'Ask one of the team’s admins for it.',
     records: 'Your records',
     closes:
@@ -33,7 +33,7 @@ export default {
         'This can’t be undone. To keep a copy, export from Assets first.',
       confirm: 'Erase and join',
     },
-    action: 'Join team',
+    action: 'Join organization',
     done: 'You joined {{name}}',
   },
   leave: {

@@ -13,8 +13,8 @@ export default {
     action: 'Ouvrir Équipe',
   },
   join: {
-    title: 'Rejoindre une équipe',
-    hint: 'Changez d’organisation sur invitation',
+    title: 'Rejoindre une autre organisation',
+    hint: 'Avec un code d’invitation',
     unavailable: 'Impossible de rejoindre une équipe pour l’instant',
     codeHint: 'Un de ses administrateurs le crée dans Équipe.',
     records: 'Vos données',
@@ -34,7 +34,7 @@ export default {
         'Cette action est définitive. Pour garder une copie, exportez d’abord depuis Parc.',
       confirm: 'Effacer et rejoindre',
     },
-    action: 'Rejoindre l’équipe',
+    action: 'Rejoindre l’organisation',
     done: 'Vous avez rejoint {{name}}',
   },
   leave: {
