@@ -39,38 +39,40 @@ export const compact = text =>
   text ? foldText(text).replace(SEPARATORS, '') : '';
 
 // A UPC-A matches as its 12 digits, and as the EAN-13 that has a zero in front.
-const longCode = code => code?.padStart(13, '0');
+const longCode = code => code?.padStart(13, '0') ?? '';
 
-// "O'Brien" is found as "o brien" and as "obrien".
-function describeWords(texts) {
-  const text = foldText(texts.join(' '));
-  const joined = text.replace(JOINERS, '');
-  return joined === text ? text : `${text} ${joined}`;
-}
-
-// A description is what a search compares with. Folding costs far more than matching, so keep it.
+// What a search compares with. Folding costs far more than matching, so keep it. Its text has three stretches:
 //   names: any part matches.
 //   words: any part, but a number must be whole, or "truck 6" would find every T680.
 //   codes: a part of three characters or more.
-export const describeAsset = (asset, groupName) => ({
-  names: `${compact(asset.name)} ${compact(asset.plate)}`,
-  words: describeWords([
-    asset.make,
-    asset.model,
-    asset.year,
-    asset.customerName,
-    asset.customerEmail,
-    asset.batteryLabels?.join(' '),
-    asset.notes,
-    groupName,
-  ]),
-  codes: [
-    asset.vin?.toLowerCase(),
-    longCode(asset.batteryCode),
-    compact(asset.serial),
-    compact(asset.customerPhone),
-  ].join(' '),
-});
+function describe(names, words, codes) {
+  const folded = foldText(words.join(' '));
+  // "O'Brien" is found as "o brien" and as "obrien".
+  const joined = folded.replace(JOINERS, '');
+  const middle = joined === folded ? folded : `${folded} ${joined}`;
+  return {
+    text: `${names} ${middle} ${codes}`,
+    wordsAt: names.length,
+    codesAt: names.length + middle.length + 1,
+  };
+}
+
+export const describeAsset = (asset, groupName) =>
+  describe(
+    `${compact(asset.name)} ${compact(asset.plate)}`,
+    [
+      asset.make,
+      asset.model,
+      asset.year,
+      asset.customerName,
+      asset.customerEmail,
+      asset.batteryLabels?.join(' '),
+      asset.notes,
+      groupName,
+    ],
+    `${asset.vin?.toLowerCase() ?? ''} ${longCode(asset.batteryCode)} ` +
+      `${compact(asset.serial)} ${compact(asset.customerPhone)}`,
+  );
 
 export const SEARCHED_TEST_FIELDS = [
   'jobNumber',
@@ -79,11 +81,12 @@ export const SEARCHED_TEST_FIELDS = [
   'batterySerial',
 ];
 
-export const describeTest = test => ({
-  names: compact(test.jobNumber),
-  words: describeWords([test.notes]),
-  codes: [longCode(test.batteryCode), compact(test.batterySerial)].join(' '),
-});
+export const describeTest = test =>
+  describe(
+    compact(test.jobNumber),
+    [test.notes],
+    `${longCode(test.batteryCode)} ${compact(test.batterySerial)}`,
+  );
 
 // A VIN has no I, O or Q, so beside a digit they may be misread digits.
 const spellingsOf = part =>
@@ -114,22 +117,28 @@ export const matchersFor = words =>
   words.map((word, at) => {
     const codeParts = codePartsAt(at, words);
     const whole = /\D/.test(word) ? null : new RegExp(`(^|\\D)${word}(\\D|$)`);
+    const spellings = [...new Set([word, ...codeParts])];
     function isIn(description) {
+      const found = description.text.indexOf(word);
+      if (found < 0 && spellings.length === 1) {
+        return false;
+      }
+      const { text, wordsAt, codesAt } = description;
       if (
-        description.names.includes(word) ||
-        (description.words.includes(word) &&
-          (!whole || whole.test(description.words)))
+        found >= 0 &&
+        found < codesAt &&
+        (found < wordsAt || !whole || whole.test(text.slice(wordsAt, codesAt)))
       ) {
         return true;
       }
       for (let part = 0; part < codeParts.length; part += 1) {
-        if (description.codes.includes(codeParts[part])) {
+        if (text.includes(codeParts[part], codesAt)) {
           return true;
         }
       }
       return false;
     }
-    return { isIn, spellings: [...new Set([word, ...codeParts])] };
+    return { isIn, spellings };
   });
 
 // A blank query matches every asset, and one with no letter or digit matches none.

@@ -139,7 +139,7 @@ function listed(finding, { asset, archived, intervalDays }) {
   const declined =
     list !== 'due' && Boolean(asset.declinedTestIds?.includes(finding.test.id));
   const isOff = archived || declined || (list === 'due' && !intervalDays);
-  return { ...finding, declined, list: isOff ? null : list };
+  return Object.assign(finding, { declined, list: isOff ? null : list });
 }
 
 // The last visit's batteries by result. One that it left out is `untested`, whatever it read before.

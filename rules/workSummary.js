@@ -30,11 +30,12 @@ export function workSummaryOf(asset, tests) {
   return summary;
 }
 
-// The asset's rank on Due, or undefined: the latest first, and then those with a battery never tested.
-export function dueRankOf({ stalestTime, untested }, intervalDays, now) {
-  if (!intervalDays) {
-    return undefined;
-  }
-  const dueTime = (stalestTime ?? Infinity) + intervalDays * DAY_MS;
-  return dueTime < now || untested ? Math.min(dueTime, now) : undefined;
-}
+// When its stalest battery is due. Infinity if none has been tested, or the interval is Never.
+export const dueTimeOf = ({ stalestTime }, intervalDays) =>
+  intervalDays ? (stalestTime ?? Infinity) + intervalDays * DAY_MS : Infinity;
+
+// The asset is on Due at any time after this.
+export const onDueAfter = (summary, intervalDays) =>
+  summary.untested && intervalDays
+    ? -Infinity
+    : dueTimeOf(summary, intervalDays);

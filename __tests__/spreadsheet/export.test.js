@@ -19,7 +19,8 @@ const OPTIONS = Object.fromEntries(
 
 const rowsOf = (text, delimiter = ',') =>
   Papa.parse(text, { delimiter, header: true, skipEmptyLines: true }).data;
-const textOf = ({ head, linesOf }, records) => head + linesOf(records);
+const textOf = (writer, records) =>
+  writer.head + writer.textOf(records.map(writer.rowOf));
 const exportAssets = (assets, locale = 'en-US', tests = []) =>
   textOf(
     assetsWriter(OPTIONS[locale]),

@@ -1,3 +1,4 @@
+import { mapInSlices } from '../../rules/slices.js';
 import { standingOf } from '../../rules/standing.js';
 import { sortByKnown } from '../spreadsheet/knownAssets.js';
 import { MOST_BYTES } from '../spreadsheet/limits.js';
@@ -5,27 +6,35 @@ import { readAssetsCsv } from '../spreadsheet/readAssetsCsv.js';
 import { assetsWriter } from '../spreadsheet/writeAssetsCsv.js';
 import { localTime } from '../spreadsheet/writeTable.js';
 import { testsWriter } from '../spreadsheet/writeTestsCsv.js';
+import { chunksOf } from '../sync/chunks.js';
 import { saveAssets } from './assetEdits.js';
 import { selectAssets } from './assets.js';
 import { mapAssets, mapDays } from './wholeFleet.js';
 
+const ROWS_AT_ONCE = 200;
+
 // Each resolves to the parts of a file's text.
 const WRITERS = {
   async assets(state, { now, words, onProgress }) {
-    const { head, linesOf } = assetsWriter(words);
-    const lineOf = history =>
-      linesOf([
-        { asset: history.asset, standing: standingOf({ ...history, now }) },
-      ]);
-    const lines = await mapAssets(state, lineOf, { onProgress });
-    return [head, lines.join('')];
+    const { head, rowOf, textOf } = assetsWriter(words);
+    const rows = await mapAssets(
+      state,
+      ({ asset, tests, intervalDays }) =>
+        rowOf({
+          asset,
+          standing: standingOf({ asset, tests, intervalDays, now }),
+        }),
+      { onProgress },
+    );
+    return [head, ...(await mapInSlices(chunksOf(rows, ROWS_AT_ONCE), textOf))];
   },
   async tests(state, { words, onProgress }) {
     const { members, connections } = state.session;
-    const { head, linesOf } = testsWriter(
+    const { head, rowOf, textOf } = testsWriter(
       { assets: selectAssets(state), members, connections },
       words,
     );
+    const linesOf = tests => textOf(tests.map(rowOf));
     return [head, ...(await mapDays(state, linesOf, { onProgress }))];
   },
 };

@@ -8,11 +8,12 @@ import {
   standingAtVisit,
   standingOf,
 } from '../../rules/standing.js';
-import { dueRankOf } from '../../rules/workSummary.js';
+import { dueTimeOf, onDueAfter } from '../../rules/workSummary.js';
 import { selectAssetById, selectAssetList } from './assets.js';
 import { createListSelector } from './listSelector.js';
-import { oursIn, ownRows, survivorOf } from './records/assetIndex.js';
+import { oursIn, ownRows } from './records/assetIndex.js';
 import { summaryOf } from './records/summaries.js';
+import { listsBy, lookUp, NONE } from './records/table.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
 const selectRecords = state => state.records;
@@ -26,7 +27,11 @@ export const selectAssetCount = state =>
 const intervalOf = (asset, groups, organization) =>
   asset?.sharedBy
     ? 0
-    : intervalDaysOf(asset, survivorOf(groups, asset?.groupId), organization);
+    : intervalDaysOf(
+        asset,
+        asset?.groupId && lookUp(groups, asset.groupId),
+        organization,
+      );
 
 // 0 means never. With no asset, it is the organization's.
 export const selectIntervalDays = (state, assetId) =>
@@ -65,29 +70,32 @@ export function selectVisitStanding(state, testId) {
   return fromHistory(state, test?.assetId, visitStandingOnce, test?.id);
 }
 
-// An asset's place on a work list, lowest first, or undefined when it is not on it.
-const rankOn = (list, asset, summary, { groups, organization, now }) =>
-  list === 'due'
-    ? dueRankOf(summary, intervalOf(asset, groups, organization), now)
-    : summary[list];
-
 // A save changes one bucket of each table, so only that one is counted again.
-const countBucket = weakMapMemoize(
-  (bucket, summaries, groups, organization, groupId, now) => {
-    const setting = { groups, organization, now };
-    const counts = WORK_LISTS.map(() => 0);
-    for (const asset of oursIn(bucket)) {
-      if (!groupId || asset.groupId === groupId) {
-        const summary = summaries.get(asset.id);
-        for (let at = 0; at < counts.length; at += 1) {
-          const rank = rankOn(WORK_LISTS[at], asset, summary, setting);
-          counts[at] += rank === undefined ? 0 : 1;
-        }
-      }
-    }
-    return counts;
-  },
+const dueTimesIn = weakMapMemoize((bucket, summaries, groups, organization) =>
+  oursIn(bucket).map(asset => {
+    const summary = summaries.get(asset.id);
+    const days = intervalOf(asset, groups, organization);
+    return {
+      groupId: asset.groupId,
+      summary,
+      dueAfter: onDueAfter(summary, days),
+    };
+  }),
 );
+
+const countWork = weakMapMemoize((entries, groupId, now) => {
+  const counts = { replace: 0, retest: 0, check: 0, due: 0 };
+  entries.forEach(entry => {
+    if (!groupId || entry.groupId === groupId) {
+      const { replace, retest, check } = entry.summary;
+      counts.replace += replace === undefined ? 0 : 1;
+      counts.retest += retest === undefined ? 0 : 1;
+      counts.check += check === undefined ? 0 : 1;
+      counts.due += entry.dueAfter < now ? 1 : 0;
+    }
+  });
+  return counts;
+});
 
 // {replace, retest, check, due}: how many assets each work list has. Null while assets are being summed up.
 export const selectWorkCounts = createSelector(
@@ -102,12 +110,16 @@ export const selectWorkCounts = createSelector(
       return null;
     }
     const counts = summaries.table.map((bucket, number) =>
-      countBucket(assets[number], bucket, groups, organization, groupId, now),
+      countWork(
+        dueTimesIn(assets[number], bucket, groups, organization),
+        groupId,
+        now,
+      ),
     );
     return Object.fromEntries(
-      WORK_LISTS.map((list, at) => [
+      WORK_LISTS.map(list => [
         list,
-        counts.reduce((sum, each) => sum + each[at], 0),
+        counts.reduce((sum, each) => sum + each[list], 0),
       ]),
     );
   },
@@ -128,19 +140,23 @@ export const selectWorkList = createListSelector(
     (state, { now }) => now,
   ],
   (records, organization, assets, list, now) => {
-    const setting = { groups: records.index.groups, organization, now };
-    return (records.summaries.missing.length > 0 ? [] : assets)
-      .map((asset, place) => ({
-        asset,
-        place,
-        rank: rankOn(list, asset, summaryOf(records, asset), setting),
-      }))
-      .filter(({ rank }) => rank !== undefined)
-      .sort(
-        (first, second) =>
-          first.rank - second.rank || first.place - second.place,
-      )
-      .map(({ asset }) => asset);
+    if (records.summaries.missing.length > 0) {
+      return NONE;
+    }
+    function dueRankOf(asset) {
+      const summary = summaryOf(records, asset);
+      const days = intervalOf(asset, records.index.groups, organization);
+      return onDueAfter(summary, days) < now
+        ? dueTimeOf(summary, days)
+        : undefined;
+    }
+    const byRank = listsBy(
+      assets,
+      list === 'due' ? dueRankOf : asset => summaryOf(records, asset)[list],
+    );
+    byRank.delete(undefined);
+    const ranks = Float64Array.from(byRank.keys()).sort();
+    return [...ranks].flatMap(rank => byRank.get(rank));
   },
 );
 

@@ -18,7 +18,7 @@ const withDecimalComma = value =>
 
 // `columns` maps each heading's key to a function from a record to its cell.
 // Where the region writes 12,5, its spreadsheets expect semicolons between cells.
-// A file is `head`, and then `linesOf(records)` for each batch of records.
+// A file is `head`, and then `textOf(records.map(rowOf))` for each batch of records.
 export function tableWriter(columns, { t, locale }) {
   const decimalComma = new Intl.NumberFormat(locale).format(0.5).includes(',');
   const cellsOf = Object.values(columns).map(cellOf =>
@@ -37,7 +37,7 @@ export function tableWriter(columns, { t, locale }) {
   const headings = Object.keys(columns).map(key => t(`csv:columns.${key}`));
   return {
     head: BYTE_ORDER_MARK + textOf([headings]),
-    linesOf: records =>
-      textOf(records.map(record => cellsOf.map(cellOf => cellOf(record)))),
+    rowOf: record => cellsOf.map(cellOf => cellOf(record)),
+    textOf,
   };
 }

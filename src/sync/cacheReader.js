@@ -1,6 +1,7 @@
 import { byKind, KINDS } from '../../rules/records/kinds.js';
 import { giveWay } from '../../rules/slices.js';
 import { asLine, EMPTY_INDEX, FORMS, newestOf } from './cacheFormat.js';
+import { chunksOf } from './chunks.js';
 import { createSegments } from './segments.js';
 
 const SEGMENTS_AT_ONCE = 20;
@@ -12,14 +13,21 @@ export const emptyContents = () => ({
   unread: [],
 });
 
-const numbersBelow = count => Array.from({ length: count }, (_, at) => at);
-
 async function readSegments({ disk, keys }, kind, numbers) {
-  const segments = await disk.read(
-    numbers.map(number => keys.cacheSegment(kind, number)),
-  );
-  if (!segments.every(Array.isArray)) {
-    throw new Error('A cache segment is missing');
+  const segments = [];
+  for (const some of chunksOf(numbers, SEGMENTS_AT_ONCE)) {
+    if (segments.length > 0) {
+      await giveWay();
+    }
+    const stored = await disk.read(
+      some.map(number => keys.cacheSegment(kind, number)),
+    );
+    if (!stored.every(Array.isArray)) {
+      throw new Error('A cache segment is missing');
+    }
+    segments.push(
+      ...stored.map(rows => (kind === 'tests' ? rows.map(asLine) : rows)),
+    );
   }
   return segments;
 }
@@ -27,8 +35,7 @@ async function readSegments({ disk, keys }, kind, numbers) {
 // Gives the lines that it has added to the contents.
 export async function readMoreTests(storage, { rows, unread }) {
   const numbers = unread.slice(0, SEGMENTS_AT_ONCE);
-  const stored = await readSegments(storage, 'tests', numbers);
-  const segments = stored.map(segment => segment.map(asLine));
+  const segments = await readSegments(storage, 'tests', numbers);
   segments.forEach((lines, at) => rows.tests.put(numbers[at], lines));
   unread.splice(0, numbers.length);
   return [].concat(...segments);
@@ -41,28 +48,29 @@ export async function readContents(storage) {
   if (!index) {
     return contents;
   }
-  for (const kind of KINDS.filter(each => each !== 'tests')) {
-    const numbers = numbersBelow(index.segmentCounts[kind] ?? 0);
-    const segments = await readSegments(storage, kind, numbers);
+  const numbersOf = kind =>
+    Array.from({ length: index.segmentCounts[kind] ?? 0 }, (_, at) => at);
+  async function readWhole(kind) {
+    const segments = await readSegments(storage, kind, numbersOf(kind));
     segments.forEach((rows, number) => contents.rows[kind].put(number, rows));
+    return segments;
+  }
+  for (const kind of KINDS.filter(each => each !== 'tests')) {
+    await readWhole(kind);
   }
 
   const { newestIn } = index;
-  contents.index = index;
-  contents.unread = numbersBelow(index.segmentCounts.tests);
-  if (newestIn) {
-    contents.unread.sort((first, second) =>
-      newestIn[first] < newestIn[second] ? 1 : -1,
-    );
-    await readMoreTests(storage, contents);
-    return contents;
+  if (!newestIn) {
+    // Format 1 does not say which tests are the newest, and its outbox is upgraded against all of them.
+    const segments = await readWhole('tests');
+    return {
+      ...contents,
+      index: { ...index, newestIn: segments.map(newestOf) },
+    };
   }
-  // Format 1 does not say which tests are the newest, and its outbox is upgraded against all of them.
+  contents.unread = numbersOf('tests').sort((first, second) =>
+    newestIn[first] < newestIn[second] ? 1 : -1,
+  );
   await readMoreTests(storage, contents);
-  while (contents.unread.length > 0) {
-    await giveWay();
-    await readMoreTests(storage, contents);
-  }
-  index.newestIn = contents.rows.tests.map(newestOf);
-  return contents;
+  return { ...contents, index };
 }

@@ -58,7 +58,6 @@ export function createSegments(idOf) {
     get,
     plan,
     size: () => places.size,
-    map: work => segments.map(work),
     all: () => [].concat(...segments.filter(Boolean)),
   };
 }

@@ -33,10 +33,14 @@ const othersIn = rowsWhere(row => !isOurs(row));
 export const ownRows = memoizeIn(new WeakMap(), table => gather(table, oursIn));
 export const otherRows = table => gather(table, othersIn);
 
+const byGroupIn = memoizeIn(new WeakMap(), bucket =>
+  listsBy(oursIn(bucket), asset => asset.groupId),
+);
+
 // Null stands for all groups.
 export const assetsInGroup = (assets, groupId) =>
   groupId
-    ? ownRows(assets).filter(asset => asset.groupId === groupId)
+    ? gather(assets, bucket => byGroupIn(bucket).get(groupId) ?? NONE)
     : ownRows(assets);
 
 // The ids of connections' assets, each with the id of ours that is the same thing. A link outranks a VIN.

@@ -1,6 +1,6 @@
 import { memoizeIn } from '../../../rules/memoize.js';
 import { savedAtOf, savedDayOf } from '../../sync/testLines.js';
-import { gather, listsBy, NONE } from './table.js';
+import { gather, listsBy, lookUp, NONE } from './table.js';
 import { testOf } from './testReader.js';
 
 // With more candidates than this, walking back from the newest day soon finds enough.
@@ -8,9 +8,10 @@ export const FEW_LINES = 1000;
 
 // [day, lines] for each day on which a test was saved, newest first.
 export const savedDays = memoizeIn(new WeakMap(), ({ bySavedDay }) =>
-  gather(bySavedDay, days => [...days]).sort((first, second) =>
-    first[0] < second[0] ? 1 : -1,
-  ),
+  gather(bySavedDay, days => [...days.keys()])
+    .sort()
+    .reverse()
+    .map(day => [day, lookUp(bySavedDay, day)]),
 );
 
 export const newestLinesFirst = memoizeIn(new WeakMap(), lines =>

@@ -132,7 +132,9 @@ export function rememberedTestsOf(index, asset, savedFrom) {
 
 // A key ends in its asset's id, so both tables keep them in buckets of the same number.
 const strayKeysIn = weakMapMemoize((lists, assets) =>
-  [...lists.keys()].filter(key => !isLive(assets.get(key.split('\t')[1]))),
+  [...lists.keys()].filter(
+    key => !isLive(assets.get(key.slice(key.indexOf('\t') + 1))),
+  ),
 );
 
 // The lines of tests that show "No asset": they name none, or one that is deleted or unknown.

@@ -1,0 +1,102 @@
+import { createTranslator } from '../../src/locales/index.js';
+import { saveAsset } from '../../src/Store/assetEdits.js';
+import { selectJoinedAssets } from '../../src/Store/assets.js';
+import { exportCsv } from '../../src/Store/csvFiles.js';
+import { selectStanding, selectWorkCounts } from '../../src/Store/fleet.js';
+import { deleteTest } from '../../src/Store/testEdits.js';
+import { selectTestsOfAsset } from '../../src/Store/tests.js';
+import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import { buildCode } from '../../test/records.js';
+
+const TRUCK = { kind: 'heavy_duty', vin: '1XPBD49X3LD900505' };
+const DEVICE = {
+  about: { locale: 'en-US' },
+  files: { clear() {}, writeText: ({ parts }) => parts.join('') },
+};
+let phone, provider, admin, connection, time, ours;
+
+beforeEach(async () => {
+  const team = await createHeadlessTeam(DEVICE);
+  const shop = await team.server.createAdmin('Roadside Service');
+  ({ phone, admin, time } = team);
+  connection = await team.server.connect(admin, shop);
+  provider = await team.phoneOf(shop);
+  ours = await phone.dispatch(saveAsset({ ...TRUCK, name: 'Truck 1018' }));
+  await phone.save({ assetId: ours.id });
+});
+
+async function providerTests(reading, asset) {
+  await time.advance(60_000);
+  const test = await provider.save({
+    rawCode: buildCode(reading),
+    newAsset: { name: 'Red tractor', ...TRUCK, ...asset },
+  });
+  await provider.sync();
+  await phone.sync();
+  return test;
+}
+
+const BAD_CELL = { ocv: 9.4 };
+const standing = () => [
+  phone.select(selectStanding, ours.id, time.now()).status,
+  phone.select(selectWorkCounts, { now: time.now() }).replace,
+];
+const stored = () => [...phone.stored.values()].join();
+
+test('a connection’s test of our VIN enters the asset’s history, lists, search and export, until the connection ends', async () => {
+  const { id } = await providerTests(BAD_CELL);
+  const joined = { id, assetId: ours.id, sharedBy: connection.id };
+
+  expect(standing()).toEqual(['bad_cell', 1]);
+  expect(phone.select(selectJoinedAssets, ours.id)).toMatchObject([
+    { name: 'Red tractor' },
+  ]);
+  expect(phone.select(selectTestsOfAsset, ours.id)).toMatchObject([{}, joined]);
+  expect(phone.tests({ query: '1018' })).toMatchObject([joined, {}]);
+  expect(
+    await phone.dispatch(exportCsv('tests', createTranslator('en').t)),
+  ).toMatch(/Truck 1018,1,Bad cell.*Roadside Service/);
+
+  await admin.post(`/connections/${connection.id}/revoke`);
+  await phone.sync();
+  expect(standing()).toEqual(['good', 0]);
+  expect(stored()).not.toMatch(new RegExp(`${id}|Red tractor`));
+});
+
+test('an asset with no VIN joins by a link, and parts when that is cleared', async () => {
+  const { assetId } = await providerTests(BAD_CELL, { vin: null });
+  const link = linkedAssetIds =>
+    phone.dispatch(saveAsset({ id: ours.id, linkedAssetIds }));
+  expect(standing()).toEqual(['good', 0]);
+
+  await link([assetId]);
+  expect(standing()).toEqual(['bad_cell', 1]);
+
+  await link(null);
+  expect(standing()).toEqual(['good', 0]);
+});
+
+test('while the numbers of batteries differ, their test clears no finding of ours', async () => {
+  await phone.save({ assetId: ours.id, rawCode: buildCode(BAD_CELL) });
+  const { id, assetId } = await providerTests({}, { batteryCount: 2 });
+  expect([phone.test(id).addsOnly, ...standing()]).toEqual([
+    true,
+    'bad_cell',
+    1,
+  ]);
+
+  await provider.dispatch(saveAsset({ id: assetId, batteryCount: 1 }));
+  await provider.sync();
+  await phone.sync();
+  expect(standing()).toEqual(['good', 0]);
+});
+
+test('a withdrawn test leaves no trace in storage', async () => {
+  const { id } = await providerTests(BAD_CELL);
+  await provider.dispatch(deleteTest(id));
+  await provider.sync();
+  await phone.sync();
+
+  expect(standing()).toEqual(['good', 0]);
+  expect(stored()).not.toContain(id);
+});
