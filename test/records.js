@@ -177,3 +177,16 @@ export function deleted(record) {
   const { id, updatedAt } = edited(record);
   return { id, deletedAt: updatedAt, updatedAt };
 }
+
+// An edit that carries only `fields`, made some seconds after the record.
+export const changeTo = ({ id, updatedAt }, seconds, fields) => ({
+  id,
+  updatedAt: iso(Date.parse(updatedAt) + seconds * 1000),
+  ...fields,
+});
+
+// Later than deleted(record).
+export function restored(record) {
+  const { id, updatedAt } = changeTo(record, 2);
+  return { id, restoredAt: updatedAt, updatedAt };
+}

@@ -5,11 +5,16 @@ import { bodyOf } from './apiClient.js';
 export const push = (user, records) =>
   bodyOf(user.post('/sync', { memberId: user.member.id, ...records }));
 
-// What became of each test: its status, or the reason for a refusal.
-export async function pushTests(user, ...tests) {
-  const answer = await push(user, { tests });
-  return answer.tests.map(({ status, reason }) => reason ?? status);
-}
+// What became of each record: its status, or the reason for a refusal.
+const pushKind =
+  kind =>
+  async (user, ...records) => {
+    const answer = await push(user, { [kind]: records });
+    return answer[kind].map(({ status, reason }) => reason ?? status);
+  };
+
+export const pushAssets = pushKind('assets');
+export const pushTests = pushKind('tests');
 
 export const pullPage = (user, since = '') =>
   bodyOf(user.get(`/sync?since=${since}`));

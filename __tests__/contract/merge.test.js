@@ -1,153 +1,203 @@
-import { withChecksum } from '../../rules/testerCode.js';
 import { describeBothServers } from '../../test/bothServers.js';
-import { buildId, buildTest, deleted, edited } from '../../test/records.js';
+import {
+  buildAsset,
+  buildGroup,
+  buildTest,
+  changeTo,
+  deleted,
+  restored,
+} from '../../test/records.js';
 import {
   idsOf,
   pullAll,
-  pulledTest,
   push,
+  pushAssets,
   pushTests,
 } from '../../test/syncCalls.js';
 
-const [VAN, TRUCK] = [buildId(), buildId()];
+const vin = '1HGCM82633A004352';
 
-const scanAgain = ({ rawCode }, fields) => buildTest({ rawCode, ...fields });
+const mergeOf = (record, { id }) => ({ ...deleted(record), mergedInto: id });
 
 describeBothServers(server => {
-  let admin;
-  let technician;
+  let admin, technician;
   beforeEach(async () => {
     admin = await server.createAdmin();
     technician = await server.addTechnician(admin);
   });
 
-  const liveIds = async () =>
-    idsOf((await pullAll(admin)).tests.filter(each => !each.deletedAt));
+  const live = async kind =>
+    (await pullAll(admin))[kind].filter(each => !each.deletedAt);
+  const pulled = async (kind, { id }) =>
+    (await pullAll(admin))[kind].find(each => each.id === id);
+  const assetIdOf = async saved => (await pulled('tests', saved)).assetId;
+  const undo = async asset =>
+    pushAssets(technician, restored(await pulled('assets', asset)));
 
-  test('two scans of one code make one test, and the later fills what was empty', async () => {
-    const first = buildTest();
-    const additions = { assetId: VAN, position: 2, notes: 'Loose clamp' };
-    const second = scanAgain(first, { ...additions, lat: 1, lng: 2 });
-    await pushTests(admin, first);
-    const { cursor } = await pullAll(admin);
+  describe('two assets with one VIN', () => {
+    let older, newer, tests;
 
-    expect((await push(technician, { tests: [second] })).tests).toEqual([
-      { id: second.id, status: 'merged', mergedInto: first.id },
-    ]);
-    expect((await pullAll(admin, cursor)).tests).toEqual([
-      { ...first, ...additions, authorId: admin.member.id },
-      {
-        id: second.id,
-        deletedAt: expect.any(String),
-        updatedAt: second.updatedAt,
-        mergedInto: first.id,
+    beforeEach(() => {
+      older = buildAsset({
+        vin,
+        name: 'Truck 7',
+        make: 'Kenworth',
+        batteryCount: 2,
+      });
+      newer = buildAsset({
+        vin,
+        name: 'Seven',
+        make: 'KW',
+        plate: 'ZZX 4410',
+        batteryCount: 4,
+      });
+      tests = [older, newer].map(({ id }) => buildTest({ assetId: id }));
+    });
+
+    async function pushBoth(order = [0, 1]) {
+      for (const index of order) {
+        await push([technician, admin][index], {
+          assets: [[older, newer][index]],
+          tests: [tests[index]],
+        });
+      }
+    }
+
+    test.each([[[0, 1]], [[1, 0]]])(
+      'end as the older, filled in and with both histories, arriving as %j',
+      async order => {
+        await pushBoth(order);
+
+        expect(await live('assets')).toEqual([
+          { ...older, plate: 'ZZX 4410', batteryCount: 4 },
+        ]);
+        expect(await live('tests')).toMatchObject([
+          { assetId: older.id },
+          { assetId: older.id },
+        ]);
+        const { cursor } = await pullAll(admin);
+        await pushBoth(order);
+        expect((await pullAll(admin, cursor)).cursor).toBe(cursor);
       },
+    );
+
+    test('pass on a test and an edit that knew nothing of the merge', async () => {
+      await pushBoth();
+      const late = buildTest({ assetId: newer.id });
+      const edit = changeTo(newer, 1, {
+        notes: 'Gate 4',
+        make: null,
+        plate: null,
+      });
+      const answer = await push(admin, { assets: [edit], tests: [late] });
+
+      expect(answer.assets).toEqual([
+        { id: newer.id, status: 'merged', mergedInto: older.id },
+      ]);
+      expect(await assetIdOf(late)).toBe(older.id);
+      const [kept] = await live('assets');
+      expect([kept.notes, kept.make, kept.plate]).toEqual([
+        'Gate 4',
+        'Kenworth',
+        undefined,
+      ]);
+    });
+
+    test('part again when the merge is undone, and stay apart', async () => {
+      await pushBoth();
+      await undo(newer);
+      await pushAssets(
+        admin,
+        changeTo(newer, 1, { vin, notes: 'Another truck' }),
+      );
+
+      expect(await pulled('assets', older)).toEqual(older);
+      expect(await live('assets')).toHaveLength(2);
+      expect(await assetIdOf(tests[1])).toBe(newer.id);
+    });
+
+    test('merge when an edit or a restore makes them so', async () => {
+      const third = buildAsset();
+      await pushAssets(admin, older, deleted(older), newer, third);
+      await pushAssets(admin, changeTo(third, 1, { vin }));
+      expect(idsOf(await live('assets'))).toEqual([newer.id]);
+
+      await pushAssets(admin, restored(older));
+      expect(idsOf(await live('assets'))).toEqual([older.id]);
+    });
+
+    test('stay two in two organizations', async () => {
+      await pushAssets(await server.createAdmin(), older);
+      expect(await pushAssets(admin, newer)).toEqual(['applied']);
+    });
+  });
+
+  test('a technician’s merges carry teammates’ tests, and each can be undone', async () => {
+    const [first, second, third] = [buildAsset(), buildAsset(), buildAsset()];
+    const saved = buildTest({ assetId: third.id });
+    await push(admin, { assets: [first, second, third], tests: [saved] });
+
+    await pushAssets(technician, mergeOf(third, second));
+    await pushAssets(technician, mergeOf(second, first));
+    expect(await pulled('tests', saved)).toMatchObject({
+      assetId: first.id,
+      authorId: admin.member.id,
+    });
+    await undo(second);
+    expect(await assetIdOf(saved)).toBe(second.id);
+    await undo(third);
+    expect(await pulled('tests', saved)).toEqual({
+      ...saved,
+      authorId: admin.member.id,
+    });
+  });
+
+  test('a test that someone moved after a merge stays put when it is undone', async () => {
+    const [kept, merged] = [buildAsset(), buildAsset()];
+    const saved = buildTest({ assetId: merged.id });
+    await push(admin, {
+      assets: [mergeOf(merged, kept), merged, kept],
+      tests: [saved],
+    });
+    await pushTests(
+      admin,
+      changeTo(saved, 1, { assetId: kept.id, position: 2 }),
+    );
+    await undo(merged);
+
+    expect(await assetIdOf(saved)).toBe(kept.id);
+  });
+
+  test('nothing merges into itself, in a ring, or into a deleted or foreign asset', async () => {
+    const [van, copy, gone, foreign] = [1, 2, 3, 4].map(() => buildAsset());
+    await pushAssets(await server.createAdmin(), foreign);
+    await pushAssets(admin, van, copy, gone, deleted(gone), mergeOf(copy, van));
+
+    expect(
+      await pushAssets(
+        admin,
+        ...[van, copy, gone, foreign].map(other => mergeOf(van, other)),
+      ),
+    ).toEqual(Array(4).fill('superseded'));
+    expect(await live('assets')).toEqual([van]);
+  });
+
+  test('two groups with one name end as one, with both’s assets', async () => {
+    const groups = [
+      buildGroup({ name: 'Dépôt Nord' }),
+      buildGroup({ name: ' DÉPÔT  nord', testIntervalDays: 0 }),
+    ];
+    for (const group of groups) {
+      await push(admin, {
+        groups: [group],
+        assets: [buildAsset({ groupId: group.id })],
+      });
+    }
+
+    const groupId = groups[0].id;
+    expect(await live('groups')).toEqual([
+      { ...groups[0], testIntervalDays: 0 },
     ]);
-  });
-
-  test('the match is on the readings, however the code is spelled', async () => {
-    const code = rest =>
-      withChecksum(`BT|v1|sn=T1|t=2026-05-04T09:12Z|nv=12|ty=agm|${rest}`);
-    const scans = [
-      'rc=700|mc=612|ocv=12.6',
-      'ocv=12.60|mc=612|rc=700|fw=2',
-      'rc=700|mc=611|ocv=12.6',
-    ].map(rest => buildTest({ rawCode: code(rest) }));
-
-    expect(await pushTests(admin, ...scans)).toEqual([
-      'applied',
-      'merged',
-      'applied',
-    ]);
-  });
-
-  test.each([
-    ['asset', { assetId: VAN }, { assetId: TRUCK }],
-    ['position', { assetId: VAN, position: 1 }, { assetId: VAN, position: 2 }],
-    ['implied position', { assetId: VAN }, { assetId: VAN, position: 2 }],
-    ['notes', { notes: 'Left' }, { notes: 'Right' }],
-    [
-      'battery code',
-      { batteryCode: '036000291452' },
-      { batteryCode: '4006381333931' },
-    ],
-  ])('both are kept when they differ in %s', async (_what, mine, theirs) => {
-    const first = buildTest(mine);
-    const second = scanAgain(first, theirs);
-    await pushTests(admin, first);
-    await pushTests(technician, second);
-
-    expect((await pullAll(admin)).tests).toMatchObject([first, second]);
-    const third = await push(admin, { tests: [scanAgain(first, theirs)] });
-    expect(third.tests[0].mergedInto).toBe(second.id);
-  });
-
-  test('only the organization’s own live tests are matched', async () => {
-    const first = buildTest();
-    const second = scanAgain(first);
-    await pushTests(await server.createAdmin(), scanAgain(first));
-    await pushTests(admin, first);
-
-    // The new scan comes before the delete in the push.
-    await pushTests(admin, second, deleted(first));
-
-    expect(await liveIds()).toEqual([second.id]);
-  });
-
-  test.each([
-    ['adds to it', { assetId: VAN }, ['Loose clamp']],
-    ['disagrees', { notes: 'Cracked case' }, ['Cracked case', 'Loose clamp']],
-  ])(
-    'a merged scan outlasts an older edit that %s',
-    async (_how, changes, notes) => {
-      const first = buildTest();
-      await pushTests(admin, first);
-      await pushTests(technician, scanAgain(first, { notes: 'Loose clamp' }));
-      await pushTests(admin, edited(first, changes));
-
-      const live = (await pullAll(admin)).tests.filter(each => !each.deletedAt);
-      expect(live.map(each => each.notes)).toEqual(notes);
-      expect(live[0]).toMatchObject(changes);
-    },
-  );
-
-  describe('a phone that has not heard of the merge', () => {
-    let first;
-    let second;
-    beforeEach(async () => {
-      first = buildTest({ assetId: VAN });
-      second = scanAgain(first);
-      await pushTests(admin, first);
-      await pushTests(technician, second);
-    });
-
-    test('adds its notes to the one test', async () => {
-      const edit = edited(second, { notes: 'Corroded' });
-
-      expect(await pushTests(technician, edit)).toEqual(['merged']);
-      expect((await pulledTest(admin, first)).notes).toBe('Corroded');
-      expect((await pulledTest(admin, edit)).updatedAt).toBe(edit.updatedAt);
-    });
-
-    test('gets its test back when its edit would be lost', async () => {
-      await pushTests(technician, edited(second, { assetId: TRUCK }));
-
-      expect(await liveIds()).toEqual([first.id, second.id]);
-      expect(await pulledTest(admin, second)).not.toHaveProperty('mergedInto');
-    });
-
-    test('deletes only its own scan, for good', async () => {
-      await pushTests(technician, deleted(second));
-      await pushTests(technician, edited(edited(second), { assetId: TRUCK }));
-
-      expect(await liveIds()).toEqual([first.id]);
-    });
-
-    test('does not revive the test once it is deleted', async () => {
-      await pushTests(admin, deleted(first));
-      await pushTests(technician, edited(second, { notes: 'Corroded' }));
-
-      expect(await liveIds()).toEqual([]);
-    });
+    expect(await live('assets')).toMatchObject([{ groupId }, { groupId }]);
   });
 });

@@ -3,6 +3,7 @@ import { describeBothServers } from '../../test/bothServers.js';
 import {
   buildAsset,
   buildFleet,
+  buildGroup,
   buildTest,
   deleted,
   edited,
@@ -18,7 +19,7 @@ const shifted = (time, ms) => new Date(new Date(time).getTime() + ms).toJSON();
 const newTest = fields =>
   buildTest({
     ...buildTest(),
-    createdAt: shifted(Date.now(), 600_000),
+    createdAt: shifted(Date.now(), 240_000),
     ...fields,
   });
 
@@ -48,7 +49,8 @@ describeBothServers(server => {
   test('the raw answer holds no notes, coordinates, addresses or members', async () => {
     const { id: sharedBy } = await server.connect(shop, fleet);
     await shop.patch('/me', { displayName: 'Night shift' });
-    const { batteryCount, ...asset } = buildAsset({
+    const asset = buildAsset({
+      batteryLabels: ['Starter'],
       vin: '1HGCM82633A004352',
       make: 'Honda',
       model: 'Accord',
@@ -61,9 +63,19 @@ describeBothServers(server => {
       newBattery: true,
       batteryCode: '036000291452',
     });
+    const group = buildGroup({ name: 'North depot' });
     const customerEmail = 'customer@example.com';
     await push(shop, {
-      assets: [{ ...asset, batteryCount, notes: 'Owes money', customerEmail }],
+      groups: [group],
+      assets: [
+        {
+          ...asset,
+          notes: 'Owes money',
+          customerEmail,
+          plate: 'ZZX 4410',
+          groupId: group.id,
+        },
+      ],
       tests: [{ ...saved, notes: 'Quoted double', lat: 47.6062, lng: 8.5417 }],
     });
 
@@ -73,6 +85,7 @@ describeBothServers(server => {
     expect(answer.tests).toEqual([{ ...saved, sharedBy }]);
     for (const secret of [
       ...['@', 'Owes', 'Quoted', '47.6062', '8.5417', 'Night shift'],
+      group.name,
       shop.member.id,
       shop.organization.connectionCode,
     ]) {
@@ -163,18 +176,18 @@ describeBothServers(server => {
     expect(third.tests).toEqual([{ ...deleted(gone), sharedBy }]);
   });
 
-  test('a page holds a shared asset once, and no trace of a merged scan', async () => {
+  test('a page holds a shared asset once', async () => {
     await server.connect(shop, fleet);
     const asset = buildAsset();
     const saved = newTest({ assetId: asset.id });
     await push(shop, {
       assets: [asset],
-      tests: [saved, newTest({ rawCode: saved.rawCode })],
+      tests: [saved],
     });
     // Edits leave gaps among the versions, so the page is read in two stretches.
     let tests = times(250, () => newTest({ assetId: asset.id }));
     for (let round = 0; round < 4; round += 1) {
-      tests = tests.map(each => edited(each));
+      tests = tests.map(each => edited(each, { position: round + 1 }));
       await push(shop, { tests });
     }
 

@@ -69,18 +69,16 @@ test('a polling reader gets every acknowledged test of 8 writers on two servers,
   expect(received.sort()).toEqual(acknowledged.sort());
 });
 
-test('eight phones that upload one code at once make one test', async () => {
+test('eight phones that add one VIN at once make one asset', async () => {
   const admin = await server.createAdmin();
-  const { rawCode } = buildTest();
+  const vin = '1HGCM82633A004352';
 
-  const statuses = await Promise.all(
-    times(8, () => pushTests(admin, buildTest({ rawCode }))),
+  await Promise.all(
+    times(8, () => push(admin, { assets: [buildAsset({ vin })] })),
   );
 
-  expect(statuses.flat().sort()).toEqual([
-    'applied',
-    ...times(7, () => 'merged'),
-  ]);
+  const { assets } = await pullAll(admin);
+  expect(assets.filter(asset => !asset.mergedInto)).toHaveLength(1);
 });
 
 test('a page comes from one snapshot, and what it missed comes next', async () => {
@@ -93,14 +91,17 @@ test('a page comes from one snapshot, and what it missed comes next', async () =
   const pulling = pullPage(admin);
   await lock.untilWaiting(1);
 
-  await push(admin, { assets: [asset], tests: [late, edited(early)] });
+  await push(admin, {
+    assets: [asset],
+    tests: [late, edited(early, { notes: 'Later' })],
+  });
   await lock.release();
 
   const page = await pulling;
   expect(page).toMatchObject({ assets: [], tests: [early] });
   expect(await pullPage(admin, page.cursor)).toMatchObject({
     assets: [asset],
-    tests: [late, edited(early)],
+    tests: [late, edited(early, { notes: 'Later' })],
   });
 });
 

@@ -8,6 +8,7 @@ import {
   buildTest,
   deleted,
   edited,
+  restored,
 } from '../../test/records.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 import { pullAll, push, pushTests } from '../../test/syncCalls.js';
@@ -23,7 +24,9 @@ async function filledColumns(table, { id }) {
   const [row] = await server.query(`select * from ${table} where id = $1`, [
     id,
   ]);
-  return Object.keys(row).filter(column => row[column] !== null);
+  return Object.keys(row)
+    .filter(column => row[column] !== null)
+    .sort();
 }
 
 test('content is erased 30 days after the delete was received, and a phone that was away follows', async () => {
@@ -32,9 +35,9 @@ test('content is erased 30 days after the delete was received, and a phone that 
   const gone = buildTest({ assetId: asset.id, notes: 'Weak', lat: 1, lng: 2 });
   const kept = buildTest();
   await push(admin, { assets: [asset], tests: [gone, kept] });
-  const { cursor } = await pullAll(admin);
   // The phone's own stamps on these deletes are months old.
   await push(admin, { assets: [deleted(asset)], tests: [deleted(gone)] });
+  const { cursor } = await pullAll(admin);
 
   server.clock.advance(30 * DAY_MS - 60_000);
   await keepHouse(server.context);
@@ -43,18 +46,24 @@ test('content is erased 30 days after the delete was received, and a phone that 
 
   server.clock.advance(60_000);
   await keepHouse(server.context);
-  const bare = ['id', 'org_id', 'version', 'updated_at', 'deleted_at'];
+  const bare = [
+    'deleted_at',
+    'id',
+    'org_id',
+    'stamps',
+    'updated_at',
+    'version',
+  ];
   expect(await filledColumns('assets', asset)).toEqual(bare);
-  expect(await filledColumns('tests', gone)).toEqual([
-    ...bare,
-    ...['first_version', 'author_id', 'created_at'],
-  ]);
+  expect(await filledColumns('tests', gone)).toEqual(
+    [...bare, 'first_version', 'created_at'].sort(),
+  );
   expect(await filledColumns('tests', kept)).toContain('raw_code');
 
   const returning = { ...admin, ...(await server.signIn(email)) };
-  expect(await pushTests(returning, edited(edited(gone)))).toEqual([
-    'superseded',
-  ]);
+  expect(
+    await pushTests(returning, edited(edited(gone)), restored(gone)),
+  ).toEqual(['superseded', 'restore_expired']);
   const { assets, tests } = await pullAll(returning, cursor);
   expect([...assets, ...tests]).toEqual([deleted(asset), deleted(gone)]);
 });

@@ -181,28 +181,16 @@ describe('a delete', () => {
     await phone.sync();
   });
 
-  test('hides the test at once, and is not uploaded until Undo has expired', async () => {
+  test('hides the test at once, and can be undone after it has been uploaded', async () => {
     await phone.dispatch(deleteTest(saved.id));
     expect(phone.tests()).toEqual([]);
-
-    await time.advance(6000);
     await phone.sync();
-    expect((await onServer()).tests[0].deletedAt).toBeUndefined();
-
-    await time.advance(1000);
     expect((await onServer()).tests[0].deletedAt).toBeDefined();
-    await expect(phone.dispatch(restoreTest(saved.id))).rejects.toThrow(
-      'undo_expired',
-    );
-  });
 
-  test('that is undone never reaches the server', async () => {
-    await phone.dispatch(deleteTest(saved.id));
     await phone.dispatch(restoreTest(saved.id));
-    await time.advance(60_000);
-
+    await phone.sync();
     expect(phone.test(saved.id).syncState).toBe('synced');
-    expect(countOf('POST /sync')).toBe(1);
+    expect((await onServer()).tests[0].deletedAt).toBeUndefined();
   });
 
   test('that is undone brings back an edit that was still waiting', async () => {
@@ -237,7 +225,7 @@ describe('a delete', () => {
     expect(phone.tests()).toMatchObject([{ id, syncState: 'synced' }]);
   });
 
-  test('that has failed still goes ahead of a new scan of the same code', async () => {
+  test('that arrives after a new scan of the same code leaves that alone', async () => {
     server.fail(500, { only: 'POST /sync', times: 5 });
     await phone.dispatch(deleteTest(saved.id));
     await time.advance(60_000);

@@ -40,7 +40,7 @@ async function syncInTurn(...list) {
   }
 }
 
-test('two phones share a fleet, merge one code, and follow an edit and a removal', async () => {
+test('two phones share a fleet, scan one code, and follow an edit and a removal', async () => {
   const admin = await server.createAdmin();
   const technician = await server.addTechnician(admin);
   await uploadRecords(admin, buildFleet({ testCount: 1500 }));
@@ -59,7 +59,7 @@ test('two phones share a fleet, merge one code, and follow an edit and a removal
 
   const merged = bay.test(second.id);
   expect(merged).toMatchObject({
-    id: first.id,
+    scans: [{ id: second.id }, { id: first.id }],
     notes: 'Clamp replaced',
     syncState: 'synced',
   });

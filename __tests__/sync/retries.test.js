@@ -262,6 +262,7 @@ describe('a change that the server refuses', () => {
     await phone.setOnline(false);
     const { id } = await phone.save();
     const data = {
+      groups: [],
       assets: [],
       tests: [{ id, status: 'refused', reason: 'record_malformed' }],
     };

@@ -11,7 +11,7 @@ import { checkId } from '../records/valueChecks.js';
 import { applyAuthoredChange } from './authors.js';
 import { applyChange, LIVE } from './changes.js';
 import { completeMerge, forwardEdit, undoMerge } from './merges.js';
-import { writeRefusal } from './permissions.js';
+import { withoutAdminFields, writeRefusal } from './permissions.js';
 import { hasTimeAfter, stampAbove, withClockTimes } from './stamps.js';
 import { isMergedScan } from './views.js';
 
@@ -123,7 +123,10 @@ export async function settleOffer(draft, kind, offer, writer) {
   const possible = offer.change.mergedInto
     ? await withPossibleMerge(draft, kind, offer)
     : offer.change;
-  const change = withCredibleTimes(kind, possible, before, writer);
+  const allowed = offer.offeredAgain
+    ? withoutAdminFields(kind, possible, writer)
+    : possible;
+  const change = withCredibleTimes(kind, allowed, before, writer);
   if (!change) {
     return SUPERSEDED;
   }

@@ -1,6 +1,7 @@
 // Every veto on a push is in this file. `writer` is described in push.js.
 import { isAdmin, mayChangeTest } from '../accounts/roles.js';
 import { byKind, DECLARATIONS, FIELDS, isSameValue } from '../records/kinds.js';
+import { firstStamp, toStamp } from './stamps.js';
 
 const ADMIN_FIELDS = byKind(kind =>
   FIELDS[kind].filter(field => field.writer === 'admin'),
@@ -16,6 +17,26 @@ export function writeRefusal(kind, { before, after }, { member }) {
     ({ name }) => !isSameValue(before?.[name], after[name]),
   );
   return needsAdmin && !isAdmin(member) ? 'admin_only' : null;
+}
+
+// A technician's copy of a lost record comes back without the fields that only admins write.
+// They get the earliest stamp, so that an admin's copy still brings them.
+export function withoutAdminFields(kind, change, { member }) {
+  const fields = ADMIN_FIELDS[kind].filter(
+    ({ name }) => change[name] || change.stamps?.[name],
+  );
+  if (isAdmin(member) || fields.length === 0) {
+    return change;
+  }
+  const allowed = {
+    ...change,
+    stamps: { ...change.stamps, first: firstStamp(change) },
+  };
+  for (const { name, stamp } of fields) {
+    allowed[name] = undefined;
+    allowed.stamps[stamp] = toStamp(0);
+  }
+  return allowed;
 }
 
 // Whether two records with one VIN or name may become one unasked. After the server is restored,

@@ -56,6 +56,7 @@ export function upgradeOutbox({ outbox, cache }, lastBackedUpAt) {
       ...newEntry(kind),
       ...entry,
       record: changeIn(entry, cached),
+      isCopy: offeredAgain,
       ...(behind.length > 0 && {
         lifts: Object.fromEntries(behind.map(stamp => [stamp, 0])),
       }),

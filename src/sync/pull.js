@@ -94,6 +94,12 @@ async function startOver(sync, { page, time }) {
 async function pullPages(sync, onPage) {
   const { replica } = sync;
   const cursor = replica.cache.cursor() ?? '';
+  if (!cursor) {
+    // With no cursor, a restore since the push would go unnoticed. So only what the pull shows counts.
+    sync.accepted.forEach((status, entry) =>
+      sync.accepted.set(entry, 'applied'),
+    );
+  }
   let arriving = fetchPage(sync, cursor, !cursor);
   for (;;) {
     const arrived = await arriving;

@@ -100,8 +100,8 @@ function noteResults({ replica, accepted }, batch, results) {
       }
     });
     // What was only offered again after a restore is nobody's unsaved work.
-    await outbox.remove(refused.filter(entry => entry.offeredAgain));
-    await outbox.put(refused.filter(entry => !entry.offeredAgain));
+    await outbox.remove(refused.filter(entry => entry.isCopy));
+    await outbox.put(refused.filter(entry => !entry.isCopy));
   });
 }
 

@@ -29,7 +29,13 @@ export async function offerCacheAgain({ replica, formerMemberIds }, member) {
     }
     const waiting = outbox.get(kind, row.id);
     const record = waiting ? applyChange(kind, cached, waiting.record) : cached;
-    return [{ ...newEntry(kind, record), offeredAgain: true }];
+    return [
+      {
+        ...newEntry(kind, record),
+        offeredAgain: true,
+        isCopy: waiting?.isCopy ?? !waiting,
+      },
+    ];
   }
 
   for (const kind of KINDS) {

@@ -2,9 +2,9 @@ import { survivingRow } from './rows.js';
 import { readSoundFields } from './soundFields.js';
 
 // The id of the deleted asset that an entry's test or edit has landed on, if any.
-function deletedAssetOf({ kind, record, offeredAgain }, rowOf) {
+function deletedAssetOf({ kind, record, isCopy }, rowOf) {
   const assetId = kind === 'assets' ? record.id : record.assetId;
-  if (!assetId || offeredAgain || record.deletedAt) {
+  if (!assetId || isCopy || record.deletedAt) {
     return null;
   }
   const asset = survivingRow(rowOf, 'assets', assetId);

@@ -1,90 +1,163 @@
 import assert from 'node:assert/strict';
-import { selectAssets } from '../../src/Store/assets.js';
+import {
+  DECLARATIONS,
+  FIELDS,
+  isBlank,
+  isSameValue,
+  KINDS,
+  uniqueKey,
+} from '../../rules/records/kinds.js';
+import { scansOf } from '../../rules/scans.js';
+import { fromOwnView } from '../../rules/sync/views.js';
+import { SELECT_ALL } from './values.js';
 
-const isLive = record => Boolean(record) && !record.deletedAt;
+// Entries closer than this on two phones may end in either order.
+const SAME_MOMENT_MS = 40;
 
-const summary = records =>
+const isLive = record => !record.deletedAt;
+
+// A row's parent is left out: screens show none where it is deleted.
+const summaryOf = (kind, records) =>
   records
-    .map(({ id, updatedAt, notes, assetId, authorId }) =>
-      [id, updatedAt, notes, assetId, authorId].join(' '),
+    .map(record =>
+      ['id', 'updatedAt', 'authorId', ...FIELDS[kind].map(({ name }) => name)]
+        .filter(name => name !== DECLARATIONS[kind].parent?.field)
+        .map(name => record[name] || null)
+        .join(' '),
     )
-    .sort()
-    .join('\n');
+    .sort();
 
 export function checkConverged(phone, server) {
-  const held = { assets: phone.select(selectAssets), tests: phone.tests() };
-  assert.equal(phone.status().waitingCount, 0, 'A record is still waiting');
-  for (const [kind, rows] of Object.entries(held)) {
-    assert.equal(summary(rows), summary(server[kind].filter(isLive)));
+  assert.equal(phone.status().waitingCount, 0, 'A change is still waiting');
+  for (const kind of KINDS) {
+    const rows =
+      kind === 'tests'
+        ? phone.tests().flatMap(scansOf)
+        : phone.select(SELECT_ALL[kind]);
+    assert.deepEqual(
+      summaryOf(kind, rows),
+      summaryOf(kind, server[kind].filter(isLive)),
+    );
     assert.ok(rows.every(({ syncState }) => syncState === 'synced'));
   }
+  const places = phone
+    .tests()
+    .map(test => [test.rawCode, test.assetId, test.position].join());
+  assert.equal(new Set(places).size, places.length, 'One test shows twice');
 }
 
-function checkNothingLost(ledger, find) {
-  const mayBeDeleted = id =>
-    ledger.deleteTried.some(each => each.id === id && !each.undone);
-  const survivorOf = ({ id }) => find(find(id)?.mergedInto ?? id);
+// Across phones, only clocks that were never reset can tell which entry came later.
+const isKnownLater = (entry, other) =>
+  entry.phone === other.phone
+    ? entry.number > other.number
+    : !entry.phone.clockWasReset &&
+      !other.phone.clockWasReset &&
+      entry.at > other.at + SAME_MOMENT_MS;
 
-  for (const { test, deletedBefore } of ledger.saves) {
-    const kept = survivorOf(test);
-    assert.ok(kept, 'A saved test never arrived');
-    assert.ok(
-      !deletedBefore.includes(kept.id),
-      'A new scan went with a test deleted before it',
-    );
-    assert.ok(
-      isLive(kept) || mayBeDeleted(kept.id),
-      'A test went that nobody deleted',
-    );
-    // Only an edit made after the merge may replace what the scan added.
-    const editedSince =
-      ledger.editTried.has(test.id) ||
-      (ledger.editTried.has(kept.id) &&
-        kept.updatedAt >= find(test.id).deletedAt);
-    if (isLive(kept) && !editedSince) {
-      assert.equal(kept.notes, test.notes ?? kept.notes, 'A merge lost notes');
-      assert.equal(
-        kept.assetId,
-        test.assetId ?? kept.assetId,
-        'A merge lost an asset',
-      );
-    }
-  }
-  for (const { before, after } of ledger.versions) {
-    const kept = find(after.id);
-    assert.ok(
-      isLive(kept) || kept?.mergedInto || mayBeDeleted(after.id),
-      'An edited record went',
-    );
-    if (isLive(kept) || kept?.mergedInto) {
-      assert.ok(
-        kept.updatedAt >= after.updatedAt,
-        'An edit lost to an older one',
-      );
-      assert.ok(
-        !before?.notes || kept.notes !== before.notes,
-        'An edit lost to what it replaced',
-      );
-    }
-  }
-}
-
-function checkNothingDoubled(ledger, tests) {
-  for (const rawCode of new Set(ledger.scans)) {
-    const copies = tests.filter(test => test.rawCode === rawCode);
-    const scans = ledger.scans.filter(each => each === rawCode);
-    assert.ok(copies.length <= scans.length, 'There are more tests than scans');
-  }
-}
-
-export function checkOutcome(ledger, { assets, tests }) {
-  const byId = new Map(
-    [...assets, ...tests].map(record => [record.id, record]),
+// `later` was made by someone who saw this entry, or is known to have been made after it.
+function isReplaced(entry, later, entries) {
+  const hasValue = other => isSameValue(other.value, entry.value);
+  const wasSeen =
+    !entry.isEdit ||
+    (typeof entry.value === 'string' &&
+      entry.field !== DECLARATIONS[entry.kind].parent?.field &&
+      later.replaced === entry.value &&
+      entries.filter(hasValue).length === 1);
+  return (
+    (later !== entry && later.isEdit && wasSeen) || isKnownLater(later, entry)
   );
-  checkNothingLost(ledger, id => byId.get(id));
-  checkNothingDoubled(ledger, tests);
+}
+
+// The entries for one field, any of which may rightly be in place in the record.
+function lastEntries(entries, id) {
+  const own = entries.filter(entry => entry.id === id);
+  const saved = own.filter(entry => entry.confirmed);
+  const last = entries.filter(entry =>
+    saved.every(later =>
+      entry.id === id
+        ? !isReplaced(entry, later, entries)
+        : !isKnownLater(later, entry),
+    ),
+  );
+  // A merge fills blanks, and takes the larger number of batteries.
+  const mayBeFilled = ({ field, value }) =>
+    field === 'batteryCount' || (field !== 'deleted' && isBlank(value));
+  return last.some(mayBeFilled)
+    ? [...last, ...entries.filter(entry => entry.id !== id)]
+    : last;
+}
+
+function valueIn(kind, record, field) {
+  if (field === DECLARATIONS[kind].parent?.field) {
+    return record.movedFrom ?? record[field];
+  }
+  return field === 'deleted' ? !isLive(record) : record[field];
+}
+
+// Of a test, only an admin's delete or restore reaches the other scans.
+const mayReachOthers = ({ kind, field, isEdit, phone }) =>
+  field === 'deleted'
+    ? kind === 'tests' && isEdit && phone.isAdmin
+    : kind !== 'tests';
+
+function checkLastEntries(ledger, kind, record) {
+  const family = ledger.familyOf(record.id);
+  const entries = ledger.entries.filter(
+    entry =>
+      entry.id === record.id ||
+      (entry.kind === kind && family.has(entry.id) && mayReachOthers(entry)),
+  );
+  for (const field of new Set(entries.map(entry => entry.field))) {
+    const value = valueIn(kind, record, field);
+    const ofField = entries.filter(entry => entry.field === field);
+    assert.ok(
+      (field === 'deleted' && family.has(record.mergedInto)) ||
+        lastEntries(ofField, record.id).some(entry =>
+          isSameValue(entry.value, value),
+        ),
+      `${kind} ${record.id}: ${field} is ${value}, which is not its last entry`,
+    );
+  }
+}
+
+function checkMerges(ledger, kind, server) {
+  const { parent } = DECLARATIONS[kind];
+  const survivorOf = id => {
+    const { mergedInto } =
+      server[parent.kind].find(each => each.id === id) ?? {};
+    return mergedInto ? survivorOf(mergedInto) : id;
+  };
+  for (const record of parent ? server[kind].map(fromOwnView) : []) {
+    const chosen = valueIn(kind, record, parent.field);
+    assert.equal(
+      record[parent.field],
+      survivorOf(chosen),
+      'A merge left a record behind',
+    );
+  }
+
+  // Twins stay apart only where someone restored a record.
+  const restored = ledger.entries.filter(
+    ({ field, value, isEdit }) => field === 'deleted' && isEdit && !value,
+  );
+  const keys = server[kind]
+    .filter(
+      record => !restored.some(({ id }) => ledger.familyOf(record.id).has(id)),
+    )
+    .flatMap(record => uniqueKey(kind, record) ?? []);
+  assert.equal(new Set(keys).size, keys.length, `Two ${kind} were not merged`);
+}
+
+export function checkOutcome(ledger, server) {
+  const ids = new Set(KINDS.flatMap(kind => server[kind].map(({ id }) => id)));
   assert.ok(
-    !ledger.deleted.some(({ id }) => isLive(byId.get(id))),
-    'A deleted record came back',
+    ledger.entries.every(({ id, confirmed }) => !confirmed || ids.has(id)),
+    'A saved record never arrived',
   );
+  for (const kind of KINDS) {
+    server[kind].forEach(record =>
+      checkLastEntries(ledger, kind, fromOwnView(record)),
+    );
+    checkMerges(ledger, kind, server);
+  }
 }

@@ -1,28 +1,32 @@
 import { AppError } from '../../rules/appError.js';
+import { KINDS } from '../../rules/records/kinds.js';
 import { selectStage } from '../../src/Store/session.js';
 import { createHeadlessTeam } from '../headlessTeam.js';
 import { createBuilders, seededRandom } from '../records.js';
 import { checkConverged, checkOutcome } from './checks.js';
-import { MISHAPS, unreliableLink } from './mishaps.js';
-import { createLedger, WORK } from './work.js';
+import { createLedger } from './ledger.js';
+import { MISHAPS, TROUBLES, unreliableLink } from './mishaps.js';
+import { FIRST_WORK, WORK } from './work.js';
 
 const STEPS = 60;
 const PAUSES_MS = [1, 1, 50, 800, 3000, 12_000];
 // Longer than any request is delayed.
 const CALM_MS = 61_000;
-const ACTS = [...WORK, ...MISHAPS].flatMap(([weight, act]) =>
-  new Array(weight).fill(act),
-);
+
+const actsWith = trouble =>
+  [...WORK, ...MISHAPS, ...TROUBLES[trouble]].flatMap(([weight, act]) =>
+    new Array(weight).fill(act),
+  );
 
 function createDice(seed) {
   const random = seededRandom(seed);
   const below = limit => Math.floor(random() * limit);
-  let labels = 0;
+  let count = 0;
   return {
     below,
     chance: share => random() < share,
     pick: list => list[below(list.length)],
-    label: () => `Label ${(labels += 1)}`,
+    next: () => (count += 1),
   };
 }
 
@@ -50,12 +54,27 @@ async function calmDown(phones, time) {
       await phone.setForeground(true);
     } while (remedyFor(phone));
   }
-  await time.advance(16_000);
+  // Two rounds of syncs: one phone may need what another has yet to bring.
+  await time.advance(31_000);
+}
+
+function eventsOf(ledger, outcome, phone) {
+  const kindsWith = part =>
+    KINDS.filter(kind => outcome[kind].some(record => record[part]));
+  return [
+    ...ledger.entries
+      .filter(entry => entry.isEdit && entry.confirmed)
+      .map(({ kind, field }) => `${kind} ${field}`),
+    ...kindsWith('mergedInto').map(kind => `${kind} merged`),
+    ...kindsWith('restoredAt').map(kind => `${kind} restored`),
+    ...(phone.tests().some(test => test.scans) ? ['scanned twice'] : []),
+  ];
 }
 
 // Three phones of one organization work through a random run of bad luck, and then things calm
-// down. Throws unless they all end up with the same records, none lost, doubled or revived.
-export async function runHistory(seed) {
+// down. Throws unless they all end up with the same records, each field holding its last entry.
+// Resolves to the names of what happened.
+export async function runHistory(seed, trouble) {
   const {
     time,
     server,
@@ -68,7 +87,8 @@ export async function runHistory(seed) {
   const world = {
     time,
     dice,
-    ledger: createLedger(),
+    server,
+    ledger: createLedger(time),
     builders: createBuilders(seed),
   };
   const technician = await server.addTechnician(admin);
@@ -79,14 +99,24 @@ export async function runHistory(seed) {
     await server.addTechnician(admin),
   ]);
   const phones = [adminPhone, await phoneOf(technician), await phoneOf(third)];
-  [admin, technician, third].forEach(({ email }, index) =>
-    Object.assign(phones[index], { email, link: unreliableLink(world) }),
+  for (const phone of phones) {
+    await FIRST_WORK[phones.indexOf(phone)](phone, world);
+    await time.advance(16_000);
+  }
+  world.backup = server.backUp();
+  [admin, technician, third].forEach((user, index) =>
+    Object.assign(phones[index], {
+      email: user.email,
+      isAdmin: user === admin,
+      link: unreliableLink(world),
+    }),
   );
 
+  const acts = actsWith(trouble);
   const errors = [];
   for (let step = 0; step < STEPS; step += 1) {
     const phone = dice.pick(phones);
-    const act = remedyFor(phone) ?? dice.pick(ACTS);
+    const act = remedyFor(phone) ?? dice.pick(acts);
     // Not awaited: the next act may begin before this one ends, and a power cut ends it never.
     Promise.resolve(act(phone, world)).catch(error => errors.push(error));
     await time.advance(dice.pick(PAUSES_MS));
@@ -108,10 +138,5 @@ export async function runHistory(seed) {
     await phone.start();
     checkConverged(phone, outcome);
   }
-  return {
-    saved: world.ledger.saves.length,
-    edited: world.ledger.versions.length,
-    deleted: world.ledger.deleted.length,
-    merged: outcome.tests.filter(({ mergedInto }) => mergedInto).length,
-  };
+  return eventsOf(world.ledger, outcome, adminPhone);
 }

@@ -36,19 +36,12 @@ function faultSoon(phone, dice, fault) {
 export const MISHAPS = [
   [6, (phone, { dice }) => phone.setOnline(dice.chance(0.65))],
   [2, (phone, { dice }) => phone.setForeground(dice.chance(0.7))],
-  [
-    2,
-    (phone, { dice }) =>
-      (phone.skewMs =
-        dice.pick([1, -1]) * dice.pick([0, 3000, DAY_MS, 400 * DAY_MS])),
-  ],
   [2, phone => phone.start()],
   [
     4,
     (phone, { dice }) => faultSoon(phone, dice, dice.pick(['before', 'after'])),
   ],
   [2, (phone, { dice }) => faultSoon(phone, dice, 'fail')],
-  [1, phone => phone.dispatch(signOut())],
   [
     1,
     phone => {
@@ -60,3 +53,20 @@ export const MISHAPS = [
     },
   ],
 ];
+
+function resetClock(phone, { dice }) {
+  phone.clockWasReset = true;
+  phone.skewMs =
+    dice.pick([1, -1]) * dice.pick([0, 3000, 120_000, DAY_MS, 1800 * DAY_MS]);
+}
+
+// Each history has one of these as well. They are kept apart because a sign-out rightly erases
+// the copy that a restored server needs, and only steady clocks show which entry was the last.
+export const TROUBLES = {
+  signOuts: [[2, phone => phone.dispatch(signOut())]],
+  wrongClocks: [[4, resetClock]],
+  serverRestores: [
+    [1, (phone, world) => (world.backup = world.server.backUp())],
+    [2, (phone, { server, backup }) => server.restore(backup)],
+  ],
+};

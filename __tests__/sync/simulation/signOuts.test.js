@@ -1,0 +1,3 @@
+import { testHistories } from '../../../test/simulation/suite.js';
+
+testHistories('signOuts');
