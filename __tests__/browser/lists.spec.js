@@ -62,7 +62,9 @@ test('300 trucks go from one battery to four in at most 8 taps, offline', async 
   await thumb.tap('Batteries');
   await thumb.tap('4', 'radio');
   await thumb.tap('Change 300 assets');
-  await expect(phone.screen.getByText('300 assets changed')).toBeVisible();
+  await expect(
+    phone.screen.getByRole('status').getByText('300 assets changed'),
+  ).toBeVisible();
   expect(thumb.taps).toBeLessThanOrEqual(8);
 
   await phone.restart();

@@ -124,3 +124,17 @@ test('a search for an asset with no test leads to it', async () => {
   expect(await screen.findByText('Truck 14')).toBeOnTheScreen();
   expect(screen.queryByText('Van 3')).toBeNull();
 });
+
+test('one battery of several says so, and its row’s title finds it', async () => {
+  const boat = buildAsset({
+    name: 'Pilot boat',
+    batteryCount: 2,
+    batteryLabels: ['House', 'Starter'],
+  });
+  const app = await renderApp({
+    assets: [boat],
+    tests: [testOf(boat, 3, { position: 2 })],
+  });
+  await app.type('Search', 'Pilot boat · Battery 2 (Starter)');
+  expect(rowOf('Pilot boat')).toHaveTextContent(/1 of 2 tested/);
+});

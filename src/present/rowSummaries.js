@@ -95,10 +95,14 @@ export function visitSummary(asset, standing, { t, format }) {
   return summary;
 }
 
+// Nobody is late to test an archived asset.
+export const lateText = ({ archived, dueTime }, { t, now }) =>
+  archived ? null : t('standing:late', { count: daysLate(dueTime, now) });
+
 export function assetSummary(asset, standing, { t, format, now }) {
   const figure =
     standing.status === 'overdue'
-      ? t('standing:late', { count: daysLate(standing.dueTime, now) })
+      ? lateText(standing, { t, now })
       : standingFigure(asset, standing, { t, format });
   return summaryOf(standing.findings, figure, t);
 }

@@ -1,10 +1,5 @@
-import {
-  daysLate,
-  describeFinding,
-  healthText,
-  statusWord,
-} from './findings.js';
-import { whichBatteries } from './rowSummaries.js';
+import { describeFinding, healthText, statusWord } from './findings.js';
+import { lateText, whichBatteries } from './rowSummaries.js';
 import { positionsText } from './wording.js';
 
 const ofType = (findings, type) => findings.filter(each => each.type === type);
@@ -45,8 +40,8 @@ function overdueText(overdue, { asset, standing }, { t, format, now }) {
 }
 
 function dueReason(findings, subject, words) {
-  const { t, now } = words;
-  const { batteries, dueTime } = subject.standing;
+  const { t } = words;
+  const { batteries } = subject.standing;
   const overdue = ofType(findings, 'overdue');
   const [some, all] = [findings.length - overdue.length, batteries.length];
   const more =
@@ -58,7 +53,7 @@ function dueReason(findings, subject, words) {
   }
   return {
     status: 'overdue',
-    label: t('standing:late', { count: daysLate(dueTime, now) }),
+    label: lateText(subject.standing, words),
     detail: overdueText(overdue, subject, words),
     more,
   };
