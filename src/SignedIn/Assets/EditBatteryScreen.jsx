@@ -7,11 +7,10 @@ import {
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import ScannedField from '../../components/scanner/ScannedField.jsx';
-import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
@@ -91,18 +90,7 @@ function BatteryForm({ asset, position, navigation }) {
   };
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={save.error} />
-          <Button
-            label={t('common:save')}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveButton action={save} />}>
       {open.map(fact => fields[fact])}
       {open.length < Object.keys(fields).length && (
         <Notice

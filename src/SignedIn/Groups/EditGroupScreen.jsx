@@ -7,11 +7,10 @@ import { GROUP_FIELDS } from '../../../rules/records/checks.js';
 import { uniqueKey } from '../../../rules/records/kinds.js';
 import { intervalDaysOf } from '../../../rules/standing.js';
 import IntervalField from '../../components/groups/IntervalField.jsx';
-import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
@@ -67,18 +66,7 @@ export default function EditGroupScreen({ navigation, route }) {
   );
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={save.error} />
-          <Button
-            label={t('common:save')}
-            busy={save.busy}
-            onPress={save.run}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SaveButton action={save} />}>
       {opened && !group && (
         <Notice title={t('form.gone')} body={t('form.goneBody')} />
       )}

@@ -1,9 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
-import Button from '../../components/ui/Button.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import { useAction } from '../../hooks/useAction.js';
 
@@ -32,8 +31,7 @@ export default function JobNumberSheet({ value, onSave, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
-      <ErrorNotice error={save.error} />
-      <Button label={t('common:save')} busy={save.busy} onPress={submit} />
+      <SaveButton action={save} onPress={submit} />
     </Sheet>
   );
 }

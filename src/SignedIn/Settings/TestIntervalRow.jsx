@@ -6,9 +6,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { readTestInterval } from '../../../rules/accounts/fields.js';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import IntervalField from '../../components/groups/IntervalField.jsx';
-import Button from '../../components/ui/Button.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useAction } from '../../hooks/useAction.js';
@@ -43,8 +42,7 @@ function IntervalSheet({ saved, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={() => save.run()}
       />
-      <ErrorNotice error={save.error} />
-      <Button label={t('common:save')} busy={save.busy} onPress={save.run} />
+      <SaveButton action={save} />
     </Sheet>
   );
 }

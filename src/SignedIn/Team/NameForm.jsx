@@ -2,9 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { readDisplayName } from '../../../rules/accounts/fields.js';
-import Button from '../../components/ui/Button.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { changeMember } from '../../Store/team.js';
 
@@ -34,8 +33,7 @@ export default function NameForm({ member, onSaved }) {
         enterKeyHint="done"
         onSubmitEditing={() => save.run()}
       />
-      <ErrorNotice error={save.error} />
-      <Button label={t('common:save')} busy={save.busy} onPress={save.run} />
+      <SaveButton action={save} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -8,9 +7,8 @@ import { mayChangeTest } from '../../../rules/accounts/roles.js';
 import { effectiveTime } from '../../../rules/history.js';
 import { scanFor, scansOf } from '../../../rules/scans.js';
 import Button from '../../components/ui/Button.jsx';
-import Dialog from '../../components/ui/Dialog.jsx';
+import DeleteButton from '../../components/ui/DeleteButton.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
-import { modalGone } from '../../components/ui/modalGone.js';
 import ReportActions from '../../components/reports/ReportActions.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import TestResults from '../../components/results/TestResults.jsx';
@@ -34,7 +32,6 @@ export default function TestDetailScreen({ navigation, route }) {
   const format = useFormat();
   const toast = useToast();
   const errorText = useErrorText();
-  const [deleting, setDeleting] = useState(false);
   // A deleted test stays on show while its screen slides away.
   const [leaving, setLeaving] = useState(null);
   const test = useSelector(state => selectTestById(state, testId)) ?? leaving;
@@ -68,11 +65,12 @@ export default function TestDetailScreen({ navigation, route }) {
     );
   }
 
-  async function remove() {
+  function remove() {
     setLeaving(test);
-    await dispatch(deleteTest(test.id));
-    setDeleting(false);
-    await modalGone();
+    return dispatch(deleteTest(test.id));
+  }
+
+  function leave() {
     navigation.goBack();
     toast({
       tone: 'neutral',
@@ -107,23 +105,14 @@ export default function TestDetailScreen({ navigation, route }) {
         <TestNotes test={test} />
       </TestResults>
       {edit && (
-        <Button
-          variant="dangerOutline"
-          icon={Trash}
+        <DeleteButton
           label={t('common:delete')}
-          onPress={() => setDeleting(true)}
+          title={t(`${deleteWords}.title`)}
+          body={t(`${deleteWords}.body`)}
+          onConfirm={remove}
+          onDeleted={leave}
         />
       )}
-      <Dialog
-        visible={deleting}
-        tone="bad"
-        icon={Trash}
-        title={t(`${deleteWords}.title`)}
-        body={t(`${deleteWords}.body`)}
-        confirmLabel={t('common:delete')}
-        onConfirm={remove}
-        onClose={() => setDeleting(false)}
-      />
     </Screen>
   );
 }

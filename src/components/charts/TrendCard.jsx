@@ -11,7 +11,8 @@ import Text from '../ui/Text.jsx';
 import ChosenTest from './ChosenTest.jsx';
 import HealthLines from './HealthLines.jsx';
 
-// The lines of `lives`, above the `chosen` test. A battery with a finding has that finding's colour.
+// The lines of `lives`, above the `chosen` test. A battery with a finding has that finding's colour,
+// and one that was replaced is faint.
 export default function TrendCard({
   title,
   asset,
@@ -35,15 +36,16 @@ export default function TrendCard({
   ].filter(Boolean);
 
   function colorOf(lastTest) {
-    const { test, status } = batteries[positionOf(lastTest) - 1];
-    const tone = test.id === lastTest.id && STATUS_TONES[status];
+    const { test, status, life } = batteries[positionOf(lastTest) - 1];
+    const isFitted = life.includes(lastTest);
+    const tone = test === lastTest && STATUS_TONES[status];
     if (tone === 'bad' || tone === 'warn') {
       return tones[tone].ink;
     }
     const isChosen = lives.some(
-      life => life.tests.at(-1) === lastTest && life.tests.includes(chosen),
+      each => each.tests.at(-1) === lastTest && each.tests.includes(chosen),
     );
-    return isChosen ? colors.link : colors.muted;
+    return (isChosen && colors.link) || (isFitted ? colors.muted : colors.edge);
   }
 
   return (

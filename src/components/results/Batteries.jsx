@@ -10,14 +10,7 @@ const MOST_TILES = 6;
 
 // A standing's batteries, as tiles or, for a long string, as a grid. `onPress` gets a position.
 // With `ofVisit`, a battery that the last visit left out shows as untested, whatever it read before.
-export default function Batteries({
-  asset,
-  standing,
-  ofVisit,
-  now,
-  chosen,
-  onPress,
-}) {
+export default function Batteries({ asset, standing, ofVisit, now, onPress }) {
   const { t } = useTranslation('standing');
   const format = useFormat();
   const batteries = batteriesAsFound(standing).map(battery => {
@@ -36,7 +29,5 @@ export default function Batteries({
     return { ...battery, status, test, spoken, label };
   });
   const Layout = batteries.length > MOST_TILES ? BatteryGrid : BatteryTiles;
-  return (
-    <Layout batteries={batteries} now={now} chosen={chosen} onPress={onPress} />
-  );
+  return <Layout batteries={batteries} now={now} onPress={onPress} />;
 }

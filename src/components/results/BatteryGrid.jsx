@@ -7,7 +7,7 @@ import { STATUS_ICONS } from '../ui/icons.js';
 import Text from '../ui/Text.jsx';
 import Touchable from '../ui/Touchable.jsx';
 
-function Cell({ battery: { position, status, spoken }, chosen, onPress }) {
+function Cell({ battery: { position, status, spoken }, onPress }) {
   const { tw, tones, textScale } = useLook();
   const isQuiet = status === 'good' || status === 'untested';
   const tone = isQuiet ? 'neutral' : STATUS_TONES[status];
@@ -24,7 +24,6 @@ function Cell({ battery: { position, status, spoken }, chosen, onPress }) {
           status === 'untested'
             ? tw`border border-dashed border-muted`
             : { backgroundColor: tones[tone].ground },
-          chosen && tw`border-2 border-solid border-link`,
         ]}
       >
         {!isQuiet && <Icon size={12 * textScale} color={tones[tone].ink} />}
@@ -37,19 +36,14 @@ function Cell({ battery: { position, status, spoken }, chosen, onPress }) {
 }
 
 // A long string at a glance. Only a finding colours a cell.
-export default function BatteryGrid({ batteries, chosen, onPress }) {
+export default function BatteryGrid({ batteries, onPress }) {
   const { tw, narrow, cramped } = useLook();
   const columns = (cramped && 4) || (narrow && 6) || 8;
   return (
     <Card flush style={tw`p-1.5`}>
       <Columns count={columns}>
         {batteries.map(battery => (
-          <Cell
-            key={battery.position}
-            battery={battery}
-            chosen={battery.position === chosen}
-            onPress={onPress}
-          />
+          <Cell key={battery.position} battery={battery} onPress={onPress} />
         ))}
       </Columns>
     </Card>

@@ -33,7 +33,7 @@ const shortWord = (t, status) =>
     ? t('standing:lists.retest')
     : statusWord(t, status);
 
-function Tile({ battery, now, chosen, onPress }) {
+function Tile({ battery, now, onPress }) {
   const { t } = useTranslation('history');
   const { tw, colors, tones, textScale } = useLook();
   const format = useFormat();
@@ -65,7 +65,7 @@ function Tile({ battery, now, chosen, onPress }) {
       <View
         style={[
           tw`grow rounded-xl border bg-card py-2 pl-2 pr-1`,
-          { borderColor: chosen ? colors.link : edge },
+          { borderColor: edge },
           isTinted && { backgroundColor: tones.bad.ground },
         ]}
       >
@@ -97,7 +97,7 @@ function Tile({ battery, now, chosen, onPress }) {
   );
 }
 
-export default function BatteryTiles({ batteries, now, chosen, onPress }) {
+export default function BatteryTiles({ batteries, now, onPress }) {
   const { t } = useTranslation();
   const { textScale } = useLook();
   const { width } = useWindowDimensions();
@@ -109,7 +109,6 @@ export default function BatteryTiles({ batteries, now, chosen, onPress }) {
           key={battery.position}
           battery={battery}
           now={now}
-          chosen={battery.position === chosen}
           onPress={onPress}
         />
       ))}

@@ -5,14 +5,14 @@ import { modalGone } from '../../../components/ui/modalGone.js';
 import AssetMenu from './AssetMenu.jsx';
 import BatterySheet from './BatterySheet.jsx';
 
-// Fit new starts with the batteries that failed, or else with the whole pack.
+// Fit new starts with the batteries that failed, or else those to watch, or else the whole pack.
 function positionsToFit({ batteries }) {
-  const failed = batteries.filter(
-    ({ status }) => LIST_OF_FINDING[status] === 'replace',
-  );
-  return (failed.length > 0 ? failed : batteries).map(
-    ({ position }) => position,
-  );
+  const worst = ['replace', 'check']
+    .map(list =>
+      batteries.filter(({ status }) => LIST_OF_FINDING[status] === list),
+    )
+    .find(some => some.length > 0);
+  return (worst ?? batteries).map(({ position }) => position);
 }
 
 // The one sheet that is open over an asset's page. `sheet` is {name, position?}, and `show` takes the next, or null.
