@@ -8,7 +8,7 @@ const testedAt = new Date().toISOString();
 export const codeOf = (measuredCca, reading) =>
   buildCode({ testedAt, measuredCca, ...reading });
 
-// The app on the page of Truck 7. `recordsFor(truck)` gives other {assets, tests}.
+// The app on the page of Truck 7. `recordsFor(truck)` gives other `assets`, and more options for renderApp.
 export async function openTruck(fields, recordsFor) {
   const truck = buildAsset({ name: 'Truck 7', batteryCount: 4, ...fields });
   const { assets = [], ...others } = recordsFor?.(truck) ?? {};

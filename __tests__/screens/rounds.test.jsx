@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppError } from '../../rules/appError.js';
+import { writeReportCode } from '../../rules/reportCode.js';
 import { deleteAsset } from '../../src/Store/assetEdits.js';
 import { deleteTest } from '../../src/Store/testEdits.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { codeOf, startRound } from '../../test/rounds.js';
+import { createStandInServer } from '../../test/standInServer/index.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
 
 test('each scan goes to the next battery, and the last one ends in a summary', async () => {
   const app = await startRound({ batteryCount: 2 });
@@ -217,4 +220,39 @@ test('a job number reaches the tests before it, after it and from the summary, a
   await app.press('Save');
   await screen.findByText('Job 20418');
   expect(app.tests()).toMatchObject(Array(3).fill({ jobNumber: '20418' }));
+});
+
+test('a technician takes in a teammate’s code, and it stays one test', async () => {
+  const server = createStandInServer();
+  const admin = await server.createAdmin();
+  const loose = buildTest({
+    createdAt: new Date().toISOString(),
+    notes: 'Loose clamp',
+  });
+  await uploadRecords(admin, { tests: [loose] });
+  const app = await startRound({}, () => ({
+    server,
+    signedInAs: server.addTechnician(admin),
+  }));
+  await app.showCode(loose.rawCode);
+  await app.press('Use it for battery 1');
+  await app.sync();
+  expect(await screen.findByText('Battery 2 of 4')).toBeOnTheScreen();
+  expect(app.tests()).toMatchObject([{ position: 1, notes: 'Loose clamp' }]);
+});
+
+test('a code on a report is dated by the tester, and a round of samples says what it is', async () => {
+  const reported = buildTest();
+  const app = await startRound();
+  await app.showCode(codeOf(300, { testerSerial: 'SAMPLE-1' }));
+  await app.press('Finish');
+  expect(await screen.findByText('A round of samples')).toBeOnTheScreen();
+  expect(screen.queryByText('Fit new')).toBeNull();
+
+  await app.press('Test 2, 3 and 4');
+  await app.showCode(writeReportCode(reported));
+  expect(app.tests().find(test => test.position === 2)).toMatchObject({
+    rawCode: reported.rawCode,
+    datedBy: 'tester',
+  });
 });

@@ -93,3 +93,28 @@ test.each([
     expect(await screen.findByText(title)).toBeOnTheScreen();
   },
 );
+
+test('an earlier visit shows as it stood, and offers no work that has been done since', async () => {
+  const app = await openTruck({ batteryCount: 3 }, truck => ({
+    tests: [
+      [90, 1, 300],
+      [90, 2, 650],
+      [2, 1, 690],
+      [2, 2, 640],
+      [2, 3, 660],
+    ].map(([days, position, measuredCca]) =>
+      buildTest({
+        assetId: truck.id,
+        position,
+        createdAt: daysAgo(days),
+        reading: { measuredCca },
+      }),
+    ),
+  }));
+  await app.press(/2 of 3/);
+  expect(await screen.findByText('Battery 1: Replace')).toBeOnTheScreen();
+  expect(screen.getByText('Skipped: 3')).toBeOnTheScreen();
+  expect(
+    screen.queryByText(/Fit new|Test battery 3|Retest a battery/),
+  ).toBeNull();
+});

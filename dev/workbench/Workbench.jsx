@@ -33,12 +33,12 @@ export default function Workbench({ onToken }) {
           <LoginsPanel onToken={onToken} />
           <InboxPanel />
           <PhonePanel />
+          <AssetLabelPanel />
         </div>
         <div className="column">
           <TesterPanel />
           <LensPanel />
           <LabelsPanel />
-          <AssetLabelPanel />
         </div>
       </div>
     </>

@@ -92,7 +92,8 @@ export function selectRoundToResume(state, assetId, now) {
 // It starts with the job number of a visit that is still going on.
 export function newRound(state, assetId, now) {
   const visit = visitsOf(selectTestsOfAsset(state, assetId)).at(-1);
-  const tests = now - visit?.endTime <= VISIT_GAP_MS ? visit.tests : [];
+  const tests =
+    visit && Math.abs(now - visit.endTime) <= VISIT_GAP_MS ? visit.tests : [];
   const jobNumber = tests.findLast(test => test.jobNumber)?.jobNumber ?? null;
   return { id: newId(), assetId, steps: NONE, workedAt: now, jobNumber };
 }

@@ -71,8 +71,8 @@ const stylesOf = ({ width, height }) => css`
   @media screen {
     .label {
       border-radius: 3mm;
-      outline: 1px dashed ${colors.muted};
-      outline-offset: -1px;
+      outline: 3px dashed ${colors.edge};
+      outline-offset: -3px;
     }
     .how {
       display: block;
