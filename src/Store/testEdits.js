@@ -66,6 +66,12 @@ const stampLocation =
     }
   };
 
+// The time that a test would get if it were saved now. The phone's own clock may be out.
+export const timeOfSaving =
+  () =>
+  (dispatch, getState, { live, clock }) =>
+    live.engine?.nextStamp() ?? new Date(clock.now()).toISOString();
+
 // `newAsset` or `assetChanges` among the fields reaches the disk with the test, or neither does.
 export const saveTest =
   given =>

@@ -19,6 +19,7 @@ export function createServerClock(clock, { offsetMs = 0, checkedMs = 0 } = {}) {
   return {
     now,
     known: () => known,
+    nextStamp: () => toStamp(Math.max(now(), floorMs + 1)),
 
     // Stamps never go back, so work keeps its order whatever the clock does. `liftMs` says by
     // how much a clock that was clearly behind has been overruled.

@@ -177,6 +177,7 @@ export async function openEngine({
 
   return {
     ...createEdits(sync, scheduler.request),
+    nextStamp: serverClock.nextStamp,
     start,
     syncNow: syncAfresh,
     retryFailed,

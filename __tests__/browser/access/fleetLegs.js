@@ -23,10 +23,10 @@ export async function assets(guide) {
   await tap('history:menu.open');
   await stop('AssetHistory: menu', find('dialog', /^Box truck 5/));
   await tap('history:menu.edit.title');
-  await type('fleet:form.name', '');
+  await type('assetForm:name', '');
   await tap('save');
   await stop('EditAsset', guide.phone.screen.getByRole('alert'));
-  await peek('EditAsset: makes', 'fleet:form.choose.make');
+  await peek('EditAsset: makes', 'assetForm:choose.make');
   await back();
   await stop('EditAsset: discard', find('dialog', 'discard.title'));
   await tap('discard.leave');

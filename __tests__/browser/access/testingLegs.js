@@ -20,14 +20,16 @@ export async function scanning({ phone, cloud, find, tap, back, stop, peek }) {
   await phone.showCode(cloud.buildCode({ testedAt, ocv: 12.2, crankV: 9.2 }));
   await stop('Review', find('heading', 'capture:review.title'));
   await phone.takeAway();
-  await peek('Review: assets', 'capture:attach.choose');
+  await peek('Review: assets', 'review:asset.choose');
   await peek('Review: battery code', 'capture:barcode.battery.title');
   await tap('capture:barcode.vin.title');
   await stop('Review: VIN', find('heading', 'capture:barcode.vin.title'));
   await phone.showVin('1M8GDM9A1KP042788');
-  await tap('capture:attach.edit');
+  await tap('review:asset.edit');
   await phone.takeAway();
-  await stop('Review: new asset', find('textbox', 'fleet:form.name'));
+  await tap('review:job.title');
+  await tap('review:identity.title');
+  await stop('Review: new asset', find('textbox', 'assetForm:name'));
   await tap('save');
   await find('button', 'capture:edit.title').waitFor();
   await back();
@@ -36,7 +38,7 @@ export async function scanning({ phone, cloud, find, tap, back, stop, peek }) {
 }
 
 export async function reporting({ phone, find, tap, back, stop, peek }) {
-  await tap(/^Truck 14.*58\s?%/);
+  await tap(/^Service van 3/);
   await stop('TestDetail', find('button', 'capture:edit.title'));
   await peek('TestDetail: delete', 'delete');
   await tap('capture:edit.title');
@@ -45,7 +47,7 @@ export async function reporting({ phone, find, tap, back, stop, peek }) {
 
   await tap('testDetail:report');
   const report = phone.screen.locator('iframe').contentFrame();
-  await stop('ReportPreview', report.getByText('Truck 14').first());
+  await stop('ReportPreview', report.getByText('Service van 3').first());
   await tap('report:header.edit');
   await stop('ReportHeader', find('heading', 'report:header.title'));
   await back();

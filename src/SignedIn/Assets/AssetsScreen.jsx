@@ -75,7 +75,7 @@ export default function AssetsScreen({ navigation, route }) {
   const addButton = (
     <Button
       icon={Plus}
-      label={t('fleet:form.addTitle')}
+      label={t('assetForm:addTitle')}
       onPress={() => navigation.navigate('EditAsset')}
     />
   );

@@ -1,49 +1,75 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import AssetFields from '../../components/assets/form/AssetFields.jsx';
+import CustomerFold from '../../components/assets/form/CustomerFold.jsx';
+import { useAssetForm } from '../../components/assets/form/useAssetForm.js';
+import { useFewerBatteriesCheck } from '../../components/assets/useFewerBatteriesCheck.jsx';
 import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';
 import Notice from '../../components/ui/Notice.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import { useAction } from '../../hooks/useAction.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
-import { deleteAsset, saveAsset } from '../../Store/assetEdits.js';
+import { useUndoToast } from '../../components/ui/useUndoToast.js';
+import { useAction } from '../../hooks/useAction.js';
+import {
+  deleteAsset,
+  restoreAsset,
+  saveAsset,
+} from '../../Store/assetEdits.js';
 import { selectAssetById } from '../../Store/assets.js';
-import AssetFields from '../../components/assets/form/AssetFields.jsx';
 import DeleteAsset from './form/DeleteAsset.jsx';
-import { useAssetForm } from '../../components/assets/form/useAssetForm.js';
 
 export default function EditAssetScreen({ route, navigation }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('assetForm');
   const dispatch = useDispatch();
   const assetId = route.params?.assetId;
   const asset = useSelector(state => selectAssetById(state, assetId));
   const form = useAssetForm(asset);
-  const guard = useLeaveGuard(form.isDirty);
+  const guard = useLeaveGuard(form.changed.length > 0);
+  const fewerBatteries = useFewerBatteriesCheck();
+  const offerUndo = useUndoToast();
   const [deletedHere, setDeletedHere] = useState(false);
-  useHeader({ title: t(assetId ? 'form.editTitle' : 'form.addTitle') });
+  useHeader({ title: t(assetId ? 'editTitle' : 'addTitle') });
 
-  const save = useAction(() =>
-    form.submit(async fields => {
-      const saved = await dispatch(saveAsset(fields));
-      guard.release();
-      if (asset) {
-        navigation.goBack();
-      } else {
-        navigation.replace('AssetHistory', { assetId: saved.id });
-      }
-    }),
-  );
+  async function add() {
+    const saved = await dispatch(saveAsset(form.cleaned()));
+    guard.release();
+    navigation.replace('AssetHistory', { assetId: saved.id });
+  }
+
+  // Only what was changed, so that a teammate's change to another field survives.
+  async function edit() {
+    const changes = form.cleaned(form.changed);
+    if (!asset) {
+      await dispatch(restoreAsset(assetId));
+    } else if (!(await fewerBatteries.allows([asset], changes.batteryCount))) {
+      return;
+    }
+    await dispatch(saveAsset({ ...changes, id: asset?.id ?? assetId }));
+    guard.release();
+    navigation.goBack();
+  }
+
+  const save = useAction(async () => {
+    if (await form.validate()) {
+      await (assetId ? edit() : add());
+    }
+  });
 
   async function remove() {
     setDeletedHere(true);
-    await dispatch(deleteAsset(assetId));
+    await dispatch(deleteAsset(asset.id));
     await modalGone();
     guard.release();
-    navigation.goBack();
+    // The asset's page goes too.
+    navigation.pop(2);
+    offerUndo(t('fleet:gone.own', { name: asset.name }), () =>
+      dispatch(restoreAsset(asset.id)),
+    );
   }
 
   return (
@@ -51,7 +77,7 @@ export default function EditAssetScreen({ route, navigation }) {
       footer={
         <>
           {assetId && !asset && !deletedHere ? (
-            <Notice title={t('form.goneTitle')} body={t('form.goneBody')} />
+            <Notice title={t('goneTitle')} body={t('goneBody')} />
           ) : null}
           <ErrorNotice error={save.error} />
           <Button
@@ -62,8 +88,15 @@ export default function EditAssetScreen({ route, navigation }) {
         </>
       }
     >
-      <AssetFields form={form} asset={asset} />
+      <AssetFields form={form} assetId={asset?.id}>
+        <CustomerFold
+          form={form}
+          title={t('customer')}
+          hint={t('customerHint')}
+        />
+      </AssetFields>
       {asset && <DeleteAsset asset={asset} onDelete={remove} />}
+      {fewerBatteries.dialog}
       <DiscardDialog guard={guard} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useLabelScan } from '../../components/labels/useLabelScan.js';
 import Scanner from '../../components/scanner/Scanner.jsx';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import { useErrorText } from '../../components/ui/useErrorText.js';
@@ -44,7 +45,7 @@ export default function CaptureScreen({ navigation, route }) {
       navigation.replace(...destinationOf(code, source));
     }
   });
-  const { onCodes, status } = scan;
+  const { onCodes, status } = useLabelScan(scan);
   const photo = usePhotoReading({
     onStart: () => scan.showStatus(null),
     onCodes: (codes, source) => onCodes(codes, { lasting: true, source }),

@@ -1,34 +1,18 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { assetMatcher } from '../../../rules/search.js';
+import { useStore } from 'react-redux';
 import { kindIcon } from '../../components/ui/icons.js';
 import PickerSheet from '../../components/ui/PickerSheet.jsx';
 import { vehicleText } from '../../present/wording.js';
-import { selectAssets } from '../../Store/assets.js';
-import { selectAssetStandings } from '../../Store/fleet.js';
+import { selectGroupById } from '../../Store/groups.js';
+import {
+  assetsByLikelihood,
+  assetsMatching,
+  assetsTaking,
+} from './findAssets.js';
 
 const NEW_ASSET = 'new';
-
-// Assets that take this battery come first, then the most recently tested or edited.
-function rank(assets, standings, batteryCode) {
-  const hasCode = record =>
-    batteryCode !== null && record?.batteryCode === batteryCode;
-  return assets
-    .map(asset => {
-      const { latest, lastTestedTime } = standings.get(asset.id);
-      return {
-        asset,
-        matches: hasCode(asset) || latest.some(hasCode),
-        usedAt: lastTestedTime ?? Date.parse(asset.updatedAt),
-      };
-    })
-    .sort(
-      (first, second) =>
-        second.matches - first.matches || second.usedAt - first.usedAt,
-    );
-}
 
 export default function AssetPicker({
   assetId,
@@ -37,43 +21,48 @@ export default function AssetPicker({
   onNew,
   onClose,
 }) {
-  const { t } = useTranslation('capture');
-  const assets = useSelector(selectAssets);
-  const standings = useSelector(selectAssetStandings);
-  const rows = useMemo(() => {
-    const sameCode = t('attach.sameBatteryCode');
-    return rank(assets, standings, batteryCode).map(({ asset, matches }) => ({
-      asset,
-      option: {
-        value: asset.id,
-        title: asset.name,
-        subtitle: [matches && sameCode, vehicleText(asset), asset.vin]
-          .filter(Boolean)
-          .join(' · '),
-        icon: kindIcon(asset.kind),
-        tone: matches ? 'good' : 'neutral',
-      },
-    }));
-  }, [assets, standings, batteryCode, t]);
+  const { t } = useTranslation('review');
+  const store = useStore();
+  // Read once, so that a sync never moves a row under the user's finger.
+  const [state] = useState(store.getState);
+  const [takingBattery] = useState(
+    () => new Set(assetsTaking(state, batteryCode)),
+  );
+
+  function optionOf(asset) {
+    const matches = takingBattery.has(asset);
+    const facts = [
+      matches && t('asset.sameBatteryCode'),
+      vehicleText(asset),
+      asset.plate ?? asset.vin ?? asset.serial,
+      asset.customerName,
+      asset.groupId && selectGroupById(state, asset.groupId)?.name,
+    ];
+    return {
+      value: asset.id,
+      title: asset.name,
+      subtitle: facts.filter(Boolean).join(' · '),
+      icon: kindIcon(asset.kind),
+      tone: matches ? 'good' : 'neutral',
+    };
+  }
 
   function optionsFor(query) {
-    const matchesQuery = assetMatcher(query);
-    const found = rows
-      .filter(({ asset }) => matchesQuery(asset))
-      .map(({ option }) => option);
     const add = {
       value: NEW_ASSET,
-      title: t('attach.newAsset'),
+      title: t('asset.new'),
       subtitle: query,
       icon: Plus,
     };
-    return query ? [...found, add] : [add, ...found];
+    return query
+      ? [...assetsMatching(state, query).map(optionOf), add]
+      : [add, ...assetsByLikelihood(state, takingBattery).map(optionOf)];
   }
 
   return (
     <PickerSheet
       visible
-      title={t('attach.choose')}
+      title={t('asset.choose')}
       searchPlaceholder={t('home:searchHint')}
       options={optionsFor}
       value={assetId}

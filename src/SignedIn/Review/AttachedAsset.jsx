@@ -1,28 +1,24 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readVin } from '../../../rules/vin.js';
-import Card from '../../components/ui/Card.jsx';
+import AssetFields from '../../components/assets/form/AssetFields.jsx';
+import AssetGroupField from '../../components/assets/form/AssetGroupField.jsx';
+import BatteryCountField from '../../components/assets/form/BatteryCountField.jsx';
 import CopyButton from '../../components/ui/CopyButton.jsx';
-import IconButton from '../../components/ui/IconButton.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { vehicleText } from '../../present/wording.js';
-import NewAssetFields from './NewAssetFields.jsx';
-import PositionField from './PositionField.jsx';
-import { draftName } from './testForm.js';
+import RowActions from './RowActions.jsx';
 
 // Any larger, and 17 characters break across lines on a small phone.
 const VIN_GROWTH = 1.3;
 
 function VinLine({ vin }) {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('review');
   const { tw } = useLook();
   return (
     <>
@@ -39,8 +35,8 @@ function VinLine({ vin }) {
         <View style={tw`px-4 pb-3`}>
           <Notice
             role="alert"
-            title={t('attach.checkDigit.title')}
-            body={t('attach.checkDigit.body')}
+            title={t('vin.checkDigit.title')}
+            body={t('vin.checkDigit.body')}
           />
         </View>
       )}
@@ -48,61 +44,56 @@ function VinLine({ vin }) {
   );
 }
 
-export default function AttachedAsset({ form }) {
-  const { t } = useTranslation('capture');
-  const { tw } = useLook();
-  const [opened, setOpened] = useState(false);
-  const draft = form.values.newAsset;
-  const asset = draft ?? form.asset;
-  // With a VIN there is nothing that has to be filled in.
-  const editing = draft && (opened || !draft.vin);
+function AssetRow({ attachment }) {
+  const { t } = useTranslation('review');
+  const { asset, isNew, isDraft, editing } = attachment;
+  const facts = [
+    vehicleText(asset) || t(`battery:kinds.${asset.kind}`),
+    attachment.saved?.plate,
+  ];
   return (
-    <Card flush>
-      <MenuRow
-        icon={kindIcon(asset.kind)}
-        title={draft ? draftName(draft) || t('attach.newAsset') : asset.name}
-        subtitle={
-          draft
-            ? t('attach.addedOnSave')
-            : vehicleText(asset) || t(`battery:kinds.${asset.kind}`)
-        }
-        trailing={
-          <View style={tw`-mx-3 flex-row`}>
-            {draft && !editing && (
-              <IconButton
-                icon={Pencil}
-                color="link"
-                label={t('attach.edit')}
-                onPress={() => setOpened(true)}
-              />
-            )}
-            <IconButton
-              icon={X}
-              color="muted"
-              label={t('attach.remove')}
-              onPress={() => form.attach({})}
-            />
-          </View>
-        }
-      />
-      {asset.vin ? <VinLine vin={asset.vin} /> : null}
-      {editing && <NewAssetFields form={form} />}
-      {form.asksPosition && (
-        <PositionField
-          control={form.control}
-          batteryCount={form.batteryCount}
+    <MenuRow
+      icon={kindIcon(asset.kind)}
+      title={asset.name || t('asset.new')}
+      subtitle={
+        isNew ? t('asset.addedOnSave') : facts.filter(Boolean).join(' · ')
+      }
+      trailing={
+        <RowActions
+          edit={
+            isDraft &&
+            !editing && { label: t('asset.edit'), onPress: attachment.edit }
+          }
+          remove={{ label: t('asset.remove'), onPress: attachment.remove }}
         />
+      }
+    />
+  );
+}
+
+export default function AttachedAsset({ attachment }) {
+  const { tw } = useLook();
+  const { asset, saved, form, isNew, isDraft } = attachment;
+  const row = <AssetRow attachment={attachment} />;
+  if (attachment.editing) {
+    return <AssetFields brief form={form} assetId={saved?.id} heading={row} />;
+  }
+  // Only a car can be taken to have one battery.
+  const showsCount = isDraft && asset.kind !== 'car';
+  const showsGroup =
+    isNew && Boolean(form.startValues.groupId ?? asset.groupId);
+  return (
+    <Rows>
+      <View>
+        {row}
+        {asset.vin ? <VinLine vin={asset.vin} /> : null}
+      </View>
+      {(showsCount || showsGroup) && (
+        <View style={tw`gap-3 p-4`}>
+          {showsCount && <BatteryCountField form={form} />}
+          {showsGroup && <AssetGroupField form={form} />}
+        </View>
       )}
-      {form.offersNewBattery && (
-        <MenuRow
-          icon={Sparkles}
-          tone="neutral"
-          title={t('battery:newBattery')}
-          subtitle={t('attach.newBatteryHint')}
-          value={form.values.newBattery}
-          onToggle={isNew => form.setValue('newBattery', isNew)}
-        />
-      )}
-    </Card>
+    </Rows>
   );
 }

@@ -1,93 +1,108 @@
-import Barcode from 'lucide-react-native/icons/barcode';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Truck from 'lucide-react-native/icons/truck';
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import ActionTile from '../../components/ui/ActionTile.jsx';
 import BarcodeScan from '../../components/scanner/BarcodeScan.jsx';
-import Card from '../../components/ui/Card.jsx';
-import IconButton from '../../components/ui/IconButton.jsx';
+import ActionTile from '../../components/ui/ActionTile.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import AssetPicker from './AssetPicker.jsx';
 import AttachedAsset from './AttachedAsset.jsx';
-import { draftAsset } from './testForm.js';
+import BatteryCodeRow from './BatteryCodeRow.jsx';
+import BatteryFold from './BatteryFold.jsx';
+import BatteryQuestion from './BatteryQuestion.jsx';
+import DateQuestion from './DateQuestion.jsx';
+import JobFold from './JobFold.jsx';
+import PositionQuestion from './PositionQuestion.jsx';
+import VinQuestion from './VinQuestion.jsx';
 
-// A battery code is part of the record as tested, so only Review passes `takesBatteryCode`.
-export default function Attachments({
-  form,
-  takesBatteryCode = false,
-  onLayout,
-}) {
-  const { t } = useTranslation('capture');
+function FindAsset({ attachment, batteryCode }) {
+  const { t } = useTranslation('review');
   const { tw } = useLook();
   const [open, setOpen] = useState(null);
-  const { assetId, newAsset, batteryCode } = form.values;
   const close = () => setOpen(null);
-  const setBatteryCode = code => form.setValue('batteryCode', code);
   return (
-    <View onLayout={onLayout} style={tw`gap-3`}>
-      <View style={tw`flex-row flex-wrap gap-2`}>
+    <>
+      <View style={tw`flex-row gap-2`}>
         <ActionTile
           icon={ScanBarcode}
-          label={t('barcode.vin.title')}
+          label={t('capture:barcode.vin.title')}
           onPress={() => setOpen('vin')}
+          style={tw`basis-0`}
         />
-        {takesBatteryCode && (
-          <ActionTile
-            icon={Barcode}
-            label={t('barcode.battery.title')}
-            onPress={() => setOpen('battery')}
-          />
-        )}
         <ActionTile
           icon={Truck}
-          label={t('attach.choose')}
+          label={t('asset.choose')}
           onPress={() => setOpen('assets')}
+          style={tw`basis-0`}
         />
       </View>
-      {(newAsset || form.asset) && <AttachedAsset form={form} />}
-      {takesBatteryCode && batteryCode !== null && (
-        <Card flush>
-          <MenuRow
-            icon={Barcode}
-            title={batteryCode}
-            subtitle={t('battery:batteryCode')}
-            trailing={
-              <IconButton
-                icon={X}
-                color="muted"
-                label={t('attach.removeCode')}
-                onPress={() => setBatteryCode(null)}
-                style={tw`-mr-3`}
-              />
-            }
-          />
-        </Card>
-      )}
       <BarcodeScan
         kind="vin"
         visible={open === 'vin'}
-        onValue={form.attachVin}
-        onClose={close}
-      />
-      <BarcodeScan
-        kind="battery"
-        visible={open === 'battery'}
-        onValue={setBatteryCode}
+        onValue={attachment.scanVin}
         onClose={close}
       />
       {open === 'assets' && (
         <AssetPicker
-          assetId={assetId}
+          assetId={attachment.assetId}
           batteryCode={batteryCode}
-          onPick={id => form.attach({ assetId: id })}
-          onNew={name => form.attach({ newAsset: draftAsset({ name }) })}
+          onPick={attachment.pick}
+          onNew={attachment.edit}
           onClose={close}
         />
       )}
-    </View>
+    </>
+  );
+}
+
+// All that a user says about a test. `onLayout` reports the part that Save may wait for.
+export default function Attachments({ form, onLayout }) {
+  const { t } = useTranslation('review');
+  const { tw } = useLook();
+  const { attachment, place, values } = form;
+  const { offeredVin, leftBehind } = attachment;
+  return (
+    <>
+      <View onLayout={onLayout} style={tw`gap-3`}>
+        <FindAsset attachment={attachment} batteryCode={values.batteryCode} />
+        {attachment.hasRow && <AttachedAsset attachment={attachment} />}
+        {leftBehind && (
+          <Notice
+            tone="info"
+            title={t('asset.leftBehind', { name: leftBehind.name })}
+            body={t('asset.leftBehindBody')}
+          />
+        )}
+        {offeredVin ? (
+          <VinQuestion attachment={attachment} />
+        ) : (
+          <>
+            {place.results.length > 1 && <PositionQuestion form={form} />}
+            {place.showsDates && <DateQuestion form={form} />}
+            {place.doubt && <BatteryQuestion form={form} />}
+          </>
+        )}
+      </View>
+      <Rows>
+        <JobFold form={form} />
+        <BatteryCodeRow form={form} />
+        {place.offersNewBattery && (
+          <MenuRow
+            icon={Sparkles}
+            tone="neutral"
+            title={t('battery:newBattery')}
+            subtitle={t('which.newDetail')}
+            value={values.newBattery}
+            onToggle={isNew => form.set('newBattery', isNew)}
+          />
+        )}
+        <BatteryFold form={form} />
+      </Rows>
+    </>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { readTesterCode } from '../../../rules/testerCode.js';
@@ -6,31 +5,33 @@ import { judge } from '../../../rules/verdicts.js';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { saveTest } from '../../Store/testEdits.js';
+import { batteryLabel } from '../../present/wording.js';
+import { saveTest, timeOfSaving } from '../../Store/testEdits.js';
 import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
 import { useKeepInView } from './useKeepInView.js';
 import { useTestForm } from './useTestForm.js';
 
-function unsavedTest(scan) {
+function unsavedTest(scan, createdAt) {
   const { reading } = readTesterCode(scan.rawCode);
-  return {
-    ...scan,
-    ...reading,
-    ...judge(reading),
-    createdAt: new Date().toISOString(),
-  };
+  return { ...scan, ...reading, ...judge(reading), createdAt };
 }
 
 export default function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation('capture');
   const dispatch = useDispatch();
   const toast = useToast();
-  const [test] = useState(() => unsavedTest(route.params));
+  // Timed afresh at each drawing, so that it stays after a teammate's test that arrives meanwhile.
+  const test = unsavedTest(route.params, dispatch(timeOfSaving()));
   const form = useTestForm(test);
-  const { newAsset, batteryCode } = form.values;
-  const attachments = useKeepInView();
-  useHeader({ title: t('review.title') });
+  const attachments = useKeepInView(form);
+  const { asset } = form;
+  useHeader({
+    title: t('review.title'),
+    subtitle: form.test.position
+      ? batteryLabel(t, form.test, asset)
+      : asset?.name,
+  });
 
   return (
     <TestFormPage
@@ -42,19 +43,15 @@ export default function ReviewScreen({ navigation, route }) {
         body: t('review.discardBody'),
       }}
       onSave={changes =>
-        dispatch(saveTest({ ...changes, rawCode: test.rawCode, batteryCode }))
+        dispatch(saveTest({ ...changes, rawCode: test.rawCode }))
       }
       onSaved={saved => {
         toast({ message: t('review.saved') });
         navigation.replace('TestDetail', { testId: saved.id });
       }}
     >
-      <TestResults test={test} asset={newAsset ?? form.asset}>
-        <Attachments
-          form={form}
-          takesBatteryCode
-          onLayout={attachments.onLayout}
-        />
+      <TestResults test={form.test} asset={asset}>
+        <Attachments form={form} onLayout={attachments.onLayout} />
       </TestResults>
     </TestFormPage>
   );

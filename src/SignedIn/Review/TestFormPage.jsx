@@ -5,8 +5,9 @@ import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
-import Notice from '../../components/ui/Notice.jsx';
 import Screen from '../../components/ui/Screen.jsx';
+import Text from '../../components/ui/Text.jsx';
+import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 
@@ -23,34 +24,32 @@ export default function TestFormPage({
   children,
 }) {
   const { t } = useTranslation('capture');
+  const { tw } = useLook();
   const guard = useLeaveGuard(unsaved);
-  const save = useAction(() =>
-    form.submit(async changes => {
-      const saved = await onSave(changes);
+  const save = useAction(async () => {
+    if (await form.validate()) {
+      const saved = await onSave(form.changes);
       guard.release();
       onSaved(saved);
-    }),
-  );
+    }
+  });
   const length = [...form.values.notes].length;
-  // The chips cannot take focus, and may be scrolled out of sight.
-  const positionMissing = form.asksPosition && form.errors.position;
 
   return (
     <Screen
       scrollProps={scrollProps}
       footer={
         <>
-          {positionMissing && (
-            <Notice
-              role="status"
-              tone="bad"
-              title={t('attach.positionMissing')}
-            />
+          {form.waitsFor && !save.busy && (
+            <Text size="xs" color="muted" style={tw`text-center`}>
+              {t(`review:waiting.${form.waitsFor}`)}
+            </Text>
           )}
           <ErrorNotice error={save.error} />
           <Button
             label={t('common:save')}
             busy={save.busy}
+            disabled={Boolean(form.waitsFor)}
             onPress={save.run}
           />
         </>

@@ -1,84 +1,105 @@
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useSelector, useStore } from 'react-redux';
-import { effectiveTime, positionOf } from '../../../rules/history.js';
-import { ASSET_FIELDS } from '../../../rules/records/checks.js';
-import { isSample } from '../../../rules/samples.js';
-import { selectAssetById, selectAssetWithVin } from '../../Store/assets.js';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { positionOf } from '../../../rules/history.js';
+import { useCheckedForm } from '../../components/ui/useCheckedForm.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
-import { changesOf, draftWithVin, formValuesOf } from './testForm.js';
+import { placeTest } from './placement.js';
+import { checksOf, formValuesOf } from './testForm.js';
+import { useAttachment } from './useAttachment.js';
 
-function hasEarlierTests(state, test, { assetId, position }) {
-  const isEarlier = other =>
-    positionOf(other) === position &&
-    other.id !== test.id &&
-    !isSample(other) &&
-    effectiveTime(other) <= effectiveTime(test);
-  return assetId !== null && selectTestsOfAsset(state, assetId).some(isEarlier);
+function usePlacement(test, values, { asset, assetId, form }, keepsAsset) {
+  const tests = useSelector(state => selectTestsOfAsset(state, assetId));
+  // A saved position stays on offer after its asset lost some batteries.
+  const keepsPosition =
+    asset && keepsAsset && !form.changed.includes('batteryCount');
+  const batteryCount = Math.max(
+    asset?.batteryCount ?? 1,
+    keepsPosition ? positionOf(test) : 1,
+  );
+  return placeTest({
+    test,
+    values,
+    keepsAsset,
+    asset: { ...asset, batteryCount },
+    others: tests.filter(other => other.id !== test.id && !other.addsOnly),
+  });
 }
 
-// What a user adds to a reading, on Review and when editing: its asset, position, new-battery mark and notes.
-export function useTestForm(test) {
-  const store = useStore();
-  const [defaultValues] = useState(() => formValuesOf(test));
-  const { control, setValue, handleSubmit, formState } = useForm({
-    defaultValues,
-  });
-  const values = useWatch({ control });
-  const asset = useSelector(state => selectAssetById(state, values.assetId));
-  const ownCount = values.newAsset
-    ? ASSET_FIELDS.batteryCount(values.newAsset.batteryCount).value
-    : asset?.batteryCount;
-  // A saved position stays on offer after its asset lost some batteries.
-  const keptPosition =
-    asset && asset.id === test.assetId ? positionOf(test) : 1;
-  const batteryCount = Math.max(ownCount ?? 1, keptPosition);
-  const asksPosition = batteryCount > 1;
-  const battery = {
-    assetId: values.assetId,
-    position: asksPosition ? values.position : 1,
-  };
-  const hasHistory = useSelector(state =>
-    hasEarlierTests(state, test, battery),
-  );
-  const offersNewBattery = hasHistory || Boolean(asset && test.newBattery);
-
-  function attach({ assetId = null, newAsset = null }) {
-    if (assetId === null || assetId !== values.assetId) {
-      setValue('assetId', assetId);
-      setValue('newAsset', newAsset);
-      setValue('position', null);
-      setValue('newBattery', false);
-    }
+function assetPart({ form, saved, isNew }, place, batteryCode) {
+  const { batteryCount, position, isMoved } = place;
+  if (isNew) {
+    const fields = form.cleaned();
+    return {
+      newAsset: {
+        ...fields,
+        batteryCode: fields.batteryCode ?? batteryCode,
+      },
+    };
   }
+  const gainsBattery = isMoved && position > saved?.batteryCount;
+  return saved && (gainsBattery || form.changed.length > 0)
+    ? {
+        assetChanges: {
+          ...form.cleaned(form.changed),
+          ...(gainsBattery && { batteryCount }),
+        },
+      }
+    : {};
+}
 
-  function attachVin(vin) {
-    const known =
-      asset?.vin === vin ? asset : selectAssetWithVin(store.getState(), vin);
-    attach(
-      known
-        ? { assetId: known.id }
-        : { newAsset: draftWithVin(values.newAsset, vin) },
-    );
+function awaitedAnswer(attachment, place) {
+  if (attachment.offeredVin) {
+    return 'vin';
+  }
+  if (place.needsBattery) {
+    return 'battery';
+  }
+  return place.datedBy ? null : 'date';
+}
+
+// What a user adds to a reading, on Review and when editing. A test that has an id is a saved one.
+export function useTestForm(test) {
+  const [startValues] = useState(() => formValuesOf(test));
+  const form = useCheckedForm(startValues, checksOf(test));
+  const attachment = useAttachment(test);
+  const { assetId, asset, isNew } = attachment;
+  const [firstAssetId] = useState(assetId);
+  const isFirstAsset = assetId === firstAssetId && !isNew;
+  const keepsAsset = Boolean(test.id) && isFirstAsset;
+  const place = usePlacement(test, form.values, attachment, keepsAsset);
+  const { datedBy, newBattery, batteryCount } = place;
+  const position = batteryCount > 1 ? place.position : null;
+
+  const { set } = form;
+  useEffect(() => {
+    set('position', isFirstAsset ? startValues.position : null);
+    set('newBattery', isFirstAsset && startValues.newBattery);
+  }, [assetId, isFirstAsset, startValues, set]);
+
+  // Only what the user changed, so that a teammate's change to anything else survives.
+  const changes = {
+    ...form.cleaned(form.changed),
+    ...(place.isMoved && { assetId, position }),
+    ...(newBattery !== startValues.newBattery && { newBattery }),
+    ...((!test.id || place.isRedated) && { datedBy }),
+    ...assetPart(attachment, place, form.values.batteryCode),
+  };
+
+  async function validate() {
+    const forms = asset ? [form, attachment.form] : [form];
+    const results = await Promise.all(forms.map(each => each.validate()));
+    return results.every(Boolean);
   }
 
   return {
-    control,
-    values,
-    asset,
-    batteryCount,
-    asksPosition,
-    offersNewBattery,
-    errors: formState.errors,
-    changedFields: Object.keys(defaultValues).filter(
-      key => values[key] !== defaultValues[key],
-    ),
-    setValue,
-    attach,
-    attachVin,
-    submit: save =>
-      handleSubmit(valid =>
-        save(changesOf(valid, { asksPosition, offersNewBattery })),
-      )(),
+    ...form,
+    attachment,
+    place,
+    changes,
+    validate,
+    waitsFor: awaitedAnswer(attachment, place),
+    // Both as they would be saved.
+    test: { ...test, position, datedBy, newBattery },
+    asset: asset && { ...asset, batteryCount },
   };
 }

@@ -9,17 +9,13 @@ export default function KindChips({
   leading = [],
   ...props
 }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('assetForm');
   const options = kinds.map(value => ({
     value,
     label: t(`battery:kinds.${value}`),
     icon: kindIcon(value),
   }));
   return (
-    <Chips
-      label={t('form.kind')}
-      options={[...leading, ...options]}
-      {...props}
-    />
+    <Chips label={t('kind')} options={[...leading, ...options]} {...props} />
   );
 }

@@ -112,29 +112,11 @@ export default {
   },
   edit: {
     title: 'Edit test',
-    lead: 'Change the asset or the notes. The readings stay as the tester gave them.',
   },
   notes: {
     label: 'Notes',
     placeholder: 'Add notes',
     hint: 'Notes appear on the report.',
-  },
-  attach: {
-    choose: 'Choose asset',
-    newAsset: 'New asset',
-    addedOnSave: 'Added when you save',
-    sameBatteryCode: 'Same battery code',
-    edit: 'Edit new asset',
-    remove: 'Remove asset',
-    removeCode: 'Remove battery code',
-    position: 'Which battery?',
-    positionRange: 'Choose a number from 1 to {{last}}.',
-    positionMissing: 'Say which battery you tested.',
-    newBatteryHint: 'Its trend starts with this test',
-    checkDigit: {
-      title: 'The VIN’s check digit doesn’t match',
-      body: 'Compare it with the label. You can still save: only North America requires a check digit.',
-    },
   },
   duplicate: {
     title: 'Already saved',

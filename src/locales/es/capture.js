@@ -119,29 +119,11 @@ export default {
   },
   edit: {
     title: 'Editar prueba',
-    lead: 'Cambia el equipo o las notas. Las lecturas quedan como las dio el probador.',
   },
   notes: {
     label: 'Notas',
     placeholder: 'Añadir notas',
     hint: 'Las notas aparecen en el informe.',
-  },
-  attach: {
-    choose: 'Elegir equipo',
-    newAsset: 'Nuevo equipo',
-    addedOnSave: 'Se añade al guardar',
-    sameBatteryCode: 'Mismo código de batería',
-    edit: 'Editar el nuevo equipo',
-    remove: 'Quitar equipo',
-    removeCode: 'Quitar código de batería',
-    position: '¿Qué batería?',
-    positionRange: 'Elige un número del 1 al {{last}}.',
-    positionMissing: 'Indica qué batería probaste.',
-    newBatteryHint: 'Su tendencia empieza con esta prueba',
-    checkDigit: {
-      title: 'El dígito de control del VIN no coincide',
-      body: 'Compáralo con la etiqueta. Puedes guardar igualmente: solo Norteamérica exige ese dígito.',
-    },
   },
   duplicate: {
     title: 'Ya está guardada',

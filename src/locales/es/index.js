@@ -20,6 +20,7 @@ import photo from './photo.js';
 import readiness from './readiness.js';
 import records from './records.js';
 import report from './report.js';
+import review from './review.js';
 import rounds from './rounds.js';
 import rows from './rows.js';
 import signIn from './signIn.js';
@@ -53,6 +54,7 @@ export default {
   readiness,
   records,
   report,
+  review,
   rounds,
   rows,
   signIn,

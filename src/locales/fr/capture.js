@@ -122,29 +122,11 @@ export default {
   },
   edit: {
     title: 'Modifier le test',
-    lead: 'Modifiez l’équipement ou les notes. Les mesures restent celles du testeur.',
   },
   notes: {
     label: 'Notes',
     placeholder: 'Ajouter des notes',
     hint: 'Les notes figurent sur le rapport.',
-  },
-  attach: {
-    choose: 'Choisir l’équipement',
-    newAsset: 'Nouvel équipement',
-    addedOnSave: 'Créé avec ce test',
-    sameBatteryCode: 'Même code batterie',
-    edit: 'Modifier le nouvel équipement',
-    remove: 'Retirer l’équipement',
-    removeCode: 'Retirer le code batterie',
-    position: 'Quelle batterie ?',
-    positionRange: 'Choisissez un numéro de 1 à {{last}}.',
-    positionMissing: 'Indiquez la batterie testée.',
-    newBatteryHint: 'Sa tendance commence à ce test',
-    checkDigit: {
-      title: 'La clé de contrôle du VIN ne correspond pas',
-      body: 'Comparez-le à l’étiquette. Vous pouvez tout de même enregistrer : seule l’Amérique du Nord impose cette clé.',
-    },
   },
   duplicate: {
     title: 'Déjà enregistré',

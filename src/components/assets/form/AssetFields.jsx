@@ -1,100 +1,116 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Tags from 'lucide-react-native/icons/tags';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { isStandby } from '../../../../rules/assetKinds.js';
-import { readVin } from '../../../../rules/vin.js';
-import FormField from '../../ui/FormField.jsx';
-import KindChips from '../KindChips.jsx';
-import SectionTitle from '../../ui/SectionTitle.jsx';
-import Text from '../../ui/Text.jsx';
+import { intervalDaysOf } from '../../../../rules/standing.js';
 import { useLook } from '../../../context/LookContext.jsx';
-import { selectAssetWithVin } from '../../../Store/assets.js';
+import { selectGroupById } from '../../../Store/groups.js';
+import { selectOrganization } from '../../../Store/session.js';
+import IntervalField from '../../groups/IntervalField.jsx';
+import Fold from '../../ui/Fold.jsx';
+import FormField from '../../ui/FormField.jsx';
+import Rows from '../../ui/Rows.jsx';
+import Text from '../../ui/Text.jsx';
+import KindChips from '../KindChips.jsx';
+import AssetGroupField from './AssetGroupField.jsx';
+import AssetNameField from './AssetNameField.jsx';
 import BatteryCountField from './BatteryCountField.jsx';
-import ScannedField from '../../scanner/ScannedField.jsx';
-import SuggestedField from './SuggestedField.jsx';
+import BatteryLabelFields from './BatteryLabelFields.jsx';
+import VehicleFold from './VehicleFold.jsx';
 
-function VinField({ form, assetId }) {
-  const { t } = useTranslation('fleet');
-  const { ok, vin, checkDigitValid } = readVin(form.values.vin);
-  const twin = useSelector(state => selectAssetWithVin(state, vin, assetId));
-  const warnings = [
-    twin && t('form.vinTaken', { name: twin.name }),
-    ok && !checkDigitValid && t('form.vinCheckDigit'),
-  ];
+const LABELS_IN_SUMMARY = 6;
+
+function MainFields({ form, brief }) {
+  const { t } = useTranslation('assetForm');
+  const { tw } = useLook();
   return (
-    <ScannedField
-      {...form.field('vin')}
-      kind="vin"
-      label={t('battery:vin')}
-      autoCapitalize="characters"
-      warning={warnings.filter(Boolean).join(' ')}
-      onBlur={form.fillFromVin}
-      onScanned={scanned => {
-        form.set('vin', scanned);
-        form.fillFromVin();
-      }}
-    />
+    <View style={tw`gap-3 p-4`}>
+      <AssetNameField form={form} />
+      <View style={tw`gap-1.5`}>
+        <Text weight="semibold">{t('kind')}</Text>
+        <KindChips
+          scroll={brief}
+          value={form.values.kind}
+          onChange={kind => form.choose('kind', kind)}
+        />
+      </View>
+      <BatteryCountField form={form} />
+      <AssetGroupField form={form} />
+    </View>
   );
 }
 
-export default function AssetFields({ form, asset }) {
-  const { t } = useTranslation('fleet');
-  const { tw } = useLook();
-  const { kind, vin } = form.values;
+function IntervalAndNotes({ form }) {
+  const { t } = useTranslation('assetForm');
+  const { groupId, testIntervalDays, notes } = form.values;
+  const inheritedDays = useSelector(state =>
+    intervalDaysOf(
+      null,
+      selectGroupById(state, groupId),
+      selectOrganization(state),
+    ),
+  );
   return (
-    <>
-      <FormField
-        {...form.field('name')}
-        label={t('form.name')}
-        placeholder={t('form.namePlaceholder')}
-        autoCorrect={false}
-      />
-      <View style={tw`gap-1.5`}>
-        <Text weight="semibold">{t('form.kind')}</Text>
-        <KindChips value={kind} onChange={value => form.set('kind', value)} />
-      </View>
-      <BatteryCountField form={form} />
-
-      <SectionTitle style={tw`pt-3`}>{t('form.optional')}</SectionTitle>
-      {!isStandby(kind) || vin || asset?.vin ? (
-        <VinField form={form} assetId={asset?.id} />
-      ) : null}
-      <SuggestedField form={form} name="make" autoCapitalize="words" />
-      <View style={tw`flex-row flex-wrap gap-3`}>
-        <SuggestedField
-          form={form}
-          name="model"
-          autoCapitalize="words"
-          style={tw`grow-3 basis-36`}
-        />
-        <SuggestedField
-          form={form}
-          name="year"
-          inputMode="numeric"
-          style={tw`grow basis-36`}
-        />
-      </View>
-      <ScannedField
-        {...form.field('batteryCode')}
-        kind="battery"
-        label={t('battery:batteryCode')}
-        inputMode="numeric"
-        onScanned={code => form.set('batteryCode', code)}
-      />
-      <FormField
-        {...form.field('customerEmail')}
-        label={t('form.customerEmail')}
-        hint={t('form.customerEmailHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+    <Fold
+      icon={CalendarClock}
+      title={t('upkeep')}
+      startsOpen={Boolean(testIntervalDays || notes)}
+      mustOpen={form.hasError(['testIntervalDays', 'notes'])}
+    >
+      <IntervalField
+        {...form.field('testIntervalDays')}
+        inheritedDays={inheritedDays}
       />
       <FormField
         {...form.field('notes')}
-        label={t('form.notes')}
-        hint={t('form.notesHint')}
+        label={t('notes')}
+        hint={t('notesHint')}
         multiline
       />
-    </>
+    </Fold>
+  );
+}
+
+// The one form for an asset, as a card under an optional `heading` row. Children are more folds.
+// `brief` folds away all that it can, for a page that is about something else.
+export default function AssetFields({
+  form,
+  assetId,
+  brief = false,
+  heading,
+  children,
+}) {
+  const { t } = useTranslation('assetForm');
+  const { batteryCount = 1 } = form.cleaned(['batteryCount']);
+  const labels = form.values.batteryLabels.slice(0, batteryCount);
+  const badLabel = form.hasError(['batteryLabels']);
+  return (
+    <Rows>
+      {heading}
+      <MainFields form={form} brief={brief} />
+      {(batteryCount > 1 || badLabel) && (
+        <Fold
+          icon={Tags}
+          title={t('labels')}
+          subtitle={t('labelsHint')}
+          summary={labels
+            .filter(Boolean)
+            .slice(0, LABELS_IN_SUMMARY)
+            .join(', ')}
+          mustOpen={badLabel}
+        >
+          <BatteryLabelFields
+            form={form}
+            batteryCount={
+              badLabel ? form.values.batteryLabels.length : batteryCount
+            }
+          />
+        </Fold>
+      )}
+      <VehicleFold form={form} assetId={assetId} startsOpen={!brief} />
+      {children}
+      <IntervalAndNotes form={form} />
+    </Rows>
   );
 }

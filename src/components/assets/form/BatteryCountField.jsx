@@ -9,7 +9,7 @@ import IconButton from '../../ui/IconButton.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 
 export default function BatteryCountField({ form }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('assetForm');
   const { tw } = useLook();
   const count = ASSET_FIELDS.batteryCount(form.values.batteryCount).value ?? 1;
 
@@ -19,9 +19,9 @@ export default function BatteryCountField({ form }) {
       <IconButton
         icon={icon}
         color={disabled ? 'edge' : 'link'}
-        label={t(`form.${word}`)}
+        label={t(word)}
         disabled={disabled}
-        onPress={() => form.set('batteryCount', String(next))}
+        onPress={() => form.choose('batteryCount', String(next))}
       />
     );
   }
@@ -29,7 +29,7 @@ export default function BatteryCountField({ form }) {
   return (
     <FormField
       {...form.field('batteryCount')}
-      label={t('form.batteryCount')}
+      label={t('batteryCount')}
       inputMode="numeric"
       selectTextOnFocus
       trailing={

@@ -12,7 +12,7 @@ import { SUGGESTIONS } from './catalogue.js';
 
 // The make, model or year: typed freely, or picked where there is something to suggest.
 export default function SuggestedField({ form, name, ...props }) {
-  const { t } = useTranslation('fleet');
+  const { t } = useTranslation('assetForm');
   const assets = useSelector(selectAssets);
   const [picking, setPicking] = useState(false);
   const { kind, make } = form.values;
@@ -28,7 +28,7 @@ export default function SuggestedField({ form, name, ...props }) {
       .map(value => ({ value, title: value }));
     const isListed = options.some(({ value }) => foldText(value) === wanted);
     return text && !isListed
-      ? [...options, { value: text, title: t('form.useTyped', { text }) }]
+      ? [...options, { value: text, title: t('useTyped', { text }) }]
       : options;
   }
 
@@ -36,14 +36,14 @@ export default function SuggestedField({ form, name, ...props }) {
     <>
       <FormField
         {...form.field(name)}
-        label={t(`form.${name}`)}
+        label={t(name)}
         autoCorrect={false}
         trailing={
           suggestions.length > 0 && (
             <IconButton
               icon={ChevronDown}
               color="link"
-              label={t(`form.choose.${name}`)}
+              label={t(`choose.${name}`)}
               onPress={() => {
                 Keyboard.dismiss();
                 setPicking(true);
@@ -55,11 +55,11 @@ export default function SuggestedField({ form, name, ...props }) {
       />
       <PickerSheet
         visible={picking}
-        title={t(`form.choose.${name}`)}
-        searchPlaceholder={t('form.searchOrType')}
+        title={t(`choose.${name}`)}
+        searchPlaceholder={t('searchOrType')}
         options={optionsFor}
         value={form.values[name]}
-        onPick={value => form.set(name, value)}
+        onPick={value => form.choose(name, value)}
         onClose={() => setPicking(false)}
       />
     </>

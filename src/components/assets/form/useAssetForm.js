@@ -1,55 +1,102 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { ASSET_FIELDS } from '../../../../rules/records/checks.js';
 import { readVin } from '../../../../rules/vin.js';
-import { suggestFromVin } from '../../../../rules/vinHints.js';
+import { useFormat } from '../../../context/LocaleContext.jsx';
+import { selectSharedAssetWithVin } from '../../../Store/assets.js';
+import { selectChosenGroupId } from '../../../Store/groups.js';
+import { useCheckedForm } from '../../ui/useCheckedForm.js';
+import {
+  CUSTOMER_FIELDS,
+  describedName,
+  FORM_FIELDS,
+  isNamedByVin,
+  suggestedValues,
+  valuesOf,
+} from './assetValues.js';
 
-const NEW_ASSET = { kind: 'car', batteryCount: 1 };
-const FIELD_NAMES = Object.keys(ASSET_FIELDS);
+const CHECKS = Object.fromEntries(
+  FORM_FIELDS.map(name => [name, ASSET_FIELDS[name]]),
+);
 
-const pick = (names, valueOf) =>
-  Object.fromEntries(names.map(name => [name, valueOf(name)]));
+// The values that the next VIN may replace. With no VIN to suggest it, a saved asset's kind was chosen.
+function openToSuggestion(asset) {
+  const { make, model, year, kind } = suggestedValues(asset.vin);
+  return asset.vin ? { make, model, year, kind } : { make, model, year };
+}
 
-// The form holds every field as typed. The store cleans them by the same rules.
+const suggestionsIn = asset =>
+  asset ? openToSuggestion(asset) : suggestedValues(null);
+
+// The form of a saved asset, or with none, of a new one in the chosen group.
 export function useAssetForm(asset) {
-  const { control, formState, getValues, setValue, handleSubmit } = useForm({
-    defaultValues: pick(FIELD_NAMES, name =>
-      String((asset ?? NEW_ASSET)[name] ?? ''),
-    ),
-  });
-  const { isDirty, defaultValues } = formState;
-  const isChanged = name => getValues(name) !== defaultValues[name];
-  const set = (name, value) =>
-    setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  const { t } = useTranslation('assetForm');
+  const format = useFormat();
+  const store = useStore();
+  const startValuesOf = saved =>
+    valuesOf(saved ?? { groupId: selectChosenGroupId(store.getState()) });
+  const [startValues] = useState(() => startValuesOf(asset));
+  const suggested = useRef(null);
+  suggested.current ??= suggestionsIn(asset);
 
-  // Fills only what the user has left alone.
-  function fillFromVin() {
-    const { ok, vin } = readVin(getValues('vin'));
-    if (!ok || vin === asset?.vin) {
-      return;
-    }
-    const hints = suggestFromVin(vin, new Date().getFullYear());
-    for (const name of ['make', 'year']) {
-      if (hints[name] && !getValues(name)) {
-        set(name, String(hints[name]));
+  // Connections see names, so a plate or a customer never stands in for one.
+  function standInName(values) {
+    const isWalkIn = CUSTOMER_FIELDS.some(name => values[name].trim());
+    const dated = t('datedName', {
+      kind: t(`battery:kinds.${values.kind}`),
+      date: format.dateAndTime(Date.now()),
+    });
+    return describedName(values) || (isWalkIn ? dated : '');
+  }
+
+  const nameOf = values => values.name.trim() || standInName(values);
+  const form = useCheckedForm(startValues, {
+    ...CHECKS,
+    name: (_, values) => ASSET_FIELDS.name(nameOf(values)),
+  });
+
+  function choose(name, value) {
+    delete suggested.current[name];
+    form.set(name, value);
+  }
+
+  // A VIN replaces what the last one suggested, and nothing that the user typed or chose.
+  function suggestFrom(vin) {
+    const shared = selectSharedAssetWithVin(store.getState(), vin);
+    const next = suggestedValues(vin, shared);
+    for (const [name, last] of Object.entries(suggested.current)) {
+      if (String(form.getValues(name)) === String(last)) {
+        suggested.current[name] = next[name];
+        form.set(name, next[name]);
       }
     }
-    if (!asset && !isChanged('kind')) {
-      set('kind', hints.kind);
+    // A saved name that only spelled out the last VIN goes with it.
+    if (isNamedByVin({ ...form.startValues, name: form.getValues('name') })) {
+      form.set('name', '');
     }
   }
 
-  // An edit saves only what was changed, so a teammate's change to another field survives it.
-  const fieldsOf = values =>
-    asset
-      ? { id: asset.id, ...pick(FIELD_NAMES.filter(isChanged), getValues) }
-      : values;
+  function setVin(text) {
+    const { ok, vin } = readVin(text);
+    form.set('vin', text);
+    if (ok) {
+      suggestFrom(vin);
+    }
+  }
+
+  // Turns to another asset, or to a new one.
+  function restart(saved) {
+    suggested.current = suggestionsIn(saved);
+    form.reset(startValuesOf(saved));
+  }
 
   return {
-    values: useWatch({ control }),
-    isDirty,
-    set,
-    fillFromVin,
-    field: name => ({ control, name, rule: ASSET_FIELDS[name] }),
-    submit: save => handleSubmit(values => save(fieldsOf(values)))(),
+    ...form,
+    name: nameOf(form.values),
+    standInName: standInName(form.values),
+    choose,
+    setVin,
+    restart,
   };
 }

@@ -1,0 +1,21 @@
+import { batteryStatusOf } from '../../../rules/findings.js';
+import { effectiveTime, wasCharged } from '../../../rules/history.js';
+import { statusWord } from '../../present/findings.js';
+
+const MINUTE_MS = 60 * 1000;
+
+// "Replace, 44%". A provisional figure is left out.
+export function resultText(test, { t, format }) {
+  const word = statusWord(t, batteryStatusOf(test));
+  return wasCharged(test) ? `${word}, ${format.percent(test.sohPct)}` : word;
+}
+
+// "Truck 22 read Replace, 44%, 2 minutes ago"
+export function earlierResultText(name, test, { t, format }) {
+  const time = effectiveTime(test);
+  const count = Math.max(1, Math.round((Date.now() - time) / MINUTE_MS));
+  const values = { name, result: resultText(test, { t, format }) };
+  return count < 60
+    ? t('review:readMinutesAgo', { ...values, count })
+    : t('review:readOn', { ...values, date: format.dateAndTime(time) });
+}

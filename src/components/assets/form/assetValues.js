@@ -1,0 +1,64 @@
+import { readVin } from '../../../../rules/vin.js';
+import { suggestFromVin } from '../../../../rules/vinHints.js';
+import { vehicleText } from '../../../present/wording.js';
+
+const VIN_SERIAL_LENGTH = 6;
+
+export const VEHICLE_FIELDS = ['vin', 'make', 'model', 'year', 'batteryCode'];
+export const CUSTOMER_FIELDS = [
+  'plate',
+  'serial',
+  'customerName',
+  'customerPhone',
+  'customerEmail',
+];
+const TYPED_FIELDS = [
+  'name',
+  'batteryCount',
+  'testIntervalDays',
+  'notes',
+  ...VEHICLE_FIELDS,
+  ...CUSTOMER_FIELDS,
+];
+export const FORM_FIELDS = [
+  ...TYPED_FIELDS,
+  'kind',
+  'groupId',
+  'batteryLabels',
+];
+
+// An asset, or what is known of a new one, as its form holds it.
+export function valuesOf(asset) {
+  const known = { ...asset, batteryCount: asset.batteryCount ?? 1 };
+  return {
+    ...Object.fromEntries(
+      TYPED_FIELDS.map(name => [name, String(known[name] ?? '')]),
+    ),
+    kind: known.kind ?? 'car',
+    groupId: known.groupId ?? null,
+    batteryLabels: known.batteryLabels ?? [],
+  };
+}
+
+// An unnamed vehicle goes by what is known of it: "2020 Ford 900202". Empty if nothing is.
+export function describedName(values) {
+  const { ok, vin } = readVin(values.vin);
+  const vehicle = vehicleText(values);
+  return ok ? `${vehicle || 'VIN'} ${vin.slice(-VIN_SERIAL_LENGTH)}` : vehicle;
+}
+
+export const isNamedByVin = asset =>
+  Boolean(asset.vin) && asset.name === describedName(asset);
+
+// What a VIN fills in. `shared` is a connection's asset with that VIN, which knows more than its letters do.
+export function suggestedValues(vin, shared) {
+  const hints = vin ? suggestFromVin(vin, new Date().getFullYear()) : {};
+  const { name, kind, make, model, year, batteryCount, batteryLabels } =
+    valuesOf({
+      ...hints,
+      ...shared,
+      make: shared?.make ?? hints.make,
+      year: shared?.year ?? hints.year,
+    });
+  return { name, kind, make, model, year, batteryCount, batteryLabels };
+}

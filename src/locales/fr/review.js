@@ -1,0 +1,93 @@
+export default {
+  editLead:
+    'Modifiez ce qui a été ajouté à ce test. Les mesures restent celles du testeur.',
+  asset: {
+    choose: 'Choisir l’équipement',
+    new: 'Nouvel équipement',
+    addedOnSave: 'Créé avec ce test',
+    sameBatteryCode: 'Même code batterie',
+    edit: 'Modifier le nouvel équipement',
+    remove: 'Retirer l’équipement',
+    leftBehind: '{{name}} n’a pas d’autre test',
+    leftBehindBody:
+      'Il sera supprimé à l’enregistrement, et restaurable pendant 30 jours.',
+  },
+  vin: {
+    question: 'Est-ce le VIN de {{name}} ?',
+    add: 'Ajouter ce VIN à {{name}}',
+    correct: 'Corriger le VIN de {{name}}',
+    apart: 'C’est un nouveau véhicule',
+    drop: 'Ignorer ce VIN',
+    checkDigit: {
+      title: 'La clé de contrôle du VIN ne correspond pas',
+      body: 'Comparez-le à l’étiquette. Vous pouvez tout de même enregistrer : seule l’Amérique du Nord impose cette clé.',
+    },
+  },
+  position: {
+    question: 'Quelle batterie ?',
+    choose: 'Choisir une batterie',
+    tested: 'Testées lors de cette visite : {{positions}}',
+    testedCount: 'Testées lors de cette visite : {{tested}} sur {{all}}',
+  },
+  readMinutesAgo_one: '{{name}} a donné {{result}}, il y a une minute',
+  readMinutesAgo_other: '{{name}} a donné {{result}}, il y a {{count}} minutes',
+  readOn: '{{name}} a donné {{result}}, le {{date}}',
+  which: {
+    question: 'De quelle batterie s’agit-il ?',
+    another: 'Une autre batterie',
+    adds: '{{name}} en compte alors {{all}}',
+    addsBesideFailed:
+      '{{name}} en compte alors {{all}}, et celle-là reste à remplacer',
+    chooseAgain: 'Choisissez son numéro ci-dessus',
+    new: 'Une batterie neuve à sa place',
+    newDetail: 'Son âge et sa tendance partent de ce test',
+    same: 'La même, testée à nouveau',
+    sameDetail: 'Ce résultat remplace le précédent',
+    sameBefore: 'Celle qui s’y trouvait avant',
+    sameBeforeDetail: 'Le résultat le plus récent prévaut',
+  },
+  date: {
+    title: 'Date du test',
+    question: 'Quand ce test a-t-il été fait ?',
+    phone: 'Quand le code a été scanné',
+    tester: 'Selon l’horloge du testeur',
+    becomesLatest: 'Ce résultat devient le dernier',
+    staysEarlier: 'L’autre résultat reste le dernier',
+    ahead: 'Elle avance : l’heure du scan est retenue',
+  },
+  job: {
+    title: 'Client et intervention',
+    hint: 'Plaque, nom, téléphone, e-mail, nº d’intervention',
+    number: 'Numéro d’intervention',
+    knownPlate: '{{name}} a cette plaque',
+    useKnown: 'L’utiliser',
+    assetName: 'Nom de l’équipement',
+    makesAsset:
+      'Un nouvel équipement garde ces informations pour la prochaine visite.',
+  },
+  code: {
+    hint: 'Figure sur le rapport',
+    change: 'Changer le code batterie',
+    remove: 'Retirer le code batterie',
+  },
+  identity: {
+    title: 'Âge et garantie',
+    hint: 'Nº de série et date de pose de la batterie',
+    serial: 'Nº de série de la batterie',
+    fittedOn: 'Date de pose',
+    datePattern: 'AAAA-MM-JJ',
+    dateHint: 'Année, mois, jour. Les chiffres suffisent.',
+    fittedNow: 'Laissez vide si elle a été posée le jour du test.',
+    warranty: 'Garantie en mois',
+    months_one: 'garantie {{count}} mois',
+    months_other: 'garantie {{count}} mois',
+  },
+  waiting: {
+    vin: 'Indiquez à qui appartient ce VIN.',
+    battery: 'Indiquez la batterie testée.',
+    date: 'Indiquez quand ce test a été fait.',
+  },
+  errors: {
+    fitted_after_test: 'Saisissez une date au plus tard le jour du test.',
+  },
+};
