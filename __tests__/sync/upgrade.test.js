@@ -139,6 +139,11 @@ describe('on the migrated database', () => {
   });
 
   test('what was deleted can be restored, and a record stamped in 2999 deleted', async () => {
+    for (const table of ['assets', 'tests']) {
+      await server.query(
+        `update ${table} set purge_at = now() + interval '1 day' where purge_at is not null`,
+      );
+    }
     await syncWhole();
     expect(await phone.dispatch(recentlyDeleted())).toMatchObject({
       assets: [{ name: 'Sold van' }],

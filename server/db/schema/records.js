@@ -39,6 +39,9 @@ const whereSet = (name, column, ...more) =>
 const syncIndexes = (name, table) => [
   index(`${name}_version`).on(table.orgId, table.version),
   whereSet(`${name}_purge`, table.purgeAt),
+  index(`${name}_merged`)
+    .on(table.id)
+    .where(sql`${table.mergedInto} is not null`),
 ];
 
 export const groups = pgTable(

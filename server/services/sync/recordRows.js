@@ -7,13 +7,20 @@ const SET_ONCE = ['id', 'orgId', 'firstVersion'];
 
 const quoted = field => `"${toSnakeCase(field)}"`;
 
-const asRuleValue = (field, { dataType }) =>
-  dataType === 'date'
-    ? `to_char(${quoted(field)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-    : quoted(field);
+// The text of a field in a JSON object, with a comma before it. It is null where the field is.
+function asJsonPair(field, { dataType, columnType }) {
+  const column = quoted(field);
+  if (dataType === 'date') {
+    return `',"${field}":"' || to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS') || 'Z"'`;
+  }
+  return columnType === 'PgUUID'
+    ? `',"${field}":"' || ${column}::text || '"'`
+    : `',"${field}":' || to_json(${column})::text`;
+}
 
 // Reads and writes sets of records as rules/ takes them: with ISO times, and without nulls. They
-// travel as JSON, because mapping each field through Drizzle costs more than the query.
+// travel as JSON, because mapping each field through Drizzle costs more than the query. That is
+// joined as text, since PostgreSQL's own JSON spends most of its time on the nulls.
 function rowsOf(table) {
   const columns = getTableColumns(table);
   const listOf = (leftOut, describe) =>
@@ -23,10 +30,7 @@ function rowsOf(table) {
         .map(field => describe(field, columns[field]))
         .join(', '),
     );
-  const fields = listOf(
-    ['version'],
-    (field, column) => `${asRuleValue(field, column)} as "${field}"`,
-  );
+  const asJson = sql`concat('{"id":"', id, '"', ${listOf(['id', 'version'], asJsonPair)}, '}') as text`;
   const names = listOf([], quoted);
   const types = listOf([], (field, each) => `"${field}" ${each.getSQLType()}`);
   const replacements = listOf(
@@ -36,9 +40,9 @@ function rowsOf(table) {
 
   async function read(tx, query) {
     const { rows } = await tx.execute(
-      sql`select json_strip_nulls(json_agg(found)) as records from (${query}) as found`,
+      sql`select string_agg(found.text, ',') as records from (${query}) as found`,
     );
-    return rows[0].records ?? [];
+    return JSON.parse(`[${rows[0].records ?? ''}]`);
   }
 
   return {
@@ -47,7 +51,7 @@ function rowsOf(table) {
     where: (tx, condition) =>
       read(
         tx,
-        sql`select ${fields} from ${table} where ${condition} order by version`,
+        sql`select ${asJson} from ${table} where ${condition} order by version`,
       ),
 
     // The records in which `key`, which has an index, has one of the values. Told of 250 values,
@@ -59,7 +63,7 @@ function rowsOf(table) {
         sql`
         select each.*
         from unnest((select ${sql.param(values)}::${sql.raw(key.getSQLType?.() ?? 'text')}[])) as wanted,
-          lateral (select ${fields} from ${table} where ${key} = wanted and ${condition} offset 0) as each`,
+          lateral (select ${asJson} from ${table} where ${key} = wanted and ${condition} offset 0) as each`,
       ),
 
     // Returns how many were written: a row that another organization holds is left alone.
