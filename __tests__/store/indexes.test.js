@@ -85,6 +85,7 @@ const actionOf = ({ groups, ours, theirs, tests }) =>
     groups: groups.map(group => toRow('groups', group, 'synced')),
     assets: [...ours, ...theirs].map(asset => toRow('assets', asset, 'synced')),
     tests: tests.map(packTest),
+    newTests: [],
   });
 
 // Each of our assets with its group, tests and standing, worked out with no index.

@@ -110,7 +110,3 @@ export const selectTestsWithSameStamp = createListSelector(
           newestFirst(first, second),
       ),
 );
-
-export const selectOwnTests = createListSelector([selectIndex], index =>
-  newestOfAny(index, [{ passes: line => !sharedByOf(line), few: null }]),
-);

@@ -99,7 +99,7 @@ export async function openCache(storage, onChange) {
     }
     contents.index = nextIndex;
     KINDS.forEach(kind =>
-      plans[kind].commit().forEach(id => onChange(kind, id)),
+      plans[kind].commit((id, isNew) => onChange(kind, id, isNew)),
     );
   }
 

@@ -4,7 +4,8 @@ import { asLine, EMPTY_INDEX, FORMS, newestOf } from './cacheFormat.js';
 import { chunksOf } from './chunks.js';
 import { createSegments } from './segments.js';
 
-const SEGMENTS_AT_ONCE = 20;
+const SEGMENTS_BEFORE_HOME = 20;
+const SEGMENTS_AT_ONCE = 10;
 
 // `unread` has the numbers of the segments of tests that are still only on disk, newest first.
 export const emptyContents = () => ({
@@ -15,7 +16,7 @@ export const emptyContents = () => ({
 
 async function readSegments({ disk, keys }, kind, numbers) {
   const segments = [];
-  for (const some of chunksOf(numbers, SEGMENTS_AT_ONCE)) {
+  for (const some of chunksOf(numbers, SEGMENTS_BEFORE_HOME)) {
     if (segments.length > 0) {
       await giveWay();
     }
@@ -33,8 +34,12 @@ async function readSegments({ disk, keys }, kind, numbers) {
 }
 
 // Gives the lines that it has added to the contents.
-export async function readMoreTests(storage, { rows, unread }) {
-  const numbers = unread.slice(0, SEGMENTS_AT_ONCE);
+export async function readMoreTests(
+  storage,
+  { rows, unread },
+  count = SEGMENTS_AT_ONCE,
+) {
+  const numbers = unread.slice(0, count);
   const segments = await readSegments(storage, 'tests', numbers);
   segments.forEach((lines, at) => rows.tests.put(numbers[at], lines));
   unread.splice(0, numbers.length);
@@ -71,6 +76,9 @@ export async function readContents(storage) {
   contents.unread = numbersOf('tests').sort((first, second) =>
     newestIn[first] < newestIn[second] ? 1 : -1,
   );
-  await readMoreTests(storage, contents);
+  await readMoreTests(storage, contents, SEGMENTS_BEFORE_HOME);
+  if (contents.unread.length > 0) {
+    await giveWay();
+  }
   return { ...contents, index };
 }

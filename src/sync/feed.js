@@ -14,9 +14,25 @@ export function createFeed({ outbox, cache, rowOf }) {
     return cached ?? packTest(rowOf(kind, id));
   }
 
-  // `ids` has a Set for each kind.
   const rowsWith = ids =>
     byKind(kind => [...ids[kind]].map(id => packedRowOf(kind, id)));
+
+  // `changes` has a Map for each kind, from an id to whether the store has yet to hear of it.
+  // Such tests go as `newTests`, which the store need not look for among its own.
+  function changedRows(changes) {
+    const idsOf = kind => [...changes[kind].keys()];
+    const isNewTest = id => changes.tests.get(id);
+    return {
+      ...rowsWith(
+        byKind(kind =>
+          idsOf(kind).filter(id => kind !== 'tests' || !isNewTest(id)),
+        ),
+      ),
+      newTests: idsOf('tests')
+        .filter(isNewTest)
+        .map(id => packedRowOf('tests', id)),
+    };
+  }
 
   // Every row that has been read so far.
   function allRows() {
@@ -35,11 +51,12 @@ export function createFeed({ outbox, cache, rowOf }) {
 
   // A test with a waiting edit was among `allRows` already, so it goes as a change.
   const olderRows = lines => ({
-    olderTests: lines.filter(line => !isWaiting(line)),
+    areOlder: true,
+    newTests: lines.filter(line => !isWaiting(line)),
     tests: lines
       .filter(isWaiting)
       .map(line => packedRowOf('tests', idOf(line))),
   });
 
-  return { rowsWith, allRows, olderRows };
+  return { changedRows, allRows, olderRows };
 }

@@ -40,14 +40,20 @@ function countEntries(entries, cache) {
 // One member's records on this phone: the outbox laid over the cache.
 // `onChange` gets the rows that changed and the outbox's counts.
 export async function openReplica(storage, onChange, lastBackedUpAt) {
-  const changedIds = byKind(() => new Set());
-  const noteChange = (kind, id) => changedIds[kind].add(id);
+  const changes = byKind(() => new Map());
   const summaries = await openStoredSummaries(storage);
   const ofRecords = { ...storage, disk: summaries.recordsDisk };
-  const outbox = await openOutbox(ofRecords, noteChange);
-  const cache = await openCache(ofRecords, noteChange);
+  const outbox = await openOutbox(ofRecords, (kind, id) =>
+    changes[kind].set(id, false),
+  );
+  const cache = await openCache(ofRecords, (kind, id, isNew) =>
+    changes[kind].set(
+      id,
+      isNew && !outbox.get(kind, id) && !changes[kind].has(id),
+    ),
+  );
   await upgradeOutbox({ outbox, cache }, lastBackedUpAt);
-  KINDS.forEach(kind => changedIds[kind].clear());
+  KINDS.forEach(kind => changes[kind].clear());
   let strandedChanged = false;
   const stranded = await openStranded(storage, () => (strandedChanged = true));
   const counts = () => ({
@@ -140,13 +146,13 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
 
   function announce() {
     const hasNews =
-      strandedChanged || KINDS.some(kind => changedIds[kind].size > 0);
+      strandedChanged || KINDS.some(kind => changes[kind].size > 0);
     if (!hasNews) {
       return;
     }
     strandedChanged = false;
-    const rows = feed.rowsWith(changedIds);
-    KINDS.forEach(kind => changedIds[kind].clear());
+    const rows = feed.changedRows(changes);
+    KINDS.forEach(kind => changes[kind].clear());
     tell(rows);
   }
 

@@ -44,11 +44,14 @@ export function createSegments(idOf) {
       number => changed.set(number, copyOf(number).filter(isKept)),
     );
 
-    // Gives the ids of the rows that changed.
-    function commit() {
-      droppedIds.forEach(id => places.delete(id));
+    // Tells `onChange(id, isNew)` of each row that changed.
+    function commit(onChange) {
+      rows.map(idOf).forEach(id => onChange(id, !places.has(id)));
+      droppedIds.forEach(id => {
+        places.delete(id);
+        onChange(id, false);
+      });
       changed.forEach((segment, number) => put(number, segment));
-      return [...rows.map(idOf), ...droppedIds];
     }
     return { changed, count: Math.ceil(end / SEGMENT_ROWS), commit };
   }

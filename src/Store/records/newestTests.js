@@ -4,7 +4,7 @@ import { gather, listsBy, lookUp, NONE } from './table.js';
 import { testOf } from './testReader.js';
 
 // With more candidates than this, walking back from the newest day soon finds enough.
-export const FEW_LINES = 1000;
+const FEW_LINES = 5000;
 
 // [day, lines] for each day on which a test was saved, newest first.
 export const savedDays = memoizeIn(new WeakMap(), ({ bySavedDay }) =>

@@ -39,20 +39,16 @@ function opened(rows) {
   };
 }
 
-// They were on disk all along, so no summary changes. `tests` are the ones that have an edit waiting.
-function withOlderTests(state, { olderTests, tests: edited, unread }) {
-  const read = indexTests(state.index.tests, {
-    removed: NONE,
-    added: olderTests,
-  });
-  const tests = indexTests(read, differencesOf(read, edited));
-  return { ...state, index: { ...state.index, tests }, unread };
+// They were on disk all along, so no summary changes.
+function withOlderTests({ index, ...state }, rows) {
+  const tests = indexTests(index.tests, differencesOf(index.tests, rows));
+  return { ...state, index: { ...index, tests }, unread: rows.unread };
 }
 
 function withChanges(state, rows) {
   const before = state.index;
   const { groups, assets, changedIds } = indexAssets(before, rows);
-  const lines = differencesOf(before.tests, rows.tests);
+  const lines = differencesOf(before.tests, rows);
   const index = { groups, assets, tests: indexTests(before.tests, lines) };
   const touched = touchedIds(before, index, changedIds, lines);
   const saved = lines.added.findLast(
@@ -74,7 +70,7 @@ function withRows(state, rows) {
   if (rows.opens) {
     return opened(rows);
   }
-  return (rows.olderTests ? withOlderTests : withChanges)(state, rows);
+  return (rows.areOlder ? withOlderTests : withChanges)(state, rows);
 }
 
 const summedUp = state =>

@@ -12,13 +12,14 @@ import {
   unpackTest,
 } from '../../sync/testLines.js';
 import { assetsInGroup, homeOfKey } from './assetIndex.js';
-import { FEW_LINES } from './newestTests.js';
 import { gather, NONE } from './table.js';
 import { lineWithId } from './testIndex.js';
 import { linesOfAsset, linesWithNoAsset } from './testReader.js';
 import { withReportNumber, withWords } from './testSearch.js';
 
 // Filters for newestTests().
+
+const LARGE_GROUP = 1000;
 
 export const narrowed = (filter, passes) => ({
   ...filter,
@@ -40,7 +41,7 @@ export function showsInGroup({ assets }, groupId, justSavedId) {
 // Those same lines, or null for a group so large that the newest days are sure to have enough.
 export function fewLinesOfGroup(index, groupId, justSavedId) {
   const assets = assetsInGroup(index.assets, groupId);
-  if (assets.length > FEW_LINES) {
+  if (assets.length > LARGE_GROUP) {
     return null;
   }
   return gather(index.tests.waiting, lists => [...lists.values()].flat())

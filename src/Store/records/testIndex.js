@@ -26,17 +26,17 @@ export const linesNear = (tests, id) => listAt(tests.byId, idKey(id));
 export const lineWithId = (tests, id) =>
   linesNear(tests, id).find(line => line.startsWith(id));
 
-// `removed` are the earlier versions of the `added` lines.
-export function differencesOf(tests, lines) {
+// `removed` are the earlier versions of the `added` lines. `newTests` have none.
+export function differencesOf(index, { tests, newTests }) {
   const removed = [];
-  const added = lines.filter(line => {
-    const known = lineWithId(tests, idOf(line));
+  const added = tests.filter(line => {
+    const known = lineWithId(index, idOf(line));
     if (known && known !== line) {
       removed.push(known);
     }
     return known !== line;
   });
-  return { removed, added };
+  return { removed, added: added.concat(newTests) };
 }
 
 export function indexTests(tests, changes) {

@@ -15,11 +15,12 @@ import {
 } from '../../sync/testLines.js';
 import { homeOfKey } from './assetIndex.js';
 import { descriptionOf, matchesIn } from './assetSearch.js';
-import { FEW_LINES } from './newestTests.js';
 import { gather, listsBy, NONE } from './table.js';
 import { linesNear } from './testIndex.js';
 import { linesOfAsset } from './testReader.js';
 
+// With more matching tests than this, the newest days soon have enough.
+const FEW_MATCHES = 1000;
 const FIELD_NAMES = /"\w+":/g;
 const describeSearched = json => describeTest(json ? JSON.parse(json) : {});
 
@@ -71,7 +72,7 @@ function fewLinesOfAssets(index, matchers) {
   for (const bucket of index.assets) {
     for (const asset of matchesIn(bucket, index.groups, matchers)) {
       lines = lines.concat(linesOfAsset(index, asset));
-      if (lines.length > FEW_LINES) {
+      if (lines.length > FEW_MATCHES) {
         return null;
       }
     }
