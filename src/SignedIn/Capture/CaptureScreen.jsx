@@ -63,7 +63,10 @@ export default function CaptureScreen({ navigation, route }) {
       hint={subject ?? t('hint')}
       status={status ?? failure}
       paused={photo.busy}
-      onCodes={onCodes}
+      onCodes={codes => {
+        photo.clearError();
+        onCodes(codes);
+      }}
       onClose={navigation.goBack}
     >
       {({ noCamera }) => (

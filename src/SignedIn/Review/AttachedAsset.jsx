@@ -46,6 +46,7 @@ function VinLine({ vin }) {
 
 function AssetRow({ attachment }) {
   const { t } = useTranslation('review');
+  const { narrow } = useLook();
   const { asset, isNew, isDraft, editing } = attachment;
   const facts = [
     vehicleText(asset) || t(`battery:kinds.${asset.kind}`),
@@ -53,7 +54,7 @@ function AssetRow({ attachment }) {
   ];
   return (
     <MenuRow
-      icon={kindIcon(asset.kind)}
+      icon={!narrow && kindIcon(asset.kind)}
       title={asset.name || t('asset.new')}
       subtitle={
         isNew ? t('asset.addedOnSave') : facts.filter(Boolean).join(' · ')

@@ -1,19 +1,24 @@
 import { useRef } from 'react';
 import { GUTTER } from '../../look/tokens.js';
 
+// The footer gains a line when Save starts to wait, which may be measured after the page is.
+const END_MARGIN = 2.5 * GUTTER;
+
 // Scrolls a part of the page into view when it grows, so that a warning never appears below the fold.
-// If it is taller than the page, its start shows, unless the form waits for the question at its end.
+// If it is taller than the page its start shows, unless the form waits for a question at its end.
 export function useKeepInView({ waitsFor, attachment }) {
-  const endFirst = waitsFor && !attachment.editing;
   const scroller = useRef(null);
   const seen = useRef({ offset: 0, pageHeight: 0, height: null }).current;
+  const endFirst = waitsFor && !attachment.isDraft;
 
   function onLayout({ nativeEvent: { layout } }) {
     const grew = seen.height !== null && layout.height > seen.height;
-    const toBottom = layout.y + layout.height + GUTTER - seen.pageHeight;
+    const toBottom = layout.y + layout.height + END_MARGIN - seen.pageHeight;
     const y = endFirst ? toBottom : Math.min(layout.y, toBottom);
-    seen.height = layout.height;
-    if (grew && y > seen.offset) {
+    // The button that adds a battery must stay under the user's finger.
+    const isCounting = seen.isDraft && attachment.isDraft && waitsFor;
+    Object.assign(seen, { height: layout.height, isDraft: attachment.isDraft });
+    if (grew && y > seen.offset && !isCounting) {
       scroller.current.scrollTo({ y });
     }
   }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { positionOf } from '../../../rules/history.js';
+import { sameReading } from '../../../rules/testerCode.js';
 import { useCheckedForm } from '../../components/ui/useCheckedForm.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import { placeTest } from './placement.js';
@@ -16,12 +17,14 @@ function usePlacement(test, values, { asset, assetId, form }, keepsAsset) {
     asset?.batteryCount ?? 1,
     keepsPosition ? positionOf(test) : 1,
   );
+  const isItself = other =>
+    test.id ? other.id === test.id : sameReading(other, test);
   return placeTest({
     test,
     values,
     keepsAsset,
     asset: { ...asset, batteryCount },
-    others: tests.filter(other => other.id !== test.id && !other.addsOnly),
+    others: tests.filter(other => !isItself(other) && !other.addsOnly),
   });
 }
 

@@ -13,8 +13,7 @@ import ReportActions from '../../components/reports/ReportActions.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useToast } from '../../context/ToastContext.jsx';
-import { useErrorText } from '../../components/ui/useErrorText.js';
+import { useUndoToast } from '../../components/ui/useUndoToast.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
@@ -30,8 +29,7 @@ export default function TestDetailScreen({ navigation, route }) {
   const { t } = useTranslation('testDetail');
   const dispatch = useDispatch();
   const format = useFormat();
-  const toast = useToast();
-  const errorText = useErrorText();
+  const offerUndo = useUndoToast();
   // A deleted test stays on show while its screen slides away.
   const [leaving, setLeaving] = useState(null);
   const test = useSelector(state => selectTestById(state, testId)) ?? leaving;
@@ -59,12 +57,6 @@ export default function TestDetailScreen({ navigation, route }) {
     test && scansOf(test).some(scan => !mayChangeTest(member, scan));
   const deleteWords = `delete.${leavesOthers ? 'scan' : 'test'}`;
 
-  function undo() {
-    dispatch(restoreTest(test.id)).catch(error =>
-      toast({ tone: 'bad', message: errorText(error) }),
-    );
-  }
-
   function remove() {
     setLeaving(test);
     return dispatch(deleteTest(test.id));
@@ -72,11 +64,7 @@ export default function TestDetailScreen({ navigation, route }) {
 
   function leave() {
     navigation.goBack();
-    toast({
-      tone: 'neutral',
-      message: t(`${deleteWords}.done`),
-      action: { label: t('common:undo'), onPress: undo },
-    });
+    offerUndo(t(`${deleteWords}.done`), () => dispatch(restoreTest(test.id)));
   }
 
   if (!test) {

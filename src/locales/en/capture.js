@@ -58,7 +58,7 @@ export default {
       hint: 'Use the serial’s own barcode, not the product’s',
       wrongKind: 'That code holds no serial number',
       typeIt: 'Or type the serial number',
-      placeholder: 'As printed on the battery',
+      placeholder: 'From its label',
       use: 'Use this serial',
     },
   },

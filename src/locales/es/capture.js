@@ -60,7 +60,7 @@ export default {
       hint: 'Usa el código del n.º de serie, no el del producto',
       wrongKind: 'Ese código no contiene un número de serie',
       typeIt: 'O escribe el número de serie',
-      placeholder: 'Como figura en la batería',
+      placeholder: 'De su etiqueta',
       use: 'Usar este número',
     },
   },

@@ -62,7 +62,7 @@ export default {
       hint: 'Visez le code du nº de série, pas celui du produit',
       wrongKind: 'Ce code ne contient pas de numéro de série',
       typeIt: 'Ou saisissez le numéro de série',
-      placeholder: 'Tel qu’il figure sur la batterie',
+      placeholder: 'Sur son étiquette',
       use: 'Utiliser ce numéro',
     },
   },
