@@ -5,11 +5,10 @@ import AssetFields from '../../components/assets/form/AssetFields.jsx';
 import CustomerFold from '../../components/assets/form/CustomerFold.jsx';
 import { useAssetForm } from '../../components/assets/form/useAssetForm.js';
 import { useFewerBatteriesCheck } from '../../components/assets/useFewerBatteriesCheck.jsx';
-import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';
 import Notice from '../../components/ui/Notice.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
@@ -79,12 +78,7 @@ export default function EditAssetScreen({ route, navigation }) {
           {assetId && !asset && !deletedHere ? (
             <Notice title={t('goneTitle')} body={t('goneBody')} />
           ) : null}
-          <ErrorNotice error={save.error} />
-          <Button
-            label={t('common:save')}
-            busy={save.busy}
-            onPress={save.run}
-          />
+          <SaveButton action={save} />
         </>
       }
     >

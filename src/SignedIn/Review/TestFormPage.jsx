@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../rules/limits.js';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
-import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -45,13 +44,7 @@ export default function TestFormPage({
               {t(`review:waiting.${form.waitsFor}`)}
             </Text>
           )}
-          <ErrorNotice error={save.error} />
-          <Button
-            label={t('common:save')}
-            busy={save.busy}
-            disabled={Boolean(form.waitsFor)}
-            onPress={save.run}
-          />
+          <SaveButton action={save} disabled={Boolean(form.waitsFor)} />
         </>
       }
     >

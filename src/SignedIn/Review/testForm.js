@@ -22,7 +22,7 @@ export const formValuesOf = test => ({
 const fittedBy = test => text => {
   const result = TEST_FIELDS.fittedOn(typedDate(text));
   return Date.parse(result.value) > Date.parse(test.createdAt) + DAY_MS
-    ? refused('fitted_after_test')
+    ? refused('fitted_after_this_test')
     : result;
 };
 

@@ -86,6 +86,6 @@ export default {
     date: 'Say when this test was made.',
   },
   errors: {
-    fitted_after_test: 'Enter a date on or before the day of the test.',
+    fitted_after_this_test: 'Enter a date on or before the day of the test.',
   },
 };

@@ -87,6 +87,7 @@ export default {
     date: 'Indica cuándo se hizo esta prueba.',
   },
   errors: {
-    fitted_after_test: 'Escribe una fecha que no sea posterior a la prueba.',
+    fitted_after_this_test:
+      'Escribe una fecha que no sea posterior a la prueba.',
   },
 };

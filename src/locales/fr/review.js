@@ -88,6 +88,6 @@ export default {
     date: 'Indiquez quand ce test a été fait.',
   },
   errors: {
-    fitted_after_test: 'Saisissez une date au plus tard le jour du test.',
+    fitted_after_this_test: 'Saisissez une date au plus tard le jour du test.',
   },
 };
