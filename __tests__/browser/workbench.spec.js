@@ -27,15 +27,13 @@ test('a newcomer signs in, scans the simulated tester and a label, and saves', a
   await expect(page.getByText('That code holds no VIN')).toBeVisible();
   await button(page, 'Fleet vehicle').click();
   await button(page, 'Hold up the label').click();
-  await page.getByRole('radio', { name: '2' }).click();
+  await page.getByRole('radio', { name: '2', exact: true }).click();
   await button(page, 'Save').click();
 
   await expect(
-    page.getByRole('heading', { name: 'Test detail' }),
+    page.getByRole('heading', { name: TRUCK_14.name }),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: `${TRUCK_14.name} · Battery 2` }),
-  ).toBeVisible();
+  await expect(page.getByText(/^Test detail.*Battery\s2/)).toBeVisible();
 });
 
 test('the stand-in camera reads a label in every symbology', async ({

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { AppError } from '../../../rules/appError.js';
+import { readAssetLabel } from '../../../rules/assetLabel.js';
 import {
   looksLikeTesterCode,
   readTesterCode,
@@ -7,14 +8,15 @@ import {
 import { useAction } from '../../hooks/useAction.js';
 import { readPhoto } from '../../photo/readPhoto.js';
 
-// A valid code wins. Failing that, a rejected one is returned, so that the user hears why.
+// A valid code wins. Failing that, an asset's label is returned, or a rejected code so that the user hears why.
 async function testerTextIn(bytes, options) {
-  let rejected = null;
+  let nextBest = null;
   const accept = text => {
-    rejected = looksLikeTesterCode(text) ? text : rejected;
+    nextBest =
+      looksLikeTesterCode(text) || readAssetLabel(text) ? text : nextBest;
     return readTesterCode(text).ok;
   };
-  const text = (await readPhoto(bytes, accept, options)) ?? rejected;
+  const text = (await readPhoto(bytes, accept, options)) ?? nextBest;
   if (text === null) {
     throw new AppError('no_code_in_photo');
   }
