@@ -116,3 +116,13 @@ test('deleting the chosen group keeps its assets, and shows all groups again', a
   expect(screen.getByText('All groups')).toBeOnTheScreen();
   expect(textsLike(/^Unit/)).toHaveLength(3);
 });
+
+test('Undo brings a deleted group back with its assets', async () => {
+  const app = await openDepots();
+  await app.press('Manage groups');
+  await app.press(/South depot/);
+  await app.press('Delete group');
+  await app.pressText('Delete');
+  await app.press('Undo');
+  expect(await screen.findByText('2 assets')).toBeOnTheScreen();
+});

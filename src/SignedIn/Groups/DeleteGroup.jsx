@@ -1,20 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import DeleteButton from '../../components/ui/DeleteButton.jsx';
+import { useUndoToast } from '../../components/ui/useUndoToast.js';
 import { selectAssets } from '../../Store/assets.js';
-import { deleteGroup } from '../../Store/groupEdits.js';
+import { deleteGroup, restoreGroup } from '../../Store/groupEdits.js';
 
 export default function DeleteGroup({ group, onDeleted }) {
   const { t } = useTranslation('groups');
   const dispatch = useDispatch();
   const count = useSelector(state => selectAssets(state, group.id).length);
+  const offerUndo = useUndoToast();
+
+  function leave() {
+    onDeleted();
+    offerUndo(t('form.deleted'), () => dispatch(restoreGroup(group.id)));
+  }
+
   return (
     <DeleteButton
       label={t('form.delete')}
       title={t('form.deleteTitle', { name: group.name })}
       body={t(count ? 'form.deleteBody' : 'form.deleteEmpty', { count })}
       onConfirm={() => dispatch(deleteGroup(group.id))}
-      onDeleted={onDeleted}
+      onDeleted={leave}
     />
   );
 }

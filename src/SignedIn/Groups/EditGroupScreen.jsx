@@ -46,7 +46,10 @@ export default function EditGroupScreen({ navigation, route }) {
     const isTaken = groups.some(
       other => other.id !== group?.id && uniqueKey('groups', other) === key,
     );
-    return isTaken ? refused('group_name_taken') : result;
+    // Two groups that are shared differently can have one name, and must stay editable.
+    return isTaken && text !== opened?.name
+      ? refused('group_name_taken')
+      : result;
   }
 
   function leave() {

@@ -26,6 +26,7 @@ export default {
     gone: 'This group has been deleted',
     goneBody: 'Saving makes it again, with no assets.',
     delete: 'Delete group',
+    deleted: 'Group deleted',
     deleteTitle: 'Delete {{name}}?',
     deleteEmpty: 'It has no assets.',
     deleteBody_one: 'Its asset stays, with its tests, in no group.',

@@ -27,6 +27,7 @@ export default {
     gone: 'Este grupo se ha eliminado',
     goneBody: 'Al guardar se crea de nuevo, sin equipos.',
     delete: 'Eliminar grupo',
+    deleted: 'Grupo eliminado',
     deleteTitle: '¿Eliminar {{name}}?',
     deleteEmpty: 'No tiene equipos.',
     deleteBody_one: 'Su equipo se conserva, con sus pruebas y sin grupo.',

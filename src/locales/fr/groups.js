@@ -26,6 +26,7 @@ export default {
     gone: 'Ce groupe a été supprimé',
     goneBody: 'L’enregistrer le recrée, sans équipement.',
     delete: 'Supprimer le groupe',
+    deleted: 'Groupe supprimé',
     deleteTitle: 'Supprimer {{name}} ?',
     deleteEmpty: 'Il ne contient aucun équipement.',
     deleteBody_one: 'Son équipement est conservé, avec ses tests, sans groupe.',
