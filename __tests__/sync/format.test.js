@@ -1,5 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
+import { recentlyDeleted } from '../../src/Store/deleted.js';
+import { selectGroups } from '../../src/Store/groups.js';
 import { selectPasskeyOfferEnded } from '../../src/Store/passkeys.js';
 import {
   selectPreferences,
@@ -9,24 +11,26 @@ import { selectUnfinishedRound } from '../../src/Store/rounds.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { createVirtualTime, settle } from '../../test/virtualTime.js';
 
-// A phone's storage as format 1 wrote it. Never edit the file: every later release must open it.
-const SAMPLE = JSON.parse(
-  readFileSync(new URL('formats/version1.json', import.meta.url)),
-);
 let phone, time;
 
-beforeEach(async () => {
+// A phone's storage as that format wrote it. Never edit a sample: every later release must open it.
+async function openSample(format) {
+  const sample = JSON.parse(
+    readFileSync(new URL(`formats/version${format}.json`, import.meta.url)),
+  );
   time = createVirtualTime('2027-01-01T00:00:00Z');
   phone = createHeadlessPhone({ server: {}, time });
   Object.assign(phone, { token: 'in-the-keychain', online: false });
-  Object.entries(SAMPLE).forEach(([key, value]) =>
+  Object.entries(sample).forEach(([key, value]) =>
     phone.stored.set(key, JSON.stringify(value)),
   );
   await phone.start();
   await settle();
-});
+}
 
 describe('storage in format 1', () => {
+  beforeEach(() => openSample(1));
+
   test('opens with its sign-in, settings and clock correction', async () => {
     expect(phone.crashes).toEqual([]);
     expect(phone.store.getState().session).toMatchObject({
@@ -111,4 +115,31 @@ describe('storage in format 1', () => {
     });
     expect(requests[1].url).toMatch(/since=.+/);
   });
+});
+
+test('storage in format 2 opens with its groups, merges, deletes and waiting changes', async () => {
+  await openSample(2);
+  const [east, north] = phone.select(selectGroups);
+  const [restored, truck] = phone.select(selectAssets);
+
+  expect([east.name, restored.name]).toEqual(['East marina', 'Sold van']);
+  expect(truck).toMatchObject({
+    groupId: north.id,
+    make: 'Kenworth',
+    plate: 'ZZX 4410',
+    batteryLabels: ['', 'Rear'],
+  });
+  expect(truck.notes).toBeUndefined();
+  expect(phone.tests()).toMatchObject([
+    { notes: 'Waiting', syncState: 'local' },
+    { sharedBy: expect.any(String) },
+    { notes: 'Moved', assetId: truck.id, jobNumber: '20417', lat: 47.5 },
+  ]);
+  expect(await phone.dispatch(recentlyDeleted())).toMatchObject({
+    tests: expect.arrayContaining([
+      expect.objectContaining({ notes: 'To be deleted' }),
+    ]),
+  });
+  expect(phone.status().waitingCount).toBe(5);
+  expect(phone.crashes).toEqual([]);
 });

@@ -5,7 +5,11 @@ import { FORMAT_VERSION } from './keys.js';
 
 export const MAX_TRIES = 5;
 
-// `record` is a change: all of a new record, or what was edited in one.
+// `record` is a change: all of a new record, or what was edited in one. An entry may also have:
+//   failure, refused   why its last push failed, and whether the server refused this very record
+//   offeredAgain       it gives a restored server the whole record back
+//   isCopy             and holds no waiting work besides
+//   lifts              for each stamp that overruled a clock that was behind, by how many ms
 export const newEntry = (kind, record) => ({
   format: FORMAT_VERSION,
   kind,
