@@ -85,7 +85,7 @@ test('Merge into… makes one history, and Recently deleted undoes it', async ()
 });
 
 describe('someone whose offline test lands on a deleted asset', () => {
-  const NOTICE = 'Van 7 was deleted before your work reached it';
+  const NOTICE = 'Van 7 has been deleted';
   let app, van;
 
   beforeEach(async () => {

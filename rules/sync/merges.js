@@ -34,7 +34,9 @@ export function completeMerge(draft, kind, merged, survivor) {
   const additions = additionsOf(kind, survivor, merged);
   const names = Object.keys(additions);
   if (names.length > 0) {
-    draft.put(kind, { ...survivor, ...additions });
+    const after = { ...survivor, ...additions };
+    draft.put(kind, after);
+    draft.steps[kind].push({ before: survivor, after });
   }
   draft.put(kind, {
     ...merged,

@@ -22,8 +22,8 @@ export default {
     groups: '{{name}} restored',
   },
   stranded: {
-    title: '{{name}} was deleted before your work reached it',
-    body: 'What you entered is saved. Restore the asset to see it there.',
+    title: '{{name}} has been deleted',
+    body: 'What you entered for it is saved. Restore the asset to see it there.',
   },
   merge: {
     pick: 'Merge {{name}} into…',

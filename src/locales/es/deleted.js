@@ -22,7 +22,7 @@ export default {
     groups: 'Se restauró {{name}}',
   },
   stranded: {
-    title: '{{name}} se eliminó antes de que llegara tu trabajo',
+    title: 'Se ha eliminado {{name}}',
     body: 'Lo que registraste está guardado. Restaura el equipo para verlo ahí.',
   },
   merge: {

@@ -22,8 +22,7 @@ export default {
     groups: 'Groupe {{name}} restauré',
   },
   stranded: {
-    title:
-      'L’équipement {{name}} a été supprimé avant l’arrivée de votre travail',
+    title: 'Équipement {{name}} supprimé',
     body: 'Votre saisie est enregistrée. Restaurez l’équipement pour l’y retrouver.',
   },
   merge: {
