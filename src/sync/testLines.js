@@ -78,6 +78,8 @@ const TIME_END = ID_END + 25;
 
 export const idOf = line => line.slice(0, ID_END);
 export const isTombstone = line => line[ID_END + 1] === '\t';
+// Stands for a test that left the phone without being deleted.
+export const isGone = line => isTombstone(line) && !unpackTest(line).deletedAt;
 export const isWaiting = line => line[line.length - 1] !== '\t';
 export const savedAtOf = line => line.slice(ID_END + 1, TIME_END);
 export const savedDayOf = line => line.slice(ID_END + 1, ID_END + 11);

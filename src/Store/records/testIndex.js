@@ -1,6 +1,7 @@
 import {
   assetKeyOf,
   idOf,
+  isGone,
   isTombstone,
   isWaiting,
   savedDayOf,
@@ -48,7 +49,11 @@ export function indexTests(tests, changes) {
   return changes.added.length === 0
     ? tests
     : {
-        byId: withItems(tests.byId, idKeyOf, changes),
+        byId: withItems(
+          tests.byId,
+          idKeyOf,
+          where(line => !isGone(line)),
+        ),
         byAsset: withItems(tests.byAsset, assetKeyOf, live),
         bySavedDay: withItems(tests.bySavedDay, savedDayOf, live),
         byTestedDay: withItems(tests.byTestedDay, testedDayOf, live),
