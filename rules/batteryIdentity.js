@@ -1,10 +1,5 @@
+import { noonOn } from './dates.js';
 import { effectiveTime } from './history.js';
-
-// A calendar day is taken at noon here, so that it shows as that day whatever the clocks do.
-function noonOn(day) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new Date(year, month - 1, date, 12).getTime();
-}
 
 // 31 January and one month is the last day of February.
 function addMonths(time, months) {
@@ -22,7 +17,7 @@ export function batteryIdentity(life) {
   const latest = field => life.findLast(test => test[field])?.[field] ?? null;
   const fittedOn = latest('fittedOn');
   const testedAsNew = life[0]?.newBattery ? effectiveTime(life[0]) : null;
-  const fittedTime = fittedOn ? noonOn(fittedOn) : testedAsNew;
+  const fittedTime = fittedOn ? noonOn(fittedOn).getTime() : testedAsNew;
   const warrantyMonths = latest('warrantyMonths');
   return {
     serial: latest('batterySerial'),

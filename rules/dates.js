@@ -20,3 +20,15 @@ export function typedDate(text) {
     ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
     : text;
 }
+
+// A day is YYYY-MM-DD, in the time zone where this runs.
+export const dayOf = date =>
+  [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map(part => String(part).padStart(2, '0'))
+    .join('-');
+
+// Noon shows as that day whatever the clocks do.
+export function noonOn(day) {
+  const [year, month, date] = day.split('-').map(Number);
+  return new Date(year, month - 1, date, 12);
+}

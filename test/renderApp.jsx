@@ -90,6 +90,14 @@ export async function renderApp({
       const field = await screen.findByLabelText(label);
       await act(async () => fireEvent.changeText(field, text));
     },
+    async pickDate(label, date) {
+      await app.press(new RegExp(`^${label}:`));
+      const { onChange, onClose } = screen.getByTestId('date-picker').props;
+      await act(async () => {
+        onChange(date);
+        onClose();
+      });
+    },
 
     sync: () => act(() => app.store.dispatch(syncNow())),
     setOnline: online => act(async () => device.world.setOnline(online)),

@@ -1,5 +1,6 @@
 import { version } from '../../package.json';
 import { world } from '../world.js';
+import DatePicker from './DatePicker.jsx';
 import { files, printer, sharing } from './documents.js';
 import { network } from './network.js';
 import { passkeys } from './passkeys.js';
@@ -22,6 +23,7 @@ const lifecycle = {
 export const browserDevice = {
   camera: { Viewfinder },
   reportViewer: { ReportView },
+  dates: { DatePicker },
   permissions,
   photos,
   storage,

@@ -110,3 +110,23 @@
     translate: 0 100%;
   }
 }
+
+.date-picker {
+  align-self: stretch;
+  min-height: 48px;
+  padding: 0 12px;
+  border: 1px dashed gray;
+  border-radius: 12px;
+  color-scheme: light;
+  font:
+    16px Inter-Regular,
+    sans-serif;
+
+  &[data-dark='true'] {
+    color-scheme: dark;
+  }
+
+  &:invalid {
+    outline: 2px solid #dc2626;
+  }
+}

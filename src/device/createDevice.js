@@ -2,6 +2,7 @@ import { readAbout } from './about.js';
 import Viewfinder from './camera/Viewfinder.jsx';
 import { clipboard } from './clipboard.js';
 import { startCrashReports } from './crashes.js';
+import DatePicker from './dates/DatePicker';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { keychain } from './keychain.js';
@@ -23,6 +24,7 @@ export function createDevice(apiUrl) {
     about: readAbout(),
     camera: { Viewfinder },
     clipboard,
+    dates: { DatePicker },
     files,
     haptics,
     keychain,

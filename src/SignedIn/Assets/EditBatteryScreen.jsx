@@ -4,8 +4,10 @@ import {
   changeableFacts,
   editsOfBattery,
 } from '../../../rules/batteryEdits.js';
+import { dayOf } from '../../../rules/dates.js';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
+import DateField from '../../components/dates/DateField.jsx';
 import ScannedField from '../../components/scanner/ScannedField.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import FormField from '../../components/ui/FormField.jsx';
@@ -21,7 +23,6 @@ import { batteryLabel } from '../../present/wording.js';
 import { selectStanding } from '../../Store/fleet.js';
 import { selectMember } from '../../Store/session.js';
 import { editTest } from '../../Store/testEdits.js';
-import FittingDateField from './battery/FittingDateField.jsx';
 import { useBatteryForm } from './battery/useBatteryForm.js';
 
 // A teammate may take the position away while the form is open.
@@ -58,10 +59,14 @@ function BatteryForm({ asset, position, navigation }) {
 
   const fields = {
     fittedOn: (
-      <FittingDateField
+      <DateField
         key="date"
-        control={form.control}
-        error={form.dateError}
+        optional
+        label={t('form.fittedOn')}
+        hint={t('form.dateHint')}
+        value={form.fittedOn}
+        latest={dayOf(new Date(battery.time ?? now))}
+        onChange={form.setFittedOn}
       />
     ),
     warrantyMonths: (

@@ -110,10 +110,8 @@ export default {
   },
   form: {
     fittedOn: 'Fitting date',
-    day: 'Day',
-    month: 'Month',
-    year: 'Year',
-    dateHint: 'If you know only the month, leave out the day.',
+    dateHint:
+      'It can’t be after this battery’s last test. For a new battery, use Fit new.',
     warrantyMonths: 'Warranty in months',
     warrantyHint: 'It runs from the fitting date.',
     someLocked: 'You can’t change the other details',
@@ -145,10 +143,5 @@ export default {
     },
     basis_one: 'Estimate from {{tests}} tests: {{count}} point lost a year',
     basis_other: 'Estimate from {{tests}} tests: {{count}} points lost a year',
-  },
-  errors: {
-    fitting_date_unreal: 'Enter a real date, with its month and year.',
-    fitted_after_test:
-      'That is after this battery’s last test. For a new battery, use Fit new.',
   },
 };

@@ -110,10 +110,8 @@ export default {
   },
   form: {
     fittedOn: 'Fecha de instalación',
-    day: 'Día',
-    month: 'Mes',
-    year: 'Año',
-    dateHint: 'Si solo sabes el mes, deja el día en blanco.',
+    dateHint:
+      'No puede ser posterior a su última prueba. Si es otra batería, usa «Montar nueva».',
     warrantyMonths: 'Garantía en meses',
     warrantyHint: 'Cuenta desde la fecha de instalación.',
     someLocked: 'No puedes cambiar los demás datos',
@@ -147,10 +145,5 @@ export default {
       'Estimación con {{tests}} pruebas: pierde {{count}} punto al año',
     basis_other:
       'Estimación con {{tests}} pruebas: pierde {{count}} puntos al año',
-  },
-  errors: {
-    fitting_date_unreal: 'Escribe una fecha real, con su mes y su año.',
-    fitted_after_test:
-      'Es posterior a su última prueba. Si es otra batería, usa «Montar nueva».',
   },
 };

@@ -8,6 +8,7 @@ import common from './common.js';
 import connections from './connections.js';
 import csv from './csv.js';
 import customer from './customer.js';
+import dates from './dates.js';
 import deleted from './deleted.js';
 import device from './device.js';
 import fleet from './fleet.js';
@@ -42,6 +43,7 @@ export default {
   connections,
   csv,
   customer,
+  dates,
   deleted,
   device,
   fleet,

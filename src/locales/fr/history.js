@@ -112,10 +112,8 @@ export default {
   },
   form: {
     fittedOn: 'Date de pose',
-    day: 'Jour',
-    month: 'Mois',
-    year: 'Année',
-    dateHint: 'Si vous ne connaissez que le mois, laissez le jour vide.',
+    dateHint:
+      'Elle ne peut pas suivre son dernier test. Pour une batterie neuve, utilisez Poser une neuve.',
     warrantyMonths: 'Garantie en mois',
     warrantyHint: 'Elle court à partir de la date de pose.',
     someLocked: 'Vous ne pouvez pas modifier les autres données',
@@ -149,10 +147,5 @@ export default {
       'Estimation sur {{tests}} tests\u00a0: {{count}} point perdu par an',
     basis_other:
       'Estimation sur {{tests}} tests\u00a0: {{count}} points perdus par an',
-  },
-  errors: {
-    fitting_date_unreal: 'Saisissez une date réelle, avec le mois et l’année.',
-    fitted_after_test:
-      'C’est après son dernier test. Pour une batterie neuve, utilisez Poser une neuve.',
   },
 };

@@ -1,0 +1,16 @@
+export default {
+  period: 'Period',
+  allTime: 'All time',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
+  thisQuarter: 'Quarter',
+  other: 'Another period',
+  quarter: 'Q{{number}}',
+  yearBefore: 'Previous year',
+  yearAfter: 'Next year',
+  first: 'First day',
+  last: 'Last day',
+  use: 'Use these dates',
+  choose: 'Choose a date',
+  clear: 'Clear the date',
+};

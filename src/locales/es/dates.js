@@ -1,0 +1,16 @@
+export default {
+  period: 'Periodo',
+  allTime: 'Todo',
+  thisMonth: 'Este mes',
+  lastMonth: 'Mes pasado',
+  thisQuarter: 'Trimestre',
+  other: 'Otro periodo',
+  quarter: 'T{{number}}',
+  yearBefore: 'Año anterior',
+  yearAfter: 'Año siguiente',
+  first: 'Primer día',
+  last: 'Último día',
+  use: 'Usar estas fechas',
+  choose: 'Elige una fecha',
+  clear: 'Borrar la fecha',
+};

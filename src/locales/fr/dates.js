@@ -1,0 +1,16 @@
+export default {
+  period: 'Période',
+  allTime: 'Tout',
+  thisMonth: 'Ce mois',
+  lastMonth: 'Mois dernier',
+  thisQuarter: 'Trimestre',
+  other: 'Autre période',
+  quarter: 'T{{number}}',
+  yearBefore: 'Année précédente',
+  yearAfter: 'Année suivante',
+  first: 'Premier jour',
+  last: 'Dernier jour',
+  use: 'Utiliser ces dates',
+  choose: 'Choisir une date',
+  clear: 'Effacer la date',
+};
