@@ -140,14 +140,3 @@ export const matchersFor = words =>
     }
     return { isIn, spellings };
   });
-
-// A blank query matches every asset, and one with no letter or digit matches none.
-export function assetMatcher(query) {
-  const matchers = matchersFor(wordsOf(query));
-  return asset => {
-    const description = describeAsset(asset);
-    return matchers.length > 0
-      ? matchers.every(({ isIn }) => isIn(description))
-      : query.trim() === '';
-  };
-}

@@ -1,8 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { WORK_LISTS } from '../../rules/findings.js';
-import { assetStanding } from '../../rules/history.js';
-import { memoizeIn } from '../../rules/memoize.js';
 import {
   intervalDaysOf,
   standingAtVisit,
@@ -158,17 +156,4 @@ export const selectWorkList = createListSelector(
     const ranks = Float64Array.from(byRank.keys()).sort();
     return [...ranks].flatMap(rank => byRank.get(rank));
   },
-);
-
-export const selectAssetStandings = createSelector(
-  [selectRecords],
-  records => ({
-    size: selectAssetCount({ records }),
-    get: memoizeIn(new Map(), id => {
-      const asset = selectAssetById({ records }, id);
-      return asset && !asset.sharedBy
-        ? assetStanding(asset, selectTestsOfAsset({ records }, id))
-        : undefined;
-    }),
-  }),
 );

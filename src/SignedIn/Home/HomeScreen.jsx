@@ -57,20 +57,20 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <SyncNotices />
-      <UntilReady after="reading">
-        {!searching && <OpenRoundNotice />}
-      </UntilReady>
+      {!searching && isRead && <OpenRoundNotice />}
       {!searching && hasSeveralAssets && (
         <WorkTiles groupId={groupId} now={now} />
       )}
       {!searching && <PasskeyOffer />}
-      {(searching || rows.length > 0 || groupId !== null) && (
-        <SearchBox
-          value={typed}
-          onChangeText={setTyped}
-          placeholder={t('searchHint')}
-        />
-      )}
+      <UntilReady after="reading">
+        {(searching || rows.length > 0 || groupId !== null) && (
+          <SearchBox
+            value={typed}
+            onChangeText={setTyped}
+            placeholder={t('searchHint')}
+          />
+        )}
+      </UntilReady>
       <MatchesElsewhere search={search} selectHasAny={selectHasHiddenMatch} />
     </>
   );

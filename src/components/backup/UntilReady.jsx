@@ -24,7 +24,7 @@ export default function UntilReady({ after, children = null }) {
   }
   return (
     <View
-      style={tw`w-full max-w-72 grow justify-center gap-2 self-center py-2`}
+      style={tw`min-h-12 w-full max-w-72 grow justify-center gap-2 self-center`}
     >
       <Text size="sm" color="muted" style={tw`text-center`}>
         {t(after)}

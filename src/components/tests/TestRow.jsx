@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { faultsOf } from '../../../rules/findings.js';
+import { batteryStatusOf } from '../../../rules/findings.js';
 import { findingsOfTest } from '../../../rules/standing.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { testSummary } from '../../present/rowSummaries.js';
@@ -22,7 +22,8 @@ export default function TestRow({ test, asset, badges = [], ...props }) {
     [test, asset, tests],
   );
   // Only the earlier tests can tell Good from Watch.
-  const isSure = useSelector(selectIsHistoryRead) || faultsOf(test).length > 0;
+  const isSure =
+    useSelector(selectIsHistoryRead) || batteryStatusOf(test) !== 'good';
   return (
     <SummaryRow
       summary={isSure ? testSummary(test, findings, { t, format }) : null}
