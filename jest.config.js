@@ -11,6 +11,7 @@ const UNCOMPILED_PACKAGES = [
   '@exodus',
   '@reduxjs',
   '@sayem314',
+  'hucre',
   'immer',
   'lucide-react-native',
   'react-redux',

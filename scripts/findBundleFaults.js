@@ -1,4 +1,4 @@
-const BYTECODE_LIMIT_MB = 5;
+const BYTECODE_LIMIT_MB = 6;
 const NOT_FOR_PHONES =
   /^(dev|test|__tests__|bench|server|node_modules[/\\]react-native-web)[/\\]/;
 

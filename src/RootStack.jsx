@@ -6,7 +6,7 @@ import { useLook } from './context/LookContext.jsx';
 import AssetHistoryScreen from './SignedIn/Assets/AssetHistoryScreen.jsx';
 import EditAssetScreen from './SignedIn/Assets/EditAssetScreen.jsx';
 import EditBatteryScreen from './SignedIn/Assets/EditBatteryScreen.jsx';
-import ImportAssetsScreen from './SignedIn/Assets/ImportAssetsScreen.jsx';
+import ImportAssetsScreen from './SignedIn/Import/ImportAssetsScreen.jsx';
 import SelectAssetsScreen from './SignedIn/Assets/SelectAssetsScreen.jsx';
 import CaptureScreen from './SignedIn/Capture/CaptureScreen.jsx';
 import SampleCodesScreen from './SignedIn/Capture/SampleCodesScreen.jsx';

@@ -1,5 +1,8 @@
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { createMemoryFile } from './memoryFile.js';
+
+const DatePicker = props => <View testID="date-picker" {...props} />;
 
 function createSignal() {
   const listeners = new Set();
@@ -79,6 +82,7 @@ export function createStandInDevice({
     world,
     camera: { Viewfinder },
     reportViewer: { ReportView },
+    dates: { DatePicker },
     permissions: spied({
       check: async name => world.permissions[name],
       async request(name) {
@@ -126,9 +130,9 @@ export function createStandInDevice({
         mimeType: 'application/pdf',
         path: `/files/${page.name}`,
       }),
-      writeText: async file => ({ ...file, path: `/files/${file.name}` }),
+      create: createMemoryFile,
       save: async () => true,
-      pickCsv: cancelled,
+      pickSpreadsheet: cancelled,
       clear: done,
     }),
     sharing: spied({

@@ -12,7 +12,6 @@ import { files } from '../../src/device/files.js';
 const { HtmlToPdf, ReactNativeFs, RNDocumentPicker } = native;
 const REPORT = { html: '<p>Good</p>', name: 'Camión #3.pdf', paper: 'a4' };
 const CSV = {
-  parts: ['\uFEFFName\r\n', 'Camión'],
   name: 'Assets.csv',
   mimeType: 'text/csv',
 };
@@ -92,23 +91,31 @@ describe('makePdf', () => {
   });
 });
 
-describe('writeText', () => {
-  test('writes its parts as UTF-8, with the byte-order mark it was given', async () => {
-    const { path } = await files.writeText(CSV);
-    expect(disk.get(path)).toEqual(Buffer.from(CSV.parts.join('')));
+describe('create', () => {
+  test('appends text as UTF-8, with its byte-order mark, and bytes as they are', async () => {
+    const pieces = ['\uFEFFName\r\n', 'Camión', Uint8Array.of(0, 200, 255)];
+    const { file, append } = await files.create(CSV);
+    for (const piece of pieces) {
+      await append(piece);
+    }
+    expect(disk.get(file.path)).toEqual(
+      Buffer.concat(pieces.map(piece => Buffer.from(piece))),
+    );
   });
 
-  test('reports a full disk', async () => {
+  test('reports a full disk, at the start or part-way', async () => {
+    const { append } = await files.create(CSV);
+    ReactNativeFs.appendFile.mockRejectedValue(nativeError('EUNSPECIFIED'));
     ReactNativeFs.writeFile.mockRejectedValue(nativeError('EUNSPECIFIED'));
-    await expect(files.writeText(CSV)).rejects.toMatchObject(
-      refusal('file_write_failed'),
-    );
+    const full = refusal('file_write_failed');
+    await expect(append('Van')).rejects.toMatchObject(full);
+    await expect(files.create(CSV)).rejects.toMatchObject(full);
   });
 });
 
 test('clear removes our files only, and can be repeated', async () => {
   disk.set(`${CACHE}/http-cache`, Buffer.of(1));
-  await files.writeText(CSV);
+  await files.create(CSV);
   await files.clear();
   await files.clear();
   expect([...disk.keys()]).toEqual([`${CACHE}/http-cache`]);
@@ -150,7 +157,7 @@ describe('save', () => {
   });
 });
 
-describe('pickCsv', () => {
+describe('pickSpreadsheet', () => {
   const LIMIT = { maxBytes: 1_000_000 };
   const uri = onAndroid
     ? 'content://docs/primary%3AMy%20fleet.csv'
@@ -168,25 +175,25 @@ describe('pickCsv', () => {
     'returns the bytes %j untouched',
     async bytes => {
       offer(Buffer.from(bytes));
-      const picked = await files.pickCsv(LIMIT);
+      const picked = await files.pickSpreadsheet(LIMIT);
       expect([picked.name, [...picked.bytes]]).toEqual(['My fleet.csv', bytes]);
     },
   );
 
   test('removes the copy that iOS makes, and never the original on Android', async () => {
     offer(Buffer.from('Name'));
-    await files.pickCsv(LIMIT);
+    await files.pickSpreadsheet(LIMIT);
     expect(disk.has(place)).toBe(onAndroid);
   });
 
   test('is null when cancelled', async () => {
     RNDocumentPicker.pick.mockRejectedValue(nativeError('OPERATION_CANCELED'));
-    expect(await files.pickCsv(LIMIT)).toBeNull();
+    expect(await files.pickSpreadsheet(LIMIT)).toBeNull();
   });
 
   test('refuses a large file without reading it', async () => {
     offer(Buffer.of(1), 1_000_001);
-    await expect(files.pickCsv(LIMIT)).rejects.toMatchObject(
+    await expect(files.pickSpreadsheet(LIMIT)).rejects.toMatchObject(
       refusal('file_too_large', { megabytes: 1 }),
     );
     expect(ReactNativeFs.readFile).not.toHaveBeenCalled();
@@ -194,7 +201,7 @@ describe('pickCsv', () => {
 
   test('refuses a large file whose size is not stated', async () => {
     offer(Buffer.alloc(1_000_001), null);
-    await expect(files.pickCsv(LIMIT)).rejects.toMatchObject(
+    await expect(files.pickSpreadsheet(LIMIT)).rejects.toMatchObject(
       refusal('file_too_large'),
     );
   });
@@ -202,7 +209,7 @@ describe('pickCsv', () => {
   test('reports a file that cannot be read', async () => {
     offer(Buffer.of(1));
     disk.clear();
-    await expect(files.pickCsv(LIMIT)).rejects.toMatchObject(
+    await expect(files.pickSpreadsheet(LIMIT)).rejects.toMatchObject(
       refusal('file_read_failed'),
     );
   });

@@ -87,9 +87,8 @@ test('a removed member is told of their unsent test, also after a restart, and e
   await shown('1 test was never backed up');
   await app.press('Export');
   await app.press('Share file');
-  const [[{ parts }]] = app.device.files.writeText.mock.calls;
-  expect(parts.join('')).toMatch(/Van 12.*321.*Loose clamp/);
-  expect(app.device.sharing.shareFile).toHaveBeenCalled();
+  const [[{ pieces }]] = app.device.sharing.shareFile.mock.calls;
+  expect(pieces.join('')).toMatch(/Van 12.*321.*Loose clamp/);
 });
 
 test('a phone whose account was deleted elsewhere says so', async () => {

@@ -1,17 +1,18 @@
 import { createTranslator } from '../../src/locales/index.js';
 import { saveAsset } from '../../src/Store/assetEdits.js';
 import { selectJoinedAssets } from '../../src/Store/assets.js';
-import { exportCsv } from '../../src/Store/csvFiles.js';
+import { exportRecords } from '../../src/Store/exporting.js';
 import { selectStanding, selectWorkCounts } from '../../src/Store/fleet.js';
 import { deleteTest } from '../../src/Store/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import { createMemoryFile } from '../../test/memoryFile.js';
 import { buildCode } from '../../test/records.js';
 
 const TRUCK = { kind: 'heavy_duty', vin: '1XPBD49X3LD900505' };
 const DEVICE = {
   about: { locale: 'en-US' },
-  files: { clear() {}, writeText: ({ parts }) => parts.join('') },
+  files: { clear() {}, create: createMemoryFile },
 };
 let phone, provider, admin, connection, time, ours;
 
@@ -53,9 +54,13 @@ test('a connection’s test of our VIN enters the asset’s history, lists, sear
   ]);
   expect(phone.select(selectTestsOfAsset, ours.id)).toMatchObject([{}, joined]);
   expect(phone.tests({ query: '1018' })).toMatchObject([joined, {}]);
-  expect(
-    await phone.dispatch(exportCsv('tests', createTranslator('en').t)),
-  ).toMatch(/Truck 1018,1,Bad cell.*Roadside Service/);
+  const { pieces } = await phone.dispatch(
+    exportRecords(
+      { subject: 'tests', format: 'csv' },
+      createTranslator('en').t,
+    ),
+  );
+  expect(pieces.join('')).toMatch(/Truck 1018,1,Bad cell.*Roadside Service/);
 
   await admin.post(`/connections/${connection.id}/revoke`);
   await phone.sync();

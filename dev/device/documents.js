@@ -33,15 +33,25 @@ export const files = {
     }
     return keep(await answer.blob(), name, 'application/pdf');
   },
-  writeText: async ({ parts, name, mimeType }) =>
-    keep(new Blob(parts), name, mimeType),
+  async create({ name, mimeType }) {
+    const pieces = [];
+    // A blob cannot grow, so it is made when its address is asked for.
+    const file = {
+      name,
+      mimeType,
+      get path() {
+        return keep(new Blob(pieces), name, mimeType).path;
+      },
+    };
+    return { file, append: async piece => pieces.push(piece) };
+  },
   async save(file) {
     const link = document.createElement('a');
     Object.assign(link, { href: file.path, download: file.name }).click();
     return true;
   },
-  async pickCsv({ maxBytes }) {
-    const file = await chooseFile('.csv,.tsv,.txt');
+  async pickSpreadsheet({ maxBytes }) {
+    const file = await chooseFile('.xlsx,.csv,.tsv,.txt');
     if (file?.size > maxBytes) {
       const megabytes = Math.round(maxBytes / MEGABYTE);
       throw new AppError('file_too_large', { megabytes });

@@ -21,7 +21,7 @@ export function bulkChangeReducer(change = null, action) {
 export const selectBulkChange = state => state.bulkChange;
 
 // It unpacks no test, so it can be asked of a whole fleet.
-const scanCountOf = (state, asset) =>
+export const scanCountOf = (state, asset) =>
   linesOfAsset(state.records.index, asset).length;
 
 // Gives one field of many assets one value.

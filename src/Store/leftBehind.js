@@ -1,5 +1,6 @@
 import { meansGone } from '../../rules/accounts/access.js';
-import { testsWriter } from '../spreadsheet/writeTestsCsv.js';
+import { testColumns } from '../spreadsheet/export/testColumns.js';
+import { writeTable } from '../spreadsheet/export/writeTable.js';
 import {
   addressTag,
   eraseKeysUnder,
@@ -38,17 +39,16 @@ export const loadLeftBehind = () => async (dispatch, getState, services) => {
 
 export const exportUnsent =
   ({ tests, assets }, t) =>
-  (dispatch, getState, { device }) => {
-    const { head, linesOf } = testsWriter(
-      { assets, members: [], connections: [] },
-      { t, locale: device.about.locale },
+  (dispatch, getState, { device }) =>
+    writeTable(
+      {
+        name: t('membership:unsent.fileName'),
+        format: 'csv',
+        columns: testColumns({ assets }, t),
+        fill: add => add(tests.map(test => toRow('tests', test, 'local'))),
+      },
+      { files: device.files, t, locale: device.about.locale },
     );
-    return device.files.writeText({
-      parts: [head, linesOf(tests.map(test => toRow('tests', test, 'local')))],
-      name: t('membership:unsent.fileName'),
-      mimeType: 'text/csv',
-    });
-  };
 
 export const discardUnsent =
   ({ prefix }) =>

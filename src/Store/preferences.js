@@ -21,6 +21,10 @@ const PREFERENCES = {
 };
 const MEMBER_VALUES = {
   chosenGroupId: orNone(isText),
+  importChoices: isListOf(
+    choices => isObject(choices?.picks) && isObject(choices.answers),
+  ),
+  lastImport: orNone(last => isText(last.id) && isText(last.fileName)),
   rounds: isListOf(
     round =>
       isListOf(isObject)(round?.steps) &&

@@ -4,7 +4,11 @@ import { assetKeyOf, sharedByOf } from '../sync/testLines.js';
 import { selectAssets } from './assets.js';
 import { selectIntervalDays } from './fleet.js';
 import { homeOfKey, isOurs, ownRows } from './records/assetIndex.js';
-import { newestFirst, savedDays } from './records/newestTests.js';
+import {
+  newestFirst,
+  newestLinesFirst,
+  savedDays,
+} from './records/newestTests.js';
 import { summaryOf } from './records/summaries.js';
 import {
   linesOfAsset,
@@ -15,8 +19,10 @@ import {
   testsOfAsset,
 } from './records/testReader.js';
 
-// Work over every record, in slices. Both walks take mapInSlices' `onProgress` and `signal`.
+// Work over every record, in slices. The walks take mapInSlices' `onProgress` and `signal`.
 // Tests are unpacked for `work` and then let go: keep what you need of them, not the tests.
+
+const BATCH = 50;
 
 // UntilRead keeps screens from asking too early. A file made from part of a history would look whole.
 function wholeIndexOf({ records }) {
@@ -48,17 +54,35 @@ const testsOfDay = (index, lines) =>
     .flatMap(line => testOf(index, line, passingScanOf) ?? [])
     .sort(newestFirst);
 
+function daysFrom(index, savedFrom = 0) {
+  const firstDay = new Date(savedFrom).toISOString().slice(0, 10);
+  return savedDays(index.tests).filter(([day]) => day >= firstDay);
+}
+
 // Resolves to work(tests) for each day on which tests were saved, newest first.
 // They are our own tests, and connections' tests of our assets.
 // No test happened after it was saved, so `savedFrom` (a time in ms) passes over the days before a period.
-export function mapDays(state, work, { savedFrom = 0, ...options } = {}) {
+export function mapDays(state, work, { savedFrom, ...options } = {}) {
   const index = wholeIndexOf(state);
-  const firstDay = new Date(savedFrom).toISOString().slice(0, 10);
   return mapInSlices(
-    savedDays(index.tests).filter(([day]) => day >= firstDay),
+    daysFrom(index, savedFrom),
     ([, lines]) => work(testsOfDay(index, lines)),
     options,
   );
+}
+
+// As mapDays, but a busy day comes in several batches, for work that takes long over each test.
+export function mapTestBatches(state, work, { savedFrom, ...options } = {}) {
+  const index = wholeIndexOf(state);
+  const batches = daysFrom(index, savedFrom).flatMap(([, lines]) =>
+    Array.from({ length: Math.ceil(lines.length / BATCH) }, (_, number) => ({
+      lines,
+      start: number * BATCH,
+    })),
+  );
+  const testsOf = ({ lines, start }) =>
+    testsOfDay(index, newestLinesFirst(lines).slice(start, start + BATCH));
+  return mapInSlices(batches, batch => work(testsOf(batch)), options);
 }
 
 // How many tests mapDays goes through.

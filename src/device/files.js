@@ -1,5 +1,5 @@
 import { appendFile, readFile, writeFile } from '@dr.pogodin/react-native-fs';
-import { fromBase64 } from '@exodus/bytes/base64.js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import {
   errorCodes,
   pick,
@@ -19,20 +19,24 @@ import { makePdf } from './makePdf.js';
 
 export const files = {
   makePdf,
-  writeText: request => failAs('file_write_failed', () => writeText(request)),
+  create: request => writing(() => create(request)),
   save: file => failAs('file_save_failed', () => save(file)),
-  pickCsv: limits => failAs('file_read_failed', () => pickCsv(limits)),
+  pickSpreadsheet: limits =>
+    failAs('file_read_failed', () => pickSpreadsheet(limits)),
   clear: clearOutgoingFiles,
 };
 
-// In parts, because handing over a very long text at once would hold up the screen.
-async function writeText({ parts: [first, ...others], name, mimeType }) {
+const writing = work => failAs('file_write_failed', work);
+
+// An empty file, and a way to add text or bytes to it. A whole export at once would hold up the screen.
+async function create({ name, mimeType }) {
   const file = await reserveOutgoingFile(name, mimeType);
-  await writeFile(file.path, first, 'utf8');
-  for (const part of others) {
-    await appendFile(file.path, part, 'utf8');
-  }
-  return file;
+  await writeFile(file.path, '', 'utf8');
+  const append = piece =>
+    typeof piece === 'string'
+      ? appendFile(file.path, piece, 'utf8')
+      : appendFile(file.path, toBase64(piece), 'base64');
+  return { file, append: piece => writing(() => append(piece)) };
 }
 
 async function save({ name, mimeType, path }) {
@@ -51,8 +55,8 @@ async function save({ name, mimeType, path }) {
   return saved !== null;
 }
 
-async function pickCsv({ maxBytes }) {
-  // No type filter: mail and cloud apps label CSV files as anything.
+async function pickSpreadsheet({ maxBytes }) {
+  // No type filter: mail and cloud apps label spreadsheets as anything.
   const picked = await firstUnlessCancelled(pick());
   if (!picked) {
     return null;

@@ -14,9 +14,10 @@ function namePart(text) {
     .replace(/^[. ]+|[. ]+$/g, '');
 }
 
-export function pdfName(parts) {
-  return `${parts
+export const fileStem = parts =>
+  parts
     .map(part => namePart(part ?? ''))
     .filter(Boolean)
-    .join(' - ')}.pdf`;
-}
+    .join(' - ');
+
+export const pdfName = parts => `${fileStem(parts)}.pdf`;

@@ -18,3 +18,26 @@ export function markAsText(text) {
 export function withoutTextMark(cell) {
   return cell[0] === "'" && NEEDS_MARK.test(cell) ? cell.slice(1) : cell;
 }
+
+// ="007" is how some programs keep a cell as text. After a space, a CSV parser leaves quotation marks on.
+const STILL_QUOTED = /^(?:=|\s+)"((?:[^"]|"")*)"\s*$/;
+// A row of dashes or other punctuation is only a divider.
+const CONTENT = /[^\s!-/:-@[-`{-~]/;
+
+export function plainText(cell) {
+  const quoted = cell.includes('"') && STILL_QUOTED.exec(cell);
+  return withoutTextMark(
+    (quoted ? quoted[1].replace(/""/g, '"') : cell).trim(),
+  );
+}
+
+export const hasContent = cells => cells.some(cell => CONTENT.test(cell));
+
+// Battery labels share a cell. A lone label ends in a bar where its comma could be taken for a separator.
+export function joinLabels(labels) {
+  const text = labels.join(' | ').trim();
+  return labels.length === 1 && /[,;]/.test(text) ? `${text} |` : text;
+}
+
+export const splitLabels = text =>
+  text.split(text.includes('|') ? '|' : /[,;\n]/);

@@ -24,6 +24,7 @@ export function memberKeys(accountId, memberId) {
     values: `${prefix}values`,
     clock: `${prefix}clock`,
     stranded: `${prefix}stranded`,
+    importPrefix: `${prefix}import/`,
     outboxPrefix: `${prefix}outbox/`,
     outboxEntry: (kind, id) => `${prefix}outbox/${kind}/${id}`,
     prefix,

@@ -1,7 +1,7 @@
-const CSV_WITH_A_BAD_ROW = [
+const CSV_WITH_A_BAD_CELL = [
   'Name,Kind,Battery code,Batteries,Depot',
   'Truck 30,Heavy duty,36000291452,4,North',
-  'Truck 31,Airship,,2,North',
+  'Cart 31,EV,123,,North',
 ].join('\n');
 
 export async function assets(guide) {
@@ -38,19 +38,28 @@ export async function importing({ phone, find, tap, back, stop }) {
   await tap('csv:title');
   await stop('Assets: files', find('dialog', 'csv:title'));
   await tap('csv:import.title');
-  await stop('ImportAssets', find('heading', 'csv:import.introTitle'));
+  await stop('ImportAssets', find('heading', 'importing:intro.title'));
 
   const [chooser] = await Promise.all([
     phone.page.waitForEvent('filechooser'),
-    tap('csv:import.choose'),
+    tap('importing:choose'),
   ]);
   await chooser.setFiles({
     name: 'fleet.csv',
     mimeType: 'text/csv',
-    buffer: Buffer.from(CSV_WITH_A_BAD_ROW),
+    buffer: Buffer.from(CSV_WITH_A_BAD_CELL),
   });
-  await stop('ImportAssets: preview', find('radiogroup', 'csv:import.show'));
+  await stop('ImportAssets: columns', find('radio', /^3$/));
+  await find('radio', /^3$/).click();
+  await tap('importing:match.preview', { count: 2 });
+  await stop(
+    'ImportAssets: preview',
+    find('radiogroup', 'importing:preview.show'),
+  );
   await back();
+  await find('heading', 'importing:match.title').waitFor();
+  await back();
+  await tap('discard.leave');
 }
 
 export async function round({ phone, cloud, find, tap, back, stop, peek }) {

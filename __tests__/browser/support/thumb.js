@@ -6,13 +6,13 @@ export function thumbOn({ page, screen }) {
       thumb.taps += 1;
       await screen.getByRole(role, { name, exact: true }).click();
     },
-    async chooseFile(buffer) {
+    async chooseFile(name, buffer) {
       const chooser = page.waitForEvent('filechooser');
-      await thumb.tap('Choose CSV file');
+      await thumb.tap('Choose file');
       thumb.taps += 1;
       await (
         await chooser
-      ).setFiles({ name: 'fleet.csv', mimeType: 'text/csv', buffer });
+      ).setFiles({ name, mimeType: 'application/octet-stream', buffer });
     },
     async openFiles() {
       await thumb.tap(/Assets/, 'tab');

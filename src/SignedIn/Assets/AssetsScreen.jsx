@@ -23,6 +23,7 @@ import UndoNotice from './bulk/UndoNotice.jsx';
 import AssetFilters from './list/AssetFilters.jsx';
 import AssetRow from './list/AssetRow.jsx';
 import FilesSheet from './list/FilesSheet.jsx';
+import ImportNotice from './list/ImportNotice.jsx';
 import ListToolbar from './list/ListToolbar.jsx';
 import NoAssets from './list/NoAssets.jsx';
 import { repeatedVinsOf, withSameVinTogether } from './list/sameVin.js';
@@ -87,6 +88,7 @@ export default function AssetsScreen({ navigation, route }) {
   const header = (
     <>
       <UndoNotice />
+      <ImportNotice />
       <AssetFilters filter={filter} />
       {needsFleetTools && <ListToolbar count={count} action={select} />}
       {!needsFleetTools && count > 0 && (

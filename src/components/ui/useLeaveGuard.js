@@ -3,7 +3,8 @@ import { useRef, useState } from 'react';
 import { modalGone } from './modalGone.js';
 
 // Holds a screen with unsaved work until <DiscardDialog guard> is answered. Call `release` before leaving after a save.
-export function useLeaveGuard(unsaved) {
+// A screen with steps of its own gives `onBack`, which is then called in place of the question.
+export function useLeaveGuard(unsaved, { onBack } = {}) {
   const navigation = useNavigation();
   const released = useRef(false);
   const [heldAction, setHeldAction] = useState(null);
@@ -11,6 +12,8 @@ export function useLeaveGuard(unsaved) {
   usePreventRemove(unsaved, ({ data }) => {
     if (released.current) {
       navigation.dispatch(data.action);
+    } else if (onBack) {
+      onBack();
     } else {
       setHeldAction(data.action);
     }

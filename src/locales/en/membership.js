@@ -69,7 +69,7 @@ export default {
     share: 'Share file',
     save: 'Save file',
     saved: 'The file was saved',
-    fileName: 'Voltmark unsent tests.csv',
+    fileName: 'Voltmark unsent tests',
     discard: 'Delete from this phone',
     discardTitle_one: 'Delete {{count}} unsent test?',
     discardTitle_other: 'Delete {{count}} unsent tests?',

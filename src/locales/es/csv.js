@@ -37,89 +37,60 @@ export default {
     testerSerial: 'Probador',
     rawCode: 'Código del probador',
     testId: 'ID de la prueba',
+    findings: 'Hallazgos',
+    workLists: 'Listas de trabajo',
+    nextTest: 'Próxima prueba',
+    group: 'Grupo',
+    plate: 'Matrícula',
+    serial: 'Número de serie',
+    customerName: 'Nombre del cliente',
+    customerPhone: 'Teléfono del cliente',
+    batteryLabels: 'Nombres de las baterías',
+    testIntervalDays: 'Intervalo de pruebas (días)',
+    archived: 'Archivado',
+    provisional: 'Salud provisional',
+    sharedBy: 'Compartida por',
+    jobNumber: 'Número de orden',
+    batteryLabel: 'Nombre de la batería',
+    batterySerial: 'Serie de la batería',
+    fittedOn: 'Instalada el',
+    warrantyMonths: 'Garantía (meses)',
   },
   title: 'Importar y exportar',
-  export: {
-    share: 'Compartir',
-    save: 'Guardar',
-    saved: 'Archivo CSV guardado',
-    tests: {
-      title: 'Exportar pruebas',
-      count_one: 'Un archivo CSV con {{count, number}} prueba',
-      count_other: 'Un archivo CSV con {{count, number}} pruebas',
-      none: 'Aún no hay pruebas',
-      share: 'Compartir pruebas',
-      save: 'Guardar pruebas',
-      fileName: 'Voltmark pruebas {{date}}.csv',
-    },
-    assets: {
-      title: 'Exportar equipos',
-      count_one: 'Un archivo CSV con {{count, number}} equipo',
-      count_other: 'Un archivo CSV con {{count, number}} equipos',
-      none: 'Aún no hay equipos',
-      share: 'Compartir equipos',
-      save: 'Guardar equipos',
-      fileName: 'Voltmark equipos {{date}}.csv',
-    },
-  },
   import: {
     title: 'Importar equipos',
-    hint: 'Añade muchos a la vez desde un archivo CSV',
-    introTitle: 'Trae tu lista',
-    introHint:
-      'Pon un equipo en cada fila y guarda como “CSV UTF-8”. Verás todas las filas antes de añadir nada.',
-    columnsTitle: 'Columnas',
-    columnsHint:
-      'Solo hace falta Nombre. Sirve cualquier orden, y también encabezados como “Unidad”. Hasta {{most, number}} filas.',
-    choose: 'Elegir archivo CSV',
-    chooseAnother: 'Elegir otro archivo',
-    confirm_one: 'Importar {{count, number}} equipo',
-    confirm_other: 'Importar {{count, number}} equipos',
-    done_one: '{{count, number}} equipo importado',
-    done_other: '{{count, number}} equipos importados',
-    rowCount_one: '{{count, number}} fila',
-    rowCount_other: '{{count, number}} filas',
-    show: 'Filas que mostrar',
-    groups: { problems: 'Problemas', added: 'Nuevos', known: 'Ya en la lista' },
-    row: 'Fila {{row}}',
-    noName: 'Sin nombre',
-    problemsTitle_one: 'Se omitirá {{count, number}} fila',
-    problemsTitle_other: 'Se omitirán {{count, number}} filas',
-    problemsBody:
-      'Corrige el archivo e impórtalo de nuevo cuando quieras. Nada se añade dos veces.',
-    nothingNewTitle: 'Nada nuevo que importar',
-    nothingNewBody:
-      'Todos los equipos de este archivo ya están en tu lista y quedan como están.',
-    unread_one: '{{count}} columna no se importa',
-    unread_other: '{{count}} columnas no se importan',
-    cell: '{{heading}} “{{value}}”',
-    kinds: 'Usa uno de estos: {{kinds}}.',
-    zeroRestored: '0 inicial del código restaurado',
-    vinCheckDigit: 'El dígito de control del VIN no coincide',
+    hint: 'Añade o actualiza muchos desde una hoja de cálculo',
+  },
+  export: {
+    title: 'Exportar',
+    subject: 'Qué exportar',
+    format: 'Tipo de archivo',
+    xlsx: {
+      name: 'Excel (.xlsx)',
+    },
+    csv: {
+      name: 'CSV',
+    },
+    share: 'Compartir',
+    save: 'Guardar',
+    writing: 'Creando el archivo',
+    saved: 'Archivo guardado',
+    assets: {
+      title: 'Exportar equipos',
+      name: 'Equipos',
+      hint: 'Cada equipo, con sus hallazgos de hoy',
+      fileName: 'Voltmark equipos {{date}}',
+    },
+    tests: {
+      title: 'Exportar pruebas',
+      name: 'Pruebas',
+      hint: 'Cada prueba, con todas sus lecturas',
+      fileName: 'Voltmark pruebas {{date}}',
+    },
   },
   errors: {
-    csv_not_utf8:
-      'Este archivo no se puede leer tal cual. En tu hoja de cálculo, guárdalo como “CSV UTF-8” y elígelo de nuevo.',
-    csv_no_rows:
-      'Este archivo no tiene equipos. Pon uno en cada fila, bajo los encabezados.',
-    csv_no_name_column:
-      'No se encontró la columna “Nombre”. Pon encabezados sobre las columnas y guarda el archivo como “CSV UTF-8”.',
-    csv_repeated_column:
-      'Dos columnas se llaman “{{heading}}”. Quita una o cámbiale el nombre.',
-    csv_holds_tests:
-      'Este archivo contiene pruebas. Elige uno que contenga equipos.',
-    csv_stray_quote:
-      'La fila {{row}} tiene unas comillas sueltas ("). Quítalas y elige el archivo de nuevo.',
-    csv_too_many_rows:
-      'Este archivo tiene más de {{most, number}} filas. Divídelo e importa cada parte.',
-    csv_extra_cells:
-      'Esta fila tiene más celdas que encabezados. Pon entre comillas el texto que contenga el separador.',
-    csv_space_before_quote: 'Quita el espacio que hay antes de las comillas.',
-    csv_lost_letter:
-      'Se perdió una letra al guardar el archivo. Escríbela de nuevo.',
-    csv_repeated_vin: 'La fila {{row}} tiene el mismo VIN.',
-    csv_repeated_name:
-      'La fila {{row}} tiene el mismo nombre. Da a cada equipo su propio nombre o VIN.',
-    csv_totals_row: 'Parece un total, no un equipo.',
+    export_empty: 'No hay nada que exportar con estas opciones.',
+    export_too_many_rows:
+      'Una exportación a Excel admite hasta {{most, number}} filas. Elige CSV, un solo grupo o un periodo más corto.',
   },
 };

@@ -70,7 +70,7 @@ export default {
     share: 'Compartir archivo',
     save: 'Guardar archivo',
     saved: 'Se guardó el archivo',
-    fileName: 'Voltmark pruebas sin enviar.csv',
+    fileName: 'Voltmark pruebas sin enviar',
     discard: 'Eliminar de este teléfono',
     discardTitle_one: '¿Eliminar {{count}} prueba sin enviar?',
     discardTitle_other: '¿Eliminar {{count}} pruebas sin enviar?',

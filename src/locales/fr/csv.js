@@ -37,93 +37,60 @@ export default {
     testerSerial: 'Testeur',
     rawCode: 'Code du testeur',
     testId: 'ID du test',
+    findings: 'Constats',
+    workLists: 'Listes de travail',
+    nextTest: 'Prochain test',
+    group: 'Groupe',
+    plate: 'Plaque',
+    serial: 'Numéro de série',
+    customerName: 'Nom du client',
+    customerPhone: 'Téléphone du client',
+    batteryLabels: 'Noms des batteries',
+    testIntervalDays: 'Intervalle de test (jours)',
+    archived: 'Archivé',
+    provisional: 'Santé provisoire',
+    sharedBy: 'Partagé par',
+    jobNumber: 'Numéro d’ordre',
+    batteryLabel: 'Nom de la batterie',
+    batterySerial: 'Série de la batterie',
+    fittedOn: 'Posée le',
+    warrantyMonths: 'Garantie (mois)',
   },
   title: 'Importer et exporter',
-  export: {
-    share: 'Partager',
-    save: 'Enregistrer',
-    saved: 'Fichier CSV enregistré',
-    tests: {
-      title: 'Exporter les tests',
-      count_one: 'Un fichier CSV de {{count, number}} test',
-      count_other: 'Un fichier CSV de {{count, number}} tests',
-      none: 'Aucun test pour l’instant',
-      share: 'Partager les tests',
-      save: 'Enregistrer les tests',
-      fileName: 'Voltmark tests {{date}}.csv',
-    },
-    assets: {
-      title: 'Exporter les équipements',
-      count_one: 'Un fichier CSV de {{count, number}} équipement',
-      count_other: 'Un fichier CSV de {{count, number}} équipements',
-      none: 'Aucun équipement pour l’instant',
-      share: 'Partager les équipements',
-      save: 'Enregistrer les équipements',
-      fileName: 'Voltmark équipements {{date}}.csv',
-    },
-  },
   import: {
     title: 'Importer un parc',
-    hint: 'Ajoutez vos équipements depuis un fichier CSV',
-    introTitle: 'Importez votre liste',
-    introHint:
-      'Mettez un équipement par ligne et enregistrez en « CSV UTF-8 ». Vous verrez chaque ligne avant tout ajout.',
-    columnsTitle: 'Colonnes',
-    columnsHint:
-      'Seul le nom est requis. L’ordre est libre, et des en-têtes comme « Véhicule » conviennent. Jusqu’à {{most, number}} lignes.',
-    choose: 'Choisir un fichier CSV',
-    chooseAnother: 'Choisir un autre fichier',
-    confirm_one: 'Importer {{count, number}} équipement',
-    confirm_other: 'Importer {{count, number}} équipements',
-    done_one: '{{count, number}} équipement importé',
-    done_other: '{{count, number}} équipements importés',
-    rowCount_one: '{{count, number}} ligne',
-    rowCount_other: '{{count, number}} lignes',
-    show: 'Lignes à afficher',
-    groups: {
-      problems: 'Problèmes',
-      added: 'Nouveaux',
-      known: 'Déjà présents',
+    hint: 'Ajoutez ou mettez à jour depuis un tableur',
+  },
+  export: {
+    title: 'Exporter',
+    subject: 'Contenu à exporter',
+    format: 'Type de fichier',
+    xlsx: {
+      name: 'Excel (.xlsx)',
     },
-    row: 'Ligne {{row}}',
-    noName: 'Sans nom',
-    problemsTitle_one: '{{count, number}} ligne sera ignorée',
-    problemsTitle_other: '{{count, number}} lignes seront ignorées',
-    problemsBody:
-      'Corrigez le fichier et réimportez-le quand vous voulez. Rien n’est ajouté deux fois.',
-    nothingNewTitle: 'Rien de nouveau à importer',
-    nothingNewBody:
-      'Tous les équipements de ce fichier sont déjà dans votre liste et restent inchangés.',
-    unread_one: '{{count}} colonne n’est pas importée',
-    unread_other: '{{count}} colonnes ne sont pas importées',
-    cell: '{{heading}} « {{value}} »',
-    kinds: 'Choisissez parmi : {{kinds}}.',
-    zeroRestored: '0 initial du code rétabli',
-    vinCheckDigit: 'Clé de contrôle du VIN incorrecte',
+    csv: {
+      name: 'CSV',
+    },
+    share: 'Partager',
+    save: 'Enregistrer',
+    writing: 'Création du fichier',
+    saved: 'Fichier enregistré',
+    assets: {
+      title: 'Exporter les équipements',
+      name: 'Équipements',
+      hint: 'Chaque équipement, avec ses constats du jour',
+      fileName: 'Voltmark équipements {{date}}',
+    },
+    tests: {
+      title: 'Exporter les tests',
+      name: 'Tests',
+      hint: 'Chaque test, avec toutes ses mesures',
+      fileName: 'Voltmark tests {{date}}',
+    },
   },
   errors: {
-    csv_not_utf8:
-      'Ce fichier est illisible en l’état. Dans votre tableur, enregistrez-le en « CSV UTF-8 », puis choisissez-le à nouveau.',
-    csv_no_rows:
-      'Ce fichier ne contient aucun équipement. Mettez-en un par ligne, sous les en-têtes.',
-    csv_no_name_column:
-      'Aucune colonne « Nom » n’a été trouvée. Ajoutez des en-têtes aux colonnes et enregistrez le fichier en « CSV UTF-8 ».',
-    csv_repeated_column:
-      'Deux colonnes s’appellent « {{heading}} ». Supprimez ou renommez l’une d’elles.',
-    csv_holds_tests:
-      'Ce fichier contient des tests. Choisissez-en un qui contient des équipements.',
-    csv_stray_quote:
-      'La ligne {{row}} contient un guillemet isolé ("). Retirez-le, puis choisissez à nouveau le fichier.',
-    csv_too_many_rows:
-      'Ce fichier dépasse {{most, number}} lignes. Scindez-le et importez chaque partie.',
-    csv_extra_cells:
-      'Cette ligne a plus de cellules que d’en-têtes. Mettez entre guillemets le texte qui contient le séparateur.',
-    csv_space_before_quote: 'Retirez l’espace avant le guillemet.',
-    csv_lost_letter:
-      'Une lettre a été perdue à l’enregistrement du fichier. Saisissez-la à nouveau.',
-    csv_repeated_vin: 'La ligne {{row}} a le même VIN.',
-    csv_repeated_name:
-      'La ligne {{row}} a le même nom. Donnez à chaque équipement son propre nom ou VIN.',
-    csv_totals_row: 'Cela ressemble à un total, pas à un équipement.',
+    export_empty: 'Il n’y a rien à exporter avec ces choix.',
+    export_too_many_rows:
+      'Un export Excel contient jusqu’à {{most, number}} lignes. Choisissez CSV, un seul groupe ou une période plus courte.',
   },
 };

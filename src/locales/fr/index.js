@@ -15,6 +15,7 @@ import fleet from './fleet.js';
 import groups from './groups.js';
 import history from './history.js';
 import home from './home.js';
+import importing from './importing.js';
 import labels from './labels.js';
 import membership from './membership.js';
 import photo from './photo.js';
@@ -50,6 +51,7 @@ export default {
   groups,
   history,
   home,
+  importing,
   labels,
   membership,
   photo,

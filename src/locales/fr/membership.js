@@ -70,7 +70,7 @@ export default {
     share: 'Partager le fichier',
     save: 'Enregistrer le fichier',
     saved: 'Le fichier est enregistré',
-    fileName: 'Voltmark tests non envoyés.csv',
+    fileName: 'Voltmark tests non envoyés',
     discard: 'Supprimer de ce téléphone',
     discardTitle_one: 'Supprimer {{count}} test non envoyé\u00a0?',
     discardTitle_other: 'Supprimer {{count}} tests non envoyés\u00a0?',

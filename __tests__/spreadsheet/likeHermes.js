@@ -1,0 +1,36 @@
+// Writes a workbook, reads it back and prints its asset's name, with only the globals that Hermes has.
+const { stdout } = process;
+for (const name of [
+  'Buffer',
+  'CompressionStream',
+  'DecompressionStream',
+  'ReadableStream',
+  'SharedArrayBuffer',
+  'TextDecoder',
+  'TransformStream',
+  'WritableStream',
+  'crypto',
+  'structuredClone',
+]) {
+  delete globalThis[name];
+}
+
+const { writeTable } =
+  await import('../../src/spreadsheet/export/writeTable.js');
+const { planImport } = await import('../../src/spreadsheet/planImport.js');
+const { createMemoryFile } = await import('../../test/memoryFile.js');
+
+const { pieces } = await writeTable(
+  {
+    name: 'Assets',
+    sheetName: 'Assets',
+    format: 'xlsx',
+    columns: { name: name => name },
+    fill: add => add(['Kühlwagen 🔋']),
+  },
+  { files: { create: createMemoryFile }, t: () => 'Name' },
+);
+const { added } = await planImport(
+  Uint8Array.from(pieces.flatMap(piece => [...piece])),
+);
+stdout.write(added[0].fields.name);

@@ -1,0 +1,110 @@
+import { v4 as newId } from 'uuid';
+import { giveWay } from '../../rules/slices.js';
+import { MOST_BYTES } from '../spreadsheet/limits.js';
+import { chunksOf } from '../sync/chunks.js';
+import { selectAssetById, selectAssets } from './assets.js';
+import { chooseGroup, selectChosenGroupId, selectGroups } from './groups.js';
+import { noteImported } from './importUndo.js';
+import { selectMemberValue, setMemberValue } from './preferences.js';
+import { creation, edit, write } from './writing.js';
+
+const REMEMBERED_LAYOUTS = 12;
+// Each batch is one transaction, with its new groups.
+const BATCH = 200;
+
+export const pickImportFile =
+  () =>
+  (dispatch, getState, { device }) =>
+    device.files.pickSpreadsheet({ maxBytes: MOST_BYTES });
+
+// The fleet as planRows takes it.
+export const fleetToImportInto = state => ({
+  assets: selectAssets(state),
+  groups: selectGroups(state),
+});
+
+const layoutOf = headings => headings.join('\n').trimEnd().toLowerCase();
+const selectLayouts = state => selectMemberValue(state, 'importChoices') ?? [];
+
+// The {picks, answers} of the last import with these headings.
+export const selectRememberedChoices = (state, headings) =>
+  selectLayouts(state).find(
+    ({ layout }) => layout && layout === layoutOf(headings),
+  );
+
+export const rememberChoices =
+  (headings, { picks, answers }) =>
+  (dispatch, getState) => {
+    const layout = layoutOf(headings);
+    const others = selectLayouts(getState()).filter(
+      each => each.layout !== layout,
+    );
+    const layouts = [{ layout, picks, answers }, ...others];
+    return dispatch(
+      setMemberValue('importChoices', layouts.slice(0, REMEMBERED_LAYOUTS)),
+    );
+  };
+
+// Gives the changes for a batch of rows, each {id, fields, isNew}. A group is made when it is first named.
+function changesOf(rows, save, state) {
+  const groups = [];
+  const groupIds = new Map(
+    selectGroups(state).map(({ id, name }) => [name.toLowerCase(), id]),
+  );
+  function withGroupId({ group: name, ...fields }) {
+    const key = name?.toLowerCase();
+    if (name && !groupIds.has(key)) {
+      groupIds.set(key, newId());
+      groups.push(...creation(save, 'groups', { id: groupIds.get(key), name }));
+    }
+    return { ...fields, groupId: groupIds.get(key) };
+  }
+  const assets = rows.flatMap(({ id, fields, isNew }) =>
+    (isNew ? creation : edit)(save, 'assets', withGroupId({ ...fields, id })),
+  );
+  return { groups, assets };
+}
+
+const rowOf = ({ fields, asset, changes }) => ({
+  id: asset?.id ?? newId(),
+  isNew: !asset,
+  fields:
+    fields ??
+    Object.fromEntries(changes.map(({ field, after }) => [field, after])),
+});
+
+// The lists go back to all groups if the chosen one would hide any of these.
+const revealAssets = assets => (dispatch, getState) => {
+  const chosenId = selectChosenGroupId(getState());
+  const isHidden = ({ id }) =>
+    selectAssetById(getState(), id).groupId !== chosenId;
+  return chosenId && assets.some(isHidden) && dispatch(chooseGroup(null));
+};
+
+// Saves a plan. One that fails part-way is planned again and saved under the same `id`, so one Undo covers both.
+export const applyImport =
+  ({ added, changed }, { id, fileName, onProgress }) =>
+  async (dispatch, getState) => {
+    const batches = chunksOf([...changed, ...added], BATCH);
+    for (const [number, batch] of batches.entries()) {
+      onProgress?.(number / batches.length);
+      await giveWay();
+      let before;
+      let saved;
+      await dispatch(
+        write((save, state) => {
+          // A teammate may have deleted one since the preview.
+          const rows = batch
+            .map(rowOf)
+            .filter(row => row.isNew || selectAssetById(state, row.id));
+          before = state;
+          saved = changesOf(rows, save, state);
+          return saved;
+        }),
+      );
+      await dispatch(
+        noteImported({ id, fileName }, saved, { before, after: getState() }),
+      );
+      await dispatch(revealAssets(saved.assets));
+    }
+  };

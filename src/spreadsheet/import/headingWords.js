@@ -1,0 +1,73 @@
+// What fleets call each field, beside the app's own labels. Where a file has two for one field, the earlier wins.
+// Case, accents, punctuation and small words don't count, and "no" stands for "#", "number", "n°" and the like.
+export const HEADINGS = {
+  name: `asset name, vehicle name, unit name, equipment name, vessel name, boat name, unit no, unit id, fleet no,
+    fleet id, truck no, bus no, van no, car no, vehicle no, asset no, equipment no, asset identifier, asset id,
+    vehicle id, equipment id, truck id, bus id, van id, asset tag, asset code, equipment code, vehicle code, unit,
+    no economico, no eco, no interno, no unidad, no parc, code parc, no vehicule, no interne, call sign, nickname,
+    stock no, asset, vehicle, truck, bus, vessel, boat, equipment, machine, unidad, equipo, vehiculo, movil, interno,
+    vehicule, equipement, engin, cod, codigo, code, identifier, identifiant, stock, designation`,
+  kind: `asset kind, asset type, vehicle type, equipment type, unit type, type, category, class, body type, body style,
+    classification, tipo equipo, tipo vehiculo, tipo unidad, categoria, clase, type vehicule, genre, famille, body,
+    carroceria, carrosserie`,
+  vin: `vin no, vin sn, vin serial, serial vin, vehicle identification no, chassis no, chassis, niv, chasis, no chasis,
+    bastidor, no bastidor, no chassis`,
+  make: 'manufacturer, brand, mfr, mfg, builder, fabricante, constructeur, fabricant',
+  model: 'make model, year make model, marca modelo, marque modele',
+  year: `model year, make year, chassis year, yr, year manufacture, manufacture year, mfg year, year built, build year,
+    yom, ano modelo, ano fabricacion, anio, millesime, mise circulation, date mise circulation`,
+  plate: `license plate, licence plate, no plate, plate no, reg plate, registration, registration no, reg, reg no, rego,
+    vrm, vrn, tag no, tag, license, licence, lic, placa, placas, patente, matricula, dominio, ppu, immatriculation,
+    immat, plaque`,
+  serial: 'serial no, serial, sn, s n, hull no, hull id, hin, no serie, serie',
+  group: `depot, site, branch, yard, garage, department, dept, division, location, base, sub company, operation,
+    terminal, agency, region, district, station, facility, cost center, business unit, area, fleet, team, building,
+    marina, sede, sucursal, deposito, departamento, ubicacion, faena, obra, zona, flota, agence, departement, service,
+    secteur, affectation, emplacement, lieu, unit`,
+  batteryCount: `no batteries, battery count, battery qty, battery quantity, qty batteries, blocks, no blocks, jars,
+    cantidad baterias, nb batteries`,
+  batteryCode: 'battery barcode, battery upc, upc, ean, upc ean, gtin',
+  batteryLabels: 'battery names, battery positions',
+  customerName:
+    'customer, client, owner, company, cliente, propietario, empresa, proprietaire, societe',
+  customerPhone:
+    'client phone, owner phone, phone, telephone, tel, mobile, cell phone, telefono, celular, portable',
+  customerEmail:
+    'client email, owner email, email, email address, correo, correo electronico, courriel',
+  testIntervalDays:
+    'interval, interval days, test every, intervalo, intervalle',
+  status:
+    'active, is active, in service, estado, estatus, situacion, activo, statut, etat, actif',
+  archived:
+    'sold, retired, inactive, disposed, date sold, sold date, disposal date, vendido, fecha baja, vendu',
+  notes: `note, comments, comment, remarks, observaciones, comentarios, remarques, commentaires, commentaire,
+    observations, description, descripcion`,
+  assetId: '',
+  rawCode: '',
+};
+
+// One of these words gives a longer heading away, as in "DMV License Plate Number".
+export const KEY_WORDS = {
+  vin: 'vin, niv',
+  plate: 'plate, placa, patente, matricula, immatriculation',
+  serial: 'serial',
+  year: 'year, ano, annee',
+  make: 'make, manufacturer, marca, marque',
+  model: 'model, modelo, modele',
+  kind: 'type, category, class, tipo, categorie',
+  group:
+    'group, depot, site, branch, department, dept, division, location, garage, ubicacion, sede, agence',
+  status: 'status, estado, statut',
+  notes: 'notes, comments, remarks',
+};
+
+// With one of these, a longer heading is about something else, as in "Fuel type" or "Plate expiry".
+export const OTHER_SUBJECTS = `date, fecha, expiry, expiration, expires, exp, renewal, due, state, province, country,
+  cost, price, value, fuel, combustible, carburant, engine, motor, moteur, transmission, drive, tire, tyre, oil, battery,
+  bateria, batterie, driver, conductor, chauffeur, secondary, previous, old, purchase, purchased, acquired, acquisition,
+  compra, achat, fiscal, replacement, replace, lease, ownership, contract, insurance, seguro, permit, inspection,
+  warranty, payment, gps, device, tracker, gateway, camera, radio, meter, card, body, per, miles, count`;
+
+// These add nothing to a heading: "Vehicle Make Name" is "Make".
+export const PADDING_WORDS = `vehicle, veh, asset, equipment, equip, unit, truck, current, assigned, home, primary, name,
+  no, code, description, desc, vehiculo, equipo, actual, nombre, vehicule, nom`;

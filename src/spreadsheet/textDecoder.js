@@ -1,0 +1,3 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+globalThis.TextDecoder ??= TextDecoder;
