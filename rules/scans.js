@@ -5,7 +5,6 @@ import { writeTesterCode } from './testerCode.js';
 
 // What is true of the battery, whoever entered it.
 const POOLED_FIELDS = [
-  'newBattery',
   'batteryCode',
   'batterySerial',
   'fittedOn',
@@ -51,6 +50,10 @@ export function asOneTest(...scans) {
     ...scans[0],
     ...Object.fromEntries(
       POOLED_FIELDS.map(field => [field, valuesOf(field)[0]]),
+    ),
+    // It bears on the asset's standing, so it must have been said of that asset.
+    newBattery: scans.some(
+      scan => scan.newBattery && scan.assetId === scans[0].assetId,
     ),
     notes: [...new Set(valuesOf('notes'))].join('\n') || undefined,
     syncState,

@@ -1,3 +1,4 @@
+import { LIMITS } from './limits.js';
 import { normalized } from './text.js';
 
 const NOT_ASCII = /[^ -~]/;
@@ -32,7 +33,11 @@ export function foldText(text) {
     .replace(SPECIAL_LETTERS, letter => PLAIN_LETTERS[letter]);
 }
 
-export const wordsOf = text => foldText(text).split(SEPARATORS).filter(Boolean);
+// As long as the longest field.
+const LONGEST_QUERY = LIMITS.notes;
+
+export const wordsOf = text =>
+  foldText(text.slice(0, LONGEST_QUERY)).split(SEPARATORS).filter(Boolean);
 
 // "F-150" and "f 150" both become "f150".
 export const compact = text =>

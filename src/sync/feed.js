@@ -17,8 +17,7 @@ export function createFeed({ outbox, cache, rowOf }) {
   const rowsWith = ids =>
     byKind(kind => [...ids[kind]].map(id => packedRowOf(kind, id)));
 
-  // `changes` has a Map for each kind, from an id to whether the store has yet to hear of it.
-  // Such tests go as `newTests`, which the store need not look for among its own.
+  // Tests that are new to this phone go as `newTests`, which the store need not look for among its own.
   function changedRows(changes) {
     const idsOf = kind => [...changes[kind].keys()];
     const isNewTest = id => changes.tests.get(id);

@@ -40,6 +40,7 @@ function countEntries(entries, cache) {
 // One member's records on this phone: the outbox laid over the cache.
 // `onChange` gets the rows that changed and the outbox's counts.
 export async function openReplica(storage, onChange, lastBackedUpAt) {
+  // Ids to announce, each with whether it is new to this phone.
   const changes = byKind(() => new Map());
   const summaries = await openStoredSummaries(storage);
   const ofRecords = { ...storage, disk: summaries.recordsDisk };

@@ -3,13 +3,17 @@ import { describeAsset } from '../../../rules/search.js';
 import { isLive } from '../../sync/rows.js';
 import { lookUp } from './table.js';
 
+function describe(asset, groups) {
+  const group = asset.groupId && lookUp(groups, asset.groupId);
+  const description = describeAsset(asset, group?.name);
+  description.asset = asset;
+  return description;
+}
+
+export const descriptionOf = weakMapMemoize(describe);
+
 const descriptionsIn = weakMapMemoize((bucket, groups) =>
-  [...bucket.values()].filter(isLive).map(asset => {
-    const group = asset.groupId && lookUp(groups, asset.groupId);
-    const description = describeAsset(asset, group?.name);
-    description.asset = asset;
-    return description;
-  }),
+  [...bucket.values()].filter(isLive).map(asset => describe(asset, groups)),
 );
 
 // The assets in one bucket of the table that have every word.
@@ -20,7 +24,3 @@ export const matchesIn = (bucket, groups, matchers) =>
       descriptionsIn(bucket, groups),
     )
     .map(({ asset }) => asset);
-
-export const descriptionOf = weakMapMemoize((asset, groups) =>
-  describeAsset(asset, asset.groupId && lookUp(groups, asset.groupId).name),
-);
