@@ -48,7 +48,7 @@ function leastSquares(points) {
 // Null unless its latest test is good, and its charged tests fall steadily to the limit within a year.
 // `limitTime` is never before `now`: `reached` says that the trend is there already.
 export function forecastBattery(tests, now = -Infinity) {
-  if (tests.length === 0 || batteryStatusOf(tests.at(-1)) !== 'good') {
+  if (tests.length < FEWEST_TESTS || batteryStatusOf(tests.at(-1)) !== 'good') {
     return null;
   }
   const charged = tests.filter(wasCharged);

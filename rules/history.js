@@ -49,7 +49,9 @@ function compareTimed(first, second) {
 }
 
 const timed = test => ({ test, time: effectiveTime(test) });
-const timeline = tests => tests.map(timed).sort(compareTimed);
+
+// [{test, time}], oldest first.
+export const timeline = tests => tests.map(timed).sort(compareTimed);
 
 export const inTimeOrder = (first, second) =>
   compareTimed(timed(first), timed(second));

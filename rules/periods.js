@@ -35,3 +35,16 @@ export const timesOf = ({ first, last }) => ({
   from: midnightBefore(first),
   to: midnightBefore(last, 1),
 });
+
+// A period's times, with the moment `asOf` at which things are judged: its last, or now while it runs.
+export function spanOf(period, now) {
+  const { from, to } = timesOf(period);
+  return { from, to, asOf: Math.min(now, to - 1) };
+}
+
+// The spans of that many months, ending with the one in which this span ends. None goes past its end.
+export const monthsUpTo = ({ to, asOf }, count) =>
+  Array.from({ length: count }, (_, index) => {
+    const month = spanOf(periodAround(asOf, 'month', index + 1 - count), asOf);
+    return { ...month, to: Math.min(month.to, to) };
+  });

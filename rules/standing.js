@@ -177,7 +177,7 @@ function figuresOf(batteries, intervalDays) {
   };
 }
 
-function standingAfter(visits, { asset, archived, intervalDays, now }) {
+export function standingAfter(visits, { asset, archived, intervalDays, now }) {
   const batteries = batteriesOf(asset, visits);
   const measurements = {
     charging: lastMeasurements('charging', visits),

@@ -1,5 +1,7 @@
 import { isStandby } from './assetKinds.js';
 import { DAY_MS, effectiveTime, wasCharged } from './history.js';
+import { median } from './median.js';
+import { ratingOf } from './rating.js';
 import { scaleVolts, settingInDoubt } from './verdicts.js';
 
 const WATCH_POINTS = 15;
@@ -10,20 +12,15 @@ const FLOAT_ABOVE_V = 13;
 const UNDER_PEERS_V = 0.3;
 export const FLOAT_BAND_V = 0.5;
 
-function medianOf(values) {
-  if (values.length < FEWEST_FOR_MEDIAN) {
-    return null;
-  }
-  values.sort((first, second) => first - second);
-  return (values[(values.length - 1) >> 1] + values[values.length >> 1]) / 2;
-}
+const medianOf = values =>
+  values.length < FEWEST_FOR_MEDIAN ? null : median(values);
 
 // In whole numbers, so that exactly 0.3 V apart is never "over 0.3 V".
 const millivolts = volts => Math.round(volts * 1000);
 
 function summarize(tests, assetKind) {
-  const median = medianOf(tests.map(({ ocv }) => millivolts(ocv)));
-  const medianV = median === null ? null : median / 1000;
+  const middle = medianOf(tests.map(({ ocv }) => millivolts(ocv)));
+  const medianV = middle === null ? null : middle / 1000;
   return {
     medianV,
     medianPct: medianOf(tests.filter(wasCharged).map(test => test.sohPct)),
@@ -40,7 +37,7 @@ function byKindOfBattery(batteries) {
   for (const battery of batteries) {
     const { test } = battery;
     if (test && !settingInDoubt(test)) {
-      const key = `${test.nominalV} ${test.batteryType} ${test.ratedCca}`;
+      const key = ratingOf(test);
       kinds.get(key)?.push(battery) ?? kinds.set(key, [battery]);
     }
   }

@@ -1,32 +1,71 @@
-import { rankOfStatus } from './findings.js';
+import { LIST_OF_FINDING, rankOfStatus } from './findings.js';
+import { forecastBattery } from './forecast.js';
 import { DAY_MS, wasCharged } from './history.js';
+import { ratingOf } from './rating.js';
 import { standingOf } from './standing.js';
 
 // The worst type first, and within a type the lowest health that is not provisional.
 const rankOf = ({ type, test }) =>
   rankOfStatus(type) * 1000 + (wasCharged(test) ? test.sohPct : 0);
 
-// The little of a standing that tiles and work lists need. It holds at any time and for any interval,
-// so it can be stored. `replace`, `retest` and `check` are the asset's ranks on the lists that it is on.
-export function workSummaryOf(asset, tests) {
-  const { findings, stalestTime, archived } = standingOf({
-    asset,
-    tests,
-    intervalDays: Infinity,
-    now: 0,
-  });
+// The little of a standing that tiles and work lists need. It holds at any time and for any interval.
+// `replace`, `retest` and `check` are the asset's ranks on the lists that it is on, and `declined` names
+// the worst list that it would be on otherwise.
+export function summaryOfLists({ findings, stalestTime, archived }) {
   if (archived) {
-    return { archived, testCount: tests.length };
+    return { archived };
   }
-  const summary = { stalestTime, testCount: tests.length };
+  const summary = { stalestTime };
   for (const finding of findings) {
+    const list = LIST_OF_FINDING[finding.type];
     if (finding.type === 'untested') {
       summary.untested = true;
-    } else if (finding.list) {
-      const rank = summary[finding.list] ?? Infinity;
-      summary[finding.list] = Math.min(rank, rankOf(finding));
+    } else if (finding.declined) {
+      summary.declined ??= list;
+    } else if (list !== 'due') {
+      summary[list] = Math.min(summary[list] ?? Infinity, rankOf(finding));
     }
   }
+  return summary;
+}
+
+// Those on the Replace list, and with a `limitTime` those whose trend leads there.
+function batteriesToOrder({ batteries, findings }) {
+  const wanted = [];
+  batteries.forEach(({ position, test, life }) => {
+    const limitTime = forecastBattery(life)?.limitTime;
+    if (limitTime) {
+      wanted[position] = { position, rating: ratingOf(test), limitTime };
+    }
+  });
+  findings.forEach(({ position, test, list }) => {
+    if (list === 'replace') {
+      wanted[position] = { position, rating: ratingOf(test) };
+    }
+  });
+  return wanted.filter(Boolean);
+}
+
+// The same, with the batteries `toOrder` for Overview.
+export function summaryOfStanding(standing) {
+  const summary = summaryOfLists(standing);
+  const toOrder = batteriesToOrder(standing);
+  if (toOrder.length > 0) {
+    summary.toOrder = toOrder;
+  }
+  return summary;
+}
+
+const laterSaved = (stamp, { createdAt }) =>
+  createdAt > stamp ? createdAt : stamp;
+
+// What is stored of an asset, so that the whole fleet can be counted without reading its tests.
+export function workSummaryOf(asset, tests) {
+  const summary = summaryOfStanding(
+    standingOf({ asset, tests, intervalDays: Infinity, now: 0 }),
+  );
+  summary.testCount = tests.length;
+  summary.lastSaved = Date.parse(tests.reduce(laterSaved, '')) || 0;
   return summary;
 }
 

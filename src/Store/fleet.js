@@ -22,7 +22,7 @@ export const selectAssetCount = state =>
   ownRows(state.records.index.assets).length;
 
 // When a connection's asset is next tested is the connection's business.
-const intervalOf = (asset, groups, organization) =>
+export const intervalOf = (asset, groups, organization) =>
   asset?.sharedBy
     ? 0
     : intervalDaysOf(

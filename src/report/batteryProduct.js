@@ -1,7 +1,5 @@
+import { ratingOf } from '../../rules/rating.js';
 import { isSample } from '../../rules/samples.js';
-
-export const ratingOf = ({ nominalV, batteryType, ratedCca }) =>
-  `${nominalV} ${batteryType} ${ratedCca}`;
 
 // An asset's code names one product, so it says nothing once a battery was replaced, or where they differ.
 export function codeOfAsset(asset, testsOfAsset = []) {

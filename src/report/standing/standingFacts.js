@@ -1,8 +1,9 @@
 import { reportNumber } from '../../../rules/reportCode.js';
+import { ratingOf } from '../../../rules/rating.js';
 import { statusWord } from '../../present/findings.js';
 import { batteryRatingText } from '../../present/wording.js';
 import { assetFacts, customerFacts } from '../assetFacts.js';
-import { codeOfAsset, ratingOf } from '../batteryProduct.js';
+import { codeOfAsset } from '../batteryProduct.js';
 import { technicianOf, testedByText } from '../issuer.js';
 import { facts } from '../parts/facts.js';
 

@@ -1,0 +1,86 @@
+import { ageInMonths, batteryIdentity } from '../batteryIdentity.js';
+import { hasFailed } from '../findings.js';
+import {
+  batteryLives,
+  effectiveTime,
+  positionOf,
+  timeline,
+} from '../history.js';
+import { isSample } from '../samples.js';
+
+// The little that is kept of one asset's tests in a span, oldest first:
+// [{id, assetId, time, makerId, failed, replaced}]. Only a battery's first failure in the span is `failed`.
+export function workIn(tests, { from, to }) {
+  const failedPositions = new Set();
+  // No test happened after it was saved.
+  const candidates = tests.filter(
+    test => Date.parse(test.createdAt) >= from && !isSample(test),
+  );
+  return timeline(candidates)
+    .filter(({ time }) => time >= from && time < to)
+    .map(({ test, time }) => {
+      const position = positionOf(test);
+      if (test.newBattery) {
+        failedPositions.delete(position);
+      }
+      const failed = hasFailed(test) && !failedPositions.has(position);
+      if (failed) {
+        failedPositions.add(position);
+      }
+      return {
+        id: test.id,
+        assetId: test.assetId,
+        time,
+        makerId: test.sharedBy ?? test.authorId ?? '',
+        failed,
+        replaced: Boolean(test.newBattery),
+      };
+    });
+}
+
+// How long each battery that this work replaced had served, where its fitting date is known.
+// Each {id, time, months} names the old battery's last test.
+export function livesEndedBy(work, tests) {
+  const fittings = work.filter(({ replaced }) => replaced);
+  if (fittings.length === 0) {
+    return [];
+  }
+  const ids = new Set(fittings.map(({ id }) => id));
+  return batteryLives(tests).flatMap((life, index, lives) => {
+    const next = lives[index + 1];
+    if (next?.position !== life.position || !ids.has(next.tests[0].id)) {
+      return [];
+    }
+    const time = effectiveTime(next.tests[0]);
+    const months = ageInMonths(batteryIdentity(life.tests), time);
+    return months === null ? [] : { id: life.tests.at(-1).id, time, months };
+  });
+}
+
+// Each technician's or connection's share of the work, busiest first.
+export function byMaker(work) {
+  const makers = new Map();
+  work.forEach(({ makerId: id, assetId, failed, replaced }) => {
+    if (!makers.has(id)) {
+      makers.set(id, {
+        id,
+        tests: 0,
+        failed: 0,
+        replaced: 0,
+        assetIds: new Set(),
+      });
+    }
+    const maker = makers.get(id);
+    maker.tests += 1;
+    maker.failed += failed ? 1 : 0;
+    maker.replaced += replaced ? 1 : 0;
+    if (assetId) {
+      maker.assetIds.add(assetId);
+    }
+  });
+  return [...makers.values()]
+    .map(({ assetIds, ...maker }) => ({ ...maker, assets: assetIds.size }))
+    .sort(
+      (one, other) => other.tests - one.tests || (one.id < other.id ? -1 : 1),
+    );
+}
