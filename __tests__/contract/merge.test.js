@@ -126,6 +126,21 @@ describeBothServers(server => {
       expect(idsOf(await live('assets'))).toEqual([older.id]);
     });
 
+    test('end as one with a third, when two arrive in one push', async () => {
+      await pushAssets(admin, buildAsset({ vin }));
+      await pushAssets(admin, older, newer);
+
+      expect(idsOf(await live('assets'))).toEqual([older.id]);
+    });
+
+    test('part without taking a value that someone also entered on the survivor', async () => {
+      await pushBoth();
+      await pushAssets(admin, changeTo(older, 1, { plate: newer.plate }));
+      await undo(newer);
+
+      expect((await pulled('assets', older)).plate).toBe(newer.plate);
+    });
+
     test('stay two in two organizations', async () => {
       await pushAssets(await server.createAdmin(), older);
       expect(await pushAssets(admin, newer)).toEqual(['applied']);

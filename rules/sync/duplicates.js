@@ -29,10 +29,13 @@ export async function mergeTwins(draft, kind, writer) {
     idsByKey.get(uniqueKey(kind, record))?.add(record.id);
   }
 
+  // One by one, so that each meets only what is left of those before it.
+  const toCome = new Set(arrivals.map(({ after }) => after.id));
   for (const { after, offeredAgain } of arrivals) {
+    toCome.delete(after.id);
     const twins = [...idsByKey.get(uniqueKey(kind, after))]
       .map(id => draft.get(kind, id))
-      .filter(twin => !twin.deletedAt)
+      .filter(twin => !twin.deletedAt && !toCome.has(twin.id))
       .sort(olderFirst);
     const arrival = twins.find(({ id }) => id === after.id);
     const pair = (arrival ? twins : [])

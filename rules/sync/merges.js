@@ -41,7 +41,11 @@ export function completeMerge(draft, kind, merged, survivor) {
   draft.put(kind, {
     ...merged,
     mergedInto: survivor.id,
-    replaced: names.map(name => [name, survivor[name] ?? null]),
+    replaced: names.map(name => ({
+      name,
+      value: survivor[name],
+      stamp: survivor.stamps?.[name],
+    })),
   });
   draft.unsettledParents[kind].add(merged.id);
 }
@@ -51,11 +55,10 @@ export async function undoMerge(draft, kind, merged) {
   const { id } = await draft.loadSurvivor(kind, merged.mergedInto);
   draft.unsettledParents[kind].add(id);
   const survivor = draft.get(kind, merged.mergedInto);
-  const givenBack = (merged.replaced ?? []).filter(
-    ([name]) =>
-      isSameValue(survivor[name], merged[name]) &&
-      !(survivor.stamps?.[name] > merged.deletedAt),
-  );
+  const givenBack = (merged.replaced ?? [])
+    .filter(({ name }) => isSameValue(survivor[name], merged[name]))
+    .filter(({ name, stamp }) => survivor.stamps?.[name] === stamp)
+    .map(({ name, value = null }) => [name, value]);
   if (givenBack.length > 0) {
     draft.put(kind, { ...survivor, ...Object.fromEntries(givenBack) });
   }

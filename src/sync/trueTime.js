@@ -13,8 +13,9 @@ import {
 
 // An entry whose stamp overruled the clock, or that lies in the future.
 function doubter(nowMs) {
-  const latest = latestCredibleStamp(nowMs);
-  return entry => Boolean(entry.lifts) || entry.record.updatedAt > latest;
+  const latest = toStamp(nowMs + CLOCK_TOLERANCE_MS);
+  return ({ lifts, isCopy, record }) =>
+    Boolean(lifts) || (!isCopy && record.updatedAt > latest);
 }
 
 export const hasDoubtfulTimes = ({ replica, serverClock }) =>
@@ -29,7 +30,7 @@ function trueTimes(entries, known, measured, nowMs) {
     {},
     ...entries.map(entry => entry.lifts).filter(Boolean),
   );
-  const checkedAt = toStamp(known.checkedMs);
+  const checkedAt = toStamp(Math.min(known.checkedMs, nowMs));
   const stamps = entries
     .flatMap(({ kind, record }) => clockTimesOf(kind, record))
     .filter(stamp => stamp >= checkedAt || stamp in lifts);
@@ -59,20 +60,36 @@ function trueTimes(entries, known, measured, nowMs) {
   return times;
 }
 
-function correctedEntry({ lifts, ...entry }, times, edited) {
+// A stamp that could be true stays: the server may have it already, and a later one would replace
+// what a teammate has entered since. A test's time saved is corrected in any case.
+function correctedEntry({ lifts, ...entry }, { times, nowMs, cache }) {
   const { kind, record } = entry;
+  const edited = cache.get(kind, record.id);
+  const latest = toStamp(nowMs + CLOCK_TOLERANCE_MS);
   const corrected = new Map();
-  let previous = edited;
+  let previous;
   for (const stamp of [...new Set(clockTimesOf(kind, record))].sort()) {
-    if (times.has(stamp)) {
-      previous = { updatedAt: stampAbove(times.get(stamp), previous) };
-      corrected.set(stamp, previous.updatedAt);
-    }
+    const isWrong = stamp > latest || lifts?.[stamp] !== undefined;
+    const earlier = [
+      previous,
+      isWrong && edited?.updatedAt < latestCredibleStamp(nowMs) ? edited : null,
+    ];
+    previous = {
+      updatedAt: earlier.reduce(
+        stampAbove,
+        (isWrong && times.get(stamp)) || stamp,
+      ),
+    };
+    corrected.set(stamp, previous.updatedAt);
   }
-  const correct = stamp => corrected.get(stamp) ?? stamp;
-  return corrected.size || lifts
-    ? [{ ...entry, record: withClockTimes(kind, record, correct) }]
-    : [];
+  const createdAt = times.get(record.createdAt);
+  return {
+    ...entry,
+    record: {
+      ...withClockTimes(kind, record, stamp => corrected.get(stamp)),
+      ...(createdAt && { createdAt }),
+    },
+  };
 }
 
 export const latestWaitingMs = outbox =>
@@ -101,16 +118,10 @@ export async function adoptTime(sync, measured) {
   const entries = outbox.all();
   if (wasWrong || entries.some(doubter(nowMs))) {
     const times = trueTimes(entries, known, measured, nowMs);
-    const latest = latestCredibleStamp(nowMs);
     await outbox.put(
-      entries.flatMap(entry => {
-        const edited = cache.get(entry.kind, entry.record.id);
-        return correctedEntry(
-          entry,
-          times,
-          edited?.updatedAt < latest ? edited : null,
-        );
-      }),
+      entries
+        .filter(entry => !entry.isCopy)
+        .map(entry => correctedEntry(entry, { times, nowMs, cache })),
     );
   }
   serverClock.adopt(measured, latestWaitingMs(outbox));
