@@ -30,11 +30,18 @@ export function additionsOf(kind, survivor, merged) {
   return additions;
 }
 
+// A parent goes with its `movedFrom`.
+const withValues = (kind, record, values, movedFrom) => ({
+  ...record,
+  ...values,
+  ...(DECLARATIONS[kind].parent?.field in values && { movedFrom }),
+});
+
 export function completeMerge(draft, kind, merged, survivor) {
   const additions = additionsOf(kind, survivor, merged);
   const names = Object.keys(additions);
   if (names.length > 0) {
-    const after = { ...survivor, ...additions };
+    const after = withValues(kind, survivor, additions, merged.movedFrom);
     draft.put(kind, after);
     draft.steps[kind].push({ before: survivor, after });
   }
@@ -60,7 +67,10 @@ export async function undoMerge(draft, kind, merged) {
     .filter(({ name, stamp }) => survivor.stamps?.[name] === stamp)
     .map(({ name, value = null }) => [name, value]);
   if (givenBack.length > 0) {
-    draft.put(kind, { ...survivor, ...Object.fromEntries(givenBack) });
+    draft.put(
+      kind,
+      withValues(kind, survivor, Object.fromEntries(givenBack), null),
+    );
   }
 }
 
