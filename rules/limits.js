@@ -26,6 +26,8 @@ export const LIMITS = {
   lastYear: 2100,
   // Pending and accepted together. A pull's cursor holds a place for each.
   connections: 200,
+  // Chosen for one connection.
+  sharedGroups: 500,
 
   // Records, of all kinds together.
   pushBatch: 250,

@@ -62,15 +62,16 @@ export function accountHelpers(url, readCode, createClient = apiClient) {
     return { ...user, ...(await bodyOf(user.post('/org/join', { code }))) };
   }
 
-  async function requestConnection(sender, receiver) {
+  async function requestConnection(sender, receiver, share) {
     const code = receiver.organization.connectionCode;
-    return (await bodyOf(sender.post('/connections', { code }))).connection;
+    return (await bodyOf(sender.post('/connections', { code, share })))
+      .connection;
   }
 
-  async function connect(sender, receiver) {
-    const { id } = await requestConnection(sender, receiver);
-    return (await bodyOf(receiver.post(`/connections/${id}/accept`)))
-      .connection;
+  async function connect(sender, receiver, sent = 'all', share = 'all') {
+    const { id } = await requestConnection(sender, receiver, sent);
+    const accepting = receiver.post(`/connections/${id}/accept`, { share });
+    return (await bodyOf(accepting)).connection;
   }
 
   return {

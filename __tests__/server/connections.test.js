@@ -35,6 +35,8 @@ test('both sides see a request, its acceptance and its end', async () => {
       ...connection,
       direction: 'incoming',
       organizationName: 'Dockside Garage',
+      share: null,
+      theirScope: 'all',
     },
   ]);
 

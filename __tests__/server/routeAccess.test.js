@@ -96,6 +96,14 @@ const ourPasskey = async ({ admin }) =>
   (await bodyOf(addPasskey(admin, newPasskey()))).passkey.id;
 const requestToUs = async ({ admin }) =>
   (await server.requestConnection(await server.createAdmin(), admin)).id;
+const ourConnection = async ({ admin }) =>
+  (await server.connect(await server.createAdmin(), admin)).id;
+async function ourDeclinedRequest({ admin }) {
+  const other = await server.createAdmin();
+  const { id } = await server.requestConnection(admin, other);
+  await bodyOf(other.post(`/connections/${id}/decline`));
+  return id;
+}
 
 // Each gives a valid body, so that only the caller's rights can be the cause of a refusal.
 async function mailedCode() {
@@ -214,6 +222,15 @@ const ROUTES = {
   'POST /connections/:id/revoke': {
     may: ourAdminElse('404 connection_not_found'),
     id: requestToUs,
+  },
+  'POST /connections/:id/dismiss': {
+    may: ourAdminElse('404 connection_not_found'),
+    id: ourDeclinedRequest,
+  },
+  'PATCH /connections/:id': {
+    may: ourAdminElse('404 connection_not_found'),
+    id: ourConnection,
+    body: () => ({ share: 'none' }),
   },
   'GET /sync': { may: MEMBERS },
   'POST /sync': { may: MEMBERS, body: emptyPush },

@@ -87,7 +87,7 @@ test('a page comes from one snapshot, and what it missed comes next', async () =
   const late = buildTest({ assetId: asset.id });
   await pushTests(admin, early);
   // Stops the pull after its first read.
-  const lock = await holdLock(server, 'lock table connections');
+  const lock = await holdLock(server, 'lock table ledger_entries');
   const pulling = pullPage(admin);
   await lock.untilWaiting(1);
 

@@ -56,7 +56,7 @@ test('content is erased 30 days after the delete was received, and a phone that 
   ];
   expect(await filledColumns('assets', asset)).toEqual(bare);
   expect(await filledColumns('tests', gone)).toEqual(
-    [...bare, 'first_version', 'created_at'].sort(),
+    [...bare, 'first_version'].sort(),
   );
   expect(await filledColumns('tests', kept)).toContain('raw_code');
 

@@ -115,7 +115,7 @@ test('a connection whose stream starts over keeps only what is sent again', asyn
   );
 
   await cache.addPage(pageOf([other, dropped, kept]));
-  await cache.addPage(pageOf([kept]), ['shop']);
+  await cache.addPage({ ...pageOf([kept]), restarted: ['shop'] });
 
   expect(cache.all('tests')).toMatchObject([other, kept]);
   expect(cache.get('tests', kept.id)).toMatchObject(kept);

@@ -1,31 +1,16 @@
 import { LIMITS } from '../limits.js';
 import { Refusal } from '../refusal.js';
+import { meantShare, shareFields, sideOf } from './shares.js';
 
 export const OPEN_STATUSES = ['pending', 'accepted'];
 
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
 
-// Revoking a pending request withdraws it.
-const STEPS = {
-  accept: {
-    status: 'accepted',
-    from: ['pending'],
-    receiverOnly: true,
-    changes: ({ connection, now, versionOf }) => ({
-      acceptedAt: now,
-      fromVersion: versionOf(connection.fromOrgId),
-      toVersion: versionOf(connection.toOrgId),
-    }),
-  },
-  decline: { status: 'declined', from: ['pending'], receiverOnly: true },
-  revoke: {
-    status: 'revoked',
-    from: OPEN_STATUSES,
-    changes: ({ now }) => ({ revokedAt: now }),
-  },
-};
-
-export const CONNECTION_STEPS = Object.keys(STEPS);
+// A pull tells the sender of a declined request, until they dismiss it or ask again.
+export const isDeclinedFor = (connection, orgId) =>
+  connection.status === 'declined' &&
+  connection.fromOrgId === orgId &&
+  !connection.dismissedAt;
 
 export const connectionNotFound = () =>
   new Refusal(404, 'connection_not_found', 'There is no such connection.');
@@ -58,8 +43,10 @@ function alreadyOpen({ connection, other }) {
       );
 }
 
-// The fields of a new request. `ours` and `theirs` are each side's open {connection, other}.
-export function planRequest({ orgId, other, ours, theirs, now }) {
+// The fields of a new request. `ours` and `theirs` are each side's open {connection, other},
+// and `groupIds` are those of our live groups.
+export function planRequest(call) {
+  const { orgId, other, ours, theirs, share, groupIds, now } = call;
   const existing = ours.find(row => row.other.id === other.id);
   if (existing) {
     throw alreadyOpen(existing);
@@ -74,27 +61,78 @@ export function planRequest({ orgId, other, ours, theirs, now }) {
     status: 'pending',
     acceptedAt: null,
     updatedAt: now,
+    ...shareFields('from', meantShare(share, groupIds)),
   };
 }
 
-// The fields that one of CONNECTION_STEPS sets. `versionOf(orgId)` is that side's version counter.
-export function planStep(name, { connection, orgId, now, versionOf }) {
-  const { status, from, receiverOnly, changes } = STEPS[name];
-  if (receiverOnly && connection.toOrgId !== orgId) {
-    const message = 'Only the organization that was asked can answer.';
-    throw new Refusal(403, 'not_your_request', message);
-  }
-  // A repeat, as after a lost answer, must not move the sharing window.
-  if (connection.status === status) {
-    return { status };
-  }
-  if (!from.includes(connection.status)) {
-    const message = `The connection is already ${connection.status}.`;
+function checkStatus({ status }, allowed) {
+  if (!allowed.includes(status)) {
+    const message = `The connection is ${status}.`;
     throw new Refusal(409, 'connection_changed', message);
   }
+}
+
+function checkSide({ connection, orgId }, side) {
+  if (sideOf(connection, orgId) !== side) {
+    const message = 'This is for the other organization to do.';
+    throw new Refusal(403, 'not_your_request', message);
+  }
+}
+
+// A repeat, as after a lost answer, must not move the sharing window.
+function moveTo(status, from, { connection, now }, changes) {
+  checkStatus(connection, [status, ...from]);
+  return connection.status === status
+    ? { status }
+    : { status, updatedAt: now, ...changes };
+}
+
+const chosenFields = ({ connection, orgId, share, groupIds }) =>
+  shareFields(sideOf(connection, orgId), meantShare(share, groupIds));
+
+function accept(call) {
+  const { connection, share, now, versionOf } = call;
+  checkSide(call, 'to');
   return {
-    status,
-    updatedAt: now,
-    ...changes?.({ connection, now, versionOf }),
+    ...moveTo('accepted', ['pending'], call, {
+      acceptedAt: now,
+      fromVersion: versionOf(connection.fromOrgId),
+      toVersion: versionOf(connection.toOrgId),
+    }),
+    ...((share || connection.status === 'pending') && chosenFields(call)),
   };
 }
+
+function decline(call) {
+  checkSide(call, 'to');
+  return moveTo('declined', ['pending'], call);
+}
+
+// Revoking a pending request withdraws it.
+const revoke = call =>
+  moveTo('revoked', OPEN_STATUSES, call, { revokedAt: call.now });
+
+function dismiss(call) {
+  checkSide(call, 'from');
+  checkStatus(call.connection, ['declined']);
+  return { dismissedAt: call.now };
+}
+
+// Whoever was asked chooses as they accept.
+function changeShare(call) {
+  const { connection, orgId } = call;
+  const isSender = sideOf(connection, orgId) === 'from';
+  checkStatus(connection, isSender ? OPEN_STATUSES : ['accepted']);
+  return chosenFields(call);
+}
+
+// The calls that change a connection, and whether a `share` is 'optional' or 'required' in each.
+// `plan` gives the fields to set. It takes {connection, orgId, share, groupIds, now, versionOf},
+// where `versionOf(orgId)` is that side's version counter.
+export const CONNECTION_CALLS = [
+  { method: 'post', path: '/accept', plan: accept, share: 'optional' },
+  { method: 'post', path: '/decline', plan: decline },
+  { method: 'post', path: '/revoke', plan: revoke },
+  { method: 'post', path: '/dismiss', plan: dismiss },
+  { method: 'patch', path: '', plan: changeShare, share: 'required' },
+];

@@ -1,4 +1,6 @@
+import { isOpen } from './connections.js';
 import { isAdmin } from './roles.js';
+import { scopeOf, shareOf, sideOf } from './shares.js';
 
 export const describeMember = ({ id, role, displayName }) => ({
   id,
@@ -31,15 +33,21 @@ export const describeInvite = ({ id, code, expiresAt }) => ({
   expiresAt,
 });
 
-// `other` is the organization at the connection's far end.
-export const describeConnection = ({ connection, other }) => ({
-  id: connection.id,
-  status: connection.status,
-  direction: connection.fromOrgId === other.id ? 'incoming' : 'outgoing',
-  organizationName: other.name,
-  acceptedAt: connection.acceptedAt,
-  updatedAt: connection.updatedAt,
-});
+// `other` is the organization at the connection's far end. Which groups it chose is its own affair.
+export function describeConnection({ connection, other }) {
+  const theirSide = sideOf(connection, other.id);
+  const isIncoming = theirSide === 'from';
+  return {
+    id: connection.id,
+    status: connection.status,
+    direction: isIncoming ? 'incoming' : 'outgoing',
+    organizationName: other.name,
+    acceptedAt: connection.acceptedAt,
+    updatedAt: connection.updatedAt,
+    share: shareOf(connection, isIncoming ? 'to' : 'from'),
+    theirScope: scopeOf(shareOf(connection, theirSide)),
+  };
+}
 
 // For the Team screen, which only admins have.
 export const describeForAdmin = teammate => ({
@@ -62,9 +70,19 @@ const describeTeammate = (teammate, viewer) => ({
 });
 
 // What a pull tells `member` about their organization. `team` includes former members.
-export const describeSummary = ({ organization, member, team, open }) => ({
+export const describeSummary = ({
+  organization,
+  member,
+  team,
+  connections,
+}) => ({
   organization: describeOrganization(organization),
   member: describeMember(member),
   members: team.map(teammate => describeTeammate(teammate, member)),
-  connections: open.map(describeConnection),
+  connections: connections
+    .filter(row => isOpen(row.connection))
+    .map(describeConnection),
+  declined: connections
+    .filter(row => !isOpen(row.connection))
+    .map(describeConnection),
 });

@@ -4,6 +4,7 @@ import { createDraft } from './draft.js';
 import { mergeTwins } from './duplicates.js';
 import { followMergedParents } from './merges.js';
 import { withPurgeTimes } from './purge.js';
+import { sharingOf } from './sharedGroups.js';
 import { toStamp } from './stamps.js';
 
 // As a test's first version, this is before every connection's acceptance, so none gets the test.
@@ -32,15 +33,16 @@ export function keepEarlierTestsUnshared(tests, member) {
   }
 }
 
-// The writes that merge brought records with the team's, once `source` (see planPush) holds both.
+// The {writes} that merge brought records with the team's, once `source` (see planPush) holds both.
 // `brought` has the live ones of each kind that has a unique key.
 export async function planMergesAfterBringing(
   brought,
-  { member, now },
+  { member, connections, now },
   source,
 ) {
-  const writer = { member, now: toStamp(now) };
   const draft = createDraft(member.orgId, source);
+  const sharing = await sharingOf(member.orgId, connections, draft);
+  const writer = { member, sharing, now: toStamp(now) };
   for (const kind of KINDS) {
     const { unique, parent } = DECLARATIONS[kind];
     if (unique) {
@@ -51,5 +53,5 @@ export async function planMergesAfterBringing(
       await followMergedParents(draft, kind);
     }
   }
-  return withPurgeTimes(byKind(draft.written), now);
+  return { writes: withPurgeTimes(byKind(draft.written), now) };
 }

@@ -86,7 +86,8 @@ export async function forwardEdit(draft, kind, merged, change) {
       edit[name] = change[name];
     }
   }
-  return { before: survivor, after: withChange(kind, survivor, edit) };
+  const after = withChange(kind, survivor, edit);
+  return { before: survivor, after, forwarded: true };
 }
 
 // Points records at what their parent was merged into. `movedFrom` keeps the parent that someone

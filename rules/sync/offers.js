@@ -11,7 +11,11 @@ import { checkId } from '../records/valueChecks.js';
 import { applyAuthoredChange } from './authors.js';
 import { applyChange, LIVE } from './changes.js';
 import { completeMerge, forwardEdit, undoMerge } from './merges.js';
-import { withoutAdminFields, writeRefusal } from './permissions.js';
+import {
+  unvetoedPart,
+  withoutAdminFields,
+  writeRefusal,
+} from './permissions.js';
 import { hasTimeAfter, stampAbove, withClockTimes } from './stamps.js';
 import { isMergedScan } from './views.js';
 
@@ -148,10 +152,22 @@ export async function settleOffer(draft, kind, offer, writer) {
     { before, after, offeredAgain: offer.offeredAgain },
     ...(staysMerged ? [await forwardEdit(draft, kind, before, change)] : []),
   ].filter(step => step.after !== step.before);
+  if (before?.mergedInto) {
+    await draft.loadSurvivor(kind, before.mergedInto);
+  }
   const veto = steps
     .map(step => writeRefusal(kind, step, writer))
     .find(Boolean);
   if (veto) {
+    const rest = !offer.isRest && unvetoedPart(kind, offer.change, veto);
+    if (rest) {
+      await settleOffer(
+        draft,
+        kind,
+        { ...offer, change: rest, isRest: true },
+        writer,
+      );
+    }
     return refused(veto);
   }
   if (change.claimed) {

@@ -1,29 +1,27 @@
 import { LIMITS } from '../limits.js';
 import { byKind, KINDS } from '../records/kinds.js';
-import { isInWindow, sharedRecords } from './sharing.js';
-import { ownView } from './views.js';
+import { SHARED_KINDS } from './sharing.js';
+import { ownView, sharedView } from './views.js';
 
 const OWN = 'own';
 const PLACE = /^(\w+)-(\d{1,15})$/;
 
-// A pull follows one stream of versions for the organization, and one for each connection.
-function streamsOf(organization, windows) {
-  return [
-    { name: OWN, orgId: organization.id, start: 0, end: organization.version },
-    ...windows.map(window => ({
-      name: window.connectionId.slice(-12),
-      orgId: window.orgId,
-      start: window.acceptedVersion,
-      end: window.version,
-      window,
+// A pull follows the organization's own versions, and the places in each connection's ledger.
+const streamsOf = (organization, connections) => [
+  { name: OWN, orgId: organization.id, end: organization.version },
+  ...connections
+    .filter(({ connection }) => connection.status === 'accepted')
+    .map(({ connection, other, lastPlace }) => ({
+      name: `s${connection.id.slice(-11)}`,
+      connectionId: connection.id,
+      orgId: other.id,
+      end: lastPlace ?? 0,
     })),
-  ];
-}
+];
 
-// Places count from a stream's start, so they say nothing of the time before a connection.
 function writeCursor(epoch, streams) {
-  const places = streams.map(({ name, start, at }) => `${name}-${at - start}`);
-  return [epoch, ...places].join('.');
+  const begun = streams.filter(stream => stream.begun);
+  return [epoch, ...begun.map(({ name, at }) => `${name}-${at}`)].join('.');
 }
 
 // A cursor from the start that keeps its epoch, so that a restore is still noticed.
@@ -39,72 +37,80 @@ function resume(streams, cursor, epoch) {
   const places = new Map(matches.map(([, name, at]) => [name, Number(at)]));
   const resumed = streams.map(stream => ({
     ...stream,
-    at: stream.start + (places.get(stream.name) ?? 0),
+    at: places.get(stream.name) ?? 0,
+    begun: places.has(stream.name),
   }));
   return resumed.every(({ at, end }) => at <= end) ? resumed : null;
 }
 
-// An asset travels with each of its shared tests, since it may be older than the connection.
-async function sharedChanges(changes, window, source) {
-  const tests = changes.tests.filter(test => isInWindow(test, window));
-  const changedIds = changes.assets.map(asset => asset.id);
-  const assetIds = new Set([
-    ...tests.filter(test => !test.deletedAt).map(test => test.assetId),
-    ...(await source.idsWithSharedTests(changedIds, window)),
-  ]);
-  const assets = await source.withIds('assets', [...assetIds].filter(Boolean));
-  return sharedRecords({ assets, tests }, window);
+// Each reader gives at most `room` records by kind, and the place that it has reached.
+async function readOwn({ orgId, at, end }, room, source) {
+  const reached = Math.min(at + room, end);
+  const changes = await source.changes(orgId, at, reached);
+  return {
+    reached,
+    records: byKind(kind => changes[kind].map(each => ownView(kind, each))),
+  };
 }
 
-const eachOnce = records => [
-  ...new Map(records.map(record => [record.id, record])).values(),
-];
+async function readShared(stream, room, source) {
+  const { connectionId, at, end } = stream;
+  const reached =
+    (end - at > room && (await source.placeAfter(stream, at, room))) || end;
+  const records = byKind(() => []);
+  for (const kind of SHARED_KINDS) {
+    const entries = await source.ledger(kind, stream, at, reached);
+    records[kind] = entries.map(each => sharedView(kind, each, connectionId));
+  }
+  return { reached, records };
+}
 
 function progressOf(streams) {
   const total = field => streams.reduce((sum, each) => sum + each[field], 0);
-  const length = total('end') - total('start');
-  return length ? (total('at') - total('start')) / length : 1;
+  return total('end') ? total('at') / total('end') : 1;
 }
 
 // A phone on a slow link asks for smaller pages.
 const pageSizeOf = limit =>
   limit >= 1 ? Math.min(Math.floor(limit), LIMITS.pullPage) : LIMITS.pullPage;
 
-// One page of changes. `source` reads one snapshot of the stored records:
+// One page of changes. `connections` are {connection, other, lastPlace}, the last being that of
+// the other side's ledger. `source` reads one snapshot of what is stored:
 //   changes(orgId, after, upTo) -> each kind's records with those versions, in order
-//   idsWithSharedTests(assetIds, window) -> those that a live test in the window names
-//   withIds(kind, ids) -> those records, whoever owns them
+//   placeAfter(stream, after, count) -> the place so many entries on, if the ledger has that many
+//   ledger(kind, stream, after, upTo) -> the records at those places, with their entries laid over them
 export async function pullPage(
-  { since, limit, organization, windows },
+  { since, limit, organization, connections },
   source,
 ) {
   const { epoch } = organization;
-  const known = streamsOf(organization, windows);
+  const known = streamsOf(organization, connections);
   const resumed = resume(known, since || epoch, epoch);
   const streams = resumed ?? resume(known, epoch, epoch);
   const parts = [];
+  const restarted = [];
   const pageSize = pageSizeOf(Number(limit));
   let room = pageSize;
+  const hasRoom = () => room > pageSize / 4;
   for (const stream of streams) {
+    if (hasRoom() && !stream.begun) {
+      stream.begun = true;
+      restarted.push(stream.connectionId);
+    }
     // Edits leave gaps among the versions, so a stretch of them may fill only part of the page.
-    while (room > pageSize / 4 && stream.at < stream.end) {
-      const after = stream.at;
-      stream.at = Math.min(after + room, stream.end);
-      const changes = await source.changes(stream.orgId, after, stream.at);
-      room -= KINDS.reduce((count, kind) => count + changes[kind].length, 0);
-      parts.push(
-        stream.window
-          ? await sharedChanges(changes, stream.window, source)
-          : byKind(kind => changes[kind].map(each => ownView(kind, each))),
-      );
+    while (hasRoom() && stream.at < stream.end) {
+      const read = stream.connectionId ? readShared : readOwn;
+      const { reached, records } = await read(stream, room, source);
+      stream.at = reached;
+      room -= KINDS.reduce((count, kind) => count + records[kind].length, 0);
+      parts.push(records);
     }
   }
-  const records = byKind(kind => parts.flatMap(part => part[kind] ?? []));
   return {
-    ...records,
-    assets: eachOnce(records.assets),
+    ...byKind(kind => parts.flatMap(part => part[kind])),
+    restarted: restarted.filter(Boolean),
     cursor: writeCursor(epoch, streams),
-    more: streams.some(({ at, end }) => at < end),
+    more: streams.some(({ at, end, begun }) => at < end || !begun),
     progress: progressOf(streams),
     ...(!resumed && { reset: true }),
   };

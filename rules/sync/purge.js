@@ -2,7 +2,6 @@ import { DAY_MS } from '../history.js';
 import { LIMITS } from '../limits.js';
 import { toStamp } from './stamps.js';
 
-// The last two tell whether a connected organization had the test, and so needs its tombstone.
 const KEPT = [
   'id',
   'orgId',
@@ -11,7 +10,6 @@ const KEPT = [
   'deletedAt',
   'mergedInto',
   'firstVersion',
-  'createdAt',
 ];
 
 // What is left of a deleted record once it can't be restored any more.

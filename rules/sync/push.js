@@ -8,6 +8,7 @@ import { createDraft } from './draft.js';
 import { followMergedParents } from './merges.js';
 import { settleOffer, toOffer } from './offers.js';
 import { withPurgeTimes } from './purge.js';
+import { sharingOf } from './sharedGroups.js';
 import { CLOCK_TOLERANCE_MS, latestCredibleStamp, toStamp } from './stamps.js';
 
 const listsOf = body => byKind(kind => body?.[kind] ?? []);
@@ -77,18 +78,22 @@ async function settleKind(draft, kind, offers, writer) {
 //   withKeys(kind, keys) -> at least the live records with those unique keys
 //   childrenOf(kind, parentIds) -> the records that belong to those parents, deleted ones too
 //   testedAt(times) -> at least the tests with those testers' times, deleted ones too
+//   groups() -> every group, deleted ones too
 //   team() -> every member that it has had, with the `userId` of those who have an account
-export async function planPush(offers, { member, organization, now }, source) {
+// `connections` are the organization's pending and accepted ones.
+export async function planPush(offers, call, source) {
+  const { member, organization, connections, now } = call;
   const isRecovery =
     organization.epoch !== organization.firstEpoch &&
     offers.tests.some(offer => offer.offeredAgain);
+  const draft = createDraft(member.orgId, source);
   const writer = {
     member,
+    sharing: await sharingOf(member.orgId, connections, draft),
     now: toStamp(now),
     latestStamp: latestCredibleStamp(now.getTime()),
     team: isRecovery ? await source.team() : null,
   };
-  const draft = createDraft(member.orgId, source);
   const results = {};
   for (const kind of KINDS) {
     results[kind] = await settleKind(draft, kind, offers[kind], writer);

@@ -1,46 +1,48 @@
-import { sharedView } from './views.js';
+// What a connection sees. The server has the same in SQL, which is tested against this.
+import { coversGroup, shareOf, sideOf } from '../accounts/shares.js';
 
-// An accepted connection opens a window on the organization at its other end.
-export function windowsOf(connections) {
-  return connections
-    .filter(({ connection }) => connection.status === 'accepted')
-    .map(({ connection, other }) => ({
-      connectionId: connection.id,
-      orgId: other.id,
-      version: other.version,
-      acceptedAt: new Date(connection.acceptedAt).toISOString(),
-      acceptedVersion:
-        connection.fromOrgId === other.id
-          ? connection.fromVersion
-          : connection.toVersion,
-    }));
-}
+// Assets first, so that a test doesn't arrive before its asset.
+export const SHARED_KINDS = ['assets', 'tests'];
+
+// Each accepted connection opens a window on this organization's records.
+export const windowsOn = (orgId, connections) =>
+  connections
+    .filter(({ status }) => status === 'accepted')
+    .map(connection => {
+      const side = sideOf(connection, orgId);
+      return {
+        connectionId: connection.id,
+        share: shareOf(connection, side),
+        acceptedAt: new Date(connection.acceptedAt).toISOString(),
+        acceptedVersion: connection[`${side}Version`],
+      };
+    });
+
+const live = records => records.filter(record => !record.deletedAt);
+
+const idsOf = records => new Set(records.map(({ id }) => id));
 
 // Both saved and first received after the acceptance. The tester's own clock plays no part.
-export function isInWindow(test, window) {
-  return (
-    test.orgId === window.orgId &&
-    !test.mergedInto &&
-    test.firstVersion > window.acceptedVersion &&
-    (test.createdAt ?? '') >= window.acceptedAt
-  );
-}
+const isSinceAcceptance = (test, window) =>
+  test.firstVersion > window.acceptedVersion &&
+  test.createdAt >= window.acceptedAt;
 
-// What the other organization receives. `assets` holds those that its tests name: one of a third
-// organization is left out, and so is its id.
-export function sharedRecords({ assets, tests }, window) {
-  const sharedBy = window.connectionId;
-  const foreignIds = new Set(
-    assets.filter(({ orgId }) => orgId !== window.orgId).map(({ id }) => id),
+// Of all an organization's records, those that show through one window on it.
+export function recordsInScope({ groups, assets, tests }, window) {
+  const groupIds = idsOf(live(groups));
+  const covered = live(assets).filter(({ groupId }) =>
+    coversGroup(window.share, groupIds.has(groupId) ? groupId : null),
   );
+  const coveredIds = idsOf(covered);
+  const shared = live(tests)
+    .filter(test => isSinceAcceptance(test, window))
+    .map(test =>
+      coveredIds.has(test.assetId) ? test : { ...test, assetId: null },
+    )
+    .filter(test => test.assetId || window.share === 'all');
+  const testedIds = new Set(shared.map(test => test.assetId));
   return {
-    assets: assets
-      .filter(asset => !foreignIds.has(asset.id))
-      .map(asset => ({ ...sharedView('assets', asset), sharedBy })),
-    tests: tests
-      .map(test =>
-        foreignIds.has(test.assetId) ? { ...test, assetId: null } : test,
-      )
-      .map(test => ({ ...sharedView('tests', test), sharedBy })),
+    assets: covered.filter(({ id }) => testedIds.has(id)),
+    tests: shared,
   };
 }

@@ -1,8 +1,7 @@
 // Records as a pull gives them. A part that is not listed here never leaves the server.
 import { byKind, FIELDS, isBlank, isWhole } from '../records/kinds.js';
 
-const TOMBSTONE = ['id', 'updatedAt', 'deletedAt'];
-const OWN_TOMBSTONE = [...TOMBSTONE, 'mergedInto', 'purgeAt'];
+const OWN_TOMBSTONE = ['id', 'updatedAt', 'deletedAt', 'mergedInto', 'purgeAt'];
 
 const namesOf = fields => fields.map(({ name }) => name);
 
@@ -14,7 +13,7 @@ const CONTENT = byKind(kind => [
   'movedFrom',
 ]);
 const OWN = byKind(kind => ['id', 'updatedAt', ...CONTENT[kind]]);
-const SHARED = byKind(kind => [
+export const SHARED_PARTS = byKind(kind => [
   'id',
   'updatedAt',
   ...namesOf(FIELDS[kind].filter(field => field.shared)),
@@ -50,5 +49,12 @@ export function ownView(kind, record) {
 export const fromOwnView = view =>
   view?.was ? { ...view.was, ...view } : view;
 
-export const sharedView = (kind, record) =>
-  pick(record, record.deletedAt ? TOMBSTONE : SHARED[kind]);
+// For a connection. A tombstone doesn't say whether the record was deleted or left the scope.
+export function sharedView(kind, record, sharedBy) {
+  const { id, withdrawnAt } = record;
+  const view = withdrawnAt
+    ? { id, updatedAt: withdrawnAt, deletedAt: withdrawnAt }
+    : pick(record, SHARED_PARTS[kind]);
+  view.sharedBy = sharedBy;
+  return view;
+}

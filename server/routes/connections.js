@@ -1,10 +1,18 @@
 import { Router } from 'express';
-import { CONNECTION_STEPS } from '../../rules/accounts/connections.js';
+import { z } from 'zod';
+import { CONNECTION_CALLS } from '../../rules/accounts/connections.js';
 import { readConnectionCode } from '../../rules/accounts/joinCodes.js';
+import { readShare } from '../../rules/accounts/shares.js';
 import { describeConnection } from '../../rules/accounts/views.js';
 import { requireAdmin } from '../middleware/guards.js';
 import { byRule, checkId, jsonBody } from '../middleware/input.js';
-import { requestConnection, stepConnection } from '../services/connections.js';
+import {
+  changeConnection,
+  requestConnection,
+} from '../services/connections.js';
+
+const SHARE = byRule(readShare, z.unknown());
+const SHARE_IF = { required: SHARE, optional: SHARE.optional() };
 
 export function connectionRoutes(context) {
   const router = Router().param('id', checkId);
@@ -13,7 +21,7 @@ export function connectionRoutes(context) {
   router.post(
     '/connections',
     admin,
-    jsonBody({ code: byRule(readConnectionCode) }),
+    jsonBody({ code: byRule(readConnectionCode), share: SHARE_IF.optional }),
     async ({ caller, body, ip }, response) => {
       const sent = await requestConnection(context, caller.member, {
         ...body,
@@ -23,17 +31,17 @@ export function connectionRoutes(context) {
     },
   );
 
-  for (const step of CONNECTION_STEPS) {
-    router.post(
-      `/connections/:id/${step}`,
+  for (const { method, path, plan, share } of CONNECTION_CALLS) {
+    router[method](
+      `/connections/:id${path}`,
       admin,
-      async ({ caller, params }, response) => {
-        const changed = await stepConnection(
-          context,
-          caller.member,
-          params.id,
-          step,
-        );
+      share ? jsonBody({ share: SHARE_IF[share] }) : [],
+      async ({ caller, params, body }, response) => {
+        const changed = await changeConnection(context, caller.member, {
+          id: params.id,
+          plan,
+          share: body?.share,
+        });
         response.json({ connection: describeConnection(changed) });
       },
     );

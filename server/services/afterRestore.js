@@ -1,7 +1,9 @@
 import { inArray, sql } from 'drizzle-orm';
 import { OPEN_STATUSES } from '../../rules/accounts/connections.js';
+import { NOTHING_CHOSEN } from '../../rules/accounts/shares.js';
 import { inTransaction } from '../db/connect.js';
 import { passkeyChallenges, signInCodes } from '../db/schema/accounts.js';
+import { ledgerEntries } from '../db/schema/ledger.js';
 import {
   connections,
   invites,
@@ -24,6 +26,8 @@ export const prepareRestoredDatabase = ({ db, clock }, { keepConnections }) =>
     const revoked = keepConnections
       ? { rowCount: 0 }
       : await revokeConnections(tx, clock.now());
+    await tx.update(connections).set(NOTHING_CHOSEN);
+    await tx.execute(sql`truncate ${ledgerEntries}`);
     const cancelled = await tx.delete(invites);
     await tx.delete(signInCodes);
     await tx.delete(passkeyChallenges);

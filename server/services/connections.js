@@ -1,15 +1,18 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 import {
   checkCodeOwner,
   connectionNotFound,
   planRequest,
-  planStep,
 } from '../../rules/accounts/connections.js';
+import { windowsOn } from '../../rules/sync/sharing.js';
 import { HOUR } from '../clock.js';
+import { ledgerEntries } from '../db/schema/ledger.js';
 import { connections, organizations } from '../db/schema/organizations.js';
+import { groups } from '../db/schema/records.js';
 import { guessJoinCode } from './joinCodeGuesses.js';
 import { asAdmin } from './organizationLock.js';
 import { findConnections, findOpenConnections } from './organizationSummary.js';
+import { reviseLedger } from './sync/ledger.js';
 import { spend } from './throttle.js';
 
 const REQUESTS_FROM_AN_ORGANIZATION = {
@@ -18,7 +21,29 @@ const REQUESTS_FROM_AN_ORGANIZATION = {
   seconds: HOUR,
 };
 
-export async function requestConnection(context, admin, { code, network }) {
+async function findGroupIds(tx, orgId) {
+  const rows = await tx
+    .select({ id: groups.id })
+    .from(groups)
+    .where(and(eq(groups.orgId, orgId), isNull(groups.deletedAt)));
+  return rows.map(({ id }) => id);
+}
+
+const dismissDeclined = (tx, pair, now) =>
+  tx
+    .update(connections)
+    .set({ dismissedAt: now })
+    .where(
+      and(
+        inArray(connections.fromOrgId, pair),
+        inArray(connections.toOrgId, pair),
+        eq(connections.status, 'declined'),
+        isNull(connections.dismissedAt),
+      ),
+    );
+
+export async function requestConnection(context, admin, request) {
+  const { code, share, network } = request;
   const { db, clock } = context;
   const other = await guessJoinCode(
     context,
@@ -39,10 +64,13 @@ export async function requestConnection(context, admin, { code, network }) {
     );
     const ours = await findOpenConnections(tx, orgId);
     const theirs = await findOpenConnections(tx, other.id);
+    const groupIds = await findGroupIds(tx, orgId);
+    const now = clock.now();
     const [connection] = await tx
       .insert(connections)
-      .values(planRequest({ orgId, other, ours, theirs, now: clock.now() }))
+      .values(planRequest({ orgId, other, ours, theirs, share, groupIds, now }))
       .returning();
+    await dismissDeclined(tx, [orgId, other.id], now);
     return { connection, other };
   };
   return asAdmin(db, admin, send, [other.id]);
@@ -56,19 +84,28 @@ async function findConnection(db, orgId, id) {
   return found;
 }
 
-// `step` is one of CONNECTION_STEPS.
-export async function stepConnection({ db, clock }, admin, id, step) {
+// `plan` is that of one of CONNECTION_CALLS.
+export async function changeConnection({ db, clock }, admin, call) {
+  const { id, plan, share } = call;
   const { orgId } = admin;
   const { other } = await findConnection(db, orgId, id);
 
   const change = async (tx, { locked }) => {
     const { connection } = await findConnection(tx, orgId, id);
     const versionOf = side => locked.find(row => row.id === side).version;
+    const groupIds = await findGroupIds(tx, orgId);
+    const now = clock.now();
     const [updated] = await tx
       .update(connections)
-      .set(planStep(step, { connection, orgId, now: clock.now(), versionOf }))
+      .set(plan({ connection, orgId, share, groupIds, now, versionOf }))
       .where(eq(connections.id, id))
       .returning();
+    const [window] = windowsOn(orgId, [updated]);
+    if (window) {
+      await reviseLedger(tx, { orgId, window, now });
+    } else {
+      await tx.delete(ledgerEntries).where(eq(ledgerEntries.connectionId, id));
+    }
     return { connection: updated, other };
   };
   return asAdmin(db, admin, change, [other.id]);

@@ -1,8 +1,17 @@
-import { and, eq, getTableColumns, inArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  or,
+  sql,
+} from 'drizzle-orm';
 import { OPEN_STATUSES } from '../../rules/accounts/connections.js';
 import { describeSummary } from '../../rules/accounts/views.js';
 import { prepared } from '../db/connect.js';
 import { users } from '../db/schema/accounts.js';
+import { ledgerEntries } from '../db/schema/ledger.js';
 import {
   connections,
   members,
@@ -21,9 +30,13 @@ export async function findOrganization(db, orgId) {
 }
 
 // Each row is {connection, other}: the connection, and the organization at its far end.
-export const findConnections = (db, orgId, condition) =>
+export const findConnections = (db, orgId, condition, more) =>
   db
-    .select({ connection: connections, other: organizations })
+    .select({
+      connection: connections,
+      other: { id: organizations.id, name: organizations.name },
+      ...more,
+    })
     .from(connections)
     .innerJoin(
       organizations,
@@ -40,12 +53,35 @@ export const findConnections = (db, orgId, condition) =>
     )
     .orderBy(organizations.name, connections.id);
 
+const IS_OPEN = inArray(connections.status, OPEN_STATUSES);
+
 const openConnections = prepared('open connections', db =>
-  findConnections(db, ORG_ID, inArray(connections.status, OPEN_STATUSES)),
+  findConnections(db, ORG_ID, IS_OPEN),
 );
 
 export const findOpenConnections = (db, orgId) =>
   openConnections(db, { orgId });
+
+const IS_DECLINED_FOR_US = and(
+  eq(connections.status, 'declined'),
+  eq(connections.fromOrgId, ORG_ID),
+  isNull(connections.dismissedAt),
+);
+
+const LAST_PLACE = sql`(
+  select max(${ledgerEntries.place}) from ${ledgerEntries}
+  where ${ledgerEntries.connectionId} = ${connections.id} and ${ledgerEntries.orgId} = ${organizations.id}
+)`.mapWith(Number);
+
+const pulledConnections = prepared('pulled connections', db =>
+  findConnections(db, ORG_ID, or(IS_OPEN, IS_DECLINED_FOR_US), {
+    lastPlace: LAST_PLACE,
+  }),
+);
+
+// Those that a pull tells of, each with the last place in the other side's ledger.
+export const findPulledConnections = (db, orgId) =>
+  pulledConnections(db, { orgId });
 
 const everyMember = prepared('every member', db =>
   db

@@ -1,10 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { isOpen } from '../../rules/accounts/connections.js';
 import { isAdmin } from '../../rules/accounts/roles.js';
 import { applyConnection, selectConnections, selectMember } from './session.js';
 import { syncNow } from './syncStatus.js';
 
 const isRequest = direction => connection =>
   connection.status === 'pending' && connection.direction === direction;
+
+// Pending and accepted. One that release 1.0 stored has no shares: both sides shared all.
+export const selectOpenConnections = createSelector(
+  [selectConnections],
+  connections =>
+    connections
+      .filter(isOpen)
+      .map(connection => ({ share: 'all', theirScope: 'all', ...connection })),
+);
 
 export const selectConnectionGroups = createSelector(
   [selectConnections],

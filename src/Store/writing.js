@@ -3,10 +3,12 @@
 import { AppError } from '../../rules/appError.js';
 import { checkChange, checkRecord } from '../../rules/records/checks.js';
 import { FIELDS, isSameValue } from '../../rules/records/kinds.js';
+import { LIVE } from '../../rules/sync/changes.js';
 import { writeRefusal } from '../../rules/sync/permissions.js';
 import { fromOwnView } from '../../rules/sync/views.js';
 import { isLive, survivingRow } from '../sync/rows.js';
 import { selectMember } from './session.js';
+import { selectOpenConnections } from './connections.js';
 
 const DELETED = {
   groups: 'group_deleted',
@@ -29,14 +31,17 @@ function recordIn({ ok, record, reason, field }) {
   return record;
 }
 
-function assertAllowed(kind, change, row, member) {
+function assertAllowed(kind, change, row, writer) {
   const before = fromOwnView(row);
   const reason = row.sharedBy
     ? 'record_of_another_organization'
     : writeRefusal(
         kind,
-        { before, after: { ...before, ...change } },
-        { member },
+        {
+          before,
+          after: { ...before, ...change, ...(change.restoredAt && LIVE) },
+        },
+        writer,
       );
   if (reason) {
     throw new AppError(reason);
@@ -47,10 +52,17 @@ function assertAllowed(kind, change, row, member) {
 export const write = build => async (dispatch, getState, services) =>
   engineOf(services).save(save => {
     const changes = build(save, getState());
-    const member = selectMember(getState());
+    const writer = {
+      member: selectMember(getState()),
+      sharing: {
+        connections: selectOpenConnections(getState()),
+        survivorOf: (kind, id) =>
+          fromOwnView(survivingRow(save.rowOf, kind, id)),
+      },
+    };
     for (const [kind, list] of Object.entries(changes)) {
       list.forEach(change =>
-        assertAllowed(kind, change, save.rowOf(kind, change.id), member),
+        assertAllowed(kind, change, save.rowOf(kind, change.id), writer),
       );
     }
     return changes;

@@ -70,16 +70,16 @@ export async function openCache(storage, onChange) {
     contents = emptyContents();
   }
 
-  // The connections in `restartedIds` keep only the rows that this page has of them.
-  async function addPage(page, restartedIds = []) {
+  // The connections that it lists as `restarted` keep only the rows that this page has of them.
+  async function addPage(page) {
     const { index, rows } = contents;
     if (index === EMPTY_INDEX) {
       await erase();
     }
     const activeIds = connectionIdsOf(page);
-    const endedIds = index.connectionIds
-      .filter(id => !activeIds.includes(id))
-      .concat(restartedIds);
+    const endedIds = index.connectionIds.filter(
+      id => !activeIds.includes(id) || page.restarted?.includes(id),
+    );
     const plans = byKind(kind =>
       planChanges(kind, rows[kind], page[kind], endedIds),
     );

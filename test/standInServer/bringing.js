@@ -5,7 +5,7 @@ import {
   NEVER_SHARED,
   planMergesAfterBringing,
 } from '../../rules/sync/bringing.js';
-import { sourceOf, store } from './sync.js';
+import { carryOut, store } from './sync.js';
 
 export async function bringRecords({ data, now }, former, member) {
   const brought = byKind(kind =>
@@ -27,12 +27,7 @@ export async function bringRecords({ data, now }, former, member) {
       store(data, kind, record);
     }
   }
-  const writes = await planMergesAfterBringing(
-    brought,
-    { member, now },
-    sourceOf(data, member.orgId),
-  );
-  KINDS.forEach(kind =>
-    writes[kind].forEach(record => store(data, kind, record)),
+  await carryOut({ data, now }, member.orgId, (connections, source) =>
+    planMergesAfterBringing(brought, { member, connections, now }, source),
   );
 }

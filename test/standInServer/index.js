@@ -1,5 +1,6 @@
 import { URL } from 'node:url';
 import axios, { AxiosError } from 'axios';
+import { NOTHING_CHOSEN } from '../../rules/accounts/shares.js';
 import { byKind } from '../../rules/records/kinds.js';
 import { accountHelpers } from '../apiClient.js';
 import { createBuilders, seededRandom } from '../records.js';
@@ -73,6 +74,7 @@ export function createStandInServer({
     members: [],
     invites: [],
     connections: [],
+    ledgers: {},
     ...byKind(() => ({})),
   };
   const requests = [];
@@ -114,8 +116,10 @@ export function createStandInServer({
     },
 
     backUp: () => JSON.stringify(data),
+    // As `after-restore --keep-connections`.
     restore(backup) {
-      Object.assign(data, JSON.parse(backup));
+      Object.assign(data, JSON.parse(backup), { ledgers: {} });
+      data.connections.forEach(each => Object.assign(each, NOTHING_CHOSEN));
       for (const organization of data.organizations) {
         organization.epoch = newId();
       }

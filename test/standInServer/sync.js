@@ -1,9 +1,14 @@
 import { byKind, DECLARATIONS, KINDS } from '../../rules/records/kinds.js';
 import { pullPage } from '../../rules/sync/pull.js';
 import { checkPush, checkPushBody, planPush } from '../../rules/sync/push.js';
-import { isInWindow, windowsOf } from '../../rules/sync/sharing.js';
 import { createQueue } from '../../src/sync/queue.js';
-import { openConnectionsOf, organizationOf, summaryView } from './views.js';
+import { ledgerOf, updateLedgers } from './ledger.js';
+import {
+  openConnectionsOf,
+  organizationOf,
+  pulledConnectionsOf,
+  summaryView,
+} from './views.js';
 
 export function store(data, table, record) {
   const version = (organizationOf(data, record.orgId).version += 1);
@@ -13,7 +18,7 @@ export function store(data, table, record) {
 }
 
 // What planPush and pullPage read.
-export function sourceOf(data, ownId) {
+function sourceOf(data, ownId) {
   const heldBy = (orgId, records) =>
     Object.values(records).filter(record => record.orgId === orgId);
   const withIds = (kind, ids) => ids.flatMap(id => data[kind][id] ?? []);
@@ -27,6 +32,7 @@ export function sourceOf(data, ownId) {
         parentIds.includes(record[DECLARATIONS[kind].parent.field]),
       ),
     testedAt: () => heldBy(ownId, data.tests).filter(test => test.rawCode),
+    groups: () => heldBy(ownId, data.groups),
     team: () =>
       heldBy(ownId, data.members).map(({ id, email }) => ({
         id,
@@ -38,36 +44,56 @@ export function sourceOf(data, ownId) {
           .filter(({ version }) => version > after && version <= upTo)
           .sort((first, second) => first.version - second.version),
       ),
-    idsWithSharedTests: (ids, window) =>
-      Object.values(data.tests)
-        .filter(test => !test.deletedAt && isInWindow(test, window))
-        .map(test => test.assetId)
-        .filter(id => ids.includes(id)),
+    placeAfter: (stream, after, count) =>
+      ledgerOf(data, stream).filter(({ place }) => place > after)[count - 1]
+        ?.place,
+    ledger: (kind, stream, after, upTo) =>
+      ledgerOf(data, stream)
+        .filter(
+          ({ of, place }) => of === kind && place > after && place <= upTo,
+        )
+        .map(entry => ({ ...data[kind][entry.id], ...entry })),
   };
+}
+
+// Stores the `writes` that `plan(connections, source)` decides on, and gives its `results`.
+export async function carryOut({ data, now }, orgId, plan) {
+  const { results, writes } = await plan(
+    openConnectionsOf(data, orgId).map(({ connection }) => connection),
+    sourceOf(data, orgId),
+  );
+  KINDS.forEach(kind =>
+    writes[kind].forEach(record => store(data, kind, record)),
+  );
+  updateLedgers({ data, now }, orgId);
+  return results;
 }
 
 async function push({ data, member, body, now }) {
   checkPushBody(body, member, now);
-  const { results, writes } = await planPush(
-    checkPush(body),
-    { member, organization: organizationOf(data, member.orgId), now },
-    sourceOf(data, member.orgId),
-  );
-  KINDS.forEach(kind =>
-    writes[kind].forEach(record => store(data, kind, record)),
+  const organization = organizationOf(data, member.orgId);
+  const results = await carryOut(
+    { data, now },
+    member.orgId,
+    (connections, source) =>
+      planPush(
+        checkPush(body),
+        { member, organization, connections, now },
+        source,
+      ),
   );
   return { serverTime: now, ...results };
 }
 
 async function pull({ data, member, query, now }) {
   const { orgId } = member;
-  const windows = windowsOf(openConnectionsOf(data, orgId));
+  const connections = pulledConnectionsOf(data, orgId);
   const organization = organizationOf(data, orgId);
   return {
     serverTime: now,
     ...summaryView(data, member),
     ...(await pullPage(
-      { ...query, organization, windows },
+      { ...query, organization, connections },
       sourceOf(data, orgId),
     )),
   };

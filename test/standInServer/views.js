@@ -1,8 +1,9 @@
-import { isOpen } from '../../rules/accounts/connections.js';
+import { isDeclinedFor, isOpen } from '../../rules/accounts/connections.js';
 import {
   describeMembership,
   describeSummary,
 } from '../../rules/accounts/views.js';
+import { ledgerOf } from './ledger.js';
 
 export const teamOf = (data, orgId) =>
   data.members.filter(member => member.orgId === orgId);
@@ -23,6 +24,21 @@ export const connectionsOf = (data, orgId) =>
 export const openConnectionsOf = (data, orgId) =>
   connectionsOf(data, orgId).filter(({ connection }) => isOpen(connection));
 
+export const pulledConnectionsOf = (data, orgId) =>
+  connectionsOf(data, orgId)
+    .filter(
+      ({ connection }) =>
+        isOpen(connection) || isDeclinedFor(connection, orgId),
+    )
+    .map(({ connection, other }) => {
+      const theirs = { connectionId: connection.id, orgId: other.id };
+      return {
+        connection,
+        other,
+        lastPlace: ledgerOf(data, theirs).at(-1)?.place,
+      };
+    });
+
 export const membershipView = (data, member) =>
   describeMembership({
     organization: organizationOf(data, member?.orgId),
@@ -34,5 +50,5 @@ export const summaryView = (data, member) =>
     organization: organizationOf(data, member.orgId),
     member,
     team: teamOf(data, member.orgId),
-    open: openConnectionsOf(data, member.orgId),
+    connections: pulledConnectionsOf(data, member.orgId),
   });

@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { DEFAULT_TEST_INTERVAL_DAYS } from '../../../rules/accounts/fields.js';
 import { ROLES } from '../../../rules/accounts/roles.js';
+import { SCOPES } from '../../../rules/accounts/shares.js';
 import { users } from './accounts.js';
 import { counter, moment } from './columns.js';
 
@@ -22,6 +23,7 @@ export const connectionStatus = pgEnum('connection_status', [
   'declined',
   'revoked',
 ]);
+export const shareScope = pgEnum('share_scope', SCOPES);
 
 export const organizations = pgTable('organizations', {
   id: uuid().primaryKey().defaultRandom(),
@@ -94,8 +96,15 @@ export const connections = pgTable(
     // Each side's version counter at the acceptance, where its sharing window opens.
     fromVersion: counter(),
     toVersion: counter(),
+    // What each side shares. Null until it has chosen.
+    fromScope: shareScope(),
+    fromGroupIds: uuid().array(),
+    toScope: shareScope(),
+    toGroupIds: uuid().array(),
     acceptedAt: moment(),
     revokedAt: moment(),
+    // When the sender of a declined request stopped being told of it.
+    dismissedAt: moment(),
     updatedAt: moment().notNull(),
   },
   table => [

@@ -8,7 +8,7 @@ import {
 } from '../../../rules/sync/bringing.js';
 import { takeVersions } from '../organizationLock.js';
 import { findOrganization } from '../organizationSummary.js';
-import { sourceOf, writeRecords } from './push.js';
+import { carryOut } from './push.js';
 import { recordRows } from './recordRows.js';
 
 // Deleted records stay behind. Merged ones come, since waiting edits may still name them.
@@ -51,12 +51,7 @@ export async function bringRecords(tx, former, member, now) {
     }
     await moveRows(tx, kind, { former, member, versionsBefore });
   }
-  const writes = await planMergesAfterBringing(
-    brought,
-    { member, now },
-    sourceOf(tx, member.orgId),
+  await carryOut(tx, { orgId: member.orgId, now }, (connections, source) =>
+    planMergesAfterBringing(brought, { member, connections, now }, source),
   );
-  for (const kind of KINDS) {
-    await writeRecords(tx, member.orgId, kind, writes[kind]);
-  }
 }

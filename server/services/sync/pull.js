@@ -1,13 +1,12 @@
-import { and, eq, gt, gte, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { signedOut } from '../../../rules/accounts/access.js';
 import { KINDS } from '../../../rules/records/kinds.js';
 import { pullPage } from '../../../rules/sync/pull.js';
-import { windowsOf } from '../../../rules/sync/sharing.js';
 import { inTransaction, inTurn } from '../../db/connect.js';
-import { tests } from '../../db/schema/records.js';
+import { ledgerEntries } from '../../db/schema/ledger.js';
 import {
-  findOpenConnections,
   findOrganization,
+  findPulledConnections,
   summarizeOrganization,
 } from '../organizationSummary.js';
 import { recordRows } from './recordRows.js';
@@ -17,21 +16,12 @@ const ONE_SNAPSHOT = {
   accessMode: 'read only',
 };
 
-async function findIdsWithSharedTests(tx, assetIds, window) {
-  const rows = await tx
-    .selectDistinct({ id: tests.assetId })
-    .from(tests)
-    .where(
-      and(
-        sql`${tests.assetId} = any(${sql.param(assetIds)})`,
-        eq(tests.orgId, window.orgId),
-        gt(tests.firstVersion, window.acceptedVersion),
-        gte(tests.createdAt, new Date(window.acceptedAt)),
-        isNull(tests.deletedAt),
-      ),
-    );
-  return rows.map(({ id }) => id);
-}
+const isEntryAfter = ({ connectionId, orgId }, place) =>
+  and(
+    eq(ledgerEntries.connectionId, connectionId),
+    eq(ledgerEntries.orgId, orgId),
+    gt(ledgerEntries.place, place),
+  );
 
 const snapshotOf = tx => ({
   async changes(orgId, after, upTo) {
@@ -42,10 +32,21 @@ const snapshotOf = tx => ({
     }
     return changes;
   },
-  idsWithSharedTests: (ids, window) =>
-    ids.length ? findIdsWithSharedTests(tx, ids, window) : [],
-  withIds: (kind, ids) =>
-    recordRows[kind].lookUp(tx, recordRows[kind].table.id, ids),
+  async placeAfter(stream, after, count) {
+    const [entry] = await tx
+      .select({ place: ledgerEntries.place })
+      .from(ledgerEntries)
+      .where(isEntryAfter(stream, after))
+      .orderBy(ledgerEntries.place)
+      .offset(count - 1)
+      .limit(1);
+    return entry?.place;
+  },
+  ledger: (kind, stream, after, upTo) =>
+    recordRows[kind].inLedger(
+      tx,
+      and(isEntryAfter(stream, after), lte(ledgerEntries.place, upTo)),
+    ),
 });
 
 export function pull({ db }, member, { since, limit }) {
@@ -54,12 +55,15 @@ export function pull({ db }, member, { since, limit }) {
     if (!organization) {
       throw signedOut();
     }
-    const open = await findOpenConnections(tx, member.orgId);
-    const windows = windowsOf(open);
+    const connections = await findPulledConnections(tx, member.orgId);
     return {
-      ...(await summarizeOrganization(tx, { member, organization, open })),
+      ...(await summarizeOrganization(tx, {
+        member,
+        organization,
+        connections,
+      })),
       ...(await pullPage(
-        { since, limit, organization, windows },
+        { since, limit, organization, connections },
         snapshotOf(tx),
       )),
     };

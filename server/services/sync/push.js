@@ -4,10 +4,12 @@ import { checkPush, planPush } from '../../../rules/sync/push.js';
 import { members } from '../../db/schema/organizations.js';
 import { testerMinute, tests } from '../../db/schema/records.js';
 import { asMember, takeVersions } from '../organizationLock.js';
+import { findOpenConnections } from '../organizationSummary.js';
+import { updateLedgers } from './ledger.js';
 import { recordRows } from './recordRows.js';
 
 // planPush describes each of these.
-export function sourceOf(tx, orgId) {
+function sourceOf(tx, orgId) {
   const tableOf = kind => recordRows[kind].table;
   const isOurs = kind => eq(tableOf(kind).orgId, orgId);
   const lookUp = (kind, field, values, condition) =>
@@ -34,6 +36,7 @@ export function sourceOf(tx, orgId) {
         [...new Set(times.map(time => time.slice(0, 16)))],
         isOurs('tests'),
       ),
+    groups: () => recordRows.groups.where(tx, isOurs('groups')),
     team: () => tx.select().from(members).where(eq(members.orgId, orgId)),
   };
 }
@@ -55,17 +58,24 @@ export async function writeRecords(tx, orgId, kind, records) {
   }
 }
 
+// Stores the `writes` that `plan(connections, source)` decides on, and gives its `results`.
+export async function carryOut(tx, { orgId, now }, plan) {
+  const open = await findOpenConnections(tx, orgId);
+  const connections = open.map(({ connection }) => connection);
+  const { results, writes } = await plan(connections, sourceOf(tx, orgId));
+  for (const kind of KINDS) {
+    await writeRecords(tx, orgId, kind, writes[kind]);
+  }
+  await updateLedgers(tx, { orgId, connections, now }, writes);
+  return results;
+}
+
 export function push({ db, clock }, caller, body) {
   const offers = checkPush(body);
-  return asMember(db, caller, async (tx, { member, organization }) => {
-    const { results, writes } = await planPush(
-      offers,
-      { member, organization, now: clock.now() },
-      sourceOf(tx, member.orgId),
+  return asMember(db, caller, (tx, { member, organization }) => {
+    const now = clock.now();
+    return carryOut(tx, { orgId: member.orgId, now }, (connections, source) =>
+      planPush(offers, { member, organization, connections, now }, source),
     );
-    for (const kind of KINDS) {
-      await writeRecords(tx, member.orgId, kind, writes[kind]);
-    }
-    return results;
   });
 }

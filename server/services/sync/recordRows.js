@@ -1,6 +1,8 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { byKind } from '../../../rules/records/kinds.js';
+import { SHARED_PARTS } from '../../../rules/sync/views.js';
+import { ledgerEntries } from '../../db/schema/ledger.js';
 import * as schema from '../../db/schema/records.js';
 
 const SET_ONCE = ['id', 'orgId', 'firstVersion'];
@@ -18,10 +20,17 @@ function asJsonPair(field, { dataType, columnType }) {
     : `',"${field}":' || to_json(${column})::text`;
 }
 
+// What a shared record takes from its ledger entry.
+const FROM_ENTRY = ['assetId', 'withdrawnAt'];
+const ENTRY_JSON = sql.raw(
+  FROM_ENTRY.map(field => asJsonPair(field, ledgerEntries[field])).join(', '),
+);
+
 // Reads and writes sets of records as rules/ takes them: with ISO times, and without nulls. They
 // travel as JSON, because mapping each field through Drizzle costs more than the query. That is
 // joined as text, since PostgreSQL's own JSON spends most of its time on the nulls.
-function rowsOf(table) {
+function rowsOf(kind) {
+  const table = schema[kind];
   const columns = getTableColumns(table);
   const listOf = (leftOut, describe) =>
     sql.raw(
@@ -30,7 +39,14 @@ function rowsOf(table) {
         .map(field => describe(field, columns[field]))
         .join(', '),
     );
-  const asJson = sql`concat('{"id":"', id, '"', ${listOf(['id', 'version'], asJsonPair)}, '}') as text`;
+  const jsonWithout = leftOut =>
+    sql`'{"id":"', id, '"', ${listOf(['id', ...leftOut], asJsonPair)}`;
+  const asJson = sql`concat(${jsonWithout(['version'])}, '}') as text`;
+  const sharedJson = jsonWithout(
+    Object.keys(columns).filter(
+      field => FROM_ENTRY.includes(field) || !SHARED_PARTS[kind].includes(field),
+    ),
+  );
   const names = listOf([], quoted);
   const types = listOf([], (field, each) => `"${field}" ${each.getSQLType()}`);
   const replacements = listOf(
@@ -66,6 +82,17 @@ function rowsOf(table) {
           lateral (select ${asJson} from ${table} where ${key} = wanted and ${condition} offset 0) as each`,
       ),
 
+    // The shared parts of the records whose ledger entries meet the condition.
+    inLedger: (tx, condition) =>
+      read(
+        tx,
+        sql`
+        select concat(each.text, ${ENTRY_JSON}, '}') as text
+        from ${ledgerEntries},
+          lateral (select concat(${sharedJson}) as text from ${table} where id = record_id offset 0) as each
+        where ${ledgerEntries.kind} = ${kind} and ${condition} order by place`,
+      ),
+
     // Returns how many were written: a row that another organization holds is left alone.
     async write(tx, rows) {
       const { rowCount } = await tx.execute(sql`
@@ -78,4 +105,4 @@ function rowsOf(table) {
   };
 }
 
-export const recordRows = byKind(kind => rowsOf(schema[kind]));
+export const recordRows = byKind(rowsOf);
