@@ -156,7 +156,13 @@ describeBothServers(server => {
       updatedAt: time,
     });
     expect((await pullPage(fleet)).connections).toEqual([
-      { ...sent, direction: 'incoming', organizationName: 'Dockside Garage' },
+      {
+        ...sent,
+        direction: 'incoming',
+        organizationName: 'Dockside Garage',
+        share: null,
+        theirScope: 'all',
+      },
     ]);
     expect(await ask(shop, shop)).toBe('400 own_connection_code');
     expect(await ask(shop, fleet)).toBe('409 request_already_sent');

@@ -155,7 +155,9 @@ describeBothServers(server => {
     ).toEqual([]);
     expect(await assetsAfter({ tests: [attached] })).toEqual([asset.name]);
     expect(await assetsAfter({ assets: [renamed] })).toEqual(['Renamed']);
-    expect(await assetsAfter({ tests: [deleted(attached)] })).toEqual(['withdrawn']);
+    expect(await assetsAfter({ tests: [deleted(attached)] })).toEqual([
+      'withdrawn',
+    ]);
     expect(await assetsAfter({ assets: [edited(renamed)] })).toEqual([]);
   });
 
@@ -170,11 +172,19 @@ describeBothServers(server => {
     await push(shop, { assets: [deleted(asset)], tests: [deleted(gone)] });
     const third = await pullAll(fleet, second.cursor);
 
-    const withdrawn = ({ id }) => ({ id, updatedAt: expect.any(String), deletedAt: expect.any(String), sharedBy });
+    const withdrawn = ({ id }) => ({
+      id,
+      updatedAt: expect.any(String),
+      deletedAt: expect.any(String),
+      sharedBy,
+    });
     expect(JSON.stringify(first)).not.toContain(asset.id);
     expect(second).toMatchObject({ assets: [asset], tests: [kept] });
     expect(third.assets).toEqual([withdrawn(asset)]);
-    expect(third.tests).toEqual([{ ...kept, assetId: undefined, sharedBy }, withdrawn(gone)]);
+    expect(third.tests).toEqual([
+      { ...kept, assetId: undefined, sharedBy },
+      withdrawn(gone),
+    ]);
   });
 
   test('a page holds a shared asset once', async () => {

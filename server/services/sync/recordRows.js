@@ -44,7 +44,8 @@ function rowsOf(kind) {
   const asJson = sql`concat(${jsonWithout(['version'])}, '}') as text`;
   const sharedJson = jsonWithout(
     Object.keys(columns).filter(
-      field => FROM_ENTRY.includes(field) || !SHARED_PARTS[kind].includes(field),
+      field =>
+        FROM_ENTRY.includes(field) || !SHARED_PARTS[kind].includes(field),
     ),
   );
   const names = listOf([], quoted);

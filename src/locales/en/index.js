@@ -25,6 +25,7 @@ import report from './report.js';
 import review from './review.js';
 import rounds from './rounds.js';
 import rows from './rows.js';
+import sharing from './sharing.js';
 import signIn from './signIn.js';
 import standing from './standing.js';
 import sync from './sync.js';
@@ -61,6 +62,7 @@ export default {
   review,
   rounds,
   rows,
+  sharing,
   signIn,
   standing,
   sync,

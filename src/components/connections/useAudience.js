@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { choosersOf, coversGroup } from '../../../rules/accounts/shares.js';
+import { selectOpenConnections } from '../../Store/connections.js';
+import { selectClosedGroupIds } from '../../Store/sharing.js';
+
+export const namesOf = connections =>
+  connections.map(({ organizationName }) => organizationName).join(', ');
+
+// Which connections see a group's assets. A null id stands for the assets in no group.
+export function useAudience() {
+  const { t } = useTranslation('sharing');
+  const connections = useSelector(selectOpenConnections);
+  const closedIds = useSelector(selectClosedGroupIds);
+  const of = id => connections.filter(({ share }) => coversGroup(share, id));
+  const isShared = id => choosersOf(connections, id).length > 0;
+  const seesAny = (connection, ids) =>
+    ids.some(id => coversGroup(connection.share, id));
+
+  return {
+    of,
+    isShared,
+    isClosed: id => closedIds.includes(id),
+    // "Shared with …", for a group that was chosen for a connection.
+    text: id =>
+      isShared(id) ? t('sharedWith', { names: namesOf(of(id)) }) : undefined,
+    // Those that stop seeing assets which move between these groups.
+    lost: (fromIds, toIds) =>
+      connections.filter(
+        each => seesAny(each, fromIds) && !seesAny(each, [null, ...toIds]),
+      ),
+  };
+}
