@@ -9,18 +9,6 @@ export function startsWithRealDate(text) {
   return new Date(time).getUTCMonth() === month;
 }
 
-const YEAR_FIRST = /^(\d{4})(?:(\d\d)(\d\d)|\D+(\d\d?)(?:\D+(\d\d?))?\D*)$/;
-
-// YYYY-MM-DD from a date typed year first, with any separators. A month alone, as on a battery's
-// sticker, means its first day. Other text comes back as it is.
-export function typedDate(text) {
-  const [year, month, day = '1'] =
-    YEAR_FIRST.exec(text.trim())?.slice(1).filter(Boolean) ?? [];
-  return year
-    ? `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
-    : text;
-}
-
 // A day is YYYY-MM-DD, in the time zone where this runs.
 export const dayOf = date =>
   [date.getFullYear(), date.getMonth() + 1, date.getDate()]

@@ -1,4 +1,3 @@
-import { typedDate } from '../../rules/dates.js';
 import {
   firstDatedBy,
   rivalForLatest,
@@ -163,13 +162,4 @@ test('fewer batteries hide the findings of those that go, system faults included
     ['replace'],
     ['replace', 'charging_high'],
   ]);
-});
-
-test.each([
-  ['20250304', '2025-03-04'],
-  [' 2025/3/4 ', '2025-03-04'],
-  ['2025.03', '2025-03-01'],
-  ['03/04/2025', '03/04/2025'],
-])('the typed date %s is %s', (text, date) => {
-  expect(typedDate(text)).toBe(date);
 });

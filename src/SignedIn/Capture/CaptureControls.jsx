@@ -18,7 +18,7 @@ export default function CaptureControls({
   onSamples,
 }) {
   const { t } = useTranslation('capture');
-  const { tw } = useLook();
+  const { tw, narrow } = useLook();
   const { photos } = useDevice();
   const pickImage = () => photo.run(() => photos.pickFromGallery(), 'gallery');
   const takeStill = () => photo.run(() => photos.takeStill(), 'live');
@@ -39,16 +39,26 @@ export default function CaptureControls({
     );
   }
   if (struggling) {
+    // Side by side, they leave a small phone room for the frame.
+    const half = narrow && tw`flex-1 px-1`;
     return (
       <Card style={tw`gap-2 p-3`}>
         {showsTips && <CaptureTips />}
-        <Button icon={ImageIcon} label={t('pickImage')} onPress={pickImage} />
-        <Button
-          variant="secondary"
-          icon={Camera}
-          label={t('takeStill')}
-          onPress={takeStill}
-        />
+        <View style={tw`gap-2 ${narrow ? 'flex-row' : ''}`}>
+          <Button
+            icon={!narrow && ImageIcon}
+            label={t('pickImage')}
+            onPress={pickImage}
+            style={half}
+          />
+          <Button
+            variant="secondary"
+            icon={!narrow && Camera}
+            label={t('takeStill')}
+            onPress={takeStill}
+            style={half}
+          />
+        </View>
       </Card>
     );
   }

@@ -1,17 +1,21 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
+import { dayOf, noonOn } from '../../../rules/dates.js';
+import DateField from '../../components/dates/DateField.jsx';
 import ScannedField from '../../components/scanner/ScannedField.jsx';
 import Fold from '../../components/ui/Fold.jsx';
 import FormField from '../../components/ui/FormField.jsx';
+import { useFormat } from '../../context/LocaleContext.jsx';
 import { BATTERY_FIELDS } from './testForm.js';
 
 export default function BatteryFold({ form }) {
   const { t } = useTranslation('review');
+  const format = useFormat();
   const { batterySerial, fittedOn, warrantyMonths } =
     form.cleaned(BATTERY_FIELDS);
   const entered = [
     batterySerial,
-    fittedOn,
+    fittedOn && format.date(noonOn(fittedOn)),
     warrantyMonths && t('identity.months', { count: warrantyMonths }),
   ];
   return (
@@ -29,15 +33,13 @@ export default function BatteryFold({ form }) {
         autoCapitalize="characters"
         onScanned={serial => form.set('batterySerial', serial)}
       />
-      <FormField
-        {...form.field('fittedOn')}
+      <DateField
+        optional
         label={t('identity.fittedOn')}
-        placeholder={t('identity.datePattern')}
-        hint={t(
-          form.place.newBattery ? 'identity.fittedNow' : 'identity.dateHint',
-        )}
-        inputMode="numeric"
-        onBlur={() => fittedOn && form.set('fittedOn', fittedOn)}
+        hint={form.place.newBattery ? t('identity.fittedNow') : undefined}
+        value={fittedOn}
+        latest={dayOf(new Date(form.test.createdAt))}
+        onChange={day => form.set('fittedOn', day)}
       />
       <FormField
         {...form.field('warrantyMonths')}

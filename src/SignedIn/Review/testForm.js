@@ -1,6 +1,3 @@
-import { refused } from '../../../rules/checkResult.js';
-import { typedDate } from '../../../rules/dates.js';
-import { DAY_MS } from '../../../rules/history.js';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
 
 export const BATTERY_FIELDS = ['batterySerial', 'fittedOn', 'warrantyMonths'];
@@ -18,15 +15,6 @@ export const formValuesOf = test => ({
   answer: null,
 });
 
-// The day's grace allows for time zones.
-const fittedBy = test => text => {
-  const result = TEST_FIELDS.fittedOn(typedDate(text));
-  return Date.parse(result.value) > Date.parse(test.createdAt) + DAY_MS
-    ? refused('fitted_after_this_test')
-    : result;
-};
-
-export const checksOf = test => ({
-  ...Object.fromEntries(TYPED_FIELDS.map(name => [name, TEST_FIELDS[name]])),
-  fittedOn: fittedBy(test),
-});
+export const CHECKS = Object.fromEntries(
+  TYPED_FIELDS.map(name => [name, TEST_FIELDS[name]]),
+);

@@ -5,7 +5,7 @@ import { sameReading } from '../../../rules/testerCode.js';
 import { useCheckedForm } from '../../components/ui/useCheckedForm.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import { placeTest } from './placement.js';
-import { checksOf, formValuesOf } from './testForm.js';
+import { CHECKS, formValuesOf } from './testForm.js';
 import { useAttachment } from './useAttachment.js';
 
 function usePlacement(test, values, { asset, assetId, form }, keepsAsset) {
@@ -63,7 +63,7 @@ function awaitedAnswer(attachment, place) {
 // What a user adds to a reading, on Review and when editing. A test that has an id is a saved one.
 export function useTestForm(test) {
   const [startValues] = useState(() => formValuesOf(test));
-  const form = useCheckedForm(startValues, checksOf(test));
+  const form = useCheckedForm(startValues, CHECKS);
   const attachment = useAttachment(test);
   const { assetId, asset, isNew } = attachment;
   const [firstAssetId] = useState(assetId);

@@ -73,8 +73,6 @@ export default {
     hint: 'The battery’s serial and fitting date',
     serial: 'Battery serial',
     fittedOn: 'Fitting date',
-    datePattern: 'YYYY-MM-DD',
-    dateHint: 'Year, month, day. Digits alone will do.',
     fittedNow: 'Leave it empty if it was fitted on the day of the test.',
     warranty: 'Warranty in months',
     months_one: '{{count}}-month warranty',
@@ -84,8 +82,5 @@ export default {
     vin: 'Say whose VIN this is.',
     battery: 'Say which battery you tested.',
     date: 'Say when this test was made.',
-  },
-  errors: {
-    fitted_after_this_test: 'Enter a date on or before the day of the test.',
   },
 };

@@ -74,8 +74,6 @@ export default {
     hint: 'N.º de serie y fecha de instalación de la batería',
     serial: 'N.º de serie de la batería',
     fittedOn: 'Fecha de instalación',
-    datePattern: 'AAAA-MM-DD',
-    dateHint: 'Año, mes y día. Bastan los dígitos.',
     fittedNow: 'Déjala vacía si se instaló el día de la prueba.',
     warranty: 'Garantía en meses',
     months_one: '{{count}} mes de garantía',
@@ -85,9 +83,5 @@ export default {
     vin: 'Indica de quién es este VIN.',
     battery: 'Indica qué batería probaste.',
     date: 'Indica cuándo se hizo esta prueba.',
-  },
-  errors: {
-    fitted_after_this_test:
-      'Escribe una fecha que no sea posterior a la prueba.',
   },
 };

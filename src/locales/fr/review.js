@@ -75,8 +75,6 @@ export default {
     hint: 'Nº de série et date de pose de la batterie',
     serial: 'Nº de série de la batterie',
     fittedOn: 'Date de pose',
-    datePattern: 'AAAA-MM-JJ',
-    dateHint: 'Année, mois, jour. Les chiffres suffisent.',
     fittedNow: 'Laissez vide si elle a été posée le jour du test.',
     warranty: 'Garantie en mois',
     months_one: 'garantie {{count}} mois',
@@ -86,8 +84,5 @@ export default {
     vin: 'Indiquez à qui appartient ce VIN.',
     battery: 'Indiquez la batterie testée.',
     date: 'Indiquez quand ce test a été fait.',
-  },
-  errors: {
-    fitted_after_this_test: 'Saisissez une date au plus tard le jour du test.',
   },
 };
