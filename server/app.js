@@ -5,6 +5,7 @@ import { logRequests } from './middleware/requestLog.js';
 import { accountRoutes } from './routes/account.js';
 import { authRoutes } from './routes/auth.js';
 import { healthRoutes } from './routes/health.js';
+import { logoRoutes } from './routes/logo.js';
 import { organizationRoutes } from './routes/organization.js';
 import { connectionRoutes } from './routes/connections.js';
 import { passkeyRoutes } from './routes/passkeys.js';
@@ -17,6 +18,7 @@ const ROUTES = [
   passkeyRoutes,
   accountRoutes,
   organizationRoutes,
+  logoRoutes,
   teamRoutes,
   connectionRoutes,
   syncRoutes,

@@ -88,3 +88,14 @@ test('takeStill does not open a camera that it may not use', async () => {
   );
   expect(launchCamera).not.toHaveBeenCalled();
 });
+
+test('pickFromGallery has the picture shrunk to the box that it is given', async () => {
+  launchImageLibrary.mockImplementation((_options, callback) =>
+    callback(pickedPhoto()),
+  );
+  await photos.pickFromGallery({ width: 600, height: 240 });
+  expect(launchImageLibrary.mock.lastCall[0]).toMatchObject({
+    maxWidth: 600,
+    maxHeight: 240,
+  });
+});

@@ -2,7 +2,7 @@ import { assetReport } from '../../src/report/assetReport.js';
 import { testReport } from '../../src/report/testReport.js';
 import { visitReport } from '../../src/report/visitReport.js';
 import { drawPdf } from '../../test/pdf.js';
-import { logoOf, MAGENTA } from './logos.js';
+import { logoOf, MAGENTA } from '../../test/logos.js';
 import { clippedText, pagesPlanned, setUpPrinter } from './printing.js';
 import { filled, fullest } from './longestSubjects.js';
 import { settingsFor, visitOn, wornTruck } from './subjects.js';

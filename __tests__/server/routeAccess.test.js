@@ -1,4 +1,5 @@
 import { bodyOf, newAddress, outcomeOf } from '../../test/apiClient.js';
+import { pngOf } from '../../test/logos.js';
 import { startRealServer } from '../../test/realServer.js';
 import { buildTest } from '../../test/records.js';
 import {
@@ -182,6 +183,12 @@ const ROUTES = {
   'GET /org/totals': { may: MEMBERS },
   'POST /org/join': { may: NEWCOMERS, changesCallers: true, body: inviteCode },
   'PATCH /org': { may: ADMINS, body: () => ({ testIntervalDays: 30 }) },
+  'GET /org/logo': { may: MEMBERS },
+  'POST /org/logo': {
+    may: ADMINS,
+    body: () => ({ base64: pngOf(60, 24).toString('base64') }),
+  },
+  'DELETE /org/logo': { may: ADMINS },
   'GET /org/members': { may: ADMINS },
   'PATCH /org/members/:id': {
     may: ourAdminElse('404 member_not_found'),

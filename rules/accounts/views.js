@@ -12,6 +12,7 @@ export const describeOrganization = organization => ({
   id: organization.id,
   name: organization.name,
   contactLine: organization.contactLine,
+  logoVersion: organization.logoVersion ?? null,
   testIntervalDays: organization.testIntervalDays,
   connectionCode: organization.connectionCode,
 });

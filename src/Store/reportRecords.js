@@ -3,6 +3,7 @@ import { issuerOf } from '../report/issuer.js';
 import { selectAssetById } from './assets.js';
 import { selectIntervalDays } from './fleet.js';
 import { selectGroupById } from './groups.js';
+import { selectLogoAddress } from './logo.js';
 import {
   selectConnections,
   selectMembers,
@@ -16,11 +17,12 @@ export const selectIssuer = createSelector(
     selectOrganization,
     selectMembers,
     selectConnections,
+    selectLogoAddress,
     (state, sharedBy) => sharedBy,
   ],
-  (organization, members, connections, sharedBy) =>
+  (organization, members, connections, logo, sharedBy) =>
     organization &&
-    issuerOf({ sharedBy }, { organization, members, connections }),
+    issuerOf({ sharedBy }, { organization, members, connections, logo }),
 );
 
 // A report is its asset's owner's, also when a connection made the test.

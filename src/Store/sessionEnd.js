@@ -1,5 +1,10 @@
 import { meansGone } from '../../rules/accounts/access.js';
-import { memberKeys, PROFILE_KEY, SIGN_IN_KEY } from '../sync/keys.js';
+import {
+  LOGO_KEY,
+  memberKeys,
+  PROFILE_KEY,
+  SIGN_IN_KEY,
+} from '../sync/keys.js';
 import {
   addressTag,
   eraseUnkeptCaches,
@@ -48,7 +53,7 @@ export const clearSession = reason => async (dispatch, getState, services) => {
     : {};
   const erasing = [
     () => dispatch(leaveBehind(session, { keepCache: false })),
-    () => disk.remove([PROFILE_KEY]),
+    () => disk.remove([PROFILE_KEY, LOGO_KEY]),
     () => eraseUnkeptCaches(services),
   ];
   const steps = [

@@ -9,7 +9,12 @@ export const NO_PROFILE = {
 };
 
 // `signIn` is what the Sign in screen shows: {reason, address} of a 401, and a `codeRequest`.
-const initialState = { stage: 'starting', signIn: {}, ...NO_PROFILE };
+const initialState = {
+  stage: 'starting',
+  signIn: {},
+  logo: null,
+  ...NO_PROFILE,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -31,6 +36,9 @@ export const sessionSlice = createSlice({
       stage: profile.member ? 'signedIn' : 'noOrganization',
     }),
     profileChanged: (state, { payload }) => Object.assign(state, payload),
+    logoChanged(state, { payload }) {
+      state.logo = payload;
+    },
   },
 });
 
@@ -40,4 +48,5 @@ export const {
   signInChanged,
   signedIn,
   profileChanged,
+  logoChanged,
 } = sessionSlice.actions;

@@ -14,6 +14,7 @@ import {
 } from '../sync/leftBehind.js';
 import { regainKeys } from '../sync/regain.js';
 import { memberClosed } from './actions.js';
+import { readStoredLogo, refreshLogo } from './logo.js';
 import {
   memberValuesChanged,
   readMemberValues,
@@ -33,12 +34,17 @@ const engineListener = dispatch => ({
   onRecords: changes => dispatch(receiveRecords(changes)),
   onSyncEnded: () => dispatch(sumUp()),
   onStatus: changes => dispatch(statusChanged(changes)),
-  onPage: page => dispatch(takeSummary(page)),
+  async onPage(page) {
+    await dispatch(takeSummary(page));
+    // Not awaited, so that records never wait for a picture.
+    dispatch(refreshLogo());
+  },
   onMembershipLost: () => dispatch(checkMembership()),
 });
 
 const openProfile = profile => async (dispatch, getState, services) => {
   await dispatch(closeEngine());
+  const logo = await readStoredLogo(services, profile.organization);
   if (!profile.member) {
     dispatch(signedIn(profile));
     dispatch(memberClosed());
@@ -58,7 +64,7 @@ const openProfile = profile => async (dispatch, getState, services) => {
   dispatch(memberClosed());
   dispatch(memberValuesChanged(values));
   engine.start();
-  dispatch(signedIn(profile));
+  dispatch(signedIn({ ...profile, logo }));
 };
 
 // A read error is never taken for empty storage: the app stops, and offers to try again.

@@ -25,7 +25,19 @@ const PICKER_ERRORS = {
 const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 export const photos = {
-  pickFromGallery: () => getPhoto(() => launchImageLibrary(PICKER_OPTIONS)),
+  // Shrinks the picture to fit a box. A PNG keeps its transparency. A turned JPEG comes upright
+  // from iOS, and from Android with its EXIF orientation and no other tag.
+  pickFromGallery: ({
+    width = PICKER_MAX_SIDE,
+    height = PICKER_MAX_SIDE,
+  } = {}) =>
+    getPhoto(() =>
+      launchImageLibrary({
+        ...PICKER_OPTIONS,
+        maxWidth: width,
+        maxHeight: height,
+      }),
+    ),
   takeStill: () => getPhoto(openCamera),
 };
 

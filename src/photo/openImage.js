@@ -1,14 +1,11 @@
 import { AppError } from '../../rules/appError.js';
+import { imageFormatOf } from '../../rules/imageFiles.js';
 import { damaged, tooLarge, unsupported } from './fileErrors.js';
 import { MAX_MEGABYTES } from './limits.js';
 import { openJpeg } from './openJpeg.js';
 import { openPng } from './openPng.js';
 
-// Pickers mislabel files, so the first bytes decide.
-const FORMATS = [
-  { signature: '\xff\xd8\xff', open: openJpeg },
-  { signature: '\x89PNG\r\n\x1a\n', open: openPng },
-];
+const OPENERS = { jpeg: openJpeg, png: openPng };
 const OTHER_IMAGES =
   /^(GIF8|BM.{4}\0{4}|II\*\0|MM\0\*|RIFF.{4}WEBP|.{4}ftyp(hei|hev|mif|msf|avi)|.{4}JXL |\xff\n)/s;
 
@@ -21,14 +18,14 @@ export function openImage(bytes) {
     throw tooLarge();
   }
   const start = String.fromCharCode(...bytes.subarray(0, 12));
-  const format = FORMATS.find(({ signature }) => start.startsWith(signature));
+  const format = imageFormatOf(bytes);
   if (!format) {
     throw OTHER_IMAGES.test(start)
       ? unsupported()
       : new AppError('photo_not_an_image');
   }
   try {
-    return format.open(bytes);
+    return OPENERS[format](bytes);
   } catch (error) {
     throw error instanceof AppError ? error : damaged();
   }

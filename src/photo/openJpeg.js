@@ -1,13 +1,14 @@
 import jpeg from 'jpeg-js';
+import {
+  HUFFMAN_FRAMES,
+  listSegments,
+  START_OF_SCAN,
+} from '../../rules/imageFiles.js';
 import { checkDimensions, damaged, unsupported } from './fileErrors.js';
 import { MAX_MEGAPIXELS } from './limits.js';
 import { pictureFromRgba } from './picture.js';
 
-const MARKER = 0xff;
-const START_OF_SCAN = 0xda;
-const END_OF_IMAGE = 0xd9;
 const ADOBE_COLOURS = 0xee;
-const HUFFMAN_FRAMES = [0xc0, 0xc1, 0xc2];
 const OTHER_FRAMES = [
   0xc3, 0xc5, 0xc6, 0xc7, 0xc9, 0xca, 0xcb, 0xcd, 0xce, 0xcf,
 ];
@@ -19,31 +20,10 @@ const DECODING = {
   maxMemoryUsageInMB: 192,
 };
 
-// Stuffed bytes, padding and restart markers have no length after them.
-const opensSegment = code =>
-  code >= 0xc0 && code !== MARKER && (code < 0xd0 || code > 0xd8);
-
-// jpeg-js decodes a whole picture of zeros before it notices that a file was cut short.
-function listSegments(bytes, view) {
-  const segments = [];
-  let at = 2;
-  while (at !== -1 && bytes[at + 1] !== END_OF_IMAGE) {
-    const code = bytes[at + 1];
-    if (opensSegment(code)) {
-      segments.push({ code, body: at + 4 });
-      at += 1 + view.getUint16(at + 2);
-    }
-    at = bytes.indexOf(MARKER, at + 1);
-  }
-  if (at === -1) {
-    throw damaged();
-  }
-  return segments;
-}
-
 export function openJpeg(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const segments = listSegments(bytes, view);
+  // jpeg-js decodes a whole picture of zeros before it notices that a file was cut short.
+  const segments = listSegments(bytes, view) ?? [];
   const having = (...codes) =>
     segments.filter(({ code }) => codes.includes(code));
   if (having(...OTHER_FRAMES).length > 0) {

@@ -1,10 +1,9 @@
 import pako from 'pako';
 import UPNG from 'upng-js';
+import { listChunks, PNG_SIGNATURE_LENGTH } from '../../rules/imageFiles.js';
 import { checkDimensions, damaged, unsupported } from './fileErrors.js';
 import { pictureFromRgba } from './picture.js';
 
-const SIGNATURE_LENGTH = 8;
-const CHUNK_OVERHEAD = 12;
 // upng-js loops for ever on a broken text chunk, so it is shown only these.
 const PIXEL_CHUNKS = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
 const GREY = 0;
@@ -16,21 +15,6 @@ const COLOUR_TYPES = {
   4: { channels: 2, depths: [8, 16] },
   6: { channels: 4, depths: [8, 16] },
 };
-
-function listChunks(bytes, view) {
-  const chunks = [];
-  let at = SIGNATURE_LENGTH;
-  while (at + CHUNK_OVERHEAD <= bytes.length) {
-    const end = at + CHUNK_OVERHEAD + view.getUint32(at);
-    const type = String.fromCharCode(...bytes.subarray(at + 4, at + 8));
-    chunks.push({ type, whole: bytes.subarray(at, end) });
-    if (type === 'IEND') {
-      return chunks;
-    }
-    at = end;
-  }
-  throw damaged();
-}
 
 function join(parts) {
   const joined = new Uint8Array(
@@ -108,15 +92,15 @@ function greysAsPalette(png) {
 
 export function openPng(bytes) {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
-  const [header, ...rest] = listChunks(bytes, view);
-  if (header.type !== 'IHDR') {
+  const [header, ...rest] = listChunks(bytes, view) ?? [];
+  if (header?.type !== 'IHDR') {
     throw damaged();
   }
   const chunks = rest.filter(({ type }) => PIXEL_CHUNKS.includes(type));
   checkInflatedLength(chunks, readHeader(view));
   const png = UPNG.decode(
     join([
-      bytes.subarray(0, SIGNATURE_LENGTH),
+      bytes.subarray(0, PNG_SIGNATURE_LENGTH),
       header.whole,
       ...chunks.map(({ whole }) => whole),
     ]).buffer,

@@ -1,6 +1,9 @@
 // Whose report it is. Of a connected organization we know only the name, and lend it nothing of ours.
 // A revoked connection's records have no issuer, while they wait for the next sync to drop them.
-export function issuerOf({ sharedBy }, { organization, members, connections }) {
+export function issuerOf(
+  { sharedBy },
+  { organization, members, connections, logo },
+) {
   if (sharedBy) {
     const connection = connections.find(({ id }) => id === sharedBy);
     return (
@@ -12,7 +15,7 @@ export function issuerOf({ sharedBy }, { organization, members, connections }) {
     );
   }
   const { name, contactLine } = organization;
-  return { name, contactLine, members, connections };
+  return { name, contactLine, logo, members, connections };
 }
 
 // Only ever a display name: a member's address is not for customers.

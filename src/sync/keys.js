@@ -2,6 +2,7 @@
 export const FORMAT_VERSION = 2;
 
 export const FORMAT_KEY = 'format';
+export const LOGO_KEY = 'logo';
 export const PREFERENCES_KEY = 'preferences';
 export const PROFILE_KEY = 'profile';
 export const SIGN_IN_KEY = 'signIn';

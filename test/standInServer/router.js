@@ -7,6 +7,7 @@ import { isActive } from '../../rules/accounts/roles.js';
 import { Refusal } from '../../rules/refusal.js';
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { CONNECTION_ROUTES } from './connections.js';
+import { LOGO_ROUTES } from './logo.js';
 import { ORGANIZATION_ROUTES } from './organizations.js';
 import { refuse } from './refusal.js';
 import { SYNC_ROUTES } from './sync.js';
@@ -15,6 +16,7 @@ import { TEAM_ROUTES } from './team.js';
 const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...ORGANIZATION_ROUTES,
+  ...LOGO_ROUTES,
   ...TEAM_ROUTES,
   ...CONNECTION_ROUTES,
   ...SYNC_ROUTES,

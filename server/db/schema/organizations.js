@@ -29,6 +29,8 @@ export const organizations = pgTable('organizations', {
   id: uuid().primaryKey().defaultRandom(),
   name: text().notNull(),
   contactLine: text(),
+  // Random, so that after a restore no version can stand for two pictures.
+  logoVersion: uuid(),
   testIntervalDays: integer().notNull().default(DEFAULT_TEST_INTERVAL_DAYS),
   connectionCode: text().notNull().unique('organizations_connection_code'),
   // The last version given to one of its tests or assets.
@@ -44,6 +46,13 @@ export const owningOrganization = () =>
   uuid()
     .notNull()
     .references(() => organizations.id, { onDelete: 'cascade' });
+
+// Apart from its organization's row, which every sync reads.
+export const logos = pgTable('logos', {
+  orgId: owningOrganization().primaryKey(),
+  mediaType: text().notNull(),
+  base64: text('base64').notNull(),
+});
 
 export const members = pgTable(
   'members',

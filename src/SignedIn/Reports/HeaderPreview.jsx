@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { cleanLine } from '../../../rules/text.js';
 import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
@@ -11,8 +12,29 @@ import { labelled } from '../../report/labelled.js';
 // Paper is white whatever the app's theme.
 const paper = LOOKS.light.tw;
 
+const LOGO = { width: 104, height: 44 };
+
+// As on a report, the name begins where the picture ends.
+function Logo({ uri }) {
+  const { t } = useTranslation('logo');
+  const [aspect, setAspect] = useState(1);
+  return (
+    <Image
+      role="img"
+      accessible
+      aria-label={t('logo')}
+      source={{ uri }}
+      resizeMode="contain"
+      onLoad={({ nativeEvent: { source } }) =>
+        setAspect(source.width / source.height)
+      }
+      style={{ ...LOGO, width: Math.min(LOGO.width, LOGO.height * aspect) }}
+    />
+  );
+}
+
 // The top of a report as it is typed, at a size that a phone can show.
-export default function HeaderPreview({ control }) {
+export default function HeaderPreview({ control, logo }) {
   const { t } = useTranslation('report');
   const { tw } = useLook();
   const format = useFormat();
@@ -36,19 +58,22 @@ export default function HeaderPreview({ control }) {
             {format.date(Date.now())}
           </Text>
         </View>
-        <View>
-          <Text
-            size="lg"
-            weight="bold"
-            style={name ? paper`text-ink` : paper`text-muted`}
-          >
-            {name || t('header.organizationName')}
-          </Text>
-          {contactLine ? (
-            <Text size="xs" style={paper`text-slate`}>
-              {contactLine}
+        <View style={paper`flex-row items-center gap-3`}>
+          {logo ? <Logo uri={logo} /> : null}
+          <View style={paper`flex-1`}>
+            <Text
+              size="lg"
+              weight="bold"
+              style={name ? paper`text-ink` : paper`text-muted`}
+            >
+              {name || t('header.organizationName')}
             </Text>
-          ) : null}
+            {contactLine ? (
+              <Text size="xs" style={paper`text-slate`}>
+                {contactLine}
+              </Text>
+            ) : null}
+          </View>
         </View>
         <View style={paper`h-0.5 bg-brand`} />
         {displayName ? (

@@ -22,9 +22,10 @@ import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { PAPER_POINTS } from '../../report/paper.js';
 import HeaderPreview from './HeaderPreview.jsx';
+import LogoField from './LogoField.jsx';
 import { useHeaderForm } from './useHeaderForm.js';
 
-function OrganizationFields({ control }) {
+function OrganizationFields({ control, logo }) {
   const { t } = useTranslation('report');
   const mayEdit = useIsAdmin();
   if (!mayEdit) {
@@ -32,6 +33,7 @@ function OrganizationFields({ control }) {
   }
   return (
     <>
+      <LogoField logo={logo} />
       <FormField
         control={control}
         name="name"
@@ -79,7 +81,8 @@ function PaperChoice({ control }) {
 export default function ReportHeaderScreen({ navigation }) {
   const { t } = useTranslation('report');
   const toast = useToast();
-  const { control, handleSubmit, isDirty, saveChanges } = useHeaderForm();
+  const { control, logo, handleSubmit, isDirty, savedParts, saveChanges } =
+    useHeaderForm();
   const guard = useLeaveGuard(isDirty);
   const { run, busy, error } = useAction(async values => {
     await saveChanges(values);
@@ -90,16 +93,19 @@ export default function ReportHeaderScreen({ navigation }) {
   const submit = handleSubmit(run);
   useHeader({ title: t('header.title') });
 
+  const parts = savedParts.map(part => t(`header.parts.${part}`)).join(', ');
+  const partlySaved = parts ? t('header.partlySaved', { parts }) : null;
   const footer = (
     <>
+      {error && partlySaved && <Notice tone="neutral" title={partlySaved} />}
       <ErrorNotice error={error} />
       <Button label={t('common:save')} busy={busy} onPress={submit} />
     </>
   );
   return (
     <Screen footer={footer}>
-      <HeaderPreview control={control} />
-      <OrganizationFields control={control} />
+      <HeaderPreview control={control} logo={logo.address} />
+      <OrganizationFields control={control} logo={logo} />
       <FormField
         control={control}
         name="displayName"
@@ -110,7 +116,7 @@ export default function ReportHeaderScreen({ navigation }) {
         autoCorrect={false}
       />
       <PaperChoice control={control} />
-      <DiscardDialog guard={guard} />
+      <DiscardDialog guard={guard} body={partlySaved} />
     </Screen>
   );
 }

@@ -123,12 +123,20 @@ export default {
     contactLine: 'Contact line',
     contactHint: 'An address or phone number, for everyone’s reports.',
     adminsOnly:
-      'Only an admin can change the organization’s name and contact line.',
+      'Only an admin can change the organization’s logo, name and contact line.',
     displayName: 'Your display name',
     displayNameHint: 'Shown as the technician on the reports of your tests.',
     paper: 'Paper size',
     papers: { letter: 'Letter', a4: 'A4' },
     paperHint: 'For reports made on this phone.',
     saved: 'Report header saved',
+    partlySaved: 'Saved: {{parts}}. Your other changes are not saved.',
+    parts: {
+      logo: 'the logo',
+      name: 'the organization’s name',
+      contactLine: 'the contact line',
+      displayName: 'your display name',
+      paper: 'the paper size',
+    },
   },
 };

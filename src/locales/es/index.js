@@ -17,6 +17,7 @@ import history from './history.js';
 import home from './home.js';
 import importing from './importing.js';
 import labels from './labels.js';
+import logo from './logo.js';
 import membership from './membership.js';
 import photo from './photo.js';
 import readiness from './readiness.js';
@@ -54,6 +55,7 @@ export default {
   home,
   importing,
   labels,
+  logo,
   membership,
   photo,
   readiness,

@@ -125,12 +125,20 @@ export default {
     contactHint:
       'Una dirección, un teléfono o un sitio web. Sale en los informes de todos.',
     adminsOnly:
-      'Solo un administrador puede cambiar el nombre y la línea de contacto de la organización.',
+      'Solo un administrador puede cambiar el logotipo, el nombre y la línea de contacto de la organización.',
     displayName: 'Tu nombre visible',
     displayNameHint: 'Figura como técnico en los informes de tus pruebas.',
     paper: 'Tamaño del papel',
     papers: { letter: 'Carta', a4: 'A4' },
     paperHint: 'Para los informes hechos en este teléfono.',
     saved: 'Encabezado guardado',
+    partlySaved: 'Guardado: {{parts}}. Tus demás cambios no se han guardado.',
+    parts: {
+      logo: 'el logotipo',
+      name: 'el nombre de la organización',
+      contactLine: 'la línea de contacto',
+      displayName: 'tu nombre visible',
+      paper: 'el tamaño del papel',
+    },
   },
 };

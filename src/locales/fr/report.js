@@ -126,12 +126,21 @@ export default {
     contactHint:
       'Une adresse, un téléphone ou un site web. Elles figurent sur les rapports de toute l’équipe.',
     adminsOnly:
-      'Seul un administrateur peut modifier le nom et les coordonnées de l’organisation.',
+      'Seul un administrateur peut modifier le logo, le nom et les coordonnées de l’organisation.',
     displayName: 'Votre nom affiché',
     displayNameHint: 'Il désigne le technicien sur les rapports de vos tests.',
     paper: 'Format du papier',
     papers: { letter: 'Lettre US', a4: 'A4' },
     paperHint: 'Pour les rapports créés sur ce téléphone.',
     saved: 'En-tête enregistré',
+    partlySaved:
+      'Enregistré\u00a0: {{parts}}. Vos autres modifications ne sont pas enregistrées.',
+    parts: {
+      logo: 'le logo',
+      name: 'le nom de l’organisation',
+      contactLine: 'les coordonnées',
+      displayName: 'votre nom affiché',
+      paper: 'le format du papier',
+    },
   },
 };
