@@ -12,6 +12,8 @@ import CaptureScreen from './SignedIn/Capture/CaptureScreen.jsx';
 import SampleCodesScreen from './SignedIn/Capture/SampleCodesScreen.jsx';
 import EditGroupScreen from './SignedIn/Groups/EditGroupScreen.jsx';
 import GroupsScreen from './SignedIn/Groups/GroupsScreen.jsx';
+import OverviewRecordsScreen from './SignedIn/Overview/OverviewRecordsScreen.jsx';
+import OverviewScreen from './SignedIn/Overview/OverviewScreen.jsx';
 import ReportHeaderScreen from './SignedIn/Reports/ReportHeaderScreen.jsx';
 import ReportPreviewScreen from './SignedIn/Reports/ReportPreviewScreen.jsx';
 import EditTestScreen from './SignedIn/Review/EditTestScreen.jsx';
@@ -81,6 +83,11 @@ export default function RootStack() {
           <Stack.Screen name="EditAsset" component={EditAssetScreen} />
           <Stack.Screen name="EditBattery" component={EditBatteryScreen} />
           <Stack.Screen name="SelectAssets" component={SelectAssetsScreen} />
+          <Stack.Screen name="Overview" component={OverviewScreen} />
+          <Stack.Screen
+            name="OverviewRecords"
+            component={OverviewRecordsScreen}
+          />
           <Stack.Screen name="Groups" component={GroupsScreen} />
           <Stack.Screen name="EditGroup" component={EditGroupScreen} />
           <Stack.Screen name="ImportAssets" component={ImportAssetsScreen} />

@@ -9,7 +9,13 @@ import {
   wasInFleet,
   wasLate,
 } from './condition.js';
-import { byMaker, livesEndedBy, workIn } from './work.js';
+import {
+  byMaker,
+  countVisits,
+  livesEndedBy,
+  looseWorkIn,
+  workIn,
+} from './work.js';
 
 // docs/overview.md defines each figure.
 
@@ -70,12 +76,11 @@ export function overviewOf(reviews, looseTests, span) {
   const inFleet = reviews.filter(review => wasInFleet(review, span));
   const assets = sortAssets(inFleet, span);
   const worked = reviews.filter(({ work }) => work.length > 0);
-  // Nothing says that two tests of no asset are of one battery.
-  const looseWork = looseTests
-    .flatMap(test => workIn([test], span))
-    .map(entry => ({ ...entry, assetId: null }));
-  const tests = worked.flatMap(({ work }) => work).concat(looseWork);
+  const tests = worked
+    .flatMap(({ work }) => work)
+    .concat(looseWorkIn(looseTests, span));
   const lives = worked.flatMap(review => review.lives);
+  const medianLife = median(lives.map(({ months }) => months));
   return {
     span,
     assetCount: inFleet.length,
@@ -86,8 +91,9 @@ export function overviewOf(reviews, looseTests, span) {
       failed: tests.filter(({ failed }) => failed),
       replaced: tests.filter(({ replaced }) => replaced),
     },
+    visitCount: worked.reduce((sum, { work }) => sum + countVisits(work), 0),
     lives,
-    medianLife: median(lives.map(({ months }) => months)),
+    medianLife: medianLife && Math.round(medianLife),
     orders: ordersOf(inFleet, span),
     makers: byMaker(tests),
   };

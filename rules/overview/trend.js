@@ -1,8 +1,10 @@
 import { summaryOfLists } from '../workSummary.js';
 import { onTimePercent, wasInFleet, wasLate } from './condition.js';
-import { workIn } from './work.js';
+import { looseWorkIn, workIn } from './work.js';
 
 export const TREND_MONTHS = 6;
+
+const countFailed = work => work.filter(({ failed }) => failed).length;
 
 // One asset's part in each of these months: [{onTime, late, failed}]. `standingAt` is its standingsOver.
 export function monthsOfAsset(history, months, standingAt) {
@@ -23,19 +25,19 @@ export function monthsOfAsset(history, months, standingAt) {
     return {
       onTime: counts && !late ? 1 : 0,
       late: late ? 1 : 0,
-      failed: work.filter(({ failed }) => failed).length,
+      failed: countFailed(work),
     };
   });
 }
 
 // [{time, onTimePct, failed}] for each month, from every asset's monthsOfAsset.
-export const trendOf = (assetsMonths, months) =>
-  months.map(({ from, asOf }, index) => {
+export const trendOf = (assetsMonths, looseTests, months) =>
+  months.map((month, index) => {
     const total = name =>
       assetsMonths.reduce((sum, each) => sum + each[index][name], 0);
     return {
-      time: (from + asOf) / 2,
+      time: (month.from + month.asOf) / 2,
       onTimePct: onTimePercent(total('onTime'), total('late')),
-      failed: total('failed'),
+      failed: total('failed') + countFailed(looseWorkIn(looseTests, month)),
     };
   });

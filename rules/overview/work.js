@@ -5,6 +5,7 @@ import {
   effectiveTime,
   positionOf,
   timeline,
+  VISIT_GAP_MS,
 } from '../history.js';
 import { isSample } from '../samples.js';
 
@@ -37,6 +38,16 @@ export function workIn(tests, { from, to }) {
       };
     });
 }
+
+// Nothing says that two tests of no asset are of one battery.
+export const looseWorkIn = (tests, span) =>
+  tests.flatMap(test => workIn([{ ...test, assetId: null }], span));
+
+export const countVisits = work =>
+  work.filter(
+    ({ time }, index) =>
+      index === 0 || time - work[index - 1].time > VISIT_GAP_MS,
+  ).length;
 
 // How long each battery that this work replaced had served, where its fitting date is known.
 // Each {id, time, months} names the old battery's last test.

@@ -33,9 +33,10 @@ function wholeIndexOf({ records }) {
 }
 
 // Resolves to work({asset, tests, intervalDays}) for each of our assets, or one group's, by name.
-export const mapAssets = (state, work, { groupId, ...options } = {}) =>
+// A list of `assets` takes their place.
+export const mapAssets = (state, work, { groupId, assets, ...options } = {}) =>
   mapInSlices(
-    selectAssets(state, groupId),
+    assets ?? selectAssets(state, groupId),
     asset =>
       work({
         asset,

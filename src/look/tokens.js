@@ -80,6 +80,15 @@ export const GRADIENTS = {
 
 export const GAUGE_ZONES = { good: '#86EFAC', warn: '#FDE047', bad: '#FCA5A5' };
 
+// The parts of a bar that shares out a fleet.
+export const SHARE_FILLS = {
+  good: '#16A34A',
+  warn: '#EAB308',
+  bad: '#DC2626',
+  info: '#3B82F6',
+  neutral: '#9CA3AF',
+};
+
 // One colour for each battery's line on a report. Red is kept for the 70% limit.
 export const SERIES = [
   '#2563EB',

@@ -2,6 +2,7 @@ import { createTranslator } from '../../../src/locales/index.js';
 import { connecting, settings, signingIn } from './accountLegs.js';
 import { assets, importing, round } from './fleetLegs.js';
 import { grouping, selecting } from './groupLegs.js';
+import { overviewing } from './overviewLegs.js';
 import { home, reporting, scanning } from './testingLegs.js';
 
 // Each leg after the first starts and ends on a tab's first screen.
@@ -10,6 +11,7 @@ const LEGS = [
   home,
   scanning,
   reporting,
+  overviewing,
   assets,
   grouping,
   selecting,

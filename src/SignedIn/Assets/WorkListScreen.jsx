@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -53,6 +54,11 @@ export default function WorkListScreen({ route, navigation }) {
   useHeader({
     title: t('title'),
     subtitle: search.widened ? t('groups:all') : group?.name,
+    action: rows.length > 0 && {
+      icon: Share2,
+      label: t('fleetReport:workList.share'),
+      onPress: () => navigation.navigate('ReportPreview', { workList: filter }),
+    },
   });
 
   const selectHasHiddenMatch = state =>

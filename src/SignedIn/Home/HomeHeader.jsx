@@ -9,6 +9,7 @@ import { useLook } from '../../context/LookContext.jsx';
 import Pinned from '../../context/PinnedContext.jsx';
 import { selectNeedsFleetTools } from '../../Store/fleetTools.js';
 import { selectOrganization } from '../../Store/session.js';
+import OverviewButton from './OverviewButton.jsx';
 
 export default function HomeHeader({ now }) {
   const { tw } = useLook();
@@ -40,6 +41,7 @@ export default function HomeHeader({ now }) {
             )}
           </Pinned>
         </View>
+        {needsFleetTools && <OverviewButton />}
       </View>
     </View>
   );

@@ -11,14 +11,14 @@ import Screen from '../../components/ui/Screen.jsx';
 import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
+import FleetContents from './FleetContents.jsx';
 import { useBuiltReport } from './useBuiltReport.js';
 
-// The route's params are the report's subject.
-export default function ReportPreviewScreen({ navigation, route }) {
+function Preview({ navigation, subject }) {
   const { t } = useTranslation('report');
   const errorText = useErrorText();
   const { ReportView } = useDevice().reportViewer;
-  const source = useReportSource(route.params);
+  const source = useReportSource(subject);
   const { report, error, progress, isCurrent } = useBuiltReport(source);
 
   useHeader({
@@ -62,5 +62,16 @@ export default function ReportPreviewScreen({ navigation, route }) {
     >
       <ReportView html={report.html} accessibilityLabel={t('preview.label')} />
     </Screen>
+  );
+}
+
+// The route's params are the report's subject.
+export default function ReportPreviewScreen({ navigation, route: { params } }) {
+  const { fleet } = params;
+  return (
+    <>
+      {fleet && <FleetContents fleet={fleet} />}
+      <Preview key={fleet?.contents} navigation={navigation} subject={params} />
+    </>
   );
 }

@@ -1,64 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Folder from 'lucide-react-native/icons/folder';
-import FolderCog from 'lucide-react-native/icons/folder-cog';
-import FolderPlus from 'lucide-react-native/icons/folder-plus';
-import Folders from 'lucide-react-native/icons/folders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { chooseGroup, selectGroups } from '../../Store/groups.js';
-import Button from '../ui/Button.jsx';
+import { chooseGroup } from '../../Store/groups.js';
 import ErrorNotice from '../ui/ErrorNotice.jsx';
-import PickerSheet from '../ui/PickerSheet.jsx';
 import Text from '../ui/Text.jsx';
 import Touchable from '../ui/Touchable.jsx';
+import GroupSheet from './GroupSheet.jsx';
 import { useChosenGroup } from './useChosenGroup.js';
-
-function ChooserSheet({ onClose, ...props }) {
-  const { t } = useTranslation('groups');
-  const navigation = useNavigation();
-  const groups = useSelector(selectGroups);
-  const next = groups.length
-    ? { icon: FolderCog, label: t('manage'), route: 'Groups' }
-    : { icon: FolderPlus, label: t('form.addTitle'), route: 'EditGroup' };
-  return (
-    <PickerSheet
-      visible
-      title={t('choose')}
-      options={[
-        {
-          value: null,
-          title: t('all'),
-          subtitle: groups.length ? null : t('emptyHint'),
-          icon: Folders,
-          tone: 'neutral',
-        },
-        ...groups.map(({ id, name }) => ({
-          value: id,
-          title: name,
-          icon: Folder,
-        })),
-      ]}
-      footer={
-        <Button
-          variant="secondary"
-          icon={next.icon}
-          label={next.label}
-          onPress={() => {
-            onClose();
-            navigation.navigate(next.route);
-          }}
-        />
-      }
-      onClose={onClose}
-      {...props}
-    />
-  );
-}
 
 // Names the group that narrows the lists, and chooses another.
 export default function GroupChooser({ style, buttonStyle }) {
@@ -91,7 +43,7 @@ export default function GroupChooser({ style, buttonStyle }) {
       </Touchable>
       <ErrorNotice error={choose.error} />
       {choosing && (
-        <ChooserSheet
+        <GroupSheet
           value={group?.id ?? null}
           onPick={choose.run}
           onClose={() => setChoosing(false)}

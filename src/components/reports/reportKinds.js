@@ -1,7 +1,13 @@
 import { assetReport } from '../../report/assetReport.js';
+import { fleetReport } from '../../report/fleet/fleetReport.js';
+import { workListReport } from '../../report/fleet/workListReport.js';
 import { labelSheets } from '../../report/labelSheets.js';
 import { testReport } from '../../report/testReport.js';
 import { visitReport } from '../../report/visitReport.js';
+import {
+  selectFleetRecords,
+  selectWorkListRecords,
+} from '../../Store/fleetRecords.js';
 import { selectLabelRecords } from '../../Store/labels.js';
 import {
   selectAssetRecords,
@@ -17,6 +23,13 @@ export const REPORT_KINDS = {
   testId: { select: selectTestRecords, build: testReport, texts: true },
   assetId: { select: selectAssetRecords, build: assetReport, texts: true },
   visitOf: { select: selectTestRecords, build: visitReport, texts: true },
+  fleet: { select: selectFleetRecords, build: fleetReport, texts: true },
+  workList: {
+    select: selectWorkListRecords,
+    build: workListReport,
+    texts: true,
+    title: 'work:title',
+  },
   labelsOf: {
     select: selectLabelRecords,
     build: labelSheets,

@@ -7,7 +7,7 @@ import Touchable from './Touchable.jsx';
 
 // A row of a <List> or of <Rows>, which give it its card. Only a finding tints its icon.
 // `pill` sits beside the title and `note` beside the detail; on a narrow screen each drops to its own line.
-// Children, such as more pills, go on a line beneath. `leading` takes the icon's place.
+// Children, such as more pills, go on a line beneath. `leading` takes the icon's place, and `trailing` ends the row.
 export default function RecordRow({
   icon,
   leading,
@@ -16,6 +16,7 @@ export default function RecordRow({
   detail,
   pill,
   note,
+  trailing,
   onPress,
   chevron = Boolean(onPress) && !pill,
   children,
@@ -57,6 +58,7 @@ export default function RecordRow({
         ) : null}
         {children ? <View style={[line, tw`pt-0.5`]}>{children}</View> : null}
       </View>
+      {trailing}
       {chevron && <ChevronRight size={20} color={colors.muted} />}
     </Row>
   );

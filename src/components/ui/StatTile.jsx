@@ -5,7 +5,15 @@ import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
 // Tiles share a wrapping row. One with a `tone` is filled, unless its figure is zero.
-export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
+// `wide` is for three to a row.
+export default function StatTile({
+  tone,
+  icon: Icon,
+  figure,
+  label,
+  onPress,
+  wide = false,
+}) {
   const { tw, colors, narrow, cramped } = useLook();
   const Tile = onPress ? Touchable : View;
   const isZero = String(figure) === '0';
@@ -34,7 +42,7 @@ export default function StatTile({ tone, icon: Icon, figure, label, onPress }) {
       >
         <View style={tw`min-h-8 flex-row items-center justify-between gap-1`}>
           <Text
-            size={length > 2 ? longSize : 'verdict'}
+            size={length > (wide ? 5 : 2) ? longSize : 'verdict'}
             weight="bold"
             color={ink}
           >

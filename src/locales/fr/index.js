@@ -12,6 +12,7 @@ import dates from './dates.js';
 import deleted from './deleted.js';
 import device from './device.js';
 import fleet from './fleet.js';
+import fleetReport from './fleetReport.js';
 import groups from './groups.js';
 import history from './history.js';
 import home from './home.js';
@@ -19,6 +20,7 @@ import importing from './importing.js';
 import labels from './labels.js';
 import logo from './logo.js';
 import membership from './membership.js';
+import overview from './overview.js';
 import photo from './photo.js';
 import readiness from './readiness.js';
 import records from './records.js';
@@ -50,6 +52,7 @@ export default {
   deleted,
   device,
   fleet,
+  fleetReport,
   groups,
   history,
   home,
@@ -57,6 +60,7 @@ export default {
   labels,
   logo,
   membership,
+  overview,
   photo,
   readiness,
   records,

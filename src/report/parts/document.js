@@ -8,6 +8,7 @@ import { FACTS_STYLES } from './facts.js';
 import { HEADLINE_STYLES } from './headline.js';
 import { ICON_STYLES } from './icons.js';
 import { MASTHEAD_STYLES } from './masthead.js';
+import { MONTH_BARS_STYLES } from './monthBars.js';
 import { NOTICE_STYLES } from './notices.js';
 import { colors, tones } from './palette.js';
 import { PARAGRAPH_STYLES } from './paragraphs.js';
@@ -104,6 +105,7 @@ const STYLES = html`${[
   READINGS_STYLES,
   REASONING_STYLES,
   CHART_STYLES,
+  MONTH_BARS_STYLES,
   HEADLINE_STYLES,
   STRIP_STYLES,
   TABLE_STYLES,

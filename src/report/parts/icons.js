@@ -16,6 +16,7 @@ export const ICON_STYLES = css`
     fill: none;
     stroke: ${colors.white};
   }
+  .sign-box,
   .sign-not_tested {
     fill: none;
     stroke: ${colors.muted};
@@ -54,6 +55,7 @@ const SHAPES = {
   not_tested: [DISC, 'M7.5 12h9'],
   watch: [EYE, 'M12 8.5a3.5 3.5 0 1 0 0 7a3.5 3.5 0 0 0 0-7z'],
   overdue: [DISC, 'M12 6.5V12l3.5 2.5'],
+  box: [SQUARE, ''],
 };
 
 const SHAPE_OF_FINDING = {

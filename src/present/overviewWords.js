@@ -1,0 +1,27 @@
+import { readRating } from '../../rules/rating.js';
+import { batteryKindText } from './wording.js';
+
+// "12 V AGM, 700 CCA"
+export function ratingText(t, rating) {
+  const battery = readRating(rating);
+  return `${batteryKindText(t, battery)}, ${t('battery:cca', { cca: battery.ratedCca })}`;
+}
+
+// An overview's makers, each with a `name`. Members for whom `nameOf` has none are numbered.
+export function namedMakers(makers, { members, connections, nameOf }, t) {
+  const withId = (list, id) => list.find(each => each.id === id);
+  const names = makers.map(
+    ({ id }) =>
+      withId(connections, id)?.organizationName ?? nameOf(withId(members, id)),
+  );
+  const unnamed = makers.filter((maker, index) => !names[index]);
+  return makers.map((maker, index) => ({
+    ...maker,
+    name:
+      names[index] ??
+      t('overview:unnamed', {
+        count: unnamed.length,
+        number: unnamed.indexOf(maker) + 1,
+      }),
+  }));
+}
