@@ -1,10 +1,10 @@
 import { AppError } from '../../rules/appError.js';
+import { dayOf } from '../../rules/dates.js';
 import { effectiveTime } from '../../rules/history.js';
 import { standingOf } from '../../rules/standing.js';
 import { watchedTestIds } from '../../rules/watchedTests.js';
 import { fileStem } from '../report/naming.js';
 import { assetColumns } from '../spreadsheet/export/assetColumns.js';
-import { localDay } from '../spreadsheet/export/localTime.js';
 import { testColumns } from '../spreadsheet/export/testColumns.js';
 import { writeTable } from '../spreadsheet/export/writeTable.js';
 import { MOST_EXPORTED_SHEET_ROWS } from '../spreadsheet/limits.js';
@@ -89,7 +89,7 @@ export const exportRecords =
     const request = { groupId, range, format, now, t };
     const days =
       range && subject === 'tests' ? [range.from, range.to - 1] : [now];
-    const date = days.map(localDay).join(' – ');
+    const date = days.map(time => dayOf(new Date(time))).join(' – ');
     return writeTable(
       {
         name: fileStem([

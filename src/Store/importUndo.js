@@ -12,6 +12,7 @@ import { selectAssetById, selectAssets } from './assets.js';
 import { scanCountOf } from './bulkEdits.js';
 import { selectGroupById } from './groups.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
+import { selectClosedGroupIds } from './sharing.js';
 import { deletion, edit, write } from './writing.js';
 
 const STORED_BATCH = { assets: isListOf(isObject), groupIds: isListOf(isText) };
@@ -76,17 +77,21 @@ export const noteImported =
     );
   };
 
-function isUntouched(state, { id, groupId, snapshot }) {
+function mayUndo(state, { id, groupId, snapshot, was }) {
   const asset = selectAssetById(state, id);
   return (
     asset?.id === id &&
+    !selectClosedGroupIds(state).includes(was?.groupId) &&
     snapshotOf(state, asset) === snapshot &&
     selectGroupById(state, groupId) === selectGroupById(state, asset.groupId)
   );
 }
 
 function unusedGroups(state, ids) {
-  const used = new Set(selectAssets(state).map(({ groupId }) => groupId));
+  const used = new Set([
+    ...selectAssets(state).map(({ groupId }) => groupId),
+    ...selectClosedGroupIds(state),
+  ]);
   return ids.filter(id => {
     const group = selectGroupById(state, id);
     const wasSetUp = group?.email || (group?.testIntervalDays ?? null) !== null;
@@ -110,7 +115,7 @@ export const undoImport = () => async (dispatch, getState, services) => {
     await dispatch(
       write((save, state) => {
         const live = assets.filter(({ id }) => selectAssetById(state, id));
-        const undone = live.filter(each => isUntouched(state, each));
+        const undone = live.filter(each => mayUndo(state, each));
         spared += live.length - undone.length;
         return {
           assets: undone.flatMap(({ id, was }) =>

@@ -6,6 +6,7 @@ import { selectAssetById, selectAssets } from './assets.js';
 import { chooseGroup, selectChosenGroupId, selectGroups } from './groups.js';
 import { noteImported } from './importUndo.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
+import { selectClosedGroupIds } from './sharing.js';
 import { creation, edit, write } from './writing.js';
 
 const REMEMBERED_LAYOUTS = 12;
@@ -17,11 +18,21 @@ export const pickImportFile =
   (dispatch, getState, { device }) =>
     device.files.pickSpreadsheet({ maxBytes: MOST_BYTES });
 
+// By each name in lower case.
+export const groupIdsByName = groups =>
+  new Map(groups.map(({ id, name }) => [name.toLowerCase(), id]));
+
 // The fleet as planRows takes it.
-export const fleetToImportInto = state => ({
-  assets: selectAssets(state),
-  groups: selectGroups(state),
-});
+export function fleetToImportInto(state) {
+  const groups = selectGroups(state);
+  const ids = groupIdsByName(groups);
+  const closedIds = new Set(selectClosedGroupIds(state));
+  return {
+    assets: selectAssets(state),
+    groups,
+    isClosedGroup: name => closedIds.has(ids.get(name.toLowerCase())),
+  };
+}
 
 const layoutOf = headings => headings.join('\n').trimEnd().toLowerCase();
 const selectLayouts = state => selectMemberValue(state, 'importChoices') ?? [];
@@ -48,9 +59,7 @@ export const rememberChoices =
 // Gives the changes for a batch of rows, each {id, fields, isNew}. A group is made when it is first named.
 function changesOf(rows, save, state) {
   const groups = [];
-  const groupIds = new Map(
-    selectGroups(state).map(({ id, name }) => [name.toLowerCase(), id]),
-  );
+  const groupIds = groupIdsByName(selectGroups(state));
   function withGroupId({ group: name, ...fields }) {
     const key = name?.toLowerCase();
     if (name && !groupIds.has(key)) {

@@ -24,7 +24,7 @@ import {
 
 const BATCH = 50;
 
-// UntilRead keeps screens from asking too early. A file made from part of a history would look whole.
+// withWholeHistory keeps screens from asking too early. A file made from part of a history would look whole.
 function wholeIndexOf({ records }) {
   if (records.unread) {
     throw new Error('The older tests have not been read yet');

@@ -8,7 +8,7 @@ import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
-import { useToast } from '../../context/ToastContext.jsx';
+import { joined } from './importWords.js';
 import MatchColumns from './matching/MatchColumns.jsx';
 import ImportPreview from './preview/ImportPreview.jsx';
 import { useImportChoices } from './useImportChoices.js';
@@ -19,7 +19,6 @@ import { useImportSaving } from './useImportSaving.js';
 export default function ImportSteps({ file, choose }) {
   const { t } = useTranslation('importing');
   const navigation = useNavigation();
-  const toast = useToast();
   const choices = useImportChoices(file.table);
   const planning = useImportPlan(choices);
   // Null on Match columns, and else {list}, the one that the preview opens on.
@@ -29,18 +28,19 @@ export default function ImportSteps({ file, choose }) {
   const count = plan ? plan.added.length + plan.changed.length : 0;
   const open = plan?.questions.filter(({ answer }) => answer === null).length;
 
-  function leave() {
+  // The Assets tab tells of the import, and offers Undo.
+  function showAssets() {
     guard.release();
-    navigation.goBack();
+    navigation.popTo('Tabs', {
+      screen: 'AssetsTab',
+      params: { screen: 'Assets', pop: true },
+    });
   }
   const saving = useImportSaving({
     file,
     choices,
     planning,
-    onSaved() {
-      toast({ message: t('done', { count }) });
-      leave();
-    },
+    onSaved: showAssets,
   });
   // Keeping a row can raise a new question, which leads back a step.
   const isPreview = Boolean(preview && plan) && open === 0;
@@ -53,16 +53,18 @@ export default function ImportSteps({ file, choose }) {
 
   useHeader({
     title: t(isPreview ? 'preview.title' : 'match.title'),
-    subtitle: [file.name, sheet.name, t('rowCount', { count: rows.length })]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joined([
+      file.name,
+      sheet.name,
+      t('rowCount', { count: rows.length }),
+    ]),
   });
 
   function mainButton() {
     if (isPreview) {
       return count > 0
         ? { label: t('confirm', { count }), onPress: saving.run }
-        : { label: t('common:done'), onPress: leave };
+        : { label: t('common:done'), onPress: showAssets };
     }
     return open > 0
       ? { label: t('match.answerFirst', { count: open }), disabled: true }

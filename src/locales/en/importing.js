@@ -97,8 +97,6 @@ export default {
   },
   confirm_one: 'Import {{count, number}} asset',
   confirm_other: 'Import {{count, number}} assets',
-  done_one: '{{count, number}} asset imported',
-  done_other: '{{count, number}} assets imported',
   last: {
     title: 'Imported {{fileName}}',
     added_one: '{{count, number}} new asset',
@@ -146,6 +144,8 @@ export default {
     import_by_choice: 'You chose to leave this kind out.',
     import_kept_as_serial: 'This is not a VIN, so it is kept as the serial.',
     import_vin_taken: 'Another of your assets has this VIN.',
+    import_shared_group:
+      'That group is shared with a connection, so only an admin can move an asset into it.',
     import_rounded:
       'The spreadsheet rounded this number. Format its column as text, and type it again.',
     import_lost_letter:

@@ -97,8 +97,6 @@ export default {
   },
   confirm_one: 'Importar {{count, number}} equipo',
   confirm_other: 'Importar {{count, number}} equipos',
-  done_one: '{{count, number}} equipo importado',
-  done_other: '{{count, number}} equipos importados',
   last: {
     title: 'Se importó {{fileName}}',
     added_one: '{{count, number}} equipo nuevo',
@@ -149,6 +147,8 @@ export default {
     import_kept_as_serial:
       'No es un VIN, así que se guarda como número de serie.',
     import_vin_taken: 'Otro de tus equipos tiene este VIN.',
+    import_shared_group:
+      'Ese grupo se comparte con una conexión, así que solo un administrador puede mover un equipo a él.',
     import_rounded:
       'La hoja de cálculo redondeó este número. Da formato de texto a su columna y escríbelo de nuevo.',
     import_lost_letter:

@@ -98,8 +98,6 @@ export default {
   },
   confirm_one: 'Importer {{count, number}} équipement',
   confirm_other: 'Importer {{count, number}} équipements',
-  done_one: '{{count, number}} équipement importé',
-  done_other: '{{count, number}} équipements importés',
   last: {
     title: '{{fileName}} importé',
     added_one: '{{count, number}} nouvel équipement',
@@ -150,6 +148,8 @@ export default {
     import_kept_as_serial:
       'Ce n’est pas un VIN : il est gardé comme numéro de série.',
     import_vin_taken: 'Un autre de vos équipements a ce VIN.',
+    import_shared_group:
+      'Ce groupe est partagé avec une connexion. Seul un administrateur peut y déplacer un équipement.',
     import_rounded:
       'Le tableur a arrondi ce nombre. Mettez sa colonne au format texte et saisissez-le à nouveau.',
     import_lost_letter:

@@ -7,5 +7,3 @@ export const wallClockMs = date =>
 // "2027-01-07 09:12", which spreadsheets read as a date in every region.
 export const localTime = date =>
   new Date(wallClockMs(date)).toISOString().slice(0, 16).replace('T', ' ');
-
-export const localDay = ms => localTime(new Date(ms)).split(' ')[0];

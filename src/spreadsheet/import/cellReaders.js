@@ -2,6 +2,7 @@ import { accepted, refused } from '../../../rules/checkResult.js';
 import { ASSET_FIELDS, GROUP_FIELDS } from '../../../rules/records/checks.js';
 import { checkId } from '../../../rules/records/valueChecks.js';
 import { foldText } from '../../../rules/search.js';
+import { normalized } from '../../../rules/text.js';
 import { readVin } from '../../../rules/vin.js';
 import { splitLabels } from '../textCells.js';
 
@@ -28,7 +29,8 @@ export const isPlaceholder = text => PLACEHOLDER.test(text);
 
 // 2,021 and 2021.00 and 2.021E+03 all mean 2021.
 // An exponent that hides digits, as in 6.14E+11, stays for the field's rule to refuse.
-function plainDigits(text) {
+function plainDigits(given) {
+  const text = normalized(given, 'NFKC');
   const [, decimals, exponent] = SCIENTIFIC.exec(text) ?? [];
   if (decimals?.length >= Number(exponent)) {
     return String(Number(text.replace(',', '.')));

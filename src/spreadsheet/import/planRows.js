@@ -21,20 +21,20 @@ function withGroupNames({ assets, groups }, signal) {
 }
 
 // Gives a function from an entry and its asset to {row, asset, changes, problems}.
-function updatePlanner({ assets, refusalOfMove }) {
+function updatePlanner({ assets, isClosedGroup }) {
   const vins = new Set(assets.map(({ vin }) => vin));
   const ofWord = memoizeIn(new Map(), kindOfTypeWord);
   const refusals = {
     // Two assets with one VIN would be merged.
     vin: vin => vins.has(vin) && 'import_vin_taken',
-    group: refusalOfMove,
+    group: name => isClosedGroup?.(name) && 'import_shared_group',
   };
   return (entry, asset) => {
     const { kind, sure } = ofWord(entry.given.kind ?? '');
     const problems = [...entry.problems];
     const changes = changesTo(asset, entry, sure ? kind : undefined).filter(
       ({ field, after }) => {
-        const reason = refusals[field]?.(after, asset);
+        const reason = refusals[field]?.(after);
         if (reason) {
           problems.push({ field, value: after, reason });
         }
@@ -45,7 +45,7 @@ function updatePlanner({ assets, refusalOfMove }) {
   };
 }
 
-// What the rows from readRows would do to a fleet of {assets, groups, refusalOfMove?(groupName, asset)}.
+// What the rows from readRows would do to a fleet of {assets, groups, isClosedGroup?(name)}.
 // `answers` has the user's answers by question id. Each row ends in `added`, `changed`, `unchanged` or
 // `leftOut`, unless it waits to be told whether it is an asset that the fleet has.
 export async function planRows(read, fleet, answers, slicing = {}) {

@@ -15,6 +15,7 @@ export default function ImportNotice() {
   return (
     last && (
       <UndoableNotice
+        role="status"
         words="importing"
         title={t('last.title', { fileName: last.fileName })}
         body={['added', 'changed']

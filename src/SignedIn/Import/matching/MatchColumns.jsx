@@ -71,7 +71,8 @@ export default function MatchColumns({
       id: 'questions',
       sectionTitle: t('questions.title', { count: questions.length }),
     },
-    ...questions,
+    ...questions.filter(({ suggestion }) => suggestion === null),
+    ...questions.filter(({ suggestion }) => suggestion !== null),
   ].filter(Boolean);
 
   function renderItem({ item }) {

@@ -6,6 +6,7 @@ import Notice from '../../../components/ui/Notice.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { PREVIEW_ROWS } from './previewRows.jsx';
+import SharingNotices from './SharingNotices.jsx';
 
 export default function ImportPreview({ plan, firstList, onKeepRow }) {
   const { t } = useTranslation('importing');
@@ -24,6 +25,7 @@ export default function ImportPreview({ plan, firstList, onKeepRow }) {
           title={t('preview.nothingNew')}
         />
       )}
+      <SharingNotices plan={plan} />
       {lists.length > 1 && (
         <Chips
           label={t('preview.show')}
