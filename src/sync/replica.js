@@ -135,6 +135,7 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
       while (cache.unread() && !closed) {
         await giveWay();
         const lines = await cache.readMore();
+        await giveWay();
         if (lines) {
           tell(feed.olderRows(lines));
         } else {
