@@ -23,7 +23,7 @@ export async function assets(guide) {
   await tap('history:menu.open');
   await stop('AssetHistory: menu', find('dialog', /^Box truck 5/));
   await tap('history:menu.edit.title');
-  await type('assetForm:name', '');
+  await type('assetForm:year', '20');
   await tap('save');
   await stop('EditAsset', guide.phone.screen.getByRole('alert'));
   await peek('EditAsset: makes', 'assetForm:choose.make');
