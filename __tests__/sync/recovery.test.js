@@ -95,6 +95,22 @@ describe('a technician’s test', () => {
   });
 });
 
+test('a waiting edit that has every required field does not stand for its lost record', async () => {
+  const backup = server.backUp();
+  const { id } = await phone.dispatch(
+    saveAsset({ name: 'Bank', kind: 'ups', batteryCount: 40 }),
+  );
+  await phone.sync();
+  await phone.setOnline(false);
+  await phone.dispatch(saveAsset({ id, name: 'String A', kind: 'telecom' }));
+  server.restore(backup);
+  await phone.setOnline(true);
+
+  expect((await onServer()).assets).toMatchObject([
+    { name: 'String A', batteryCount: 40 },
+  ]);
+});
+
 test('cleared fields, restores, merges and undone merges all come back', async () => {
   const vin = '1HGCM82633A004352';
   const [van, copy, twin] = [{ vin, notes: 'Gate 4' }, {}, { vin }].map(

@@ -106,3 +106,12 @@ export async function planPush(offers, call, source) {
   keepEarlierTestsUnshared(writes.tests, member);
   return { results, writes };
 }
+
+// A restored server may lack a record that an edit is for, and would take the edit for all of it.
+// So a phone whose cursor is from before the restore has to offer its whole records first.
+export function checkPushCursor({ since }, { epoch }) {
+  if (since && !String(since).startsWith(epoch)) {
+    const message = 'The server was restored. Pull, and then send again.';
+    throw new Refusal(409, 'server_restored', message);
+  }
+}

@@ -138,7 +138,11 @@ export const storeSession =
   (token, answer) =>
   (dispatch, getState, { api, inTurn }) =>
     inTurn(async () => {
-      if (getState().session.account) {
+      const { account } = getState().session;
+      // A repeated sign-in keeps the cache, which may be the last copy.
+      if (account?.id === answer.account.id) {
+        await dispatch(closeEngine());
+      } else if (account) {
         await dispatch(clearSession(null));
       }
       await dispatch(keepPhoneKey(answer));

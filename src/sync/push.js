@@ -12,6 +12,7 @@ const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
 const NOT_TRIES = [
   'offline',
   'clock_wrong',
+  'server_restored',
   'signed_out',
   'member_removed',
   'no_organization',
@@ -56,10 +57,11 @@ function batchesOf(entries, size) {
 const changeOf = ({ record, offeredAgain }) =>
   offeredAgain ? { ...record, offeredAgain } : record;
 
-async function send({ api, memberId, serverClock }, batch) {
+async function send({ api, memberId, serverClock, replica }, batch) {
   const answer = await api.post('/sync', {
     memberId,
-    // The server turns the batch away if this shows that its stamps are wrong.
+    // The server turns the batch away if these show a restore, or that its stamps are wrong.
+    since: replica.cache.cursor(),
     sentAt: toStamp(serverClock.now()),
     ...byKind(kind => batch.filter(entry => entry.kind === kind).map(changeOf)),
   });

@@ -1,14 +1,20 @@
 import { mayChangeTest } from '../../rules/accounts/roles.js';
-import { DECLARATIONS, KINDS } from '../../rules/records/kinds.js';
+import { DECLARATIONS, FIELDS, KINDS } from '../../rules/records/kinds.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView, isMergedScan, ownView } from '../../rules/sync/views.js';
 import { newEntry } from './outbox.js';
 
-// The record as it was entered: without a row's additions, and under the parent that was chosen.
+// The record as it was entered: without a row's additions, with null for what was cleared, and
+// under the parent that was chosen.
 function enteredRecord(kind, row) {
   const { was, purgeAt, movedFrom, ...record } = fromOwnView(
     ownView(kind, fromOwnView(row)),
   );
+  for (const { name, stamp } of FIELDS[kind]) {
+    if (record.stamps?.[stamp]) {
+      record[name] ??= null;
+    }
+  }
   return movedFrom
     ? { ...record, [DECLARATIONS[kind].parent.field]: movedFrom }
     : record;

@@ -1,6 +1,11 @@
 import { byKind, DECLARATIONS, KINDS } from '../../rules/records/kinds.js';
 import { pullPage } from '../../rules/sync/pull.js';
-import { checkPush, checkPushBody, planPush } from '../../rules/sync/push.js';
+import {
+  checkPush,
+  checkPushBody,
+  checkPushCursor,
+  planPush,
+} from '../../rules/sync/push.js';
 import { createQueue } from '../../src/sync/queue.js';
 import { ledgerOf, updateLedgers } from './ledger.js';
 import {
@@ -71,6 +76,7 @@ export async function carryOut({ data, now }, orgId, plan) {
 
 async function push({ data, member, body, now }) {
   checkPushBody(body, member, now);
+  checkPushCursor(body, organizationOf(data, member.orgId));
   const organization = organizationOf(data, member.orgId);
   const results = await carryOut(
     { data, now },

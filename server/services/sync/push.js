@@ -1,6 +1,10 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { DECLARATIONS, KINDS } from '../../../rules/records/kinds.js';
-import { checkPush, planPush } from '../../../rules/sync/push.js';
+import {
+  checkPush,
+  checkPushCursor,
+  planPush,
+} from '../../../rules/sync/push.js';
 import { members } from '../../db/schema/organizations.js';
 import { testerMinute, tests } from '../../db/schema/records.js';
 import { asMember, takeVersions } from '../organizationLock.js';
@@ -73,6 +77,7 @@ export async function carryOut(tx, { orgId, now }, plan) {
 export function push({ db, clock }, caller, body) {
   const offers = checkPush(body);
   return asMember(db, caller, (tx, { member, organization }) => {
+    checkPushCursor(body, organization);
     const now = clock.now();
     return carryOut(tx, { orgId: member.orgId, now }, (connections, source) =>
       planPush(offers, { member, organization, connections, now }, source),
