@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { withWholeHistory } from './components/backup/withWholeHistory.jsx';
 import { useLook } from './context/LookContext.jsx';
+import ConnectionScreen from './SignedIn/Connections/ConnectionScreen.jsx';
 import ConnectionsScreen from './SignedIn/Connections/ConnectionsScreen.jsx';
-import SharedTestsScreen from './SignedIn/Connections/SharedTestsScreen.jsx';
+import TheirAssetsScreen from './SignedIn/Connections/TheirAssetsScreen.jsx';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +15,8 @@ export default function ConnectionsStack() {
       screenLayout={withWholeHistory}
     >
       <Stack.Screen name="Connections" component={ConnectionsScreen} />
-      <Stack.Screen name="SharedTests" component={SharedTestsScreen} />
+      <Stack.Screen name="Connection" component={ConnectionScreen} />
+      <Stack.Screen name="TheirAssets" component={TheirAssetsScreen} />
     </Stack.Navigator>
   );
 }

@@ -11,7 +11,7 @@ import ConnectionsStack from './ConnectionsStack.jsx';
 import { useLook } from './context/LookContext.jsx';
 import HomeStack from './HomeStack.jsx';
 import SettingsStack from './SettingsStack.jsx';
-import { selectIncomingRequestCount } from './Store/connections.js';
+import { selectConnectionTaskCount } from './Store/connections.js';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 52;
@@ -27,7 +27,7 @@ export default function TabShell() {
   const { t } = useTranslation();
   const { tw, colors } = useLook();
   const { bottom } = useSafeAreaInsets();
-  const requestCount = useSelector(selectIncomingRequestCount);
+  const taskCount = useSelector(selectConnectionTaskCount);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -60,9 +60,9 @@ export default function TabShell() {
         component={ConnectionsStack}
         options={{
           ...tabOptions(t('tabs.connections'), Link2),
-          ...(requestCount > 0 && {
-            tabBarBadge: requestCount,
-            tabBarAccessibilityLabel: `${t('tabs.connections')}. ${t('connections:groups.incoming')}: ${requestCount}`,
+          ...(taskCount > 0 && {
+            tabBarBadge: taskCount,
+            tabBarAccessibilityLabel: `${t('tabs.connections')}. ${t('connections:needsYou')}: ${taskCount}`,
           }),
         }}
       />

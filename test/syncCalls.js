@@ -13,6 +13,7 @@ const pushKind =
     return answer[kind].map(({ status, reason }) => reason ?? status);
   };
 
+export const pushGroups = pushKind('groups');
 export const pushAssets = pushKind('assets');
 export const pushTests = pushKind('tests');
 

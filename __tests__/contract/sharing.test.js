@@ -8,20 +8,13 @@ import {
   deleted,
   edited,
 } from '../../test/records.js';
+import { newTest } from '../../test/sharingSetup.js';
 import { idsOf, pullAll, push, pushTests } from '../../test/syncCalls.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
 
 const NOTHING = { assets: [], tests: [] };
 
 const shifted = (time, ms) => new Date(new Date(time).getTime() + ms).toJSON();
-
-// Its stamp alone would put it in any window that opens during the test.
-const newTest = fields =>
-  buildTest({
-    ...buildTest(),
-    createdAt: shifted(Date.now(), 240_000),
-    ...fields,
-  });
 
 describeBothServers(server => {
   let shop;

@@ -83,7 +83,12 @@ export const assets = {
     testIntervalDays: { check: checkInterval },
     declinedTestIds: { check: idsUpTo(LIMITS.declinedTests) },
     archivedAt: { check: optional(checkTime), byClock: true },
-    linkedAssetIds: { check: idsUpTo(LIMITS.connections), writer: 'admin' },
+    linkedAssetIds: {
+      check: idsUpTo(LIMITS.connections),
+      writer: 'admin',
+      inMerge: (kept, other) =>
+        [...new Set([...(kept ?? []), ...other])].slice(0, LIMITS.connections),
+    },
   },
   parent: { kind: 'groups', field: 'groupId' },
   unique: { field: 'vin' },

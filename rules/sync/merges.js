@@ -62,8 +62,12 @@ export async function undoMerge(draft, kind, merged) {
   const { id } = await draft.loadSurvivor(kind, merged.mergedInto);
   draft.unsettledParents[kind].add(id);
   const survivor = draft.get(kind, merged.mergedInto);
+  const given = ({ name, value }) =>
+    isBlank(value)
+      ? merged[name]
+      : DECLARATIONS[kind].fields[name].inMerge(value, merged[name]);
   const givenBack = (merged.replaced ?? [])
-    .filter(({ name }) => isSameValue(survivor[name], merged[name]))
+    .filter(each => isSameValue(survivor[each.name], given(each)))
     .filter(({ name, stamp }) => survivor.stamps?.[name] === stamp)
     .map(({ name, value = null }) => [name, value]);
   if (givenBack.length > 0) {

@@ -2,7 +2,14 @@ import { v4 as newId } from 'uuid';
 import { AppError } from '../../rules/appError.js';
 import { uniqueKey } from '../../rules/records/kinds.js';
 import { selectGroupById, selectGroups } from './groups.js';
-import { creationOrEdit, deletion, restoration, write } from './writing.js';
+import {
+  creation,
+  creationOrEdit,
+  deletion,
+  edit,
+  restoration,
+  write,
+} from './writing.js';
 
 function namesakeOf(state, change) {
   const key = uniqueKey('groups', change);
@@ -33,6 +40,18 @@ export const saveGroup = fields => async (dispatch, getState) => {
     }),
   );
   return selectGroupById(getState(), id);
+};
+
+// A new group that holds just these assets. Resolves to its id.
+export const makeGroupOf = (name, assets) => async dispatch => {
+  const groupId = newId();
+  await dispatch(
+    write(save => ({
+      groups: creation(save, 'groups', { id: groupId, name }),
+      assets: assets.flatMap(({ id }) => edit(save, 'assets', { id, groupId })),
+    })),
+  );
+  return groupId;
 };
 
 // Its assets keep its id, so they are in no group until it is restored.

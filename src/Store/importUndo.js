@@ -1,3 +1,4 @@
+import { groupIdsOf } from '../../rules/accounts/shares.js';
 import { FIELDS } from '../../rules/records/kinds.js';
 import { giveWay } from '../../rules/slices.js';
 import { memberKeys } from '../sync/keys.js';
@@ -10,6 +11,7 @@ import {
 } from '../sync/soundFields.js';
 import { selectAssetById, selectAssets } from './assets.js';
 import { scanCountOf } from './bulkEdits.js';
+import { selectOpenConnections } from './connections.js';
 import { selectGroupById } from './groups.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
 import { selectClosedGroupIds } from './sharing.js';
@@ -77,6 +79,7 @@ export const noteImported =
     );
   };
 
+// Not if the asset was touched since, or would go back to a group that is closed to this member.
 function mayUndo(state, { id, groupId, snapshot, was }) {
   const asset = selectAssetById(state, id);
   return (
@@ -90,7 +93,7 @@ function mayUndo(state, { id, groupId, snapshot, was }) {
 function unusedGroups(state, ids) {
   const used = new Set([
     ...selectAssets(state).map(({ groupId }) => groupId),
-    ...selectClosedGroupIds(state),
+    ...selectOpenConnections(state).flatMap(({ share }) => groupIdsOf(share)),
   ]);
   return ids.filter(id => {
     const group = selectGroupById(state, id);
@@ -99,18 +102,30 @@ function unusedGroups(state, ids) {
   });
 }
 
-// Deletes what the last import added and restores what it changed. Resolves to how many assets were spared.
-export const undoImport = () => async (dispatch, getState, services) => {
-  const { disk } = services;
+const storedBatches = () => async (dispatch, getState, services) => {
   const prefix = prefixOf(getState()) + selectLastImport(getState()).id;
+  const batches = [];
+  for (const key of await services.disk.keysUnder(prefix)) {
+    const stored = await readSoundFields(services, key, STORED_BATCH);
+    batches.push({ assets: [], groupIds: [], ...stored });
+  }
+  return batches;
+};
+
+// The groups {from, to} of each asset that an undo would move.
+export const movesBackOfImport = () => async (dispatch, getState) =>
+  (await dispatch(storedBatches()))
+    .flatMap(({ assets }) => assets)
+    .filter(
+      each => each.was?.groupId !== undefined && mayUndo(getState(), each),
+    )
+    .map(({ groupId, was }) => ({ from: groupId, to: was.groupId }));
+
+// Deletes what the last import added and restores what it changed. Resolves to how many assets were spared.
+export const undoImport = () => async dispatch => {
   const madeGroupIds = [];
   let spared = 0;
-  for (const key of await disk.keysUnder(prefix)) {
-    const { assets = [], groupIds = [] } = await readSoundFields(
-      services,
-      key,
-      STORED_BATCH,
-    );
+  for (const { assets, groupIds } of await dispatch(storedBatches())) {
     madeGroupIds.push(...groupIds);
     await dispatch(
       write((save, state) => {

@@ -52,7 +52,7 @@ async function repeatChange(api, teammate) {
 // Takes in what a pull says of the organization. A restore from backup undoes later removals,
 // role changes and account deletions, so an admin's phone first repeats those that it knows of.
 export const takeSummary =
-  ({ member, organization, members, connections }) =>
+  ({ member, organization, members, connections, declined }) =>
   async (dispatch, getState, { api }) => {
     const onServer = new Map(members.map(each => [each.id, each]));
     const { session } = getState();
@@ -73,6 +73,7 @@ export const takeSummary =
         organization,
         members: withOwnAddress,
         connections,
+        declined,
       }),
     );
   };

@@ -90,7 +90,10 @@ export const applyConnection = connection => (dispatch, getState) => {
   const known = selectConnections(getState());
   const byId = new Map([...known, connection].map(each => [each.id, each]));
   const connections = [...byId.values()].filter(isOpen);
-  return dispatch(updateProfile({ connections }));
+  const declined = getState().session.declined.filter(
+    ({ id }) => id !== connection.id,
+  );
+  return dispatch(updateProfile({ connections, declined }));
 };
 
 export const signOut =

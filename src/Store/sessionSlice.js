@@ -6,6 +6,7 @@ export const NO_PROFILE = {
   organization: null,
   members: [],
   connections: [],
+  declined: [],
 };
 
 // `signIn` is what the Sign in screen shows: {reason, address} of a 401, and a `codeRequest`.

@@ -31,14 +31,32 @@ export async function signingIn(guide) {
   await phone.restart();
 }
 
-export async function connecting({ find, tap, openTab, back, stop, peek }) {
+export async function connecting(guide) {
+  const { phone, find, tap, openTab, back, stop, peek } = guide;
   await openTab('connections');
-  await stop('Connections', find('heading', 'connections:groups.incoming'));
+  await stop('Connections', find('heading', 'connections:sections.incoming'));
   await peek('Connections: request', 'connections:request.open');
-  await peek('Connections: accept', 'connections:accept.action');
+  await tap('connections:accept.action');
+  await find('radio', 'sharing:choice.groups.title').click();
+  await find('checkbox', /^North depot/).click();
+  await stop(
+    'Connections: accept',
+    find('button', 'connections:accept.confirm'),
+  );
+  await tap('groups:form.addTitle');
+  await stop('Connections: new group', find('textbox', 'groups:form.name'));
+  await tap('common:close');
+  await phone.page.keyboard.press('Escape');
   await tap(/^Quayside Batteries/);
-  await stop('SharedTests', find('heading', 'connections:tests.heading'));
-  await peek('SharedTests: revoke', 'connections:revoke.action');
+  await stop('Connection', find('heading', 'connections:tests.heading'));
+  await tap('history:menu.open');
+  await tap('connections:revoke.action');
+  await stop('Connection: revoke', find('heading', 'connections:revoke.title'));
+  await tap('common:cancel');
+  await tap('sharing:theirs.all');
+  await stop('TheirAssets', find('heading', 'sharing:link.others'));
+  await peek('TheirAssets: link', /^Harbor tug/);
+  await back();
   await back();
 }
 

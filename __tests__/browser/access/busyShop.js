@@ -22,5 +22,12 @@ export async function fillOrganization(cloud, admin) {
     await cloud.createAdmin('Valley Haulage'),
     admin,
   );
-  await cloud.requestConnection(admin, await cloud.createAdmin('Quay Motors'));
+  await cloud.requestConnection(
+    admin,
+    await cloud.createAdmin('Quay Motors'),
+    'none',
+  );
+  const marina = await cloud.createAdmin('East Marina');
+  const { id } = await cloud.requestConnection(admin, marina, 'all');
+  await bodyOf(marina.post(`/connections/${id}/decline`));
 }

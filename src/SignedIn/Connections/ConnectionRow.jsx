@@ -2,79 +2,141 @@ import { useNavigation } from '@react-navigation/native';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
 import Link2 from 'lucide-react-native/icons/link-2';
+import Unlink from 'lucide-react-native/icons/unlink';
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import Button from '../../components/ui/Button.jsx';
 import Card from '../../components/ui/Card.jsx';
+import IconButton from '../../components/ui/IconButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useIsAdmin } from '../../components/account/useIsAdmin.js';
+import { useToast } from '../../context/ToastContext.jsx';
+import { dismissDeclined } from '../../Store/connectionEdits.js';
+import { useShareTexts } from './useShareTexts.js';
 
-const REQUESTS = {
-  incoming: {
-    icon: Building,
-    tone: 'info',
-    buttons: { decline: 'secondary', accept: 'primary' },
-  },
-  outgoing: { icon: Clock, tone: 'warn', buttons: { withdraw: 'secondary' } },
-};
-
-function Connected({ connection: { id, organizationName, acceptedAt } }) {
-  const { t } = useTranslation('connections');
-  const format = useFormat();
+function Accepted({ connection }) {
   const navigation = useNavigation();
+  const { ours, theirs } = useShareTexts(connection);
   return (
-    <Card flush>
-      <MenuRow
-        icon={Link2}
-        tone="good"
-        title={organizationName}
-        subtitle={t('since', { date: format.date(acceptedAt) })}
-        onPress={() => navigation.navigate('SharedTests', { connectionId: id })}
-      />
-    </Card>
+    <MenuRow
+      icon={Link2}
+      tone={connection.share ? 'good' : 'warn'}
+      title={connection.organizationName}
+      subtitle={`${ours}\n${theirs}`}
+      onPress={() =>
+        navigation.navigate('Connection', { connectionId: connection.id })
+      }
+    />
   );
 }
 
-function Request({ connection, onAsk }) {
+// `steps` has each button's variant.
+function Buttons({ steps, connection, onAsk }) {
   const { t } = useTranslation('connections');
   const { tw } = useLook();
-  const admin = useIsAdmin();
-  const { icon, tone, buttons } = REQUESTS[connection.direction];
-  const waitsForAdmin = !admin && connection.direction === 'incoming';
   return (
-    <Card flush>
-      <MenuRow
-        icon={icon}
-        tone={tone}
-        title={connection.organizationName}
-        subtitle={t(
-          `waiting.${waitsForAdmin ? 'admin' : connection.direction}`,
-        )}
-      />
-      {admin && (
-        <View style={tw`flex-row flex-wrap gap-2 px-4 pb-3 pt-1`}>
-          {Object.entries(buttons).map(([step, variant]) => (
-            <Button
-              key={step}
-              variant={variant}
-              accessibilityHint={connection.organizationName}
-              label={t(`${step}.action`)}
-              onPress={() => onAsk(step)}
-              style={tw`min-w-[46%] shrink grow`}
-            />
-          ))}
-        </View>
-      )}
-    </Card>
+    useIsAdmin() && (
+      <View style={tw`flex-row flex-wrap gap-2 px-4 pb-3 pt-1`}>
+        {Object.entries(steps).map(([step, variant]) => (
+          <Button
+            key={step}
+            variant={variant}
+            accessibilityHint={connection.organizationName}
+            label={t(`${step}.action`)}
+            onPress={() => onAsk(step)}
+            style={tw`min-w-[38%] shrink grow`}
+          />
+        ))}
+      </View>
+    )
   );
 }
 
-export default function ConnectionRow({ connection, onAsk }) {
-  return connection.status === 'accepted' ? (
-    <Connected connection={connection} />
-  ) : (
-    <Request connection={connection} onAsk={onAsk} />
+function Incoming({ connection, onAsk }) {
+  const { t } = useTranslation('connections');
+  const offer = connection.theirScope ?? 'none';
+  const waiting = t(
+    useIsAdmin() ? `waiting.incoming.${offer}` : 'waiting.admin',
+  );
+  return (
+    <>
+      <MenuRow
+        icon={Building}
+        tone="info"
+        title={connection.organizationName}
+        subtitle={waiting}
+      />
+      <Buttons
+        steps={{ decline: 'secondary', accept: 'primary' }}
+        connection={connection}
+        onAsk={onAsk}
+      />
+    </>
+  );
+}
+
+function Outgoing({ connection, onAsk }) {
+  const { t } = useTranslation('connections');
+  const { ours } = useShareTexts(connection);
+  return (
+    <>
+      <MenuRow
+        icon={Clock}
+        tone="warn"
+        title={connection.organizationName}
+        subtitle={`${t('waiting.outgoing')}\n${ours}`}
+      />
+      <Buttons
+        steps={{ withdraw: 'secondary', change: 'secondary' }}
+        connection={connection}
+        onAsk={onAsk}
+      />
+    </>
+  );
+}
+
+function Declined({ connection: { id, organizationName, updatedAt } }) {
+  const { t } = useTranslation('connections');
+  const dispatch = useDispatch();
+  const format = useFormat();
+  const toast = useToast();
+  const errorText = useErrorText();
+  const dismiss = () =>
+    dispatch(dismissDeclined(id)).catch(error =>
+      toast({ tone: 'bad', message: errorText(error) }),
+    );
+  return (
+    <MenuRow
+      icon={Unlink}
+      tone="neutral"
+      title={organizationName}
+      subtitle={t('declined', { date: format.date(updatedAt) })}
+      trailing={
+        useIsAdmin() && (
+          <IconButton icon={X} label={t('common:dismiss')} onPress={dismiss} />
+        )
+      }
+    />
+  );
+}
+
+const ROWS = {
+  accepted: Accepted,
+  incoming: Incoming,
+  outgoing: Outgoing,
+  declined: Declined,
+};
+
+export default function ConnectionRow({ section, ...props }) {
+  const Row = ROWS[section];
+  return (
+    <Card flush>
+      <Row {...props} />
+    </Card>
   );
 }

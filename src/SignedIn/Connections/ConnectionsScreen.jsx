@@ -8,35 +8,35 @@ import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import SectionTitle from '../../components/ui/SectionTitle.jsx';
-import { useLook } from '../../context/LookContext.jsx';
+import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
-import { selectConnectionGroups } from '../../Store/connections.js';
+import { selectConnectionSections } from '../../Store/connections.js';
 import { syncNow } from '../../Store/syncStatus.js';
-import ConnectionDialog from './ConnectionDialog.jsx';
+import ChooseShareSheet from './ChooseShareSheet.jsx';
 import ConnectionRow from './ConnectionRow.jsx';
+import EndDialog from './EndDialog.jsx';
 import OurCode from './OurCode.jsx';
 import RequestSheet from './RequestSheet.jsx';
 
-// One list, in which a group's first row carries the group's heading.
-const rowsOf = groups =>
-  Object.entries(groups).flatMap(([group, connections]) =>
-    connections.map((connection, index) => ({
-      id: connection.id,
-      connection,
-      group,
-      first: index === 0,
-    })),
+const rowsOf = sections =>
+  Object.entries(sections).flatMap(([section, connections]) =>
+    connections.map(connection => ({ id: connection.id, connection, section })),
   );
+
+const QUESTIONS = {
+  accept: ChooseShareSheet,
+  change: ChooseShareSheet,
+  decline: EndDialog,
+  withdraw: EndDialog,
+};
 
 export default function ConnectionsScreen() {
   const { t } = useTranslation('connections');
-  const { tw } = useLook();
   const dispatch = useDispatch();
   const admin = useIsAdmin();
-  const groups = useSelector(selectConnectionGroups);
+  const sections = useSelector(selectConnectionSections);
   const pullToSync = usePullToSync();
   const [connecting, setConnecting] = useState(false);
   const [question, setQuestion] = useState(null);
@@ -48,19 +48,14 @@ export default function ConnectionsScreen() {
     }, [dispatch]),
   );
 
-  const renderRow = ({ item: { connection, group, first } }) => (
-    <>
-      {first && (
-        <SectionTitle style={tw`pb-3 pt-2`}>
-          {t(`groups.${group}`)}
-        </SectionTitle>
-      )}
-      <ConnectionRow
-        connection={connection}
-        onAsk={step => setQuestion({ step, connection })}
-      />
-    </>
+  const renderRow = ({ item: { connection, section } }) => (
+    <ConnectionRow
+      connection={connection}
+      section={section}
+      onAsk={step => setQuestion({ step, connection })}
+    />
   );
+  const Question = QUESTIONS[question?.step];
 
   return (
     <Screen
@@ -77,7 +72,9 @@ export default function ConnectionsScreen() {
     >
       <List
         cards
-        data={rowsOf(groups)}
+        data={withSectionTitles(rowsOf(sections), ({ section }) =>
+          t(`sections.${section}`),
+        )}
         renderItem={renderRow}
         {...pullToSync}
         header={<OurCode />}
@@ -90,9 +87,7 @@ export default function ConnectionsScreen() {
         }
       />
       <RequestSheet visible={connecting} onClose={() => setConnecting(false)} />
-      {question && (
-        <ConnectionDialog {...question} onClose={() => setQuestion(null)} />
-      )}
+      {question && <Question {...question} onClose={() => setQuestion(null)} />}
     </Screen>
   );
 }

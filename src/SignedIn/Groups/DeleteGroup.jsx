@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import {
+  namesOf,
+  useAudience,
+} from '../../components/connections/useAudience.js';
 import DeleteButton from '../../components/ui/DeleteButton.jsx';
 import { useUndoToast } from '../../components/ui/useUndoToast.js';
 import { selectAssets } from '../../Store/assets.js';
@@ -10,6 +14,11 @@ export default function DeleteGroup({ group, onDeleted }) {
   const dispatch = useDispatch();
   const count = useSelector(state => selectAssets(state, group.id).length);
   const offerUndo = useUndoToast();
+  const names = namesOf(useAudience().lost([group.id], []));
+  const consequences = [
+    t(count ? 'form.deleteBody' : 'form.deleteEmpty', { count }),
+    count > 0 && names && t('sharing:groupWillLeave', { names }),
+  ];
 
   function leave() {
     onDeleted();
@@ -20,7 +29,7 @@ export default function DeleteGroup({ group, onDeleted }) {
     <DeleteButton
       label={t('form.delete')}
       title={t('form.deleteTitle', { name: group.name })}
-      body={t(count ? 'form.deleteBody' : 'form.deleteEmpty', { count })}
+      body={consequences.filter(Boolean).join(' ')}
       onConfirm={() => dispatch(deleteGroup(group.id))}
       onDeleted={leave}
     />

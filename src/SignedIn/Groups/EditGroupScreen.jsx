@@ -1,12 +1,13 @@
+import Eye from 'lucide-react-native/icons/eye';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { refused } from '../../../rules/checkResult.js';
 import { GROUP_FIELDS } from '../../../rules/records/checks.js';
-import { uniqueKey } from '../../../rules/records/kinds.js';
 import { intervalDaysOf } from '../../../rules/standing.js';
+import { useAudience } from '../../components/connections/useAudience.js';
 import IntervalField from '../../components/groups/IntervalField.jsx';
+import { useGroupNameRule } from '../../components/groups/useGroupNameRule.js';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import Notice from '../../components/ui/Notice.jsx';
@@ -16,7 +17,7 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { useAction } from '../../hooks/useAction.js';
 import { saveGroup } from '../../Store/groupEdits.js';
-import { selectGroupById, selectGroups } from '../../Store/groups.js';
+import { selectGroupById } from '../../Store/groups.js';
 import { selectOrganization } from '../../Store/session.js';
 import DeleteGroup from './DeleteGroup.jsx';
 
@@ -24,7 +25,6 @@ export default function EditGroupScreen({ navigation, route }) {
   const { t } = useTranslation('groups');
   const dispatch = useDispatch();
   const organization = useSelector(selectOrganization);
-  const groups = useSelector(selectGroups);
   const group = useSelector(state =>
     selectGroupById(state, route.params?.groupId),
   );
@@ -37,20 +37,11 @@ export default function EditGroupScreen({ navigation, route }) {
     },
   });
   const { isDirty, dirtyFields } = formState;
+  const readName = useGroupNameRule(group);
+  const audience = useAudience();
+  const isClosed = audience.isClosed(group?.id);
   const guard = useLeaveGuard(isDirty);
   useHeader({ title: t(opened ? 'form.editTitle' : 'form.addTitle') });
-
-  function readName(text) {
-    const result = GROUP_FIELDS.name(text);
-    const key = result.ok && uniqueKey('groups', { name: result.value });
-    const isTaken = groups.some(
-      other => other.id !== group?.id && uniqueKey('groups', other) === key,
-    );
-    // Two groups that are shared differently can have one name, and must stay editable.
-    return isTaken && text !== opened?.name
-      ? refused('group_name_taken')
-      : result;
-  }
 
   function leave() {
     guard.release();
@@ -73,12 +64,21 @@ export default function EditGroupScreen({ navigation, route }) {
       {opened && !group && (
         <Notice title={t('form.gone')} body={t('form.goneBody')} />
       )}
+      {audience.isShared(group?.id) && (
+        <Notice
+          tone="info"
+          icon={Eye}
+          title={audience.text(group.id)}
+          body={t(isClosed ? 'sharing:adminRenames' : 'sharing:groupIsSeen')}
+        />
+      )}
       <FormField
         control={control}
         name="name"
         rule={readName}
         label={t('form.name')}
         placeholder={t('form.namePlaceholder')}
+        readOnly={isClosed}
         autoFocus={!opened}
       />
       <FormField
@@ -98,7 +98,7 @@ export default function EditGroupScreen({ navigation, route }) {
         rule={GROUP_FIELDS.testIntervalDays}
         inheritedDays={intervalDaysOf(null, null, organization)}
       />
-      {opened && <DeleteGroup group={opened} onDeleted={leave} />}
+      {opened && !isClosed && <DeleteGroup group={opened} onDeleted={leave} />}
       <DiscardDialog guard={guard} />
     </Screen>
   );

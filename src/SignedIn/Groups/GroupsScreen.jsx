@@ -5,6 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useAudience } from '../../components/connections/useAudience.js';
 import { groupsNamedLike } from '../../components/groups/groupsNamedLike.js';
 import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
@@ -28,6 +29,7 @@ function countByGroup(assets) {
 
 function GroupRow({ group, count, onPress }) {
   const { t } = useTranslation('groups');
+  const audience = useAudience();
   const days = group.testIntervalDays;
   return (
     <RecordRow
@@ -36,6 +38,7 @@ function GroupRow({ group, count, onPress }) {
       title={group.name}
       detail={[
         t('assetList:count', { count }),
+        audience.text(group.id),
         days > 0 && t('interval.every', { count: days }),
         days === 0 && t('interval.neverDue'),
         group.email,

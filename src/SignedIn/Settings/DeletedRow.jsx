@@ -3,6 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useAudience } from '../../components/connections/useAudience.js';
 import Button from '../../components/ui/Button.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import RecordRow from '../../components/ui/RecordRow.jsx';
@@ -57,19 +58,32 @@ export default function DeletedRow({ kind, record, onRestore }) {
       : facts.filter(Boolean).join(' · ');
   const label = t(record.mergedInto ? 'undoMerge' : 'restore');
   const left = t('daysLeft', { count: record.daysLeft });
+  const audience = useAudience();
+  const needsAdmin =
+    kind === 'groups'
+      ? audience.isClosed(record.id)
+      : Boolean(record.mergedInto && related) &&
+        audience.keepsApart(record, related);
+  const lines = [
+    what,
+    audience.text(kind === 'groups' ? record.id : record.groupId),
+    needsAdmin && t('sharing:adminRestores'),
+    left,
+  ];
   return (
     <View style={!cramped && tw`flex-row items-center`}>
       <View style={!cramped && tw`flex-1`}>
         <RecordRow
           icon={icon}
           title={title}
-          detail={what ? `${what}\n${left}` : left}
+          detail={lines.filter(Boolean).join('\n')}
         />
       </View>
       <Button
         variant="quiet"
         label={label}
         aria-label={`${label}: ${title}`}
+        disabled={needsAdmin}
         onPress={onRestore}
         style={!cramped && tw`max-w-[42%]`}
       />

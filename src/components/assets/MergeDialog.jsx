@@ -9,6 +9,8 @@ import { useToast } from '../../context/ToastContext.jsx';
 import { mergeAssets, restoreAsset } from '../../Store/assetEdits.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
+import { useAudience } from '../connections/useAudience.js';
+import WhoWillSee from '../connections/WhoWillSee.jsx';
 import Consequences from '../ui/Consequences.jsx';
 import Dialog from '../ui/Dialog.jsx';
 import { kindIcon, TONE_ICONS } from '../ui/icons.js';
@@ -31,6 +33,7 @@ export default function MergeDialog({ asset, otherId, onClose }) {
   const [{ older, newer, count }] = useState(() =>
     planOf(getState(), asset, otherId),
   );
+  const needsAdmin = useAudience().keepsApart(older, newer);
   const names = { older: older.name, newer: newer.name };
   const point = (key, icon, tone = 'info') => ({
     icon,
@@ -52,15 +55,24 @@ export default function MergeDialog({ asset, otherId, onClose }) {
     });
   }
 
+  const dialog = {
+    visible: true,
+    icon: Merge,
+    title: t('merge.title', names),
+    onClose,
+  };
+  if (needsAdmin) {
+    return <Dialog {...dialog} body={t('sharing:adminMerges')} />;
+  }
+
   return (
-    <Dialog
-      visible
-      icon={Merge}
-      title={t('merge.title', names)}
-      confirmLabel={t('merge.action')}
-      onConfirm={merge}
-      onClose={onClose}
-    >
+    <Dialog {...dialog} confirmLabel={t('merge.action')} onConfirm={merge}>
+      {older.groupId !== newer.groupId && (
+        <WhoWillSee
+          groupIds={[older.groupId ?? newer.groupId]}
+          leftIds={[newer.groupId]}
+        />
+      )}
       <Consequences
         items={[
           older.vin &&

@@ -1,5 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { findingsHiddenBy } from '../../../rules/fewerBatteries.js';
@@ -8,9 +7,9 @@ import { describeFinding } from '../../present/findings.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import Dialog from '../ui/Dialog.jsx';
 import { STATUS_ICONS } from '../ui/icons.js';
-import { modalGone } from '../ui/modalGone.js';
 import RecordRow from '../ui/RecordRow.jsx';
 import Rows from '../ui/Rows.jsx';
+import { useQuestion } from '../ui/useQuestion.js';
 
 const MOST_LISTED = 3;
 
@@ -37,7 +36,7 @@ function HiddenFinding({ finding, asset, standing, namesAsset }) {
 export function useFewerBatteriesCheck() {
   const { t } = useTranslation('assetForm');
   const store = useStore();
-  const [question, setQuestion] = useState(null);
+  const { question, ask } = useQuestion();
 
   async function allows(assets, batteryCount) {
     const hidden = assets
@@ -49,15 +48,9 @@ export function useFewerBatteriesCheck() {
           selectTestsOfAsset(store.getState(), asset.id),
         ),
       );
-    if (hidden.length === 0) {
-      return true;
-    }
-    const agreed = await new Promise(answer =>
-      setQuestion({ hidden, namesAsset: assets.length > 1, answer }),
+    return (
+      hidden.length === 0 || ask({ hidden, namesAsset: assets.length > 1 })
     );
-    setQuestion(null);
-    await modalGone();
-    return agreed;
   }
 
   const count = question?.hidden.length;

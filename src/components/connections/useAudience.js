@@ -14,13 +14,17 @@ export function useAudience() {
   const closedIds = useSelector(selectClosedGroupIds);
   const of = id => connections.filter(({ share }) => coversGroup(share, id));
   const isShared = id => choosersOf(connections, id).length > 0;
+  const isClosed = id => closedIds.includes(id);
   const seesAny = (connection, ids) =>
     ids.some(id => coversGroup(connection.share, id));
 
   return {
     of,
     isShared,
-    isClosed: id => closedIds.includes(id),
+    isClosed,
+    // Whether only an admin may merge these two assets, or undo that.
+    keepsApart: ({ groupId: first }, { groupId: second }) =>
+      first !== second && [first, second].some(isClosed),
     // "Shared with …", for a group that was chosen for a connection.
     text: id =>
       isShared(id) ? t('sharedWith', { names: namesOf(of(id)) }) : undefined,

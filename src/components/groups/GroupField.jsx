@@ -10,8 +10,8 @@ import Text from '../ui/Text.jsx';
 import Touchable from '../ui/Touchable.jsx';
 import GroupPicker from './GroupPicker.jsx';
 
-// `value` is a group's id, or null. Children go under the choice.
-export default function GroupField({ value, onChange, children }) {
+// `value` is a group's id, or null. `leftIds` are GroupPicker's. Children go under the choice.
+export default function GroupField({ value, leftIds, onChange, children }) {
   const { t } = useTranslation('groups');
   const { tw, colors } = useLook();
   const isOffered = useSelector(selectNeedsFleetTools);
@@ -41,6 +41,7 @@ export default function GroupField({ value, onChange, children }) {
       <GroupPicker
         visible={picking}
         value={group?.id ?? null}
+        leftIds={leftIds}
         onPick={onChange}
         onClose={() => setPicking(false)}
       />

@@ -4,7 +4,8 @@ import Touchable from './Touchable.jsx';
 
 export default function Chip({ label, icon: Icon, chosen, quiet, ...props }) {
   const { tw, colors, narrow } = useLook();
-  const ink = (chosen && 'white') || (quiet ? 'muted' : 'ink');
+  const plainInk = props.role === 'button' ? 'link' : 'ink';
+  const ink = (chosen && 'white') || (quiet ? 'muted' : plainInk);
   return (
     <Touchable
       role="radio"

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
-import Pinned from '../../context/PinnedContext.jsx';
 import { useEntrance } from './useEntrance.js';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
+import SheetFooter from './SheetFooter.jsx';
 import Text from './Text.jsx';
 
 function OpenSheet({
@@ -52,11 +52,7 @@ function OpenSheet({
         ) : (
           children
         )}
-        {footer ? (
-          <View style={tw`gap-2 border-t border-line px-4 py-3`}>
-            <Pinned>{footer}</Pinned>
-          </View>
-        ) : null}
+        {footer ? <SheetFooter>{footer}</SheetFooter> : null}
       </Animated.View>
     </Overlay>
   );

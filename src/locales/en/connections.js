@@ -9,26 +9,29 @@ export default {
     message:
       'To share battery tests with {{name}} on Voltmark, open Connections and enter the code {{code}}.',
   },
-  groups: { incoming: 'Requests', accepted: 'Connected', outgoing: 'Sent' },
+  needsYou: 'Waiting for you',
+  sections: {
+    incoming: 'Requests',
+    declined: 'Declined',
+    accepted: 'Connected',
+    outgoing: 'Sent',
+  },
   waiting: {
-    incoming: 'Wants to share tests with you',
+    incoming: {
+      all: 'Wants to connect, and offers all their tests',
+      groups: 'Wants to connect, and offers the tests of chosen assets',
+      none: 'Wants to connect, to receive your tests',
+    },
     outgoing: 'Waiting for their answer',
     admin: 'Waiting for your admin’s answer',
   },
-  since: 'Sharing tests since {{date}}',
+  since: 'Connected since {{date}}',
+  declined: 'Declined your request on {{date}}. Nothing was shared.',
   empty: {
     title: 'No connections yet',
     hint: 'Connect with a customer or a service provider to see each other’s new tests.',
     technicianHint:
       'An admin can connect with another organization, so that you see each other’s new tests.',
-  },
-  shared: {
-    title: 'Shared both ways, read-only',
-    body: 'Every test saved once you’re connected, with its asset’s name, kind, VIN, make, model, year and battery code.',
-  },
-  private: {
-    title: 'Never shared',
-    body: 'Earlier tests, notes, locations, members’ names and e-mail addresses.',
   },
   request: {
     open: 'New connection',
@@ -39,10 +42,13 @@ export default {
   },
   accept: {
     action: 'Accept',
-    title: 'Accept this request?',
-    body: 'You’ll be connected with {{name}} until either side revokes it.',
     confirm: 'Connect',
     done: 'Connected with {{name}}',
+  },
+  change: {
+    action: 'Change',
+    confirm: 'Save',
+    done: 'Changed what {{name}} sees',
   },
   decline: {
     action: 'Decline',
@@ -60,17 +66,28 @@ export default {
   },
   revoke: {
     action: 'Revoke connection',
+    hint: 'Ends sharing both ways, for good',
     title: 'Revoke this connection?',
     body: 'You and {{name}} will stop seeing each other’s tests, including those already shared. Connecting again won’t bring them back.',
+    leaving_one: 'Their {{count, number}} test will leave your phones',
+    leaving_other: 'Their {{count, number}} tests will leave your phones',
+    ofOurs_one:
+      '{{count, number}} is in the history of your own assets. What it found leaves your work lists and reports.',
+    ofOurs_other:
+      '{{count, number}} are in the history of your own assets. What they found leaves your work lists and reports.',
+    noneOfOurs: 'Your own assets’ history stays as it is.',
     confirm: 'Revoke',
     done: 'Connection revoked',
   },
   tests: {
-    title: 'Shared tests',
     heading: 'Their tests · read-only',
     empty: {
       title: 'Nothing shared yet',
-      hint: 'Tests that {{name}} saves from now on will appear here and on Home.',
+      hint: 'Tests that {{name}} shares with you will appear here and on Home.',
+    },
+    unshared: {
+      title: 'No tests from them',
+      hint: '{{name}} isn’t sharing any tests with you.',
     },
   },
   ended: {

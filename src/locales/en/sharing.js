@@ -73,6 +73,7 @@ export default {
     manyGroups_one: 'You share {{count, number}} group',
     manyGroups_other: 'You share {{count, number}} groups',
     none: 'You share nothing',
+    change: 'Tap to change',
     unchosen: 'Your sharing is paused',
     unchosenDetail:
       'The server was restored from a backup. They see nothing until an admin chooses again.',
@@ -95,6 +96,7 @@ export default {
     byVin: 'Your {{name}}, by its VIN',
     byLink: 'Linked to your {{name}}',
     action: 'Link',
+    tap: 'Tap to link',
     pick: 'Which of yours is {{name}}?',
     none: 'None of ours',
     noneHint: 'Its tests stop counting for your {{name}}',

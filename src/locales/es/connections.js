@@ -9,30 +9,29 @@ export default {
     message:
       'Para compartir pruebas de baterías con {{name}} en Voltmark, abre Conexiones y escribe el código {{code}}.',
   },
-  groups: {
+  needsYou: 'Pendientes',
+  sections: {
     incoming: 'Solicitudes',
+    declined: 'Rechazadas',
     accepted: 'Conectadas',
     outgoing: 'Enviadas',
   },
   waiting: {
-    incoming: 'Quiere compartir pruebas contigo',
+    incoming: {
+      all: 'Quiere conectar y ofrece todas sus pruebas',
+      groups: 'Quiere conectar y ofrece las pruebas de algunos equipos',
+      none: 'Quiere conectar para recibir tus pruebas',
+    },
     outgoing: 'Esperando su respuesta',
     admin: 'Esperando la respuesta de tu administrador',
   },
-  since: 'Comparte pruebas desde el {{date}}',
+  since: 'Conexión desde el {{date}}',
+  declined: 'Rechazó tu solicitud el {{date}}. No se compartió nada.',
   empty: {
     title: 'Aún no hay conexiones',
     hint: 'Conecta con un cliente o un proveedor para compartir las pruebas nuevas.',
     technicianHint:
       'Un administrador puede conectar con otra organización para compartir las pruebas nuevas.',
-  },
-  shared: {
-    title: 'En ambos sentidos, solo lectura',
-    body: 'Cada prueba guardada tras conectar, con el nombre, tipo, VIN, marca, modelo, año y código de batería de su equipo.',
-  },
-  private: {
-    title: 'Nunca se comparte',
-    body: 'Pruebas anteriores, notas, ubicaciones, nombres de miembros y direcciones de correo.',
   },
   request: {
     open: 'Nueva conexión',
@@ -43,10 +42,13 @@ export default {
   },
   accept: {
     action: 'Aceptar',
-    title: '¿Aceptar esta solicitud?',
-    body: 'La conexión con {{name}} durará hasta que una de las partes la revoque.',
     confirm: 'Conectar',
     done: 'Conexión activa con {{name}}',
+  },
+  change: {
+    action: 'Cambiar',
+    confirm: 'Guardar',
+    done: 'Se cambió lo que ve {{name}}',
   },
   decline: {
     action: 'Rechazar',
@@ -64,17 +66,29 @@ export default {
   },
   revoke: {
     action: 'Revocar conexión',
+    hint: 'Deja de compartir en ambos sentidos, para siempre',
     title: '¿Revocar esta conexión?',
     body: '{{name}} dejará de ver tus pruebas y tú las suyas, incluidas las ya compartidas. Conectar de nuevo no las recupera.',
+    leaving_one: 'Su prueba desaparecerá de tus teléfonos',
+    leaving_other:
+      'Sus {{count, number}} pruebas desaparecerán de tus teléfonos',
+    ofOurs_one:
+      '{{count, number}} está en el historial de tus equipos. Lo que detectó saldrá de tus listas de trabajo y tus informes.',
+    ofOurs_other:
+      '{{count, number}} están en el historial de tus equipos. Lo que detectaron saldrá de tus listas de trabajo y tus informes.',
+    noneOfOurs: 'El historial de tus equipos no cambia.',
     confirm: 'Revocar',
     done: 'Conexión revocada',
   },
   tests: {
-    title: 'Pruebas compartidas',
     heading: 'Sus pruebas · solo lectura',
     empty: {
       title: 'Aún no hay nada compartido',
-      hint: 'Las pruebas que {{name}} guarde desde ahora aparecerán aquí y en Inicio.',
+      hint: 'Las pruebas que {{name}} comparta contigo aparecerán aquí y en Inicio.',
+    },
+    unshared: {
+      title: 'No hay pruebas suyas',
+      hint: '{{name}} no comparte ninguna prueba contigo.',
     },
   },
   ended: {

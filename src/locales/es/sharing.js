@@ -78,6 +78,7 @@ export default {
     manyGroups_one: 'Compartes {{count, number}} grupo',
     manyGroups_other: 'Compartes {{count, number}} grupos',
     none: 'No compartes nada',
+    change: 'Toca para cambiar',
     unchosen: 'Lo que compartes está en pausa',
     unchosenDetail:
       'El servidor se restauró desde una copia de seguridad. No verán nada hasta que un administrador vuelva a elegir.',
@@ -100,6 +101,7 @@ export default {
     byVin: 'Es {{name}}, por su VIN',
     byLink: 'Vinculado a {{name}}',
     action: 'Vincular',
+    tap: 'Toca para vincular',
     pick: '¿Cuál de los tuyos es {{name}}?',
     none: 'Ninguno de los nuestros',
     noneHint: 'Sus pruebas dejan de contar para {{name}}',

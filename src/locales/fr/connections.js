@@ -9,30 +9,30 @@ export default {
     message:
       'Pour partager des tests de batteries avec {{name}} sur Voltmark, ouvrez Connexions et saisissez le code {{code}}.',
   },
-  groups: {
+  needsYou: 'En attente',
+  sections: {
     incoming: 'Demandes',
+    declined: 'Refusées',
     accepted: 'Connectées',
     outgoing: 'Envoyées',
   },
   waiting: {
-    incoming: 'Veut partager ses tests avec vous',
+    incoming: {
+      all: 'Souhaite se connecter et propose tous ses tests',
+      groups:
+        'Souhaite se connecter et propose les tests de certains équipements',
+      none: 'Souhaite se connecter pour recevoir vos tests',
+    },
     outgoing: 'En attente de sa réponse',
     admin: 'En attente de votre administrateur',
   },
-  since: 'Tests partagés depuis le {{date}}',
+  since: 'Connexion depuis le {{date}}',
+  declined: 'A refusé votre demande le {{date}}. Rien n’a été partagé.',
   empty: {
     title: 'Aucune connexion',
     hint: 'Connectez-vous à un client ou à un prestataire pour partager vos nouveaux tests.',
     technicianHint:
       'Un administrateur peut vous connecter à une autre organisation pour partager vos nouveaux tests.',
-  },
-  shared: {
-    title: 'Dans les deux sens, en lecture seule',
-    body: 'Chaque test enregistré après la connexion, avec le nom, le type, le VIN, la marque, le modèle, l’année et le code de batterie de son équipement.',
-  },
-  private: {
-    title: 'Jamais partagés',
-    body: 'Les tests antérieurs, les notes, les lieux, les noms des membres et les adresses e-mail.',
   },
   request: {
     open: 'Nouvelle connexion',
@@ -43,10 +43,13 @@ export default {
   },
   accept: {
     action: 'Accepter',
-    title: 'Accepter cette demande\u00a0?',
-    body: 'La connexion avec {{name}} durera jusqu’à ce qu’une des parties la révoque.',
     confirm: 'Connecter',
     done: 'Connexion établie avec {{name}}',
+  },
+  change: {
+    action: 'Modifier',
+    confirm: 'Enregistrer',
+    done: 'Ce que voit {{name}} a été modifié',
   },
   decline: {
     action: 'Refuser',
@@ -64,17 +67,28 @@ export default {
   },
   revoke: {
     action: 'Révoquer la connexion',
+    hint: 'Met fin au partage dans les deux sens, définitivement',
     title: 'Révoquer cette connexion\u00a0?',
     body: '{{name}} ne verra plus vos tests, ni vous les siens, même ceux déjà partagés. Une nouvelle connexion ne les rétablira pas.',
+    leaving_one: 'Son test quittera vos téléphones',
+    leaving_other: 'Ses {{count, number}} tests quitteront vos téléphones',
+    ofOurs_one:
+      '{{count, number}} figure dans l’historique de vos équipements. Ses constats quitteront vos listes de travail et vos rapports.',
+    ofOurs_other:
+      '{{count, number}} figurent dans l’historique de vos équipements. Leurs constats quitteront vos listes de travail et vos rapports.',
+    noneOfOurs: 'L’historique de vos équipements ne change pas.',
     confirm: 'Révoquer',
     done: 'Connexion révoquée',
   },
   tests: {
-    title: 'Tests partagés',
     heading: 'Ses tests · lecture seule',
     empty: {
       title: 'Aucun test partagé',
-      hint: 'Les prochains tests de {{name}} apparaîtront ici et sur l’accueil.',
+      hint: 'Les tests que {{name}} partage avec vous apparaîtront ici et sur l’accueil.',
+    },
+    unshared: {
+      title: 'Aucun test de sa part',
+      hint: '{{name}} ne partage aucun test avec vous.',
     },
   },
   ended: {

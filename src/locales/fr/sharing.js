@@ -80,6 +80,7 @@ export default {
     manyGroups_one: 'Vous partagez {{count, number}} groupe',
     manyGroups_other: 'Vous partagez {{count, number}} groupes',
     none: 'Vous ne partagez rien',
+    change: 'Touchez pour modifier',
     unchosen: 'Votre partage est suspendu',
     unchosenDetail:
       'Le serveur a été restauré depuis une sauvegarde. Ils ne voient rien tant qu’un administrateur n’a pas refait ce choix.',
@@ -102,6 +103,7 @@ export default {
     byVin: 'C’est {{name}}, d’après son VIN',
     byLink: 'Associé à {{name}}',
     action: 'Associer',
+    tap: 'Touchez pour associer',
     pick: 'Lequel des vôtres est {{name}}\u00a0?',
     none: 'Aucun des nôtres',
     noneHint: 'Ses tests ne comptent plus pour {{name}}',

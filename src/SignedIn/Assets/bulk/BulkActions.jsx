@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useFewerBatteriesCheck } from '../../../components/assets/useFewerBatteriesCheck.jsx';
+import { useSharingCheck } from '../../../components/connections/useSharingCheck.jsx';
 import GroupPicker from '../../../components/groups/GroupPicker.jsx';
 import ActionTile from '../../../components/ui/ActionTile.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
@@ -35,15 +36,18 @@ export default function BulkActions({ assets, onChanged }) {
   const [sheet, setSheet] = useState(null);
   const [lastTile, setLastTile] = useState(null);
   const fewerBatteries = useFewerBatteriesCheck();
+  const sharing = useSharingCheck();
+  const leftIds = assets.map(({ groupId }) => groupId);
+  const checks = {
+    batteryCount: count => fewerBatteries.allows(assets, count),
+    groupId: to => sharing.allows(leftIds.map(from => ({ from, to }))),
+  };
   const ids = () => assets.map(({ id }) => id);
   const close = () => setSheet(null);
 
   const change = useAction(async (field, value) => {
     await modalGone();
-    if (
-      field !== 'batteryCount' ||
-      (await fewerBatteries.allows(assets, value))
-    ) {
+    if (!checks[field] || (await checks[field](value))) {
       await dispatch(changeAssets(ids(), field, value));
       onChanged();
     }
@@ -61,6 +65,7 @@ export default function BulkActions({ assets, onChanged }) {
       <ErrorNotice error={change.error} />
       <GroupPicker
         visible={sheet === 'groupId'}
+        leftIds={leftIds}
         onPick={id => change.run('groupId', id)}
         onClose={close}
       />
@@ -99,6 +104,7 @@ export default function BulkActions({ assets, onChanged }) {
         />
       )}
       {fewerBatteries.dialog}
+      {sharing.dialog}
     </>
   );
 }

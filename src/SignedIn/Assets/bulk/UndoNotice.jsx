@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAudience } from '../../../components/connections/useAudience.js';
 import {
   forgetBulkChange,
   selectBulkChange,
@@ -28,6 +29,14 @@ export default function UndoNotice({ role }) {
   const valueText = useSelector(
     state => change && VALUE_TEXTS[change.field](t, change.value, state),
   );
+  const audience = useAudience();
+  const moves = (change?.field === 'groupId' ? change.edits : [])
+    .filter(({ before, after }) => before !== after)
+    .map(({ before, after }) => ({ from: after, to: before }));
+  const withoutUndo = moves.some(({ to }) => audience.isClosed(to)) && {
+    action: null,
+    body: `${valueText}\n${t('sharing:adminMovesBack', { count: moves.length })}`,
+  };
   return (
     change && (
       <UndoableNotice
@@ -35,6 +44,8 @@ export default function UndoNotice({ role }) {
         words="bulk"
         title={t('changed', { count: change.edits.length })}
         body={valueText}
+        {...withoutUndo}
+        movesBack={() => moves}
         onUndo={() => dispatch(undoBulkChange())}
         onDismiss={() => dispatch(forgetBulkChange())}
       />

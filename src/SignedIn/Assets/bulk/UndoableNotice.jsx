@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useSharingCheck } from '../../../components/connections/useSharingCheck.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import Notice from '../../../components/ui/Notice.jsx';
 import { useToast } from '../../../context/ToastContext.jsx';
@@ -7,16 +8,22 @@ import { useAction } from '../../../hooks/useAction.js';
 const LONG_TOAST_MS = 6000;
 
 // A Notice with Undo. `onUndo` resolves to how many assets it spared.
+// `movesBack` resolves to the groups {from, to} between which it would move each asset.
 // The namespace `words` has the sentences `undone` and `spared`.
 export default function UndoableNotice({
   words,
+  movesBack,
   onUndo,
   onDismiss,
   ...notice
 }) {
   const { t } = useTranslation(words);
   const toast = useToast();
+  const sharing = useSharingCheck();
   const undo = useAction(async () => {
+    if (!(await sharing.allows(await movesBack()))) {
+      return;
+    }
     const count = await onUndo();
     toast(
       count > 0
@@ -37,6 +44,7 @@ export default function UndoableNotice({
         onDismiss={() => undo.busy || dismiss.run()}
         {...notice}
       />
+      {sharing.dialog}
     </>
   );
 }

@@ -9,6 +9,7 @@ import MergeDialog from '../../../components/assets/MergeDialog.jsx';
 import FailedBackupNotice from '../../../components/backup/FailedBackupNotice.jsx';
 import Notice from '../../../components/ui/Notice.jsx';
 import OpenRoundNotice from '../../../components/rounds/OpenRoundNotice.jsx';
+import TheirAssetNotice from '../../../components/connections/TheirAssetNotice.jsx';
 import { useSharerName } from '../../../components/connections/useSharerName.js';
 import {
   selectAssetWithVin,
@@ -63,7 +64,6 @@ function SameVin({ asset, twin }) {
 
 export default function AssetNotices({ asset, archived }) {
   const { t } = useTranslation('history');
-  const sharerName = useSharerName(asset);
   const change = useAssetChange(asset);
   const joined = useSelector(state => selectJoinedAssets(state, asset.id));
   const twin = useSelector(state =>
@@ -71,14 +71,7 @@ export default function AssetNotices({ asset, archived }) {
   );
 
   if (asset.sharedBy) {
-    return sharerName ? (
-      <Notice
-        tone="info"
-        icon={Link2}
-        title={t('notices.sharedTitle', { name: sharerName })}
-        body={t('notices.sharedBody')}
-      />
-    ) : null;
+    return <TheirAssetNotice asset={asset} />;
   }
 
   return (

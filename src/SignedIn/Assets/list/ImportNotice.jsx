@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   forgetImport,
+  movesBackOfImport,
   selectLastImport,
   undoImport,
 } from '../../../Store/importUndo.js';
@@ -22,6 +23,7 @@ export default function ImportNotice() {
           .filter(list => last[list] > 0)
           .map(list => t(`last.${list}`, { count: last[list] }))
           .join(', ')}
+        movesBack={() => dispatch(movesBackOfImport())}
         onUndo={() => dispatch(undoImport())}
         onDismiss={() => dispatch(forgetImport())}
       />

@@ -1,10 +1,16 @@
+import WhoWillSee from '../../connections/WhoWillSee.jsx';
 import GroupField from '../../groups/GroupField.jsx';
 
 export default function AssetGroupField({ form }) {
+  const { groupId } = form.values;
+  const leftIds = form.isOfSavedAsset ? [form.startValues.groupId] : [];
   return (
     <GroupField
-      value={form.values.groupId}
-      onChange={groupId => form.set('groupId', groupId)}
-    />
+      value={groupId}
+      leftIds={leftIds}
+      onChange={id => form.set('groupId', id)}
+    >
+      <WhoWillSee groupIds={[groupId]} leftIds={leftIds} />
+    </GroupField>
   );
 }

@@ -37,6 +37,7 @@ export function useAssetForm(asset) {
   const startValuesOf = saved =>
     valuesOf(saved ?? { groupId: selectChosenGroupId(store.getState()) });
   const [startValues] = useState(() => startValuesOf(asset));
+  const [isOfSavedAsset, setOfSavedAsset] = useState(Boolean(asset));
   const suggested = useRef(null);
   suggested.current ??= suggestionsIn(asset);
 
@@ -88,6 +89,7 @@ export function useAssetForm(asset) {
   // Turns to another asset, or to a new one.
   function restart(saved) {
     suggested.current = suggestionsIn(saved);
+    setOfSavedAsset(Boolean(saved));
     form.reset(startValuesOf(saved));
   }
 
@@ -95,6 +97,7 @@ export function useAssetForm(asset) {
     ...form,
     name: nameOf(form.values),
     standInName: standInName(form.values),
+    isOfSavedAsset,
     choose,
     setVin,
     restart,

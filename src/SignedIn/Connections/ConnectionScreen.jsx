@@ -1,18 +1,20 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Link2 from 'lucide-react-native/icons/link-2';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/ui/Button.jsx';
-import Card from '../../components/ui/Card.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import { modalGone } from '../../components/ui/modalGone.js';
 import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
 import RecentRow from '../../components/tests/RecentRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -21,15 +23,13 @@ import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
 import { useRecentRows } from '../../components/tests/useRecentRows.js';
 import { selectConnectionById } from '../../Store/connections.js';
-import ConnectionDialog from './ConnectionDialog.jsx';
+import BothShares from './BothShares.jsx';
+import EndDialog from './EndDialog.jsx';
 
 const renderRow = ({ item }) => <RecentRow row={item} />;
 
-function SharedTests({ connection, onRevoke }) {
+function SharedTests({ connection }) {
   const { t } = useTranslation('connections');
-  const { tw } = useLook();
-  const format = useFormat();
-  const admin = useIsAdmin();
   const [query, setQuery] = useState('');
   const { rows, showMore } = useRecentRows({
     query,
@@ -37,7 +37,9 @@ function SharedTests({ connection, onRevoke }) {
   });
   const pullToSync = usePullToSync();
   const name = connection.organizationName;
-  const whyEmpty = query ? 'home:noMatch' : 'tests.empty';
+  const sharesAny = ['all', 'groups'].includes(connection.theirScope);
+  const whyNone = sharesAny ? 'tests.empty' : 'tests.unshared';
+  const whyEmpty = query ? 'home:noMatch' : whyNone;
 
   return (
     <List
@@ -47,25 +49,7 @@ function SharedTests({ connection, onRevoke }) {
       {...pullToSync}
       header={
         <>
-          <Card flush>
-            <MenuRow
-              icon={Link2}
-              tone="good"
-              title={name}
-              subtitle={t('since', {
-                date: format.date(connection.acceptedAt),
-              })}
-            />
-            {admin && (
-              <Button
-                variant="dangerOutline"
-                icon={Unlink}
-                label={t('revoke.action')}
-                onPress={onRevoke}
-                style={tw`mx-4 mb-3 mt-1`}
-              />
-            )}
-          </Card>
+          <BothShares connection={connection} />
           {(query !== '' || rows.length > 0) && (
             <>
               <SectionTitle>{t('tests.heading')}</SectionTitle>
@@ -89,22 +73,39 @@ function SharedTests({ connection, onRevoke }) {
   );
 }
 
-export default function SharedTestsScreen({ navigation, route }) {
+export default function ConnectionScreen({ navigation, route }) {
   const { t } = useTranslation('connections');
+  const { tw } = useLook();
+  const format = useFormat();
+  const admin = useIsAdmin();
   const connection = useSelector(state =>
     selectConnectionById(state, route.params.connectionId),
   );
+  const [showsMenu, setShowsMenu] = useState(false);
   const [revoking, setRevoking] = useState(null);
   const leave = () => navigation.popTo('Connections');
-  useHeader({ title: t('tests.title') });
+  useHeader({
+    title: connection?.organizationName ?? t('common:tabs.connections'),
+    subtitle:
+      connection && t('since', { date: format.date(connection.acceptedAt) }),
+    action: admin &&
+      connection && {
+        icon: Ellipsis,
+        label: t('history:menu.open'),
+        onPress: () => setShowsMenu(true),
+      },
+  });
+
+  async function askToRevoke() {
+    setShowsMenu(false);
+    await modalGone();
+    setRevoking(connection);
+  }
 
   return (
     <Screen scroll={!connection}>
       {connection ? (
-        <SharedTests
-          connection={connection}
-          onRevoke={() => setRevoking(connection)}
-        />
+        <SharedTests connection={connection} />
       ) : (
         <EmptyState
           icon={Unlink}
@@ -115,8 +116,23 @@ export default function SharedTestsScreen({ navigation, route }) {
           <Button label={t('ended.action')} onPress={leave} />
         </EmptyState>
       )}
+      <Sheet
+        visible={showsMenu && connection}
+        title={connection?.organizationName}
+        onClose={() => setShowsMenu(false)}
+      >
+        <View style={tw`-mx-4`}>
+          <MenuRow
+            icon={Unlink}
+            tone="bad"
+            title={t('revoke.action')}
+            subtitle={t('revoke.hint')}
+            onPress={askToRevoke}
+          />
+        </View>
+      </Sheet>
       {revoking && (
-        <ConnectionDialog
+        <EndDialog
           step="revoke"
           connection={revoking}
           onDone={leave}
