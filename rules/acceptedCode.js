@@ -1,4 +1,5 @@
 import { readTesterCode } from './testerCode.js';
+import { judge } from './verdicts.js';
 
 const VOLTS = '(\\d+(?:\\.\\d\\d?)?)';
 const USUAL_SPELLING = new RegExp(
@@ -24,4 +25,10 @@ export function readAcceptedCode(code) {
     crankV: values[9] ? +values[9] : null,
     chargeV: values[10] ? +values[10] : null,
   };
+}
+
+// A saved test with its readings, its verdicts and any `more` parts, or undefined as above.
+export function withReadings(record, more) {
+  const reading = readAcceptedCode(record.rawCode);
+  return reading && Object.assign({}, record, reading, judge(reading), more);
 }

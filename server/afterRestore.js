@@ -29,6 +29,7 @@ async function run({ DATABASE_URL }) {
   console.log(`Organizations whose phones will upload again: ${counts.organizations}
 Connections ended: ${counts.connections}
 Invites cancelled: ${counts.invites}
+Summaries by e-mail paused: ${counts.digests}
 The servers can be started.`);
 }
 

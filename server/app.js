@@ -4,6 +4,7 @@ import { answerError, refuseUnknownRoute } from './middleware/errors.js';
 import { logRequests } from './middleware/requestLog.js';
 import { accountRoutes } from './routes/account.js';
 import { authRoutes } from './routes/auth.js';
+import { digestRoutes } from './routes/digest.js';
 import { healthRoutes } from './routes/health.js';
 import { logoRoutes } from './routes/logo.js';
 import { organizationRoutes } from './routes/organization.js';
@@ -17,6 +18,7 @@ const ROUTES = [
   authRoutes,
   passkeyRoutes,
   accountRoutes,
+  digestRoutes,
   organizationRoutes,
   logoRoutes,
   teamRoutes,

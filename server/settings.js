@@ -20,7 +20,7 @@ const ENVIRONMENT = z.object({
   MAIL_FROM: z
     .string()
     .includes('@')
-    .describe('the address that sign-in codes come from'),
+    .describe('the address that sign-in codes and summaries come from'),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
     .describe('the address at which phones reach this server, with https://'),

@@ -14,10 +14,11 @@ export function apiClient(url, token) {
       body: JSON.stringify(body),
     });
     const text = await response.text();
+    const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
+      body: isJson ? JSON.parse(text) : text || undefined,
     };
   };
   return {

@@ -7,13 +7,19 @@ export async function startInbox({ port = 0, onRcptTo } = {}) {
   const messages = [];
 
   async function keep(stream, { envelope }) {
-    const { subject, text, html } = await simpleParser(stream);
+    const { subject, text, html, headerLines } = await simpleParser(stream);
     messages.push({
       to: envelope.rcptTo[0].address,
       subject,
       text,
       html,
-      code: text.match(/\b\d{6}\b/)?.[0],
+      headers: Object.fromEntries(
+        headerLines.map(({ key, line }) => [
+          key,
+          line.slice(key.length + 1).trim(),
+        ]),
+      ),
+      code: text.match(/\n\n(\d{6})\n/)?.[1],
       receivedAt: new Date().toISOString(),
     });
   }

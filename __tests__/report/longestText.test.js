@@ -2,7 +2,13 @@ import { assetReport } from '../../src/report/assetReport.js';
 import { testReport } from '../../src/report/testReport.js';
 import { visitReport } from '../../src/report/visitReport.js';
 import { drawPdf } from '../../test/pdf.js';
-import { logoOf, MAGENTA } from '../../test/logos.js';
+import {
+  addressOf,
+  jpegOf,
+  logoOf,
+  MAGENTA,
+  turned,
+} from '../../test/logos.js';
 import { clippedText, pagesPlanned, setUpPrinter } from './printing.js';
 import { filled, fullest } from './longestSubjects.js';
 import { settingsFor, visitOn, wornTruck } from './subjects.js';
@@ -103,3 +109,18 @@ test.each([
     expect(colourAt(inked.at(-1) + 4)).toBe('255,255,255');
   },
 );
+
+test('a JPEG that lies on its side is printed upright', async () => {
+  const logo = addressOf(turned(jpegOf(240, 600)), 'jpeg');
+  const { bytes } = await print(
+    testReport(withLogo(wornTruck(), logo), settingsFor()),
+  );
+  const { data, width } = await drawPdf(bytes, 96);
+  const isMagenta = index => data[4 * index] > 200 && data[4 * index + 1] < 60;
+  const inked = Array.from({ length: 100 * width }, (_, index) => index).filter(
+    isMagenta,
+  );
+
+  // Turned, its coloured half runs along the whole top.
+  expect(new Set(inked.map(index => index % width)).size).toBeGreaterThan(125);
+});

@@ -2,7 +2,7 @@ import { DAY_MS } from '../../rules/history.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 import { createTranslator } from '../../src/locales/index.js';
-import { createFormat } from '../../src/present/format.js';
+import { createFormat } from '../../rules/words/format.js';
 import { paperFor } from '../../src/report/paper.js';
 import {
   buildAsset,

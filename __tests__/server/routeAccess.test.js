@@ -1,3 +1,4 @@
+import { unsubscribeUrl } from '../../server/services/digests/subscriptions.js';
 import { bodyOf, newAddress, outcomeOf } from '../../test/apiClient.js';
 import { pngOf } from '../../test/logos.js';
 import { startRealServer } from '../../test/realServer.js';
@@ -95,6 +96,8 @@ const ourInvite = async ({ admin }) =>
   (await bodyOf(admin.post('/org/invites'))).id;
 const ourPasskey = async ({ admin }) =>
   (await bodyOf(addPasskey(admin, newPasskey()))).passkey.id;
+const ourUnsubscribeToken = ({ admin }) =>
+  unsubscribeUrl(server.context.settings, admin.member.id).split('/').at(-1);
 const requestToUs = async ({ admin }) =>
   (await server.requestConnection(await server.createAdmin(), admin)).id;
 const ourConnection = async ({ admin }) =>
@@ -159,6 +162,11 @@ const ROUTES = {
     may: SIGNED_IN,
     id: ({ admin }) => admin.organization.id,
   },
+  'GET /me/digest': { may: MEMBERS },
+  'POST /me/digest': { may: MEMBERS, body: () => ({ frequency: 'weekly' }) },
+  'DELETE /me/digest': { may: MEMBERS },
+  'GET /digest/unsubscribe/:token': { may: ANYONE, id: ourUnsubscribeToken },
+  'POST /digest/unsubscribe/:token': { may: ANYONE, id: ourUnsubscribeToken },
   'GET /me/passkeys': { may: SIGNED_IN },
   'POST /me/passkeys/options': { may: SIGNED_IN },
   'POST /me/passkeys': { may: SIGNED_IN, body: passkeyToAdd },
@@ -279,7 +287,7 @@ test.each(Object.entries(ROUTES))('%s', async (route, row) => {
   const { may, id, body, changesCallers } = row;
   const [method, pattern] = route.split(' ');
   const callers = changesCallers ? await createCallers() : sharedCallers;
-  const path = pattern.replace(':id', await id?.(callers));
+  const path = pattern.replace(/:\w+/, await id?.(callers));
   const outcomes = {};
   for (const [who, caller] of Object.entries(callers)) {
     const answer = await caller[method.toLowerCase()](

@@ -1,7 +1,7 @@
 import { readTesterCode, withChecksum } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
 import { createTranslator } from '../../src/locales/index.js';
-import { createFormat } from '../../src/present/format.js';
+import { createFormat } from '../../rules/words/format.js';
 import { gaugesOf } from '../../src/present/gauges.js';
 import { rejectionText } from '../../src/present/rejection.js';
 import { batteryLabel, describeTest } from '../../src/present/wording.js';

@@ -28,16 +28,16 @@ async function listenOnLoopback(site, port) {
   }
 }
 
-function createApi({ databaseUrl, db, log, inbox, url }) {
+function createContext({ databaseUrl, db, log, inbox, url }) {
   const settings = readSettings({
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.url,
     MAIL_FROM: 'Voltmark <codes@voltmark.test>',
-    PUBLIC_URL: url,
+    PUBLIC_URL: `${url}/api`,
     AUTH_SECRET: randomBytes(32).toString('hex'),
   });
   const mailer = createMailer(settings);
-  return createApp({ db, mailer, clock: systemClock, settings, log });
+  return { db, mailer, clock: systemClock, settings, log };
 }
 
 // The real API, a local inbox and the app's pages, all behind one port.
@@ -51,13 +51,17 @@ export async function startPreview({ databaseUrl, port, servePages }) {
   const accounts = accountHelpers(`${url}/api`, to => inbox.lastTo(to).code);
   const printer = createPdfPrinter();
 
-  site.use('/api', createApi({ databaseUrl, db, log, inbox, url }));
+  const context = createContext({ databaseUrl, db, log, inbox, url });
+  site.use('/api', createApp(context));
   const ready = Promise.all([servePages(listener), seedOnce(db, accounts)]);
   // A page that is opened early waits for its demo data.
   site.use((_request, _response, next) => ready.then(() => next()));
   const [pages] = await ready;
   inbox.messages.length = 0;
-  site.use('/workbench', workbenchRoutes({ db, inbox, accounts, printer }));
+  site.use(
+    '/workbench',
+    workbenchRoutes({ context, inbox, accounts, printer }),
+  );
   site.use(pages.middleware);
 
   async function stop() {

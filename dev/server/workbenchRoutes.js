@@ -1,5 +1,7 @@
 import express, { Router } from 'express';
 import { throttles } from '../../server/db/schema/accounts.js';
+import { digests } from '../../server/db/schema/digests.js';
+import { sendDigests } from '../../server/services/digests/sending.js';
 import { MissingChromium } from '../../test/chromium.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
@@ -11,7 +13,8 @@ function refuseOtherSites({ hostname }, response, next) {
   return LOOPBACK_NAMES.includes(hostname) ? next() : response.sendStatus(403);
 }
 
-export function workbenchRoutes({ db, inbox, accounts, printer }) {
+export function workbenchRoutes({ context, inbox, accounts, printer }) {
+  const { db, clock } = context;
   const router = Router().use(refuseOtherSites);
 
   // The server exempts nobody from its limits, so a throttled login clears the counts in this database.
@@ -39,6 +42,14 @@ export function workbenchRoutes({ db, inbox, accounts, printer }) {
       .map(({ to, code }, number) => ({ number, to, code }))
       .filter(({ to }) => !query.to || to === query.to);
     response.json(messages.slice(-MESSAGES_LISTED).reverse());
+  });
+
+  // As on a Monday morning, or the first of a month.
+  router.post('/digests', async (_request, response) => {
+    const before = inbox.messages.length;
+    await db.update(digests).set({ dueAt: clock.now(), heldUntil: null });
+    await sendDigests(context);
+    response.json({ sent: inbox.messages.length - before });
   });
 
   router.get('/inbox/:number', ({ params }, response) => {

@@ -25,6 +25,16 @@ function useLatestMail() {
 
 export default function InboxPanel() {
   const messages = useLatestMail();
+  const [sentNone, setSentNone] = useState(false);
+
+  // The panel says so by itself when the server doesn't answer.
+  const sendSummaries = () =>
+    fetch('/workbench/digests', { method: 'POST' })
+      .then(answer => answer.json())
+      .then(
+        ({ sent }) => setSentNone(sent === 0),
+        () => {},
+      );
 
   return (
     <Panel
@@ -47,9 +57,18 @@ export default function InboxPanel() {
           target="_blank"
         >
           <span>{to}</span>
-          <b>{code}</b>
+          {code ? <b>{code}</b> : <strong>Summary</strong>}
         </a>
       ))}
+      <button type="button" className="action" onClick={sendSummaries}>
+        Send summaries now
+      </button>
+      {sentNone && (
+        <p className="hint" role="status">
+          Nobody has one to get. Turn on Summary by e-mail in Settings, in an
+          organization with open work.
+        </p>
+      )}
     </Panel>
   );
 }

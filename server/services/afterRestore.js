@@ -3,6 +3,7 @@ import { OPEN_STATUSES } from '../../rules/accounts/connections.js';
 import { NOTHING_CHOSEN } from '../../rules/accounts/shares.js';
 import { inTransaction } from '../db/connect.js';
 import { passkeyChallenges, signInCodes } from '../db/schema/accounts.js';
+import { digests } from '../db/schema/digests.js';
 import { ledgerEntries } from '../db/schema/ledger.js';
 import {
   connections,
@@ -28,6 +29,8 @@ export const prepareRestoredDatabase = ({ db, clock }, { keepConnections }) =>
       : await revokeConnections(tx, clock.now());
     await tx.update(connections).set(NOTHING_CHOSEN);
     await tx.execute(sql`truncate ${ledgerEntries}`);
+    // Nor can it tell who has unsubscribed or left since, or which summaries went out.
+    const paused = await tx.update(digests).set({ dueAt: null });
     const cancelled = await tx.delete(invites);
     await tx.delete(signInCodes);
     await tx.delete(passkeyChallenges);
@@ -35,5 +38,6 @@ export const prepareRestoredDatabase = ({ db, clock }, { keepConnections }) =>
       organizations: renewed.rowCount,
       connections: revoked.rowCount,
       invites: cancelled.rowCount,
+      digests: paused.rowCount,
     };
   });

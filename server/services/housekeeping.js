@@ -7,6 +7,7 @@ import {
   throttles,
 } from '../db/schema/accounts.js';
 import { invites } from '../db/schema/organizations.js';
+import { sendDigests } from './digests/sending.js';
 import { SESSION_IDLE_SECONDS } from './sessions.js';
 import { purgeDeleted } from './sync/purge.js';
 
@@ -25,24 +26,31 @@ async function deleteExpired({ db, clock }) {
 // Each is safe to run in several server processes at once.
 const CHORES = [deleteExpired, purgeDeleted];
 
-export async function keepHouse(context) {
-  for (const chore of CHORES) {
+async function runChores(context, chores, signal) {
+  for (const chore of chores) {
     try {
-      await chore(context);
+      await chore(context, signal);
     } catch (err) {
       context.log.error({ err, chore: chore.name }, 'housekeeping failed');
     }
   }
 }
 
-// Returns a function that stops it and waits for the run in progress.
+export const keepHouse = context => runChores(context, CHORES);
+
+// Returns a function that stops it and waits for the runs in progress.
 export function startHousekeeping(context) {
-  let running = keepHouse(context);
+  const stopping = new AbortController();
+  // Mail can take long, so it has a lane of its own.
+  const lanes = [CHORES, [sendDigests]];
+  const run = chores => runChores(context, chores, stopping.signal);
+  let running = lanes.map(run);
   const timer = setInterval(() => {
-    running = running.then(() => keepHouse(context));
+    running = running.map((last, lane) => last.then(() => run(lanes[lane])));
   }, INTERVAL_MS);
   return () => {
     clearInterval(timer);
-    return running;
+    stopping.abort();
+    return Promise.all(running);
   };
 }

@@ -1,5 +1,4 @@
-import { timingSafeEqual } from 'node:crypto';
-import { hmac } from './secrets.js';
+import { hmac, isSameSecret } from './secrets.js';
 
 const keyOf = (settings, email, phoneId) =>
   `${phoneId}.${hmac(settings, 'known phone', email, phoneId)}`;
@@ -12,9 +11,7 @@ export const issuePhoneKey = ({ settings }, { user, tokenHash }) =>
 // The phone's id, or null unless the key was issued for this address.
 export function readPhoneKey({ settings }, email, phoneKey) {
   const [phoneId] = phoneKey.split('.');
-  const given = Buffer.from(phoneKey);
-  const right = Buffer.from(keyOf(settings, email, phoneId));
-  return given.length === right.length && timingSafeEqual(given, right)
+  return isSameSecret(phoneKey, keyOf(settings, email, phoneId))
     ? phoneId
     : null;
 }

@@ -7,6 +7,7 @@ import {
 import { Refusal } from '../../rules/refusal.js';
 import { addSeconds, MINUTE } from '../clock.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
+import { wasAddressRefused } from '../mail/mailer.js';
 import { signInMail } from '../mail/signInMail.js';
 import { readPhoneKey } from './knownPhones.js';
 import { hmac, randomCode } from './secrets.js';
@@ -43,7 +44,7 @@ export async function sendSignInCode(
   } catch (err) {
     log.error({ err }, 'could not send a sign-in code');
     await db.delete(signInCodes).where(eq(signInCodes.id, id));
-    if (err.command === 'RCPT TO' && err.responseCode >= 500) {
+    if (wasAddressRefused(err)) {
       await refundAll(
         context,
         charges.filter(([, subject]) => subject !== network),

@@ -3,6 +3,7 @@ import { isActive } from '../../rules/accounts/roles.js';
 import { findOutdated, planMemberChange } from '../../rules/accounts/team.js';
 import { invites, members } from '../db/schema/organizations.js';
 import { tests } from '../db/schema/records.js';
+import { unsubscribe } from './digests/subscriptions.js';
 import { asAdmin, asMember, takeVersions } from './organizationLock.js';
 import { findTeam } from './organizationSummary.js';
 import { endOtherSessions, endSessions } from './sessions.js';
@@ -27,8 +28,16 @@ async function changeMember(tx, { id, orgId }, wanted, now) {
   return member;
 }
 
-export const endMembership = (tx, member, now) =>
-  changeMember(tx, member, { status: 'removed' }, now);
+export async function endMembership(tx, { id, orgId }, now) {
+  const member = await changeMember(
+    tx,
+    { id, orgId },
+    { status: 'removed' },
+    now,
+  );
+  await unsubscribe(tx, member.id);
+  return member;
+}
 
 // The tests get new versions, so that every phone pulls them again without the coordinates.
 async function eraseCoordinates(tx, { id, orgId }) {

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { listsBy } from '../../rules/listsBy.js';
 import { WORK_LISTS } from '../../rules/findings.js';
 import {
   intervalDaysOf,
@@ -11,7 +12,7 @@ import { selectAssetById, selectAssetList } from './assets.js';
 import { createListSelector } from './listSelector.js';
 import { oursIn, ownRows } from './records/assetIndex.js';
 import { summaryOf } from './records/summaries.js';
-import { listsBy, lookUp, NONE } from './records/table.js';
+import { lookUp, NONE } from './records/table.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
 const selectRecords = state => state.records;

@@ -1,7 +1,7 @@
 import { createContext, useContext, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { createTranslator } from '../locales/index.js';
-import { createFormat } from '../present/format.js';
+import { createFormat } from '../../rules/words/format.js';
 import { useDevice } from './DeviceContext.jsx';
 import { requireContext } from './requireContext.js';
 

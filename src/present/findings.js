@@ -1,6 +1,7 @@
 import { advise } from '../../rules/advice.js';
 import { SYSTEMS } from '../../rules/findings.js';
-import { DAY_MS, effectiveTime, wasCharged } from '../../rules/history.js';
+import { DAY_MS, wasCharged } from '../../rules/history.js';
+import { readingText } from '../../rules/words/findingReading.js';
 import { STATUS_TONES } from '../look/tokens.js';
 import { positionText } from './wording.js';
 
@@ -15,55 +16,6 @@ export function healthText(test, { t, format }) {
 
 export const daysLate = (dueTime, now) =>
   Math.max(1, Math.floor((now - dueTime) / DAY_MS));
-
-function watchReading({ test, reasons }, battery, { t, format }) {
-  const { previous, change, peers } = battery;
-  const values = {
-    falling: () => ({
-      count: -change,
-      date: format.date(effectiveTime(previous)),
-    }),
-    weak: () => ({ median: format.percent(peers.medianPct) }),
-    voltage: () => ({
-      median: format.volts(peers.medianV),
-      context: peers.onFloat ? 'float' : undefined,
-    }),
-  };
-  // A fall explains why it is weaker than the others.
-  return reasons
-    .filter(reason => reason !== 'weak' || !reasons.includes('falling'))
-    .map(reason =>
-      t(`standing:reading.${reason}`, {
-        percent: format.percent(test.sohPct),
-        volts: format.volts(test.ocv),
-        ...values[reason](),
-      }),
-    )
-    .join(' · ');
-}
-
-function readingText(finding, standing, { t, format }) {
-  const { type, position, test } = finding;
-  if (type === 'watch') {
-    return watchReading(finding, standing.batteries[position - 1], {
-      t,
-      format,
-    });
-  }
-  return t(
-    `standing:reading.${type}`,
-    test && {
-      percent: format.percent(test.sohPct),
-      measured: format.integer(test.measuredCca),
-      rated: format.integer(test.ratedCca),
-      nominal: test.nominalV,
-      volts: format.volts(test.ocv),
-      cranking: format.volts(test.crankV),
-      charging: format.volts(test.chargeV),
-      date: format.date(effectiveTime(test)),
-    },
-  );
-}
 
 // One finding of a standing, in words. `battery` is null for a system, and for an asset's only battery.
 export function describeFinding(finding, { asset, standing }, { t, format }) {

@@ -3,7 +3,7 @@ import { writeAssetLabel } from '../../rules/assetLabel.js';
 import { mapInSlices } from '../../rules/slices.js';
 import { chunksOf } from '../sync/chunks.js';
 import { mailOf } from './mail.js';
-import { css, html } from './markup.js';
+import { css, html } from '../../rules/markup.js';
 import { pdfName } from './naming.js';
 import { sheetOf } from './paper.js';
 import { paperDocument } from './parts/document.js';

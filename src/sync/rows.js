@@ -1,5 +1,4 @@
-import { readAcceptedCode } from '../../rules/acceptedCode.js';
-import { judge } from '../../rules/verdicts.js';
+import { withReadings } from '../../rules/acceptedCode.js';
 
 // A row is a record as screens show it: with its sync state, and a test's readings and verdicts.
 export function toRow(kind, record, syncState) {
@@ -9,11 +8,8 @@ export function toRow(kind, record, syncState) {
   if (kind !== 'tests') {
     return Object.assign({}, record, { syncState });
   }
-  const reading = readAcceptedCode(record.rawCode);
   // A newer release may accept codes that this one cannot read. Those are kept, but not shown.
-  return reading
-    ? Object.assign({}, record, reading, judge(reading), { syncState })
-    : record;
+  return withReadings(record, { syncState }) ?? record;
 }
 
 // Tells screens of a row that left the phone without being deleted.

@@ -120,6 +120,7 @@ export function createStandInServer({
     restore(backup) {
       Object.assign(data, JSON.parse(backup), { ledgers: {} });
       data.connections.forEach(each => Object.assign(each, NOTHING_CHOSEN));
+      data.members.forEach(({ digest }) => digest && (digest.dueAt = null));
       for (const organization of data.organizations) {
         organization.epoch = newId();
       }

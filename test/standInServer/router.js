@@ -7,6 +7,7 @@ import { isActive } from '../../rules/accounts/roles.js';
 import { Refusal } from '../../rules/refusal.js';
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { CONNECTION_ROUTES } from './connections.js';
+import { DIGEST_ROUTES } from './digest.js';
 import { LOGO_ROUTES } from './logo.js';
 import { ORGANIZATION_ROUTES } from './organizations.js';
 import { refuse } from './refusal.js';
@@ -16,6 +17,7 @@ import { TEAM_ROUTES } from './team.js';
 const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...ORGANIZATION_ROUTES,
+  ...DIGEST_ROUTES,
   ...LOGO_ROUTES,
   ...TEAM_ROUTES,
   ...CONNECTION_ROUTES,

@@ -73,7 +73,9 @@ function changeMember(call, id, wanted) {
 }
 
 export const endMembership = (call, id = call.member.id) =>
-  changeMember(call, id, { status: 'removed' });
+  Object.assign(changeMember(call, id, { status: 'removed' }), {
+    digest: null,
+  });
 
 export function endSessions({ data }, email, reason, spared) {
   for (const [token, session] of Object.entries(data.sessions)) {

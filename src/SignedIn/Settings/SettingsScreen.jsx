@@ -21,6 +21,7 @@ import { useLook } from '../../context/LookContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import BackupCard from './BackupCard.jsx';
+import DigestRow from './DigestRow.jsx';
 import LocationRow from './LocationRow.jsx';
 import MembershipRows from './MembershipRows.jsx';
 import ProfileCard from './ProfileCard.jsx';
@@ -91,6 +92,7 @@ export default function SettingsScreen({ navigation }) {
       </Section>
 
       <Section title={t('settings.account')}>
+        <DigestRow />
         <MenuRow
           icon={KeyRound}
           title={t('passkeys.title')}

@@ -1,7 +1,9 @@
+import { listsBy } from '../../../rules/listsBy.js';
+import { joinsOf } from '../../../rules/joins.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { isLive } from '../../sync/rows.js';
 import { assetKeyFor } from '../../sync/testLines.js';
-import { gather, listsBy, lookUp, NONE, withChanges } from './table.js';
+import { gather, lookUp, NONE, withChanges } from './table.js';
 
 // Groups and assets are tables of rows by id, tombstones included.
 
@@ -43,22 +45,10 @@ export const assetsInGroup = (assets, groupId) =>
     ? gather(assets, bucket => byGroupIn(bucket).get(groupId) ?? NONE)
     : ownRows(assets);
 
-// The ids of connections' assets, each with the id of ours that is the same thing. A link outranks a VIN.
-function joinsOf(assets, shared) {
-  const joins = new Map();
-  const withVin = listsBy(shared, ({ vin }) => vin);
-  for (const asset of shared.length > 0 ? ownRows(assets) : NONE) {
-    const sameVin = asset.vin ? withVin.get(asset.vin) : undefined;
-    sameVin?.forEach(({ id }) => joins.set(id, joins.get(id) ?? asset.id));
-    asset.linkedAssetIds?.forEach(id => joins.set(id, asset.id));
-  }
-  return joins;
-}
-
 const linksOf = memoizeIn(new WeakMap(), assets => {
   const others = otherRows(assets);
   const shared = others.filter(isLive);
-  const joins = joinsOf(assets, shared);
+  const joins = joinsOf(shared.length > 0 ? ownRows(assets) : NONE, shared);
   const parts = listsBy(
     [...shared, ...others.filter(row => row.mergedInto)],
     ({ id, sharedBy }) =>

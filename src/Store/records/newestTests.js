@@ -1,6 +1,7 @@
+import { listsBy } from '../../../rules/listsBy.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { savedAtOf, savedDayOf } from '../../sync/testLines.js';
-import { gather, listsBy, lookUp, NONE } from './table.js';
+import { gather, lookUp, NONE } from './table.js';
 import { testOf } from './testReader.js';
 
 // With more candidates than this, walking back from the newest day soon finds enough.

@@ -1,3 +1,5 @@
+import { listsBy } from '../../../rules/listsBy.js';
+
 const BUCKETS = 64;
 export const NONE = [];
 
@@ -33,15 +35,6 @@ export function withChanges(table, changes) {
     }
   });
   return next;
-}
-
-export function listsBy(items, keyOf) {
-  const lists = new Map();
-  items.forEach(item => {
-    const key = keyOf(item);
-    lists.get(key)?.push(item) ?? lists.set(key, [item]);
-  });
-  return lists;
 }
 
 // For a table of lists, in which each item is listed under `keyOf(item)`.

@@ -1,4 +1,6 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { listsBy } from '../../../rules/listsBy.js';
+import { countsDiffer } from '../../../rules/joins.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { asOneTest, groupScans } from '../../../rules/scans.js';
 import { isLive } from '../../sync/rows.js';
@@ -12,7 +14,7 @@ import {
 } from '../../sync/testLines.js';
 import { sameItems } from '../listSelector.js';
 import { assetKeysOf, homeOf, homeOfKey, partsOf } from './assetIndex.js';
-import { gather, listAt, listsBy, lookUp, NONE } from './table.js';
+import { gather, listAt, lookUp, NONE } from './table.js';
 import { linesNear } from './testIndex.js';
 
 // Turns packed lines into tests as screens show them: on their asset, and with two scans of one code as one.
@@ -31,10 +33,9 @@ function placeOnAsset(assets, row) {
   if (!home || home.id === row.assetId) {
     return row;
   }
-  const countsDiffer =
-    Boolean(row.sharedBy) &&
-    lookUp(assets, row.assetId).batteryCount !== home.batteryCount;
-  return moved(row, home.id, countsDiffer);
+  const addsOnly =
+    Boolean(row.sharedBy) && countsDiffer(lookUp(assets, row.assetId), home);
+  return moved(row, home.id, addsOnly);
 }
 
 export const scanOf = ({ assets, tests }, line) =>

@@ -1,3 +1,4 @@
+import { listsBy } from '../../../rules/listsBy.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { reportNumber, reportNumberIn } from '../../../rules/reportCode.js';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../../sync/testLines.js';
 import { homeOfKey } from './assetIndex.js';
 import { descriptionOf, matchesIn } from './assetSearch.js';
-import { gather, listsBy, NONE } from './table.js';
+import { gather, NONE } from './table.js';
 import { linesNear } from './testIndex.js';
 import { linesOfAsset } from './testReader.js';
 

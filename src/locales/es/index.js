@@ -11,6 +11,7 @@ import customer from './customer.js';
 import dates from './dates.js';
 import deleted from './deleted.js';
 import device from './device.js';
+import digest from './digest.js';
 import fleet from './fleet.js';
 import fleetReport from './fleetReport.js';
 import groups from './groups.js';
@@ -30,7 +31,7 @@ import rounds from './rounds.js';
 import rows from './rows.js';
 import sharing from './sharing.js';
 import signIn from './signIn.js';
-import standing from './standing.js';
+import standing from '../../../rules/words/es.js';
 import sync from './sync.js';
 import team from './team.js';
 import testDetail from './testDetail.js';
@@ -51,6 +52,7 @@ export default {
   dates,
   deleted,
   device,
+  digest,
   fleet,
   fleetReport,
   groups,

@@ -4,7 +4,7 @@ export default {
   change: 'Cambiar logotipo',
   remove: 'Quitar',
   removeLogo: 'Quitar el logotipo',
-  hint: 'Un PNG o JPEG, para los informes de todos. Se reduce a un máximo de {{width}} × {{height}} píxeles y {{kilobytes}} KB.',
+  hint: 'Un PNG o JPEG, para los informes de todos. Se reduce a un máximo de {{width}}\u00a0×\u00a0{{height}} píxeles y {{kilobytes}} KB.',
   errors: {
     logo_not_png_or_jpeg:
       'Ese archivo no es PNG ni JPEG. Guarda el logotipo en uno de esos formatos e inténtalo de nuevo.',

@@ -1,7 +1,7 @@
 import { scaleVolts } from '../../../rules/verdicts.js';
 import { FLOAT_BAND_V, standsApart } from '../../../rules/watch.js';
 import { labelled } from '../labelled.js';
-import { html } from '../markup.js';
+import { html } from '../../../rules/markup.js';
 import { runsOf } from '../runs.js';
 import { band, chartBlock, label, labelBeside, rule } from './chartFrame.js';
 import { colors, tones } from './palette.js';

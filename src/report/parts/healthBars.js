@@ -1,6 +1,6 @@
 import { wasCharged } from '../../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
-import { html } from '../markup.js';
+import { html } from '../../../rules/markup.js';
 import {
   chartBlock,
   FIGURE_WIDTH,

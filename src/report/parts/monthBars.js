@@ -1,4 +1,4 @@
-import { css, html } from '../markup.js';
+import { css, html } from '../../../rules/markup.js';
 import { chartBlock, figureAbove, labelBelow, rule } from './chartFrame.js';
 import { colors } from './palette.js';
 

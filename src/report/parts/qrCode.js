@@ -1,5 +1,5 @@
 import QRCode from 'qrcode';
-import { html } from '../markup.js';
+import { html } from '../../../rules/markup.js';
 
 // A line for each run of dark squares, which keeps hundreds of labels small enough for a web view.
 function pathOf({ size, data }) {

@@ -2,7 +2,7 @@ import { batteryStatusOf, measured } from '../../../rules/findings.js';
 import { wasCharged } from '../../../rules/history.js';
 import { GAUGE_ZONES } from '../../look/tokens.js';
 import { gaugesOf } from '../../present/gauges.js';
-import { css, html } from '../markup.js';
+import { css, html } from '../../../rules/markup.js';
 import { signed } from './icons.js';
 import { colors, tones } from './palette.js';
 

@@ -1,3 +1,4 @@
+// The `standing` namespace, which the app and the server's mail both use.
 export default {
   status: {
     good: 'Good',

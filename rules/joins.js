@@ -1,0 +1,19 @@
+import { listsBy } from './listsBy.js';
+
+// A connection's asset may be the same thing as one of ours. Its tests then count as that one's.
+
+// The ids of the `shared` assets that join, each with the id of ours. A link outranks a VIN.
+export function joinsOf(ours, shared) {
+  const joins = new Map();
+  const withVin = listsBy(shared, ({ vin }) => vin);
+  for (const asset of ours) {
+    const sameVin = asset.vin ? withVin.get(asset.vin) : undefined;
+    sameVin?.forEach(({ id }) => joins.set(id, joins.get(id) ?? asset.id));
+    asset.linkedAssetIds?.forEach(id => joins.set(id, asset.id));
+  }
+  return joins;
+}
+
+// While this holds, their tests are `addsOnly`.
+export const countsDiffer = (theirs, ours) =>
+  theirs.batteryCount !== ours.batteryCount;
