@@ -6,6 +6,7 @@ import App from './App.jsx';
 import app from './app.json';
 import { followThemeChoice } from './src/device/appearance.js';
 import { createDevice } from './src/device/createDevice.js';
+import LastBoundary from './src/device/LastBoundary.js';
 import { createAppStore } from './src/Store/store.js';
 
 // babel.config.cjs writes the address in when the bundle is built.
@@ -19,5 +20,10 @@ followThemeChoice(store);
 // Reports and exports from the last run have been handed over by now.
 device.files.clear();
 
-const PhoneApp = () => createElement(App, { device, server, store });
+const PhoneApp = () =>
+  createElement(
+    LastBoundary,
+    null,
+    createElement(App, { device, server, store }),
+  );
 AppRegistry.registerComponent(app.name, () => PhoneApp);

@@ -25,7 +25,7 @@ function createCamera(lens) {
     });
     useEffect(() => {
       if (lens === 'none') {
-        latest.current.onUnavailable?.();
+        latest.current.onUnavailable?.('missing');
         return undefined;
       }
       const fixedFocus = lens === 'fixed';

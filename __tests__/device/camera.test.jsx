@@ -135,22 +135,72 @@ test('asks nothing of a cheap camera that it cannot do', async () => {
   });
 });
 
-test('is unavailable on a device with no back camera', async () => {
+test('is missing on a device with no back camera', async () => {
   cameraState.device = undefined;
   await open();
-  expect(listeners.onUnavailable).toHaveBeenCalledTimes(1);
+  expect(listeners.onUnavailable.mock.calls).toEqual([['missing']]);
 });
 
-test('is unavailable when the camera cannot start', async () => {
+test('has failed when the camera cannot start at the second try', async () => {
   cameraState.broken = true;
   await open();
-  expect(listeners.onUnavailable).toHaveBeenCalledTimes(1);
+  expect(cameraState.sessionCount).toBe(2);
+  expect(listeners.onUnavailable.mock.calls).toEqual([['failed']]);
 });
 
-test('carries on after a refused torch request', async () => {
-  await open();
-  act(() => emit('Error', new Error('Camera is not active.')));
+test('a camera that dies gets one new session, with its torch and zoom', async () => {
+  // One death can be reported more than once.
+  const die = () =>
+    act(async () => {
+      emit('Error', new Error('Fatal camera error.'));
+      emit('Error', new Error('Fatal camera error.'));
+    });
+  await open({ torch: true, zoom: 2 });
+  await die();
+  showCodes([['code-39', 'text']]);
+  expect(cameraState).toMatchObject({
+    sessionCount: 2,
+    running: true,
+    torchMode: 'on',
+    zoom: 2,
+  });
+  expect(listeners.onCodes).toHaveBeenCalledTimes(1);
   expect(listeners.onUnavailable).not.toHaveBeenCalled();
+
+  await die();
+  expect(cameraState.sessionCount).toBe(2);
+  expect(listeners.onUnavailable).toHaveBeenCalledWith('failed');
+});
+
+describe('with no error to go by', () => {
+  const wait = () => act(() => jest.advanceTimersByTimeAsync(10_000));
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('a running or paused camera is left alone', async () => {
+    await open();
+    await wait();
+    await update({ active: false });
+    await wait();
+    expect(cameraState.sessionCount).toBe(1);
+  });
+
+  test('a camera that another app took during a pause has failed', async () => {
+    await open();
+    await update({ active: false });
+    cameraState.heldElsewhere = true;
+    await update();
+    await wait();
+    await wait();
+    expect(listeners.onUnavailable.mock.calls).toEqual([['failed']]);
+  });
+});
+
+test('carries on after refused torch and zoom requests', async () => {
+  await open();
+  cameraState.refusesControls = true;
+  await update({ torch: true, zoom: 2 });
+  expect(cameraState).toMatchObject({ refusedCount: 2, sessionCount: 1 });
 });
 
 test('keeps the screen awake only while it scans', async () => {

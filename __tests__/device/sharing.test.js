@@ -8,7 +8,7 @@ import { Linking } from 'react-native';
 import { printer } from '../../src/device/printer.js';
 import { sharing } from '../../src/device/sharing.js';
 
-const { RNPrint, RNShare } = native;
+const { RNCClipboard, RNPrint, RNShare } = native;
 const FILE = {
   name: 'Grúa no. 3 50%.pdf',
   mimeType: 'application/pdf',
@@ -19,6 +19,7 @@ const ATTACHED = {
   type: FILE.mimeType,
   ...(onAndroid ? { url: FILE_URL } : { urls: [FILE_URL] }),
 };
+const onCopied = jest.fn();
 const sent = method => method.mock.lastCall[0];
 
 beforeEach(() =>
@@ -67,26 +68,40 @@ describe('the mail composer', () => {
     subject: 'Report',
     message: 'Good',
   };
-  const NO_MAIL_APP = onAndroid
-    ? nativeError('EUNSPECIFIED', 'No Activity found to handle Intent')
-    : nativeError('com.rnshare', 'Mail services are not available.');
-
-  beforeEach(() =>
-    RNShare.shareSingle.mockResolvedValue(
-      onAndroid
-        ? { success: true, message: 'com.google.android.gm' }
-        : [true, ''],
-    ),
+  const NO_ACCOUNT = nativeError(
+    'com.rnshare',
+    'Mail services are not available.',
   );
 
+  test('fails when no composer and no share sheet opens', async () => {
+    RNShare.shareSingle.mockRejectedValue(NO_ACCOUNT);
+    RNShare.open.mockRejectedValue(nativeError('EUNSPECIFIED'));
+    await expect(sharing.composeMail(MAIL, onCopied)).rejects.toMatchObject(
+      refusal('mail_failed'),
+    );
+  });
+
+  if (onAndroid) {
+    test('is whichever app the user chooses, filled in', async () => {
+      await sharing.composeMail(MAIL, onCopied);
+      expect(sent(RNShare.open)).toMatchObject(FILLED);
+      expect(RNShare.shareSingle).not.toHaveBeenCalled();
+      expect(RNCClipboard.setString).not.toHaveBeenCalled();
+    });
+    return;
+  }
+
+  beforeEach(() => RNShare.shareSingle.mockResolvedValue([true, '']));
+
   test('opens filled in, with the attachment under its readable name', async () => {
-    await sharing.composeMail(MAIL);
+    await sharing.composeMail(MAIL, onCopied);
     expect(sent(RNShare.shareSingle)).toMatchObject({
       ...FILLED,
       social: 'email',
       filename: 'Grúa no. 3 50%',
     });
     expect(RNShare.open).not.toHaveBeenCalled();
+    expect(RNCClipboard.setString).not.toHaveBeenCalled();
   });
 
   test('always gets a message, and no recipient when there is none', async () => {
@@ -95,18 +110,22 @@ describe('the mail composer', () => {
     expect(sent(RNShare.shareSingle)).not.toHaveProperty('email');
   });
 
-  test('gives way to the share sheet when there is no mail account', async () => {
-    RNShare.shareSingle.mockRejectedValue(NO_MAIL_APP);
-    await sharing.composeMail(MAIL);
+  test('with no Mail account, copies the address and says so before the share sheet opens', async () => {
+    RNShare.shareSingle.mockRejectedValue(NO_ACCOUNT);
+    await sharing.composeMail(MAIL, onCopied);
+    expect(RNCClipboard.setString).toHaveBeenCalledWith(MAIL.to);
+    expect(onCopied.mock.calls).toEqual([[MAIL.to]]);
+    expect(onCopied.mock.invocationCallOrder[0]).toBeLessThan(
+      RNShare.open.mock.invocationCallOrder[0],
+    );
     expect(sent(RNShare.open)).toMatchObject(FILLED);
   });
 
-  test('fails when the share sheet fails too', async () => {
-    RNShare.shareSingle.mockRejectedValue(NO_MAIL_APP);
-    RNShare.open.mockRejectedValue(nativeError('EUNSPECIFIED'));
-    await expect(sharing.composeMail(MAIL)).rejects.toMatchObject(
-      refusal('mail_failed'),
-    );
+  test('leaves the clipboard alone when there is no address', async () => {
+    RNShare.shareSingle.mockRejectedValue(NO_ACCOUNT);
+    await sharing.composeMail({ ...MAIL, to: null }, onCopied);
+    expect(RNCClipboard.setString).not.toHaveBeenCalled();
+    expect(onCopied).not.toHaveBeenCalled();
   });
 
   test('fails when the attachment cannot be read', async () => {
@@ -173,10 +192,12 @@ describe('a text message', () => {
     expect(shown.normalize('NFKC')).toBe('A&B+: 58%');
   });
 
-  test('goes to the share sheet where no app takes it', async () => {
+  test('goes to the share sheet where no app takes it, with the number copied', async () => {
     Linking.openURL.mockRejectedValueOnce(nativeError('EUNSPECIFIED'));
-    await sharing.composeText({ to: '555-0100', body: 'Replace' });
+    await sharing.composeText({ to: '555-0100', body: 'Replace' }, onCopied);
 
     expect(sent(RNShare.open).message).toBe('Replace');
+    expect(RNCClipboard.setString).toHaveBeenCalledWith('555-0100');
+    expect(onCopied).toHaveBeenCalledWith('555-0100');
   });
 });

@@ -69,10 +69,6 @@ test('app data stays on the phone, and only debug builds allow clear text', () =
   });
 });
 
-test('the mail composer can find Gmail', () => {
-  expect(manifest.queries.package.name).toBe('com.google.android.gm');
-});
-
 test('it declares the app’s languages and version', () => {
   const { locale } = readXml(MAIN, 'res/xml/locales_config.xml')[
     'locale-config'

@@ -9,6 +9,8 @@ const APP = 'ios/Voltmark';
 const ASSETS = `${APP}/Images.xcassets`;
 const USAGE_KEYS = [
   'NSCameraUsageDescription',
+  // Never asked for, but the App Store finds the call in the geolocation library.
+  'NSLocationAlwaysAndWhenInUseUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
@@ -100,6 +102,12 @@ test('both configurations have the app’s version and the passkey domain', () =
       ],
     });
   }
+});
+
+test('the pods’ deployment targets are raised after React Native has set them', () => {
+  expect(readText('ios/Podfile')).toMatch(
+    /react_native_post_install\(.*\)\s+raise_deployment_targets\(installer\)/,
+  );
 });
 
 test('it tracks nobody and allows no clear text to the internet', () => {

@@ -31,10 +31,32 @@ test('keeps scanning after a rejected code, and opens one Review however many fr
   expect(app.device.haptics.confirm).toHaveBeenCalledTimes(1);
 });
 
-test('switches the torch and zoom, and turns the camera off in the background', async () => {
+test('starts at 2×, and remembers another choice after a restart', async () => {
+  const app = await openCamera();
+  const zoom = async () => (await screen.findByTestId('viewfinder')).props.zoom;
+  expect(await zoom()).toBe(2);
+  await app.press('2× zoom', 'switch');
+  expect(await zoom()).toBe(1);
+
+  await app.restart();
+  await app.press('New test');
+  expect(await zoom()).toBe(1);
+});
+
+test('says that a dead camera is unavailable, and can try it again', async () => {
+  const app = await openCamera();
+  const { onUnavailable } = (await screen.findByTestId('viewfinder')).props;
+  await act(async () => onUnavailable('failed'));
+  expect(screen.getByText('The camera is unavailable')).toBeOnTheScreen();
+  expect(screen.queryByText('Hold steady')).toBeNull();
+
+  await app.press('Retry');
+  expect(await screen.findByText('Hold steady')).toBeOnTheScreen();
+});
+
+test('switches the torch, and turns the camera off in the background', async () => {
   const app = await openCamera();
   await app.press('Torch', 'switch');
-  await app.press('2× zoom', 'switch');
   expect(screen.getByTestId('viewfinder').props).toMatchObject({
     torch: true,
     zoom: 2,

@@ -54,7 +54,7 @@ export default function Viewfinder({
   const [tap, setTap] = useState(null);
   const running = active && lens !== 'none';
 
-  const fail = useEffectEvent(() => onUnavailable?.());
+  const fail = useEffectEvent(cause => onUnavailable?.(cause));
   const announce = useEffectEvent(fixedFocus =>
     onReady?.({ hasTorch: !fixedFocus, canZoom: true, fixedFocus }),
   );
@@ -67,7 +67,7 @@ export default function Viewfinder({
 
   useEffect(() => {
     if (lens === 'none') {
-      fail();
+      fail('missing');
     } else {
       announce(lens === 'fixed');
     }
@@ -91,7 +91,7 @@ export default function Viewfinder({
       onFrame: codes => report(codes, inView),
     }).catch(error => {
       console.warn('The stand-in camera stopped.', error);
-      fail();
+      fail('failed');
     });
     return () => stop.abort();
   }, [running, inView, kind, torch, zoom]);

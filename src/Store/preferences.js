@@ -18,6 +18,7 @@ const orNone = check => value => (value ?? null) === null || check(value);
 const PREFERENCES = {
   theme: theme => THEMES.includes(theme),
   paper: orNone(paper => Object.keys(PAPER_POINTS).includes(paper)),
+  zoomed: isObject,
 };
 const MEMBER_VALUES = {
   chosenGroupId: orNone(isText),

@@ -21,11 +21,13 @@ function onlyIf(pattern, text) {
   return typeof text === 'string' && pattern.test(text) ? text : null;
 }
 
+// `String()` throws on some values, and React Native reports the original when a handler throws.
+const linesOf = text => (typeof text === 'string' ? text : '').split('\n');
+
 function bundleFrames(error) {
   // A stack starts with the message, whose own lines could pass for frames.
-  const messageLines = String(error?.message).split('\n').length;
-  return String(error?.stack)
-    .split('\n')
+  const messageLines = linesOf(error?.message).length;
+  return linesOf(error?.stack)
     .slice(messageLines)
     .map(line => BUNDLE_FRAME.exec(line))
     .filter(Boolean)

@@ -1,15 +1,19 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import Share from 'react-native-share';
+import { clipboard } from './clipboard.js';
 import { failAs } from './failAs.js';
 import { toFileUrl } from './localFiles.js';
 import { textAddress } from './textAddress.js';
 
 // Neither system says reliably whether anything was sent, so these return nothing.
+// `onCopied` is called when a recipient goes to the clipboard, because no composer would take it.
 export const sharing = {
   shareFile: file => failAs('share_failed', () => openSheet(attachment(file))),
   shareText: text => failAs('share_failed', () => openSheet({ message: text })),
-  composeMail: mail => failAs('mail_failed', () => composeMail(mail)),
-  composeText: text => failAs('share_failed', () => composeText(text)),
+  composeMail: (mail, onCopied) =>
+    failAs('mail_failed', () => composeMail(mail, onCopied)),
+  composeText: (text, onCopied) =>
+    failAs('share_failed', () => composeText(text, onCopied)),
 };
 
 const UNREADABLE_ATTACHMENT = 'no data';
@@ -22,7 +26,15 @@ async function openSheet(content) {
   await Share.open({ ...content, failOnCancel: false });
 }
 
-async function composeMail({ file, to, subject, body }) {
+// Told before the sheet opens, since it answers only once the message is written.
+function copyRecipient(to, onCopied) {
+  if (to) {
+    clipboard.copy(to);
+    onCopied(to);
+  }
+}
+
+async function composeMail({ file, to, subject, body }, onCopied) {
   const mail = {
     ...attachment(file),
     ...(to && { email: to }),
@@ -30,6 +42,11 @@ async function composeMail({ file, to, subject, body }) {
     // Without a message, iOS never answers.
     message: body ?? '',
   };
+  // Android's sheet passes the address on, while `shareSingle` would force Gmail.
+  if (Platform.OS === 'android') {
+    await openSheet(mail);
+    return;
+  }
   try {
     await Share.shareSingle({
       ...mail,
@@ -41,17 +58,19 @@ async function composeMail({ file, to, subject, body }) {
     if (error.code === UNREADABLE_ATTACHMENT) {
       throw error;
     }
-    // No mail account on iOS, or no Gmail that takes it on Android.
+    // There is no Mail account, and the sheet drops the address.
+    copyRecipient(to, onCopied);
     await openSheet(mail);
   }
 }
 
 // It doesn't ask canOpenURL first, which says no unless the scheme is declared in the app's manifest.
-async function composeText(text) {
+async function composeText(text, onCopied) {
   try {
     await Linking.openURL(textAddress(text));
   } catch {
     // A tablet may have no messaging app.
+    copyRecipient(text.to, onCopied);
     await openSheet({ message: text.body });
   }
 }

@@ -27,7 +27,7 @@ const listenTo = event => listener => {
 };
 
 const control = name => async value => {
-  if (!cameraState.running) {
+  if (!cameraState.running || cameraState.refusesControls) {
     cameraState.refusedCount += 1;
     throw new Error('Camera is not active.');
   }
@@ -55,8 +55,10 @@ const session = {
       emit('Error', new Error('The camera is disabled by device policy.'));
       return;
     }
-    cameraState.running = true;
-    emit('Started');
+    if (!cameraState.heldElsewhere) {
+      cameraState.running = true;
+      emit('Started');
+    }
   },
   async stop() {
     if (cameraState.running) {
@@ -74,7 +76,10 @@ const HYBRID_OBJECTS = {
       addOnCameraDevicesChangedListener() {},
       getDefaultCamera: () => cameraState.device,
     }),
-    createCameraSession: async () => session,
+    createCameraSession: async () => {
+      cameraState.sessionCount += 1;
+      return session;
+    },
     createPreviewOutput: () => ({}),
     createTapToFocusGestureController: () => ({}),
     createOrientationManager: () => ({
@@ -118,6 +123,9 @@ beforeEach(() => {
   Object.assign(cameraState, {
     device: backCamera,
     broken: false,
+    heldElsewhere: false,
+    refusesControls: false,
+    sessionCount: 0,
     running: false,
     torchMode: 'off',
     zoom: 1,

@@ -23,6 +23,7 @@ const ICONS = {
   print: Printer,
   save: Download,
 };
+const WHILE_CHOOSING_AN_APP_MS = 12_000;
 // Screen widths, at the usual text size.
 const EQUAL_TILES_FROM = 375;
 const ONE_ROW_FROM = 320;
@@ -52,7 +53,12 @@ export default function ReportTiles({ build, texts }) {
     setLastWay(way);
     setProgress(null);
     const report = await build({ onProgress: setProgress });
-    const { saved } = await deliverReport(way, report, device);
+    const { saved } = await deliverReport(way, report, device, recipient =>
+      toast({
+        message: t('device:recipientCopied', { recipient }),
+        durationMs: WHILE_CHOOSING_AN_APP_MS,
+      }),
+    );
     if (saved) {
       toast({ message: t('saved') });
     }

@@ -5,8 +5,8 @@ import { useDevice } from '../../context/DeviceContext.jsx';
 import Button from '../ui/Button.jsx';
 import EmptyState from '../ui/EmptyState.jsx';
 
-// `cause` is 'denied' or 'missing'.
-export default function NoCamera({ cause }) {
+// `cause` is 'denied', 'missing' or 'failed'.
+export default function NoCamera({ cause, onRetry }) {
   const { t } = useTranslation('capture');
   const { permissions } = useDevice();
   return (
@@ -22,6 +22,9 @@ export default function NoCamera({ cause }) {
           label={t('camera.openSettings')}
           onPress={() => permissions.openSettings()}
         />
+      )}
+      {cause === 'failed' && (
+        <Button label={t('common:retry')} onPress={onRetry} />
       )}
     </EmptyState>
   );

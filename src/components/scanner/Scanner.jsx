@@ -17,6 +17,7 @@ import FramingGuide from './FramingGuide.jsx';
 import NoCamera from './NoCamera.jsx';
 import ScannerBar from './ScannerBar.jsx';
 import ScanStatus from './ScanStatus.jsx';
+import { useZoomChoice } from './useZoomChoice.js';
 import ZoomSwitch from './ZoomSwitch.jsx';
 import Text from '../ui/Text.jsx';
 
@@ -63,8 +64,8 @@ export default function Scanner({
   const inForeground = useInForeground();
   const [camera, setCamera] = useState({});
   const [torch, setTorch] = useState(false);
-  const [zoomed, setZoomed] = useState(false);
-  const noCamera = camera.missing ? 'missing' : NO_CAMERA_CAUSES[permission];
+  const [zoomed, setZoomed] = useZoomChoice(kind);
+  const noCamera = camera.unavailable ?? NO_CAMERA_CAUSES[permission];
   const shownStatus = status ?? (noCamera ? null : { text: t('holdSteady') });
   const paddingBottom = Math.max(2 * GUTTER, insets.bottom);
 
@@ -81,7 +82,7 @@ export default function Scanner({
               zoom={zoomed ? 2 : 1}
               onCodes={onCodes}
               onReady={setCamera}
-              onUnavailable={() => setCamera({ missing: true })}
+              onUnavailable={cause => setCamera({ unavailable: cause })}
             />
           </View>
         )}
@@ -98,7 +99,7 @@ export default function Scanner({
             style={[tw`min-h-32`, GIVES_WAY]}
             contentContainerStyle={tw`grow px-4`}
           >
-            <NoCamera cause={noCamera} />
+            <NoCamera cause={noCamera} onRetry={() => setCamera({})} />
           </ScrollView>
         ) : (
           <>

@@ -2,10 +2,28 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
 import { useCodeOutput } from './useCodeOutput';
+
+// Android reports no error while another app holds the camera.
+const LONGEST_START_MS = 10_000;
+
+// Sent through the controller. As props, a request that meets a stopping camera would reach
+// `onError`, where it can't be told from a dead camera.
+function useControls(controller, { zoom, torchMode }) {
+  useEffect(() => {
+    if (zoom) {
+      controller?.setZoom(zoom).catch(() => {});
+    }
+  }, [controller, zoom]);
+  useEffect(() => {
+    if (torchMode) {
+      controller?.setTorchMode(torchMode).catch(() => {});
+    }
+  }, [controller, torchMode]);
+}
 
 export default function ScanningCamera({
   device,
@@ -15,9 +33,11 @@ export default function ScanningCamera({
   zoom = 1,
   onCodes,
   onReady,
-  onUnavailable,
+  onFailure,
 }) {
-  const [phase, setPhase] = useState('starting');
+  const [camera, setCamera] = useState(null);
+  const [running, setRunning] = useState(false);
+  const canZoom = device.maxZoom >= 2;
 
   const output = useCodeOutput(kind, scanned => {
     const codes = scanned.filter(({ text }) => text);
@@ -35,42 +55,42 @@ export default function ScanningCamera({
     }
   }, [active]);
 
+  const giveUp = useEffectEvent(onFailure);
+  useEffect(() => {
+    if (active && !running) {
+      const timer = setTimeout(() => giveUp(), LONGEST_START_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [active, running]);
+
+  // Android refuses torch and zoom until the camera runs, and forgets both when it stops.
+  useControls(active && running ? camera?.controller : null, {
+    zoom: canZoom && Math.max(zoom, device.minZoom),
+    torchMode: device.hasTorch && (torch ? 'on' : 'off'),
+  });
+
   function onStarted() {
-    setPhase('running');
+    setRunning(true);
     onReady({
+      canZoom,
       hasTorch: device.hasTorch,
-      canZoom: device.maxZoom >= 2,
       fixedFocus: !device.supportsFocusMetering,
     });
   }
 
-  // Later errors are torch or zoom requests that met a stopping camera.
-  function onError() {
-    if (phase === 'starting') {
-      onUnavailable();
-    }
-  }
-
-  // Android refuses torch and zoom until the camera runs, and forgets both when it stops.
-  const takesControls = active && phase === 'running';
-  const controls = {
-    zoom: Math.min(Math.max(zoom, device.minZoom), device.maxZoom),
-    ...(device.hasTorch && { torchMode: torch ? 'on' : 'off' }),
-  };
-
   return (
     <Camera
+      ref={setCamera}
       style={StyleSheet.absoluteFill}
       device={device}
       isActive={active}
       outputs={[output]}
-      {...(takesControls && controls)}
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       // Android's default surface does not layer under the framing guide.
       implementationMode="compatible"
       onStarted={onStarted}
-      onStopped={() => setPhase('stopped')}
-      onError={onError}
+      onStopped={() => setRunning(false)}
+      onError={onFailure}
     />
   );
 }

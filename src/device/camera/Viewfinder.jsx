@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { VisionCamera } from 'react-native-vision-camera';
 import ScanningCamera from './ScanningCamera.jsx';
 
-export default function Viewfinder(props) {
+// `onUnavailable` is told why: the camera is 'missing', or it has 'failed' twice.
+export default function Viewfinder({ onUnavailable, ...props }) {
   const [device, setDevice] = useState();
+  const [isSecondTry, setIsSecondTry] = useState(false);
   const onLookedUp = useEffectEvent(found =>
-    found ? setDevice(found) : props.onUnavailable(),
+    found ? setDevice(found) : onUnavailable('missing'),
   );
 
   // useCameraDevice cannot tell "still looking" from "this phone has none".
@@ -20,5 +22,15 @@ export default function Viewfinder(props) {
     };
   }, []);
 
-  return device ? <ScanningCamera {...props} device={device} /> : null;
+  // A new key makes a new session, preview and scanner.
+  return device ? (
+    <ScanningCamera
+      key={isSecondTry ? 'second' : 'first'}
+      {...props}
+      device={device}
+      onFailure={() =>
+        isSecondTry ? onUnavailable('failed') : setIsSecondTry(true)
+      }
+    />
+  ) : null;
 }

@@ -11,8 +11,8 @@ const FORMATS = {
 export function useCodeOutput(kind, onScanned) {
   return useBarcodeScannerOutput({
     barcodeFormats: FORMATS[kind],
-    // The thin bars of a long VIN label blur together at the preview's size.
-    outputResolution: kind === 'vin' ? 'full' : 'preview',
+    // The thin bars of a long label blur together at the preview's size. Our patch holds 'full' to 2 MP.
+    outputResolution: FORMATS[kind].includes('code-39') ? 'full' : 'preview',
     onBarcodeScanned: barcodes =>
       onScanned(
         barcodes.map(({ format, rawValue }) => ({

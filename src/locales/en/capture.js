@@ -32,7 +32,11 @@ export default {
     },
     missing: {
       title: 'No camera is available',
-      hint: 'This device has no rear camera, or another app is using it.',
+      hint: 'This device has no rear camera.',
+    },
+    failed: {
+      title: 'The camera is unavailable',
+      hint: 'It stopped, or another app is using it. Close that app and try again.',
     },
     openSettings: 'Open settings',
   },

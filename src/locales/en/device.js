@@ -1,4 +1,6 @@
 export default {
+  recipientCopied:
+    '{{recipient}} is copied. Paste it as the recipient in the app that you choose.',
   errors: {
     camera_unavailable: 'This phone has no camera that Voltmark can use.',
     photo_permission_denied:

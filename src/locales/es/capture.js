@@ -34,7 +34,11 @@ export default {
     },
     missing: {
       title: 'No hay cámara disponible',
-      hint: 'Este dispositivo no tiene cámara trasera, u otra app la está usando.',
+      hint: 'Este dispositivo no tiene cámara trasera.',
+    },
+    failed: {
+      title: 'La cámara no está disponible',
+      hint: 'Se detuvo, u otra app la está usando. Cierra esa app y vuelve a intentarlo.',
     },
     openSettings: 'Abrir ajustes',
   },

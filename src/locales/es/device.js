@@ -1,4 +1,6 @@
 export default {
+  recipientCopied:
+    'Se copió {{recipient}}. Pégalo como destinatario en la aplicación que elijas.',
   errors: {
     camera_unavailable:
       'Este teléfono no tiene una cámara que Voltmark pueda usar.',

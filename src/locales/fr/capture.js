@@ -36,7 +36,11 @@ export default {
     },
     missing: {
       title: 'Aucune caméra disponible',
-      hint: 'Cet appareil n’a pas de caméra arrière, ou une autre app l’utilise.',
+      hint: 'Cet appareil n’a pas de caméra arrière.',
+    },
+    failed: {
+      title: 'La caméra est indisponible',
+      hint: 'Elle s’est arrêtée, ou une autre app l’utilise. Fermez cette app et réessayez.',
     },
     openSettings: 'Ouvrir les réglages',
   },

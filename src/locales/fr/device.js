@@ -1,4 +1,6 @@
 export default {
+  recipientCopied:
+    'Destinataire copié : {{recipient}}. Collez-le dans l’application de votre choix.',
   errors: {
     camera_unavailable:
       'Ce téléphone n’a pas d’appareil photo utilisable par Voltmark.',

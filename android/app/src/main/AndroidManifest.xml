@@ -19,11 +19,6 @@
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.location" android:required="false" />
 
-    <!-- react-native-share opens Gmail's composer only if it can see Gmail. -->
-    <queries>
-        <package android:name="com.google.android.gm" />
-    </queries>
-
     <!-- React Native's Gradle plugin allows clear text in debug builds only. -->
     <application
         android:name=".MainApplication"

@@ -1,7 +1,9 @@
+import { render } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { NativeModules } from 'react-native';
 import { AppError } from '../../rules/appError.js';
 import { startCrashReports } from '../../src/device/crashes.js';
+import LastBoundary from '../../src/device/LastBoundary.js';
 import { scrubError } from '../../src/device/scrubError.js';
 
 const PERSONAL = 'desk@example.com';
@@ -61,6 +63,7 @@ describe('scrubError', () => {
     null,
     undefined,
     { name: PERSONAL, code: PERSONAL, stack: PERSONAL },
+    { message: Object.create(null), stack: Object.create(null) },
   ])('keeps nothing of a thrown %j', thrown => {
     expect(scrubError('uncaught', thrown).stack).toBe('Error: uncaught');
   });
@@ -115,6 +118,26 @@ describe('with Firebase', () => {
       ],
     });
     expect(JSON.stringify(report)).not.toMatch(/example|INSTALL/);
+  });
+
+  test('a render error above the app’s own boundary is a scrubbed crash', async () => {
+    function Provider() {
+      throw hermesError(PERSONAL);
+    }
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const upload = nextUpload();
+    const crash = new Promise(resolve =>
+      reactNativeHandler.mockImplementationOnce((...given) => resolve(given)),
+    );
+    render(
+      <LastBoundary>
+        <Provider />
+      </LastBoundary>,
+    );
+    logged.mockRestore();
+
+    expect((await upload).message).toBe('uncaught TypeError');
+    expect(await crash).toEqual([new Error('uncaught TypeError'), true]);
   });
 
   test.each([hermesError(PERSONAL), PERSONAL])(
