@@ -7,6 +7,13 @@ import { createStandInDevice } from '../../test/standInDevice.jsx';
 
 const newDevice = () => createDevice('https://api.example.com');
 
+beforeEach(() =>
+  native.RNCNetInfo.getCurrentState.mockResolvedValue({
+    type: 'none',
+    isConnected: false,
+  }),
+);
+
 test('index.js opens a new install on Sign in, through the real adapters', async () => {
   native.RNAsyncStorage.getKeys.mockResolvedValue([]);
   native.RNAsyncStorage.getValues.mockImplementation(async (_database, keys) =>

@@ -22,6 +22,8 @@ const ATTACHED = {
 const onCopied = jest.fn();
 const sent = method => method.mock.lastCall[0];
 
+afterEach(() => onCopied.mockClear());
+
 beforeEach(() =>
   RNShare.open.mockResolvedValue({ success: true, message: 'OK' }),
 );

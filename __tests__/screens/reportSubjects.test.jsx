@@ -47,6 +47,7 @@ test('a visit’s e-mail goes to its group, and counts a skipped battery as not 
       subject: 'Visit report: Truck 14',
       body: expect.stringContaining('Good: 2\nNot tested: 1'),
     }),
+    expect.any(Function),
   );
   expect(app.device.files.makePdf.mock.lastCall[0].html).toContain(
     'North depot',

@@ -62,12 +62,15 @@ describe('the report’s actions', () => {
     }
     expect(device.sharing.shareFile).toHaveBeenCalledWith(pdf);
     expect(device.printer.print).toHaveBeenCalledWith(pdf);
-    expect(device.sharing.composeMail).toHaveBeenCalledWith({
-      file: pdf,
-      to: 'owner@example.com',
-      subject: 'Battery test report: Van 3',
-      body: expect.stringContaining('Battery: Good'),
-    });
+    expect(device.sharing.composeMail).toHaveBeenCalledWith(
+      {
+        file: pdf,
+        to: 'owner@example.com',
+        subject: 'Battery test report: Van 3',
+        body: expect.stringContaining('Battery: Good'),
+      },
+      expect.any(Function),
+    );
     expect(screen.queryByText(/\bsent\b|PDF saved/i)).toBeNull();
 
     await user.press(button('Save PDF'));
@@ -75,15 +78,31 @@ describe('the report’s actions', () => {
     expect(screen.getByText('PDF saved')).toBeOnTheScreen();
   });
 
+  test('say that the address was copied while the share sheet is still open', async () => {
+    const { user, device } = await openTest();
+    device.sharing.composeMail.mockImplementation(
+      ({ to }, onCopied) => new Promise(() => onCopied(to)),
+    );
+
+    await user.press(button('E-mail'));
+
+    expect(
+      await screen.findByText(/^owner@example.com is copied/),
+    ).toBeOnTheScreen();
+  });
+
   test('include a text message to the customer, for which no PDF is made', async () => {
     const { user, device } = await openTest();
 
     await user.press(button('Text'));
 
-    expect(device.sharing.composeText).toHaveBeenCalledWith({
-      to: '555-0100',
-      body: expect.stringMatching(/Van 3.*Battery: Good/s),
-    });
+    expect(device.sharing.composeText).toHaveBeenCalledWith(
+      {
+        to: '555-0100',
+        body: expect.stringMatching(/Van 3.*Battery: Good/s),
+      },
+      expect.any(Function),
+    );
     expect(device.files.makePdf).not.toHaveBeenCalled();
   });
 
