@@ -2,6 +2,8 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
 import { startRealServer } from '../../test/realServer.js';
+import { createProvider } from '../../test/sharingSetup.js';
+import { pullAll } from '../../test/syncCalls.js';
 
 let server;
 beforeAll(async () => {
@@ -54,5 +56,18 @@ test('connections stay when asked to, and a mistyped option changes nothing', as
   expect(await pullOn()).toMatchObject({
     reset: true,
     connections: [{ status: 'accepted' }],
+  });
+});
+
+test('a kept connection shares nothing until an admin chooses again, and then all since the acceptance', async () => {
+  const { shop, fleet, valley, share } = await createProvider(server);
+  await run('--keep-connections');
+
+  expect(await pullAll(fleet)).toMatchObject({ assets: [], tests: [] });
+  expect((await pullAll(shop)).connections).toMatchObject([{ share: null }]);
+  await share({ groupIds: [valley.id] });
+  expect(await pullAll(fleet)).toMatchObject({
+    assets: [{ name: 'Truck' }],
+    tests: [{}],
   });
 });
