@@ -31,10 +31,11 @@ export function connectDatabase(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // A statement, because PgBouncer refuses this as a start-up parameter.
+    // Statements, because PgBouncer refuses these as start-up parameters. PostgreSQL's JIT would
+    // spend over a second on compiling a ledger's update, which runs in milliseconds.
     onConnect: client =>
       client.query({
-        text: `set idle_in_transaction_session_timeout = ${workTimeoutMs}`,
+        text: `set idle_in_transaction_session_timeout = ${workTimeoutMs}; set jit = off`,
         query_timeout: CONNECT_TIMEOUT_MS,
       }),
     keepAlive: true,
