@@ -8,7 +8,7 @@ import { buildAsset, buildTest } from '../../test/records.js';
 
 const anyTest = fc
   .record({
-    visit: fc.nat(12),
+    visit: fc.nat(5),
     minute: fc.nat(200),
     position: fc.integer({ min: 1, max: 4 }),
     newBattery: fc.constantFrom(false, false, false, false, true),
@@ -35,7 +35,7 @@ test('one pass over a history finds the Watch that each test shows by itself', (
   fc.assert(
     fc.property(
       fc.integer({ min: 1, max: 4 }),
-      fc.array(anyTest, { minLength: 8, maxLength: 30 }),
+      fc.array(anyTest, { minLength: 15, maxLength: 30 }),
       (batteryCount, tests) => {
         const history = { asset: buildAsset({ batteryCount }), tests };
         const expected = tests

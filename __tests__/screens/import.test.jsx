@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AppError } from '../../rules/appError.js';
 import { selectAssets } from '../../src/Store/assets.js';
-import { buildAsset } from '../../test/records.js';
+import { buildAsset, buildGroup } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
+import { createStandInServer } from '../../test/standInServer/index.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
 
 async function open(records) {
   const app = await renderApp(records);
@@ -91,4 +93,31 @@ test('an import that failed part-way adds only the rest when repeated', async ()
   await app.goOn('Import 10 assets');
   await screen.findByText('210 new assets');
   expect(app.assets().map(({ name }) => name)).toEqual(names);
+});
+
+test('the preview says who will see a shared group, and a technician moves no asset into one', async () => {
+  const server = createStandInServer();
+  const admin = await server.createAdmin();
+  const marina = buildGroup({ name: 'Marina' });
+  await uploadRecords(admin, {
+    groups: [marina],
+    assets: [buildAsset({ name: 'Van 1', kind: 'car' })],
+  });
+  await server.connect(admin, await server.createAdmin('East Marina'), {
+    groupIds: [marina.id],
+  });
+  const app = await open({ server, signedInAs: server.addTechnician(admin) });
+  await app.choose('Name,Group,Plate\nVan 1,marina,ZZ 1\nVan 2,marina,ZZ 2');
+  await app.goOn('Preview 2 assets');
+  expect(screen.getByText('Shared with East Marina')).toBeOnTheScreen();
+  await app.press('To check 1', 'radio');
+  expect(screen.getByText(/only an admin can move/)).toBeOnTheScreen();
+  await app.goOn('Import 2 assets');
+  await screen.findByText('Imported fleet.csv');
+  expect(
+    app.assets().map(({ plate, groupId }) => [plate, groupId ?? null]),
+  ).toEqual([
+    ['ZZ 1', null],
+    ['ZZ 2', marina.id],
+  ]);
 });
