@@ -1,5 +1,8 @@
 // Writes a workbook, reads it back and prints its asset's name, without the web globals that Hermes lacks.
-const { stdout } = process;
+// Node's builds of these two need its TextDecoder as they load. The phone's builds don't.
+import '@exodus/bytes/encoding-lite.js';
+import '@exodus/bytes/utf8.js';
+
 for (const name of [
   'CompressionStream',
   'DecompressionStream',
@@ -32,4 +35,4 @@ const { pieces } = await writeTable(
 const { added } = await planImport(
   Uint8Array.from(pieces.flatMap(piece => [...piece])),
 );
-stdout.write(added[0].fields.name);
+process.stdout.write(added[0].fields.name);
