@@ -58,6 +58,7 @@ describeBothServers(server => {
         id,
         name: 'Dockside Garage',
         contactLine: 'Pier 4',
+        logoVersion: null,
         testIntervalDays: 30,
         connectionCode: expect.stringMatching(/^\w{10}$/),
       },

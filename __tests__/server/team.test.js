@@ -41,6 +41,7 @@ describe('an organization', () => {
         name: 'Dockside Garage',
         contactLine: null,
         testIntervalDays: 90,
+        logoVersion: null,
         connectionCode: expect.stringMatching(/^[^01ILOa-z]{10}$/),
       },
     });
