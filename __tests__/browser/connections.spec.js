@@ -49,7 +49,7 @@ test('Acceptance check 10: a connected organization sees a new test read-only, u
 
   await openSetting(b, 'Back up now');
   const sharedTests = b.screen.getByRole('button', {
-    name: /health.*Dockside Garage/,
+    name: /By Dockside Garage/,
   });
   for (const tab of ['Connections', 'Home']) {
     await openTab(b, tab);
@@ -121,7 +121,13 @@ test('a provider with two customers shows each only its own, and the fleet’s t
   await tap(phone.screen, /^Valley truck/);
   await expect(phone.screen.getByText('Shared with')).toBeVisible();
   await tap(phone.screen, /^Test/);
-  await phone.showCode(cloud.buildCode({ ocv: 9.4, testedAt: createdAt }));
+  await phone.showCode(
+    cloud.buildCode({
+      ocv: 9.4,
+      testedAt: createdAt,
+      testerSerial: 'T0051940',
+    }),
+  );
   const uploaded = phone.page.waitForResponse(answer =>
     answer.request().postData()?.includes('ocv=9.4'),
   );
