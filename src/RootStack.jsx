@@ -24,6 +24,8 @@ import TestDetailScreen from './SignedIn/TestDetail/TestDetailScreen.jsx';
 import Launching from './SignedOut/Launching.jsx';
 import OrganizationScreen from './SignedOut/OrganizationScreen.jsx';
 import SignInScreen from './SignedOut/SignInScreen.jsx';
+import VerdictReportScreen from './SignedOut/VerdictReportScreen.jsx';
+import VerdictScreen from './SignedOut/VerdictScreen.jsx';
 import { selectMember, selectStage, startApp } from './Store/session.js';
 import TabShell from './TabShell.jsx';
 
@@ -48,11 +50,16 @@ export default function RootStack() {
       screenLayout={withWholeHistory}
     >
       {stage === 'signedOut' && (
-        <Stack.Screen
-          name="SignIn"
-          component={SignInScreen}
-          options={FULL_SCREEN}
-        />
+        // The key closes the routes that both stages have, when the stage changes.
+        <Stack.Group navigationKey="signedOut">
+          <Stack.Group screenOptions={FULL_SCREEN}>
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="Capture" component={CaptureScreen} />
+          </Stack.Group>
+          <Stack.Screen name="SampleCodes" component={SampleCodesScreen} />
+          <Stack.Screen name="Review" component={VerdictScreen} />
+          <Stack.Screen name="ReportPreview" component={VerdictReportScreen} />
+        </Stack.Group>
       )}
       {stage === 'noOrganization' && (
         <Stack.Screen

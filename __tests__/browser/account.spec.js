@@ -1,7 +1,9 @@
 import { outcomeOf } from '../../test/apiClient.js';
+import { buildTest } from '../../test/records.js';
 import { addVirtualAuthenticator } from './support/authenticator.js';
 import { expect, test } from './support/fixtures.js';
 import { dialogOn, openSetting, tap } from './support/taps.js';
+import { signInWith } from './support/thumb.js';
 
 const OFFER = 'Sign in faster with a passkey';
 
@@ -26,9 +28,10 @@ async function confirmDeletion(phone, user, promise) {
 test('a passkey added from Home signs in, until it is removed', async ({
   page,
   phone,
-  admin,
+  cloud,
 }) => {
   const { screen } = phone;
+  const admin = await signInWith({ tests: [buildTest()] }, { cloud, phone });
   await addVirtualAuthenticator(page);
   await expect(screen.getByText(OFFER)).toBeVisible();
   await tap(screen, 'Set up');

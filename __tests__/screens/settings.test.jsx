@@ -8,7 +8,7 @@ import {
 import { AppError } from '../../rules/appError.js';
 import { COLORS } from '../../src/look/tokens.js';
 import { saveTest } from '../../src/Store/testEdits.js';
-import { buildCode } from '../../test/records.js';
+import { buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';
 import { createStandInServer } from '../../test/standInServer/index.js';
@@ -159,9 +159,11 @@ test('a dialog that promised to keep the organization never erases it', async ()
 });
 
 describe('the passkey offer', () => {
-  test('stays dismissed', async () => {
+  test('waits for a first test, and stays dismissed', async () => {
     const app = await renderApp();
-    expect(screen.getByText(OFFER)).toBeOnTheScreen();
+    expect(screen.queryByText(OFFER)).toBeNull();
+    await app.store.dispatch(saveTest({ rawCode: buildCode() }));
+    expect(await screen.findByText(OFFER)).toBeOnTheScreen();
     await app.user.press(screen.getByLabelText('Dismiss'));
     await app.restart();
     expect(screen.getByText('New test')).toBeOnTheScreen();
@@ -171,7 +173,7 @@ describe('the passkey offer', () => {
   test('is not made on a phone without passkeys', async () => {
     const device = createStandInDevice();
     device.passkeys.isSupported.mockReturnValue(false);
-    await renderApp({ device });
+    await renderApp({ device, tests: [buildTest()] });
     expect(screen.queryByText(OFFER)).toBeNull();
   });
 });

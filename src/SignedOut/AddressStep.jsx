@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { readEmail } from '../../rules/accounts/fields.js';
@@ -9,20 +10,23 @@ import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import Notice from '../components/ui/Notice.jsx';
 import { useDevice } from '../context/DeviceContext.jsx';
 import { useAction } from '../hooks/useAction.js';
+import { selectKeptTests } from '../Store/keptTests.js';
 import { signInWithPasskey } from '../Store/passkeys.js';
 import { selectSignOutReason } from '../Store/session.js';
+import KeptTestsNotice from './KeptTestsNotice.jsx';
 import OneFieldForm from './OneFieldForm.jsx';
 import WelcomePage from './WelcomePage.jsx';
 
-export default function AddressStep({ onSend }) {
+export default function AddressStep({ onSend, onTrySample }) {
   const { t } = useTranslation('signIn');
   const signOutReason = useSelector(selectSignOutReason);
+  const keptTests = useSelector(selectKeptTests);
   const { passkeys } = useDevice();
   const dispatch = useDispatch();
   const passkey = useAction(() => dispatch(signInWithPasskey()));
   return (
     <WelcomePage
-      compact={Boolean(signOutReason)}
+      compact={Boolean(signOutReason) || keptTests.length > 0}
       title={t('address.title')}
       lead={t('address.lead')}
     >
@@ -33,6 +37,7 @@ export default function AddressStep({ onSend }) {
         />
       )}
       <LeftBehindNotices />
+      {keptTests.length > 0 && <KeptTestsNotice tests={keptTests} />}
       <OneFieldForm
         rule={readEmail}
         onSubmit={onSend}
@@ -55,6 +60,12 @@ export default function AddressStep({ onSend }) {
           onPress={passkey.run}
         />
       )}
+      <Button
+        variant="onBrandOutline"
+        icon={QrCode}
+        label={t('firstSteps:trial.start')}
+        onPress={onTrySample}
+      />
     </WelcomePage>
   );
 }

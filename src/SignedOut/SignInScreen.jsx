@@ -49,6 +49,9 @@ export default function SignInScreen({ navigation, route }) {
       onChangeAddress={changeAddress}
     />
   ) : (
-    <AddressStep onSend={askForCode} />
+    <AddressStep
+      onSend={askForCode}
+      onTrySample={() => navigation.navigate('SampleCodes')}
+    />
   );
 }

@@ -2,9 +2,13 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectAssetById, selectIsAssetDeleted } from './assets.js';
 import { selectGroupById } from './groups.js';
 import { selectIssuer } from './reportRecords.js';
+import { selectMember } from './session.js';
 
 // What a scanned label stands for: {asset}, or {problem}.
 export function selectLabelled(state, assetId) {
+  if (!selectMember(state)) {
+    return { problem: 'signedOut' };
+  }
   const asset = selectAssetById(state, assetId);
   if (!asset) {
     return {

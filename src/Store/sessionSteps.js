@@ -14,6 +14,7 @@ import {
 } from '../sync/leftBehind.js';
 import { regainKeys } from '../sync/regain.js';
 import { memberClosed } from './actions.js';
+import { restoreKeptTests } from './keptTests.js';
 import { readStoredLogo, refreshLogo } from './logo.js';
 import {
   memberValuesChanged,
@@ -89,6 +90,7 @@ export const restoreSession =
     }
     await dispatch(restorePreferences());
     await dispatch(restoreSignIn());
+    await dispatch(restoreKeptTests());
 
     if (!profile) {
       // The iOS keychain outlives the app, and a sign-out may have been interrupted.

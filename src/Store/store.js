@@ -5,6 +5,7 @@ import { createDisk } from '../sync/disk.js';
 import { createQueue } from '../sync/queue.js';
 import { recordsChanged } from './actions.js';
 import { bulkChangeMade, bulkChangeReducer } from './bulkEdits.js';
+import { keptTestsReducer } from './keptTests.js';
 import { preferencesSlice } from './preferences.js';
 import { recordsReducer } from './records/reducer.js';
 import { endSession } from './sessionEnd.js';
@@ -41,6 +42,7 @@ export function createAppStore({ device, server, clock = systemClock }) {
       syncStatus: syncStatusSlice.reducer,
       records: recordsReducer,
       bulkChange: bulkChangeReducer,
+      keptTests: keptTestsReducer,
     },
     middleware: defaults =>
       defaults({

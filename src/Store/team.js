@@ -1,3 +1,4 @@
+import { selectMemberValue, setMemberValue } from './preferences.js';
 import { updateProfile } from './profile.js';
 import { selectMember } from './session.js';
 import { syncNow } from './syncStatus.js';
@@ -15,8 +16,16 @@ export const loadTeam =
 
 export const createInvite =
   () =>
-  (dispatch, getState, { api }) =>
-    api.post('/org/invites');
+  async (dispatch, getState, { api, device }) => {
+    const invite = await api.post('/org/invites');
+    dispatch(setMemberValue('hasInvited', true)).catch(error =>
+      device.crashes.record('invite_not_noted', error),
+    );
+    return invite;
+  };
+
+export const selectHasInvited = state =>
+  selectMemberValue(state, 'hasInvited') === true;
 
 export const cancelInvite =
   id =>

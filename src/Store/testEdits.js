@@ -73,8 +73,9 @@ export const timeOfSaving =
     live.engine?.nextStamp() ?? new Date(clock.now()).toISOString();
 
 // `newAsset` or `assetChanges` among the fields reaches the disk with the test, or neither does.
+// A test with a `readAt` was read earlier, and maybe elsewhere, so it gets that time and no location.
 export const saveTest =
-  given =>
+  ({ readAt, ...given }) =>
   async (dispatch, getState, { device }) => {
     const id = given.id ?? newId();
     await dispatch(
@@ -83,7 +84,7 @@ export const saveTest =
         const [test] = creation(save, 'tests', {
           ...fields,
           id,
-          createdAt: true,
+          createdAt: readAt ?? true,
         });
         return {
           assets,
@@ -91,7 +92,7 @@ export const saveTest =
         };
       }),
     );
-    if (selectStampLocation(getState())) {
+    if (!readAt && selectStampLocation(getState())) {
       dispatch(stampLocation(id)).catch(error =>
         device.crashes.record('location_stamp_failed', error),
       );

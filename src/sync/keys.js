@@ -6,6 +6,7 @@ export const LOGO_KEY = 'logo';
 export const PREFERENCES_KEY = 'preferences';
 export const PROFILE_KEY = 'profile';
 export const SIGN_IN_KEY = 'signIn';
+export const KEPT_TESTS_KEY = 'keptTests';
 export const ACCOUNTS_PREFIX = 'account/';
 
 export const knownAddressKey = tag => `address/${tag}`;

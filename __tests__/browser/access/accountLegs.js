@@ -1,4 +1,5 @@
 import { bodyOf } from '../../../test/apiClient.js';
+import { buildCode } from '../../../test/records.js';
 import { addVirtualAuthenticator } from '../support/authenticator.js';
 import { fillOrganization } from './busyShop.js';
 
@@ -7,6 +8,18 @@ export async function signingIn(guide) {
   const user = await cloud.signIn();
 
   await stop('SignIn', find('heading', 'signIn:address.title'));
+  await tap('firstSteps:trial.start');
+  await tap('firstSteps:trial.scan');
+  await phone.showCode(buildCode());
+  await stop('Review: signed out', find('button', 'firstSteps:trial.signIn'));
+  await tap('report:preview.title');
+  await stop(
+    'ReportPreview: signed out',
+    find('heading', 'report:preview.title'),
+  );
+  await tap('firstSteps:trial.signIn');
+  await stop('SignIn: test kept', find('button', 'firstSteps:kept.discard'));
+  await tap('firstSteps:kept.discard');
   await tap('signIn:address.send');
   await stop('SignIn: no address', phone.screen.getByRole('alert'));
   await type('signIn:address.label', user.email);

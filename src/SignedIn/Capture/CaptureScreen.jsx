@@ -74,7 +74,7 @@ export default function CaptureScreen({ navigation, route }) {
           photo={photo}
           struggling={struggling && !noCamera}
           showsTips={needsTips && !failure}
-          onSamples={() => navigation.replace('SampleCodes')}
+          onSamples={() => navigation.popTo('SampleCodes')}
         />
       )}
     </Scanner>

@@ -38,7 +38,8 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
         </Text>
         {verdict && <VerdictPill verdict={verdict} />}
       </View>
-      <View style={tw`flex-row flex-wrap justify-center gap-4`}>
+      {/* On a narrow screen the code goes last, so that the first "Try it" is in view. */}
+      <View style={tw`flex-row flex-wrap-reverse justify-center gap-4`}>
         <View
           accessible
           role="img"

@@ -22,6 +22,8 @@ import { selectAssetCount } from '../../Store/fleet.js';
 import { selectIsHistoryRead } from '../../Store/readiness.js';
 import { selectJustSavedTestId, selectRecentTests } from '../../Store/tests.js';
 import HomeHeader from './HomeHeader.jsx';
+import KeptTests from './KeptTests.jsx';
+import NextSteps from './NextSteps.jsx';
 import NoTests from './NoTests.jsx';
 import SyncNotices from './SyncNotices.jsx';
 import WorkTiles from './WorkTiles.jsx';
@@ -57,6 +59,7 @@ export default function HomeScreen({ navigation }) {
   const header = (
     <>
       <SyncNotices />
+      <KeptTests />
       {!searching && isRead && <OpenRoundNotice />}
       {!searching && hasSeveralAssets && (
         <WorkTiles groupId={groupId} now={now} />
@@ -96,6 +99,7 @@ export default function HomeScreen({ navigation }) {
           )}
           header={header}
           empty={isRead ? <NoTests search={search} /> : null}
+          ListFooterComponent={searching ? null : <NextSteps />}
           {...pullToSync}
           onEndReached={showMore}
         />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { readTesterCode } from '../../../rules/testerCode.js';
-import { judge } from '../../../rules/verdicts.js';
+import { unsavedTest } from '../../../rules/unsavedTest.js';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
@@ -11,11 +10,6 @@ import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
 import { useKeepInView } from './useKeepInView.js';
 import { useTestForm } from './useTestForm.js';
-
-function unsavedTest(scan, createdAt) {
-  const { reading } = readTesterCode(scan.rawCode);
-  return { ...scan, ...reading, ...judge(reading), createdAt };
-}
 
 export default function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation('capture');

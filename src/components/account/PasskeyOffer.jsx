@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useAddPasskey } from './useAddPasskey.js';
+import { selectHasMadeTest } from '../../Store/firstSteps.js';
 import {
   endPasskeyOffer,
   selectPasskeyOfferEnded,
@@ -13,9 +14,11 @@ import ErrorNotice from '../ui/ErrorNotice.jsx';
 import Notice from '../ui/Notice.jsx';
 
 const selectDue = state =>
-  selectSyncStatus(state).online && !selectPasskeyOfferEnded(state);
+  selectSyncStatus(state).online &&
+  !selectPasskeyOfferEnded(state) &&
+  selectHasMadeTest(state);
 
-// Shown after a sign-in by code, until it is taken or dismissed.
+// Shown after a sign-in by code and a first test, until it is taken or dismissed.
 export default function PasskeyOffer() {
   const { t } = useTranslation('account');
   const dispatch = useDispatch();

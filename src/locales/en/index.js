@@ -12,6 +12,7 @@ import dates from './dates.js';
 import deleted from './deleted.js';
 import device from './device.js';
 import digest from './digest.js';
+import firstSteps from './firstSteps.js';
 import fleet from './fleet.js';
 import fleetReport from './fleetReport.js';
 import groups from './groups.js';
@@ -53,6 +54,7 @@ export default {
   deleted,
   device,
   digest,
+  firstSteps,
   fleet,
   fleetReport,
   groups,

@@ -17,6 +17,10 @@ export default {
       title: 'This label’s asset was deleted',
       detail: 'For 30 days, Recently deleted in Settings can restore it',
     },
+    signedOut: {
+      title: 'That is an asset’s label',
+      detail: 'Sign in to open the asset',
+    },
     foreign: {
       title: 'This label is another organization’s',
       detail: 'If a teammate just made it, both phones have to sync first',

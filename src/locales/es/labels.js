@@ -17,6 +17,10 @@ export default {
       title: 'El equipo de esta etiqueta se eliminó',
       detail: 'Durante 30 días puedes restaurarlo desde Ajustes',
     },
+    signedOut: {
+      title: 'Es la etiqueta de un equipo',
+      detail: 'Inicia sesión para abrir el equipo',
+    },
     foreign: {
       title: 'Esta etiqueta es de otra organización',
       detail:

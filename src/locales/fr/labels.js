@@ -17,6 +17,10 @@ export default {
       title: 'L’équipement de cette étiquette a été supprimé',
       detail: 'Pendant 30 jours, vous pouvez le restaurer dans les Réglages',
     },
+    signedOut: {
+      title: 'C’est l’étiquette d’un équipement',
+      detail: 'Connectez-vous pour ouvrir l’équipement',
+    },
     foreign: {
       title: 'Cette étiquette est à une autre organisation',
       detail:
