@@ -46,19 +46,25 @@ export const isArchived = (asset, tests) =>
     test => Date.parse(test.createdAt) <= Date.parse(asset.archivedAt),
   );
 
+// Each position's battery, and the `added` tests that are of none.
 function batteriesOf(asset, visits) {
+  const added = [];
   const slots = Array.from({ length: asset.batteryCount ?? 1 }, () => ({
     life: [],
     visit: null,
   }));
-  for (const visit of visits) {
-    for (const test of visit.tests.filter(each => !each.addsOnly)) {
-      const slot = slots[positionOf(test) - 1];
-      slot.life = test.newBattery ? [] : slot.life;
-      slot.life.push(test);
-      slot.visit = visit;
-    }
-  }
+  visits.forEach(visit =>
+    visit.tests.forEach(test => {
+      if (test.addsOnly) {
+        added.push(test);
+      } else {
+        const slot = slots[positionOf(test) - 1];
+        slot.life = test.newBattery ? [] : slot.life;
+        slot.life.push(test);
+        slot.visit = visit;
+      }
+    }),
+  );
   const batteries = slots.map(({ life, visit }, index) => {
     const test = life.at(-1) ?? null;
     const previous = test && chargedBefore(visit, life);
@@ -77,7 +83,7 @@ function batteriesOf(asset, visits) {
   });
   const peersOf = comparePeers(batteries, asset.kind);
   batteries.forEach(battery => (battery.peers = peersOf(battery)));
-  return batteries;
+  return { batteries, added };
 }
 
 function batteryFindings(battery, overdueBefore) {
@@ -178,7 +184,7 @@ function figuresOf(batteries, intervalDays) {
 }
 
 export function standingAfter(visits, { asset, archived, intervalDays, now }) {
-  const batteries = batteriesOf(asset, visits);
+  const { batteries, added } = batteriesOf(asset, visits);
   const measurements = {
     charging: lastMeasurements('charging', visits),
     starting: lastMeasurements('starting', visits),
@@ -187,9 +193,7 @@ export function standingAfter(visits, { asset, archived, intervalDays, now }) {
   const findings = eachOnce([
     ...batteries.flatMap(battery => batteryFindings(battery, overdueBefore)),
     ...SYSTEMS.flatMap(system => systemFindings(system, measurements[system])),
-    ...visits
-      .flatMap(({ tests }) => tests.filter(test => test.addsOnly))
-      .flatMap(test => addedFindings(test, batteries, measurements)),
+    ...added.flatMap(test => addedFindings(test, batteries, measurements)),
   ])
     .sort(worstFirst)
     .map(finding => listed(finding, { asset, archived, intervalDays }));

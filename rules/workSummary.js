@@ -2,7 +2,7 @@ import { LIST_OF_FINDING, rankOfStatus } from './findings.js';
 import { forecastBattery } from './forecast.js';
 import { DAY_MS, wasCharged } from './history.js';
 import { ratingOf } from './rating.js';
-import { standingOf } from './standing.js';
+import { standingsOver } from './standingThen.js';
 
 // The worst type first, and within a type the lowest health that is not provisional.
 const rankOf = ({ type, test }) =>
@@ -60,13 +60,27 @@ const laterSaved = (stamp, { createdAt }) =>
   createdAt > stamp ? createdAt : stamp;
 
 // What is stored of an asset, so that the whole fleet can be counted without reading its tests.
-export function workSummaryOf(asset, tests) {
-  const summary = summaryOfStanding(
-    standingOf({ asset, tests, intervalDays: Infinity, now: 0 }),
-  );
+// One tested since `monthStart` also keeps its summary of then as `earlier`, for last month's Overview.
+export function workSummaryOf(asset, tests, monthStart = Infinity) {
+  const standingAt = standingsOver({ asset, tests, intervalDays: Infinity });
+  const summaryAt = to => summaryOfStanding(standingAt({ to, asOf: 0 }));
+  const summary = summaryAt(Infinity);
   summary.testCount = tests.length;
   summary.lastSaved = Date.parse(tests.reduce(laterSaved, '')) || 0;
+  if (summary.lastSaved >= monthStart) {
+    summary.earlier = Object.assign(summaryAt(monthStart), { to: monthStart });
+  }
   return summary;
+}
+
+// What a stored summary knows of the asset just before this time, if anything.
+export function storedSummaryAt(asset, summary, time) {
+  if (summary?.earlier?.to === time) {
+    return summary.earlier;
+  }
+  const wasArchivedSince =
+    asset.archivedAt && Date.parse(asset.archivedAt) >= time;
+  return summary?.lastSaved < time && !wasArchivedSince ? summary : undefined;
 }
 
 // When its stalest battery is due. Infinity if none has been tested, or the interval is Never.

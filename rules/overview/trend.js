@@ -1,6 +1,6 @@
 import { summaryOfLists } from '../workSummary.js';
 import { onTimePercent, wasInFleet, wasLate } from './condition.js';
-import { looseWorkIn, workIn } from './work.js';
+import { looseWorkIn, savedSince, workIn } from './work.js';
 
 export const TREND_MONTHS = 6;
 
@@ -9,9 +9,7 @@ const countFailed = work => work.filter(({ failed }) => failed).length;
 // One asset's part in each of these months: [{onTime, late, failed}]. `standingAt` is its standingsOver.
 export function monthsOfAsset(history, months, standingAt) {
   const { asset, intervalDays } = history;
-  const recent = history.tests.filter(
-    test => Date.parse(test.createdAt) >= months[0].from,
-  );
+  const recent = savedSince(history.tests, months[0].from);
   let summary;
   return months.map(month => {
     const work = workIn(recent, month);

@@ -8,16 +8,19 @@ import {
   VISIT_GAP_MS,
 } from '../history.js';
 import { isSample } from '../samples.js';
+import { toStamp } from '../sync/stamps.js';
+
+// No test happened after it was saved, so this is a quick way past the older ones.
+export function savedSince(tests, time) {
+  const stamp = toStamp(time);
+  return tests.filter(test => test.createdAt >= stamp);
+}
 
 // The little that is kept of one asset's tests in a span, oldest first:
 // [{id, assetId, time, makerId, failed, replaced}]. Only a battery's first failure in the span is `failed`.
 export function workIn(tests, { from, to }) {
   const failedPositions = new Set();
-  // No test happened after it was saved.
-  const candidates = tests.filter(
-    test => Date.parse(test.createdAt) >= from && !isSample(test),
-  );
-  return timeline(candidates)
+  return timeline(savedSince(tests, from).filter(test => !isSample(test)))
     .filter(({ time }) => time >= from && time < to)
     .map(({ test, time }) => {
       const position = positionOf(test);

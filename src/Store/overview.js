@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { overviewOf, reviewAsset } from '../../rules/overview/figures.js';
 import { mapInSlices } from '../../rules/slices.js';
 import { toStamp } from '../../rules/sync/stamps.js';
+import { storedSummaryAt } from '../../rules/workSummary.js';
 import { savedAtOf, sharedByOf } from '../sync/testLines.js';
 import { intervalOf } from './fleet.js';
 import { assetsInGroup } from './records/assetIndex.js';
@@ -31,8 +32,8 @@ export function selectLooseTests({ records: { index } }, groupId, from) {
     .flatMap(line => testOf(index, line, passingScanOf) ?? []);
 }
 
-// An asset's stored summary serves where nothing has happened to it since the span ended.
-// Then only the span's tests are unpacked, unless a replaced battery's age needs the older ones.
+// Where an asset's stored summary knows the span's end, only the span's tests are unpacked,
+// unless a replaced battery's age needs the older ones.
 function reviewerOf({ records, session }, span) {
   const { index } = records;
   const savedFrom = toStamp(span.from);
@@ -41,14 +42,13 @@ function reviewerOf({ records, session }, span) {
   return asset => {
     const intervalDays = intervalOf(asset, index.groups, session.organization);
     const stored = summaryOf(records, asset);
-    const wasArchivedSince =
-      asset.archivedAt && Date.parse(asset.archivedAt) >= span.to;
-    if (!stored || stored.lastSaved >= span.to || wasArchivedSince) {
+    const summary = storedSummaryAt(asset, stored, span.to);
+    if (!summary) {
       return reviewAsset({ asset, intervalDays, tests: read(asset) }, span);
     }
     const recent = stored.lastSaved < span.from ? NONE : read(asset, savedFrom);
     const tests = recent.some(test => test.newBattery) ? read(asset) : recent;
-    return reviewAsset({ asset, intervalDays, tests }, span, stored);
+    return reviewAsset({ asset, intervalDays, tests }, span, summary);
   };
 }
 

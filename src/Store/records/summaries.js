@@ -1,3 +1,5 @@
+import { noonOn } from '../../../rules/dates.js';
+import { periodAround, timesOf } from '../../../rules/periods.js';
 import { workSummaryOf } from '../../../rules/workSummary.js';
 import { assetKeyOf, isTombstone } from '../../sync/testLines.js';
 import {
@@ -8,6 +10,7 @@ import {
   ownRows,
   partsOf,
 } from './assetIndex.js';
+import { savedDays } from './newestTests.js';
 import { EMPTY_TABLE, lookUp, NONE, withChanges } from './table.js';
 import { passingScanOf, testsOfAsset } from './testReader.js';
 
@@ -31,14 +34,21 @@ export function openSummaries(assets, stored) {
 // Undefined while it is missing.
 export const summaryOf = ({ summaries }, { id }) => lookUp(summaries.table, id);
 
+// A reducer has no clock, so the newest test says which month it is.
+function monthStartOf({ tests }) {
+  const [day] = savedDays(tests)[0] ?? [];
+  return day && timesOf(periodAround(noonOn(day), 'month')).from;
+}
+
 // Works out as many of the missing summaries as can be done without holding up the screen.
 export function sumUpSome(index, { table, missing }) {
+  const monthStart = monthStartOf(index);
   const changes = new Map();
   for (let work = 0; changes.size < missing.length && work < TESTS_AT_ONCE;) {
     const asset = lookUp(index.assets, missing[changes.size]);
     const tests = testsOfAsset(index, asset, passingScanOf);
     work += tests.length + TESTS_PER_ASSET;
-    changes.set(asset.id, workSummaryOf(asset, tests));
+    changes.set(asset.id, workSummaryOf(asset, tests, monthStart));
   }
   return {
     table: withChanges(table, changes),
