@@ -78,6 +78,7 @@ export async function settings(guide) {
   await openTab('settings');
   await stop('Settings', find('switch', 'account:location.title'));
   await peek('Settings: interval', 'groups:interval.title');
+  await peek('Settings: summary', 'digest:title');
   await peek('Settings: sign out', 'account:signOut.action');
 
   await peek('Settings: last admin', 'membership:leave.action');
