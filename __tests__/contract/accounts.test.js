@@ -172,7 +172,13 @@ describeBothServers(server => {
 
     await bodyOf(act(fleet, 'accept'));
     expect((await pullPage(shop)).connections).toEqual([
-      { ...sent, status: 'accepted', acceptedAt: time, updatedAt: time },
+      {
+        ...sent,
+        status: 'accepted',
+        theirScope: 'all',
+        acceptedAt: time,
+        updatedAt: time,
+      },
     ]);
     expect(await ask(shop, fleet)).toBe('409 already_connected');
     expect(await outcomeOf(act(fleet, 'decline'))).toBe(
