@@ -11,6 +11,9 @@ import { useHeader } from '../components/ui/useHeader.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import SignInToSave from './SignInToSave.jsx';
 
+// The page holds no control for a keyboard to move to.
+const SCROLLS_BY_KEYBOARD = { tabIndex: 0 };
+
 function newScan({ rawCode, source }) {
   const readMs = Date.now();
   const datedBy = firstDatedBy(unsavedTest({ rawCode }, readMs), source);
@@ -35,7 +38,7 @@ export default function VerdictScreen({ navigation, route }) {
     </SignInToSave>
   );
   return (
-    <Screen footer={footer}>
+    <Screen footer={footer} scrollProps={SCROLLS_BY_KEYBOARD}>
       <TestResults test={unsavedTest(scan, scan.readMs)} />
     </Screen>
   );
