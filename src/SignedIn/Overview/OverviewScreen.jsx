@@ -1,7 +1,7 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Folders from 'lucide-react-native/icons/folders';
 import Sheet from 'lucide-react-native/icons/sheet';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -27,6 +27,7 @@ export default function OverviewScreen({ route, navigation }) {
   const { overview, group, choice, now, ...work } = useOverview(route.params);
   const hasGroups = useSelector(state => selectGroups(state).length > 0);
   const [sheet, setSheet] = useState(null);
+  const page = useRef(null);
   const closeSheet = () => setSheet(null);
   useHeader({
     title: t('title'),
@@ -37,6 +38,11 @@ export default function OverviewScreen({ route, navigation }) {
       onPress: () => setSheet('groups'),
     },
   });
+
+  function choosePeriod(period) {
+    navigation.setParams({ period });
+    page.current?.scrollTo({ y: 0, animated: false });
+  }
 
   const open = figure =>
     navigation.navigate('OverviewRecords', { ...choice, ...figure });
@@ -65,11 +71,8 @@ export default function OverviewScreen({ route, navigation }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <PeriodChooser
-        value={choice.period}
-        onChange={period => navigation.setParams({ period })}
-      />
+    <Screen footer={footer} scrollProps={{ ref: page }}>
+      <PeriodChooser value={choice.period} onChange={choosePeriod} />
       {overview ? (
         <>
           <ConditionCard overview={overview} now={now} onOpen={open} />
