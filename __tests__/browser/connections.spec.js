@@ -91,7 +91,11 @@ test('a provider with two customers shows each only its own, and the fleet’s t
     assets: [boat, cloud.buildAsset({ name: 'Valley truck', vin: VIN })],
   });
   await cloud.seed(fleet, {
-    assets: [cloud.buildAsset({ name: 'Truck 1018', vin: VIN })],
+    assets: [
+      cloud.buildAsset({ name: 'Truck 1018', vin: VIN }),
+      cloud.buildAsset(),
+      cloud.buildAsset(),
+    ],
   });
   await cloud.requestConnection(fleet, provider, 'none');
   await cloud.requestConnection(marina, provider, 'none');
