@@ -97,6 +97,8 @@ function label({ id, name, groupName }, place, layout, t) {
       side: `${layout.codeSide}mm`,
       // Labels get scratched and dirty.
       correction: 'Q',
+      // Trying all eight masks takes most of a label's time, and one is as good as another over a random id.
+      mask: 2,
     })}
     <div class="words">
       ${userText(name, { width, height: nameHeight, size: 26 })}

@@ -1,6 +1,7 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import Svg, { Path } from 'react-native-svg';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { judge } from '../../../rules/verdicts.js';
 import Button from '../../components/ui/Button.jsx';
@@ -10,6 +11,21 @@ import Text from '../../components/ui/Text.jsx';
 import VerdictPill from '../../components/results/VerdictPill.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
+import { qrDrawing } from '../../present/qrDrawing.js';
+
+const CODE_SIDE = 148;
+
+function Code({ text }) {
+  const { size, path } = useMemo(
+    () => qrDrawing(text, { correction: 'L' }),
+    [text],
+  );
+  return (
+    <Svg width={CODE_SIDE} height={CODE_SIDE} viewBox={`0 0 ${size} ${size}`}>
+      <Path d={path} stroke="black" strokeWidth={1} fill="none" />
+    </Svg>
+  );
+}
 
 // The verdict that the sample is there to show.
 function showcasedVerdict(code) {
@@ -46,7 +62,7 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
           aria-label={t('samples.picture', { title })}
           style={tw`rounded-xl border border-line bg-white p-3`}
         >
-          <QRCode value={code} size={148} ecl="L" />
+          <Code text={code} />
         </View>
         <View style={tw`shrink grow basis-28 gap-1`}>
           <Text color="muted" style={tw`grow pb-1`}>
