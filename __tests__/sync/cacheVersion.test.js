@@ -1,3 +1,4 @@
+import { unpackTest } from '../../src/sync/testLines.js';
 import { openCache } from '../../src/sync/cache.js';
 import { memberKeys } from '../../src/sync/keys.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
@@ -117,6 +118,6 @@ test('a connection whose stream starts over keeps only what is sent again', asyn
   await cache.addPage(pageOf([other, dropped, kept]));
   await cache.addPage({ ...pageOf([kept]), restarted: ['shop'] });
 
-  expect(cache.all('tests')).toMatchObject([other, kept]);
+  expect(cache.packed('tests').map(unpackTest)).toMatchObject([other, kept]);
   expect(cache.get('tests', kept.id)).toMatchObject(kept);
 });

@@ -1,19 +1,21 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { positionOf } from '../../rules/history.js';
+import { memoizeIn } from '../../rules/memoize.js';
 import { isArchived } from '../../rules/standing.js';
 import { isLive } from '../sync/rows.js';
 import { savedAtOf } from '../sync/testLines.js';
 import { createListSelector } from './listSelector.js';
 import {
-  assetsInGroup,
   lastRowOf,
   otherRows,
+  oursIn,
   ownRows,
   partsOf,
   survivorOf,
 } from './records/assetIndex.js';
-import { sortedByName } from './records/byName.js';
+import { merged, namedIn, sortedByName } from './records/byName.js';
 import { summaryOf } from './records/summaries.js';
+import { gather } from './records/table.js';
 import {
   linesOfAsset,
   rememberedTestsOf,
@@ -24,7 +26,7 @@ import { matchingAssetIds } from './records/testSearch.js';
 const selectTable = state => state.records.index.assets;
 
 const namedInGroup = weakMapMemoize((assets, groupId) =>
-  sortedByName(assetsInGroup(assets, groupId)),
+  merged(assets.map(bucket => namedIn(bucket, groupId))).map(({ row }) => row),
 );
 
 // Our own assets by name, archived ones too: all of them, or one group's.
@@ -40,22 +42,35 @@ function isArchivedIn(records, asset) {
   return summary ? Boolean(summary.archived) : isArchived(asset, testsSince());
 }
 
+const everArchivedIn = memoizeIn(new WeakMap(), bucket =>
+  oursIn(bucket).filter(asset => asset.archivedAt),
+);
+
+const selectArchived = createListSelector([state => state.records], records =>
+  gather(records.index.assets, everArchivedIn).filter(asset =>
+    isArchivedIn(records, asset),
+  ),
+);
+
 // By name. `archived` chooses the archived assets instead of the others.
 export const selectAssetList = createListSelector(
   [
-    state => state.records,
     (state, { groupId }) => selectAssets(state, groupId),
+    state => selectArchived(state),
+    // Only a search looks at tests.
+    (state, { query }) => (query?.trim() ? state.records.index : null),
     (state, { query }) => query?.trim() ?? '',
     (state, { kind }) => kind ?? null,
     (state, { archived }) => Boolean(archived),
   ],
-  (records, assets, query, kind, archived) => {
-    const matching = query ? matchingAssetIds(records.index, query) : null;
+  (assets, archivedAssets, index, query, kind, archived) => {
+    const matching = query ? matchingAssetIds(index, query) : null;
+    const putAway = new Set(archivedAssets);
     return assets.filter(
       asset =>
         (!matching || matching.has(asset.id)) &&
         (!kind || asset.kind === kind) &&
-        isArchivedIn(records, asset) === archived,
+        putAway.has(asset) === archived,
     );
   },
 );

@@ -11,7 +11,12 @@ import { MOST_EXPORTED_SHEET_ROWS } from '../spreadsheet/limits.js';
 import { partOf } from '../spreadsheet/progress.js';
 import { selectAssets } from './assets.js';
 import { selectGroupById, selectGroups } from './groups.js';
-import { mapAssets, mapTestBatches, selectTestCount } from './wholeFleet.js';
+import {
+  mapAssets,
+  mapTestBatches,
+  selectTestCount,
+  testedSince,
+} from './wholeFleet.js';
 
 const namesOf = (state, groupId) => ({
   assets: selectAssets(state, groupId),
@@ -67,7 +72,10 @@ async function testsTable(state, { groupId, range, format, t }, slicing) {
   await mapAssets(
     state,
     history => watchedTestIds(history).forEach(id => watchedIds.add(id)),
-    { groupId, ...partOf(slicing, 0.05, 0.35) },
+    {
+      assets: testedSince(state, names.assets, range?.from ?? 0),
+      ...partOf(slicing, 0.05, 0.35),
+    },
   );
   return {
     columns: testColumns({ ...names, watchedIds }, t),

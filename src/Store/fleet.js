@@ -1,6 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { listsBy } from '../../rules/listsBy.js';
 import { WORK_LISTS } from '../../rules/findings.js';
 import {
   intervalDaysOf,
@@ -8,11 +7,12 @@ import {
   standingOf,
 } from '../../rules/standing.js';
 import { dueTimeOf, onDueAfter } from '../../rules/workSummary.js';
-import { selectAssetById, selectAssetList } from './assets.js';
+import { selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';
 import { oursIn, ownRows } from './records/assetIndex.js';
-import { summaryOf } from './records/summaries.js';
+import { inOrder, merged, namedIn } from './records/byName.js';
 import { lookUp, NONE } from './records/table.js';
+import { matchingAssetIds } from './records/testSearch.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
 const selectRecords = state => state.records;
@@ -129,32 +129,47 @@ export const selectWorkCounts = createSelector(
   },
 );
 
+// One bucket's entries for a work list, in its order. Each is on the list at any time after its `from`.
+const rankedIn = weakMapMemoize(
+  (named, summaries, groups, organization, list) =>
+    named
+      .map(({ row, key }) => {
+        const summary = summaries.get(row.id);
+        if (list !== 'due') {
+          return { row, rank: summary[list], key, from: -Infinity };
+        }
+        const days = intervalOf(row, groups, organization);
+        const rank = dueTimeOf(summary, days);
+        return { row, rank, key, from: onDueAfter(summary, days) };
+      })
+      .filter(({ rank }) => rank !== undefined)
+      .sort(inOrder),
+);
+
 // The assets on one list, worst first. Equals go by name. Empty while assets are being summed up.
 export const selectWorkList = createListSelector(
   [
     selectRecords,
     selectOrganization,
-    (state, { groupId, query }) => selectAssetList(state, { groupId, query }),
+    (state, { groupId }) => groupId ?? null,
+    (state, { query }) => query?.trim() ?? '',
     (state, { list }) => list,
     (state, { now }) => now,
   ],
-  (records, organization, assets, list, now) => {
-    if (records.summaries.missing.length > 0) {
+  ({ index, summaries }, organization, groupId, query, list, now) => {
+    if (summaries.missing.length > 0) {
       return NONE;
     }
-    function dueRankOf(asset) {
-      const summary = summaryOf(records, asset);
-      const days = intervalOf(asset, records.index.groups, organization);
-      return onDueAfter(summary, days) < now
-        ? dueTimeOf(summary, days)
-        : undefined;
-    }
-    const byRank = listsBy(
-      assets,
-      list === 'due' ? dueRankOf : asset => summaryOf(records, asset)[list],
-    );
-    byRank.delete(undefined);
-    const ranks = Float64Array.from(byRank.keys()).sort();
-    return [...ranks].flatMap(rank => byRank.get(rank));
+    const { assets, groups } = index;
+    const matching = query ? matchingAssetIds(index, query) : null;
+    const lists = summaries.table.map((bucket, number) => {
+      const named = namedIn(assets[number], groupId);
+      return rankedIn(named, bucket, groups, organization, list);
+    });
+    return merged(lists)
+      .filter(
+        ({ row, from }) => from < now && (!matching || matching.has(row.id)),
+      )
+      .map(({ row }) => row);
   },
 );

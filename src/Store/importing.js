@@ -1,17 +1,15 @@
 import { v4 as newId } from 'uuid';
-import { giveWay } from '../../rules/slices.js';
+import { giveWay, mapInSlices } from '../../rules/slices.js';
 import { MOST_BYTES } from '../spreadsheet/limits.js';
-import { chunksOf } from '../sync/chunks.js';
 import { selectAssetById, selectAssets } from './assets.js';
 import { chooseGroup, selectChosenGroupId, selectGroups } from './groups.js';
 import { noteImported } from './importUndo.js';
 import { selectMemberValue, setMemberValue } from './preferences.js';
+import { inTableOrder } from './records/table.js';
 import { selectClosedGroupIds } from './sharing.js';
-import { creation, edit, write } from './writing.js';
+import { creation, edit, writeInBatches } from './writing.js';
 
 const REMEMBERED_LAYOUTS = 12;
-// Each batch is one transaction, with its new groups.
-const BATCH = 200;
 
 export const pickImportFile =
   () =>
@@ -74,13 +72,19 @@ function changesOf(rows, save, state) {
   return { groups, assets };
 }
 
-const rowOf = ({ fields, asset, changes }) => ({
-  id: asset?.id ?? newId(),
-  isNew: !asset,
-  fields:
-    fields ??
-    Object.fromEntries(changes.map(({ field, after }) => [field, after])),
+const editOf = ({ asset, changes }) => ({
+  id: asset.id,
+  fields: Object.fromEntries(changes.map(({ field, after }) => [field, after])),
 });
+
+// Edits go first, since one may give up a VIN that a new asset takes.
+async function rowsOf({ added, changed }) {
+  const edits = inTableOrder(await mapInSlices(changed, editOf));
+  const ids = inTableOrder(await mapInSlices(added, () => ({ id: newId() })));
+  return edits.concat(
+    added.map(({ fields }, at) => ({ id: ids[at].id, isNew: true, fields })),
+  );
+}
 
 // The lists go back to all groups if the chosen one would hide any of these.
 const revealAssets = assets => (dispatch, getState) => {
@@ -92,28 +96,28 @@ const revealAssets = assets => (dispatch, getState) => {
 
 // Saves a plan. One that fails part-way is planned again and saved under the same `id`, so one Undo covers both.
 export const applyImport =
-  ({ added, changed }, { id, fileName, onProgress }) =>
+  (plan, { id, fileName, onProgress }) =>
   async (dispatch, getState) => {
-    const batches = chunksOf([...changed, ...added], BATCH);
-    for (const [number, batch] of batches.entries()) {
-      onProgress?.(number / batches.length);
-      await giveWay();
+    async function saveBatch(batch, write, progress) {
+      onProgress?.(progress);
       let before;
       let saved;
-      await dispatch(
-        write((save, state) => {
-          // A teammate may have deleted one since the preview.
-          const rows = batch
-            .map(rowOf)
-            .filter(row => row.isNew || selectAssetById(state, row.id));
-          before = state;
-          saved = changesOf(rows, save, state);
-          return saved;
-        }),
-      );
+      await write((save, state) => {
+        // A teammate may have deleted one since the preview.
+        const rows = batch.filter(
+          row => row.isNew || selectAssetById(state, row.id),
+        );
+        before = state;
+        saved = changesOf(rows, save, state);
+        return saved;
+      });
       await dispatch(
         noteImported({ id, fileName }, saved, { before, after: getState() }),
       );
       await dispatch(revealAssets(saved.assets));
     }
+
+    onProgress?.(0);
+    await giveWay();
+    await dispatch(writeInBatches(await rowsOf(plan), saveBatch));
   };

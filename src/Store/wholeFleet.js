@@ -46,6 +46,10 @@ export const mapAssets = (state, work, { groupId, assets, ...options } = {}) =>
     options,
   );
 
+// Those of the assets that may have a test from this time (in ms) or later.
+export const testedSince = ({ records }, assets, time) =>
+  assets.filter(asset => !(summaryOf(records, asset)?.lastSaved < time));
+
 const isOfFleet = ({ assets }, line) =>
   !sharedByOf(line) || isOurs(homeOfKey(assets, assetKeyOf(line)));
 

@@ -6,9 +6,13 @@ import { FIELDS, isSameValue } from '../../rules/records/kinds.js';
 import { LIVE } from '../../rules/sync/changes.js';
 import { writeRefusal } from '../../rules/sync/permissions.js';
 import { fromOwnView } from '../../rules/sync/views.js';
+import { forEachChunk } from '../sync/chunks.js';
 import { isLive, survivingRow } from '../sync/rows.js';
 import { selectMember } from './session.js';
 import { selectOpenConnections } from './connections.js';
+
+// With a new group for each, these are still one transaction.
+const BATCH = 250;
 
 const DELETED = {
   groups: 'group_deleted',
@@ -49,7 +53,7 @@ function assertAllowed(kind, change, row, writer) {
 }
 
 // `build(save, state)` gives changes by kind. They reach the disk together, or not at all.
-export const write = build => async (dispatch, getState, services) =>
+export const write = (build, options) => async (dispatch, getState, services) =>
   engineOf(services).save(save => {
     const changes = build(save, getState());
     const writer = {
@@ -66,6 +70,14 @@ export const write = build => async (dispatch, getState, services) =>
       );
     }
     return changes;
+  }, options);
+
+// For more records than one write may hold up the screen for. It is quickest `inTableOrder`.
+// `work(batch, save, progress)` stores a batch by giving `save` a builder, as `write` takes it.
+export const writeInBatches = (items, work) => dispatch =>
+  forEachChunk(items, BATCH, (batch, progress) => {
+    const more = batch.at(-1) !== items.at(-1);
+    return work(batch, build => dispatch(write(build, { more })), progress);
   });
 
 // For a field that holds a time, `true` stands for now.

@@ -4,25 +4,44 @@ import {
   EMPTY_INDEX,
   FORMS,
   indexAfter,
+  newestOf,
 } from './cacheFormat.js';
 import { emptyContents, readContents, readMoreTests } from './cacheReader.js';
+import { forEachChunk } from './chunks.js';
+
+const SEGMENTS_AT_ONCE = 40;
+const ROWS_AT_ONCE = 10_000;
 
 const isWithdrawal = record => record.deletedAt && record.sharedBy;
 
 // Nothing stays of a record that a connection has withdrawn, or of one whose connection has ended.
 function planChanges(kind, rows, records, endedIds) {
   const { pack, idOf, sharedByOf } = FORMS[kind];
-  const ofEnded = (endedIds.length > 0 ? rows.all() : []).filter(row =>
-    endedIds.includes(sharedByOf(row)),
+  const withdrawnIds = new Set(
+    records.filter(isWithdrawal).map(({ id }) => id),
   );
-  const withdrawn = records
-    .filter(isWithdrawal)
-    .map(({ id }) => rows.get(id))
-    .filter(row => row && sharedByOf(row));
-  const droppedIds = new Set([...ofEnded, ...withdrawn].map(idOf));
-  const kept = records.filter(record => !isWithdrawal(record));
-  kept.forEach(({ id }) => droppedIds.delete(id));
-  return rows.plan(kept.map(pack), droppedIds);
+  const isDropped = row =>
+    sharedByOf(row) &&
+    (endedIds.includes(sharedByOf(row)) || withdrawnIds.has(idOf(row)));
+  return rows.plan(
+    records.filter(record => !isWithdrawal(record)).map(pack),
+    isDropped,
+    endedIds.length > 0 ? null : [...withdrawnIds],
+  );
+}
+
+// The segments that change, each with its kind, and for tests the time of the last saved.
+async function draftSegments(plans) {
+  const drafts = [];
+  for (const kind of KINDS) {
+    await forEachChunk(plans[kind].steps, SEGMENTS_AT_ONCE, steps => {
+      for (const draft of steps.flatMap(step => step() ?? [])) {
+        const newest = kind === 'tests' ? newestOf(draft.rows) : null;
+        drafts.push({ ...draft, kind, newest });
+      }
+    });
+  }
+  return drafts;
 }
 
 // The phone's copy of what the server holds. Only a pull writes it.
@@ -64,9 +83,11 @@ export async function openCache(storage, onChange) {
 
   async function clear() {
     await erase();
-    KINDS.forEach(kind =>
-      packed(kind).forEach(row => onChange(kind, FORMS[kind].idOf(row))),
-    );
+    for (const kind of KINDS) {
+      await forEachChunk(packed(kind), ROWS_AT_ONCE, rows =>
+        rows.forEach(row => onChange(kind, FORMS[kind].idOf(row))),
+      );
+    }
     contents = emptyContents();
   }
 
@@ -83,24 +104,26 @@ export async function openCache(storage, onChange) {
     const plans = byKind(kind =>
       planChanges(kind, rows[kind], page[kind], endedIds),
     );
-    const nextIndex = indexAfter(index, page, plans);
-    const segments = KINDS.flatMap(kind =>
-      [...plans[kind].changed].map(([number, segment]) => [
-        keys.cacheSegment(kind, number),
-        segment,
-      ]),
-    );
+    const drafts = await draftSegments(plans);
+    const nextIndex = indexAfter(index, page, plans, drafts);
+    const segments = drafts.map(draft => [
+      keys.cacheSegment(draft.kind, draft.number),
+      draft.rows,
+    ]);
     if (
       segments.length ||
       JSON.stringify(nextIndex) !== JSON.stringify(index)
     ) {
       // Rows before the cursor: after an interrupted write the page is pulled again.
-      await disk.write([...segments, [keys.cacheIndex, nextIndex]]);
+      const pairs = [...segments, [keys.cacheIndex, nextIndex]];
+      await forEachChunk(pairs, SEGMENTS_AT_ONCE, disk.write);
     }
-    contents.index = nextIndex;
-    KINDS.forEach(kind =>
-      plans[kind].commit((id, isNew) => onChange(kind, id, isNew)),
+    await forEachChunk(drafts, SEGMENTS_AT_ONCE, some =>
+      some.forEach(({ kind, commit }) =>
+        commit((id, isNew) => onChange(kind, id, isNew)),
+      ),
     );
+    contents.index = nextIndex;
   }
 
   const getPacked = (kind, id) => contents.rows[kind].get(id);
@@ -115,7 +138,6 @@ export async function openCache(storage, onChange) {
     size: () =>
       KINDS.reduce((sum, kind) => sum + contents.rows[kind].size(), 0),
     get,
-    all: kind => packed(kind).map(FORMS[kind].unpack),
     // The tombstones that still hold their content.
     deleted: kind =>
       packed(kind)

@@ -55,12 +55,12 @@ export const newestOf = lines =>
 
 // A cache of another version first catches up, which shows whether the server was restored meanwhile.
 // Then it is pulled again from the start, over the rows that it has.
-export function indexAfter(index, page, plans) {
+export function indexAfter(index, page, plans, drafts) {
   const startsOver = index.version !== VERSION && !page.more;
   const newestIn = [...index.newestIn];
-  plans.tests.changed.forEach((lines, number) => {
-    newestIn[number] = newestOf(lines);
-  });
+  drafts
+    .filter(({ kind }) => kind === 'tests')
+    .forEach(({ number, newest }) => (newestIn[number] = newest));
   return {
     version: startsOver ? VERSION : index.version,
     cursor: startsOver ? rewind(page.cursor) : page.cursor,

@@ -35,8 +35,8 @@ export function createEdits({ replica, serverClock }, requestSync) {
   }
 
   // `build({now, rowOf})` gives a list of changes for any of the kinds. It runs in turn with other
-  // writes, so it sees their results.
-  const save = build =>
+  // writes, so it sees their results. With `more` to follow, it starts no sync.
+  const save = (build, { more } = {}) =>
     replica.change(async () => {
       const time = serverClock.stamp();
       const changes = build({ now: time.stamp, rowOf: replica.rowOf });
@@ -45,7 +45,9 @@ export function createEdits({ replica, serverClock }, requestSync) {
           (changes[kind] ?? []).map(change => entryFor(kind, change, time)),
         ),
       );
-      requestSync();
+      if (!more) {
+        requestSync();
+      }
     });
 
   const discardRefused = () =>

@@ -2,7 +2,7 @@ import { AppError } from '../../rules/appError.js';
 import { openStoredClock } from './storedClock.js';
 import { createEdits } from './edits.js';
 import { pull } from './pull.js';
-import { entriesToSend, push, renewTries } from './push.js';
+import { hasEntriesToSend, push, renewTries } from './push.js';
 import { openReplica } from './replica.js';
 import { createScheduler } from './scheduler.js';
 import { latestWaitingMs } from './trueTime.js';
@@ -57,7 +57,7 @@ export async function openEngine({
   }
 
   async function noteBackup(lastPage) {
-    const allSent = replica.outbox.all().length === 0;
+    const allSent = replica.outbox.size() === 0;
     await replica.change(() => storedClock.noteSync(lastPage, allSent));
     report({ lastBackedUpAt: storedClock.lastBackedUpAt() });
   }
@@ -75,7 +75,7 @@ export async function openEngine({
       await renewTries(sync, { includeRefused: false });
       retryDue = false;
     }
-    if (entriesToSend(sync).length > 0 || !replica.cache.cursor()) {
+    if (hasEntriesToSend(sync) || !replica.cache.cursor()) {
       report({ syncing: true });
     }
     // A push that keeps failing must not hide the team's new tests.

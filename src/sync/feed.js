@@ -1,6 +1,10 @@
-import { byKind } from '../../rules/records/kinds.js';
+import { LIMITS } from '../../rules/limits.js';
+import { byKind, KINDS } from '../../rules/records/kinds.js';
 import { FORMS } from './cacheFormat.js';
+import { chunksOf } from './chunks.js';
 import { idOf, packTest } from './testLines.js';
+
+const ROWS_AT_ONCE = LIMITS.pullPage;
 
 // A replica's rows as the store takes them in: tests packed, and the other kinds as they are.
 export function createFeed({ outbox, cache, rowOf }) {
@@ -17,9 +21,20 @@ export function createFeed({ outbox, cache, rowOf }) {
   const rowsWith = ids =>
     byKind(kind => [...ids[kind]].map(id => packedRowOf(kind, id)));
 
+  // The changed ids by kind. Only what is too much for the store at once comes in parts, parents first.
+  function partsOf(changes) {
+    const ids = byKind(kind => [...changes[kind].keys()]);
+    const count = KINDS.reduce((sum, kind) => sum + ids[kind].length, 0);
+    return count > 0 && count <= ROWS_AT_ONCE
+      ? [ids]
+      : KINDS.flatMap(kind =>
+          chunksOf(ids[kind], ROWS_AT_ONCE).map(some => ({ [kind]: some })),
+        );
+  }
+
   // Tests that are new to this phone go as `newTests`, which the store need not look for among its own.
-  function changedRows(changes) {
-    const idsOf = kind => [...changes[kind].keys()];
+  function changedRows(changes, ids) {
+    const idsOf = kind => ids[kind] ?? [];
     const isNewTest = id => changes.tests.get(id);
     return {
       ...rowsWith(
@@ -57,5 +72,5 @@ export function createFeed({ outbox, cache, rowOf }) {
       .map(line => packedRowOf('tests', idOf(line))),
   });
 
-  return { changedRows, allRows, olderRows };
+  return { partsOf, changedRows, allRows, olderRows };
 }

@@ -32,25 +32,36 @@ export function standingChange({ record, refused }) {
 export const hasFailed = entry =>
   entry.refused === true || entry.tries >= MAX_TRIES;
 
+export const isLiveTest = ({ kind, record }) =>
+  kind === 'tests' && !record.deletedAt;
+
 // Changes made on this phone that no pull has shown yet, one stored value each.
 // Memory follows the disk, so an entry exists only once it would survive a restart.
 export async function openOutbox({ disk, keys, crashes }, onChange) {
   const entries = byKind(() => new Map());
   const keyOf = ({ kind, record }) => keys.outboxEntry(kind, record.id);
-  const merges = new Set();
+  // Kept apart, so that a save need not go through all that waits.
+  const [merges, failed, liveTests] = [new Set(), new Set(), new Set()];
+  const subsets = new Map([
+    [merges, entry => entry.record.mergedInto],
+    [failed, hasFailed],
+    [liveTests, isLiveTest],
+  ]);
 
   // A waiting merge also shows in its survivor, so this gives the ids of all the rows that change.
   function replace(kind, id, entry) {
     const old = entries[kind].get(id);
-    merges.delete(old);
     if (entry) {
       entries[kind].set(id, entry);
     } else {
       entries[kind].delete(id);
     }
-    if (entry?.record.mergedInto) {
-      merges.add(entry);
-    }
+    subsets.forEach((belongs, subset) => {
+      subset.delete(old);
+      if (entry && belongs(entry)) {
+        subset.add(entry);
+      }
+    });
     return [id, old?.record.mergedInto, entry?.record.mergedInto].filter(
       Boolean,
     );
@@ -90,7 +101,10 @@ export async function openOutbox({ disk, keys, crashes }, onChange) {
     get: (kind, id) => entries[kind].get(id),
     // False once the record has been changed again, or has gone.
     holds: entry => entries[entry.kind].get(entry.record.id) === entry,
-    all: () => KINDS.flatMap(kind => [...entries[kind].values()]),
+    all: () => [].concat(...KINDS.map(kind => [...entries[kind].values()])),
+    size: () => KINDS.reduce((sum, kind) => sum + entries[kind].size, 0),
+    liveTestCount: () => liveTests.size,
+    failed: () => [...failed],
     mergesInto: (kind, id) =>
       [...merges].filter(
         entry => entry.kind === kind && standingChange(entry).mergedInto === id,

@@ -74,14 +74,19 @@ async function storePage(sync, { page, time }) {
   const { cache, outbox, stranded } = replica;
   const isCached = ({ kind, record }) => cache.get(kind, record.id);
   await adoptTime(sync, time);
+  // Only the last page has every entry looked at, or a long pull would do so again and again.
+  const entries = () =>
+    page.more
+      ? KINDS.flatMap(kind =>
+          page[kind].map(({ id }) => outbox.get(kind, id)).filter(Boolean),
+        )
+      : outbox.all();
   // An edit is refused while the server lacks its record, which another phone may bring back.
-  const orphans = outbox
-    .all()
-    .filter(entry => entry.refused && !isCached(entry));
+  const orphans = entries().filter(entry => entry.refused && !isCached(entry));
   await cache.addPage(page);
   await outbox.put(orphans.filter(isCached).map(withNewTries));
 
-  const settled = outbox.all().filter(entry => isSettled(entry, sync, page));
+  const settled = entries().filter(entry => isSettled(entry, sync, page));
   await stranded.noteAmong(settled, replica);
   await outbox.remove(settled);
 }

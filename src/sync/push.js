@@ -1,12 +1,15 @@
 import { AppError } from '../../rules/appError.js';
 import { LIMITS } from '../../rules/limits.js';
+import { listsBy } from '../../rules/listsBy.js';
 import { byKind, KINDS } from '../../rules/records/kinds.js';
 import { toStamp } from '../../rules/sync/stamps.js';
-import { hasFailed, MAX_TRIES, withNewTries } from './outbox.js';
+import { forEachChunk } from './chunks.js';
+import { hasFailed, isLiveTest, MAX_TRIES, withNewTries } from './outbox.js';
 import { askTime, hasDoubtfulTimes } from './trueTime.js';
 
 // A character takes up to three bytes.
 const BATCH_CHARACTERS = LIMITS.pushBytes / 4;
+const MEASURED_AT_ONCE = 10_000;
 
 // These say nothing about the records that were sent.
 const NOT_TRIES = [
@@ -18,31 +21,33 @@ const NOT_TRIES = [
   'no_organization',
 ];
 
-const isLiveTest = ({ kind, record }) => kind === 'tests' && !record.deletedAt;
-
 // Parents go before their children, and a merge after the record that it names. Tests come last,
 // oldest first, so that an admin's delete never takes a later scan of the same code.
 const rankOf = entry =>
   KINDS.indexOf(entry.kind) * 2 +
   (entry.record.mergedInto || isLiveTest(entry) ? 1 : 0);
 
-const savedAt = ({ record }) => record.createdAt ?? '';
+const isToSend =
+  ({ accepted }) =>
+  entry =>
+    !accepted.has(entry) && !hasFailed(entry);
 
-export const entriesToSend = ({ replica, accepted }) =>
-  replica.outbox
-    .all()
-    .filter(entry => !accepted.has(entry) && !hasFailed(entry))
-    .sort(
-      (first, second) =>
-        rankOf(first) - rankOf(second) ||
-        Number(savedAt(first) > savedAt(second)) -
-          Number(savedAt(first) < savedAt(second)),
-    );
+export const hasEntriesToSend = sync =>
+  sync.replica.outbox.all().some(isToSend(sync));
 
-function batchesOf(entries, size) {
+// Sorting plain text needs no call back into JavaScript.
+function entriesToSend(sync) {
+  const byPlace = listsBy(
+    sync.replica.outbox.all().filter(isToSend(sync)),
+    entry => rankOf(entry) + (entry.record.createdAt ?? ''),
+  );
+  return [...byPlace.keys()].sort().flatMap(place => byPlace.get(place));
+}
+
+async function batchesOf(entries, size) {
   const batches = [];
   let room = 0;
-  for (const entry of entries) {
+  function add(entry) {
     const { length } = JSON.stringify(entry.record);
     if (length > room || batches.at(-1).length >= size) {
       batches.push([]);
@@ -51,6 +56,7 @@ function batchesOf(entries, size) {
     batches.at(-1).push(entry);
     room -= length;
   }
+  await forEachChunk(entries, MEASURED_AT_ONCE, some => some.forEach(add));
   return batches;
 }
 
@@ -126,7 +132,7 @@ async function sendWaiting(sync) {
   const entries = entriesToSend(sync);
   const tries = Math.min(entries[0]?.tries ?? 0, MAX_TRIES);
   // Each try halves the batch, so that a slow link still gets one through in time.
-  const batches = batchesOf(entries, LIMITS.pushBatch >> tries);
+  const batches = await batchesOf(entries, LIMITS.pushBatch >> tries);
   // Live tests come last and may arrive in any order, so one batch travels while another is stored.
   const mayOverlap = ([first]) => tries === 0 && isLiveTest(first);
   await runLane(

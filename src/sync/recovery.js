@@ -2,6 +2,9 @@ import { mayChangeTest } from '../../rules/accounts/roles.js';
 import { DECLARATIONS, FIELDS, KINDS } from '../../rules/records/kinds.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView, isMergedScan, ownView } from '../../rules/sync/views.js';
+import { FORMS } from './cacheFormat.js';
+import { forEachChunk } from './chunks.js';
+import { KEYS_PER_CALL } from './disk.js';
 import { newEntry } from './outbox.js';
 
 // The record as it was entered: without a row's additions, with null for what was cleared, and
@@ -45,11 +48,13 @@ export async function offerCacheAgain({ replica, formerMemberIds }, member) {
   }
 
   for (const kind of KINDS) {
-    const rows = await cache.all(kind);
-    await outbox.put(
-      rows
-        .filter(row => !row.sharedBy && !isMergedScan(kind, row))
-        .flatMap(row => entriesFor(kind, row)),
+    await forEachChunk(cache.packed(kind), KEYS_PER_CALL, packed =>
+      outbox.put(
+        packed
+          .map(FORMS[kind].unpack)
+          .filter(row => !row.sharedBy && !isMergedScan(kind, row))
+          .flatMap(row => entriesFor(kind, row)),
+      ),
     );
   }
   await cache.clear();

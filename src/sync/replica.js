@@ -5,6 +5,7 @@ import { applyChange } from '../../rules/sync/changes.js';
 import { additionsOf } from '../../rules/sync/merges.js';
 import { fromOwnView, ownView } from '../../rules/sync/views.js';
 import { openCache } from './cache.js';
+import { forEachChunk } from './chunks.js';
 import { createFeed } from './feed.js';
 import { hasFailed, openOutbox, standingChange } from './outbox.js';
 import { upgradeOutbox } from './outboxUpgrade.js';
@@ -23,13 +24,11 @@ export const isDiscardable = ({ kind, record, refused }, cache) =>
     (record.deletedAt || !isWhole(kind, record) || cache.get(kind, record.id)),
   );
 
-function countEntries(entries, cache) {
-  const failed = entries.filter(hasFailed);
+function countEntries(outbox, cache) {
+  const failed = outbox.failed();
   return {
-    waitingCount: entries.length,
-    waitingTestCount: entries.filter(
-      ({ kind, record }) => kind === 'tests' && !record.deletedAt,
-    ).length,
+    waitingCount: outbox.size(),
+    waitingTestCount: outbox.liveTestCount(),
     failedCount: failed.length,
     discardableCount: failed.filter(entry => isDiscardable(entry, cache))
       .length,
@@ -58,7 +57,7 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
   let strandedChanged = false;
   const stranded = await openStranded(storage, () => (strandedChanged = true));
   const counts = () => ({
-    ...countEntries(outbox.all(), cache),
+    ...countEntries(outbox, cache),
     strandedAssetIds: stranded.assetIds(),
   });
   const inTurn = createQueue();
@@ -146,16 +145,16 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
     tellAll();
   }
 
-  function announce() {
-    const hasNews =
-      strandedChanged || KINDS.some(kind => changes[kind].size > 0);
-    if (!hasNews) {
-      return;
+  async function announce() {
+    const parts = feed.partsOf(changes);
+    if (strandedChanged && parts.length === 0) {
+      tell(feed.changedRows(changes, {}));
     }
+    await forEachChunk(parts, 1, ([ids]) =>
+      tell(feed.changedRows(changes, ids)),
+    );
     strandedChanged = false;
-    const rows = feed.changedRows(changes);
     KINDS.forEach(kind => changes[kind].clear());
-    tell(rows);
   }
 
   // Every write goes through here, so that none decides on what another is about to change.
@@ -167,7 +166,7 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
       try {
         return await work();
       } finally {
-        announce();
+        await announce();
       }
     });
 

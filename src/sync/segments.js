@@ -1,3 +1,5 @@
+import { listsBy } from '../../rules/listsBy.js';
+
 // Android cannot read a stored value of over 2 MB.
 const SEGMENT_ROWS = 250;
 
@@ -22,38 +24,61 @@ export function createSegments(idOf) {
       : segments[numberOf(place)][place % SEGMENT_ROWS];
   }
 
-  // `changed` has new copies of segments by number, which `commit` takes up once they are on disk.
-  function plan(rows, droppedIds) {
-    const changed = new Map();
-    function copyOf(number) {
-      if (!changed.has(number)) {
-        changed.set(number, [...(segments[number] ?? [])]);
-      }
-      return changed.get(number);
-    }
+  // A new copy of one segment, or null if it would be the same. `commit(onChange)` takes it up once it
+  // is on disk, and tells `onChange(id, isNew)` of each row that changed.
+  function draft(number, placed, isDropped) {
+    const before = segments[number] ?? [];
+    const copy = [...before];
+    const dropped = new Set(isDropped ? before.filter(isDropped) : []);
+    placed.forEach(({ place, row }) => {
+      dropped.delete(copy[place % SEGMENT_ROWS]);
+      copy[place % SEGMENT_ROWS] = row;
+    });
+    const rows =
+      dropped.size > 0 ? copy.filter(row => !dropped.has(row)) : copy;
 
+    function commit(onChange) {
+      segments[number] = rows;
+      placed.forEach(({ id, place }) => {
+        onChange(id, !places.has(id));
+        places.set(id, place);
+      });
+      dropped.forEach(row => {
+        places.delete(idOf(row));
+        onChange(idOf(row), false);
+      });
+      if (dropped.size > 0) {
+        put(number, rows);
+      }
+    }
+    return placed.length + dropped.size > 0 ? { number, rows, commit } : null;
+  }
+
+  // Plans to store `rows`, and to drop any other that `isDropped`. Those are looked for beside
+  // `droppedIds`, or everywhere if that is null. Each of the `steps` gives one segment's draft.
+  function plan(rows, isDropped, droppedIds) {
     let end = segments.length * SEGMENT_ROWS;
     end -= SEGMENT_ROWS - (segments.at(-1)?.length ?? SEGMENT_ROWS);
-    for (const row of rows) {
-      const place = places.get(idOf(row)) ?? end++;
-      copyOf(numberOf(place))[place % SEGMENT_ROWS] = row;
-    }
-
-    const isKept = row => !droppedIds.has(idOf(row));
-    new Set([...droppedIds].map(id => numberOf(places.get(id)))).forEach(
-      number => changed.set(number, copyOf(number).filter(isKept)),
+    const placed = listsBy(
+      rows.map(row => {
+        const id = idOf(row);
+        return { id, row, place: places.get(id) ?? end++ };
+      }),
+      ({ place }) => numberOf(place),
     );
-
-    // Tells `onChange(id, isNew)` of each row that changed.
-    function commit(onChange) {
-      rows.map(idOf).forEach(id => onChange(id, !places.has(id)));
-      droppedIds.forEach(id => {
-        places.delete(id);
-        onChange(id, false);
-      });
-      changed.forEach((segment, number) => put(number, segment));
-    }
-    return { changed, count: Math.ceil(end / SEGMENT_ROWS), commit };
+    const searched = new Set(
+      droppedIds?.filter(get).map(id => numberOf(places.get(id))) ??
+        segments.keys(),
+    );
+    const steps = [...new Set([...searched, ...placed.keys()])].map(
+      number => () =>
+        draft(
+          number,
+          placed.get(number) ?? [],
+          searched.has(number) && isDropped,
+        ),
+    );
+    return { steps, count: Math.ceil(end / SEGMENT_ROWS) };
   }
 
   return {

@@ -55,8 +55,8 @@ export default function AssetPicker({
       icon: Plus,
     };
     return query
-      ? [...assetsMatching(state, query).map(optionOf), add]
-      : [add, ...assetsByLikelihood(state, takingBattery).map(optionOf)];
+      ? [...assetsMatching(state, query), add]
+      : [add, ...assetsByLikelihood(state, takingBattery)];
   }
 
   return (
@@ -65,6 +65,7 @@ export default function AssetPicker({
       title={t('asset.choose')}
       searchPlaceholder={t('home:searchHint')}
       options={optionsFor}
+      optionOf={item => (item.value === NEW_ASSET ? item : optionOf(item))}
       value={assetId}
       onPick={(value, query) =>
         value === NEW_ASSET ? onNew(query) : onPick(value)

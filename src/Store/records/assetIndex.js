@@ -40,10 +40,11 @@ const byGroupIn = memoizeIn(new WeakMap(), bucket =>
 );
 
 // Null stands for all groups.
+export const ofGroupIn = (bucket, groupId) =>
+  groupId ? (byGroupIn(bucket).get(groupId) ?? NONE) : oursIn(bucket);
+
 export const assetsInGroup = (assets, groupId) =>
-  groupId
-    ? gather(assets, bucket => byGroupIn(bucket).get(groupId) ?? NONE)
-    : ownRows(assets);
+  gather(assets, bucket => ofGroupIn(bucket, groupId));
 
 const linksOf = memoizeIn(new WeakMap(), assets => {
   const others = otherRows(assets);

@@ -17,6 +17,10 @@ export const lookUp = (table, key) => table[bucketOf(key)].get(key);
 
 export const listAt = (table, key) => table[bucketOf(key)].get(key) ?? NONE;
 
+// Changes that are made in this order touch few buckets at a time.
+export const inTableOrder = items =>
+  [...listsBy(items, ({ id }) => bucketOf(id)).values()].flat();
+
 // Joins the lists that `listOf` gives for each bucket.
 export const gather = (table, listOf) => NONE.concat(...table.map(listOf));
 

@@ -10,32 +10,33 @@ import MergeDialog from './MergeDialog.jsx';
 
 const TELLING_FIELDS = ['vin', 'plate', 'serial', 'name'];
 
+const sameField = (asset, other) =>
+  TELLING_FIELDS.find(field => asset[field] && asset[field] === other[field]);
+
 // The other assets that match the search, likely duplicates first.
-function optionsFor(state, asset, query, t) {
-  const options = [false, true]
-    .flatMap(archived => selectAssetList(state, { query, archived }))
-    .filter(other => other.id !== asset.id)
-    .map(other => {
-      const same = TELLING_FIELDS.find(
-        field => asset[field] && asset[field] === other[field],
-      );
-      return {
-        value: other.id,
-        title: other.name,
-        subtitle: [
-          same && t(`merge.same.${same}`),
-          vehicleText(other),
-          other.plate ?? other.vin ?? other.serial,
-        ]
-          .filter(Boolean)
-          .join(' · '),
-        icon: kindIcon(other.kind),
-        tone: same ? 'info' : 'neutral',
-      };
-    });
-  return ['info', 'neutral'].flatMap(tone =>
-    options.filter(option => option.tone === tone),
-  );
+function othersMatching(state, asset, query) {
+  const others = selectAssetList(state, { query })
+    .concat(selectAssetList(state, { query, archived: true }))
+    .filter(other => other.id !== asset.id);
+  const likely = others.filter(other => sameField(asset, other));
+  return [...new Set(likely.concat(others))];
+}
+
+function optionOf(asset, other, t) {
+  const same = sameField(asset, other);
+  return {
+    value: other.id,
+    title: other.name,
+    subtitle: [
+      same && t(`merge.same.${same}`),
+      vehicleText(other),
+      other.plate ?? other.vin ?? other.serial,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+    icon: kindIcon(other.kind),
+    tone: same ? 'info' : 'neutral',
+  };
 }
 
 // Asks which asset this one duplicates, and merges the two. Mount it only while it is open.
@@ -65,7 +66,8 @@ export default function MergeSheet({ asset, onClose }) {
       visible={step === 'picking'}
       title={t('merge.pick', { name: asset.name })}
       searchPlaceholder={t('home:searchHint')}
-      options={query => optionsFor(store.getState(), asset, query, t)}
+      options={query => othersMatching(store.getState(), asset, query)}
+      optionOf={other => optionOf(asset, other, t)}
       onPick={confirm}
       onClose={() => setStep('closed')}
     />

@@ -1,10 +1,9 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { findingsHiddenBy } from '../../../rules/fewerBatteries.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { describeFinding } from '../../present/findings.js';
-import { selectTestsOfAsset } from '../../Store/tests.js';
+import { hiddenFindings } from '../../Store/bulkEdits.js';
 import Dialog from '../ui/Dialog.jsx';
 import { STATUS_ICONS } from '../ui/icons.js';
 import RecordRow from '../ui/RecordRow.jsx';
@@ -39,21 +38,17 @@ export function useFewerBatteriesCheck() {
   const { question, ask } = useQuestion();
 
   async function allows(assets, batteryCount) {
-    const hidden = assets
-      .filter(asset => batteryCount < asset.batteryCount)
-      .flatMap(asset =>
-        findingsHiddenBy(
-          batteryCount,
-          asset,
-          selectTestsOfAsset(store.getState(), asset.id),
-        ),
-      );
+    const hidden = await hiddenFindings(store.getState(), {
+      assets,
+      batteryCount,
+      most: MOST_LISTED,
+    });
     return (
-      hidden.length === 0 || ask({ hidden, namesAsset: assets.length > 1 })
+      hidden.count === 0 || ask({ ...hidden, namesAsset: assets.length > 1 })
     );
   }
 
-  const count = question?.hidden.length;
+  const count = question?.count;
   const dialog = question && (
     <Dialog
       visible
@@ -66,7 +61,7 @@ export function useFewerBatteriesCheck() {
       onClose={() => question.answer(false)}
     >
       <Rows>
-        {question.hidden.slice(0, MOST_LISTED).map((each, index) => (
+        {question.first.map((each, index) => (
           <HiddenFinding
             key={index}
             namesAsset={question.namesAsset}

@@ -29,6 +29,7 @@ function ChosenMark() {
 function OpenPicker({
   title,
   options,
+  optionOf = option => option,
   value,
   searchPlaceholder,
   footer,
@@ -41,7 +42,8 @@ function OpenPicker({
   const ownSearch = typeof options === 'function';
   const searchable = ownSearch || options.length >= SEARCH_FROM_OPTIONS;
 
-  function renderOption({ item: { value: optionValue, ...row } }) {
+  function renderOption({ item }) {
+    const { value: optionValue, ...row } = optionOf(item);
     const chosen = optionValue === value;
     return (
       <MenuRow
@@ -77,7 +79,7 @@ function OpenPicker({
         data={
           ownSearch ? options(query.trim()) : matchingTitles(options, query)
         }
-        keyExtractor={option => String(option.value)}
+        keyExtractor={item => String(optionOf(item).value)}
         renderItem={renderOption}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
@@ -93,6 +95,7 @@ function OpenPicker({
 }
 
 // `options` is [{value, title, subtitle?, icon?, tone?}], or a function from the search text to such a list.
+// That function may give any items instead, with an `optionOf(item)` that is asked only for those in view.
 // A choice calls onClose(), then onPick(value, searchText).
 export default function PickerSheet({ visible, ...props }) {
   return visible ? <OpenPicker {...props} /> : null;
