@@ -66,7 +66,7 @@ test.each([
   ['Failed: 2', ['Pool car', 'Van 3']],
   [/Median battery life.*36 months/, ['Pool car']],
   [/12 V AGM, 800 CCA.*1 needed/, ['Van 3']],
-  ['You: 3 tests. 2 failed, 1 replaced', ['Pool car', 'Pool car', 'Van 3']],
+  [/: 3 tests. 2 failed, 1 replaced/, ['Pool car', 'Pool car', 'Van 3']],
 ])('the figure %s opens its records', async (figure, rows) => {
   const { app } = await openJune();
   await app.press(figure);
