@@ -24,6 +24,21 @@ test.each(['es', 'fr'])(
   },
 );
 
+test.each([
+  ['es', 'matrícula', /\bplacas?\b/i],
+  ['es', 'fusionar', /combin[aó]/i],
+  ['es', 'instalar', /\bmontar\b/i],
+  ['es', 'sustituir', /reemplaz/i],
+  ['es', '« »', /[“”]/],
+  ['fr', 'plaque', /immat/i],
+  ['fr', 'intervention', /^ordre|d’ordre/i],
+  ['fr', 'n°', /nº/i],
+])('%s always says %s, and never a synonym', (language, _word, synonym) => {
+  expect(
+    flatten(WORDS[language]).filter(([, text]) => synonym.test(text)),
+  ).toEqual([]);
+});
+
 test('no error code has two sentences', () => {
   const codes = Object.values(WORDS.en).flatMap(({ errors = {} }) =>
     Object.keys(errors),

@@ -10,7 +10,7 @@ export default {
     starting_low: 'Arranque bajo',
     watch: 'Vigilar',
     untested: 'Sin probar',
-    overdue: 'Prueba vencida',
+    overdue: 'Con retraso',
   },
   lists: {
     replace: 'Sustituir',

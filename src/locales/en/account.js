@@ -9,7 +9,7 @@ export default {
     account: 'Account',
     teamHint: 'Members, roles and invites',
     reportHeader: 'Report header',
-    reportHeaderHint: 'Names, contact line and paper size',
+    reportHeaderHint: 'Logo, names, contact line and paper size',
     samplesHint: 'Try Voltmark without a tester',
     passkeysHint: 'Sign in without an e-mailed code',
     deletionHint: 'Erase your personal data',

@@ -69,7 +69,7 @@ export default {
     hint: 'Ends sharing both ways, for good',
     title: 'Revoke this connection?',
     body: 'You and {{name}} will stop seeing each other’s tests, including those already shared. Connecting again won’t bring them back.',
-    leaving_one: 'Their {{count, number}} test will leave your phones',
+    leaving_one: 'Their test will leave your phones',
     leaving_other: 'Their {{count, number}} tests will leave your phones',
     ofOurs_one:
       '{{count, number}} is in the history of your own assets. What it found leaves your work lists and reports.',

@@ -74,7 +74,7 @@ export default {
     which: 'Which are new?',
     all: 'All {{count}}',
     noneChosen: 'Choose at least one battery.',
-    warranty: 'Warranty, in months',
+    warranty: 'Warranty in months',
     noWarranty: 'None',
     otherWarranty: 'Other',
     months: 'Months of warranty',

@@ -60,8 +60,8 @@ export default {
     done: 'Done',
   },
   newGroup: {
-    tickAll: 'Tick all {{total, number}}',
-    untickAll: 'Untick all',
+    tickAll: 'Select all {{total, number}}',
+    untickAll: 'Select none',
     inGroup: 'In {{name}}',
     makeEmpty: 'Make an empty group',
     make_one: 'Make group of {{count, number}} asset',

@@ -9,7 +9,7 @@ export default {
     account: 'Cuenta',
     teamHint: 'Miembros, roles e invitaciones',
     reportHeader: 'Encabezado del informe',
-    reportHeaderHint: 'Nombres, contacto y tamaño del papel',
+    reportHeaderHint: 'Logotipo, nombres, contacto y papel',
     samplesHint: 'Prueba Voltmark sin un probador',
     passkeysHint: 'Inicia sesión sin código por correo',
     deletionHint: 'Borra tus datos personales',

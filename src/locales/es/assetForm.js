@@ -14,7 +14,7 @@ export default {
     year: 'Elegir año',
   },
   searchOrType: 'Busca o escribe',
-  useTyped: 'Usar “{{text}}”',
+  useTyped: 'Usar «{{text}}»',
   batteryCount: 'Número de baterías',
   fewer: 'Una batería menos',
   more: 'Una batería más',
@@ -33,7 +33,7 @@ export default {
   serial: 'Número de serie o de casco',
   customerName: 'Nombre del cliente',
   customerPhone: 'Teléfono del cliente',
-  upkeep: 'Intervalo de prueba y notas',
+  upkeep: 'Intervalo de pruebas y notas',
   customerEmail: 'Correo del cliente',
   customerEmailHint: 'Los informes por correo van a esta dirección.',
   notes: 'Notas',
@@ -44,9 +44,9 @@ export default {
   deleteTitle: '¿Eliminar {{name}}?',
   deleteNoTests: 'No tiene pruebas. Podrás restaurarlo durante 30 días.',
   deleteBody_one:
-    'Su prueba se conserva como “Sin equipo”. Podrás restaurar el equipo durante 30 días.',
+    'Su prueba se conserva como «Sin equipo». Podrás restaurar el equipo durante 30 días.',
   deleteBody_other:
-    'Sus {{count, number}} pruebas se conservan como “Sin equipo”. Podrás restaurar el equipo durante 30 días.',
+    'Sus {{count, number}} pruebas se conservan como «Sin equipo». Podrás restaurar el equipo durante 30 días.',
   hiding: {
     title_one: '¿Ocultar un hallazgo?',
     title_other: '¿Ocultar {{count, number}} hallazgos?',

@@ -19,6 +19,6 @@ export default {
   },
   noMatchTitle: 'Ningún equipo coincide',
   noMatchHint:
-    'Prueba con menos letras, una placa, un cliente o parte del VIN.',
+    'Prueba con menos letras, una matrícula, un cliente o parte del VIN.',
   showAll: 'Ver todos los equipos',
 };

@@ -3,17 +3,17 @@ import { LIMITS } from '../../../rules/limits.js';
 const DAYS = LIMITS.restoreDays;
 
 export default {
-  title: 'Eliminados recientemente',
+  title: 'Papelera',
   settingsHint: `Restaura una prueba o un equipo durante ${DAYS} días`,
   intro: `Se borran para siempre a los ${DAYS} días. Un equipo vuelve con su historial.`,
   empty: {
     title: 'Nada que restaurar',
-    hint: `Lo que se elimina o se combina queda aquí durante ${DAYS} días.`,
+    hint: `Lo que se elimina o se fusiona queda aquí durante ${DAYS} días.`,
   },
   kinds: { assets: 'Equipos', tests: 'Pruebas', groups: 'Grupos' },
   daysLeft_one: 'Queda {{count}} día',
   daysLeft_other: 'Quedan {{count}} días',
-  mergedInto: 'Combinado con {{name}}',
+  mergedInto: 'Fusionado con {{name}}',
   restore: 'Restaurar',
   undoMerge: 'Separar',
   restored: {
@@ -26,15 +26,15 @@ export default {
     body: 'Lo que registraste está guardado. Restaura el equipo para verlo ahí.',
   },
   merge: {
-    pick: 'Combinar {{name}} con…',
+    pick: 'Fusionar {{name}} con…',
     same: {
       vin: 'Mismo VIN',
       plate: 'Misma matrícula',
       serial: 'Mismo número de serie',
       name: 'Mismo nombre',
     },
-    title: '¿Combinar {{newer}} con {{older}}?',
-    action: 'Combinar',
+    title: '¿Fusionar {{newer}} con {{older}}?',
+    action: 'Fusionar',
     vins: {
       title: 'Sus VIN son distintos',
       body: 'Comprueba que sean el mismo vehículo.',
@@ -50,7 +50,7 @@ export default {
     },
     undo: {
       title: 'Puedes deshacerlo',
-      body: `Durante ${DAYS} días, desde Eliminados recientemente, en Ajustes.`,
+      body: `Durante ${DAYS} días, desde la Papelera, en Ajustes.`,
     },
   },
 };

@@ -30,7 +30,7 @@ export default {
   testOne: 'Probar batería',
   testBoth: 'Probar ambas',
   testAll: 'Probar todas',
-  resume: 'Seguir ronda',
+  resume: 'Reanudar',
   report: 'Informe',
   declined: {
     meaning: 'Lo rechazado no figura en las listas de trabajo.',
@@ -66,7 +66,7 @@ export default {
       hint: 'Cambia sus datos o elimínalo',
     },
     fitNew: {
-      title: 'Montar nueva',
+      title: 'Instalar nueva',
       hint: 'Registra una sustitución y su garantía',
     },
     label: {
@@ -82,7 +82,7 @@ export default {
       hint: 'Conserva su historial y sale de todas las listas',
     },
     bringBack: {
-      title: 'Reactivar',
+      title: 'Desarchivar',
       hint: 'Vuelve a tus listas',
     },
   },
@@ -111,7 +111,7 @@ export default {
   form: {
     fittedOn: 'Fecha de instalación',
     dateHint:
-      'No puede ser posterior a su última prueba. Si es otra batería, usa «Montar nueva».',
+      'No puede ser posterior a su última prueba. Si es otra batería, usa «Instalar nueva».',
     warrantyMonths: 'Garantía en meses',
     warrantyHint: 'Cuenta desde la fecha de instalación.',
     someLocked: 'No puedes cambiar los demás datos',

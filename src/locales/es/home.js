@@ -1,5 +1,5 @@
 export default {
-  searchHint: 'Nombre, placa, VIN o cliente',
+  searchHint: 'Nombre, matrícula, VIN, cliente',
   empty: {
     title: 'Aún no hay pruebas',
     hint: 'Toca «Nueva prueba» y escanea el código de tu probador. ¿No lo tienes a mano? Usa un ejemplo.',
@@ -10,7 +10,7 @@ export default {
   },
   noMatch: {
     title: 'Ninguna prueba coincide',
-    hint: 'Prueba con un nombre, una placa, un teléfono, parte de un VIN o un número de orden o de informe.',
+    hint: 'Prueba con un nombre, una matrícula, un teléfono, parte de un VIN o un número de orden o de informe.',
     showAssets_one: 'Ver el equipo que coincide',
     showAssets_other: 'Ver los {{count, number}} equipos que coinciden',
     showAll: 'Ver todas las pruebas',

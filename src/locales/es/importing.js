@@ -1,6 +1,6 @@
 export default {
   intro: {
-    title: 'Trae tu lista',
+    title: 'Importa tu lista',
     hint: 'Un archivo de Excel (.xlsx) de hasta {{sheet, number}} filas, o un CSV de hasta {{csv, number}}.',
     columns: 'Úsala tal como está',
     columnsHint: 'Cada fila solo necesita un nombre, una matrícula o un VIN',
@@ -21,15 +21,15 @@ export default {
     column: 'Columna {{letter}}',
     empty: 'Vacía',
     unused: 'Omitir',
-    taken: 'En lugar de “{{heading}}”',
+    taken: 'En lugar de «{{heading}}»',
     moreMatched_one: '{{count, number}} asignada más',
     moreMatched_other: '{{count, number}} asignadas más',
     moreUnused_one: '{{count, number}} columna omitida',
     moreUnused_other: '{{count, number}} columnas omitidas',
     namelessTitle: '¿Qué columna da nombre a tus equipos?',
     namelessBody: 'Asigna una a Nombre, Matrícula o VIN.',
-    answerFirst_one: 'Responde {{count, number}} pregunta para seguir',
-    answerFirst_other: 'Responde {{count, number}} preguntas para seguir',
+    answerFirst_one: 'Responde {{count, number}} pregunta',
+    answerFirst_other: 'Responde {{count, number}} preguntas',
     preview_one: 'Revisar {{count, number}} equipo',
     preview_other: 'Revisar {{count, number}} equipos',
   },
@@ -48,7 +48,7 @@ export default {
   questions: {
     title_one: '{{count, number}} pregunta',
     title_other: '{{count, number}} preguntas',
-    word: '¿Qué es “{{word}}”?',
+    word: '¿Qué es «{{word}}»?',
     noWord_one: '¿Qué es la fila sin tipo?',
     noWord_other: '¿Qué son las filas sin tipo?',
     fromRows: 'Sugerido por el VIN o el modelo',
@@ -90,7 +90,7 @@ export default {
     change: '{{before}} → {{after}}',
     none: 'Vacío',
     no: 'No',
-    cell: '{{heading}} “{{value}}”',
+    cell: '{{heading}} «{{value}}»',
     keep: 'Importar de todos modos',
     zeroRestored: '0 inicial del código restaurado',
     vinCheckDigit: 'El dígito de control del VIN no coincide',
@@ -111,7 +111,7 @@ export default {
     '{{count, number}} equipos se probaron o editaron después y se quedan como están.',
   errors: {
     csv_not_utf8:
-      'Este archivo no se puede leer tal cual. Elige el propio libro (.xlsx) o guárdalo como “CSV UTF-8”.',
+      'Este archivo no se puede leer tal cual. Elige el propio libro (.xlsx) o guárdalo como «CSV UTF-8».',
     csv_stray_quote:
       'La fila {{row}} tiene unas comillas sueltas ("). Quítalas y elige el archivo de nuevo.',
     csv_too_many_rows:
@@ -124,9 +124,9 @@ export default {
     workbook_old_or_locked:
       'Este libro es un .xls antiguo o tiene contraseña. Guárdalo como .xlsx sin contraseña.',
     workbook_too_large:
-      'Este libro contiene más de {{megabytes}} MB de datos. Copia tu lista a un libro nuevo o guárdala como “CSV UTF-8”.',
+      'Este libro contiene más de {{megabytes}} MB de datos. Copia tu lista a un libro nuevo o guárdala como «CSV UTF-8».',
     sheet_too_many_rows:
-      'Una hoja de este libro tiene más de {{most, number}} filas. Copia tu lista a un libro más pequeño o guárdala como “CSV UTF-8”.',
+      'Una hoja de este libro tiene más de {{most, number}} filas. Copia tu lista a un libro más pequeño o guárdala como «CSV UTF-8».',
     import_too_many_columns:
       'Esta lista tiene más de {{most}} columnas. Quita las que no necesites.',
     import_no_rows:

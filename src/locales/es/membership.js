@@ -16,7 +16,7 @@ export default {
     title: 'Unirme a otra organización',
     hint: 'Cámbiate con un código de invitación',
     unavailable: 'Ahora no puedes unirte',
-    codeHint: 'Lo crea un administrador suyo en Personal.',
+    codeHint: 'Pídeselo a un administrador de esa organización.',
     records: 'Tus registros',
     closes:
       'Eres el único miembro de {{name}}, así que se cerrará al unirte y terminarán sus conexiones. Tiene {{records}}.',

@@ -9,7 +9,7 @@ export default {
   onTime: 'probados a tiempo',
   noAssets: 'Elige otro grupo o un periodo posterior.',
   noIntervals:
-    'Su intervalo de prueba es «Nunca», así que ninguno lleva retraso.',
+    'Su intervalo de pruebas es «Nunca», así que ninguno lleva retraso.',
   shares: {
     good_one: '{{count, number}} bien',
     good_other: '{{count, number}} bien',

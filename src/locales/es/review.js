@@ -37,7 +37,7 @@ export default {
     another: 'Otra batería',
     adds: '{{name}} pasa a tener {{all}}',
     addsBesideFailed:
-      '{{name}} pasa a tener {{all}}, y aquella aún debe reemplazarse',
+      '{{name}} pasa a tener {{all}}, y aquella aún debe sustituirse',
     chooseAgain: 'Elige su número arriba',
     new: 'Una batería nueva en su lugar',
     newDetail: 'Su antigüedad y su tendencia empiezan con esta prueba',

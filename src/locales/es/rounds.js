@@ -22,7 +22,7 @@ export default {
   unfinished: {
     title: 'Ronda sin terminar',
     since: 'Ronda sin terminar del {{date}}',
-    resume: 'Seguir',
+    resume: 'Reanudar',
   },
   end: {
     title: '¿Terminar esta ronda?',
@@ -68,13 +68,13 @@ export default {
     and: '{{others}} y {{last}}',
   },
   fit: {
-    open: 'Montar nueva',
-    title_one: 'Montar una batería nueva',
-    title_other: 'Montar baterías nuevas',
+    open: 'Instalar nueva',
+    title_one: 'Instalar una batería nueva',
+    title_other: 'Instalar baterías nuevas',
     which: '¿Cuáles son nuevas?',
     all: 'Las {{count}}',
     noneChosen: 'Elige al menos una batería.',
-    warranty: 'Garantía, en meses',
+    warranty: 'Garantía en meses',
     noWarranty: 'No',
     otherWarranty: 'Otra',
     months: 'Meses de garantía',

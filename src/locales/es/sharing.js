@@ -17,7 +17,7 @@ export default {
   adminMovesBack_other: 'Solo un administrador puede devolverlos al grupo.',
   adminRenames: 'Solo un administrador puede renombrarlo o eliminarlo.',
   adminMerges:
-    'Solo un administrador puede combinar estos dos, porque uno está en un grupo compartido.',
+    'Solo un administrador puede fusionar estos dos, porque uno está en un grupo compartido.',
   adminRestores: 'Solo un administrador puede restaurarlo',
   groupIsSeen: 'Ven las pruebas de sus equipos hechas desde la conexión.',
   groupWillLeave:
@@ -110,9 +110,9 @@ export default {
   },
   errors: {
     shared_group_admin_only:
-      'Ese grupo se comparte con una conexión. Solo un administrador puede renombrarlo, eliminarlo o restaurarlo, o mover o combinar equipos en él.',
+      'Ese grupo se comparte con una conexión. Solo un administrador puede renombrarlo, eliminarlo o restaurarlo, o mover o fusionar equipos en él.',
     merged_before_sharing:
-      'Este equipo se combinó con otro antes de que tu cambio llegara al servidor, así que no se compartió. Revísalo y vuelve a moverlo.',
+      'Este equipo se fusionó con otro antes de que tu cambio llegara al servidor, así que no se compartió. Revísalo y vuelve a moverlo.',
     share_group_unknown:
       'Tus grupos acaban de cambiar. Revisa lo que verán y vuelve a confirmar.',
     share_too_many_groups: `Elige como máximo ${LIMITS.sharedGroups} grupos.`,

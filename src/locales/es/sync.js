@@ -19,6 +19,6 @@ export default {
       'El servidor tuvo un problema. Inténtalo de nuevo en un momento.',
     test_deleted: 'Esta prueba se ha eliminado.',
     asset_deleted:
-      'Este equipo se ha eliminado. Restáuralo desde Eliminados recientemente, en Ajustes.',
+      'Este equipo se ha eliminado. Restáuralo desde la Papelera, en Ajustes.',
   },
 };

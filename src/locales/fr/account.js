@@ -9,7 +9,7 @@ export default {
     account: 'Compte',
     teamHint: 'Membres, rôles et invitations',
     reportHeader: 'En-tête du rapport',
-    reportHeaderHint: 'Noms, contact et format du papier',
+    reportHeaderHint: 'Logo, noms, coordonnées et papier',
     samplesHint: 'Essayez Voltmark sans testeur',
     passkeysHint: 'Connectez-vous sans code par e-mail',
     deletionHint: 'Effacez vos données personnelles',

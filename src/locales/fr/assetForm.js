@@ -28,7 +28,7 @@ export default {
   labelsHint: 'Par exemple, Servitude ou Démarrage',
   moreLabels: 'Afficher plus de batteries',
   customer: 'Plaque et client',
-  customerHint: 'Nº de série, nom, téléphone, e-mail',
+  customerHint: 'N° de série, nom, téléphone, e-mail',
   plate: 'Plaque',
   serial: 'Numéro de série ou de coque',
   customerName: 'Nom du client',

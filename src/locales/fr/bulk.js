@@ -31,8 +31,8 @@ export default {
   },
   more: { action: 'Plus' },
   kind: {
-    action: 'Changer le type',
-    title: 'Type',
+    action: 'Changer la catégorie',
+    title: 'Catégorie',
     hint: 'Voiture, poids lourd, bateau et autres',
   },
   labels: {

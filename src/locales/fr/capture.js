@@ -47,7 +47,7 @@ export default {
   barcode: {
     vin: {
       title: 'Scanner le VIN',
-      hint: 'Voyez le montant de porte ou le tableau de bord',
+      hint: 'Sur le montant de porte ou le tableau de bord',
       wrongKind: 'Ce code ne contient pas de VIN',
       typeIt: 'Ou saisissez le VIN',
       placeholder: '17 lettres et chiffres',
@@ -62,8 +62,8 @@ export default {
       use: 'Utiliser ce code',
     },
     serial: {
-      title: 'Scanner le nº de série',
-      hint: 'Visez le code du nº de série, pas celui du produit',
+      title: 'Scanner le n° de série',
+      hint: 'Visez le code du n° de série, pas celui du produit',
       wrongKind: 'Ce code ne contient pas de numéro de série',
       typeIt: 'Ou saisissez le numéro de série',
       placeholder: 'Sur son étiquette',

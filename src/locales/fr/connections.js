@@ -23,7 +23,7 @@ export default {
         'Souhaite se connecter et propose les tests de certains équipements',
       none: 'Souhaite se connecter pour recevoir vos tests',
     },
-    outgoing: 'En attente de sa réponse',
+    outgoing: 'En attente de leur réponse',
     admin: 'En attente de votre administrateur',
   },
   since: 'Connexion depuis le {{date}}',
@@ -36,8 +36,8 @@ export default {
   },
   request: {
     open: 'Nouvelle connexion',
-    label: 'Son code de connexion',
-    hint: '10 caractères, en haut de son onglet Connexions.',
+    label: 'Leur code de connexion',
+    hint: '10 caractères, en haut de leur onglet Connexions.',
     send: 'Envoyer la demande',
     done: 'Demande envoyée à {{name}}',
   },
@@ -70,8 +70,8 @@ export default {
     hint: 'Met fin au partage dans les deux sens, définitivement',
     title: 'Révoquer cette connexion\u00a0?',
     body: '{{name}} ne verra plus vos tests, ni vous les siens, même ceux déjà partagés. Une nouvelle connexion ne les rétablira pas.',
-    leaving_one: 'Son test quittera vos téléphones',
-    leaving_other: 'Ses {{count, number}} tests quitteront vos téléphones',
+    leaving_one: 'Leur test quittera vos téléphones',
+    leaving_other: 'Leurs {{count, number}} tests quitteront vos téléphones',
     ofOurs_one:
       '{{count, number}} figure dans l’historique de vos équipements. Ses constats quitteront vos listes de travail et vos rapports.',
     ofOurs_other:
@@ -81,13 +81,13 @@ export default {
     done: 'Connexion révoquée',
   },
   tests: {
-    heading: 'Ses tests · lecture seule',
+    heading: 'Leurs tests · lecture seule',
     empty: {
       title: 'Aucun test partagé',
       hint: 'Les tests que {{name}} partage avec vous apparaîtront ici et sur l’accueil.',
     },
     unshared: {
-      title: 'Aucun test de sa part',
+      title: 'Aucun test de leur part',
       hint: '{{name}} ne partage aucun test avec vous.',
     },
   },

@@ -50,7 +50,7 @@ export default {
     archived: 'Archivé',
     provisional: 'Santé provisoire',
     sharedBy: 'Partagé par',
-    jobNumber: 'Numéro d’ordre',
+    jobNumber: 'Numéro d’intervention',
     batteryLabel: 'Nom de la batterie',
     batterySerial: 'Série de la batterie',
     fittedOn: 'Posée le',

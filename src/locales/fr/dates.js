@@ -1,7 +1,7 @@
 export default {
   period: 'Période',
   allTime: 'Tout',
-  thisMonth: 'Ce mois',
+  thisMonth: 'Ce mois-ci',
   lastMonth: 'Mois dernier',
   thisQuarter: 'Trimestre',
   other: 'Autre période',

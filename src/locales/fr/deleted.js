@@ -29,7 +29,7 @@ export default {
     pick: 'Fusionner {{name}} avec…',
     same: {
       vin: 'Même VIN',
-      plate: 'Même immatriculation',
+      plate: 'Même plaque',
       serial: 'Même numéro de série',
       name: 'Même nom',
     },

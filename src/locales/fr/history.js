@@ -41,7 +41,7 @@ export default {
   visits: 'Visites',
   tests: 'Tests',
   tested: '{{all}} sur {{all}}',
-  job: 'Ordre {{job}}',
+  job: 'Intervention {{job}}',
   emptyTitle: 'Aucun test pour l’instant',
   emptyHint: 'Ses tests et leur évolution s’afficheront ici.',
   notices: {
@@ -84,7 +84,7 @@ export default {
       hint: 'Garder son historique et le retirer des listes',
     },
     bringBack: {
-      title: 'Réactiver',
+      title: 'Désarchiver',
       hint: 'Le remettre dans vos listes',
     },
   },
@@ -113,7 +113,7 @@ export default {
   form: {
     fittedOn: 'Date de pose',
     dateHint:
-      'Elle ne peut pas suivre son dernier test. Pour une batterie neuve, utilisez Poser une neuve.',
+      'Elle ne peut pas être postérieure au dernier test. Pour une batterie neuve, utilisez Poser une neuve.',
     warrantyMonths: 'Garantie en mois',
     warrantyHint: 'Elle court à partir de la date de pose.',
     someLocked: 'Vous ne pouvez pas modifier les autres données',

@@ -16,7 +16,7 @@ export default {
     title: 'Rejoindre une autre organisation',
     hint: 'Avec un code d’invitation',
     unavailable: 'Impossible de rejoindre une équipe pour l’instant',
-    codeHint: 'Un de ses administrateurs le crée dans Équipe.',
+    codeHint: 'Demandez-le à un administrateur de cette organisation.',
     records: 'Vos données',
     closes:
       'Vous êtes le seul membre de {{name}}. Cette organisation sera donc fermée, et ses connexions prendront fin. Elle contient {{records}}.',

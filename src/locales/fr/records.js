@@ -4,7 +4,7 @@ export default {
   errors: {
     asset_name_missing: 'Saisissez un nom.',
     asset_name_too_long: `Limitez le nom à ${LIMITS.assetName} caractères.`,
-    asset_kind_unknown: 'Choisissez l’un des types proposés.',
+    asset_kind_unknown: 'Choisissez l’une des catégories proposées.',
     make_too_long: `Limitez la marque à ${LIMITS.make} caractères.`,
     model_too_long: `Limitez le modèle à ${LIMITS.model} caractères.`,
     year_invalid: `Saisissez une année de ${LIMITS.firstYear} à ${LIMITS.lastYear}.`,
@@ -14,7 +14,7 @@ export default {
     group_name_missing: 'Saisissez un nom.',
     group_name_too_long: `Limitez le nom à ${LIMITS.groupName} caractères.`,
     group_name_taken: 'Un autre groupe porte déjà ce nom.',
-    plate_too_long: `Limitez l’immatriculation à ${LIMITS.plate} caractères.`,
+    plate_too_long: `Limitez la plaque à ${LIMITS.plate} caractères.`,
     serial_too_long: `Limitez le numéro de série à ${LIMITS.serial} caractères.`,
     customer_name_too_long: `Limitez le nom à ${LIMITS.customerName} caractères.`,
     phone_invalid: `Saisissez un numéro de téléphone de ${LIMITS.phone} caractères au plus.`,

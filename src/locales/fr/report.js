@@ -18,9 +18,9 @@ export default {
   visitTitle: 'Rapport de visite',
   customer: 'Client',
   site: 'Site',
-  plate: 'Immat.',
+  plate: 'Plaque',
   serial: 'N° de série',
-  job: 'Ordre',
+  job: 'Intervention',
   testedBy: 'Test réalisé par {{name}}',
   goodButWatch: 'Bonne, à surveiller',
   record: {

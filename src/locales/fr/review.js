@@ -57,7 +57,7 @@ export default {
   },
   job: {
     title: 'Client et intervention',
-    hint: 'Plaque, nom, téléphone, e-mail, nº d’intervention',
+    hint: 'Plaque, nom, téléphone, e-mail, n° d’intervention',
     number: 'Numéro d’intervention',
     knownPlate: '{{name}} a cette plaque',
     useKnown: 'L’utiliser',
@@ -72,8 +72,8 @@ export default {
   },
   identity: {
     title: 'Âge et garantie',
-    hint: 'Nº de série et date de pose de la batterie',
-    serial: 'Nº de série de la batterie',
+    hint: 'N° de série et date de pose de la batterie',
+    serial: 'N° de série de la batterie',
     fittedOn: 'Date de pose',
     fittedNow: 'Laissez vide si elle a été posée le jour du test.',
     warranty: 'Garantie en mois',

@@ -32,7 +32,7 @@ export default {
   job: {
     title: 'Numéro d’intervention',
     label: 'Intervention ou ordre de travail',
-    hint: 'Il est donné à tous les tests de cette tournée et figure sur le rapport.',
+    hint: 'Il s’applique à tous les tests de cette tournée et figure sur le rapport.',
     named: 'Intervention\u00a0{{job}}',
     add: 'Ajouter un numéro d’intervention',
   },
@@ -74,7 +74,7 @@ export default {
     which: 'Lesquelles sont neuves ?',
     all: 'Les {{count}}',
     noneChosen: 'Choisissez au moins une batterie.',
-    warranty: 'Garantie, en mois',
+    warranty: 'Garantie en mois',
     noWarranty: 'Sans',
     otherWarranty: 'Autre',
     months: 'Mois de garantie',

@@ -41,7 +41,7 @@ export default {
     since:
       'Les tests depuis le {{date}}, en lecture seule. Ce que vous retirez quitte leurs téléphones.',
     groups: {
-      title: 'Des groupes choisis',
+      title: 'Certains groupes',
       detail: 'Par exemple, leurs propres véhicules',
     },
     all: {
@@ -61,7 +61,7 @@ export default {
     countDetail: 'Les tests, avec nom, VIN, marque et modèle',
     never: 'Jamais partagé',
     neverDetail:
-      'Notes, positions, plaques, coordonnées des clients et des membres',
+      'Notes, lieux, plaques, coordonnées des clients et des membres',
     listTitle: 'Équipements qu’ils verront',
     listHint: 'Chacun apparaît dès qu’il a un test fait depuis la connexion.',
     done: 'Terminé',

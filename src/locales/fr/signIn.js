@@ -9,7 +9,7 @@ export default {
     passkey: 'Utiliser une clé d’accès',
   },
   code: {
-    title: 'Consultez vos e-mails',
+    title: 'Consultez votre messagerie',
     lead: 'Nous avons envoyé un code à {{email}}. Il est valable 10 minutes.',
     label: 'Code à 6 chiffres',
     verify: 'Se connecter',

@@ -6,8 +6,8 @@ export default {
   several: '{{some}} batteries sur {{all}}',
   untested: '{{some}} sur {{all}} sans test',
   last: 'Dernier : {{health}}, {{date}}',
-  skipped_one: '{{batteries}} ignorée le {{date}}',
-  skipped_other: '{{batteries}} ignorées le {{date}}',
+  skipped_one: '{{batteries}} passée le {{date}}',
+  skipped_other: '{{batteries}} passées le {{date}}',
   replace: {
     title: 'En échec, les pires d’abord',
     emptyTitle: 'Rien à remplacer',
