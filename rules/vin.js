@@ -17,7 +17,7 @@ function sumOf(text, valueOf) {
   return [...text].reduce((sum, char, index) => sum + valueOf(char, index), 0);
 }
 
-function hasValidCheckDigit(vin) {
+export function hasValidCheckDigit(vin) {
   const sum = sumOf(
     vin,
     (char, index) => (VALUES.indexOf(char) % 10) * WEIGHTS[index],

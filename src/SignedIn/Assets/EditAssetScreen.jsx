@@ -78,7 +78,10 @@ export default function EditAssetScreen({ route, navigation }) {
           {assetId && !asset && !deletedHere ? (
             <Notice title={t('goneTitle')} body={t('goneBody')} />
           ) : null}
-          <SaveButton action={save} />
+          <SaveButton
+            action={save}
+            waitsFor={!form.values.kind && t('review:waiting.kind')}
+          />
         </>
       }
     >

@@ -4,6 +4,8 @@ import { readVin } from '../../../rules/vin.js';
 import AssetFields from '../../components/assets/form/AssetFields.jsx';
 import AssetGroupField from '../../components/assets/form/AssetGroupField.jsx';
 import BatteryCountField from '../../components/assets/form/BatteryCountField.jsx';
+import KindField from '../../components/assets/form/KindField.jsx';
+import YearChoice from '../../components/assets/form/YearChoice.jsx';
 import CopyButton from '../../components/ui/CopyButton.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
@@ -49,7 +51,7 @@ function AssetRow({ attachment }) {
   const { narrow } = useLook();
   const { asset, isNew, isDraft, editing } = attachment;
   const facts = [
-    vehicleText(asset) || t(`battery:kinds.${asset.kind}`),
+    vehicleText(asset) || (asset.kind && t(`battery:kinds.${asset.kind}`)),
     attachment.saved?.plate,
   ];
   return (
@@ -80,7 +82,7 @@ export default function AttachedAsset({ attachment }) {
     return <AssetFields brief form={form} assetId={saved?.id} heading={row} />;
   }
   // Only a car can be taken to have one battery.
-  const showsCount = isDraft && asset.kind !== 'car';
+  const showsCount = isDraft && Boolean(asset.kind) && asset.kind !== 'car';
   const showsGroup =
     isNew && Boolean(form.startValues.groupId ?? asset.groupId);
   return (
@@ -88,9 +90,13 @@ export default function AttachedAsset({ attachment }) {
       <View>
         {row}
         {asset.vin ? <VinLine vin={asset.vin} /> : null}
+        {(isDraft || form.changed.includes('vin')) && (
+          <YearChoice form={form} style={tw`px-4 pb-4`} />
+        )}
       </View>
-      {(showsCount || showsGroup) && (
+      {(form.asksKind || showsCount || showsGroup) && (
         <View style={tw`gap-3 p-4`}>
+          {form.asksKind && <KindField form={form} />}
           {showsCount && <BatteryCountField form={form} />}
           {showsGroup && <AssetGroupField form={form} />}
         </View>

@@ -5,8 +5,6 @@ import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
-import Text from '../../components/ui/Text.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 
@@ -23,7 +21,6 @@ export default function TestFormPage({
   children,
 }) {
   const { t } = useTranslation('capture');
-  const { tw } = useLook();
   const guard = useLeaveGuard(unsaved);
   const save = useAction(async () => {
     if (await form.validate()) {
@@ -38,14 +35,10 @@ export default function TestFormPage({
     <Screen
       scrollProps={scrollProps}
       footer={
-        <>
-          {form.waitsFor && !save.busy && (
-            <Text size="xs" color="muted" style={tw`text-center`}>
-              {t(`review:waiting.${form.waitsFor}`)}
-            </Text>
-          )}
-          <SaveButton action={save} disabled={Boolean(form.waitsFor)} />
-        </>
+        <SaveButton
+          action={save}
+          waitsFor={form.waitsFor && t(`review:waiting.${form.waitsFor}`)}
+        />
       }
     >
       {children}

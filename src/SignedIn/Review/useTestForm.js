@@ -54,6 +54,9 @@ function awaitedAnswer(attachment, place) {
   if (attachment.offeredVin) {
     return 'vin';
   }
+  if (attachment.asset && !attachment.asset.kind) {
+    return 'kind';
+  }
   if (place.needsBattery) {
     return 'battery';
   }

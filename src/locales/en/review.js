@@ -79,6 +79,7 @@ export default {
     months_other: '{{count}}-month warranty',
   },
   waiting: {
+    kind: 'Say what kind of asset this is.',
     vin: 'Say whose VIN this is.',
     battery: 'Say which battery you tested.',
     date: 'Say when this test was made.',

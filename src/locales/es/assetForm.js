@@ -4,10 +4,12 @@ export default {
   name: 'Nombre',
   namePlaceholder: 'Por ejemplo, Camión 14',
   kind: 'Tipo',
+  kindNotInVin: 'Este VIN no indica el tipo.',
   optional: 'Opcional',
   make: 'Marca',
   model: 'Modelo',
   year: 'Año',
+  whichYear: 'Este VIN corresponde a dos años. ¿Cuál es?',
   choose: {
     make: 'Elegir marca',
     model: 'Elegir modelo',

@@ -80,6 +80,7 @@ export default {
     months_other: '{{count}} meses de garantía',
   },
   waiting: {
+    kind: 'Indica qué tipo de equipo es.',
     vin: 'Indica de quién es este VIN.',
     battery: 'Indica qué batería probaste.',
     date: 'Indica cuándo se hizo esta prueba.',

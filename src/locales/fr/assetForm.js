@@ -4,10 +4,12 @@ export default {
   name: 'Nom',
   namePlaceholder: 'Par exemple, Camion 14',
   kind: 'Catégorie',
+  kindNotInVin: 'Ce VIN n’indique pas le type.',
   optional: 'Facultatif',
   make: 'Marque',
   model: 'Modèle',
   year: 'Année',
+  whichYear: 'Ce VIN correspond à deux années. Laquelle est la bonne ?',
   choose: {
     make: 'Choisir la marque',
     model: 'Choisir le modèle',

@@ -81,6 +81,7 @@ export default {
     months_other: 'garantie {{count}} mois',
   },
   waiting: {
+    kind: 'Indiquez de quel type il s’agit.',
     vin: 'Indiquez à qui appartient ce VIN.',
     battery: 'Indiquez la batterie testée.',
     date: 'Indiquez quand ce test a été fait.',

@@ -11,30 +11,21 @@ import IntervalField from '../../groups/IntervalField.jsx';
 import Fold from '../../ui/Fold.jsx';
 import FormField from '../../ui/FormField.jsx';
 import Rows from '../../ui/Rows.jsx';
-import Text from '../../ui/Text.jsx';
-import KindChips from '../KindChips.jsx';
 import AssetGroupField from './AssetGroupField.jsx';
 import AssetNameField from './AssetNameField.jsx';
 import BatteryCountField from './BatteryCountField.jsx';
 import BatteryLabelFields from './BatteryLabelFields.jsx';
+import KindField from './KindField.jsx';
 import VehicleFold from './VehicleFold.jsx';
 
 const LABELS_IN_SUMMARY = 6;
 
 function MainFields({ form, brief }) {
-  const { t } = useTranslation('assetForm');
   const { tw } = useLook();
   return (
     <View style={tw`gap-3 p-4`}>
       <AssetNameField form={form} />
-      <View style={tw`gap-1.5`}>
-        <Text weight="semibold">{t('kind')}</Text>
-        <KindChips
-          scroll={brief}
-          value={form.values.kind}
-          onChange={kind => form.choose('kind', kind)}
-        />
-      </View>
+      <KindField form={form} scroll={brief} />
       <BatteryCountField form={form} />
       <AssetGroupField form={form} />
     </View>

@@ -11,6 +11,7 @@ import ScannedField from '../../scanner/ScannedField.jsx';
 import Fold from '../../ui/Fold.jsx';
 import { VEHICLE_FIELDS } from './assetValues.js';
 import SuggestedField from './SuggestedField.jsx';
+import YearChoice from './YearChoice.jsx';
 
 function VinField({ form, assetId }) {
   const { t } = useTranslation('assetForm');
@@ -63,6 +64,7 @@ export default function VehicleFold({ form, assetId, startsOpen }) {
           style={tw`grow basis-36`}
         />
       </View>
+      <YearChoice form={form} />
       <ScannedField
         {...form.field('batteryCode')}
         kind="battery"

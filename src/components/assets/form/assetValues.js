@@ -50,15 +50,24 @@ export function describedName(values) {
 export const isNamedByVin = asset =>
   Boolean(asset.vin) && asset.name === describedName(asset);
 
-// What a VIN fills in. `shared` is a connection's asset with that VIN, which knows more than its letters do.
+const hintsFrom = vin =>
+  vin
+    ? suggestFromVin(vin, new Date().getFullYear())
+    : { kind: 'car', yearChoices: [] };
+
+// The years to offer when a typed VIN fits more than one.
+export const yearChoicesOf = text =>
+  hintsFrom(readVin(text).vin).yearChoices.map(String);
+
+// What a VIN fills in, with a null kind for the user to choose.
+// `shared` is a connection's asset with that VIN, which knows more than its letters do.
 export function suggestedValues(vin, shared) {
-  const hints = vin ? suggestFromVin(vin, new Date().getFullYear()) : {};
-  const { name, kind, make, model, year, batteryCount, batteryLabels } =
-    valuesOf({
-      ...hints,
-      ...shared,
-      make: shared?.make ?? hints.make,
-      year: shared?.year ?? hints.year,
-    });
+  const hints = hintsFrom(vin);
+  const kind = shared?.kind ?? hints.kind;
+  const { name, make, model, year, batteryCount, batteryLabels } = valuesOf({
+    ...shared,
+    make: shared?.make ?? hints.make,
+    year: shared?.year ?? hints.year,
+  });
   return { name, kind, make, model, year, batteryCount, batteryLabels };
 }

@@ -1,4 +1,4 @@
-import { MAKERS } from '../../../../rules/vinMakers.js';
+import { MAKERS } from '../../../../rules/vinTables/makers.js';
 
 // Suggestions only: any make or model can be typed.
 const MAKES = {

@@ -14,6 +14,7 @@ import {
   isNamedByVin,
   suggestedValues,
   valuesOf,
+  yearChoicesOf,
 } from './assetValues.js';
 
 const CHECKS = Object.fromEntries(
@@ -38,17 +39,23 @@ export function useAssetForm(asset) {
     valuesOf(saved ?? { groupId: selectChosenGroupId(store.getState()) });
   const [startValues] = useState(() => startValuesOf(asset));
   const [isOfSavedAsset, setOfSavedAsset] = useState(Boolean(asset));
+  const [asksKind, setAsksKind] = useState(false);
   const suggested = useRef(null);
   suggested.current ??= suggestionsIn(asset);
+
+  const datedName = kind =>
+    t('datedName', {
+      kind: t(`battery:kinds.${kind}`),
+      date: format.dateAndTime(Date.now()),
+    });
 
   // Connections see names, so a plate or a customer never stands in for one.
   function standInName(values) {
     const isWalkIn = CUSTOMER_FIELDS.some(name => values[name].trim());
-    const dated = t('datedName', {
-      kind: t(`battery:kinds.${values.kind}`),
-      date: format.dateAndTime(Date.now()),
-    });
-    return describedName(values) || (isWalkIn ? dated : '');
+    return (
+      describedName(values) ||
+      (isWalkIn && values.kind ? datedName(values.kind) : '')
+    );
   }
 
   const nameOf = values => values.name.trim() || standInName(values);
@@ -62,16 +69,26 @@ export function useAssetForm(asset) {
     form.set(name, value);
   }
 
+  // It is one of this VIN's years, so the next VIN may replace it.
+  function acceptYear(year) {
+    suggested.current.year = year;
+    form.set('year', year);
+  }
+
   // A VIN replaces what the last one suggested, and nothing that the user typed or chose.
   function suggestFrom(vin) {
     const shared = selectSharedAssetWithVin(store.getState(), vin);
     const next = suggestedValues(vin, shared);
+    if (yearChoicesOf(vin).includes(form.getValues('year'))) {
+      next.year = form.getValues('year');
+    }
     for (const [name, last] of Object.entries(suggested.current)) {
       if (String(form.getValues(name)) === String(last)) {
         suggested.current[name] = next[name];
         form.set(name, next[name]);
       }
     }
+    setAsksKind(form.getValues('kind') === null);
     // A saved name that only spelled out the last VIN goes with it.
     if (isNamedByVin({ ...form.startValues, name: form.getValues('name') })) {
       form.set('name', '');
@@ -90,6 +107,7 @@ export function useAssetForm(asset) {
   function restart(saved) {
     suggested.current = suggestionsIn(saved);
     setOfSavedAsset(Boolean(saved));
+    setAsksKind(false);
     form.reset(startValuesOf(saved));
   }
 
@@ -98,7 +116,10 @@ export function useAssetForm(asset) {
     name: nameOf(form.values),
     standInName: standInName(form.values),
     isOfSavedAsset,
+    // The last VIN left the kind open. This stays so after the answer, which can then be changed.
+    asksKind,
     choose,
+    acceptYear,
     setVin,
     restart,
   };

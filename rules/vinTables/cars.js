@@ -1,0 +1,102 @@
+import { SEVERAL } from './patterns.js';
+
+// Cars, vans and pickups. Since 2012 the Chrysler group names the make in fifth place, and has a letter in seventh.
+export const CARS = {
+  Acura: '19U 19V 2HH 2HN 5FR 5J0 5J8 JH4',
+  'Alfa Romeo': 'ZAR ZAS',
+  'Aston Martin': 'SCF',
+  Audi: 'TRU WA1 WAU WUA',
+  BAIC: 'LNB',
+  Bentley: 'SCB SJA',
+  BMW: '3MF 3MW 4US 5UM 5UX 5YM LBV WBA WBS WBX WBY2Z X4X',
+  Buick: '1G4 2G4 3G4 3G5 5GA KL4 LRB W04',
+  Cadillac: '1G6 1GE 1GY 2G6 2GE 3GY W06',
+  Changan: 'LS4 LS5',
+  Chery: 'LVT LVV',
+  Chevrolet: `1G1 1G8[CEG] 1GA 1GC 1GN 1Y1......[W-Y12] 2C1......[W-Y1] 2CN 2G1
+    2GA 2GC 2GN 3G1 3GC 3GN 3N63M 6G1MK 6G3 8AG 8GG 8LA 8Z1 93C 9BG 9GA KL1 KL7
+    KL8 MA6 MMM X9L XUF`,
+  Chrysler: `1A4 1A8 1C3...[0-9] 1C3.C.[A-Z] 1C4...[0-9] 1C8 2A4 2A8 2C3...[0-9]
+    2C3.A.[A-Z] 2C3.C.[A-Z] 2C4...[0-9] 2C4.C.[A-Z] 2C7.C 2C8 3A4 3A8
+    3C3...[0-9] 3C4...[0-9] 3C8 4C3`,
+  Citroën: '935 VF7 VR7 VS7',
+  Dacia: 'UU1',
+  Daihatsu: 'JD1 JD2 JDA',
+  Dodge: `1B3 1B4 1B5 1B7 1C3.D.[A-Z] 1C4.D.[A-Z] 1D3 1D4 1D7 1D8 2B3 2B4 2B5
+    2B7 2B8 2C3.D.[A-Z] 2C4.D.[A-Z] 2C7.D 2D3 2D4 2D7 2D8 3B3 3B4 3B7
+    3C4.D.[A-Z] 3D2 3D3 3D4 3D7 4B3 JB3 JB7 WD0 WD8 ZAC.D`,
+  DS: 'VR1',
+  Ferrari: 'ZFF',
+  Fiat: '3C3.F.[A-Z] 8AP 9BD JC1 NM4 SUF ZFA ZFB.F',
+  Ford: `1FA 1FB 1FM 1FT 1ZV 2FA 2FM 2FT 3FA 3FM 3FT 6FP 8AF 9BF[BZ] AFA KNJ LVS
+    MAJ MNB MPB NM0 VS6 WF0 X9F Z6F`,
+  Freightliner: 'W2W W2Y W2Z WCD WDR WDY',
+  Geely: 'L6T LB3 Y4K',
+  Genesis: '5NMM KMHG[35] KMH[FG]N..[A-Z].[H-L] KMT KMU',
+  Geo: '1Y1......[K-V] 2C1......[K-V] 2CNB[EJ]1...[K-V] JG1',
+  GMC: '1GJ 1GK 1GT 2CT 2GJ 2GK 2GT 3GK 3GT',
+  'Great Wall': 'LGW[CD]',
+  Holden: '6G1 6H8',
+  Honda: `19X 1HG 2HG 2HJ 2HK 3CZ 3HG 4S6 5FN 5FP 5J6 5KB 7FA 93H JHL JHM LHG
+    LVH MAK MHR MRH NLA SHH SHS`,
+  Hummer: '137 5GR 5GT',
+  Hyundai: `2HM 3KPC 5NM 5NP 5NT 5XY[JZ] 95P 9BH KM8 KMF[WXZ] KMH KMJW LBE MAL
+    MF3 NLH TMA Z94[CK][T2]`,
+  Infiniti: `3PC 5N1.L[01] 5N3 JN1.V[67] JN1.Y[01] JN1[AB]J0 JN8.S1 JN8.Z2[ABCN]
+    JN8.Z3 JNK JNR JNX SJK`,
+  Isuzu: '1GG 4NU 4S1 4S2 JAA[BCE] JAC MPA',
+  Jaguar: 'SAD SAJ',
+  Jeep: '1C4.J.[A-Z] 1C6.J 1J4 1J7 1J8 1JC 1JT 2BC 2J4 3C4.J.[A-Z] 988 ZAC.J',
+  Kia: '3KP 5XX 5XY KNA KNC KND KNE MZB U5Y U6Y',
+  Lada: 'XTA',
+  Lamborghini: 'ZHW ZPB',
+  Lancia: 'ZLA',
+  'Land Rover': 'SAL',
+  Lexus: '2T2 58A JT6 JT8 JTH JTJ',
+  Lincoln: '1L1 1LJ 1LN 1MR 2L1 2LJ 2LM 2LN 3LN 5L1 5LM 5LT',
+  Lotus: 'SCC',
+  Mahindra: 'MA1',
+  Maserati: 'ZAM ZN6',
+  Maxus: 'LSF LSH LSK',
+  Mazda: `1YV 3MD 3MV 3MZ 4F2 4F4 7MM JM0 JM1 JM2 JM3 JM6 JM7 JMZ MM0 MM6 MM7
+    MM8`,
+  McLaren: 'SBM',
+  'Mercedes-Benz': `4JG 55S 8AC 8BR 8BT LE4 VSA W1K W1N W1V W1W W1Y W1Z WD3 WD4
+    WDB WDC WDD WDF WDZ`,
+  Mercury: '1ME 1ZW 2ME 2MH 2MR 3MA 3ME 4M2',
+  MG: 'LSJ SDP',
+  Mini: 'WMW WMZ',
+  Mitsubishi: `1Z7 4A3 4A4 6MM 93X JA3 JA4 JA7 JE3 JE4 JMB JMF JMY MK2 ML3 MMA
+    MMB MMC XMC`,
+  Nissan: `1N4 1N6 3N1 3N6 3N8 4N2 5BZ 5N1 8AN 94D JN1 JN6 JN8 KNM MDH MNT SJN
+    VSK Z8N`,
+  Oldsmobile: '1G3 1GH 2G3',
+  Opel: 'VXK W0L W0V',
+  Peugeot: '8AD 936 VF3 VR3',
+  Plymouth: '1P3 1P4 2P4 3P3',
+  Pontiac: '1G2 1GM 2CK 2G2 3G2 3G7 5Y2 6G2 KL2',
+  Porsche: 'WP0 WP1',
+  Proton: 'PL1',
+  Ram: '1C6.R 2C4.R.[A-Z] 3C6.R ZFB.R',
+  Renault: '8A1 93Y 9FB MEE VF1 VF6[MV][FG] X7L',
+  'Rolls-Royce': 'SCA',
+  Rover: 'SAR',
+  Saab: '5S3 JF4 YS3',
+  Saturn: '1G8[AJMZ] 3GS 5GZ W08',
+  Scion: 'JF1ZNA...[D-G] JTK JTL[KZ]',
+  Seat: 'VSS',
+  Škoda: 'TMB',
+  Smart: 'W1A WME',
+  SsangYong: 'KPA KPT',
+  Subaru: '4S3 4S4 JF1 JF2',
+  Suzuki: '2S2 2S3 5Z6 JS2 JS3 JS4 JSA KL5 MA3 MBH MHY MMS TSM',
+  Toyota: `1NX 2T1 2T3 3MY 3TM 3TY 4T1 4T3 4T4 4TA 5TB 5TD 5TE 5TF 5YF 6T1 7MU
+    7SV 8AJ 9BR AHT JF1ZN JT1 JT2 JT3 JT4 JTD JTE JTF JTM JTN LFM LVG MBJ MHF
+    MR0 MR2 NMT SB1 VNK WZ1 XW7 YAR`,
+  UAZ: 'XTT',
+  Volkswagen: `1V2 1VW 2C4.V.[A-Z] 2V4 2V8 3VV 3VW 8AW 9BW AAV WV1 WV2 WV3 WV4
+    WVG WVW`,
+  Volvo: '7JD 7JR LVY LYV YV1 YV4',
+  [SEVERAL]: `1C3 1C4 1C6 1D7......B 2C3 2C4 3C3 3C4 3C6 3D7......B KLA LFV LSG
+    LSV LZW SUP WD2 WD5 XW8 XWB Y6D Z94 ZAC ZFB`,
+};

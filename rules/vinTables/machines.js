@@ -1,0 +1,37 @@
+import { SEVERAL } from './patterns.js';
+
+// Building, farm and off-road machines, and towed ones such as generators, chippers and light towers.
+export const MACHINES = {
+  Allmand: '5AE',
+  'Arctic Cat': '4UF',
+  'Atlas Copco': '450 YA3',
+  'Can-Am': '3JB',
+  Case: 'JJG',
+  Caterpillar: 'CAT',
+  'Ditch Witch': '1DS DWP',
+  Doosan: 'DHK DWG',
+  Generac: '7FS',
+  Genie: '5D8',
+  Hitachi: 'HCM',
+  Hyundai: 'HHK',
+  JCB: 'JCB SLP',
+  JLG: '5DY',
+  'John Deere': `1BZ 1DW[0-9][0-9][0-9] 1FF 1H0 1L0 1LU 1LV 1M0 1P0 1PY 1RW 1T0
+    1T83520 1T8CH 1TC[0-9][0-9][0-9]`,
+  Komatsu: 'KMT0 KMT[GHPW][ABCDM][0-9][0-9][0-9]',
+  Kubota: 'A5K KBC KBU',
+  Liebherr: 'VAT WLH',
+  Magnum: '5AJ',
+  Manitou: 'MAN',
+  Morbark: '4S8',
+  Multiquip: '4GN 5SL',
+  'New Holland': 'FNH',
+  Polaris: '3NS 4XA',
+  Terex: '4ZJ',
+  Vermeer: '1VR',
+  Volvo: 'VCE',
+  'Wacker Neuson': '5XF WNC',
+  Wanco: '5F1',
+  XCMG: 'XUG',
+  [SEVERAL]: '4FV HBZ JAF JJA NKJ',
+};

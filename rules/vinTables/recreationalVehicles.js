@@ -1,0 +1,20 @@
+// Travel trailers, and chassis that are made only for motorhomes.
+export const RECREATIONAL_VEHICLES = {
+  Airstream: '1SM 1ST',
+  Coachmen: '1TC',
+  'Country Coach': '4U7',
+  Dutchmen: '47C',
+  Ford: '1F6.F5[3D] 1FC.F53 3FC.F53',
+  'Forest River': '4X4 5ZT',
+  'Grand Design': '573',
+  'Gulf Stream': '1NL',
+  Heartland: '5SF',
+  Jayco: '1UJ',
+  Keystone: '4YD',
+  KZ: '4EZ',
+  Roadmaster: '1RF',
+  Spartan: '4VZ',
+  Tiffin: '5VB',
+  Winnebago: '1WW 54C',
+  Workhorse: '5B4.P[56]7',
+};
