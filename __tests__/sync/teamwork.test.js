@@ -16,7 +16,7 @@ import {
 } from '../../src/Store/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
-import { buildCode } from '../../test/records.js';
+import { buildCode, buildId } from '../../test/records.js';
 
 // An admin's phone and two technicians'. They are offline except during `meet`.
 let time, desk, bay, road, id;
@@ -46,6 +46,25 @@ beforeEach(async () => {
 });
 
 const assetOn = phone => phone.select(selectAssetById, id);
+
+test('edits to different items of a list all count, and so does the last to one item', async () => {
+  const [first, second, third] = [buildId(), buildId(), buildId()];
+  const enter = (phone, batteryLabels, declinedTestIds) =>
+    later(phone, saveAsset({ id, batteryLabels, declinedTestIds }));
+  await enter(desk, ['A1', 'A2'], [first]);
+  await meet();
+
+  await enter(road, ['', 'A2', '', 'B2'], [third]);
+  await later(bay, saveAsset({ id, notes: 'Cage 4' }));
+  await enter(bay, ['A1', 'A2', 'B1'], [first, second]);
+  await enter(bay, ['A1', 'A2', 'B1', 'B-2']);
+  await meet(bay);
+
+  expect(assetOn(desk).batteryLabels).toEqual(['', 'A2', 'B1', 'B-2']);
+  expect(new Set(assetOn(desk).declinedTestIds)).toEqual(
+    new Set([second, third]),
+  );
+});
 
 describe('edits to different fields', () => {
   test('keep a raised number of batteries, and with it a failed battery', async () => {

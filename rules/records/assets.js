@@ -2,6 +2,7 @@ import { ASSET_KINDS } from '../assetKinds.js';
 import { refused } from '../checkResult.js';
 import { LIMITS } from '../limits.js';
 import { readVin } from '../vin.js';
+import { BY_POSITION, byValueUpTo } from './lists.js';
 import {
   barcode,
   checkBatteryCode,
@@ -39,7 +40,10 @@ const checkLabels = listUpTo(
       .map(label => label ?? ''),
 );
 
-const idsUpTo = limit => listUpTo(limit, checkId, ids => [...new Set(ids)]);
+const idsUpTo = limit => ({
+  check: listUpTo(limit, checkId, ids => [...new Set(ids)]),
+  items: byValueUpTo(limit),
+});
 
 // kinds.js explains a declaration.
 export const assets = {
@@ -70,7 +74,7 @@ export const assets = {
       shared: true,
       inMerge: Math.max,
     },
-    batteryLabels: { check: checkLabels, shared: true },
+    batteryLabels: { check: checkLabels, shared: true, items: BY_POSITION },
     plate: { check: lineUpTo(LIMITS.plate, 'plate_too_long') },
     serial: { check: lineUpTo(LIMITS.serial, 'serial_too_long') },
     groupId: { check: optional(checkId) },
@@ -81,14 +85,9 @@ export const assets = {
     customerEmail: { check: checkEmail },
     notes: { check: checkNotes },
     testIntervalDays: { check: checkInterval },
-    declinedTestIds: { check: idsUpTo(LIMITS.declinedTests) },
+    declinedTestIds: idsUpTo(LIMITS.declinedTests),
     archivedAt: { check: optional(checkTime), byClock: true },
-    linkedAssetIds: {
-      check: idsUpTo(LIMITS.connections),
-      writer: 'admin',
-      inMerge: (kept, other) =>
-        [...new Set([...(kept ?? []), ...other])].slice(0, LIMITS.connections),
-    },
+    linkedAssetIds: { ...idsUpTo(LIMITS.connections), writer: 'admin' },
   },
   parent: { kind: 'groups', field: 'groupId' },
   unique: { field: 'vin' },

@@ -1,4 +1,5 @@
 import { accepted } from '../checkResult.js';
+import { itemStampNames } from '../sync/itemStamps.js';
 import { byKind, DECLARATIONS, FIELDS, missingField } from './kinds.js';
 import { checkId, checkTime, MALFORMED, optional } from './valueChecks.js';
 
@@ -14,7 +15,10 @@ function stampsCheck(kind) {
   const names = ['first', ...FIELDS[kind].map(({ stamp }) => stamp)];
   return given => {
     const stamps = {};
-    for (const name of names.filter(each => given[each] !== undefined)) {
+    for (const name of [
+      ...names.filter(each => given[each] !== undefined),
+      ...FIELDS[kind].flatMap(field => itemStampNames(given, field)),
+    ]) {
       const result = checkTime(given[name]);
       if (!result.ok) {
         return result;

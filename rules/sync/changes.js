@@ -1,8 +1,13 @@
 // How a change alters a record. The server, the outbox and the screens' rows all use this.
 import { DECLARATIONS, FIELDS, isWhole } from '../records/kinds.js';
+import { combine } from '../records/lists.js';
+import { itemStampOf, mergedListStamps, stampedKeys } from './itemStamps.js';
 import { firstStamp, later, stampOf } from './stamps.js';
 
 export const LIVE = { deletedAt: null, mergedInto: null, purgeAt: null };
+
+const isLater = (change, record, field, key) =>
+  itemStampOf(change, field, key) > itemStampOf(record, field, key);
 
 // The fields for which the change holds a later entry than the record.
 export const winningFields = (kind, record, change) =>
@@ -10,7 +15,10 @@ export const winningFields = (kind, record, change) =>
     field =>
       change[field.name] !== undefined &&
       !field.fixed &&
-      stampOf(change, field) > stampOf(record, field),
+      (isLater(change, record, field) ||
+        stampedKeys(change.stamps, field).some(key =>
+          isLater(change, record, field, key),
+        )),
   );
 
 function restamped(record, stamp, parts) {
@@ -26,8 +34,18 @@ function withEdits(kind, record, change) {
   const fields = winningFields(kind, record, change);
   const parts = { stamps: {} };
   for (const field of fields) {
-    parts[field.name] = change[field.name];
-    parts.stamps[field.stamp] = stampOf(change, field);
+    parts[field.name] = combine(
+      field,
+      [change[field.name], record[field.name]],
+      ([entered, kept], key) =>
+        isLater(change, record, field, key) ? entered : kept,
+    );
+    Object.assign(
+      parts.stamps,
+      field.items
+        ? mergedListStamps(field, record, change)
+        : { [field.stamp]: stampOf(change, field) },
+    );
   }
   if (record.movedFrom && DECLARATIONS[kind].parent.field in parts) {
     parts.movedFrom = null;

@@ -6,25 +6,36 @@ import {
   isBlank,
   isSameValue,
 } from '../records/kinds.js';
+import { alignItems, combine } from '../records/lists.js';
 import { winningFields, withChange } from './changes.js';
-import { firstStamp, stampOf } from './stamps.js';
+import { itemStampOf, stampedKeys, withoutItemStamps } from './itemStamps.js';
+import { firstStamp } from './stamps.js';
 
 const ageOf = record => firstStamp(record) + record.id;
 
 export const olderFirst = (first, second) =>
   ageOf(first) < ageOf(second) ? -1 : 1;
 
+function filled({ inMerge }, [kept, other]) {
+  if (isBlank(kept)) {
+    return other;
+  }
+  return inMerge && !isBlank(other) ? inMerge(kept, other) : kept;
+}
+
 // What a merged record adds to the survivor. These take no stamps, so an edit that someone has
 // under way still wins. Nor do they replace an entry made after the merge.
 export function additionsOf(kind, survivor, merged) {
   const additions = {};
   for (const field of FIELDS[kind]) {
-    const [kept, other] = [survivor[field.name], merged[field.name]];
-    if (!isBlank(other) && stampOf(survivor, field) <= merged.deletedAt) {
-      const value = isBlank(kept) ? other : field.inMerge?.(kept, other);
-      if (value !== undefined && value !== kept) {
-        additions[field.name] = value;
-      }
+    const { name } = field;
+    const value = combine(field, [survivor[name], merged[name]], (pair, key) =>
+      itemStampOf(survivor, field, key) > merged.deletedAt
+        ? pair[0]
+        : filled(field, pair),
+    );
+    if (!isSameValue(value, survivor[name])) {
+      additions[name] = value;
     }
   }
   return additions;
@@ -62,10 +73,10 @@ export async function undoMerge(draft, kind, merged) {
   const { id } = await draft.loadSurvivor(kind, merged.mergedInto);
   draft.unsettledParents[kind].add(id);
   const survivor = draft.get(kind, merged.mergedInto);
-  const given = ({ name, value }) =>
-    isBlank(value)
-      ? merged[name]
-      : DECLARATIONS[kind].fields[name].inMerge(value, merged[name]);
+  function given({ name, value }) {
+    const field = DECLARATIONS[kind].fields[name];
+    return combine(field, [value, merged[name]], pair => filled(field, pair));
+  }
   const givenBack = (merged.replaced ?? [])
     .filter(each => isSameValue(survivor[each.name], given(each)))
     .filter(({ name, stamp }) => survivor.stamps?.[name] === stamp)
@@ -78,13 +89,29 @@ export async function undoMerge(draft, kind, merged) {
   }
 }
 
+const unseenClearings = (field, records) =>
+  alignItems(
+    field,
+    records.map(record => record[field.name]),
+  )
+    .filter(([, [entered, seen, kept]]) => !entered && seen !== kept)
+    .map(([key]) => key);
+
 // An edit made without knowing of the merge is meant for the survivor. It clears only a value
 // that its maker could see.
 export async function forwardEdit(draft, kind, merged, change) {
   const survivor = await draft.loadSurvivor(kind, merged.mergedInto);
   const edit = { updatedAt: change.updatedAt, stamps: change.stamps };
-  for (const { name, inMerge } of winningFields(kind, merged, change)) {
-    if (!isBlank(change[name])) {
+  for (const field of winningFields(kind, merged, change)) {
+    const { name, inMerge } = field;
+    if (stampedKeys(change.stamps, field).length > 0) {
+      edit[name] = change[name];
+      edit.stamps = withoutItemStamps(
+        edit.stamps,
+        field,
+        unseenClearings(field, [change, merged, survivor]),
+      );
+    } else if (!isBlank(change[name])) {
       edit[name] = inMerge?.(survivor[name], change[name]) ?? change[name];
     } else if (isSameValue(survivor[name], merged[name])) {
       edit[name] = change[name];

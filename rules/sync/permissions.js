@@ -1,8 +1,9 @@
 // Every veto on a push is in this file. `writer` is described in push.js.
 import { isAdmin, mayChangeTest } from '../accounts/roles.js';
 import { byKind, DECLARATIONS, FIELDS, isSameValue } from '../records/kinds.js';
+import { withoutItemStamps } from './itemStamps.js';
 import { changesSharing, haveOneAudience } from './sharedGroups.js';
-import { firstStamp, toStamp } from './stamps.js';
+import { firstStamp, NEVER } from './stamps.js';
 
 const ADMIN_FIELDS = byKind(kind =>
   FIELDS[kind].filter(field => field.writer === 'admin'),
@@ -54,9 +55,12 @@ export function withoutAdminFields(kind, change, { member }) {
     ...change,
     stamps: { ...change.stamps, first: firstStamp(change) },
   };
-  for (const { name, stamp } of fields) {
-    allowed[name] = undefined;
-    allowed.stamps[stamp] = toStamp(0);
+  for (const field of fields) {
+    allowed[field.name] = undefined;
+    allowed.stamps = {
+      ...withoutItemStamps(allowed.stamps, field),
+      [field.stamp]: NEVER,
+    };
   }
   return allowed;
 }

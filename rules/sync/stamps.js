@@ -9,6 +9,9 @@ const MOST_AHEAD_MS = 5 * 60_000;
 
 export const toStamp = ms => new Date(ms).toISOString();
 
+// Loses to every entry.
+export const NEVER = toStamp(0);
+
 export const firstStamp = record => record.stamps?.first ?? record.updatedAt;
 
 export const stampOf = (record, field) =>

@@ -4,6 +4,7 @@ import { AppError } from '../../rules/appError.js';
 import { checkChange, checkRecord } from '../../rules/records/checks.js';
 import { FIELDS, isSameValue } from '../../rules/records/kinds.js';
 import { LIVE } from '../../rules/sync/changes.js';
+import { stampsOfListEdit } from '../../rules/sync/itemStamps.js';
 import { writeRefusal } from '../../rules/sync/permissions.js';
 import { fromOwnView } from '../../rules/sync/views.js';
 import { forEachChunk } from '../sync/chunks.js';
@@ -112,9 +113,16 @@ export function edit({ now, rowOf }, kind, fields) {
     )
     .map(({ stamp }) => stamp);
   const change = { id: row.id };
-  for (const { name, stamp } of FIELDS[kind]) {
-    if (stamps.includes(stamp)) {
-      change[name] = (name in given ? given : row)[name] ?? null;
+  for (const field of FIELDS[kind].filter(({ stamp }) =>
+    stamps.includes(stamp),
+  )) {
+    const { name } = field;
+    change[name] = (name in given ? given : row)[name] ?? null;
+    if (field.items) {
+      change.stamps = {
+        ...change.stamps,
+        ...stampsOfListEdit(field, [row[name], change[name]], now),
+      };
     }
   }
   return stamps.length ? [change] : [];

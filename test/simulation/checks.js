@@ -9,7 +9,7 @@ import {
 } from '../../rules/records/kinds.js';
 import { scansOf } from '../../rules/scans.js';
 import { fromOwnView } from '../../rules/sync/views.js';
-import { SELECT_ALL } from './values.js';
+import { partsOf, SELECT_ALL } from './values.js';
 
 // Entries closer than this on two phones may end in either order.
 const SAME_MOMENT_MS = 40;
@@ -156,7 +156,7 @@ export function checkOutcome(ledger, server) {
   );
   for (const kind of KINDS) {
     server[kind].forEach(record =>
-      checkLastEntries(ledger, kind, fromOwnView(record)),
+      checkLastEntries(ledger, kind, partsOf(kind, fromOwnView(record))),
     );
     checkMerges(ledger, kind, server);
   }

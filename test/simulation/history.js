@@ -64,7 +64,7 @@ function eventsOf(ledger, outcome, phone) {
   return [
     ...ledger.entries
       .filter(entry => entry.isEdit && entry.confirmed)
-      .map(({ kind, field }) => `${kind} ${field}`),
+      .map(({ kind, field }) => `${kind} ${field.split('.')[0]}`),
     ...kindsWith('mergedInto').map(kind => `${kind} merged`),
     ...kindsWith('restoredAt').map(kind => `${kind} restored`),
     ...(phone.tests().some(test => test.scans) ? ['scanned twice'] : []),

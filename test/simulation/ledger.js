@@ -1,7 +1,8 @@
 import { FIELDS, isSameValue, uniqueKey } from '../../rules/records/kinds.js';
+import { isItem, partsOf } from './values.js';
 
 // What users entered and when, by the true time. It knows nothing of stamps.
-// Whether a record is deleted counts as one more field, `deleted`.
+// Whether a record is deleted counts as one more field, `deleted`, and so does each item of a list.
 export function createLedger(time) {
   // {kind, id, field, value, replaced, phone, at, number, isEdit, confirmed}
   const entries = [];
@@ -18,11 +19,15 @@ export function createLedger(time) {
     if (key) {
       ties.push([id, key]);
     }
-    const made = Object.entries(entered)
+    const seen = shown && partsOf(kind, shown);
+    const made = Object.entries(partsOf(kind, entered))
       .filter(([field]) => field !== 'createdAt')
+      .filter(
+        ([field, value]) => !(seen && isItem(field) && value === seen[field]),
+      )
       .map(([field, value]) => ({
         ...{ kind, id, field, value, phone },
-        replaced: shown?.[field],
+        replaced: seen?.[field],
         isEdit: Boolean(shown),
         at: time.now(),
         number: entries.length,

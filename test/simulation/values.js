@@ -9,6 +9,27 @@ const VINS = ['1HGCM82633A004352', '1M8GDM9AXKP042788', '11111111111111111'];
 const GROUP_NAMES = ['North depot', 'north Depot', 'East marina'];
 const BATTERY_CODES = ['036000291452', '4006381333931'];
 
+const LISTED_IDS = [1, 2, 3].map(
+  number => `00000000-0000-4000-a000-00000000000${number}`,
+);
+
+export const isItem = part => part.includes('.');
+
+// The values, with each list as its three possible items, named like `batteryLabels.2`.
+export function partsOf(kind, values) {
+  const parts = { ...values };
+  for (const { name, items } of FIELDS[kind]) {
+    if (items && name in values) {
+      delete parts[name];
+      const held = items.keyed(values[name] ?? []);
+      for (const key of items.keyed(LISTED_IDS).keys()) {
+        parts[`${name}.${key}`] = held.get(key);
+      }
+    }
+  }
+  return parts;
+}
+
 export const SELECT_ALL = { groups: selectGroups, assets: selectAssets };
 
 // One value of each shape. A field's own check picks those that suit it, so a newly declared
@@ -16,7 +37,7 @@ export const SELECT_ALL = { groups: selectGroups, assets: selectAssets };
 function shapesOf(dice) {
   const number = dice.next();
   const time = new Date(number * DAY_MS).toISOString();
-  const id = `00000000-0000-4000-a000-${String(number).padStart(12, '0')}`;
+  const chosen = [0, 1].map(() => dice.pick(LISTED_IDS));
   return [
     `Label ${number + 100}`,
     `desk${number}@example.com`,
@@ -24,8 +45,8 @@ function shapesOf(dice) {
     1900 + (number % 200),
     time,
     time.slice(0, 10),
-    [`Bank ${number}`],
-    [id],
+    LISTED_IDS.map(id => (chosen.includes(id) ? `Bank ${number}` : '')),
+    chosen,
     true,
     ...[VINS, BATTERY_CODES, ASSET_KINDS, ['phone', 'tester']].map(dice.pick),
   ];

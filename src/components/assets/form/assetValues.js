@@ -1,3 +1,5 @@
+import { DECLARATIONS } from '../../../../rules/records/kinds.js';
+import { combine } from '../../../../rules/records/lists.js';
 import { readVin } from '../../../../rules/vin.js';
 import { suggestFromVin } from '../../../../rules/vinHints.js';
 import { vehicleText } from '../../../present/wording.js';
@@ -38,6 +40,19 @@ export function valuesOf(asset) {
     groupId: known.groupId ?? null,
     batteryLabels: known.batteryLabels ?? [],
   };
+}
+
+// A teammate may have labelled other batteries while the form was open.
+export function withOthersLabels(fields, startValues, asset) {
+  if (fields.batteryLabels === undefined) {
+    return fields;
+  }
+  const batteryLabels = combine(
+    DECLARATIONS.assets.fields.batteryLabels,
+    [fields, startValues, asset].map(each => each.batteryLabels),
+    ([typed, shown, saved]) => (typed === shown ? saved : typed),
+  );
+  return { ...fields, batteryLabels };
 }
 
 // An unnamed vehicle goes by what is known of it: "2020 Ford 900202". Empty if nothing is.

@@ -15,6 +15,7 @@ import {
   suggestedValues,
   valuesOf,
   yearChoicesOf,
+  withOthersLabels,
 } from './assetValues.js';
 
 const CHECKS = Object.fromEntries(
@@ -103,6 +104,13 @@ export function useAssetForm(asset) {
     }
   }
 
+  function cleaned(names) {
+    const fields = form.cleaned(names);
+    return isOfSavedAsset && asset
+      ? withOthersLabels(fields, form.startValues, asset)
+      : fields;
+  }
+
   // Turns to another asset, or to a new one.
   function restart(saved) {
     suggested.current = suggestionsIn(saved);
@@ -118,6 +126,7 @@ export function useAssetForm(asset) {
     isOfSavedAsset,
     // The last VIN left the kind open. This stays so after the answer, which can then be changed.
     asksKind,
+    cleaned,
     choose,
     acceptYear,
     setVin,
