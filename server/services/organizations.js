@@ -64,11 +64,22 @@ export const updateOrganization = ({ db }, admin, changes) =>
 export const eraseOrganization = (tx, orgId) =>
   tx.delete(organizations).where(eq(organizations.id, orgId));
 
-export function countRecords({ db }, { id, orgId }) {
-  const count = table =>
-    db.$count(table, and(eq(table.orgId, orgId), isNull(table.deletedAt)));
-  return inTurn(db, [id], async () => ({
-    assets: await count(assets),
-    tests: await count(tests),
-  }));
+// As phones count them: the scans of one code are one test, unless they are on different batteries.
+async function countTests(db, orgId) {
+  const { rows } = await db.execute(sql`
+    select coalesce(sum(greatest(batteries, 1)), 0)::int as count from (
+      select count(distinct (asset_id, coalesce(position, 1))) filter (where asset_id is not null) as batteries
+      from ${tests} where org_id = ${orgId} and deleted_at is null
+      group by raw_code collate "C"
+    ) as codes`);
+  return rows[0].count;
 }
+
+export const countRecords = ({ db }, { id, orgId }) =>
+  inTurn(db, [id], async () => ({
+    assets: await db.$count(
+      assets,
+      and(eq(assets.orgId, orgId), isNull(assets.deletedAt)),
+    ),
+    tests: await countTests(db, orgId),
+  }));

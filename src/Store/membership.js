@@ -1,4 +1,5 @@
 import { leavingOutcome } from '../../rules/accounts/roles.js';
+import { scansOf } from '../../rules/scans.js';
 import {
   accountPrefix,
   knownAddressKey,
@@ -17,6 +18,7 @@ import { endSession } from './sessionEnd.js';
 import { signInChanged } from './sessionSlice.js';
 import { changeMembership, checkMembership } from './sessionSteps.js';
 import { syncNow } from './syncStatus.js';
+import { selectTestById } from './tests.js';
 
 export const selectLeavingOutcome = ({ session }) =>
   leavingOutcome(session.member, session.members);
@@ -89,6 +91,17 @@ export const moveToTeam =
     return getState().session.organization;
   };
 
+// A second scan of a test that the server has adds none.
+function countNewTests(state, scans) {
+  const ids = new Set(scans.map(({ id }) => id));
+  const tests = new Set(
+    scans.map(scan => selectTestById(state, scan.id) ?? scan),
+  );
+  return [...tests].filter(test =>
+    scansOf(test).every(({ id, sharedBy }) => sharedBy || ids.has(id)),
+  ).length;
+}
+
 // The organization's {tests, assets}: the server's count, since this phone may not have them all,
 // and the new ones that wait here.
 export const loadTotals = () => async (dispatch, getState, services) => {
@@ -99,7 +112,7 @@ export const loadTotals = () => async (dispatch, getState, services) => {
   const totals = await services.api.get('/org/totals');
   const unsent = await readUnsent(services, memberKeys(account.id, member.id));
   return {
-    tests: totals.tests + unsent.tests.length,
+    tests: totals.tests + countNewTests(getState(), unsent.tests),
     assets: totals.assets + unsent.assets.length,
   };
 };

@@ -1,3 +1,4 @@
+import { withReadings } from '../../rules/acceptedCode.js';
 import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
   DEFAULT_TEST_INTERVAL_DAYS,
@@ -17,6 +18,7 @@ import {
   inviteNotFound,
 } from '../../rules/accounts/team.js';
 import { describeOrganization } from '../../rules/accounts/views.js';
+import { groupScans } from '../../rules/scans.js';
 import { bringRecords } from './bringing.js';
 import { fieldsOf, valueOf } from './refusal.js';
 import { endMembership, endOtherSessions, isUsable } from './team.js';
@@ -111,11 +113,12 @@ async function join(call) {
 }
 
 function countRecords({ data, member }) {
-  const count = kind =>
+  const live = kind =>
     Object.values(data[kind]).filter(
       ({ orgId, deletedAt }) => orgId === member.orgId && !deletedAt,
-    ).length;
-  return { assets: count('assets'), tests: count('tests') };
+    );
+  const scans = live('tests').map(scan => withReadings(scan));
+  return { assets: live('assets').length, tests: groupScans(scans).length };
 }
 
 export const ORGANIZATION_ROUTES = [
