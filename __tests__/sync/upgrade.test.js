@@ -138,6 +138,19 @@ describe('on the migrated database', () => {
     expect(shownOn(phone)).toEqual(SHOWN);
   });
 
+  test('a waiting edit and a teammate’s later whole record both count, and the later one where they clash', async () => {
+    const id = assetId('Truck 7');
+    const pulledTruck = async () =>
+      (await pullAll(technician)).assets.find(asset => asset.id === id);
+    const edit = { year: 2022, model: 'W900', updatedAt: '2026-03-04T08:00Z' };
+    await push(technician, { assets: [{ ...(await pulledTruck()), ...edit }] });
+    await syncWhole();
+
+    const truck = await pulledTruck();
+    expect(truck).toMatchObject({ year: 2022, model: 'W900' });
+    expect(truck).not.toHaveProperty('customerEmail');
+  });
+
   test('what was deleted can be restored, and a record stamped in 2999 deleted', async () => {
     for (const table of ['assets', 'tests']) {
       await server.query(

@@ -30,6 +30,7 @@ export function createEdits({ replica, serverClock }, requestSync) {
     return {
       ...newEntry(kind, record),
       offeredAgain: waiting?.offeredAgain,
+      replaces: waiting?.replaces,
       lifts: liftMs ? { ...waiting?.lifts, [stamp]: liftMs } : waiting?.lifts,
     };
   }

@@ -9,6 +9,7 @@ export const MAX_TRIES = 5;
 //   failure, refused   why its last push failed, and whether the server refused this very record
 //   offeredAgain       it gives a restored server the whole record back
 //   isCopy             and holds no waiting work besides
+//   replaces           for an edit made in release 1.0, the values that it was made over
 //   lifts              for each stamp that overruled a clock that was behind, by how many ms
 export const newEntry = (kind, record) => ({
   format: FORMAT_VERSION,

@@ -5,6 +5,7 @@ import { giveWay } from '../../rules/slices.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView } from '../../rules/sync/views.js';
 import { withNewTries } from './outbox.js';
+import { outrankedEdits } from './outboxUpgrade.js';
 import { offerCacheAgain } from './recovery.js';
 import { adoptTime } from './trueTime.js';
 
@@ -88,7 +89,8 @@ async function storePage(sync, { page, time }) {
 
   const settled = entries().filter(entry => isSettled(entry, sync, page));
   await stranded.noteAmong(settled, replica);
-  await outbox.remove(settled);
+  await outbox.put(settled.flatMap(entry => outrankedEdits(entry, cache)));
+  await outbox.remove(settled.filter(outbox.holds));
 }
 
 async function startOver(sync, { page, time }) {
