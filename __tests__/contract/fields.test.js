@@ -7,6 +7,7 @@ import {
   buildId,
   buildTest,
   changeTo,
+  edited,
 } from '../../test/records.js';
 import {
   pullAll,
@@ -72,6 +73,14 @@ describeBothServers(server => {
   });
 
   const pulledAsset = async () => (await pullAll(admin)).assets[0];
+
+  test('a pulled record can be edited and sent back whole, stamps and all', async () => {
+    await pushAssets(admin, buildAsset());
+    for (const notes of ['Yard A', 'Yard B']) {
+      await pushAssets(technician, edited(await pulledAsset(), { notes }));
+      expect(await pulledAsset()).toMatchObject({ notes });
+    }
+  });
 
   test('every field reaches the rest of the team', async () => {
     const records = fullRecords();

@@ -16,7 +16,12 @@ import {
   withoutAdminFields,
   writeRefusal,
 } from './permissions.js';
-import { hasTimeAfter, stampAbove, withClockTimes } from './stamps.js';
+import {
+  hasStaleStamps,
+  hasTimeAfter,
+  stampAbove,
+  withClockTimes,
+} from './stamps.js';
 import { isMergedScan } from './views.js';
 
 const APPLIED = { status: 'applied' };
@@ -38,6 +43,9 @@ export function toOffer(kind, given) {
   );
   if (change?.mergedInto && !change.deletedAt) {
     change.mergedInto = null;
+  }
+  if (change && !offeredAgain && hasStaleStamps(change)) {
+    change.stamps = null;
   }
   return {
     id: typeof given?.id === 'string' ? given.id : null,

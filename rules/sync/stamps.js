@@ -19,6 +19,13 @@ export const stampOf = (record, field) =>
 
 export const later = (stamp, other) => (other > stamp ? other : stamp);
 
+// True of a pulled record that a client has edited whole and given only a new `updatedAt`.
+export const hasStaleStamps = ({ stamps, deletedAt, restoredAt, updatedAt }) =>
+  Boolean(stamps) &&
+  ![...Object.values(stamps), deletedAt, restoredAt].some(
+    time => time >= updatedAt,
+  );
+
 // A change must win over the version that it was made on, whatever the clocks say.
 export const stampAbove = (stamp, record) =>
   record?.updatedAt >= stamp
