@@ -173,8 +173,10 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
   // `partsNow()` is asked between writes, when the store has heard of them all. It gives null unless they are whole.
   const storeSummaries = partsNow =>
     inTurn(() => {
-      const parts =
-        !closed && cache.size() >= FEWEST_WITH_SUMMARIES && partsNow();
+      // Left as they are in a cache that has shrunk, they would outlive an ended connection's tests.
+      const areWanted =
+        cache.size() >= FEWEST_WITH_SUMMARIES || summaries.areOnDisk();
+      const parts = !closed && areWanted && partsNow();
       return parts && summaries.store(parts);
     }).catch(error => storage.crashes.record('summaries_not_stored', error));
 

@@ -48,6 +48,7 @@ export async function openStoredSummaries({ disk, keys, crashes, release }) {
   return {
     // Null unless they can be trusted.
     parts: () => (isMarked ? storedParts : null),
+    areOnDisk: () => storedParts !== null,
     store,
     // What the cache and the outbox write through.
     recordsDisk: {
