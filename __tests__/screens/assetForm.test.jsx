@@ -98,6 +98,19 @@ test('an edit keeps a teammate’s change to another field', async () => {
   expect(app.assets()[0].year ?? null).toBeNull();
 });
 
+test('a new label keeps one that a teammate gave another battery meanwhile', async () => {
+  const boat = buildAsset({ name: 'Launch', batteryCount: 2 });
+  const app = await openForm({ assets: [boat] });
+  await app.press(/^Battery labels/);
+  await app.type('Battery 2', 'Starter');
+  await uploadRecords(app.me, {
+    assets: [edited(boat, { batteryLabels: ['House'] })],
+  });
+  await app.sync();
+  await app.press('Save');
+  expect(app.assets()).toMatchObject([{ batteryLabels: ['House', 'Starter'] }]);
+});
+
 test('an edit of an asset that a teammate deleted restores it', async () => {
   const app = await editWhileTeammate(deleted);
   expect(screen.getByText('This asset has been deleted')).toBeOnTheScreen();
