@@ -11,7 +11,23 @@ export function joinsOf(ours, shared) {
     sameVin?.forEach(({ id }) => joins.set(id, joins.get(id) ?? asset.id));
     asset.linkedAssetIds?.forEach(id => joins.set(id, asset.id));
   }
+  for (const { id, formerIds } of shared) {
+    formerIds?.forEach(former =>
+      joins.set(id, joins.get(id) ?? joins.get(former)),
+    );
+  }
   return joins;
+}
+
+// A link outlasts the other side's merge: the asset that remains names, in `formerIds`, the linked
+// ones that it took in. `mergedLinks` are those, as {id, mergedInto}.
+export function withFormerIds(shared, mergedLinks) {
+  const takenIn = listsBy(mergedLinks, link => link.mergedInto);
+  return shared.map(asset =>
+    takenIn.has(asset.id) && !asset.deletedAt
+      ? { ...asset, formerIds: takenIn.get(asset.id).map(({ id }) => id) }
+      : asset,
+  );
 }
 
 // While this holds, their tests are `addsOnly`.

@@ -141,6 +141,28 @@ describeBothServers(server => {
       expect((await pulled('assets', older)).plate).toBe(newer.plate);
     });
 
+    test.each(['before', 'with'])(
+      'part without hiding a battery whose test arrived %s the undoing',
+      async when => {
+        await pushBoth();
+        const records = {
+          assets: [restored(await pulled('assets', newer))],
+          tests: [
+            buildTest({ assetId: older.id, position: 3 }),
+            buildTest({ assetId: newer.id, position: 4 }),
+          ],
+        };
+        if (when === 'before') {
+          await pushTests(admin, ...records.tests);
+        }
+        await push(admin, records);
+
+        expect(await pulled('assets', older)).toMatchObject({
+          batteryCount: 3,
+        });
+      },
+    );
+
     test('stay two in two organizations', async () => {
       await pushAssets(await server.createAdmin(), older);
       expect(await pushAssets(admin, newer)).toEqual(['applied']);

@@ -1,6 +1,12 @@
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
-import { buildGroup, changeTo, deleted, restored } from '../../test/records.js';
+import {
+  buildAsset,
+  buildGroup,
+  changeTo,
+  deleted,
+  restored,
+} from '../../test/records.js';
 import { createProvider, newTest } from '../../test/sharingSetup.js';
 import { pullAll, push, pushAssets, pushTests } from '../../test/syncCalls.js';
 
@@ -11,6 +17,18 @@ describeBothServers(server => {
   beforeEach(async () => {
     ({ shop, fleet, valley, marina, truck, boat, van, tests, share, seen } =
       await createProvider(server));
+  });
+
+  test('an asset names the merged ones that the other side had linked, and no others', async () => {
+    const mergeInto = (from, { id }) => ({ ...deleted(from), mergedInto: id });
+    await pushAssets(fleet, buildAsset({ linkedAssetIds: [truck.id] }));
+    await share('all');
+    await pushAssets(shop, mergeInto(truck, van), mergeInto(van, boat));
+
+    const { assets } = await pullAll(fleet);
+    expect(assets.filter(asset => asset.formerIds)).toMatchObject([
+      { id: boat.id, formerIds: [truck.id] },
+    ]);
   });
 
   test('chosen groups show nothing of the rest, not even an id or that it was busy', async () => {

@@ -259,6 +259,13 @@ test('its work lists are the phone’s', async () => {
   server.setTime(MONDAY);
   await uploadRecords(admin, ours);
   await uploadRecords(provider, theirs);
+  const survivors = theirs.assets.slice(0, 10).map(() => buildAsset());
+  await uploadRecords(provider, {
+    assets: survivors.flatMap((survivor, index) => [
+      survivor,
+      { ...deleted(theirs.assets[index]), vin: null, mergedInto: survivor.id },
+    ]),
+  });
   await uploadRecords(admin, {
     groups: ours.groups.slice(-1).map(deleted),
     assets: ours.assets.slice(50, 55).map(deleted),

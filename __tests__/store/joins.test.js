@@ -1,24 +1,31 @@
 import { createTranslator } from '../../src/locales/index.js';
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import {
+  mergeAssets,
+  restoreAsset,
+  saveAsset,
+} from '../../src/Store/assetEdits.js';
 import { selectJoinedAssets } from '../../src/Store/assets.js';
+import { linkAsset } from '../../src/Store/connectionEdits.js';
 import { exportRecords } from '../../src/Store/exporting.js';
 import { selectStanding, selectWorkCounts } from '../../src/Store/fleet.js';
-import { deleteTest } from '../../src/Store/testEdits.js';
+import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
+import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { createMemoryFile } from '../../test/memoryFile.js';
-import { buildCode } from '../../test/records.js';
+import { buildCode, buildTest } from '../../test/records.js';
+import { uploadRecords } from '../../test/uploadRecords.js';
 
 const TRUCK = { kind: 'heavy_duty', vin: '1XPBD49X3LD900505' };
 const DEVICE = {
   about: { locale: 'en-US' },
   files: { clear() {}, create: createMemoryFile },
 };
-let phone, provider, admin, connection, time, ours;
+let phone, provider, admin, connection, time, ours, shop;
 
 beforeEach(async () => {
   const team = await createHeadlessTeam(DEVICE);
-  const shop = await team.server.createAdmin('Roadside Service');
+  shop = await team.server.createAdmin('Roadside Service');
   ({ phone, admin, time } = team);
   connection = await team.server.connect(admin, shop);
   provider = await team.phoneOf(shop);
@@ -79,6 +86,59 @@ test('an asset with no VIN joins by a link, and parts when that is cleared', asy
 
   await link(null);
   expect(standing()).toEqual(['good', 0]);
+});
+
+test('a link follows their merge and its undoing, and can still be cleared', async () => {
+  const older = await provider.dispatch(
+    saveAsset({ name: 'Tractor', kind: 'car' }),
+  );
+  const { assetId } = await providerTests(BAD_CELL, { vin: null });
+  await phone.dispatch(linkAsset(assetId, ours.id));
+  async function joinedAfter(change) {
+    await provider.dispatch(change);
+    await provider.sync();
+    await phone.sync();
+    return phone.select(selectJoinedAssets, ours.id).map(({ name }) => name);
+  }
+
+  expect(await joinedAfter(mergeAssets(assetId, older.id))).toEqual([
+    'Tractor',
+  ]);
+  expect(standing()).toEqual(['bad_cell', 1]);
+  await provider.save({ assetId: older.id, rawCode: buildCode(BAD_CELL) });
+  expect(await joinedAfter(restoreAsset(assetId))).toEqual(['Red tractor']);
+
+  expect(await joinedAfter(mergeAssets(assetId, older.id))).toEqual([
+    'Tractor',
+  ]);
+  await phone.dispatch(linkAsset(older.id, null));
+  expect(standing()).toEqual(['good', 0]);
+});
+
+test('our own scan of their test stays ours to edit and delete', async () => {
+  const theirs = await providerTests(BAD_CELL);
+  const { id } = await phone.save({
+    assetId: ours.id,
+    rawCode: theirs.rawCode,
+  });
+  await phone.dispatch(editTest(id, { jobNumber: 'J-7' }));
+  expect(phone.test(theirs.id)).toMatchObject({ id, jobNumber: 'J-7' });
+
+  await phone.dispatch(deleteTest(id));
+  expect(phone.test(theirs.id)).toMatchObject({ sharedBy: connection.id });
+});
+
+test('stored summaries forget their findings, however few records are left', async () => {
+  const createdAt = new Date(time.now()).toISOString();
+  await uploadRecords(shop, {
+    tests: times(500, () => buildTest({ createdAt })),
+  });
+  await providerTests(BAD_CELL);
+  expect(stored()).toContain('toOrder');
+
+  await admin.post(`/connections/${connection.id}/revoke`);
+  await phone.sync();
+  expect(stored()).not.toContain('toOrder');
 });
 
 test('while the numbers of batteries differ, their test clears no finding of ours', async () => {

@@ -52,6 +52,35 @@ test('bringing records takes the unsent work of both phones along', async () => 
   );
 });
 
+test('after a restore from before the move, bringing them again brings the work since too', async () => {
+  const desk = await phoneOf(team);
+  const { id: assetId } = await phone.dispatch(
+    saveAsset({ name: 'My van', kind: 'car' }),
+  );
+  const first = await save(phone, 501, { assetId });
+  await phone.sync();
+  const backup = server.backUp();
+  await phone.dispatch(moveToTeam(code, 'bring'));
+  await desk.sync();
+  await desk.dispatch(saveAsset({ id: assetId, plate: 'ZZX 4410' }));
+  await desk.dispatch(editTest(first.id, { jobNumber: 'J-7' }));
+  await save(desk, 502, { assetId });
+  await save(phone, 503, { assetId });
+  await time.advance(31_000);
+
+  server.restore(backup);
+  await time.advance(31_000);
+  await phone.dispatch(moveToTeam(code, 'bring'));
+  await time.advance(31_000);
+
+  expect(desk.select(selectAssets)).toMatchObject([{ plate: 'ZZX 4410' }]);
+  expect(desk.tests().map(test => test.assetId)).toEqual(
+    Array(3).fill(assetId),
+  );
+  expect(desk.test(first.id).jobNumber).toBe('J-7');
+  expect([desk, phone].map(each => each.status().waitingCount)).toEqual([0, 0]);
+});
+
 test('erasing leaves nothing on the phone, even when the answer is lost', async () => {
   await save(phone, 501);
   server.fail('lostAnswer', { only: '/org/join' });

@@ -9,6 +9,7 @@ import { selectStrandedAssetIds } from '../../src/Store/deleted.js';
 import { selectStanding } from '../../src/Store/fleet.js';
 import { deleteGroup, saveGroup } from '../../src/Store/groupEdits.js';
 import { selectGroups } from '../../src/Store/groups.js';
+import { loadTotals } from '../../src/Store/membership.js';
 import {
   deleteTest,
   editTest,
@@ -143,6 +144,14 @@ describe('two technicians’ scans of one code', () => {
     expect(bay.test(first.id).scans).toHaveLength(2);
   });
 
+  test('count as one before an account is deleted, also with a third that waits', async () => {
+    await desk.save({ rawCode: first.rawCode });
+    await desk.save();
+    await desk.sync();
+    desk.online = true;
+    expect(await desk.dispatch(loadTotals())).toEqual({ assets: 1, tests: 2 });
+  });
+
   test('go and come back together for an admin', async () => {
     await later(desk, deleteTest(first.id));
     expect(desk.tests()).toEqual([]);
@@ -202,6 +211,19 @@ test('a merge shows whole while offline, and the older asset remains', async () 
   expect(bay.select(selectTestsOfAsset, id)).toHaveLength(1);
   await meet(bay);
   expect(desk.select(selectAssets)).toMatchObject([merged]);
+});
+
+test('undoing a merge that never left the phone hides no battery tested since', async () => {
+  const larger = await later(
+    bay,
+    saveAsset({ name: 'UPS 2', kind: 'ups', batteryCount: 40 }),
+  );
+  await later(bay, mergeAssets(larger.id, id));
+  await bay.save({ assetId: id, position: 33 });
+  await later(bay, restoreAsset(larger.id));
+  await meet(bay);
+
+  expect(assetOn(desk).batteryCount).toBe(33);
 });
 
 test('only someone whose note lands on a deleted asset is told, and a restore shows the note', async () => {

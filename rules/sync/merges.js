@@ -51,11 +51,10 @@ const withValues = (kind, record, values, movedFrom) => ({
 export function completeMerge(draft, kind, merged, survivor) {
   const additions = additionsOf(kind, survivor, merged);
   const names = Object.keys(additions);
-  if (names.length > 0) {
-    const after = withValues(kind, survivor, additions, merged.movedFrom);
-    draft.put(kind, after);
-    draft.steps[kind].push({ before: survivor, after });
-  }
+  // Even with nothing to add: a connection that linked the merged asset must get this one again.
+  const after = withValues(kind, survivor, additions, merged.movedFrom);
+  draft.put(kind, after);
+  draft.steps[kind].push({ before: survivor, after });
   draft.put(kind, {
     ...merged,
     mergedInto: survivor.id,
@@ -70,8 +69,9 @@ export function completeMerge(draft, kind, merged, survivor) {
 
 // The survivor gives back what it was given, unless that has been changed since.
 export async function undoMerge(draft, kind, merged) {
-  const { id } = await draft.loadSurvivor(kind, merged.mergedInto);
-  draft.unsettledParents[kind].add(id);
+  const last = await draft.loadSurvivor(kind, merged.mergedInto);
+  draft.put(kind, { ...last });
+  draft.unsettledParents[kind].add(last.id);
   const survivor = draft.get(kind, merged.mergedInto);
   function given({ name, value }) {
     const field = DECLARATIONS[kind].fields[name];
@@ -82,10 +82,14 @@ export async function undoMerge(draft, kind, merged) {
     .filter(({ name, stamp }) => survivor.stamps?.[name] === stamp)
     .map(({ name, value = null }) => [name, value]);
   if (givenBack.length > 0) {
-    draft.put(
+    const after = withValues(
       kind,
-      withValues(kind, survivor, Object.fromEntries(givenBack), null),
+      survivor,
+      Object.fromEntries(givenBack),
+      null,
     );
+    draft.put(kind, after);
+    draft.steps[kind].push({ before: survivor, after, givesBack: true });
   }
 }
 

@@ -1,3 +1,4 @@
+import { withFormerIds } from '../joins.js';
 import { LIMITS } from '../limits.js';
 import { byKind, KINDS } from '../records/kinds.js';
 import { SHARED_KINDS } from './sharing.js';
@@ -62,6 +63,9 @@ async function readShared(stream, room, source) {
     const entries = await source.ledger(kind, stream, at, reached);
     records[kind] = entries.map(each => sharedView(kind, each, connectionId));
   }
+  if (records.assets.length > 0) {
+    records.assets = withFormerIds(records.assets, await source.mergedLinks());
+  }
   return { reached, records };
 }
 
@@ -79,6 +83,7 @@ const pageSizeOf = limit =>
 //   changes(orgId, after, upTo) -> each kind's records with those versions, in order
 //   placeAfter(stream, after, count) -> the place so many entries on, if the ledger has that many
 //   ledger(kind, stream, after, upTo) -> the records at those places, with their entries laid over them
+//   mergedLinks() -> as withFormerIds takes them
 export async function pullPage(
   { since, limit, organization, connections },
   source,

@@ -10,6 +10,7 @@ import { settleOffer, toOffer } from './offers.js';
 import { withPurgeTimes } from './purge.js';
 import { sharingOf } from './sharedGroups.js';
 import { CLOCK_TOLERANCE_MS, latestCredibleStamp, toStamp } from './stamps.js';
+import { keepTestedBatteries } from './testedBatteries.js';
 
 const listsOf = body => byKind(kind => body?.[kind] ?? []);
 
@@ -101,6 +102,7 @@ export async function planPush(offers, call, source) {
   if (isAdmin(member)) {
     await carryToOtherScans(draft);
   }
+  await keepTestedBatteries(draft);
 
   const writes = withPurgeTimes(byKind(draft.written), now);
   keepEarlierTestsUnshared(writes.tests, member);

@@ -2,7 +2,7 @@ import { groupIdsOf } from '../../rules/accounts/shares.js';
 import { AppError } from '../../rules/appError.js';
 import { required } from '../api/client.js';
 import { saveAssets } from './assetEdits.js';
-import { selectAssets } from './assets.js';
+import { selectAssetById, selectAssets } from './assets.js';
 import { applyConnection } from './session.js';
 import { selectAssetsInShare } from './sharing.js';
 import { syncNow } from './syncStatus.js';
@@ -55,15 +55,17 @@ export const dismissDeclined = id => call('post', `/${id}/dismiss`);
 
 // Makes a connection's asset count as this one of ours, or with null, as none.
 export const linkAsset = (theirId, ourId) => (dispatch, getState) => {
+  const { formerIds = [] } = selectAssetById(getState(), theirId) ?? {};
+  const isTheirs = id => id === theirId || formerIds.includes(id);
   const changes = selectAssets(getState())
     .filter(
       ({ id, linkedAssetIds }) =>
-        id === ourId || linkedAssetIds?.includes(theirId),
+        id === ourId || linkedAssetIds?.some(isTheirs),
     )
     .map(({ id, linkedAssetIds = [] }) => ({
       id,
       linkedAssetIds: linkedAssetIds
-        .filter(each => each !== theirId)
+        .filter(each => !isTheirs(each))
         .concat(id === ourId ? theirId : []),
     }));
   return dispatch(saveAssets(changes));

@@ -100,6 +100,9 @@ const mayReachOthers = ({ kind, field, isEdit, phone }) =>
     ? kind === 'tests' && isEdit && phone.isAdmin
     : kind !== 'tests';
 
+const isRestore = ({ field, value, isEdit }) =>
+  field === 'deleted' && isEdit && !value;
+
 function checkLastEntries(ledger, kind, record) {
   const family = ledger.familyOf(record.id);
   const entries = ledger.entries.filter(
@@ -110,10 +113,19 @@ function checkLastEntries(ledger, kind, record) {
   for (const field of new Set(entries.map(entry => entry.field))) {
     const value = valueIn(kind, record, field);
     const ofField = entries.filter(entry => entry.field === field);
+    // An undone merge leaves the batteries that have been tested.
+    const mayBeRaised =
+      field === 'batteryCount' &&
+      entries.some(isRestore) &&
+      ledger.entries.some(
+        entry => entry.field === 'position' && entry.value === value,
+      );
     assert.ok(
       (field === 'deleted' && family.has(record.mergedInto)) ||
-        lastEntries(ofField, record.id).some(entry =>
-          isSameValue(entry.value, value),
+        lastEntries(ofField, record.id).some(
+          entry =>
+            isSameValue(entry.value, value) ||
+            (mayBeRaised && entry.value < value),
         ),
       `${kind} ${record.id}: ${field} is ${value}, which is not its last entry`,
     );
@@ -137,9 +149,7 @@ function checkMerges(ledger, kind, server) {
   }
 
   // Twins stay apart only where someone restored a record.
-  const restored = ledger.entries.filter(
-    ({ field, value, isEdit }) => field === 'deleted' && isEdit && !value,
-  );
+  const restored = ledger.entries.filter(isRestore);
   const keys = server[kind]
     .filter(
       record => !restored.some(({ id }) => ledger.familyOf(record.id).has(id)),

@@ -27,6 +27,10 @@ function sourceOf(data, ownId) {
   const heldBy = (orgId, records) =>
     Object.values(records).filter(record => record.orgId === orgId);
   const withIds = (kind, ids) => ids.flatMap(id => data[kind][id] ?? []);
+  function mergesOf(id, partId = id) {
+    const { mergedInto } = data.assets[partId] ?? {};
+    return mergedInto ? [{ id, mergedInto }, ...mergesOf(id, mergedInto)] : [];
+  }
   return {
     withIds,
     mergedAmong: (kind, ids) =>
@@ -49,6 +53,10 @@ function sourceOf(data, ownId) {
           .filter(({ version }) => version > after && version <= upTo)
           .sort((first, second) => first.version - second.version),
       ),
+    mergedLinks: () =>
+      heldBy(ownId, data.assets)
+        .flatMap(asset => asset.linkedAssetIds ?? [])
+        .flatMap(id => mergesOf(id)),
     placeAfter: (stream, after, count) =>
       ledgerOf(data, stream).filter(({ place }) => place > after)[count - 1]
         ?.place,

@@ -1,12 +1,13 @@
 import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { withReadings } from '../../../rules/acceptedCode.js';
-import { countsDiffer, joinsOf } from '../../../rules/joins.js';
+import { countsDiffer, joinsOf, withFormerIds } from '../../../rules/joins.js';
 import { listsBy } from '../../../rules/listsBy.js';
 import { asOneTest, groupScans } from '../../../rules/scans.js';
 import { sharedView } from '../../../rules/sync/views.js';
 import { ledgerEntries } from '../../db/schema/ledger.js';
 import { assets, groups, tests } from '../../db/schema/records.js';
 import { findOpenConnections } from '../organizationSummary.js';
+import { findMergedLinks } from '../sync/mergedLinks.js';
 import { recordRows } from '../sync/recordRows.js';
 
 // A fleet is read a little at a time, by short queries in no transaction, so that its size
@@ -69,9 +70,11 @@ async function readShared(db, { connection, other }, kind, ids) {
 }
 
 // The connections' assets that are joined to these, each with the `ourId`.
-async function findJoined({ db, sources, linkers }, page) {
+async function findJoined({ db, sources, linkers, mergedLinks }, page) {
   const vins = page.flatMap(({ vin }) => vin ?? []);
-  const linkedIds = page.flatMap(({ linkedAssetIds }) => linkedAssetIds ?? []);
+  const linkedIds = page
+    .flatMap(({ linkedAssetIds }) => linkedAssetIds ?? [])
+    .concat(mergedLinks.map(({ mergedInto }) => mergedInto));
   const ids = sql`
     select id from ${assets} where vin = any(${sql.param(vins)}::text[])
     union select unnest(${sql.param(linkedIds)}::uuid[])`;
@@ -79,7 +82,10 @@ async function findJoined({ db, sources, linkers }, page) {
   for (const source of sources) {
     shared.push(...(await readShared(db, source, 'assets', ids)));
   }
-  const joins = joinsOf([...page, ...linkers], shared);
+  const joins = joinsOf(
+    [...page, ...linkers],
+    withFormerIds(shared, mergedLinks),
+  );
   return shared.map(asset => ({ ...asset, ourId: joins.get(asset.id) }));
 }
 
@@ -162,6 +168,7 @@ export async function* historiesOf(db, orgId) {
     db,
     orgId,
     sources: open.filter(({ connection }) => connection.status === 'accepted'),
+    mergedLinks: await findMergedLinks(db, orgId),
     linkers: await db
       .select({ id: assets.id, linkedAssetIds: assets.linkedAssetIds })
       .from(assets)

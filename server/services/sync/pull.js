@@ -9,6 +9,7 @@ import {
   findPulledConnections,
   summarizeOrganization,
 } from '../organizationSummary.js';
+import { findMergedLinks } from './mergedLinks.js';
 import { recordRows } from './recordRows.js';
 
 const ONE_SNAPSHOT = {
@@ -23,7 +24,8 @@ const isEntryAfter = ({ connectionId, orgId }, place) =>
     gt(ledgerEntries.place, place),
   );
 
-const snapshotOf = tx => ({
+const snapshotOf = (tx, ownId) => ({
+  mergedLinks: () => findMergedLinks(tx, ownId),
   async changes(orgId, after, upTo) {
     const inStretch = sql`org_id = ${orgId} and version > ${after} and version <= ${upTo}`;
     const changes = {};
@@ -64,7 +66,7 @@ export function pull({ db }, member, { since, limit }) {
       })),
       ...(await pullPage(
         { since, limit, organization, connections },
-        snapshotOf(tx),
+        snapshotOf(tx, member.orgId),
       )),
     };
   };

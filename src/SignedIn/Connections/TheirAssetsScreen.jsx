@@ -20,8 +20,10 @@ import { selectTheirAssets } from '../../Store/sharing.js';
 
 const SEARCH_FROM_ASSETS = 9;
 
-const isJoinedByVin = ({ id, ours }) =>
-  Boolean(ours) && !ours.linkedAssetIds?.includes(id);
+const isJoinedByVin = ({ id, theirs, ours }) =>
+  Boolean(theirs.vin) &&
+  theirs.vin === ours?.vin &&
+  !ours.linkedAssetIds?.includes(id);
 
 function detailOf(t, pair) {
   const { theirs, ours } = pair;
