@@ -54,6 +54,7 @@ export function findByStripes(
       byColumn
         ? { x: across, y: along, unitX: crossUnit, unitY: unit, polarity }
         : { x: along, y: across, unitX: unit, unitY: crossUnit, polarity },
+      Math.max(width, height),
     );
     if (finder) {
       finders.push(finder);

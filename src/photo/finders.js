@@ -3,6 +3,9 @@ import { times } from './geometry.js';
 // A finder is one of the three ringed squares in a code's corners: {x, y, polarity, chords, unit, score}.
 // Each chord is one module's step along a line through its centre, and `unit` is the shortest, in pixels.
 
+// With fewer than three chords, a finder that perspective has warped can't be told from a false one.
+export const showsShape = ({ chords }) => chords?.length >= 3;
+
 // Points spread evenly over half a finder, in modules from its centre.
 const PROBE_COUNT = 18;
 const PROBES = Array.from({ length: PROBE_COUNT }, (_, index) => {

@@ -1,4 +1,6 @@
+import { showsShape } from './finders.js';
 import { cross, lengthOf, meanOf, minus, moved, times } from './geometry.js';
+import { fourthAnchor, measureCode } from './measureCode.js';
 
 // A candidate is a guess at where a code lies: {anchors, span, unit, polarity, finders, score}.
 // Its anchors are the centres of the top-left, top-right and bottom-left finders and the like
@@ -9,6 +11,8 @@ const MAX_SPAN = 190;
 // A tester's code is 33 to 41 modules wide. Among several codes, this favours finders that belong together.
 const USUAL_SPAN = 32;
 const MAX_UNIT_RATIO = 2.2;
+// In a close-up at a slant, the nearest finder can look this many times as large as the farthest.
+const MAX_CLOSE_UP_RATIO = 7;
 const MAX_SIDE_RATIO = 3.5;
 const MIN_CORNER_SINE = 0.55;
 const MAX_SPAN_SPREAD = 0.25;
@@ -17,20 +21,15 @@ const PAIRED_FINDERS = 6;
 function couldShareCode(first, second) {
   const smaller = Math.min(first.unit, second.unit);
   const larger = Math.max(first.unit, second.unit);
+  const maxRatio =
+    showsShape(first) && showsShape(second)
+      ? MAX_CLOSE_UP_RATIO
+      : MAX_UNIT_RATIO;
   return (
     first.polarity === second.polarity &&
-    larger < MAX_UNIT_RATIO * smaller &&
+    larger < maxRatio * smaller &&
     lengthOf(minus(first, second)) > MIN_SPAN * smaller
   );
-}
-
-// The finder that looks smaller is farther away, which tells where perspective puts the fourth corner.
-function fourthAnchor([corner, right, below], spans) {
-  const [rightDepth, belowDepth] = [1, 2].map(index =>
-    spans.length === 3 ? (spans[index] / spans[0]) ** (2 / 3) : 1,
-  );
-  const sum = minus(moved(times(right, rightDepth), below, belowDepth), corner);
-  return times(sum, 1 / (rightDepth + belowDepth - 1));
 }
 
 function candidateAt(corner, first, second) {
@@ -44,25 +43,13 @@ function candidateAt(corner, first, second) {
   if (!(sine > MIN_CORNER_SINE && stretch < Math.log(MAX_SIDE_RATIO))) {
     return null;
   }
-  // Every chord gives its own measure of the span. In a real code they agree.
-  const finders = points.filter(point => point.chords);
-  const measures = finders.map(({ chords }) =>
-    chords.map(
-      chord =>
-        area /
-        Math.max(Math.abs(cross(chord, across)), Math.abs(cross(chord, down))),
-    ),
-  );
-  const spans = measures.map(meanOf);
-  const span = meanOf(spans);
-  const spread = meanOf(
-    measures.flat().map(measure => Math.abs(measure / span - 1)),
-  );
+  const { span, spread, depths } = measureCode(points);
   if (span < MIN_SPAN || span > MAX_SPAN || spread > MAX_SPAN_SPREAD) {
     return null;
   }
+  const finders = points.filter(point => point.chords);
   return {
-    anchors: [...points, fourthAnchor(points, spans)],
+    anchors: [...points, fourthAnchor(points, depths)],
     span,
     unit: (sine * Math.min(lengthOf(across), lengthOf(down))) / span,
     polarity: finders[0].polarity,

@@ -1,8 +1,11 @@
-import { symmetryOf } from './finders.js';
+import { showsShape, symmetryOf } from './finders.js';
 import { lengthOf } from './geometry.js';
 import { scanLine } from './scanLine.js';
 
 const MIN_SYMMETRY = 0.55;
+// A finder whose modules take this share of the picture may be so near that perspective spoils its symmetry.
+// If its stripes show all round, half of what it lacks is forgiven.
+const NEAR_MODULE_SHARE = 1 / 40;
 const SCORE_PER_CHORD = 0.15;
 const DIRECTIONS = [
   [1, 0],
@@ -40,15 +43,19 @@ function measureChord(
 }
 
 // Looks all round a spot whose one line had the right stripes. Gives a scored finder, or null.
-export function inspectFinder(brightnessAt, spot) {
-  const symmetry = symmetryOf(brightnessAt, spot);
-  if (symmetry < MIN_SYMMETRY) {
+export function inspectFinder(brightnessAt, spot, pictureSide) {
+  const isNear =
+    Math.max(spot.unitX, spot.unitY) > NEAR_MODULE_SHARE * pictureSide;
+  const measured = symmetryOf(brightnessAt, spot);
+  if (measured < MIN_SYMMETRY && !isNear) {
     return null;
   }
   const chords = DIRECTIONS.map(direction =>
     measureChord(brightnessAt, spot, direction),
   ).filter(Boolean);
-  if (chords.length === 0) {
+  const symmetry =
+    isNear && showsShape({ chords }) ? (1 + measured) / 2 : measured;
+  if (chords.length === 0 || symmetry < MIN_SYMMETRY) {
     return null;
   }
   return {
