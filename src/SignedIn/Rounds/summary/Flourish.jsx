@@ -4,13 +4,13 @@ import { useEntrance } from '../../../components/ui/useEntrance.js';
 import { useLook } from '../../../context/LookContext.jsx';
 
 // It outlasts the screen's own entrance, which would otherwise hide it.
-const DURATION_MS = 900;
+const BURST = { duration: 900, easing: Easing.linear };
 const SPARK_ANGLES = [0, 45, 90, 135, 180, 225, 270, 315];
 
 // Marks the end of a round. It is a flag in the brand's colour, since a green tick would say Good.
 export default function Flourish() {
   const { tw, colors } = useLook();
-  const time = useEntrance(0, 1, DURATION_MS, Easing.linear);
+  const time = useEntrance(0, 1, BURST);
   const over = (inputRange, outputRange) =>
     time.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
   return (
