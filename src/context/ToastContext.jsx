@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useState } from 'react';
 import Toast from '../components/ui/Toast.jsx';
+import Pinned from './PinnedContext.jsx';
 import { requireContext } from './requireContext.js';
 
 const ToastContext = createContext(null);
@@ -14,7 +15,7 @@ export default function ToastProvider({ children }) {
   return (
     <ToastContext value={show}>
       {children}
-      {toast && <Toast key={count} {...toast} onHide={hide} />}
+      <Pinned>{toast && <Toast key={count} {...toast} onHide={hide} />}</Pinned>
     </ToastContext>
   );
 }

@@ -5,15 +5,17 @@ import { useLook } from '../../context/LookContext.jsx';
 import { useAnnouncement } from './useAnnouncement.js';
 import { useEntrance } from './useEntrance.js';
 import { GRADIENTS } from '../../look/tokens.js';
-import { IGNORE_TOUCHES } from '../../look/touches.js';
+import { IGNORE_TOUCHES, PASS_TOUCHES } from '../../look/touches.js';
 import { TONE_ICONS } from './icons.js';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// Clears the tallest header, so that Back and Edit stay in reach.
-const UNDER_HEADER = 76;
+// Clears the tallest header's buttons, and ends above a verdict's word.
+const UNDER_HEADER = 58;
+const LIFTED = { boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)' };
 const FROM_LEFT = { transformOrigin: 'left' };
 
+// It is only as wide as its words, and only its action takes touches, so what it covers keeps working.
 export default function Toast({
   message,
   tone = 'good',
@@ -21,7 +23,7 @@ export default function Toast({
   durationMs = action ? 6000 : 3000,
   onHide,
 }) {
-  const { tw, colors } = useLook();
+  const { tw, colors, cramped } = useLook();
   const { top } = useSafeAreaInsets();
   const translateY = useEntrance(-8, 0);
   const timeLeft = useEntrance(1, 0, {
@@ -37,45 +39,57 @@ export default function Toast({
   }, [onHide, durationMs]);
 
   return (
-    <Animated.View
-      role="status"
+    <View
       style={[
-        tw`absolute inset-x-4 overflow-hidden rounded-xl`,
-        // What it covers must keep working.
-        !action && IGNORE_TOUCHES,
-        {
-          top: top + UNDER_HEADER,
-          backgroundColor: GRADIENTS[tone][0],
-          transform: [{ translateY }],
-        },
+        tw`absolute inset-x-4 items-center`,
+        PASS_TOUCHES,
+        { top: top + UNDER_HEADER },
       ]}
     >
-      <View style={tw`min-h-12 flex-row items-center gap-3 pl-4`}>
-        <Icon size={20} color={colors.white} />
-        <Text weight="semibold" color="white" style={tw`flex-1 py-3 pr-2`}>
-          {message}
-        </Text>
+      <Animated.View
+        role="status"
+        style={[
+          tw`max-w-full flex-row overflow-hidden rounded-2xl border-2 border-card`,
+          PASS_TOUCHES,
+          LIFTED,
+          { backgroundColor: GRADIENTS[tone][0], transform: [{ translateY }] },
+        ]}
+      >
+        <View
+          style={[
+            tw`shrink flex-row items-center gap-2 px-3.5 py-2`,
+            IGNORE_TOUCHES,
+          ]}
+        >
+          {!cramped && (
+            <Icon size={18} color={colors.white} style={tw`shrink-0`} />
+          )}
+          <Text weight="semibold" color="white" style={tw`shrink`}>
+            {message}
+          </Text>
+        </View>
         {action && (
           <Touchable
             onPress={() => {
               onHide();
               action.onPress();
             }}
-            style={tw`min-h-12 justify-center px-4`}
+            style={tw`min-h-12 min-w-12 justify-center pl-1 pr-3.5`}
           >
-            <Text size="md" weight="bold" color="white" style={tw`underline`}>
+            <Text weight="bold" color="white" style={tw`underline`}>
               {action.label}
             </Text>
           </Touchable>
         )}
-      </View>
-      <Animated.View
-        style={[
-          tw`h-1 bg-white opacity-60`,
-          FROM_LEFT,
-          { transform: [{ scaleX: timeLeft }] },
-        ]}
-      />
-    </Animated.View>
+        <Animated.View
+          style={[
+            tw`absolute inset-x-0 bottom-0 h-0.75 bg-white opacity-60`,
+            IGNORE_TOUCHES,
+            FROM_LEFT,
+            { transform: [{ scaleX: timeLeft }] },
+          ]}
+        />
+      </Animated.View>
+    </View>
   );
 }
