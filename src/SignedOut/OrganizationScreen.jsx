@@ -39,6 +39,7 @@ export default function OrganizationScreen() {
         icon={User}
         label={t('organization.yourName')}
         placeholder={t('organization.yourNamePlaceholder')}
+        longLine
         autoComplete="name"
         autoCapitalize="words"
       />
@@ -49,6 +50,7 @@ export default function OrganizationScreen() {
         icon={Building}
         label={t('organization.name')}
         placeholder={t('organization.namePlaceholder')}
+        longLine
         autoCapitalize="words"
       />
       <OneFieldForm

@@ -11,6 +11,12 @@ export const MOST_GROWTH = {
 // Text that cannot scroll away stops here, or it would leave no room for the page or the camera.
 export const PINNED_GROWTH = 1.4;
 
+// Any larger, and a VIN's 17 characters break across lines on a small phone.
+export const CODE_GROWTH = 1.3;
+
+// A field's hint or code can't wrap. It fills a 320 dp screen at its usual size, so it grows only with the screen.
+export const lineGrowth = width => Math.max(1, width / 320);
+
 // Widths in dp, as if the text were its usual size.
 const NARROW_BELOW = 350;
 const CRAMPED_BELOW = 275;

@@ -92,7 +92,7 @@ export default function AssetsScreen({ navigation, route }) {
       <AssetFilters filter={filter} />
       {needsFleetTools && <ListToolbar count={count} action={select} />}
       {!needsFleetTools && count > 0 && (
-        <SectionTitle>{t('count', { count })}</SectionTitle>
+        <SectionTitle spaced>{t('count', { count })}</SectionTitle>
       )}
     </>
   );

@@ -66,14 +66,14 @@ export default function CaptureControls({
     <View style={tw`flex-row flex-wrap gap-3`}>
       <Button
         variant="onCamera"
-        icon={ImageIcon}
+        icon={!narrow && ImageIcon}
         label={t('gallery')}
         onPress={pickImage}
         style={tw`shrink grow`}
       />
       <Button
         variant="onCamera"
-        icon={QrCode}
+        icon={!narrow && QrCode}
         label={t('samples.title')}
         onPress={onSamples}
         style={tw`shrink grow`}

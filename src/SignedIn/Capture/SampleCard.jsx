@@ -42,7 +42,7 @@ function showcasedVerdict(code) {
 
 export default function SampleCard({ sample: { name, code }, onRead }) {
   const { t } = useTranslation('capture');
-  const { tw } = useLook();
+  const { tw, textScale } = useLook();
   const { onCodes, status } = useTesterScan(onRead);
   const title = t(`samples.${name}.title`);
   const verdict = showcasedVerdict(code);
@@ -60,11 +60,11 @@ export default function SampleCard({ sample: { name, code }, onRead }) {
           accessible
           role="img"
           aria-label={t('samples.picture', { title })}
-          style={tw`rounded-xl border border-line bg-white p-3`}
+          style={tw`self-center rounded-xl border border-line bg-white p-3`}
         >
           <Code text={code} />
         </View>
-        <View style={tw`shrink grow basis-28 gap-1`}>
+        <View style={[tw`shrink grow gap-1`, { flexBasis: 112 * textScale }]}>
           <Text color="muted" style={tw`grow pb-1`}>
             {t(`samples.${name}.detail`)}
           </Text>

@@ -4,20 +4,19 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';
+import Rows from '../../components/ui/Rows.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SearchBox from '../../components/ui/SearchBox.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import RecentRow from '../../components/tests/RecentRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
@@ -52,7 +51,7 @@ function SharedTests({ connection }) {
           <BothShares connection={connection} />
           {(query !== '' || rows.length > 0) && (
             <>
-              <SectionTitle>{t('tests.heading')}</SectionTitle>
+              <SectionTitle spaced>{t('tests.heading')}</SectionTitle>
               <SearchBox
                 value={query}
                 onChangeText={setQuery}
@@ -75,7 +74,6 @@ function SharedTests({ connection }) {
 
 export default function ConnectionScreen({ navigation, route }) {
   const { t } = useTranslation('connections');
-  const { tw } = useLook();
   const format = useFormat();
   const admin = useIsAdmin();
   const connection = useSelector(state =>
@@ -121,7 +119,7 @@ export default function ConnectionScreen({ navigation, route }) {
         title={connection?.organizationName}
         onClose={() => setShowsMenu(false)}
       >
-        <View style={tw`-mx-4`}>
+        <Rows>
           <MenuRow
             icon={Unlink}
             tone="bad"
@@ -129,7 +127,7 @@ export default function ConnectionScreen({ navigation, route }) {
             subtitle={t('revoke.hint')}
             onPress={askToRevoke}
           />
-        </View>
+        </Rows>
       </Sheet>
       {revoking && (
         <EndDialog

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { WORK_LISTS } from '../../../rules/findings.js';
 import UntilReady from '../../components/backup/UntilReady.jsx';
 import { LIST_ICONS } from '../../components/ui/icons.js';
 import StatTile from '../../components/ui/StatTile.jsx';
+import StatTiles from '../../components/ui/StatTiles.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { LIST_TONES } from '../../look/tokens.js';
 import { selectWorkCounts } from '../../Store/fleet.js';
 import { selectIsHistoryRead } from '../../Store/readiness.js';
 
 export default function WorkTiles({ groupId, now }) {
   const { t } = useTranslation('standing');
-  const { tw } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
   const isRead = useSelector(selectIsHistoryRead);
@@ -25,7 +23,7 @@ export default function WorkTiles({ groupId, now }) {
     return isRead && <UntilReady after="summing" />;
   }
   return (
-    <View style={tw`flex-row flex-wrap gap-2`}>
+    <StatTiles>
       {WORK_LISTS.map(list => (
         <StatTile
           key={list}
@@ -36,6 +34,6 @@ export default function WorkTiles({ groupId, now }) {
           onPress={() => navigation.navigate('WorkList', { list })}
         />
       ))}
-    </View>
+    </StatTiles>
   );
 }

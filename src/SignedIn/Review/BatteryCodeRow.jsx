@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BarcodeScan from '../../components/scanner/BarcodeScan.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import { useLook } from '../../context/LookContext.jsx';
 import RowActions from './RowActions.jsx';
 
 export default function BatteryCodeRow({ form }) {
   const { t } = useTranslation('review');
+  const { narrow } = useLook();
   const [scanning, setScanning] = useState(false);
   const { batteryCode } = form.values;
   const scan = () => setScanning(true);
@@ -16,7 +18,7 @@ export default function BatteryCodeRow({ form }) {
     <>
       {batteryCode ? (
         <MenuRow
-          icon={Barcode}
+          icon={!narrow && Barcode}
           title={batteryCode}
           subtitle={t('battery:batteryCode')}
           trailing={

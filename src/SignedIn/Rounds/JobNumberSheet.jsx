@@ -18,7 +18,12 @@ export default function JobNumberSheet({ value, onSave, onClose }) {
   });
   const submit = handleSubmit(save.run);
   return (
-    <Sheet visible title={t('job.title')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('job.title')}
+      onClose={onClose}
+      footer={<SaveButton action={save} onPress={submit} />}
+    >
       <FormField
         control={control}
         name="jobNumber"
@@ -31,7 +36,6 @@ export default function JobNumberSheet({ value, onSave, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={submit}
       />
-      <SaveButton action={save} onPress={submit} />
     </Sheet>
   );
 }

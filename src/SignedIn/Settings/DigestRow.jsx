@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { DIGEST_FREQUENCIES } from '../../../rules/accounts/digests.js';
-import Card from '../../components/ui/Card.jsx';
 import ChoiceList from '../../components/ui/ChoiceList.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import SaveButton from '../../components/ui/SaveButton.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import Text from '../../components/ui/Text.jsx';
@@ -51,14 +51,14 @@ function DigestSheet({ data, error, reload, onClose }) {
         <Notice title={t('paused')} body={t('pausedHint')} />
       )}
       {!data && !save.error && <ErrorNotice error={error} onRetry={reload} />}
-      <Card flush>
+      <Rows>
         <ChoiceList
           label={t('title')}
           options={options}
           value={choice}
           onChange={setPicked}
         />
-      </Card>
+      </Rows>
       <Text size="xs" color="muted">
         {t('note')}
       </Text>

@@ -9,16 +9,15 @@ import { AppError } from '../../../rules/appError.js';
 import { useTotals } from '../../components/account/useTotals.js';
 import AwaitingServer from '../../components/ui/AwaitingServer.jsx';
 import Button from '../../components/ui/Button.jsx';
-import Card from '../../components/ui/Card.jsx';
 import ChoiceList from '../../components/ui/ChoiceList.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { moveToTeam, selectLeavingOutcome } from '../../Store/membership.js';
@@ -27,12 +26,11 @@ import WhatLeavingDoes from './WhatLeavingDoes.jsx';
 
 function RecordsChoice({ name, records, ...choice }) {
   const { t } = useTranslation('membership');
-  const { tw } = useLook();
   return (
     <>
-      <SectionTitle style={tw`pt-2`}>{t('join.records')}</SectionTitle>
+      <SectionTitle spaced>{t('join.records')}</SectionTitle>
       <Text color="muted">{t('join.closes', { name, records })}</Text>
-      <Card flush>
+      <Rows>
         <ChoiceList
           label={t('join.records')}
           options={['bring', 'erase'].map(value => ({
@@ -42,7 +40,7 @@ function RecordsChoice({ name, records, ...choice }) {
           }))}
           {...choice}
         />
-      </Card>
+      </Rows>
     </>
   );
 }

@@ -3,10 +3,12 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import LastAdminDialog from '../../components/account/LastAdminDialog.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import {
   leaveOrganization,
@@ -17,6 +19,7 @@ import WhatLeavingDoes from './WhatLeavingDoes.jsx';
 
 export default function MembershipRows() {
   const { t } = useTranslation('membership');
+  const { tw } = useLook();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const toast = useToast();
@@ -41,12 +44,14 @@ export default function MembershipRows() {
         onPress={unlessBlocked(() => navigation.navigate('JoinTeam'))}
       />
       {outcome !== 'endsOrganization' && (
-        <MenuRow
-          icon={DoorOpen}
-          title={t('leave.action')}
-          subtitle={t('leave.hint')}
-          onPress={unlessBlocked(() => setDialog('leave'))}
-        />
+        <View style={tw`border-t border-line`}>
+          <MenuRow
+            icon={DoorOpen}
+            title={t('leave.action')}
+            subtitle={t('leave.hint')}
+            onPress={unlessBlocked(() => setDialog('leave'))}
+          />
+        </View>
       )}
       <Dialog
         visible={dialog === 'leave'}

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AwaitingServer from '../../components/ui/AwaitingServer.jsx';
 import Button from '../../components/ui/Button.jsx';
-import Card from '../../components/ui/Card.jsx';
 import Dialog from '../../components/ui/Dialog.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
@@ -108,7 +108,7 @@ export default function PasskeysScreen() {
       ) : (
         <>
           <Text color="muted">{t('passkeys.lead')}</Text>
-          <Card flush>
+          <Rows>
             {passkeys.map(passkey => (
               <PasskeyRow
                 key={passkey.id}
@@ -116,7 +116,7 @@ export default function PasskeysScreen() {
                 onRemove={() => setRemovingId(passkey.id)}
               />
             ))}
-          </Card>
+          </Rows>
         </>
       )}
       <Dialog

@@ -8,10 +8,10 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/ui/Button.jsx';
-import Card from '../../components/ui/Card.jsx';
 import DeleteAccountDialog from '../../components/account/DeleteAccountDialog.jsx';
 import LeftBehindNotices from '../../components/account/LeftBehindNotices.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import SignOutDialog from '../../components/account/SignOutDialog.jsx';
@@ -29,11 +29,10 @@ import TestIntervalRow from './TestIntervalRow.jsx';
 import ThemeChoice from './ThemeChoice.jsx';
 
 function Section({ title, children }) {
-  const { tw } = useLook();
   return (
     <>
-      <SectionTitle style={tw`pt-2`}>{title}</SectionTitle>
-      <Card flush>{children}</Card>
+      <SectionTitle spaced>{title}</SectionTitle>
+      <Rows>{children}</Rows>
     </>
   );
 }

@@ -32,6 +32,7 @@ function IntervalSheet({ saved, onClose }) {
       visible
       title={t('groups:interval.title')}
       onClose={() => save.busy || onClose()}
+      footer={<SaveButton action={save} />}
     >
       <Text color="muted">{t('interval.lead')}</Text>
       <IntervalField
@@ -42,7 +43,6 @@ function IntervalSheet({ saved, onClose }) {
         enterKeyHint="done"
         onSubmitEditing={() => save.run()}
       />
-      <SaveButton action={save} />
     </Sheet>
   );
 }

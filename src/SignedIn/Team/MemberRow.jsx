@@ -21,7 +21,7 @@ export default function MemberRow({ member, onPress }) {
       onPress={onPress}
     >
       <Pill tone={tone} label={t(`account:roles.${member.role}`)} />
-      {isMe && <Pill tone="good" label={t('you')} />}
+      {isMe && <Pill label={t('you')} />}
     </RecordRow>
   );
 }

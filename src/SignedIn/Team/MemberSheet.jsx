@@ -10,10 +10,10 @@ import Dialog from '../../components/ui/Dialog.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { modalGone } from '../../components/ui/modalGone.js';
 import Notice from '../../components/ui/Notice.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { selectMember, selectMembers } from '../../Store/session.js';
 import { changeMember, removeMember } from '../../Store/team.js';
@@ -42,7 +42,6 @@ function changesFor(member, me, team) {
 // Lists what can be done to a member, and gives way to a dialog that confirms the choice.
 export default function MemberSheet({ member, onChanged, onClose }) {
   const { t } = useTranslation('team');
-  const { tw } = useLook();
   const dispatch = useDispatch();
   const format = useFormat();
   const toast = useToast();
@@ -115,7 +114,7 @@ export default function MemberSheet({ member, onChanged, onClose }) {
       {naming ? (
         <NameForm member={member} onSaved={finishNaming} />
       ) : (
-        <View style={tw`-mx-4 border-t border-line pt-2`}>
+        <Rows>
           <MenuRow
             icon={Pencil}
             title={t('rename.action')}
@@ -132,7 +131,7 @@ export default function MemberSheet({ member, onChanged, onClose }) {
               onPress={() => choose(change)}
             />
           ))}
-        </View>
+        </Rows>
       )}
     </Sheet>
   );

@@ -2,9 +2,9 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { spaceJoinCode } from '../../../rules/accounts/joinCodes.js';
-import Card from '../../components/ui/Card.jsx';
 import CopyButton from '../../components/ui/CopyButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -18,8 +18,10 @@ export default function OpenInvites({ invites, onOpen }) {
   }
   return (
     <>
-      <SectionTitle>{t('invite.open', { count: invites.length })}</SectionTitle>
-      <Card flush style={tw`mb-1`}>
+      <SectionTitle spaced>
+        {t('invite.open', { count: invites.length })}
+      </SectionTitle>
+      <Rows>
         {invites.map(invite => (
           <View key={invite.id} style={tw`flex-row items-center pr-2`}>
             <View style={tw`flex-1`}>
@@ -37,7 +39,7 @@ export default function OpenInvites({ invites, onOpen }) {
             <CopyButton text={invite.code} what={t('invite.what')} />
           </View>
         ))}
-      </Card>
+      </Rows>
     </>
   );
 }

@@ -66,7 +66,7 @@ export default function TeamScreen() {
           <>
             <ErrorNotice error={error} onRetry={reload} />
             <OpenInvites invites={team.invites} onOpen={setInvite} />
-            <SectionTitle>
+            <SectionTitle spaced>
               {t('members', { count: team.members.length })}
             </SectionTitle>
           </>

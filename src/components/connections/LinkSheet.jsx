@@ -32,6 +32,7 @@ export default function LinkSheet({ theirs, ours, onClose }) {
   const optionFor = asset => ({
     value: asset.id,
     icon: kindIcon(asset.kind),
+    tone: 'neutral',
     title: asset.name,
     subtitle: [
       vehicleText(asset),

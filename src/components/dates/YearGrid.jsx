@@ -14,6 +14,8 @@ import Text from '../ui/Text.jsx';
 import Touchable from '../ui/Touchable.jsx';
 
 const FIRST_MONTHS = [0, 3, 6, 9];
+// A quarter and its three months must share a line.
+const CELL_GROWTH = 1.4;
 
 function Cell({ date, unit, label, value, now, onChange }) {
   const { t } = useTranslation();
@@ -38,6 +40,7 @@ function Cell({ date, unit, label, value, now, onChange }) {
       <Text
         weight={unit === 'month' ? 'medium' : 'bold'}
         color={chosen ? 'white' : 'ink'}
+        maxFontSizeMultiplier={CELL_GROWTH}
       >
         {label}
       </Text>
@@ -49,7 +52,7 @@ function Cell({ date, unit, label, value, now, onChange }) {
 export default function YearGrid(choice) {
   const { value, now } = choice;
   const { t } = useTranslation('dates');
-  const { tw, cramped } = useLook();
+  const { tw } = useLook();
   const format = useFormat();
   // Until April, the quarter that people come for is in the year before.
   const [year, setYear] = useState(() =>
@@ -84,7 +87,7 @@ export default function YearGrid(choice) {
           onPress={() => setYear(year + 1)}
         />
       </View>
-      <Columns count={cramped ? 2 : 4} gap={6}>
+      <Columns count={4} gap={6}>
         {FIRST_MONTHS.flatMap(first => [
           cell('quarter', first, date => quarterText(t, date)),
           ...[0, 1, 2].map(later => cell('month', first + later, format.month)),

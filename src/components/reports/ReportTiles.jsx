@@ -28,7 +28,7 @@ const WHILE_CHOOSING_AN_APP_MS = 12_000;
 const EQUAL_TILES_FROM = 375;
 const ONE_ROW_FROM = 320;
 // Icons stay level when one label takes two lines.
-const IN_ONE_ROW = 'min-w-11 justify-start pt-2.5';
+const IN_ONE_ROW = 'min-w-12 justify-start pt-2.5';
 
 // On a narrow screen each tile is as wide as its word, and only "Save PDF" can take two lines.
 function tileClasses(way, room) {

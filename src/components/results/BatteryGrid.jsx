@@ -16,7 +16,7 @@ function Cell({ battery: { position, status, spoken }, onPress }) {
     <Touchable
       aria-label={spoken}
       onPress={() => onPress(position)}
-      style={tw`min-h-11 p-0.75`}
+      style={tw`min-h-12 p-0.75`}
     >
       <View
         style={[
@@ -38,7 +38,7 @@ function Cell({ battery: { position, status, spoken }, onPress }) {
 // A long string at a glance. Only a finding colours a cell.
 export default function BatteryGrid({ batteries, onPress }) {
   const { tw, narrow, cramped } = useLook();
-  const columns = (cramped && 4) || (narrow && 6) || 8;
+  const columns = (cramped && 4) || (narrow && 5) || 8;
   return (
     <Card flush style={tw`p-1.5`}>
       <Columns count={columns}>

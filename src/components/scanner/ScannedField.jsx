@@ -13,6 +13,7 @@ export default function ScannedField({ kind, onScanned, ...props }) {
   return (
     <>
       <FormField
+        longLine
         placeholder={t(`barcode.${kind}.placeholder`)}
         autoCorrect={false}
         autoComplete="off"

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
+import { CODE_GROWTH } from '../../look/textScale.js';
 import Card from './Card.jsx';
 import CopyButton from './CopyButton.jsx';
 import Text from './Text.jsx';
@@ -24,7 +25,12 @@ export default function Facts({ facts }) {
               >
                 {label}
               </Text>
-              <Text selectable weight="medium" style={!narrow && tw`flex-1`}>
+              <Text
+                selectable
+                weight="medium"
+                {...(copy && { maxFontSizeMultiplier: CODE_GROWTH })}
+                style={!narrow && tw`flex-1`}
+              >
                 {value}
               </Text>
             </View>

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
 import { useMostGrowth } from '../../context/PinnedContext.jsx';
+import { lineGrowth } from '../../look/textScale.js';
 import { useAnnouncement } from './useAnnouncement.js';
 import { INPUT_FACE } from '../../look/tokens.js';
 import Text from './Text.jsx';
@@ -27,7 +28,7 @@ const SKINS = {
   },
 };
 
-// `trailing` is a button inside the box. Other props go to the TextInput.
+// `trailing` is a button inside the box. `longLine` is for a hint or code that fills it. Other props go to the TextInput.
 export default function Field({
   label,
   hint,
@@ -35,13 +36,18 @@ export default function Field({
   error,
   icon: Icon,
   trailing,
+  longLine = false,
   skin = 'page',
   style,
   onBlur,
   ...input
 }) {
   const { tw, colors, cramped } = useLook();
-  const mostGrowth = useMostGrowth('md');
+  const { width } = useWindowDimensions();
+  const mostGrowth = Math.min(
+    useMostGrowth('md'),
+    longLine ? lineGrowth(width) : Infinity,
+  );
   const [focused, setFocused] = useState(false);
   const look = SKINS[skin];
   const edge = focused ? look.focused : look.resting;

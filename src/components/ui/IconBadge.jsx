@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
 
 const SHAPES = {
+  small: { box: 'h-7 w-7 rounded-lg', size: 18 },
   row: { box: 'h-10 w-10 rounded-xl', size: 20 },
   menu: { box: 'h-11 w-11 rounded-xl', size: 22 },
   disc: { box: 'h-20 w-20 rounded-full', size: 36 },

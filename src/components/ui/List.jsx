@@ -22,7 +22,7 @@ export default function List({
   function renderCell({ item, index }) {
     if (item.sectionTitle) {
       return (
-        <SectionTitle style={tw`pb-2 ${index > 0 ? 'pt-4' : ''}`}>
+        <SectionTitle style={tw`pb-2 ${index > 0 ? 'pt-4' : 'pt-1'}`}>
           {item.sectionTitle}
         </SectionTitle>
       );

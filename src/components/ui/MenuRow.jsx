@@ -48,7 +48,7 @@ export default function MenuRow({
   const Row = control ? Touchable : View;
   return (
     <Row
-      style={tw`min-h-15 flex-row items-center gap-3 px-4 py-2`}
+      style={tw`min-h-15 flex-row items-center gap-3 px-4 py-2.5`}
       {...control}
       {...props}
     >

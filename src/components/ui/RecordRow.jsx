@@ -45,7 +45,7 @@ export default function RecordRow({
           {pill}
         </View>
         {detail || note ? (
-          <View style={line}>
+          <View style={[line, tw`items-start`]}>
             <Text size="xs" color="muted" style={lead}>
               {detail}
             </Text>

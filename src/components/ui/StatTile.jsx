@@ -4,7 +4,7 @@ import Gradient from './Gradient.jsx';
 import Text from './Text.jsx';
 import Touchable from './Touchable.jsx';
 
-// Tiles share a wrapping row. One with a `tone` is filled, unless its figure is zero.
+// A tile with a `tone` is filled, unless its figure is zero.
 // `wide` is for three to a row.
 export default function StatTile({
   tone,
@@ -24,10 +24,13 @@ export default function StatTile({
   const { length } = String(figure);
   const longSize = narrow ? 'md' : 'xl';
   const hasRoomForIcon = length <= (narrow ? 2 : 3);
+  const isTight = narrow && !cramped;
+  const leastWidth =
+    (cramped && 'min-w-[48%]') || (narrow ? 'min-w-12' : 'min-w-18');
   return (
     <Tile
       accessible
-      style={tw`shrink grow ${cramped ? 'min-w-[45%]' : 'min-w-[20%]'}`}
+      style={tw`shrink grow ${leastWidth}`}
       {...(onPress && {
         'aria-label': `${label}: ${figure}`,
         onPress: () => onPress(),
@@ -36,7 +39,7 @@ export default function StatTile({
       <Face
         {...(filled && { tone })}
         style={[
-          tw`grow rounded-2xl py-2.5 ${narrow ? 'px-[7px]' : 'px-2.5'}`,
+          tw`grow rounded-2xl py-2.5 ${isTight ? 'px-[7px]' : 'px-2.5'}`,
           !filled && tw`border border-line bg-card`,
         ]}
       >

@@ -5,23 +5,32 @@ import { useLook } from '../../context/LookContext.jsx';
 import IconButton from './IconButton.jsx';
 import Text from './Text.jsx';
 
-const BOTH_BUTTONS_WIDTH = 128;
+const BOTH_BUTTONS_WIDTH = 112;
 
-// The system's header has a fixed height, so this text doesn't grow.
+// The system's header has a fixed height, so this text doesn't grow. A title alone may take both lines.
 function TwoLineTitle({ title, subtitle }) {
   const { tw } = useLook();
   const maxWidth = useWindowDimensions().width - BOTH_BUTTONS_WIDTH;
-  const line = {
-    numberOfLines: 1,
-    allowFontScaling: false,
-    style: { maxWidth },
-  };
   return (
-    <View style={tw`items-center`}>
-      <Text role="heading" aria-level={1} size="lg" weight="semibold" {...line}>
+    <View style={{ maxWidth }}>
+      <Text
+        role="heading"
+        aria-level={1}
+        size="lg"
+        weight="semibold"
+        numberOfLines={subtitle ? 1 : 2}
+        allowFontScaling={false}
+        style={tw`text-center leading-[22px]`}
+      >
         {title}
       </Text>
-      <Text size="xs" color="muted" {...line}>
+      <Text
+        size="xs"
+        color="muted"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={tw`text-center`}
+      >
         {subtitle}
       </Text>
     </View>
@@ -34,6 +43,7 @@ const headerButton = props => () => <IconButton {...props} />;
 // useHeader({title, subtitle?, action?: {icon, label, onPress}})
 export function useHeader({ title, subtitle, action }) {
   const navigation = useNavigation();
+  const { narrow } = useLook();
   const { icon, label, onPress } = action || {};
   const latestPress = useRef(onPress);
 
@@ -44,10 +54,11 @@ export function useHeader({ title, subtitle, action }) {
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerTitle: subtitle ? headerTitle({ title, subtitle }) : undefined,
+      headerTitle:
+        subtitle || narrow ? headerTitle({ title, subtitle }) : undefined,
       headerRight:
         icon &&
         headerButton({ icon, label, onPress: () => latestPress.current() }),
     });
-  }, [navigation, title, subtitle, icon, label]);
+  }, [navigation, title, subtitle, narrow, icon, label]);
 }

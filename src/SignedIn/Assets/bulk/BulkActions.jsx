@@ -69,7 +69,7 @@ export default function BulkActions({ assets, onChanged }) {
         onPick={id => change.run('groupId', id)}
         onClose={close}
       />
-      <View style={tw`flex-row flex-wrap gap-2`}>
+      <View style={tw`flex-row flex-wrap gap-1`}>
         {TILES.map(([name, icon]) => (
           <ActionTile
             key={name}
@@ -81,7 +81,7 @@ export default function BulkActions({ assets, onChanged }) {
               setLastTile(name);
               setSheet(name);
             }}
-            style={tw`basis-auto ${assets.length ? '' : 'opacity-50'}`}
+            style={tw`min-w-12 basis-auto ${assets.length ? '' : 'opacity-50'}`}
           />
         ))}
       </View>

@@ -24,13 +24,19 @@ export default function ValueSheet({ assets, name, onApply, onClose }) {
   // An empty number of batteries would be read as one.
   const isBlank = name === 'batteryCount' ? !text?.trim() : text === null;
   return (
-    <Sheet visible title={t(`${name}.title`)} onClose={onClose}>
+    <Sheet
+      visible
+      title={t(`${name}.title`)}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('apply', { count: assets.length })}
+          disabled={isBlank}
+          onPress={handleSubmit(() => onApply(rule(text).value))}
+        />
+      }
+    >
       <Input control={control} name={name} rule={rule} />
-      <Button
-        label={t('apply', { count: assets.length })}
-        disabled={isBlank}
-        onPress={handleSubmit(() => onApply(rule(text).value))}
-      />
     </Sheet>
   );
 }

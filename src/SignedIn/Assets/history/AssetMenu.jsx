@@ -6,11 +6,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import Replace from 'lucide-react-native/icons/replace';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import MenuRow from '../../../components/ui/MenuRow.jsx';
+import Rows from '../../../components/ui/Rows.jsx';
 import Sheet from '../../../components/ui/Sheet.jsx';
-import { useLook } from '../../../context/LookContext.jsx';
 import { selectAssetCount } from '../../../Store/fleet.js';
 import { useAssetChange } from './useAssetChange.js';
 
@@ -23,7 +22,6 @@ export default function AssetMenu({
   closeThen,
 }) {
   const { t } = useTranslation('history');
-  const { tw } = useLook();
   const navigation = useNavigation();
   const change = useAssetChange(asset);
   const hasOthers = useSelector(selectAssetCount) > 1;
@@ -46,7 +44,7 @@ export default function AssetMenu({
   ].filter(Boolean);
   return (
     <Sheet visible title={asset.name} onClose={() => closeThen()}>
-      <View style={tw`-mx-4`}>
+      <Rows>
         {choices.map(([name, icon, act]) => (
           <MenuRow
             key={name}
@@ -56,7 +54,7 @@ export default function AssetMenu({
             onPress={() => closeThen(act)}
           />
         ))}
-      </View>
+      </Rows>
     </Sheet>
   );
 }

@@ -55,7 +55,7 @@ export default function BatterySection({ asset, standing, now, onPress }) {
     return null;
   }
   return (
-    <View style={tw`gap-2`}>
+    <View style={tw`gap-2 pt-1`}>
       <View style={tw`flex-row flex-wrap justify-between gap-x-3`}>
         <SectionTitle>
           {t(hasOne ? 'battery:battery' : 'battery:batteries')}

@@ -16,13 +16,13 @@ export default function ListToolbar({ count, action }) {
       style={tw`-my-2.5 flex-row items-center ${cramped ? 'flex-wrap' : ''}`}
     >
       <GroupChooser style={tw`shrink`} />
-      <Text color="muted" style={tw`shrink-0 grow`}>
+      <Text color="muted" style={tw`shrink-0 grow pr-2`}>
         {narrow ? format.integer(count) : t('count', { count })}
       </Text>
       {count > 0 && (
         <Touchable
           onPress={() => action.onPress()}
-          style={tw`min-h-12 min-w-12 justify-center pl-2`}
+          style={tw`min-h-12 min-w-12 justify-center`}
         >
           <Text weight="semibold" color="link" style={tw`text-right`}>
             {action.label}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAuthorName } from '../../../components/tests/useAuthorName.js';
 import { LIST_ICONS, STATUS_ICONS } from '../../../components/ui/icons.js';
 import StatTile from '../../../components/ui/StatTile.jsx';
+import StatTiles from '../../../components/ui/StatTiles.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
@@ -25,16 +26,16 @@ function skippedText(leftOut, { t, format }) {
 
 export default function VisitFigures({ standing, leftOut, justFinished }) {
   const { t } = useTranslation('rounds');
-  const { tw } = useLook();
+  const { tw, cramped } = useLook();
   const format = useFormat();
   const { batteries, counts, findings, visit } = standing;
   const authors = new Set(visit.tests.map(useAuthorName()).filter(Boolean));
   const systemFaults = findings.filter(({ position }) => !position);
   return (
     <>
-      <View style={tw`flex-row items-center gap-3`}>
+      <View style={tw`gap-3 ${cramped ? '' : 'flex-row items-center'}`}>
         {justFinished && <Flourish />}
-        <View accessible style={tw`flex-1`}>
+        <View accessible style={!cramped && tw`flex-1`}>
           <Text size="xl" weight="bold">
             {t('progress', {
               tested: batteries.length - leftOut.length,
@@ -56,7 +57,7 @@ export default function VisitFigures({ standing, leftOut, justFinished }) {
           )}
         </View>
       </View>
-      <View style={tw`flex-row flex-wrap gap-2`}>
+      <StatTiles>
         {TILES.map(name => (
           <StatTile
             key={name}
@@ -66,7 +67,7 @@ export default function VisitFigures({ standing, leftOut, justFinished }) {
             label={t([`standing:lists.${name}`, `standing:status.${name}`])}
           />
         ))}
-      </View>
+      </StatTiles>
     </>
   );
 }

@@ -18,7 +18,7 @@ function Section({ title, icon, asset, rows }) {
   return (
     rows.length > 0 && (
       <>
-        <SectionTitle>{title}</SectionTitle>
+        <SectionTitle spaced>{title}</SectionTitle>
         <Rows>
           {rows.map(({ test, detail }) => (
             <RecordRow
