@@ -13,11 +13,9 @@ import Notice from '../../components/ui/Notice.jsx';
 import Rows from '../../components/ui/Rows.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import { CODE_GROWTH } from '../../look/textScale.js';
 import { vehicleText } from '../../present/wording.js';
 import RowActions from './RowActions.jsx';
-
-// Any larger, and 17 characters break across lines on a small phone.
-const VIN_GROWTH = 1.3;
 
 function VinLine({ vin }) {
   const { t } = useTranslation('review');
@@ -25,9 +23,12 @@ function VinLine({ vin }) {
   return (
     <>
       <View style={tw`-mt-2 flex-row items-center pl-4 pr-1`}>
-        <View accessible style={tw`flex-1 flex-row flex-wrap gap-x-1 py-2`}>
+        <View
+          accessible
+          style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-1 py-2`}
+        >
           <Text color="muted">{t('battery:vin')}</Text>
-          <Text weight="medium" maxFontSizeMultiplier={VIN_GROWTH}>
+          <Text weight="medium" maxFontSizeMultiplier={CODE_GROWTH}>
             {vin}
           </Text>
         </View>

@@ -36,7 +36,8 @@ function VinField({ form, assetId }) {
 
 export default function VehicleFold({ form, assetId, startsOpen }) {
   const { t } = useTranslation('assetForm');
-  const { tw } = useLook();
+  const { tw, textScale } = useLook();
+  const half = { flexBasis: 144 * textScale };
   const { values, startValues } = form;
   const hasVin = !isStandby(values.kind) || values.vin || startValues.vin;
   return (
@@ -55,13 +56,13 @@ export default function VehicleFold({ form, assetId, startsOpen }) {
           form={form}
           name="model"
           autoCapitalize="words"
-          style={tw`grow-3 basis-36`}
+          style={[tw`shrink grow-3`, half]}
         />
         <SuggestedField
           form={form}
           name="year"
           inputMode="numeric"
-          style={tw`grow basis-36`}
+          style={[tw`shrink grow`, half]}
         />
       </View>
       <YearChoice form={form} />
