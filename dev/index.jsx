@@ -8,6 +8,7 @@ import { browserDevice } from './device/index.js';
 import { sendOverRadio } from './device/network.js';
 import { keepAppInFrame } from './phone/frame.js';
 import SystemLayer from './phone/SystemLayer.jsx';
+import { followTextSize } from './phone/textSize.js';
 import Workbench from './workbench/Workbench.jsx';
 import { world } from './world.js';
 
@@ -23,6 +24,7 @@ const part = id => document.getElementById(id);
 
 // On by default on phones. It takes hidden tabs out of the page.
 enableScreens();
+followTextSize();
 keepAppInFrame(part('phone'), [part('system'), part('workbench')]);
 createRoot(part('phone')).render(
   <App device={browserDevice} server={server} store={store} />,

@@ -8,6 +8,7 @@ const DEFAULTS = {
   cameraPermission: 'granted',
   locationPermission: 'denied',
   phoneSize: 'regular',
+  textSize: 'usual',
   // null, {kind: 'webcam'} or {kind: 'tester' | 'vin' | 'battery' | 'asset', text, symbology, caption?}
   inView: null,
 };

@@ -23,6 +23,11 @@ const CHOICES = [
     label: 'Frame',
     options: { regular: '390 wide', small: '320 wide' },
   },
+  {
+    key: 'textSize',
+    label: 'Text size',
+    options: { usual: 'Usual', large: 'Large' },
+  },
 ];
 
 export default function PhonePanel() {
