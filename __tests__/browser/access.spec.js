@@ -1,6 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import axe from 'axe-core';
-import { takeTour } from './access/tour.js';
+import { takeTour, TOURS } from './access/tour.js';
 import { expect, test } from './support/fixtures.js';
 
 const SOURCE = new URL('../../src/', import.meta.url);
@@ -32,36 +32,42 @@ async function seriousViolations(page) {
     );
 }
 
-test('axe finds nothing serious on any screen, in either theme', async ({
-  page,
-  phone,
-  cloud,
-  locale,
-}) => {
-  test.setTimeout(480_000);
+test('every route has a stop on a tour', async () => {
+  const legs = Object.values(TOURS).flat().join('\n');
+  const stops = [...legs.matchAll(/await (?:stop|peek)\(\s*'(\w+)/g)];
   // Tabs only holds other screens.
-  const visited = new Set(['Tabs']);
-  const schemes = ['light', 'dark'];
+  const routes = new Set(['Tabs', ...stops.map(([, route]) => route)]);
 
-  // Loaded once into every frame, the report's too, and not again for each scan.
-  await page.addInitScript(axe.source);
-  await phone.restart();
-
-  await takeTour({ phone, cloud, locale }, async stop => {
-    visited.add(stop.split(':')[0]);
-    for (const colorScheme of schemes) {
-      await page.emulateMedia({ colorScheme });
-      // The page hears of the change in its next frame, and has drawn it by the one after.
-      await page.evaluate(async () => {
-        await new Promise(requestAnimationFrame);
-        await new Promise(requestAnimationFrame);
-      });
-      expect
-        .soft(await seriousViolations(page), `${stop}, ${colorScheme}`)
-        .toEqual([]);
-    }
-    schemes.reverse();
-  });
-
-  expect(visited).toEqual(await registeredRoutes());
+  expect(routes).toEqual(await registeredRoutes());
 });
+
+for (const [name, legs] of Object.entries(TOURS)) {
+  test(`axe finds nothing serious in either theme: ${name}`, async ({
+    page,
+    phone,
+    cloud,
+    locale,
+  }) => {
+    test.slow();
+    const schemes = ['light', 'dark'];
+
+    // Loaded once into the page and each later frame, such as the report's, and not again for each scan.
+    await page.evaluate(axe.source);
+    await page.addInitScript(axe.source);
+
+    await takeTour({ phone, cloud, locale, legs }, async stop => {
+      for (const colorScheme of schemes) {
+        await page.emulateMedia({ colorScheme });
+        // The page hears of the change in its next frame, and has drawn it by the one after.
+        await page.evaluate(async () => {
+          await new Promise(requestAnimationFrame);
+          await new Promise(requestAnimationFrame);
+        });
+        expect
+          .soft(await seriousViolations(page), `${stop}, ${colorScheme}`)
+          .toEqual([]);
+      }
+      schemes.reverse();
+    });
+  });
+}

@@ -1,7 +1,5 @@
-import { bodyOf } from '../../../test/apiClient.js';
 import { buildCode } from '../../../test/records.js';
 import { addVirtualAuthenticator } from '../support/authenticator.js';
-import { fillOrganization } from './busyShop.js';
 
 export async function signingIn(guide) {
   const { phone, cloud, find, tap, type, openTab, stop, peek } = guide;
@@ -38,10 +36,6 @@ export async function signingIn(guide) {
   await openTab('settings');
   await tap('membership:join.title');
   await stop('JoinTeam', find('textbox', 'signIn:organization.invite'));
-
-  const me = await bodyOf(user.get('/me'));
-  await fillOrganization(cloud, { ...user, ...me });
-  await phone.restart();
 }
 
 export async function connecting(guide) {

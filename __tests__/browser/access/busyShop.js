@@ -2,8 +2,9 @@ import { HARBOR_FLEET } from '../../../dev/demo/harborFleet.js';
 import { recordsOf } from '../../../dev/demo/records.js';
 import { bodyOf } from '../../../test/apiClient.js';
 
-// Gives an organization a fleet, a technician and a connection in every state.
-export async function fillOrganization(cloud, admin) {
+// Signs in to an organization with a fleet, a technician and a connection in every state.
+export async function openBusyShop({ phone, cloud }) {
+  const admin = await cloud.createAdmin('Harbor Fleet Service');
   await cloud.seed(admin, recordsOf(HARBOR_FLEET, 'T0042187'));
   const sold = cloud.buildAsset({ name: 'Sold pickup' });
   await cloud.seed(admin, { assets: [{ ...sold, deletedAt: sold.updatedAt }] });
@@ -30,4 +31,6 @@ export async function fillOrganization(cloud, admin) {
   const marina = await cloud.createAdmin('East Marina');
   const { id } = await cloud.requestConnection(admin, marina, 'all');
   await bodyOf(marina.post(`/connections/${id}/decline`));
+
+  await phone.signIn(admin);
 }

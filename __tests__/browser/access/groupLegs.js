@@ -1,4 +1,5 @@
-export async function grouping({ find, tap, type, back, stop }) {
+export async function grouping({ find, tap, type, openTab, back, stop }) {
+  await openTab('assets');
   await tap('groups:chosen', { name: '' });
   await stop('Assets: groups', find('dialog', 'groups:choose'));
   await tap('groups:manage');

@@ -1,25 +1,24 @@
 import { createTranslator } from '../../../src/locales/index.js';
 import { connecting, settings, signingIn } from './accountLegs.js';
+import { openBusyShop } from './busyShop.js';
 import { assets, importing, round } from './fleetLegs.js';
 import { grouping, selecting } from './groupLegs.js';
 import { overviewing } from './overviewLegs.js';
 import { home, reporting, scanning } from './testingLegs.js';
 
-// Each leg after the first starts and ends on a tab's first screen.
-const LEGS = [
-  signingIn,
-  home,
-  scanning,
-  reporting,
-  overviewing,
-  assets,
-  grouping,
-  selecting,
-  importing,
-  round,
-  connecting,
-  settings,
-];
+// Each tour starts on a fresh install. Its later legs start and end on a tab's first screen.
+export const TOURS = {
+  'signing in': [signingIn],
+  testing: [openBusyShop, home, scanning, reporting, overviewing],
+  'an asset and its round': [openBusyShop, assets, round],
+  'groups, bulk edits and imports': [
+    openBusyShop,
+    grouping,
+    selecting,
+    importing,
+  ],
+  'connections and settings': [openBusyShop, connecting, settings],
+};
 
 // Finds controls by role and name, as a screen reader does. A name is a translation key or a RegExp.
 function guideOn(phone, locale, onStop) {
@@ -60,10 +59,10 @@ function guideOn(phone, locale, onStop) {
   };
 }
 
-// Walks a fresh install through every screen, and calls onStop(name) at each.
-export async function takeTour({ phone, cloud, locale }, onStop) {
+// Walks the legs of one of TOURS, and calls onStop(name) at each screen.
+export async function takeTour({ phone, cloud, locale, legs }, onStop) {
   const guide = { phone, cloud, ...guideOn(phone, locale, onStop) };
-  for (const leg of LEGS) {
+  for (const leg of legs) {
     await leg(guide);
   }
 }
