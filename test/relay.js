@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import pg from 'pg';
 
 // A loopback relay in front of a service, which can then go away and come back without being stopped.
 // `target` is what net.connect() takes.
 export async function startRelay(target) {
   const sockets = new Set();
+  const greetings = [];
   let state = 'open';
 
   function forward(from, to) {
@@ -33,6 +35,7 @@ export async function startRelay(target) {
       client.destroy();
       return;
     }
+    client.once('data', chunk => greetings.push(chunk));
     const service = connect(target);
     forward(client, service);
     forward(service, client);
@@ -46,6 +49,8 @@ export async function startRelay(target) {
 
   return {
     host: `127.0.0.1:${listener.address().port}`,
+    // What each client sent first.
+    greetings,
     // As when the service stops: every connection closes.
     cut,
     // As when its network fails: nothing arrives, and nothing closes.
@@ -60,4 +65,16 @@ export async function startRelay(target) {
       await once(listener.close(), 'close');
     },
   };
+}
+
+// A relay in front of PostgreSQL, with the `url` that reaches the same database through it.
+export async function startDatabaseRelay(databaseUrl) {
+  const { host, port, user, password, database } = new pg.Client(databaseUrl);
+  const relay = await startRelay(
+    host.startsWith('/')
+      ? { path: `${host}/.s.PGSQL.${port}` }
+      : { host, port },
+  );
+  const login = [user, password ?? ''].map(encodeURIComponent).join(':');
+  return { ...relay, url: `postgres://${login}@${relay.host}/${database}` };
 }

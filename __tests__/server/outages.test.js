@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import pg from 'pg';
 import { createApp } from '../../server/app.js';
 import { closeDatabase, connectDatabase } from '../../server/db/connect.js';
 import {
@@ -12,7 +11,7 @@ import {
 import { holdTestWrites } from '../../test/databaseLocks.js';
 import { startRealServer } from '../../test/realServer.js';
 import { buildTest } from '../../test/records.js';
-import { startRelay } from '../../test/relay.js';
+import { startDatabaseRelay, startRelay } from '../../test/relay.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 import { idsOf, pullAll, pushTests } from '../../test/syncCalls.js';
 
@@ -30,19 +29,10 @@ afterAll(async () => {
 });
 
 async function startRelays() {
-  const { host, port, user, password, database } = new pg.Client(
-    server.environment.DATABASE_URL,
-  );
-  const postgres = await startRelay(
-    host.startsWith('/')
-      ? { path: `${host}/.s.PGSQL.${port}` }
-      : { host, port },
-  );
+  const postgres = await startDatabaseRelay(server.environment.DATABASE_URL);
   const smtp = await startRelay({ host: '127.0.0.1', port: server.inbox.port });
   running.push(postgres, smtp);
-  const login = [user, password ?? ''].map(encodeURIComponent).join(':');
-  const databaseUrl = `postgres://${login}@${postgres.host}/${database}`;
-  return { postgres, smtp, databaseUrl };
+  return { postgres, smtp, databaseUrl: postgres.url };
 }
 
 async function startBehindRelays() {
