@@ -2,21 +2,24 @@ import { availableParallelism } from 'node:os';
 
 const PHONE_SUITES = ['screens', 'device'];
 
-// These ship modules or JSX that Jest's CommonJS loader cannot run as they are.
-const UNCOMPILED_PACKAGES = [
-  '(jest-)?react-native',
+// These ship Flow, TypeScript or JSX.
+const SOURCE_PACKAGES = [
+  'react-native',
   '@react-native',
-  '@react-navigation',
   '@dr.pogodin',
-  '@exodus',
-  '@reduxjs',
   '@sayem314',
+].join('|');
+// These ship plain ES modules, which Jest's CommonJS loader cannot run as they are.
+const MODULE_PACKAGES = [
+  '@exodus',
+  '@react-navigation',
+  '@reduxjs',
   'hucre',
   'immer',
   'lucide-react-native',
   'react-redux',
   'uuid',
-];
+].join('|');
 
 function onPhone(displayName, suites) {
   return {
@@ -24,9 +27,16 @@ function onPhone(displayName, suites) {
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/__tests__'],
     testMatch: suites.map(name => `**/${name}/**/*.test.js?(x)`),
-    transform: { '\\.(jsx?|mjs|tsx?)$': 'babel-jest' },
+    setupFiles: ['<rootDir>/test/shortStacks.js'],
+    transform: {
+      [`node_modules/(${MODULE_PACKAGES}).+\\.m?js$`]:
+        '<rootDir>/test/moduleTransformer.cjs',
+      '\\.(jsx?|mjs|tsx?)$': 'babel-jest',
+    },
     transformIgnorePatterns: [
-      `node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+      `node_modules/(?!${SOURCE_PACKAGES}|${MODULE_PACKAGES})`,
+      // Their parts that are compiled already.
+      '/(lib/commonjs|Renderer/implementations)/.+\\.js$',
     ],
   };
 }
