@@ -34,7 +34,7 @@ test('a passkey added from Home signs in, until it is removed', async ({
   const admin = await signInWith({ tests: [buildTest()] }, { cloud, phone });
   await addVirtualAuthenticator(page);
   await expect(screen.getByText(OFFER)).toBeVisible();
-  await tap(screen, 'Set up');
+  await tap(screen, /^Set up$/);
   await expect(screen.getByText('Passkey added')).toBeVisible();
 
   await signOut(phone);

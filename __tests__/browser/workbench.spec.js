@@ -73,6 +73,7 @@ test('the stand-in camera reads a label in every symbology', async ({
       () => phone.showBatteryCode(text, symbology),
       code,
     );
+    await button(page, 'Remove battery code').click();
   }
 });
 
