@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 const PHONE_SUITES = ['screens', 'device'];
 
 // These ship Flow, TypeScript or JSX.
@@ -42,8 +40,8 @@ function onPhone(displayName, suites) {
 }
 
 export default {
-  // Jest's default leaves one of two cores idle, and many workers would use up PostgreSQL's connections.
-  maxWorkers: Math.min(availableParallelism(), 4),
+  // The stages run side by side, and more workers could use up PostgreSQL's 100 connections.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

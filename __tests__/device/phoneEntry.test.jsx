@@ -2,6 +2,8 @@ import { CACHE, disk, native } from './support/nativeModules.js';
 import './support/nativeCamera.js';
 import { act, render, screen } from '@testing-library/react-native';
 import { AppRegistry, AppState, Vibration } from 'react-native';
+// Compiling the app takes long on a first run, so it loads outside any test's time limit.
+import '../../App.jsx';
 import { createDevice } from '../../src/device/createDevice.js';
 import { createStandInDevice } from '../../test/standInDevice.jsx';
 
