@@ -39,7 +39,7 @@ beforeEach(async () => {
 test('a VIN that a connection shares fills in our own asset, and their records go no further', async () => {
   const marina = await app.server.createAdmin('East Marina');
   await app.server.connect(app.me, marina);
-  await scanCode(app);
+  await scanCode(app, { testerSerial: 'T0000900' });
   await scanVin(app, TRUCK_VIN);
   await app.press('2 Rear', 'radio');
   const saved = await save(app);

@@ -213,17 +213,38 @@ test('a merge shows whole while offline, and the older asset remains', async () 
   expect(desk.select(selectAssets)).toMatchObject([merged]);
 });
 
-test('undoing a merge that never left the phone hides no battery tested since', async () => {
-  const larger = await later(
-    bay,
-    saveAsset({ name: 'UPS 2', kind: 'ups', batteryCount: 40 }),
-  );
-  await later(bay, mergeAssets(larger.id, id));
-  await bay.save({ assetId: id, position: 33 });
-  await later(bay, restoreAsset(larger.id));
-  await meet(bay);
+describe('a battery whose test still waits stays in view when a merge is undone', () => {
+  let larger;
 
-  expect(assetOn(desk).batteryCount).toBe(33);
+  beforeEach(async () => {
+    larger = await later(
+      bay,
+      saveAsset({ name: 'UPS 2', kind: 'ups', batteryCount: 40 }),
+    );
+    await later(bay, mergeAssets(larger.id, id));
+  });
+
+  async function testAndUndoOn(phone) {
+    await later(bay, saveAsset({ id, notes: 'Cage 4' }));
+    await bay.save({ assetId: id, position: 33 });
+    await later(phone, restoreAsset(larger.id));
+    await phone.setOnline(true);
+    await bay.setOnline(true);
+    await time.advance(31_000);
+    await meet();
+    return assetOn(desk);
+  }
+
+  const KEPT = { batteryCount: 33, notes: 'Cage 4' };
+
+  test('before it left the phone', async () => {
+    expect(await testAndUndoOn(bay)).toMatchObject(KEPT);
+  });
+
+  test('by a teammate', async () => {
+    await meet(bay);
+    expect(await testAndUndoOn(desk)).toMatchObject(KEPT);
+  });
 });
 
 test('only someone whose note lands on a deleted asset is told, and a restore shows the note', async () => {

@@ -2,11 +2,14 @@
 // own tests have found since at the higher positions.
 import { positionOf } from '../history.js';
 
-export const countAfterUndo = ({ before, after }, tests) =>
-  tests
+// A number that someone entered in between stays as it is.
+export function countAfterUndo({ before, after }, tests) {
+  const wasEntered = after.stamps?.batteryCount !== before.stamps?.batteryCount;
+  return (wasEntered ? [] : tests)
     .map(positionOf)
     .filter(position => position <= before.batteryCount)
     .reduce((most, position) => Math.max(most, position), after.batteryCount);
+}
 
 // Call it once the push's tests are on their assets.
 export async function keepTestedBatteries(draft) {
@@ -17,9 +20,7 @@ export async function keepTestedBatteries(draft) {
       .concat(draft.written('tests'))
       .filter(test => test.assetId === after.id && !test.deletedAt);
     const batteryCount = countAfterUndo({ before, after }, tests);
-    const wasEntered =
-      after.stamps?.batteryCount !== before.stamps?.batteryCount;
-    if (batteryCount > after.batteryCount && !wasEntered) {
+    if (batteryCount > after.batteryCount) {
       draft.put('assets', { ...after, batteryCount });
     }
   }

@@ -9,6 +9,7 @@ import {
 } from '../../rules/sync/stamps.js';
 import { newEntry, standingChange } from './outbox.js';
 import { isDiscardable } from './replica.js';
+import { keepingTestedBatteries } from './testedBatteries.js';
 
 // What the user changes. Each call resolves once the change is on disk.
 export function createEdits({ replica, serverClock }, requestSync) {
@@ -41,12 +42,15 @@ export function createEdits({ replica, serverClock }, requestSync) {
     replica.change(async () => {
       const time = serverClock.stamp();
       const changes = build({ now: time.stamp, rowOf: replica.rowOf });
-      await outbox.put(
-        KINDS.flatMap(kind =>
-          (changes[kind] ?? []).map(change => entryFor(kind, change, time)),
-        ),
-      );
+      const store = () =>
+        outbox.put(
+          KINDS.flatMap(kind =>
+            (changes[kind] ?? []).map(change => entryFor(kind, change, time)),
+          ),
+        );
       if (!more) {
+        const restores = changes.assets?.some(change => change.restoredAt);
+        await (restores ? keepingTestedBatteries(replica, store) : store());
         requestSync();
       }
     });

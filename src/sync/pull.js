@@ -7,6 +7,7 @@ import { fromOwnView } from '../../rules/sync/views.js';
 import { withNewTries } from './outbox.js';
 import { outrankedEdits } from './outboxUpgrade.js';
 import { offerCacheAgain } from './recovery.js';
+import { keepingTestedBatteries } from './testedBatteries.js';
 import { adoptTime } from './trueTime.js';
 
 const SMALLEST_PAGE = 10;
@@ -84,7 +85,7 @@ async function storePage(sync, { page, time }) {
       : outbox.all();
   // An edit is refused while the server lacks its record, which another phone may bring back.
   const orphans = entries().filter(entry => entry.refused && !isCached(entry));
-  await cache.addPage(page);
+  await keepingTestedBatteries(replica, () => cache.addPage(page));
   await outbox.put(orphans.filter(isCached).map(withNewTries));
 
   const settled = entries().filter(entry => isSettled(entry, sync, page));

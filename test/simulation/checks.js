@@ -116,7 +116,7 @@ function checkLastEntries(ledger, kind, record) {
     // An undone merge leaves the batteries that have been tested.
     const mayBeRaised =
       field === 'batteryCount' &&
-      entries.some(isRestore) &&
+      ledger.entries.some(entry => isRestore(entry) && family.has(entry.id)) &&
       ledger.entries.some(
         entry => entry.field === 'position' && entry.value === value,
       );
