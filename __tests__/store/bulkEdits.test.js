@@ -6,6 +6,7 @@ import {
 import { selectAssetList, selectAssets } from '../../src/Store/assets.js';
 import { changeAssets, undoBulkChange } from '../../src/Store/bulkEdits.js';
 import { saveGroup } from '../../src/Store/groupEdits.js';
+import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 
 let team;
@@ -87,4 +88,22 @@ test('archiving is undone after it has synced', async () => {
 
   await phone.dispatch(undoBulkChange());
   expect(phone.select(selectAssetList, {})).toHaveLength(3);
+});
+
+test('Undo covers the part of a large change that was saved before storage failed', async () => {
+  const vans = times(400, () => ({ name: 'Van', kind: 'car' }));
+  ids = (await phone.dispatch(saveAssets(vans))).map(({ id }) => id);
+  await phone.sync();
+  const changedCount = () =>
+    valuesOf('testIntervalDays').filter(Boolean).length;
+
+  phone.fault = call => call === 'setMany' && changedCount() > 0 && 'fail';
+  await expect(
+    phone.dispatch(changeAssets(ids, 'testIntervalDays', 30)),
+  ).rejects.toMatchObject({ code: 'storage_failed' });
+  expect(changedCount()).toBe(250);
+
+  phone.fault = null;
+  expect(await phone.dispatch(undoBulkChange())).toBe(0);
+  expect(changedCount()).toBe(0);
 });

@@ -1,7 +1,8 @@
 // What a push does about records that stand for one thing.
+import { listsBy } from '../listsBy.js';
 import { uniqueKey } from '../records/kinds.js';
 import { isSameTest } from '../scans.js';
-import { readTesterCode } from '../testerCode.js';
+import { readTesterCode, writeTesterCode } from '../testerCode.js';
 import { withChange } from './changes.js';
 import { completeMerge, olderFirst } from './merges.js';
 import { mayMergeUnasked } from './permissions.js';
@@ -81,8 +82,12 @@ export async function carryToOtherScans(draft) {
   const stored = await draft.source.testedAt(
     turns.map(({ test }) => test.testedAt),
   );
-  const candidates = draft.remember('tests', stored).map(decoded);
+  const byCode = listsBy(
+    draft.remember('tests', stored).map(decoded),
+    writeTesterCode,
+  );
   for (const { step, test } of turns) {
+    const candidates = byCode.get(writeTesterCode(test)) ?? [];
     for (const { id } of candidates.filter(each => isSameTest(each, test))) {
       const scan = draft.get('tests', id);
       const changed = withChange('tests', scan, changeForScan(scan, step));

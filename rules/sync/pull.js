@@ -78,6 +78,19 @@ function progressOf(streams) {
 const pageSizeOf = limit =>
   limit >= 1 ? Math.min(Math.floor(limit), LIMITS.pullPage) : LIMITS.pullPage;
 
+// The cursor that the next page is likely to give: this one met no gaps, and over two pages are left.
+function cursorAhead(epoch, streams, pageSize) {
+  const current = streams.find(({ at, end }) => at < end);
+  const { from, at, end } = current ?? {};
+  if (at - from === pageSize && end - at > 2 * pageSize) {
+    const later = { ...current, at: at + pageSize };
+    return writeCursor(
+      epoch,
+      streams.map(stream => (stream === current ? later : stream)),
+    );
+  }
+}
+
 // One page of changes. `connections` are {connection, other, lastPlace}, the last being that of
 // the other side's ledger. `source` reads one snapshot of what is stored:
 //   changes(orgId, after, upTo) -> each kind's records with those versions, in order
@@ -98,6 +111,7 @@ export async function pullPage(
   let room = pageSize;
   const hasRoom = () => room > pageSize / 4;
   for (const stream of streams) {
+    stream.from = stream.at;
     if (hasRoom() && !stream.begun) {
       stream.begun = true;
       restarted.push(stream.connectionId);
@@ -112,9 +126,10 @@ export async function pullPage(
     }
   }
   return {
-    ...byKind(kind => parts.flatMap(part => part[kind])),
+    ...byKind(kind => [].concat(...parts.map(part => part[kind]))),
     restarted: restarted.filter(Boolean),
     cursor: writeCursor(epoch, streams),
+    ahead: cursorAhead(epoch, streams, pageSize),
     more: streams.some(({ at, end, begun }) => at < end || !begun),
     progress: progressOf(streams),
     ...(!resumed && { reset: true }),

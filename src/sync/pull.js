@@ -51,10 +51,36 @@ async function fetchPage(sync, cursor, isFull) {
   if (page.member.id !== memberId) {
     throw new AppError('no_organization');
   }
-  if (clock.now() - sentMs < QUICK_PAGE_MS) {
+  const wasQuick = clock.now() - sentMs < QUICK_PAGE_MS;
+  if (wasQuick) {
     sync.pageSize = Math.min(LIMITS.pullPage, size * 2);
   }
-  return { page, time: serverClock.measure(page.serverTime, sentMs) };
+  return {
+    page,
+    time: serverClock.measure(page.serverTime, sentMs),
+    hasRoomForTwo: wasQuick && size === LIMITS.pullPage,
+  };
+}
+
+// Gives a function from a page that has arrived to the next one. On a good link it also asks for
+// the page after that, from the cursor that the server expects.
+function createPageFetcher(sync) {
+  let guess = null;
+
+  // A guessed page may have been read a moment before the one that it follows, so it never ends a pull.
+  async function guessedOrFetched(cursor) {
+    const guessed = guess?.cursor === cursor && (await guess.arriving);
+    return guessed?.page?.more ? guessed : fetchPage(sync, cursor, true);
+  }
+
+  return function fetchNext({ page: { cursor, ahead }, hasRoomForTwo }) {
+    const next = guessedOrFetched(cursor);
+    guess =
+      ahead && hasRoomForTwo
+        ? { cursor: ahead, arriving: fetchPage(sync, ahead).catch(() => null) }
+        : null;
+    return next;
+  };
 }
 
 // True once the cache shows the entry applied or superseded. Where the server found nothing new in
@@ -108,6 +134,7 @@ async function pullPages(sync, onPage) {
       sync.accepted.set(entry, 'applied'),
     );
   }
+  const fetchNext = createPageFetcher(sync);
   let arriving = fetchPage(sync, cursor, !cursor);
   for (;;) {
     const arrived = await arriving;
@@ -118,7 +145,7 @@ async function pullPages(sync, onPage) {
     }
     if (page.more) {
       // The next page travels while this one is stored. If it fails, that is met in its turn.
-      arriving = fetchPage(sync, page.cursor, true);
+      arriving = fetchNext(arrived);
       arriving.catch(() => {});
       // A request leaves only once the thread is free.
       await giveWay();

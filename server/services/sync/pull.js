@@ -1,6 +1,5 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { signedOut } from '../../../rules/accounts/access.js';
-import { KINDS } from '../../../rules/records/kinds.js';
 import { pullPage } from '../../../rules/sync/pull.js';
 import { inTransaction, inTurn } from '../../db/connect.js';
 import { ledgerEntries } from '../../db/schema/ledger.js';
@@ -10,7 +9,7 @@ import {
   summarizeOrganization,
 } from '../organizationSummary.js';
 import { findMergedLinks } from './mergedLinks.js';
-import { recordRows } from './recordRows.js';
+import { recordRows, recordsWhere } from './recordRows.js';
 
 const ONE_SNAPSHOT = {
   isolationLevel: 'repeatable read',
@@ -26,14 +25,11 @@ const isEntryAfter = ({ connectionId, orgId }, place) =>
 
 const snapshotOf = (tx, ownId) => ({
   mergedLinks: () => findMergedLinks(tx, ownId),
-  async changes(orgId, after, upTo) {
-    const inStretch = sql`org_id = ${orgId} and version > ${after} and version <= ${upTo}`;
-    const changes = {};
-    for (const kind of KINDS) {
-      changes[kind] = await recordRows[kind].where(tx, inStretch);
-    }
-    return changes;
-  },
+  changes: (orgId, after, upTo) =>
+    recordsWhere(
+      tx,
+      sql`org_id = ${orgId} and version > ${after} and version <= ${upTo}`,
+    ),
   async placeAfter(stream, after, count) {
     const [entry] = await tx
       .select({ place: ledgerEntries.place })

@@ -1,6 +1,6 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { byKind } from '../../../rules/records/kinds.js';
+import { byKind, KINDS } from '../../../rules/records/kinds.js';
 import { SHARED_PARTS } from '../../../rules/sync/views.js';
 import { ledgerEntries } from '../../db/schema/ledger.js';
 import * as schema from '../../db/schema/records.js';
@@ -25,6 +25,18 @@ const FROM_ENTRY = ['assetId', 'withdrawnAt'];
 const ENTRY_JSON = sql.raw(
   FROM_ENTRY.map(field => asJsonPair(field, ledgerEntries[field])).join(', '),
 );
+
+// Gives the records that each query finds, in one round trip.
+async function readEach(tx, queries) {
+  const lists = queries.map(
+    (query, at) =>
+      sql`(select string_agg(found.text, ',') from (${query}) as found) as ${sql.identifier(`list${at}`)}`,
+  );
+  const { rows } = await tx.execute(sql`select ${sql.join(lists, sql`, `)}`);
+  return Object.values(rows[0]).map(text => JSON.parse(`[${text ?? ''}]`));
+}
+
+const read = async (tx, query) => (await readEach(tx, [query]))[0];
 
 // Reads and writes sets of records as rules/ takes them: with ISO times, and without nulls. They
 // travel as JSON, because mapping each field through Drizzle costs more than the query. That is
@@ -55,21 +67,14 @@ function rowsOf(kind) {
     field => `${quoted(field)} = excluded.${quoted(field)}`,
   );
 
-  async function read(tx, query) {
-    const { rows } = await tx.execute(
-      sql`select string_agg(found.text, ',') as records from (${query}) as found`,
-    );
-    return JSON.parse(`[${rows[0].records ?? ''}]`);
-  }
+  const meeting = condition =>
+    sql`select ${asJson} from ${table} where ${condition} order by version`;
 
   return {
     table,
+    meeting,
 
-    where: (tx, condition) =>
-      read(
-        tx,
-        sql`select ${asJson} from ${table} where ${condition} order by version`,
-      ),
+    where: (tx, condition) => read(tx, meeting(condition)),
 
     // The records in which `key`, which has an index, has one of the values. Told of 250 values,
     // PostgreSQL scans the table or stops to compile the query. The inner select hides their
@@ -107,3 +112,10 @@ function rowsOf(kind) {
 }
 
 export const recordRows = byKind(rowsOf);
+
+// Each kind's records that meet the condition, in the order of their versions.
+export async function recordsWhere(tx, condition) {
+  const queries = KINDS.map(kind => recordRows[kind].meeting(condition));
+  const lists = await readEach(tx, queries);
+  return byKind(kind => lists[KINDS.indexOf(kind)]);
+}
