@@ -28,6 +28,8 @@ const IMPORT_DIRECTIONS = [
   { target: [...SCREENS, ...SHARED_PARTS], from: ['./src/api', './src/sync'] },
   { target: [...SHARED_PARTS, './src/Store'], from: SCREENS },
   { target: './src/Store', from: SHARED_PARTS },
+  { target: './src/components/ui', from: './src/Store' },
+  { target: './src/components/ui', from: './src/components', except: ['./ui'] },
   { target: SERVICES, from: [...SCREENS, ...SHARED_PARTS, './src/Store'] },
   ...FEATURES.map(feature => ({
     target: `./src/SignedIn/${feature}`,
@@ -89,6 +91,18 @@ export default [
           message: 'Import icons one by one: the root adds 1.5 MB.',
         },
         { name: 'zod', message: 'zod stays on the server: it adds 0.6 MB.' },
+      ],
+    },
+  },
+  {
+    files: ['src/components/ui/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportDeclaration[source.value="react-redux"]',
+          message: 'components/ui takes its data as props.',
+        },
       ],
     },
   },

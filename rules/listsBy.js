@@ -1,3 +1,4 @@
+// Map.groupBy, which Hermes lacks.
 export function listsBy(items, keyOf) {
   const lists = new Map();
   items.forEach(item => {

@@ -1,3 +1,4 @@
+import { scansOf } from './scans.js';
 import {
   MAX_CODE_LENGTH,
   withChecksum,
@@ -43,4 +44,4 @@ export function readReportCode(code) {
 
 // A test that was scanned on two phones may have been reported from either.
 export const hasReportNumber = (test, number) =>
-  (test.scans ?? [test]).some(scan => reportNumber(scan) === number);
+  scansOf(test).some(scan => reportNumber(scan) === number);

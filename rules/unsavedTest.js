@@ -1,9 +1,5 @@
-import { readTesterCode } from './testerCode.js';
-import { judge } from './verdicts.js';
+import { withReadings } from './acceptedCode.js';
 
 // A scan as the test that it would be if it were saved at `time`.
-export function unsavedTest(scan, time) {
-  const { reading } = readTesterCode(scan.rawCode);
-  const createdAt = new Date(time).toISOString();
-  return { ...scan, ...reading, ...judge(reading), createdAt };
-}
+export const unsavedTest = (scan, time) =>
+  withReadings(scan, { createdAt: new Date(time).toISOString() });

@@ -1,5 +1,6 @@
 import { isStandby } from './assetKinds.js';
 import { DAY_MS, effectiveTime, wasCharged } from './history.js';
+import { listsBy } from './listsBy.js';
 import { median } from './median.js';
 import { ratingOf } from './rating.js';
 import { scaleVolts, settingInDoubt } from './verdicts.js';
@@ -32,17 +33,11 @@ function summarize(tests, assetKind) {
 
 const NO_PEERS = { medianV: null, medianPct: null, onFloat: false };
 
-function byKindOfBattery(batteries) {
-  const kinds = new Map();
-  for (const battery of batteries) {
-    const { test } = battery;
-    if (test && !settingInDoubt(test)) {
-      const key = ratingOf(test);
-      kinds.get(key)?.push(battery) ?? kinds.set(key, [battery]);
-    }
-  }
-  return kinds.values();
-}
+const byRating = batteries =>
+  listsBy(
+    batteries.filter(({ test }) => test && !settingInDoubt(test)),
+    ({ test }) => ratingOf(test),
+  ).values();
 
 // Gives a function from one of these [{test, time}] to its peers' {medianV, medianPct, onFloat}.
 export function comparePeers(batteries, assetKind) {
@@ -50,7 +45,7 @@ export function comparePeers(batteries, assetKind) {
     return () => NO_PEERS;
   }
   const summaries = new Map();
-  for (const alike of byKindOfBattery(batteries)) {
+  for (const alike of byRating(batteries)) {
     alike.sort((first, second) => first.time - second.time);
     let [from, to, summary] = [0, 0, null];
     // Batteries tested together have the same peers, which are summed up once.

@@ -19,7 +19,7 @@ const MAC_PROGRAMS = [
 
 export class MissingChromium extends Error {}
 
-export function findChromium() {
+function findChromium() {
   dotenv.config({ quiet: true });
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const onPath = PROGRAM_NAMES.flatMap(name =>

@@ -139,7 +139,7 @@ const fr = {
   },
 };
 
-export const DIGEST_WORDS = {
+const DIGEST_WORDS = {
   en: { digest: en, standing: standingEn },
   es: { digest: es, standing: standingEs },
   fr: { digest: fr, standing: standingFr },

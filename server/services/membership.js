@@ -6,7 +6,7 @@ import { users } from '../db/schema/accounts.js';
 import { members } from '../db/schema/organizations.js';
 import { lockOrganizations } from './organizationLock.js';
 
-export const findMemberships = (db, userId) =>
+const findMemberships = (db, userId) =>
   db.select().from(members).where(eq(members.userId, userId));
 
 // Makes one user's creating, joining and deleting take turns. Runs

@@ -75,6 +75,12 @@ export const selectAssetList = createListSelector(
   },
 );
 
+// The archived ones too, after the others. It makes a new list at each call.
+export const assetsMatching = (state, query, groupId) => [
+  ...selectAssetList(state, { query, groupId }),
+  ...selectAssetList(state, { query, groupId, archived: true }),
+];
+
 export const selectAssetWithVin = (state, vin, exceptId) =>
   vin
     ? ownRows(selectTable(state)).find(

@@ -1,5 +1,6 @@
 // Deleted records are few and seldom wanted, so they are read from the replica and not indexed.
 import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { listsBy } from '../../rules/listsBy.js';
 import { asOneTest, groupScans } from '../../rules/scans.js';
 import { toRow } from '../sync/rows.js';
 import { selectMember } from './session.js';
@@ -21,16 +22,10 @@ export const deletedAssets = () => deletedRows('assets');
 
 // Those that the member may restore. Scans that went in one delete are one test.
 export const deletedTests = () => async (dispatch, getState) => {
-  const scansByTime = new Map();
-  for (const scan of await dispatch(deletedRows('tests'))) {
-    if (scan.testedAt && mayChangeTest(selectMember(getState()), scan)) {
-      scansByTime.set(scan.deletedAt, [
-        ...(scansByTime.get(scan.deletedAt) ?? []),
-        scan,
-      ]);
-    }
-  }
-  return [...scansByTime.values()]
+  const restorable = (await dispatch(deletedRows('tests'))).filter(
+    scan => scan.testedAt && mayChangeTest(selectMember(getState()), scan),
+  );
+  return [...listsBy(restorable, scan => scan.deletedAt).values()]
     .flatMap(scans => groupScans(scans))
     .map(scans => asOneTest(...scans));
 };

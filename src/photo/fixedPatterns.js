@@ -1,7 +1,7 @@
 // The parts that every QR code of a size has in common.
 
 const DARK = -1;
-export const LIGHT = 1;
+const LIGHT = 1;
 export const UNKNOWN = 0;
 // From a code's edge to its finders' centres, in modules.
 export const ANCHOR_INSET = 3.5;

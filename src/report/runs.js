@@ -1,3 +1,5 @@
+import { listsBy } from '../../rules/listsBy.js';
+
 // Cuts a list wherever an item no longer `continues(item, the one before)`.
 export function runsOf(items, continues) {
   const runs = [];
@@ -11,17 +13,7 @@ export function runsOf(items, continues) {
 }
 
 // Lists of the items that share a key, in the order that each key first appears.
-export function alike(items, keyOf) {
-  const lists = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!lists.has(key)) {
-      lists.set(key, []);
-    }
-    lists.get(key).push(item);
-  }
-  return [...lists.values()];
-}
+export const alike = (items, keyOf) => [...listsBy(items, keyOf).values()];
 
 // "3, 7, 8, 12–40"
 export function rangesText(positions) {

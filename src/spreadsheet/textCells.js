@@ -15,7 +15,7 @@ export function markAsText(text) {
 }
 
 // The exact inverse, so the apostrophe of '68 Mustang stays.
-export function withoutTextMark(cell) {
+function withoutTextMark(cell) {
   return cell[0] === "'" && NEEDS_MARK.test(cell) ? cell.slice(1) : cell;
 }
 

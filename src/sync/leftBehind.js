@@ -16,7 +16,7 @@ const LABEL = {
 export const addressTag = email => hashedId(`mailto:${email}`, hashedId.URL);
 
 // Each is {label, keys, memberId}.
-export async function findLeftBehind(storage) {
+async function findLeftBehind(storage) {
   const found = [];
   for (const key of await storage.disk.keysUnder(ACCOUNTS_PREFIX)) {
     if (key.endsWith('/label')) {

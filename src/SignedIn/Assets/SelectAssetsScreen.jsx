@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useSelection } from '../../components/assets/useSelection.js';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
@@ -8,7 +9,6 @@ import { useNow } from '../../hooks/useNow.js';
 import { selectBulkChange } from '../../Store/bulkEdits.js';
 import BulkActions from './bulk/BulkActions.jsx';
 import UndoNotice from './bulk/UndoNotice.jsx';
-import { useSelection } from './bulk/useSelection.js';
 import AssetFilters from './list/AssetFilters.jsx';
 import AssetRow from './list/AssetRow.jsx';
 import ListToolbar from './list/ListToolbar.jsx';

@@ -12,10 +12,9 @@ import Button from '../../components/ui/Button.jsx';
 import Card from '../../components/ui/Card.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import MenuRow from '../../components/ui/MenuRow.jsx';
-import { useErrorText } from '../../components/ui/useErrorText.js';
+import { useErrorToast } from '../../components/ui/useErrorToast.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { useToast } from '../../context/ToastContext.jsx';
 import { dismissDeclined } from '../../Store/connectionEdits.js';
 import { useShareTexts } from './useShareTexts.js';
 
@@ -104,12 +103,8 @@ function Declined({ connection: { id, organizationName, updatedAt } }) {
   const { t } = useTranslation('connections');
   const dispatch = useDispatch();
   const format = useFormat();
-  const toast = useToast();
-  const errorText = useErrorText();
-  const dismiss = () =>
-    dispatch(dismissDeclined(id)).catch(error =>
-      toast({ tone: 'bad', message: errorText(error) }),
-    );
+  const showError = useErrorToast();
+  const dismiss = () => dispatch(dismissDeclined(id)).catch(showError);
   return (
     <MenuRow
       icon={Unlink}

@@ -5,8 +5,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { listsBy } from '../../../rules/listsBy.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import { groupsNamedLike } from '../../components/groups/groupsNamedLike.js';
+import { scheduleText } from '../../components/groups/intervalText.js';
 import Button from '../../components/ui/Button.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
@@ -18,14 +20,6 @@ import { selectAssetList } from '../../Store/assets.js';
 import { selectGroups } from '../../Store/groups.js';
 
 const SEARCH_FROM_GROUPS = 9;
-
-function countByGroup(assets) {
-  const counts = new Map();
-  for (const { groupId } of assets) {
-    counts.set(groupId, (counts.get(groupId) ?? 0) + 1);
-  }
-  return counts;
-}
 
 function GroupRow({ group, count, onPress }) {
   const { t } = useTranslation('groups');
@@ -39,8 +33,7 @@ function GroupRow({ group, count, onPress }) {
       detail={[
         t('assetList:count', { count }),
         audience.text(group.id),
-        days > 0 && t('interval.every', { count: days }),
-        days === 0 && t('interval.neverDue'),
+        Number.isInteger(days) && scheduleText(t, days),
         group.email,
       ]
         .filter(Boolean)
@@ -54,7 +47,10 @@ export default function GroupsScreen({ navigation }) {
   const { t } = useTranslation('groups');
   const groups = useSelector(selectGroups);
   const assets = useSelector(state => selectAssetList(state, {}));
-  const counts = useMemo(() => countByGroup(assets), [assets]);
+  const byGroup = useMemo(
+    () => listsBy(assets, ({ groupId }) => groupId),
+    [assets],
+  );
   const [typed, setTyped] = useState('');
   useHeader({ title: t('title') });
 
@@ -66,7 +62,7 @@ export default function GroupsScreen({ navigation }) {
   const renderGroup = ({ item }) => (
     <GroupRow
       group={item}
-      count={counts.get(item.id) ?? 0}
+      count={byGroup.get(item.id)?.length ?? 0}
       onPress={() => navigation.navigate('EditGroup', { groupId: item.id })}
     />
   );

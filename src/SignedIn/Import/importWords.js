@@ -1,4 +1,5 @@
 import { cleanLine } from '../../../rules/text.js';
+import { intervalText } from '../../components/groups/intervalText.js';
 
 const LONGEST_QUOTE = 32;
 const CELLS_QUOTED = 4;
@@ -18,8 +19,7 @@ export const fieldName = (t, field) =>
 const VALUE_TEXTS = {
   kind: (t, kind) => t(`battery:kinds.${kind}`),
   batteryLabels: (t, labels) => labels.filter(Boolean).join(', '),
-  testIntervalDays: (t, count) =>
-    t(`groups:interval.${count ? 'days' : 'never'}`, { count }),
+  testIntervalDays: intervalText,
 };
 
 export function valueText(t, field, value) {

@@ -6,12 +6,11 @@ import {
   readDisplayName,
   readOrganizationName,
 } from '../../../rules/accounts/fields.js';
-import Button from '../../components/ui/Button.jsx';
 import Chips from '../../components/ui/Chips.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
-import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import FormField from '../../components/ui/FormField.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import SaveButton from '../../components/ui/SaveButton.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -84,22 +83,22 @@ export default function ReportHeaderScreen({ navigation }) {
   const { control, logo, handleSubmit, isDirty, savedParts, saveChanges } =
     useHeaderForm();
   const guard = useLeaveGuard(isDirty);
-  const { run, busy, error } = useAction(async values => {
+  const save = useAction(async values => {
     await saveChanges(values);
     toast({ message: t('header.saved') });
     guard.release();
     navigation.goBack();
   });
-  const submit = handleSubmit(run);
   useHeader({ title: t('header.title') });
 
   const parts = savedParts.map(part => t(`header.parts.${part}`)).join(', ');
   const partlySaved = parts ? t('header.partlySaved', { parts }) : null;
   const footer = (
     <>
-      {error && partlySaved && <Notice tone="neutral" title={partlySaved} />}
-      <ErrorNotice error={error} />
-      <Button label={t('common:save')} busy={busy} onPress={submit} />
+      {save.error && partlySaved && (
+        <Notice tone="neutral" title={partlySaved} />
+      )}
+      <SaveButton action={save} onPress={handleSubmit(save.run)} />
     </>
   );
   return (

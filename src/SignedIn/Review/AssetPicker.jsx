@@ -5,12 +5,9 @@ import { useStore } from 'react-redux';
 import { kindIcon } from '../../components/ui/icons.js';
 import PickerSheet from '../../components/ui/PickerSheet.jsx';
 import { vehicleText } from '../../present/wording.js';
+import { assetsMatching } from '../../Store/assets.js';
 import { selectGroupById } from '../../Store/groups.js';
-import {
-  assetsByLikelihood,
-  assetsMatching,
-  assetsTaking,
-} from './findAssets.js';
+import { assetsByLikelihood, assetsTaking } from './findAssets.js';
 
 const NEW_ASSET = 'new';
 

@@ -2,18 +2,16 @@ import {
   barcodeContent,
   withoutSeparators,
 } from '../../../rules/barcodeText.js';
-import { selectAssetById, selectAssetList } from '../../Store/assets.js';
+import {
+  assetsMatching,
+  selectAssetById,
+  selectAssetList,
+} from '../../Store/assets.js';
 import { selectChosenGroupId } from '../../Store/groups.js';
 import { selectRecentTests } from '../../Store/tests.js';
 
 const RECENT_TESTS = 100;
 const SHORTEST_PLATE = 3;
-
-// In every group, and archived ones too, since a test brings those back.
-export const assetsMatching = (state, query) => [
-  ...selectAssetList(state, { query }),
-  ...selectAssetList(state, { query, archived: true }),
-];
 
 const lastTested = (state, query) =>
   selectRecentTests(state, { query, limit: RECENT_TESTS })

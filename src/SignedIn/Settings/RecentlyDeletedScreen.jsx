@@ -8,7 +8,7 @@ import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
-import { useErrorText } from '../../components/ui/useErrorText.js';
+import { useErrorToast } from '../../components/ui/useErrorToast.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
 import { useToast } from '../../context/ToastContext.jsx';
@@ -28,7 +28,7 @@ export default function RecentlyDeletedScreen() {
   const { t } = useTranslation('deleted');
   const dispatch = useDispatch();
   const toast = useToast();
-  const errorText = useErrorText();
+  const showError = useErrorToast();
   const { deleted, error } = useDeleted(recentlyDeleted);
   useHeader({ title: t('title') });
 
@@ -42,7 +42,7 @@ export default function RecentlyDeletedScreen() {
   const restore = ({ kind, record: { id, name } }) =>
     dispatch(RESTORE[kind](id)).then(
       () => toast({ message: t(`restored.${kind}`, { name }) }),
-      failure => toast({ tone: 'bad', message: errorText(failure) }),
+      showError,
     );
 
   return (

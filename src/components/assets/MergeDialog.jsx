@@ -14,7 +14,7 @@ import WhoWillSee from '../connections/WhoWillSee.jsx';
 import Consequences from '../ui/Consequences.jsx';
 import Dialog from '../ui/Dialog.jsx';
 import { kindIcon, TONE_ICONS } from '../ui/icons.js';
-import { useErrorText } from '../ui/useErrorText.js';
+import { useErrorToast } from '../ui/useErrorToast.js';
 
 function planOf(state, asset, otherId) {
   const other = selectAssetById(state, otherId) ?? asset;
@@ -28,7 +28,7 @@ export default function MergeDialog({ asset, otherId, onClose }) {
   const { t } = useTranslation('deleted');
   const { dispatch, getState } = useStore();
   const toast = useToast();
-  const errorText = useErrorText();
+  const showError = useErrorToast();
   // Fixed on opening, since both ids find the same asset once they are merged.
   const [{ older, newer, count }] = useState(() =>
     planOf(getState(), asset, otherId),
@@ -42,10 +42,7 @@ export default function MergeDialog({ asset, otherId, onClose }) {
     body: t(`merge.${key}.body`, names),
   });
 
-  const undo = () =>
-    dispatch(restoreAsset(newer.id)).catch(error =>
-      toast({ tone: 'bad', message: errorText(error) }),
-    );
+  const undo = () => dispatch(restoreAsset(newer.id)).catch(showError);
 
   async function merge() {
     const { name } = await dispatch(mergeAssets(asset.id, otherId));

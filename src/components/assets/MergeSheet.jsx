@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { vehicleText } from '../../present/wording.js';
-import { selectAssetList } from '../../Store/assets.js';
+import { assetsMatching } from '../../Store/assets.js';
 import { kindIcon } from '../ui/icons.js';
 import { modalGone } from '../ui/modalGone.js';
 import PickerSheet from '../ui/PickerSheet.jsx';
@@ -15,9 +15,9 @@ const sameField = (asset, other) =>
 
 // The other assets that match the search, likely duplicates first.
 function othersMatching(state, asset, query) {
-  const others = selectAssetList(state, { query })
-    .concat(selectAssetList(state, { query, archived: true }))
-    .filter(other => other.id !== asset.id);
+  const others = assetsMatching(state, query).filter(
+    other => other.id !== asset.id,
+  );
   const likely = others.filter(other => sameField(asset, other));
   return [...new Set(likely.concat(others))];
 }

@@ -9,7 +9,7 @@ import { linkAsset } from '../../Store/connectionEdits.js';
 import { selectAssetsInShare } from '../../Store/sharing.js';
 import { kindIcon } from '../ui/icons.js';
 import PickerSheet from '../ui/PickerSheet.jsx';
-import { useErrorText } from '../ui/useErrorText.js';
+import { useErrorToast } from '../ui/useErrorToast.js';
 
 // Namesakes first, then the same kind. Two different VINs are two vehicles.
 function likeliestFirst(assets, theirs) {
@@ -27,7 +27,7 @@ export default function LinkSheet({ theirs, ours, onClose }) {
   const { t } = useTranslation('sharing');
   const { dispatch, getState } = useStore();
   const toast = useToast();
-  const errorText = useErrorText();
+  const showError = useErrorToast();
 
   const optionFor = asset => ({
     value: asset.id,
@@ -63,7 +63,7 @@ export default function LinkSheet({ theirs, ours, onClose }) {
       const name = selectAssetById(getState(), id)?.name;
       toast({ message: t(id ? 'link.done' : 'link.undone', { name }) });
     } catch (error) {
-      toast({ tone: 'bad', message: errorText(error) });
+      showError(error);
     }
   }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import NumberChips from '../ui/NumberChips.jsx';
+import { intervalText } from './intervalText.js';
 
 const USUAL_DAYS = [30, 90, 180, 0];
 
@@ -7,17 +8,19 @@ const USUAL_DAYS = [30, 90, 180, 0];
 // The organization's own interval has no `inheritedDays`, and for many assets at once it is null.
 export default function IntervalField({ inheritedDays, label, ...props }) {
   const { t } = useTranslation('groups');
-  const wordFor = count =>
-    count ? t('interval.days', { count }) : t('interval.never');
+
   const options = [
     inheritedDays !== undefined && {
       value: '',
       label:
         inheritedDays === null
           ? t('interval.inheritEach')
-          : t('interval.inherit', { interval: wordFor(inheritedDays) }),
+          : t('interval.inherit', { interval: intervalText(t, inheritedDays) }),
     },
-    ...USUAL_DAYS.map(days => ({ value: String(days), label: wordFor(days) })),
+    ...USUAL_DAYS.map(days => ({
+      value: String(days),
+      label: intervalText(t, days),
+    })),
   ].filter(Boolean);
 
   return (

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../../context/ToastContext.jsx';
-import { useErrorText } from './useErrorText.js';
+import { useErrorToast } from './useErrorToast.js';
 
 // Gives offerUndo(message, undo). If `undo` rejects, another toast says why.
 export function useUndoToast() {
   const { t } = useTranslation();
   const toast = useToast();
-  const errorText = useErrorText();
-  const showFailure = error =>
-    toast({ tone: 'bad', message: errorText(error) });
+  const showError = useErrorToast();
   return (message, undo) =>
     toast({
       tone: 'neutral',
       message,
-      action: { label: t('undo'), onPress: () => undo().catch(showFailure) },
+      action: { label: t('undo'), onPress: () => undo().catch(showError) },
     });
 }

@@ -4,7 +4,7 @@ import { AppError } from '../../../rules/appError.js';
 export const CONTENTS = ['summary', 'assets', 'visits'];
 
 // A phone's web view lays out the whole file at once, and the file has to fit an e-mail.
-export const PAGE_LIMIT = 100;
+const PAGE_LIMIT = 100;
 // No table fits more on a page, so a count of rows can refuse a report before it is worded.
 export const MOST_ROWS_ON_A_PAGE = 55;
 

@@ -43,7 +43,7 @@ export const MASTHEAD_STYLES = css`
 `;
 
 // The issuer's logo, name and contact line, beside the report's title and a few short `lines`.
-export function masthead({ issuer, title, lines }, { sheet }) {
+function masthead({ issuer, title, lines }, { sheet }) {
   const { logo, contactLine } = issuer;
   const shown = lines.filter(Boolean);
   const titleWidth = Math.max(

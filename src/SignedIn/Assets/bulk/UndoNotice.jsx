@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAudience } from '../../../components/connections/useAudience.js';
+import { scheduleText } from '../../../components/groups/intervalText.js';
 import {
   forgetBulkChange,
   selectBulkChange,
@@ -15,9 +16,7 @@ const VALUE_TEXTS = {
   kind: (t, kind) => t(`battery:kinds.${kind}`),
   batteryCount: (t, count) => t('battery:count', { count }),
   testIntervalDays: (t, count) =>
-    count === null
-      ? t('testIntervalDays.inherited')
-      : t(`groups:interval.${count ? 'every' : 'neverDue'}`, { count }),
+    count === null ? t('testIntervalDays.inherited') : scheduleText(t, count),
   archivedAt: (t, archived) => t(archived ? 'archived' : 'unarchived'),
 };
 

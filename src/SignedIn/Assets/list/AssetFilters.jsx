@@ -5,17 +5,13 @@ import MatchesElsewhere from '../../../components/groups/MatchesElsewhere.jsx';
 import Chips from '../../../components/ui/Chips.jsx';
 import { kindIcon } from '../../../components/ui/icons.js';
 import SearchBox from '../../../components/ui/SearchBox.jsx';
-import { selectAssetList } from '../../../Store/assets.js';
+import { assetsMatching } from '../../../Store/assets.js';
 import { ARCHIVED, UNGROUPED } from './useAssetFilter.js';
 
 const OTHER_CHIPS = {
   [UNGROUPED]: { words: 'groups:none', icon: FolderMinus },
   [ARCHIVED]: { words: 'archived', icon: Archive },
 };
-
-const countMatches = (state, filter) =>
-  selectAssetList(state, filter).length +
-  selectAssetList(state, { ...filter, archived: true }).length;
 
 // The search box and chips of a useAssetFilter.
 export default function AssetFilters({ filter }) {
@@ -49,8 +45,8 @@ export default function AssetFilters({ filter }) {
       <MatchesElsewhere
         search={search}
         selectHasAny={state =>
-          countMatches(state, { query }) >
-          countMatches(state, { query, groupId })
+          assetsMatching(state, query).length >
+          assetsMatching(state, query, groupId).length
         }
       />
     </>

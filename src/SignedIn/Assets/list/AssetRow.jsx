@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { syncBadge } from '../../../components/backup/syncBadge.js';
 import SummaryRow from '../../../components/tests/SummaryRow.jsx';
-import ChoiceMark from '../../../components/ui/ChoiceMark.jsx';
+import { tickBox } from '../../../components/ui/tickBox.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { assetSummary } from '../../../present/rowSummaries.js';
 import { useAssetRow } from './useAssetRow.js';
@@ -13,12 +13,7 @@ function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
   const { t } = useTranslation('assetList');
   const format = useFormat();
   const { standing, row } = useAssetRow({ asset, now, namesGroup });
-  const tickBox = onTick && {
-    role: 'checkbox',
-    'aria-checked': ticked,
-    leading: <ChoiceMark tickBox chosen={ticked} />,
-    onPress: () => onTick(asset.id),
-  };
+
   return (
     <SummaryRow
       {...row}
@@ -28,7 +23,7 @@ function AssetRow({ asset, now, namesGroup, sharesVin, ticked, onTick }) {
         sharesVin && { label: t('sameVin'), icon: Copy, tone: 'warn' },
         syncBadge(t, asset),
       ]}
-      {...tickBox}
+      {...(onTick && tickBox(ticked, () => onTick(asset.id)))}
     />
   );
 }

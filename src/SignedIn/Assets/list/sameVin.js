@@ -1,3 +1,5 @@
+import { listsBy } from '../../../../rules/listsBy.js';
+
 export function repeatedVinsOf(assets) {
   const [seen, repeated] = [new Set(), new Set()];
   for (const { vin } of assets) {
@@ -13,8 +15,10 @@ export function withSameVinTogether(assets, repeatedVins) {
   if (repeatedVins.size === 0) {
     return assets;
   }
-  const twins = new Map([...repeatedVins].map(vin => [vin, []]));
-  assets.forEach(asset => twins.get(asset.vin)?.push(asset));
+  const twins = listsBy(
+    assets.filter(({ vin }) => repeatedVins.has(vin)),
+    ({ vin }) => vin,
+  );
   return assets.flatMap(asset => {
     const together = twins.get(asset.vin) ?? [asset];
     return together[0] === asset ? together : [];

@@ -4,8 +4,9 @@ import { useSelector } from 'react-redux';
 import { useAudience } from '../../../components/connections/useAudience.js';
 import { groupsNamedLike } from '../../../components/groups/groupsNamedLike.js';
 import Button from '../../../components/ui/Button.jsx';
+import { tickBox } from '../../../components/ui/tickBox.jsx';
 import { selectGroups } from '../../../Store/groups.js';
-import SheetList, { tickBox } from './SheetList.jsx';
+import SheetList from './SheetList.jsx';
 
 export default function GroupTicks({ choice, onDone }) {
   const { t } = useTranslation('sharing');

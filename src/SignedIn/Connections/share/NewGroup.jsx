@@ -1,17 +1,17 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
+import { useSelection } from '../../../components/assets/useSelection.js';
 import WhoWillSee from '../../../components/connections/WhoWillSee.jsx';
 import { useGroupNameRule } from '../../../components/groups/useGroupNameRule.js';
 import Button from '../../../components/ui/Button.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import FormField from '../../../components/ui/FormField.jsx';
+import { tickBox } from '../../../components/ui/tickBox.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { useAction } from '../../../hooks/useAction.js';
-import { selectAssets } from '../../../Store/assets.js';
 import { makeGroupOf } from '../../../Store/groupEdits.js';
-import SheetList, { tickBox } from './SheetList.jsx';
+import SheetList from './SheetList.jsx';
 import { useAssetRows } from './useAssetRows.js';
 
 // Makes a group from ticked assets.
@@ -24,17 +24,8 @@ export default function NewGroup({ suggestedName = '', onMade }) {
     defaultValues: { name: readName(suggestedName).ok ? suggestedName : '' },
   });
   const list = useAssetRows('all');
-  const [tickedIds, setTickedIds] = useState(new Set());
-  const ticked = useSelector(selectAssets).filter(({ id }) =>
-    tickedIds.has(id),
-  );
-  const allTicked = list.items.every(({ id }) => tickedIds.has(id));
-
-  function tick(assets, isTicked) {
-    const next = new Set(tickedIds);
-    assets.forEach(({ id }) => (isTicked ? next.add(id) : next.delete(id)));
-    setTickedIds(next);
-  }
+  const selection = useSelection(list.items);
+  const ticked = selection.assets;
 
   const make = useAction(
     handleSubmit(async ({ name }) =>
@@ -47,9 +38,7 @@ export default function NewGroup({ suggestedName = '', onMade }) {
       {...list}
       rowOf={asset => ({
         ...list.rowOf(asset),
-        ...tickBox(tickedIds.has(asset.id), () =>
-          tick([asset], !tickedIds.has(asset.id)),
-        ),
+        ...tickBox(selection.has(asset.id), () => selection.toggle(asset.id)),
       })}
       above={
         <FormField
@@ -64,10 +53,13 @@ export default function NewGroup({ suggestedName = '', onMade }) {
         list.items.length > 1 && (
           <Button
             variant="quiet"
-            label={t(allTicked ? 'newGroup.untickAll' : 'newGroup.tickAll', {
-              total: list.items.length,
-            })}
-            onPress={() => tick(list.items, !allTicked)}
+            label={t(
+              selection.hasAllShown ? 'newGroup.untickAll' : 'newGroup.tickAll',
+              {
+                total: list.items.length,
+              },
+            )}
+            onPress={selection.toggleShown}
             style={tw`-mx-3 -my-2 self-start`}
           />
         )

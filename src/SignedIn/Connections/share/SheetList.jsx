@@ -1,19 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import ChoiceMark from '../../../components/ui/ChoiceMark.jsx';
 import RecordRow from '../../../components/ui/RecordRow.jsx';
 import SearchBox from '../../../components/ui/SearchBox.jsx';
 import SheetFooter from '../../../components/ui/SheetFooter.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-
-export const tickBox = (ticked, onPress) => ({
-  role: 'checkbox',
-  'aria-checked': ticked,
-  leading: <ChoiceMark tickBox chosen={ticked} />,
-  chevron: false,
-  onPress,
-});
 
 // A searchable list that fills a sheet. `rowOf(item)` gives a RecordRow's props, and children go in the footer.
 export default function SheetList({

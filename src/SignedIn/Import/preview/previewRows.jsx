@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readVin } from '../../../../rules/vin.js';
+import { scheduleText } from '../../../components/groups/intervalText.js';
 import Button from '../../../components/ui/Button.jsx';
 import { kindIcon, TONE_ICONS } from '../../../components/ui/icons.js';
 import Pill from '../../../components/ui/Pill.jsx';
@@ -54,9 +55,7 @@ function AddedRow({ item: { row, fields, zeroRestored } }) {
   const remarks = [
     group && { label: group },
     testIntervalDays !== null && {
-      label: t(`groups:interval.${testIntervalDays ? 'every' : 'neverDue'}`, {
-        count: testIntervalDays,
-      }),
+      label: scheduleText(t, testIntervalDays),
     },
     fields.archivedAt && { label: t('csv:columns.archived') },
     zeroRestored && { tone: 'info', label: t('preview.zeroRestored') },

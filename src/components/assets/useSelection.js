@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectAssets } from '../../../Store/assets.js';
+import { selectAssets } from '../../Store/assets.js';
 
 // Ticks outlast a change of filter, so that assets can be gathered from several searches.
 export function useSelection(shown) {
