@@ -5,7 +5,7 @@ import { scansOf } from './scans.js';
 // These are kept on a battery's tests, where the latest entry wins and only some members may write.
 const FACTS = ['fittedOn', 'warrantyMonths', 'batterySerial'];
 
-// Among one test's scans it is the first that wins.
+// Ordered so that the last record with a fact supplies it. Within a test, that is the first scan.
 const recordsOf = life => life.flatMap(test => [...scansOf(test)].reverse());
 
 // The record that holds the fact, or else the member's latest, provided that it would win.

@@ -62,7 +62,7 @@ function describe(names, words, codes) {
   };
 }
 
-export const describeAsset = (asset, groupName) =>
+export const searchTextOfAsset = (asset, groupName) =>
   describe(
     `${compact(asset.name)} ${compact(asset.plate)}`,
     [
@@ -86,7 +86,7 @@ export const SEARCHED_TEST_FIELDS = [
   'batterySerial',
 ];
 
-export const describeTest = test =>
+export const searchTextOfTest = test =>
   describe(
     compact(test.jobNumber),
     [test.notes],

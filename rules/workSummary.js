@@ -8,7 +8,7 @@ import { standingsOver } from './standingThen.js';
 const rankOf = ({ type, test }) =>
   rankOfStatus(type) * 1000 + (wasCharged(test) ? test.sohPct : 0);
 
-// The little of a standing that tiles and work lists need. It holds at any time and for any interval.
+// The part of a standing that tiles and work lists need. It holds at any time and for any interval.
 // `replace`, `retest` and `check` are the asset's ranks on the lists that it is on, and `declined` names
 // the worst list that it would be on otherwise.
 export function summaryOfLists({ findings, stalestTime, archived }) {

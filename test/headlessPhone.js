@@ -1,14 +1,12 @@
-import { AxiosError } from 'axios';
 import { AppError } from '../rules/appError.js';
 import { beginSession, startApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { selectSyncStatus, syncNow } from '../src/Store/syncStatus.js';
 import { saveTest } from '../src/Store/testEdits.js';
 import { selectRecentTests, selectTestById } from '../src/Store/tests.js';
+import { networkError, never } from './network.js';
 import { buildCode } from './records.js';
 import { settle } from './virtualTime.js';
-
-const never = () => new Promise(() => {});
 
 function untilAborted(signal) {
   return new Promise((resolve, reject) =>
@@ -68,7 +66,7 @@ function storeOf(phone, run, { server, time, adapters }) {
       return never();
     }
     if (!phone.online) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+      throw networkError();
     }
     const send = () => server.adapter(config);
     return Promise.race([

@@ -6,12 +6,12 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App.jsx';
 import { beginSession, startApp, stopApp } from '../src/Store/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { syncNow } from '../src/Store/syncStatus.js';
+import { networkError } from './network.js';
 import { createStandInDevice } from './standInDevice.jsx';
 import { createStandInServer } from './standInServer/index.js';
 import { uploadRecords } from './uploadRecords.js';
@@ -39,7 +39,7 @@ function storeOn(device, server) {
   const adapter = config =>
     device.world.online
       ? server.adapter(config)
-      : Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK));
+      : Promise.reject(networkError());
   const store = createAppStore({ device, server: { ...server, adapter } });
   runningStores.push(store);
   return store;

@@ -1,11 +1,12 @@
 // On the real server, this is what holds the ledger's SQL to recordsInScope.
-import axios, { AxiosError } from 'axios';
+import axios from 'axios';
 import { recordsInScope, SHARED_KINDS } from '../../rules/sync/sharing.js';
 import { selectSharedAssets } from '../../src/Store/assets.js';
 import { stopApp } from '../../src/Store/session.js';
 import { bodyOf, times } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
+import { networkError } from '../../test/network.js';
 import { createRandomProvider } from '../../test/randomProvider.js';
 import { idsOf } from '../../test/syncCalls.js';
 
@@ -56,7 +57,7 @@ async function createCustomer(server, provider) {
       return send();
     }
     if ((pagesLeft -= 1) < 0) {
-      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+      throw networkError();
     }
     config.url += '&limit=6';
     const response = await send();

@@ -94,7 +94,7 @@ test('a deleted asset is gone, but the work on it still counts', async () => {
   expect(overview).toMatchObject({
     assetCount: 0,
     onTimePct: null,
-    makers: [{ tests: 1, failed: 1, assets: 0 }],
+    authors: [{ tests: 1, failed: 1, assets: 0 }],
   });
 });
 
@@ -117,7 +117,7 @@ test('two scans of one code are one test, and a connection’s test of our asset
       testAt('2026-12-13', other, 60, { sharedBy: 'provider' }),
     ],
   });
-  expect(overview.makers).toMatchObject([
+  expect(overview.authors).toMatchObject([
     { id: 'provider', tests: 2, failed: 1 },
     { id: scan.authorId, tests: 1, failed: 0 },
   ]);

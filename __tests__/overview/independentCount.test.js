@@ -122,7 +122,7 @@ function countIn(timeZone) {
         })
         .sort(),
       toOrder,
-      makers: Object.fromEntries(
+      authors: Object.fromEntries(
         [...new Set(tests.map(({ authorId }) => authorId))].map(id => [
           id,
           shareOf(id),

@@ -16,8 +16,8 @@ const figuresOf = ({ assets, work, ...overview }) => ({
   toOrder: Object.fromEntries(
     overview.orders.map(order => [order.rating, order.now.length]),
   ),
-  makers: Object.fromEntries(
-    overview.makers.map(({ id, ...rest }) => [id, rest]),
+  authors: Object.fromEntries(
+    overview.authors.map(({ id, ...rest }) => [id, rest]),
   ),
 });
 

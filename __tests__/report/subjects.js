@@ -1,6 +1,5 @@
+import { withReadings } from '../../rules/acceptedCode.js';
 import { DAY_MS } from '../../rules/history.js';
-import { readTesterCode } from '../../rules/testerCode.js';
-import { judge } from '../../rules/verdicts.js';
 import { createTranslator } from '../../src/locales/index.js';
 import { createFormat } from '../../rules/words/format.js';
 import { paperFor } from '../../src/report/paper.js';
@@ -54,8 +53,7 @@ export function judged(reading, fields) {
     authorId: AUTHOR.id,
     ...fields,
   });
-  const read = readTesterCode(test.rawCode).reading;
-  return { ...test, ...read, ...judge(read) };
+  return withReadings(test);
 }
 
 // One battery's tests, a quarter apart, with these health figures.

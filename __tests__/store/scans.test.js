@@ -4,7 +4,7 @@ import {
   selectTestsOfAsset,
   selectTestsWithSameStamp,
 } from '../../src/Store/tests.js';
-import { mapDays, selectTestCount } from '../../src/Store/wholeFleet.js';
+import { mapTestBatches, selectTestCount } from '../../src/Store/wholeFleet.js';
 import { withChecksum } from '../../rules/testerCode.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildCode } from '../../test/records.js';
@@ -60,7 +60,7 @@ test('two scans of one code show and count as one test, with what each person en
     expect(each.select(selectTestsWithSameStamp, first)).toMatchObject(
       expected,
     );
-    expect(await each.select(mapDays, tests => tests)).toMatchObject([
+    expect(await each.select(mapTestBatches, tests => tests)).toMatchObject([
       expected,
     ]);
     expect(each.select(selectTestCount)).toBe(1);

@@ -4,12 +4,13 @@ import { requestCode } from '../../src/Store/signIn.js';
 import { discardRefused, retryFailed } from '../../src/Store/syncStatus.js';
 import { deleteTest, editTest } from '../../src/Store/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
+import { never } from '../../test/network.js';
 import { buildTest } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
 import { settle } from '../../test/virtualTime.js';
 
 const HOUR_MS = 3_600_000;
-const never = () => new Promise(() => {});
+
 let time, server, admin, phone, phoneOf, countOf;
 
 beforeEach(async () => {

@@ -6,12 +6,6 @@ export const OPEN_STATUSES = ['pending', 'accepted'];
 
 export const isOpen = ({ status }) => OPEN_STATUSES.includes(status);
 
-// A pull tells the sender of a declined request, until they dismiss it or ask again.
-export const isDeclinedFor = (connection, orgId) =>
-  connection.status === 'declined' &&
-  connection.fromOrgId === orgId &&
-  !connection.dismissedAt;
-
 export const connectionNotFound = () =>
   new Refusal(404, 'connection_not_found', 'There is no such connection.');
 

@@ -34,7 +34,7 @@ export const describeInvite = ({ id, code, expiresAt }) => ({
   expiresAt,
 });
 
-// `other` is the organization at the connection's far end. Which groups it chose is its own affair.
+// `other` is the organization at the connection's far end. Its group ids are left out.
 export function describeConnection({ connection, other }) {
   const theirSide = sideOf(connection, other.id);
   const isIncoming = theirSide === 'from';

@@ -10,7 +10,7 @@ import {
   wasLate,
 } from './condition.js';
 import {
-  byMaker,
+  byAuthor,
   countVisits,
   livesEndedBy,
   looseWorkIn,
@@ -34,7 +34,7 @@ export function reviewAsset(
   return { asset, intervalDays, summary, work, lives };
 }
 
-function sortAssets(reviews, span) {
+function assetsByCondition(reviews, span) {
   const assets = Object.fromEntries(
     [...CONDITIONS, 'onTime', 'late'].map(name => [name, []]),
   );
@@ -74,7 +74,7 @@ function ordersOf(reviews, { asOf }) {
 // Overview's figures, each with the records behind it. `looseTests` are those of no asset.
 export function overviewOf(reviews, looseTests, span) {
   const inFleet = reviews.filter(review => wasInFleet(review, span));
-  const assets = sortAssets(inFleet, span);
+  const assets = assetsByCondition(inFleet, span);
   const worked = reviews.filter(({ work }) => work.length > 0);
   const tests = worked
     .flatMap(({ work }) => work)
@@ -95,6 +95,6 @@ export function overviewOf(reviews, looseTests, span) {
     lives,
     medianLife: medianLife && Math.round(medianLife),
     orders: ordersOf(inFleet, span),
-    makers: byMaker(tests),
+    authors: byAuthor(tests),
   };
 }

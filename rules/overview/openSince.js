@@ -19,7 +19,7 @@ function firstWithFault(type, system, visits) {
   return firstOfLastRun(measurements, tests => tests.some(shows))?.find(shows);
 }
 
-// When a standing's finding was first made, of the times running that it has been.
+// When a finding began: the time of the first test in its latest unbroken run.
 export function openSince({ type, position, test }, { batteries, visits }) {
   const system = SYSTEMS.find(name => type.startsWith(name));
   const battery = batteries[position - 1];

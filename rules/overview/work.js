@@ -16,8 +16,8 @@ export function savedSince(tests, time) {
   return tests.filter(test => test.createdAt >= stamp);
 }
 
-// The little that is kept of one asset's tests in a span, oldest first:
-// [{id, assetId, time, makerId, failed, replaced}]. Only a battery's first failure in the span is `failed`.
+// What Overview keeps of one asset's tests in a span, oldest first:
+// [{id, assetId, time, authorId, failed, replaced}]. Only a battery's first failure in the span is `failed`.
 export function workIn(tests, { from, to }) {
   const failedPositions = new Set();
   return timeline(savedSince(tests, from).filter(test => !isSample(test)))
@@ -35,7 +35,7 @@ export function workIn(tests, { from, to }) {
         id: test.id,
         assetId: test.assetId,
         time,
-        makerId: test.sharedBy ?? test.authorId ?? '',
+        authorId: test.sharedBy ?? test.authorId ?? '',
         failed,
         replaced: Boolean(test.newBattery),
       };
@@ -72,11 +72,11 @@ export function livesEndedBy(work, tests) {
 }
 
 // Each technician's or connection's share of the work, busiest first.
-export function byMaker(work) {
-  const makers = new Map();
-  work.forEach(({ makerId: id, assetId, failed, replaced }) => {
-    if (!makers.has(id)) {
-      makers.set(id, {
+export function byAuthor(work) {
+  const authors = new Map();
+  work.forEach(({ authorId: id, assetId, failed, replaced }) => {
+    if (!authors.has(id)) {
+      authors.set(id, {
         id,
         tests: 0,
         failed: 0,
@@ -84,16 +84,16 @@ export function byMaker(work) {
         assetIds: new Set(),
       });
     }
-    const maker = makers.get(id);
-    maker.tests += 1;
-    maker.failed += failed ? 1 : 0;
-    maker.replaced += replaced ? 1 : 0;
+    const author = authors.get(id);
+    author.tests += 1;
+    author.failed += failed ? 1 : 0;
+    author.replaced += replaced ? 1 : 0;
     if (assetId) {
-      maker.assetIds.add(assetId);
+      author.assetIds.add(assetId);
     }
   });
-  return [...makers.values()]
-    .map(({ assetIds, ...maker }) => ({ ...maker, assets: assetIds.size }))
+  return [...authors.values()]
+    .map(({ assetIds, ...author }) => ({ ...author, assets: assetIds.size }))
     .sort(
       (one, other) => other.tests - one.tests || (one.id < other.id ? -1 : 1),
     );

@@ -11,7 +11,7 @@ import { tests } from './tests.js';
 //     writer         'admin' or 'author', if not everyone who may change the record
 //     stampedWith    another field, with which it wins or loses as one
 //     byClock        a reading of the phone's clock, which is corrected as stamps are
-//     items          tells a list's items apart (lists.js), so that each keeps its own last entry
+//     items          tells a list's items apart (lists.js), so that each is merged by itself
 //     inMerge        picks from two records' values, in place of "the older one's, unless blank"
 //   parent         the kind and field of the record that it belongs to
 //   unique         a field that two records must not share, compared after `fold`

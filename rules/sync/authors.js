@@ -1,4 +1,4 @@
-// Whose test a pushed one is, and whose word counts for its coordinates.
+// Decides a pushed test's author, and who may set its coordinates.
 import { isAdmin } from '../accounts/roles.js';
 import { byKind, FIELDS, isSameValue, isWhole } from '../records/kinds.js';
 import { applyChange } from './changes.js';

@@ -9,7 +9,7 @@ export const LIVE = { deletedAt: null, mergedInto: null, purgeAt: null };
 const isLater = (change, record, field, key) =>
   itemStampOf(change, field, key) > itemStampOf(record, field, key);
 
-// The fields for which the change holds a later entry than the record.
+// The fields for which the change has a later stamp than the record.
 export const winningFields = (kind, record, change) =>
   FIELDS[kind].filter(
     field =>
@@ -76,8 +76,8 @@ function withDelete(record, { deletedAt, mergedInto }) {
   });
 }
 
-// Lays a change over a record, or over an earlier change. Each field keeps its latest entry with
-// that entry's stamp. If nothing in the change is new, the record itself is returned.
+// Lays a change over a record, or over an earlier change. Each field keeps its latest value with
+// that value's stamp. If nothing in the change is new, the record itself is returned.
 export const withChange = (kind, record, change) =>
   withDelete(withRestore(withEdits(kind, record, change), change), change);
 

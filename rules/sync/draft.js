@@ -65,7 +65,7 @@ export function createDraft(orgId, source) {
       writes[kind].set(record.id, record);
     },
     written: kind => [...writes[kind].values()],
-    // {before, after, offeredAgain} for each change that was applied. An undone merge's `givesBack`.
+    // {before, after, offeredAgain} for each change that was applied. A step that undoes a merge's additions has `givesBack`.
     steps: byKind(() => []),
     // Ids whose children may belong elsewhere, since a merge or its undoing.
     unsettledParents: byKind(() => new Set()),

@@ -24,7 +24,7 @@ function filled({ inMerge }, [kept, other]) {
 }
 
 // What a merged record adds to the survivor. These take no stamps, so an edit that someone has
-// under way still wins. Nor do they replace an entry made after the merge.
+// under way still wins. Nor do they replace a value entered after the merge.
 export function additionsOf(kind, survivor, merged) {
   const additions = {};
   for (const field of FIELDS[kind]) {
@@ -41,7 +41,7 @@ export function additionsOf(kind, survivor, merged) {
   return additions;
 }
 
-// A parent goes with its `movedFrom`.
+// Sets the values, and `movedFrom` too if they include the parent's id.
 const withValues = (kind, record, values, movedFrom) => ({
   ...record,
   ...values,

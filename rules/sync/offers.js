@@ -56,8 +56,8 @@ export function toOffer(kind, given) {
   };
 }
 
-// A time far ahead would outrank every entry until that day came, so it counts as now. The record
-// keeps what was claimed, to know a replay, for which this gives null.
+// A time far ahead would outrank every edit until that day came, so it counts as now. The record
+// keeps the times that were claimed, and this gives null if the same change comes again.
 function withCredibleTimes(kind, change, stored, { now, latestStamp }) {
   if (!hasTimeAfter(kind, change, latestStamp)) {
     return change;

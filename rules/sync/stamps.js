@@ -1,6 +1,6 @@
 import { byKind, FIELDS } from '../records/kinds.js';
 
-// A stamp is the time of an entry. A record that was never edited has one, `updatedAt`. An edited
+// A stamp is the time at which a value was entered. A record that was never edited has one, `updatedAt`. An edited
 // one also has `stamps`: one for each field that was edited, and `first` for the others.
 
 // How far a phone's idea of the server's time may be out. A request takes up to 10 s.
@@ -9,7 +9,7 @@ const MOST_AHEAD_MS = 5 * 60_000;
 
 export const toStamp = ms => new Date(ms).toISOString();
 
-// Loses to every entry.
+// Earlier than every real stamp.
 export const NEVER = toStamp(0);
 
 export const firstStamp = record => record.stamps?.first ?? record.updatedAt;

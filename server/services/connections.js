@@ -6,6 +6,7 @@ import {
 } from '../../rules/accounts/connections.js';
 import { windowsOn } from '../../rules/sync/sharing.js';
 import { HOUR } from '../clock.js';
+import { isLiveIn } from '../db/conditions.js';
 import { ledgerEntries } from '../db/schema/ledger.js';
 import { connections, organizations } from '../db/schema/organizations.js';
 import { groups } from '../db/schema/records.js';
@@ -25,7 +26,7 @@ async function findGroupIds(tx, orgId) {
   const rows = await tx
     .select({ id: groups.id })
     .from(groups)
-    .where(and(eq(groups.orgId, orgId), isNull(groups.deletedAt)));
+    .where(isLiveIn(groups, orgId));
   return rows.map(({ id }) => id);
 }
 

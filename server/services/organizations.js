@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
   CONNECTION_CODE_LENGTH,
   JOIN_CODE_ALPHABET,
 } from '../../rules/accounts/joinCodes.js';
 import { admitted } from '../../rules/accounts/team.js';
+import { isLiveIn } from '../db/conditions.js';
 import { inTurn } from '../db/connect.js';
 import { members, organizations } from '../db/schema/organizations.js';
 import { assets, tests } from '../db/schema/records.js';
@@ -77,9 +78,6 @@ async function countTests(db, orgId) {
 
 export const countRecords = ({ db }, { id, orgId }) =>
   inTurn(db, [id], async () => ({
-    assets: await db.$count(
-      assets,
-      and(eq(assets.orgId, orgId), isNull(assets.deletedAt)),
-    ),
+    assets: await db.$count(assets, isLiveIn(assets, orgId)),
     tests: await countTests(db, orgId),
   }));

@@ -13,16 +13,16 @@ import { oursIn, ownRows } from './records/assetIndex.js';
 import { inOrder, merged, namedIn } from './records/byName.js';
 import { lookUp, NONE } from './records/table.js';
 import { matchingAssetIds } from './records/testSearch.js';
+import { selectOrganization } from './session.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
 const selectRecords = state => state.records;
-const selectOrganization = state => state.session.organization;
 
 // Archived assets too.
 export const selectAssetCount = state =>
   ownRows(state.records.index.assets).length;
 
-// When a connection's asset is next tested is the connection's business.
+// A connection's asset is never due.
 export const intervalOf = (asset, groups, organization) =>
   asset?.sharedBy
     ? 0

@@ -9,7 +9,7 @@ import {
 } from '../sync/leftBehind.js';
 import { toRow } from '../sync/rows.js';
 
-// Someone who was just told that they are gone may still take what they made.
+// A member who was just removed is signed out, but may still export their unsent tests.
 function addressOf({ account, signIn }) {
   if (account) {
     return addressTag(account.email);

@@ -4,6 +4,7 @@ import { positionOf, VISIT_GAP_MS, visitsOf } from '../../rules/history.js';
 import { isSample } from '../../rules/samples.js';
 import { selectAssetById } from './assets.js';
 import { selectMemberValue } from './preferences.js';
+import { NONE } from './records/table.js';
 import { roundProgress } from './roundProgress.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
@@ -14,7 +15,6 @@ import { selectTestById, selectTestsOfAsset } from './tests.js';
 //   fitting    {warrantyMonths, batteryCode, serials}, where `serials` has an entry for each new battery's position
 //   finished   it is over, or only adds to one that is, so it is never offered for resuming
 export const ROUNDS_KEY = 'rounds';
-const NONE = [];
 
 const selectRounds = state => selectMemberValue(state, ROUNDS_KEY) ?? NONE;
 

@@ -68,7 +68,7 @@ const openProfile = profile => async (dispatch, getState, services) => {
   dispatch(signedIn({ ...profile, logo }));
 };
 
-// A read error is never taken for empty storage: the app stops, and offers to try again.
+// If storage can't be read, the app stops and offers Retry. Going on as if it were empty would overwrite it.
 export const orStorageFailed =
   step =>
   (dispatch, getState, { device }) =>

@@ -64,19 +64,9 @@ function daysFrom(index, savedFrom = 0) {
   return savedDays(index.tests).filter(([day]) => day >= firstDay);
 }
 
-// Resolves to work(tests) for each day on which tests were saved, newest first.
+// Resolves to work(tests) for each batch of one day's tests, newest saved first.
 // They are our own tests, and connections' tests of our assets.
 // No test happened after it was saved, so `savedFrom` (a time in ms) passes over the days before a period.
-export function mapDays(state, work, { savedFrom, ...options } = {}) {
-  const index = wholeIndexOf(state);
-  return mapInSlices(
-    daysFrom(index, savedFrom),
-    ([, lines]) => work(testsOfDay(index, lines)),
-    options,
-  );
-}
-
-// As mapDays, but a busy day comes in several batches, for work that takes long over each test.
 export function mapTestBatches(state, work, { savedFrom, ...options } = {}) {
   const index = wholeIndexOf(state);
   const batches = daysFrom(index, savedFrom).flatMap(([, lines]) =>
@@ -90,7 +80,7 @@ export function mapTestBatches(state, work, { savedFrom, ...options } = {}) {
   return mapInSlices(batches, batch => work(testsOf(batch)), options);
 }
 
-// How many tests mapDays goes through.
+// How many tests mapTestBatches goes through.
 export const selectTestCount = createSelector(
   [state => state.records],
   records => {

@@ -5,7 +5,7 @@ import { readPicture } from './readPicture.js';
 const PROGRESS_AT_START = 0.1;
 const PROGRESS_WHEN_OPEN = 0.5;
 
-// The first QR text in a JPEG or PNG that `accept` likes, or null.
+// Searches a JPEG or PNG for a QR code whose text passes `accept`. Gives that text, or null.
 // Rejects with an AppError for a file that it cannot open, or when `signal` is aborted.
 export async function readPhoto(bytes, accept, { onProgress, signal } = {}) {
   onProgress?.(PROGRESS_AT_START);

@@ -7,21 +7,21 @@ export function ratingText(t, rating) {
   return `${batteryKindText(t, battery)}, ${t('battery:cca', { cca: battery.ratedCca })}`;
 }
 
-// An overview's makers, each with a `name`. Members for whom `nameOf` has none are numbered.
-export function namedMakers(makers, { members, connections, nameOf }, t) {
+// An overview's authors, each with a `name`. Members for whom `nameOf` has none are numbered.
+export function namedAuthors(authors, { members, connections, nameOf }, t) {
   const withId = (list, id) => list.find(each => each.id === id);
-  const names = makers.map(
+  const names = authors.map(
     ({ id }) =>
       withId(connections, id)?.organizationName ?? nameOf(withId(members, id)),
   );
-  const unnamed = makers.filter((maker, index) => !names[index]);
-  return makers.map((maker, index) => ({
-    ...maker,
+  const unnamed = authors.filter((author, index) => !names[index]);
+  return authors.map((author, index) => ({
+    ...author,
     name:
       names[index] ??
       t('overview:unnamed', {
         count: unnamed.length,
-        number: unnamed.indexOf(maker) + 1,
+        number: unnamed.indexOf(author) + 1,
       }),
   }));
 }

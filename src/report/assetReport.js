@@ -5,7 +5,7 @@ import { onPaper } from './paper.js';
 import { describeStanding, standingReport } from './standing/standingReport.js';
 import { testReport } from './testReport.js';
 
-// An only battery's latest test, when its report leaves out nothing that the standing says.
+// For an asset with one battery: its latest test, if that test's report covers the whole standing.
 function testThatSaysAll(standing) {
   const [{ test, inLastVisit }, ...others] = standing.batteries;
   const shows = finding =>

@@ -7,7 +7,7 @@ import {
   toStamp,
   withClockTimes,
 } from '../../rules/sync/stamps.js';
-import { newEntry, standingChange } from './outbox.js';
+import { newEntry, effectiveChange } from './outbox.js';
 import { isDiscardable } from './replica.js';
 import { keepingTestedBatteries } from './testedBatteries.js';
 
@@ -26,7 +26,7 @@ export function createEdits({ replica, serverClock }, requestSync) {
       time === now ? stamp : time,
     );
     const record = waiting
-      ? withChange(kind, standingChange(waiting), stamped)
+      ? withChange(kind, effectiveChange(waiting), stamped)
       : stamped;
     return {
       ...newEntry(kind, record),

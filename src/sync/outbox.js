@@ -8,7 +8,7 @@ export const MAX_TRIES = 5;
 // `record` is a change: all of a new record, or what was edited in one. An entry may also have:
 //   failure, refused   why its last push failed, and whether the server refused this very record
 //   offeredAgain       it gives a restored server the whole record back
-//   isCopy             and holds no waiting work besides
+//   isCopy             it was offered again, and holds no unsent edit
 //   replaces           for an edit made in release 1.0, the values that it was made over
 //   lifts              for each stamp that overruled a clock that was behind, by how many ms
 export const newEntry = (kind, record) => ({
@@ -24,7 +24,7 @@ export const withNewTries = ({ refused, failure, ...entry }) => ({
 });
 
 // A delete, merge or restore that the server refused has not happened.
-export function standingChange({ record, refused }) {
+export function effectiveChange({ record, refused }) {
   const { deletedAt, restoredAt, mergedInto, ...edits } = record;
   return refused ? edits : record;
 }
@@ -108,7 +108,8 @@ export async function openOutbox({ disk, keys, crashes }, onChange) {
     failed: () => [...failed],
     mergesInto: (kind, id) =>
       [...merges].filter(
-        entry => entry.kind === kind && standingChange(entry).mergedInto === id,
+        entry =>
+          entry.kind === kind && effectiveChange(entry).mergedInto === id,
       ),
     put,
     remove,

@@ -7,7 +7,7 @@ import { fromOwnView, ownView } from '../../rules/sync/views.js';
 import { openCache } from './cache.js';
 import { forEachChunk } from './chunks.js';
 import { createFeed } from './feed.js';
-import { hasFailed, openOutbox, standingChange } from './outbox.js';
+import { hasFailed, openOutbox, effectiveChange } from './outbox.js';
 import { upgradeOutbox } from './outboxUpgrade.js';
 import { createQueue } from './queue.js';
 import { goneRow, toRow } from './rows.js';
@@ -66,7 +66,7 @@ export async function openReplica(storage, onChange, lastBackedUpAt) {
   function recordOf(kind, id) {
     const entry = outbox.get(kind, id);
     const cached = fromOwnView(cache.get(kind, id));
-    return entry ? applyChange(kind, cached, standingChange(entry)) : cached;
+    return entry ? applyChange(kind, cached, effectiveChange(entry)) : cached;
   }
 
   // With what the merges that are waiting will add to it.

@@ -1,8 +1,9 @@
+import { DAY_MS } from '../../rules/history.js';
 import { KINDS } from '../../rules/records/kinds.js';
 import { createServerClock } from './clock.js';
 import { readSoundFields } from './soundFields.js';
 
-const CENTURY_MS = 100 * 365 * 24 * 60 * 60 * 1000;
+const CENTURY_MS = 100 * 365 * DAY_MS;
 
 const isSpan = ms => Number.isInteger(ms) && Math.abs(ms) < 10 * CENTURY_MS;
 

@@ -1,12 +1,11 @@
-import { AxiosError } from 'axios';
 import { DAY_MS } from '../../rules/history.js';
 import { signOut } from '../../src/Store/session.js';
+import { networkError, never } from '../network.js';
 
-const never = () => new Promise(() => {});
 const answer = (status, data) => ({ status, data, headers: {} });
 
 function cutOff() {
-  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+  throw networkError();
 }
 
 // Loses, repeats and delays about four requests in ten.

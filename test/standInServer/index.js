@@ -3,6 +3,7 @@ import axios, { AxiosError } from 'axios';
 import { NOTHING_CHOSEN } from '../../rules/accounts/shares.js';
 import { byKind } from '../../rules/records/kinds.js';
 import { accountHelpers } from '../apiClient.js';
+import { networkError } from '../network.js';
 import { createBuilders, seededRandom } from '../records.js';
 import { refusalAnswer, route } from './router.js';
 
@@ -16,7 +17,7 @@ const FAULTS = {
   500: () => refusalAnswer(500, 'server_error'),
   portal: () => ({ status: 200, text: '<html>Join the guest Wi-Fi</html>' }),
   offline() {
-    throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    throw networkError();
   },
   timeout() {
     throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED);

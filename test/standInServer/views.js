@@ -1,4 +1,4 @@
-import { isDeclinedFor, isOpen } from '../../rules/accounts/connections.js';
+import { isOpen } from '../../rules/accounts/connections.js';
 import {
   describeMembership,
   describeSummary,
@@ -23,6 +23,12 @@ export const connectionsOf = (data, orgId) =>
 
 export const openConnectionsOf = (data, orgId) =>
   connectionsOf(data, orgId).filter(({ connection }) => isOpen(connection));
+
+// A pull tells the sender of a declined request, until they dismiss it or ask again.
+const isDeclinedFor = (connection, orgId) =>
+  connection.status === 'declined' &&
+  connection.fromOrgId === orgId &&
+  !connection.dismissedAt;
 
 export const pulledConnectionsOf = (data, orgId) =>
   connectionsOf(data, orgId)

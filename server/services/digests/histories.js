@@ -4,6 +4,7 @@ import { countsDiffer, joinsOf, withFormerIds } from '../../../rules/joins.js';
 import { listsBy } from '../../../rules/listsBy.js';
 import { asOneTest, groupScans } from '../../../rules/scans.js';
 import { sharedView } from '../../../rules/sync/views.js';
+import { isLiveIn } from '../../db/conditions.js';
 import { ledgerEntries } from '../../db/schema/ledger.js';
 import { assets, groups, tests } from '../../db/schema/records.js';
 import { findOpenConnections } from '../organizationSummary.js';
@@ -16,9 +17,6 @@ const ASSETS_AT_ONCE = 250;
 const TESTS_AT_ONCE = 2000;
 // Over 80 visits to the longest string. Of an asset with more, the latest count.
 const TESTS_OF_ONE_ASSET = 20_000;
-
-export const isLiveIn = (table, orgId) =>
-  and(eq(table.orgId, orgId), isNull(table.deletedAt));
 
 // A newer release may have accepted codes that this one cannot read.
 export const readable = records =>

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { hasFailed } from '../../../rules/findings.js';
 import { groupScans } from '../../../rules/scans.js';
+import { isLiveIn } from '../../db/conditions.js';
 import { assets, testerMinute, tests } from '../../db/schema/records.js';
 import { recordRows } from '../sync/recordRows.js';
-import { isLiveIn, readable } from './histories.js';
+import { readable } from './histories.js';
 
 const VERSIONS_AT_ONCE = 5000;
 

@@ -6,6 +6,7 @@ import {
   NEVER_SHARED,
   planMergesAfterBringing,
 } from '../../../rules/sync/bringing.js';
+import { isLiveIn } from '../../db/conditions.js';
 import { takeVersions } from '../organizationLock.js';
 import { findOrganization } from '../organizationSummary.js';
 import { carryOut } from './push.js';
@@ -44,10 +45,7 @@ export async function bringRecords(tx, former, member, now) {
   for (const kind of KINDS) {
     const { table, where } = recordRows[kind];
     if (DECLARATIONS[kind].unique) {
-      brought[kind] = await where(
-        tx,
-        and(eq(table.orgId, former.orgId), isNull(table.deletedAt)),
-      );
+      brought[kind] = await where(tx, isLiveIn(table, former.orgId));
     }
     await moveRows(tx, kind, { former, member, versionsBefore });
   }

@@ -1,10 +1,11 @@
-import { and, eq, isNotNull, isNull } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { DECLARATIONS, KINDS } from '../../../rules/records/kinds.js';
 import {
   checkPush,
   checkPushCursor,
   planPush,
 } from '../../../rules/sync/push.js';
+import { isLiveIn } from '../../db/conditions.js';
 import { members } from '../../db/schema/organizations.js';
 import { testerMinute, tests } from '../../db/schema/records.js';
 import { asMember, takeVersions } from '../organizationLock.js';
@@ -25,7 +26,7 @@ function sourceOf(tx, orgId) {
       lookUp(kind, 'id', ids, isNotNull(tableOf(kind).mergedInto)),
     withKeys(kind, keys) {
       const { field, fold } = DECLARATIONS[kind].unique;
-      const isLive = and(isOurs(kind), isNull(tableOf(kind).deletedAt));
+      const isLive = isLiveIn(tableOf(kind), orgId);
       // PostgreSQL folds text by its own locale, so folded keys are compared by the caller.
       return fold
         ? recordRows[kind].where(tx, isLive)

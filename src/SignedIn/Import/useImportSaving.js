@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { listsBy } from '../../../rules/listsBy.js';
 import { useFewerBatteriesCheck } from '../../components/assets/useFewerBatteriesCheck.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { lastingAnswers } from '../../spreadsheet/import/questions.js';
@@ -7,16 +8,12 @@ import { applyImport, rememberChoices } from '../../Store/importing.js';
 
 // The assets that would have another number of batteries, by that number.
 function recountedAssets({ changed }) {
-  const byCount = new Map();
-  for (const { asset, changes } of changed) {
-    const { after } =
-      changes.find(({ field }) => field === 'batteryCount') ?? {};
-    if (after) {
-      byCount.set(after, byCount.get(after) ?? []);
-      byCount.get(after).push(asset);
-    }
-  }
-  return byCount;
+  const countOf = ({ changes }) =>
+    changes.find(({ field }) => field === 'batteryCount')?.after;
+  return [...listsBy(changed.filter(countOf), countOf)].map(([count, rows]) => [
+    count,
+    rows.map(({ asset }) => asset),
+  ]);
 }
 
 // A useAction that saves the plan, with its `progress` and a `dialog` to render.

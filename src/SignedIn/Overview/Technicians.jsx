@@ -6,7 +6,7 @@ import { technicianName } from '../../../rules/accounts/technicianName.js';
 import Rows from '../../components/ui/Rows.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import Text from '../../components/ui/Text.jsx';
-import { namedMakers } from '../../present/overviewWords.js';
+import { namedAuthors } from '../../present/overviewWords.js';
 import {
   selectConnections,
   selectMember,
@@ -21,29 +21,29 @@ export default function Technicians({ overview, onOpen }) {
   const connections = useSelector(selectConnections);
   const nameOf = member =>
     technicianName(member) ?? (member?.id === myId ? t('you') : null);
-  const makers = namedMakers(
-    overview.makers,
+  const authors = namedAuthors(
+    overview.authors,
     { members, connections, nameOf },
     t,
   );
   return (
     <>
-      <SectionTitle>{t('makers.title')}</SectionTitle>
-      {makers.length === 0 && <Text color="muted">{t('makers.none')}</Text>}
+      <SectionTitle>{t('authors.title')}</SectionTitle>
+      {authors.length === 0 && <Text color="muted">{t('authors.none')}</Text>}
       <Rows>
-        {makers.map(({ id, name, tests, failed, replaced }) => (
+        {authors.map(({ id, name, tests, failed, replaced }) => (
           <FigureRow
             key={id}
             icon={connections.some(each => each.id === id) ? Link2 : UserRound}
             title={name}
             detail={[
-              t('makers.failed', { count: failed }),
-              t('makers.replaced', { count: replaced }),
+              t('authors.failed', { count: failed }),
+              t('authors.replaced', { count: replaced }),
             ].join(', ')}
             figure={tests}
-            unit={t('makers.unit', { count: tests })}
+            unit={t('authors.unit', { count: tests })}
             onPress={() =>
-              onOpen({ kind: 'work', figure: 'tests', maker: { id, name } })
+              onOpen({ kind: 'work', figure: 'tests', author: { id, name } })
             }
           />
         ))}

@@ -1,11 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { describeAsset } from '../../../rules/search.js';
+import { searchTextOfAsset } from '../../../rules/search.js';
 import { isLive } from '../../sync/rows.js';
 import { lookUp } from './table.js';
 
 function describe(asset, groups) {
   const group = asset.groupId && lookUp(groups, asset.groupId);
-  const description = describeAsset(asset, group?.name);
+  const description = searchTextOfAsset(asset, group?.name);
   description.asset = asset;
   return description;
 }

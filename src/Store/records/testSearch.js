@@ -3,7 +3,7 @@ import { memoizeIn } from '../../../rules/memoize.js';
 import { reportNumber, reportNumberIn } from '../../../rules/reportCode.js';
 import {
   compact,
-  describeTest,
+  searchTextOfTest,
   matchersFor,
   SHORTEST_CODE_PART,
   wordsOf,
@@ -23,7 +23,7 @@ import { linesOfAsset } from './testReader.js';
 // With more matching tests than this, the newest days soon have enough.
 const FEW_MATCHES = 1000;
 const FIELD_NAMES = /"\w+":/g;
-const describeSearched = json => describeTest(json ? JSON.parse(json) : {});
+const describeSearched = json => searchTextOfTest(json ? JSON.parse(json) : {});
 
 // What people typed on one day's tests. `text` has all of it, so that most days are ruled out at a glance.
 const typedOn = memoizeIn(new WeakMap(), lines => {

@@ -48,7 +48,7 @@ export default {
     showAll_one: 'Show {{count, number}} type',
     showAll_other: 'Show all {{count, number}} types',
   },
-  makers: {
+  authors: {
     title: 'By technician',
     none: 'No test was made in this period.',
     failed_one: '{{count, number}} failed',

@@ -49,7 +49,7 @@ export default {
     showAll_one: 'Ver {{count, number}} tipo',
     showAll_other: 'Ver los {{count, number}} tipos',
   },
-  makers: {
+  authors: {
     title: 'Por técnico',
     none: 'No se hizo ninguna prueba en este periodo.',
     failed_one: '{{count, number}} con fallo',

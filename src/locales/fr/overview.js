@@ -49,7 +49,7 @@ export default {
     showAll_one: 'Voir {{count, number}} type',
     showAll_other: 'Voir les {{count, number}} types',
   },
-  makers: {
+  authors: {
     title: 'Par technicien',
     none: 'Aucun test n’a été fait sur cette période.',
     failed_one: '{{count, number}} en échec',

@@ -10,7 +10,7 @@ import { assetsTable } from './assetsTable.js';
 import { refusePastLimit } from './contents.js';
 import { fleetHeadline } from './fleetHeadline.js';
 import { fleetMessages } from './fleetMessages.js';
-import { makersTable, ordersTable } from './fleetTables.js';
+import { authorsTable, ordersTable } from './fleetTables.js';
 import { groupHeads } from './groupHeads.js';
 import { openWorkTable } from './openWork.js';
 import { surveyFleet } from './survey.js';
@@ -52,7 +52,7 @@ function fleetPages(subject, context) {
   const figures = [
     trendCharts(subject, context),
     ordersTable(subject, context),
-    makersTable(subject, context),
+    authorsTable(subject, context),
   ];
   const { nameBlock, ...heads } = groupHeads(
     { issuer, group, title: kind, when },

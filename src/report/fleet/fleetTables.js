@@ -1,4 +1,4 @@
-import { namedMakers, ratingText } from '../../present/overviewWords.js';
+import { namedAuthors, ratingText } from '../../present/overviewWords.js';
 import { table } from '../parts/table.js';
 
 const MOST_CODES = 4;
@@ -41,27 +41,27 @@ export function ordersTable({ overview, codes }, context) {
   );
 }
 
-const MAKER_FIGURES = ['tests', 'assets', 'failed', 'replaced'];
+const AUTHOR_FIGURES = ['tests', 'assets', 'failed', 'replaced'];
 
-export function makersTable({ overview, issuer }, context) {
+export function authorsTable({ overview, issuer }, context) {
   const { t, format } = context;
   // A member's address is not for customers.
   const nameOf = member => member?.displayName;
-  const makers = namedMakers(overview.makers, { ...issuer, nameOf }, t);
+  const authors = namedAuthors(overview.authors, { ...issuer, nameOf }, t);
   return table(
     {
-      heading: t('overview:makers.title'),
+      heading: t('overview:authors.title'),
       columns: [
         { heading: t('report:technician'), share: 1 },
-        ...MAKER_FIGURES.map(figure => ({
+        ...AUTHOR_FIGURES.map(figure => ({
           heading: t(`overview:work.${figure}`),
           width: 110,
         })),
       ],
-      rows: makers.map(maker => ({
+      rows: authors.map(author => ({
         cells: [
-          maker.name,
-          ...MAKER_FIGURES.map(figure => format.integer(maker[figure])),
+          author.name,
+          ...AUTHOR_FIGURES.map(figure => format.integer(author[figure])),
         ],
       })),
     },

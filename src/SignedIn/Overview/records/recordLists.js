@@ -35,10 +35,12 @@ export const RECORD_LISTS = {
     Row: AssetThenRow,
   },
   work: {
-    title: ({ maker }, t) => maker?.name ?? t('records.work'),
-    items: ({ work }, { figure, maker }) =>
+    title: ({ author }, t) => author?.name ?? t('records.work'),
+    items: ({ work }, { figure, author }) =>
       sortedBy(
-        work[figure].filter(({ makerId }) => !maker || makerId === maker.id),
+        work[figure].filter(
+          ({ authorId }) => !author || authorId === author.id,
+        ),
         ({ time }) => -time,
       ),
     Row: CountedTestRow,
