@@ -142,3 +142,12 @@ export function createHeadlessPhone(world) {
   };
   return phone;
 }
+
+// Leaves a test waiting, on a phone that can reach the server but has started no sync.
+export async function saveUnsent(phone) {
+  await phone.setOnline(false);
+  const test = await phone.save();
+  await settle();
+  phone.online = true;
+  return test;
+}

@@ -17,23 +17,22 @@ import {
   buildAsset,
   buildFleet,
   buildGroup,
-  buildId,
-  buildTest,
   deleted,
 } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
+import {
+  FRIDAY,
+  THURSDAY,
+  WORN,
+  secondScanOf,
+  testOn,
+  variedFleet,
+} from './digestFleet.js';
 
-const THURSDAY = '2026-10-08T12:00:00.000Z';
-const FRIDAY = '2026-10-09T12:00:00.000Z';
-const WORN = { measuredCca: 448 };
 // Gmail cuts a longer message short, and its unsubscribe link with it.
 const GMAIL_CLIPS_AT = 102_000;
 
 const server = serverForDigests();
-
-const testOn = (asset, createdAt, reading, fields) =>
-  buildTest({ assetId: asset?.id, createdAt, reading, ...fields });
-const secondScanOf = (scan, fields) => ({ ...scan, id: buildId(), ...fields });
 
 async function mailFor(records, wish, sentAt = MONDAY) {
   const admin = await server.createAdmin();
@@ -191,63 +190,6 @@ test('a connection’s tests count only while they are shared', async () => {
   await bodyOf(provider.post(`/connections/${id}/revoke`));
   expect(await server.sendAt('2026-10-19T07:00Z')).toEqual([]);
 });
-
-// With every way in which an asset's lists differ from what its own tests alone would say.
-function variedFleet() {
-  const groups = [30, 0, 365, 10].map(testIntervalDays =>
-    buildGroup({ testIntervalDays }),
-  );
-  const { assets, tests } = buildFleet({
-    testCount: 3000,
-    assetCount: 300,
-    endsAt: MIDWEEK,
-  });
-  const theirs = assets
-    .slice(0, 60)
-    .map(({ vin, batteryCount }, index) =>
-      buildAsset({ vin, batteryCount: batteryCount + (index % 5 === 0) }),
-    );
-  const readings = [WORN, {}, { ocv: 12.1 }, {}, { chargeV: 15.4 }, {}, {}];
-  return {
-    ours: {
-      groups,
-      assets: assets.map((asset, index) => ({
-        ...asset,
-        groupId: groups[index % 5]?.id,
-        archivedAt: index % 17 === 0 ? '2026-08-01T00:00:00.000Z' : null,
-        declinedTestIds:
-          index % 11 === 0
-            ? tests
-                .filter(({ assetId }) => assetId === asset.id)
-                .map(({ id }) => id)
-            : null,
-        linkedAssetIds: index >= 280 ? [theirs[index - 280].id] : null,
-      })),
-      tests: tests.concat(
-        tests.slice(-100).map(scan =>
-          secondScanOf(scan, {
-            createdAt: MIDWEEK,
-            updatedAt: MIDWEEK,
-            datedBy: 'phone',
-          }),
-        ),
-        tests.slice(-300, -100).map(scan =>
-          secondScanOf(scan, {
-            assetId: null,
-            position: null,
-            newBattery: true,
-          }),
-        ),
-      ),
-    },
-    theirs: {
-      assets: theirs,
-      tests: theirs.map((asset, index) =>
-        testOn(asset, THURSDAY, readings[index % readings.length]),
-      ),
-    },
-  };
-}
 
 test('its work lists are the phone’s', async () => {
   const [admin, provider] = [

@@ -2,54 +2,19 @@ import { unsubscribeUrl } from '../../server/services/digests/subscriptions.js';
 import { bodyOf, newAddress, outcomeOf } from '../../test/apiClient.js';
 import { pngOf } from '../../test/logos.js';
 import { startRealServer } from '../../test/realServer.js';
-import { buildTest } from '../../test/records.js';
 import {
   addPasskey,
   softwareAuthenticator,
 } from '../../test/softwareAuthenticator.js';
-
-const PRIVATE_NOTE = 'Gate key is under the mat';
+import { PRIVATE_NOTE, createCallers } from './callers.js';
 
 let server;
 let sharedCallers;
 beforeAll(async () => {
   server = await startRealServer();
-  sharedCallers = await createCallers();
+  sharedCallers = await createCallers(server);
 });
 afterAll(() => server.stop());
-
-// Seen from the admin's organization. The admin comes last, because their call may use its target up.
-async function createCallers() {
-  const [admin, connected, unconnected, noOrganization] = await Promise.all([
-    server.createAdmin(),
-    server.createAdmin(),
-    server.createAdmin(),
-    server.signIn(),
-  ]);
-  const [technician, removed] = await Promise.all([
-    server.addTechnician(admin),
-    server.addTechnician(admin),
-    server.connect(admin, connected),
-  ]);
-  await bodyOf(admin.delete(`/org/members/${removed.member.id}`));
-  const now = server.clock.now().toISOString();
-  const tests = [
-    buildTest({ notes: PRIVATE_NOTE, createdAt: now, updatedAt: now }),
-  ];
-  await bodyOf(
-    admin.post('/sync', { memberId: admin.member.id, assets: [], tests }),
-  );
-  const { stranger } = server;
-  return {
-    stranger,
-    noOrganization,
-    removed,
-    unconnected,
-    connected,
-    technician,
-    admin,
-  };
-}
 
 const ANYONE = {
   stranger: 'ok',
@@ -286,7 +251,7 @@ test('every route has a row in the table', () => {
 test.each(Object.entries(ROUTES))('%s', async (route, row) => {
   const { may, id, body, changesCallers } = row;
   const [method, pattern] = route.split(' ');
-  const callers = changesCallers ? await createCallers() : sharedCallers;
+  const callers = changesCallers ? await createCallers(server) : sharedCallers;
   const path = pattern.replace(/:\w+/, await id?.(callers));
   const outcomes = {};
   for (const [who, caller] of Object.entries(callers)) {

@@ -12,14 +12,14 @@ import {
 } from '../../rules/sync/stamps.js';
 
 // An entry whose stamp overruled the clock, or that lies in the future.
-function doubter(nowMs) {
+function isDoubtfulAt(nowMs) {
   const latest = toStamp(nowMs + CLOCK_TOLERANCE_MS);
   return ({ lifts, isCopy, record }) =>
     Boolean(lifts) || (!isCopy && record.updatedAt > latest);
 }
 
 export const hasDoubtfulTimes = ({ replica, serverClock }) =>
-  replica.outbox.all().some(doubter(serverClock.now()));
+  replica.outbox.all().some(isDoubtfulAt(serverClock.now()));
 
 // Maps each stamp made since the last check to its likeliest true time. The clock changed at an
 // unknown moment, so either correction may be the right one. Of those that fall between the check
@@ -116,7 +116,7 @@ export async function adoptTime(sync, measured) {
   const wasWrong =
     Math.abs(measured.offsetMs - known.offsetMs) > CLOCK_TOLERANCE_MS;
   const entries = outbox.all();
-  if (wasWrong || entries.some(doubter(nowMs))) {
+  if (wasWrong || entries.some(isDoubtfulAt(nowMs))) {
     const times = trueTimes(entries, known, measured, nowMs);
     await outbox.put(
       entries
