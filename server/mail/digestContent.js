@@ -1,6 +1,7 @@
 import { batteryStatusOf, WORK_LISTS } from '../../rules/findings.js';
 import { effectiveTime, inTimeOrder, positionOf } from '../../rules/history.js';
 import { listsBy } from '../../rules/listsBy.js';
+import { dotted } from '../../rules/words/dotted.js';
 import { readingText } from '../../rules/words/findingReading.js';
 import { createFormat } from '../../rules/words/format.js';
 
@@ -8,8 +9,6 @@ import { createFormat } from '../../rules/words/format.js';
 
 const SECTIONS = ['failed', ...WORK_LISTS, 'soon'];
 const MOST_POSITIONS_NAMED = 6;
-
-const joined = parts => parts.filter(Boolean).join(' · ');
 
 // Null for a system, and for an asset's only battery.
 function batteriesText(positions, asset, t) {
@@ -41,7 +40,7 @@ function lineOf(alike, { asset, standing }, words) {
   const telling = tellingFinding(alike);
   return {
     word: words.t(`standing:status.${alike[0].type}`),
-    detail: joined([
+    detail: dotted([
       batteriesText(positions, asset, words.t),
       telling && readingText(telling, standing, words),
     ]),
@@ -58,7 +57,7 @@ function failureLine({ asset, test, replaced }, words) {
   const declined = asset?.declinedTestIds?.includes(test.id);
   return {
     word,
-    detail: joined([detail, words.format.dayAndMonth(effectiveTime(test))]),
+    detail: dotted([detail, words.format.dayAndMonth(effectiveTime(test))]),
     note:
       (replaced && words.t('replaced')) ||
       (declined && words.t('standing:declined')),
@@ -104,7 +103,7 @@ export function digestContent({ digest, organization, tally, now }, t) {
       figure: format.integer(count),
       rows: rows.map(row => ({
         title: row.asset?.name ?? t('noAsset'),
-        about: joined([row.asset?.plate, row.group?.name]),
+        about: dotted([row.asset?.plate, row.group?.name]),
         lines: linesOf(name, row, { t, format }),
       })),
       more: count > rows.length ? counted('more', count - rows.length) : null,
@@ -115,7 +114,7 @@ export function digestContent({ digest, organization, tally, now }, t) {
     subject:
       organization.name + t('afterName', { figures: figures.join(', ') }),
     title: organization.name,
-    subtitle: joined([t(`title.${frequency}`), period]),
+    subtitle: dotted([t(`title.${frequency}`), period]),
     tiles: WORK_LISTS.map(name => ({
       name,
       count: tally[name].count,

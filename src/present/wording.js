@@ -2,6 +2,7 @@ import { advise } from '../../rules/advice.js';
 import { isStandby } from '../../rules/assetKinds.js';
 import { positionOf } from '../../rules/history.js';
 import { scaleVolts, voltageLimits } from '../../rules/verdicts.js';
+import { dotted } from '../../rules/words/dotted.js';
 import { VERDICT_TONES } from '../look/tokens.js';
 
 const SMART_ALTERNATOR_VOLTS = { from: 12.5, to: 15.5 };
@@ -55,9 +56,7 @@ export function positionsText(t, positions) {
 // "Truck 14 · Battery 2". A line never breaks before the number.
 export function batteryLabel(t, test, asset) {
   const position = positionText(t, test, asset)?.replace(' ', '\u00a0');
-  return [asset?.name ?? t('battery:noAsset'), position]
-    .filter(Boolean)
-    .join(' · ');
+  return dotted([asset?.name ?? t('battery:noAsset'), position]);
 }
 
 function intervalText(t, days) {

@@ -3,6 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import EmptyState from '../../components/ui/EmptyState.jsx';
 import List from '../../components/ui/List.jsx';
@@ -46,12 +47,10 @@ function History({ asset }) {
   const page = { asset, standing, now };
   useHeader({
     title: asset.name,
-    subtitle: [
+    subtitle: dotted([
       vehicleText(asset) || t(`battery:kinds.${asset.kind}`),
       group?.name ?? asset.plate,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     action: !asset.sharedBy && {
       icon: Ellipsis,
       label: t('menu.open'),

@@ -4,6 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import RecordRow from '../../components/ui/RecordRow.jsx';
 import Rows from '../../components/ui/Rows.jsx';
@@ -32,9 +33,7 @@ function OurShare({ connection, title }) {
         icon={ArrowUpRight}
         tone={share ? 'info' : 'warn'}
         title={title}
-        detail={
-          share ? facts.filter(Boolean).join(' · ') : t('ours.unchosenDetail')
-        }
+        detail={share ? dotted(facts) : t('ours.unchosenDetail')}
         onPress={admin || counts.seen > 0 ? () => setOpen(true) : undefined}
       />
       {isOpen && admin && (
@@ -72,7 +71,7 @@ function TheirShare({ connection: { id: connectionId }, title }) {
       tone="info"
       title={title}
       {...(assets.length > 0 && {
-        detail: facts.filter(Boolean).join(' · '),
+        detail: dotted(facts),
         onPress: () => navigation.navigate('TheirAssets', { connectionId }),
       })}
     />

@@ -6,6 +6,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { listsBy } from '../../../rules/listsBy.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import { groupsNamedLike } from '../../components/groups/groupsNamedLike.js';
 import { scheduleText } from '../../components/groups/intervalText.js';
@@ -30,14 +31,12 @@ function GroupRow({ group, count, onPress }) {
       icon={Folder}
       tone="info"
       title={group.name}
-      detail={[
+      detail={dotted([
         t('assetList:count', { count }),
         audience.text(group.id),
         Number.isInteger(days) && scheduleText(t, days),
         group.email,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      ])}
       onPress={onPress}
     />
   );

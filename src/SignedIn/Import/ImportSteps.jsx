@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../../rules/words/dotted.js';
 import Button from '../../components/ui/Button.jsx';
 import DiscardDialog from '../../components/ui/DiscardDialog.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
@@ -8,7 +9,6 @@ import ProgressBar from '../../components/ui/ProgressBar.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
-import { joined } from './importWords.js';
 import MatchColumns from './matching/MatchColumns.jsx';
 import ImportPreview from './preview/ImportPreview.jsx';
 import { useImportChoices } from './useImportChoices.js';
@@ -53,7 +53,7 @@ export default function ImportSteps({ file, choose }) {
 
   useHeader({
     title: t(isPreview ? 'preview.title' : 'match.title'),
-    subtitle: joined([
+    subtitle: dotted([
       file.name,
       sheet.name,
       t('rowCount', { count: rows.length }),

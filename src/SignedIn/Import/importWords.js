@@ -4,8 +4,6 @@ import { intervalText } from '../../components/groups/intervalText.js';
 const LONGEST_QUOTE = 32;
 const CELLS_QUOTED = 4;
 
-export const joined = parts => parts.filter(Boolean).join(' · ');
-
 export const shortened = text =>
   cleanLine(text.slice(0, LONGEST_QUOTE)) +
   (text.length > LONGEST_QUOTE ? '…' : '');

@@ -1,6 +1,7 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../../../rules/words/dotted.js';
 import Button from '../../components/ui/Button.jsx';
 import Chips from '../../components/ui/Chips.jsx';
 import EmptyState from '../../components/ui/EmptyState.jsx';
@@ -26,9 +27,7 @@ export default function OverviewRecordsScreen({ route, navigation }) {
   );
   useHeader({
     title: title(params, t),
-    subtitle: [periodText(params.period, { t, format }), group?.name]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: dotted([periodText(params.period, { t, format }), group?.name]),
   });
 
   const header = overview && params.kind === 'work' && (

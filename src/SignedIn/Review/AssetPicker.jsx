@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import { kindIcon } from '../../components/ui/icons.js';
 import PickerSheet from '../../components/ui/PickerSheet.jsx';
 import { vehicleText } from '../../present/wording.js';
@@ -38,7 +39,7 @@ export default function AssetPicker({
     return {
       value: asset.id,
       title: asset.name,
-      subtitle: facts.filter(Boolean).join(' · '),
+      subtitle: dotted(facts),
       icon: kindIcon(asset.kind),
       tone: matches ? 'good' : 'neutral',
     };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readVin } from '../../../rules/vin.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import AssetFields from '../../components/assets/form/AssetFields.jsx';
 import AssetGroupField from '../../components/assets/form/AssetGroupField.jsx';
 import BatteryCountField from '../../components/assets/form/BatteryCountField.jsx';
@@ -59,9 +60,7 @@ function AssetRow({ attachment }) {
     <MenuRow
       icon={!narrow && kindIcon(asset.kind)}
       title={asset.name || t('asset.new')}
-      subtitle={
-        isNew ? t('asset.addedOnSave') : facts.filter(Boolean).join(' · ')
-      }
+      subtitle={isNew ? t('asset.addedOnSave') : dotted(facts)}
       trailing={
         <RowActions
           edit={

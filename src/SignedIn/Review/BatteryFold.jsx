@@ -1,6 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { dayOf, noonOn } from '../../../rules/dates.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import DateField from '../../components/dates/DateField.jsx';
 import ScannedField from '../../components/scanner/ScannedField.jsx';
 import Fold from '../../components/ui/Fold.jsx';
@@ -23,7 +24,7 @@ export default function BatteryFold({ form }) {
       icon={ShieldCheck}
       title={t('identity.title')}
       subtitle={t('identity.hint')}
-      summary={entered.filter(Boolean).join(' · ')}
+      summary={dotted(entered)}
       mustOpen={form.hasError(BATTERY_FIELDS)}
     >
       <ScannedField

@@ -3,6 +3,7 @@ import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import Scanner from '../../components/scanner/Scanner.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
@@ -23,12 +24,10 @@ const FOOT_HEIGHT = 236;
 function titleOf(t, { asset, round, position, isRetest }) {
   const isNew = position in (round.fitting?.serials ?? {});
   const kind = (isRetest && 'retest') || (isNew ? 'new' : 'next');
-  return [
+  return dotted([
     t(`title.${kind}`, { position, count: asset.batteryCount }),
     asset.batteryLabels?.[position - 1],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 function showResult(navigation, asset, testId) {
@@ -89,7 +88,7 @@ function Round({ asset, params, navigation }) {
           position: position ?? batteries.at(-1)?.position,
           isRetest,
         })}
-        hint={[asset.name, job].filter(Boolean).join(' · ')}
+        hint={dotted([asset.name, job])}
         status={scanner.status}
         banner={
           <>

@@ -2,6 +2,7 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import Gradient from '../../components/ui/Gradient.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -32,7 +33,7 @@ export default function ProfileCard() {
             {name}
           </Text>
           <Text weight="medium" color="white">
-            {[displayName, t(`roles.${role}`)].filter(Boolean).join(' · ')}
+            {dotted([displayName, t(`roles.${role}`)])}
           </Text>
           <Text size="xs" color="brand-mist">
             {email}

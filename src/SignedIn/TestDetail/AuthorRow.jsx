@@ -3,6 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { effectiveTime } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useAuthorName } from '../../components/tests/useAuthorName.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
@@ -21,9 +22,7 @@ export default function AuthorRow({ scan, isRepeat }) {
   const backup =
     !scan.sharedBy &&
     t(`backup.${scan.refusedDelete ? 'synced' : scan.syncState}`);
-  const made = [format.when(effectiveTime(scan)), backup]
-    .filter(Boolean)
-    .join(' · ');
+  const made = dotted([format.when(effectiveTime(scan)), backup]);
   return (
     <MenuRow
       icon={UserRound}

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { dotted } from '../../../rules/words/dotted.js';
 import { vehicleText } from '../../present/wording.js';
 import { assetsMatching } from '../../Store/assets.js';
 import { kindIcon } from '../ui/icons.js';
@@ -27,13 +28,11 @@ function optionOf(asset, other, t) {
   return {
     value: other.id,
     title: other.name,
-    subtitle: [
+    subtitle: dotted([
       same && t(`merge.same.${same}`),
       vehicleText(other),
       other.plate ?? other.vin ?? other.serial,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     icon: kindIcon(other.kind),
     tone: same ? 'info' : 'neutral',
   };

@@ -2,6 +2,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { foldText } from '../../../rules/search.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import { vehicleText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
@@ -34,13 +35,11 @@ export default function LinkSheet({ theirs, ours, onClose }) {
     icon: kindIcon(asset.kind),
     tone: 'neutral',
     title: asset.name,
-    subtitle: [
+    subtitle: dotted([
       vehicleText(asset),
       t('battery:count', { count: asset.batteryCount }),
       asset.serial,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   });
   const unlink = ours && {
     value: null,

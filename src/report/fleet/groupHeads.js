@@ -1,5 +1,5 @@
+import { dotted } from '../../../rules/words/dotted.js';
 import { textWidth } from '../fitText.js';
-import { joined } from '../labelled.js';
 import { pageHeads } from '../parts/masthead.js';
 import { paragraphs } from '../parts/paragraphs.js';
 
@@ -11,7 +11,7 @@ export function groupHeads({ issuer, group, title, when }, context) {
   const heading = {
     issuer,
     title,
-    lines: [joined([!isLong && group?.name, when], ' · ')],
+    lines: [dotted([!isLong && group?.name, when])],
     about: isLong ? group.name : '',
   };
   return {

@@ -10,8 +10,8 @@ import {
   effectiveTime,
   positionOf,
 } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { testedByText } from '../issuer.js';
-import { joined } from '../labelled.js';
 import { spare } from '../pageFlow.js';
 import { strip } from '../parts/strip.js';
 import { batteryResultText, dateOf, systemResultText } from '../resultText.js';
@@ -75,7 +75,7 @@ export function batteryRecord(subject, context) {
     return null;
   }
   const noteOn = other =>
-    joined([dateOf(other, context), testedByText(t, other, issuer)], ' · ');
+    dotted([dateOf(other, context), testedByText(t, other, issuer)]);
   const results = [
     (known.length > 0 || isAnother(life[0])) && {
       label: t('report:record.firstTest'),

@@ -1,5 +1,5 @@
+import { dotted } from '../../../rules/words/dotted.js';
 import { textWidth } from '../fitText.js';
-import { joined } from '../labelled.js';
 import { chartSize, labelBelow, withRoom } from './chartFrame.js';
 
 const LABEL_SIZE = 11;
@@ -23,7 +23,7 @@ export function positionAxis(batteries, context) {
 // Round numbers, and in bold each battery that `standsOut`, with their `labels`, as far as there is room.
 export function positionLabels({ pitch, slots }, standsOut, labels) {
   const nameOf = ({ position }) => {
-    const named = joined([position, labels?.[position - 1]], ' · ');
+    const named = dotted([position, labels?.[position - 1]]);
     return textWidth(named, LABEL_SIZE) < pitch ? named : position;
   };
   const step = STEPS.find(each => each * pitch >= LABEL_WIDTH);

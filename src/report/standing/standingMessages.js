@@ -1,3 +1,4 @@
+import { dotted } from '../../../rules/words/dotted.js';
 import { joined, labelled } from '../labelled.js';
 import { mailOf, textOf } from '../mail.js';
 import { batteryResultText } from '../resultText.js';
@@ -12,7 +13,7 @@ function about(positions, text, { asset }, t) {
 }
 
 const findingLine = ({ word, positions, reading, note }, subject, t) =>
-  about(positions, `${word} (${joined([reading, note], ' · ')})`, subject, t);
+  about(positions, `${word} (${dotted([reading, note])})`, subject, t);
 
 // Advice is given once, after the findings that share it.
 const advisedFindings = (subject, t) =>

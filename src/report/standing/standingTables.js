@@ -1,10 +1,10 @@
 import { isStandby } from '../../../rules/assetKinds.js';
 import { batteryIdentity } from '../../../rules/batteryIdentity.js';
 import { batteryStatusOf } from '../../../rules/findings.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { warrantyText } from '../../present/batteryFacts.js';
 import { gaugesOf } from '../../present/gauges.js';
 import { verdictWord } from '../../present/wording.js';
-import { joined } from '../labelled.js';
 import { paragraphs } from '../parts/paragraphs.js';
 import { table } from '../parts/table.js';
 import { batteryResultText, SYSTEMS_SHOWN, VOLTS_OF } from '../resultText.js';
@@ -21,13 +21,10 @@ export const batteryColumn = (t, asset) => ({
 
 // "2 · Starter", or "31, 32".
 export const positionsCell = (positions, { batteryLabels }) =>
-  joined(
-    [
-      rangesText(positions),
-      positions.length === 1 && batteryLabels?.[positions[0] - 1],
-    ],
-    ' · ',
-  );
+  dotted([
+    rangesText(positions),
+    positions.length === 1 && batteryLabels?.[positions[0] - 1],
+  ]);
 
 export function findingsTable({ rows, asset }, context) {
   const { t } = context;
@@ -60,7 +57,7 @@ export function replacementsTable(subject, context) {
   const result = (test, ...notes) => ({
     sign: batteryStatusOf(test),
     text: batteryResultText(test, context),
-    note: joined([originText(test, subject, context), ...notes], ' · '),
+    note: dotted([originText(test, subject, context), ...notes]),
   });
   function cellsOf({ position, before, after }) {
     const { life } = standing.batteries[position - 1];

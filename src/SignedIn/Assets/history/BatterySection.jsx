@@ -1,6 +1,7 @@
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { dotted } from '../../../../rules/words/dotted.js';
 import Batteries from '../../../components/results/Batteries.jsx';
 import FindingPill from '../../../components/results/FindingPill.jsx';
 import RecordRow from '../../../components/ui/RecordRow.jsx';
@@ -36,7 +37,7 @@ function OnlyBattery({ battery: { test, status, life }, now, onPress }) {
         chevron
         icon={BatteryMedium}
         title={healthFigure(test, { t, format })}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={dotted(facts)}
         pill={<FindingPill status={status} />}
         onPress={() => onPress(1)}
       />

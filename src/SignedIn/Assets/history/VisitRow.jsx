@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { dotted } from '../../../../rules/words/dotted.js';
 import SummaryRow from '../../../components/tests/SummaryRow.jsx';
 import { testBadges } from '../../../components/tests/testBadges.js';
 import TestRow from '../../../components/tests/TestRow.jsx';
@@ -29,9 +30,7 @@ function VisitRow({ asset, visit: { id, tests, endTime }, now }) {
   );
   const row = what => ({
     title: format.when(endTime, now),
-    detail: [what, eachOnce(authors), job && t('job', { job })]
-      .filter(Boolean)
-      .join(' · '),
+    detail: dotted([what, eachOnce(authors), job && t('job', { job })]),
   });
 
   if (!standing) {

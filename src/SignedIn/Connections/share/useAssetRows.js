@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
+import { dotted } from '../../../../rules/words/dotted.js';
 import { kindIcon } from '../../../components/ui/icons.js';
 import { ownerText } from '../../../present/rowSummaries.js';
 import { vehicleText } from '../../../present/wording.js';
@@ -19,12 +20,10 @@ export function useAssetRows(share) {
     return {
       icon: kindIcon(asset.kind),
       title: asset.name,
-      detail: [
+      detail: dotted([
         ownerText(asset) || vehicleText(asset),
         name && t('newGroup.inGroup', { name }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
     };
   }
   return { items, rowOf, query, onSearch };

@@ -2,12 +2,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { ASSET_KINDS, isStandby } from '../../../../rules/assetKinds.js';
 import { LIMITS } from '../../../../rules/limits.js';
+import { dotted } from '../../../../rules/words/dotted.js';
 import { kindIcon } from '../../../components/ui/icons.js';
 import {
   LEAVE_OUT,
   ROW_BY_ROW,
 } from '../../../spreadsheet/import/questions.js';
-import { fieldName, joined, shortened } from '../importWords.js';
+import { fieldName, shortened } from '../importWords.js';
 
 const USUAL_COUNTS = [1, 2, 3, 4];
 const USUAL_STRINGS = [4, 8, 24, 40];
@@ -25,7 +26,7 @@ function kindWords({ word, rowCount, suggestion, fromRows, isMixed }, t) {
     title: word
       ? t('questions.word', { word: shortened(word) })
       : t('questions.noWord', { count: rowCount }),
-    detail: joined([
+    detail: dotted([
       t('rowCount', { count: rowCount }),
       t(`questions.${suggestion ? basis : 'notSaid'}`),
     ]),
@@ -37,7 +38,7 @@ function kindWords({ word, rowCount, suggestion, fromRows, isMixed }, t) {
 
 const countWords = ({ kind, rowCount }, t) => ({
   title: t('questions.count', { kind: t(`battery:kinds.${kind}`) }),
-  detail: joined([t('rowCount', { count: rowCount }), t('questions.notSaid')]),
+  detail: dotted([t('rowCount', { count: rowCount }), t('questions.notSaid')]),
   labelOf: String,
   values: Array.from({ length: LIMITS.batteryCount }, (_, index) => index + 1),
   quick: isStandby(kind) ? USUAL_STRINGS : USUAL_COUNTS,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { readVin } from '../../../../rules/vin.js';
+import { dotted } from '../../../../rules/words/dotted.js';
 import { scheduleText } from '../../../components/groups/intervalText.js';
 import Button from '../../../components/ui/Button.jsx';
 import { kindIcon, TONE_ICONS } from '../../../components/ui/icons.js';
@@ -10,13 +11,7 @@ import Text from '../../../components/ui/Text.jsx';
 import { useErrorText } from '../../../components/ui/useErrorText.js';
 import { useLook } from '../../../context/LookContext.jsx';
 import { vehicleText } from '../../../present/wording.js';
-import {
-  fieldName,
-  joined,
-  shortened,
-  startOfRow,
-  valueText,
-} from '../importWords.js';
+import { fieldName, shortened, startOfRow, valueText } from '../importWords.js';
 
 function FileRow({ row, ...props }) {
   const { t } = useTranslation('importing');
@@ -44,13 +39,13 @@ function AddedRow({ item: { row, fields, zeroRestored } }) {
   const { t } = useTranslation('importing');
   const { kind, batteryCount, vin, group, testIntervalDays } = fields;
   const lines = [
-    joined([
+    dotted([
       t(`battery:kinds.${kind}`),
       t('battery:count', { count: batteryCount }),
       vehicleText(fields),
     ]),
-    joined([vin, fields.plate, fields.serial, fields.batteryCode]),
-    joined([fields.customerName, fields.customerPhone, fields.customerEmail]),
+    dotted([vin, fields.plate, fields.serial, fields.batteryCode]),
+    dotted([fields.customerName, fields.customerPhone, fields.customerEmail]),
   ];
   const remarks = [
     group && { label: group },

@@ -1,6 +1,7 @@
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { isStandby } from '../../../../rules/assetKinds.js';
+import { dotted } from '../../../../rules/words/dotted.js';
 import Fold from '../../ui/Fold.jsx';
 import FormField from '../../ui/FormField.jsx';
 import { CUSTOMER_FIELDS } from './assetValues.js';
@@ -31,7 +32,7 @@ export default function CustomerFold({
       icon={User}
       title={title}
       subtitle={hint}
-      summary={entered.filter(Boolean).join(' · ')}
+      summary={dotted(entered)}
       mustOpen={mustOpen || form.hasError(CUSTOMER_FIELDS)}
     >
       {hasPlate ? (
