@@ -26,7 +26,7 @@ function OnTime({ percent, onPress }) {
     <Touchable
       aria-label={`${figure} ${t('onTime')}`}
       onPress={onPress}
-      style={tw`min-h-12 flex-row items-center`}
+      style={tw`min-h-12 flex-row items-center py-2`}
     >
       <View style={tw`flex-1 flex-row flex-wrap items-baseline gap-x-1.5`}>
         <Text size="verdict" weight="bold">

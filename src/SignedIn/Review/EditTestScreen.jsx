@@ -46,6 +46,7 @@ export default function EditTestScreen({ navigation, route }) {
       form={form}
       unsaved={Object.keys(form.changes).length > 0}
       scrollProps={questions.scrollProps}
+      onShowQuestion={questions.show}
       onSave={save}
       onSaved={navigation.goBack}
     >

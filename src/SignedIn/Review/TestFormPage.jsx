@@ -18,6 +18,7 @@ export default function TestFormPage({
   onSave,
   onSaved,
   scrollProps,
+  onShowQuestion,
   children,
 }) {
   const { t } = useTranslation('capture');
@@ -37,6 +38,7 @@ export default function TestFormPage({
       footer={
         <SaveButton
           action={save}
+          onShowQuestion={onShowQuestion}
           waitsFor={form.waitsFor && t(`review:waiting.${form.waitsFor}`)}
         />
       }

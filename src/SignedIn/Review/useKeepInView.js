@@ -17,7 +17,11 @@ export function useKeepInView({ waitsFor, attachment }) {
     const y = endFirst ? toBottom : Math.min(layout.y, toBottom);
     // The button that adds a battery must stay under the user's finger.
     const isCounting = seen.isDraft && attachment.isDraft && waitsFor;
-    Object.assign(seen, { height: layout.height, isDraft: attachment.isDraft });
+    Object.assign(seen, {
+      height: layout.height,
+      target: y,
+      isDraft: attachment.isDraft,
+    });
     if (grew && y > seen.offset && !isCounting) {
       scroller.current.scrollTo({ y });
     }
@@ -33,5 +37,6 @@ export function useKeepInView({ waitsFor, attachment }) {
       seen.pageHeight = nativeEvent.layout.height;
     },
   };
-  return { scrollProps, onLayout };
+  const show = () => scroller.current.scrollTo({ y: seen.target });
+  return { scrollProps, onLayout, show };
 }

@@ -31,6 +31,8 @@ export default function Toast({
     easing: Easing.linear,
   });
   const Icon = TONE_ICONS[tone];
+  // Green over a failed test would read as its verdict.
+  const [, backgroundColor] = GRADIENTS[tone === 'good' ? 'neutral' : tone];
   useAnnouncement(message);
 
   useEffect(() => {
@@ -52,7 +54,7 @@ export default function Toast({
           tw`max-w-full flex-row overflow-hidden rounded-2xl border-2 border-card`,
           PASS_TOUCHES,
           LIFTED,
-          { backgroundColor: GRADIENTS[tone][0], transform: [{ translateY }] },
+          { backgroundColor, transform: [{ translateY }] },
         ]}
       >
         <View

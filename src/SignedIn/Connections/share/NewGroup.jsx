@@ -46,6 +46,7 @@ export default function NewGroup({ suggestedName = '', onMade }) {
           name="name"
           rule={readName}
           label={t('groups:form.name')}
+          longLine
           placeholder={t('groups:form.namePlaceholder')}
         />
       }

@@ -8,6 +8,7 @@ export default function AssetNameField({ form, ...props }) {
     <FormField
       {...form.field('name')}
       label={t('name')}
+      longLine
       placeholder={form.standInName || t('namePlaceholder')}
       autoCorrect={false}
       {...props}
