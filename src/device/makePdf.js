@@ -1,6 +1,7 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { PAPER_POINTS } from '../report/paper.js';
+import { createQueue } from '../sync/queue.js';
 import { failAs } from './failAs.js';
 import { removeFile, reserveOutgoingFile } from './localFiles.js';
 import { withTimeLimit } from './withTimeLimit.js';
@@ -8,16 +9,11 @@ import { withTimeLimit } from './withTimeLimit.js';
 // iOS never answers when the page stalls. Android gives up by itself after 30 s.
 const TIME_LIMIT_MS = 35_000;
 
-let lastConversion = Promise.resolve();
-
 // The library has one web view, and overlapping calls can crash it on iOS.
-export function makePdf(request) {
-  const conversion = lastConversion.then(() =>
-    failAs('pdf_failed', () => convert(request)),
-  );
-  lastConversion = conversion.catch(() => {});
-  return conversion;
-}
+const inTurn = createQueue();
+
+export const makePdf = request =>
+  inTurn(() => failAs('pdf_failed', () => convert(request)));
 
 async function convert({ html, name, paper }) {
   const { filePath } = await withTimeLimit(
