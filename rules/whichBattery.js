@@ -17,11 +17,10 @@ export function visitAround(test, others) {
 
 // A second test of one position in a visit may be of the same battery, a new one or a neighbour.
 // Gives null where there is no reason to doubt, else {other, isEarlier, mustAsk}: the test that it
-// would share the position with, whether that came first, and whether a guess could hide a failure.
+// would share the position with, whether that came first, and whether Save must wait for an answer.
 export function batteryDoubt(test, others, { kind, batteryCount }) {
-  const here = visitAround(test, others).filter(
-    each => positionOf(each) === positionOf(test),
-  );
+  const visit = visitAround(test, others);
+  const here = visit.filter(each => positionOf(each) === positionOf(test));
   const before = here[here.indexOf(test) - 1];
   const after = here[here.indexOf(test) + 1];
   if (before && wouldHideFailure(test, before)) {
@@ -36,7 +35,9 @@ export function batteryDoubt(test, others, { kind, batteryCount }) {
     other &&
     batteryCount === 1 &&
     (kind !== 'car' || rankOf(other) !== rankOf(test));
-  return mayHaveMore
-    ? { other, isEarlier: other === before, mustAsk: false }
-    : null;
+  // At its first visit, a guess would settle the count and lose a battery.
+  const mustAsk =
+    kind !== 'car' &&
+    others.every(each => isSample(each) || visit.includes(each));
+  return mayHaveMore ? { other, isEarlier: other === before, mustAsk } : null;
 }

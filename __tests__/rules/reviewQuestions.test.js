@@ -141,10 +141,11 @@ describe('a second test of one position', () => {
     expect(batteryDoubt(test, [other], CAR)?.mustAsk).toBe(mustAsk);
   });
 
-  test('a truck that counts one battery is offered another, whatever they read', () => {
-    expect(
-      batteryDoubt(reads(94), [earlier(95)], { ...CAR, kind: 'heavy_duty' }),
-    ).toMatchObject({ mustAsk: false });
+  test('a truck that counts one battery is offered another whatever they read, and asked at its first visit', () => {
+    const truck = { ...CAR, kind: 'heavy_duty' };
+    const mustAsk = others => batteryDoubt(reads(94), others, truck).mustAsk;
+    expect(mustAsk([earlier(95)])).toBe(true);
+    expect(mustAsk([earlier(95), reads(96, { saved: 90 * DAY })])).toBe(false);
   });
 });
 
