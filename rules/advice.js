@@ -45,7 +45,9 @@ function startingAdvice(test, standing) {
   if (test.startingVerdict !== 'low') {
     return test.startingVerdict;
   }
-  const pack = standing?.batteries.flatMap(battery => battery.test ?? []) ?? [];
+  const pack = [...(standing?.batteries ?? []), ...(standing?.findings ?? [])]
+    .filter(({ position }) => position)
+    .flatMap(each => each.test ?? []);
   return [test, ...pack].every(
     ({ batteryVerdict }) => batteryVerdict === 'good',
   )

@@ -19,6 +19,11 @@ export const LIST_OF_FINDING = {
 export const STATUSES = [...Object.keys(LIST_OF_FINDING), 'good'];
 export const SYSTEMS = ['charging', 'starting'];
 
+export const isDue = ({ type }) => LIST_OF_FINDING[type] === 'due';
+
+// A standing has one finding for each key.
+export const keyOfFinding = ({ type, position }) => `${type} ${position}`;
+
 // 0 for the worst.
 export const rankOfStatus = status => STATUSES.indexOf(status);
 

@@ -25,6 +25,10 @@ export function effectiveTime({ datedBy, testedAt, createdAt }) {
   return behindMs >= DAY_MS && behindMs <= CLOCK_BEHIND_MS ? testedMs : savedMs;
 }
 
+// Whether a test is too old to be part of a visit that is going on at `now`.
+export const predatesVisit = (test, now) =>
+  now - effectiveTime(test) > VISIT_GAP_MS;
+
 // A test with no position is of the first battery, so history holds when an asset gains batteries.
 export function positionOf(test) {
   return test.position ?? 1;
@@ -109,11 +113,3 @@ export const chargedBefore = (visit, life) =>
 
 export const visitWith = (testId, visits) =>
   visits.findLast(({ tests }) => tests.some(({ id }) => id === testId));
-
-export function previousTest(test, testsOfAsset) {
-  const visit = visitWith(
-    test.id,
-    visitsOf(testsOfAsset.filter(each => !isSample(each))),
-  );
-  return visit ? chargedBefore(visit, trendUpTo(test, testsOfAsset)) : null;
-}

@@ -2,6 +2,8 @@ import { DEFAULT_TEST_INTERVAL_DAYS } from './accounts/fields.js';
 import {
   batteryStatusOf,
   faultsOf,
+  isDue,
+  keyOfFinding,
   LIST_OF_FINDING,
   measured,
   systemFaultOf,
@@ -15,6 +17,7 @@ import {
   effectiveTime,
   inTimeOrder,
   positionOf,
+  trendUpTo,
   visitsOf,
   visitWith,
   wasCharged,
@@ -47,7 +50,7 @@ export const isArchived = (asset, tests) =>
   );
 
 // Each position's battery, and the `added` tests that are of none.
-function batteriesOf(asset, visits) {
+function batteriesOf(asset, visits, lastVisit) {
   const added = [];
   const slots = Array.from({ length: asset.batteryCount ?? 1 }, () => ({
     life: [],
@@ -76,7 +79,7 @@ function batteriesOf(asset, visits) {
       previous,
       change:
         previous && wasCharged(test) ? test.sohPct - previous.sohPct : null,
-      inLastVisit: visit === visits.at(-1),
+      inLastVisit: visit === lastVisit,
       peers: null,
       status: 'good',
     };
@@ -109,10 +112,17 @@ function lastMeasurements(system, visits) {
   return tests.filter(test => last.get(positionOf(test)) === test);
 }
 
+function gravityOf({ type, test: { chargeV, crankV, nominalV } }) {
+  const volts = type === 'starting_low' ? crankV : chargeV;
+  return (type === 'charging_high' ? volts : -volts) / nominalV;
+}
+
+// The gravest reading comes last, so that a milder one never stands for the fault.
 const systemFindings = (system, tests) =>
   tests
     .map(test => ({ type: systemFaultOf(system, test), test }))
-    .filter(({ type }) => type);
+    .filter(({ type }) => type)
+    .sort((first, second) => gravityOf(first) - gravityOf(second));
 
 // What an `addsOnly` test found, less what a test of ours has looked at since.
 function addedFindings(test, batteries, measurements) {
@@ -136,7 +146,7 @@ function addedFindings(test, batteries, measurements) {
 // Of two findings of one type and position, the one listed later stays.
 const eachOnce = findings => [
   ...new Map(
-    findings.map(finding => [`${finding.type} ${finding.position}`, finding]),
+    findings.map(finding => [keyOfFinding(finding), finding]),
   ).values(),
 ];
 
@@ -161,30 +171,45 @@ function countLastVisit(batteries) {
 
 const leastOf = values => (values.length > 0 ? Math.min(...values) : null);
 
-function figuresOf(batteries, intervalDays) {
+function figuresOf({ batteries, findings }, intervalDays, overdueBefore) {
   const tested = batteries.filter(({ test }) => test);
+  const added = findings.filter(
+    ({ position, test }) => position && test?.addsOnly,
+  );
   const stalestTime = leastOf(tested.map(({ time }) => time));
   const failed = batteries.filter(
     ({ status }) => LIST_OF_FINDING[status] === 'replace',
   );
+  // A battery with no test is due already, so no later date is given.
+  const hasDueTime =
+    intervalDays &&
+    stalestTime !== null &&
+    (tested.length === batteries.length || stalestTime < overdueBefore);
   return {
     counts: countLastVisit(batteries),
     lowestPct: leastOf(
-      tested.flatMap(({ test }) => (wasCharged(test) ? test.sohPct : [])),
+      tested
+        .concat(added)
+        .flatMap(({ test }) => (wasCharged(test) ? test.sohPct : [])),
     ),
     stalestTime,
-    dueTime:
-      intervalDays && stalestTime !== null
-        ? stalestTime + intervalDays * DAY_MS
-        : null,
+    dueTime: hasDueTime ? stalestTime + intervalDays * DAY_MS : null,
     stringHasFailed:
       batteries.length >= SHORTEST_STRING &&
       4 * failed.length >= batteries.length,
   };
 }
 
-export function standingAfter(visits, { asset, archived, intervalDays, now }) {
-  const { batteries, added } = batteriesOf(asset, visits);
+// A visit of `addsOnly` tests alone can't be said to have tested, or skipped, any battery of ours.
+const lastVisitOf = visits =>
+  visits.findLast(({ tests }) => tests.some(test => !test.addsOnly)) ??
+  visits.at(-1);
+
+export function standingAfter(
+  visits,
+  { asset, archived, intervalDays, now, lastVisit = lastVisitOf(visits) },
+) {
+  const { batteries, added } = batteriesOf(asset, visits, lastVisit);
   const measurements = {
     charging: lastMeasurements('charging', visits),
     starting: lastMeasurements('starting', visits),
@@ -215,9 +240,10 @@ export function standingAfter(visits, { asset, archived, intervalDays, now }) {
     batteries,
     systems: { charging: resultOf('charging'), starting: resultOf('starting') },
     visits,
+    lastVisit,
     archived,
     intervalDays,
-    ...figuresOf(batteries, intervalDays),
+    ...figuresOf({ batteries, findings }, intervalDays, overdueBefore),
   };
 }
 
@@ -244,7 +270,13 @@ export function standingAtVisit({ asset, tests, intervalDays }, testId) {
     return null;
   }
   const upTo = ofSamples ? [visit] : visits.slice(0, visits.indexOf(visit) + 1);
-  const then = { asset, archived: false, intervalDays, now: visit.endTime };
+  const then = {
+    asset,
+    archived: false,
+    intervalDays,
+    now: visit.endTime,
+    lastVisit: visit,
+  };
   return { ...standingAfter(upTo, then), visit, ofSamples };
 }
 
@@ -261,11 +293,29 @@ export function findingsOfTest(test, { asset, tests = [] } = {}) {
   return [...own, ...(watch ?? [])];
 }
 
+// What is wrong with the asset today that this test doesn't show, so that no test passes for an all-clear.
+export function findingsBeside(test, { asset, tests }) {
+  if (!asset || isSample(test)) {
+    return [];
+  }
+  const open = standingOf({ asset, tests }).findings.filter(
+    finding => !isDue(finding),
+  );
+  const shown = open.length > 0 ? findingsOfTest(test, { asset, tests }) : [];
+  const keys = shown.map(keyOfFinding);
+  return open.filter(finding => !keys.includes(keyOfFinding(finding)));
+}
+
+// The test that this one's change in health is measured from, or null.
+export function previousTest(test, { asset, tests }) {
+  const counting = asset ? countingTests(asset, tests) : [];
+  const visit = visitWith(test.id, visitsOf(counting));
+  return visit ? chargedBefore(visit, trendUpTo(test, counting)) : null;
+}
+
 // What Declined stores in `declinedTestIds`: the tests behind the findings in view.
 export const declinableTestIds = ({ findings }) => [
   ...new Set(
-    findings
-      .filter(({ type }) => LIST_OF_FINDING[type] !== 'due')
-      .map(({ test }) => test.id),
+    findings.filter(finding => !isDue(finding)).map(({ test }) => test.id),
   ),
 ];

@@ -83,7 +83,7 @@ test('a scan that differs from a saved test names its faults, and Back asks befo
   await phone.showCode(cloud.buildCode({ testedAt, chargeV: 16.4 }));
   await tap(phone.screen, 'New test');
   await expect(phone.screen.getByRole('alert')).toContainText(
-    'says: Good, 87% health, Charging high.',
+    'says: Good, 87%, Charging high.',
   );
 
   await phone.screen.getByLabel(/back$/).filter({ visible: true }).click();

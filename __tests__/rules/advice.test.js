@@ -73,7 +73,8 @@ test('the charging faults are halved for 6 V', () => {
 test('low cranking blames the starter only when every battery is good', () => {
   expect(adviceFor({ crankV: 9 }).starting).toBe('checkStarter');
   expect(adviceFor({ crankV: 9, ocv: 12.1 }).starting).toBe('fixBatteryFirst');
-  const batteries = ['good', 'replace'].map(batteryVerdict => ({
+  const batteries = ['good', 'replace'].map((batteryVerdict, index) => ({
+    position: index + 1,
     test: { batteryVerdict },
     peers: {},
   }));

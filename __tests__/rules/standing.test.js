@@ -1,13 +1,9 @@
-import {
-  DAY_MS,
-  effectiveTime,
-  previousTest,
-  visitsOf,
-} from '../../rules/history.js';
+import { DAY_MS, effectiveTime, visitsOf } from '../../rules/history.js';
 import {
   declinableTestIds,
   findingsOfTest,
   intervalDaysOf,
+  previousTest,
   standingAtVisit,
   standingOf,
 } from '../../rules/standing.js';
@@ -183,8 +179,41 @@ test('a retest’s change is since the earlier visit, not since the test before 
     tested(2 * HOUR, { pct: 80 }),
     tested(HOUR, { pct: 85 }),
   ];
-  expect(previousTest(tests.at(-1), tests)).toBe(tests[0]);
+  expect(previousTest(tests.at(-1), { asset: CAR, tests })).toBe(tests[0]);
   expect(standing(CAR, tests).batteries[0].change).toBe(-10);
+});
+
+test('a test of a battery that the asset no longer counts joins no two visits', () => {
+  const tests = [
+    tested(30 * HOUR, { pct: 95 }),
+    tested(15 * HOUR, { position: 2 }),
+    tested(HOUR, { pct: 85 }),
+  ];
+  expect(previousTest(tests[2], { asset: CAR, tests })).toBe(tests[0]);
+  expect(standing(CAR, tests).batteries[0].previous).toBe(tests[0]);
+});
+
+test('a connection that counts other batteries skips none of ours, and its failure is the lowest', () => {
+  const tests = [
+    ...round(20, atHealth(95, 94, 93)),
+    tested(HOUR, { pct: 44, addsOnly: true }),
+  ];
+  expect(standing(BOAT, tests)).toMatchObject({
+    lowestPct: 44,
+    counts: { good: 2, replace: 1, untested: 0 },
+  });
+});
+
+test('a system’s fault gives the gravest reading of its visit', () => {
+  const tests = round(HOUR, [
+    { chargeV: 16.4, crankV: 9.5 },
+    { chargeV: 14.9, crankV: 7.9 },
+    { chargeV: 15, crankV: 9.4 },
+  ]);
+  expect(standing(BOAT, tests).findings).toMatchObject([
+    { type: 'charging_high', test: { chargeV: 16.4 } },
+    { type: 'starting_low', test: { crankV: 7.9 } },
+  ]);
 });
 
 test.each([

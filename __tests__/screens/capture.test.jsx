@@ -102,7 +102,7 @@ describe('a code with a saved test’s serial and time', () => {
     const app = await openCamera({ tests: [saved] });
     await app.showCode(buildCode({ testedAt, measuredCca: 350 }));
     expect(
-      screen.getByText(/you just scanned says: Replace, 50% health/),
+      screen.getByText(/you just scanned says: Replace, 50%/),
     ).toBeOnTheScreen();
     await app.press('Save as a separate test');
     await app.press('Save');

@@ -68,6 +68,8 @@ export function batteriesAsFound({ batteries, findings }) {
       ({ position, type }) =>
         position === battery.position && type === battery.status,
     );
-    return finding ? { ...battery, test: finding.test } : battery;
+    return finding
+      ? { ...battery, test: finding.test, previous: null, change: null }
+      : battery;
   });
 }

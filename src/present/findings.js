@@ -1,5 +1,5 @@
 import { advise } from '../../rules/advice.js';
-import { SYSTEMS } from '../../rules/findings.js';
+import { batteryStatusOf, faultsOf, SYSTEMS } from '../../rules/findings.js';
 import { DAY_MS, wasCharged } from '../../rules/history.js';
 import { readingText } from '../../rules/words/findingReading.js';
 import { STATUS_TONES } from '../look/tokens.js';
@@ -12,6 +12,18 @@ export const statusWord = (t, status) => t(`standing:status.${status}`);
 export function healthText(test, { t, format }) {
   const percent = format.percent(test.sohPct);
   return wasCharged(test) ? percent : t('standing:provisional', { percent });
+}
+
+// A test in a few words, with any fault: "Good, 87%, Charging high". A provisional figure is left out.
+export function resultText(test, { t, format }) {
+  const status = batteryStatusOf(test);
+  return [
+    statusWord(t, status),
+    ...(wasCharged(test) ? [format.percent(test.sohPct)] : []),
+    ...faultsOf(test)
+      .filter(type => type !== status)
+      .map(type => statusWord(t, type)),
+  ].join(', ');
 }
 
 export const daysLate = (dueTime, now) =>

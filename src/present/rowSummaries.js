@@ -1,6 +1,8 @@
 // What a list's row says of a test, a visit or an asset. Each gives {status, label?, note, more}:
 // its pill, the words under the pill, and further pills as [{status, label?}].
+import { isDue } from '../../rules/findings.js';
 import { wasCharged } from '../../rules/history.js';
+import { listsBy } from '../../rules/listsBy.js';
 import { daysLate, healthText, statusWord } from './findings.js';
 import { positionText } from './wording.js';
 
@@ -11,6 +13,32 @@ export function whichBatteries(t, findings, asset) {
   return findings.length > 1
     ? t('battery:count', { count: findings.length })
     : positionText(t, findings[0], asset);
+}
+
+// One {status, label} for each type of finding, such as "Battery 2: Replace" or "Charging high".
+export const findingLabels = (t, findings, asset) =>
+  [...listsBy(findings, ({ type }) => type)].map(([status, alike]) => {
+    const battery = alike[0].position && whichBatteries(t, alike, asset);
+    const word = statusWord(t, status);
+    const label = battery ? t('standing:ofBattery', { battery, word }) : word;
+    return {
+      status,
+      label: alike.every(({ declined }) => declined)
+        ? t('rows:declined', { label })
+        : label,
+    };
+  });
+
+// What a test's page, report and messages say of findingsBeside: {status, title, body}, or null with none.
+export function stillOpenNotice(t, findings, asset) {
+  const labels = findingLabels(t, findings, asset);
+  return labels.length > 0
+    ? {
+        status: labels[0].status,
+        title: t('rows:openElsewhere'),
+        body: labels.map(({ label }) => label).join(' · '),
+      }
+    : null;
 }
 
 // No starting or charging fault goes unsaid, whatever the pill shows.
@@ -76,9 +104,7 @@ export function partTestedText(t, { counts, batteries }) {
 
 // `standing` is the one at that visit. A visit that left batteries out is never plain Good.
 export function visitSummary(asset, standing, { t, format }) {
-  const findings = standing.findings.filter(
-    ({ type }) => type !== 'untested' && type !== 'overdue',
-  );
+  const findings = standing.findings.filter(finding => !isDue(finding));
   const partTested = partTestedText(t, standing);
   if (partTested && findings.length === 0) {
     return { status: 'untested', label: partTested, note: null, more: [] };

@@ -1,5 +1,5 @@
-import { describeFinding, healthText, statusWord } from './findings.js';
-import { lateText, whichBatteries } from './rowSummaries.js';
+import { describeFinding, healthText } from './findings.js';
+import { findingLabels, lateText, whichBatteries } from './rowSummaries.js';
 import { positionsText } from './wording.js';
 
 const ofType = (findings, type) => findings.filter(each => each.type === type);
@@ -24,12 +24,12 @@ function findingsText(alike, { asset, standing }, { t, format }) {
 }
 
 function overdueText(overdue, { asset, standing }, { t, format, now }) {
-  const { batteries, visits, stalestTime, lowestPct } = standing;
+  const { batteries, lastVisit, stalestTime, lowestPct } = standing;
   if (overdue.every(({ position }) => !batteries[position - 1].inLastVisit)) {
     return t('work:skipped', {
       count: overdue.length,
       batteries: whichBatteries(t, overdue, asset) ?? t('battery:battery'),
-      date: format.date(visits.at(-1).endTime),
+      date: format.date(lastVisit.endTime),
     });
   }
   const health =
@@ -67,17 +67,10 @@ export function workReason(list, { asset, standing }, words) {
   if (list === 'due' || findings.length === 0) {
     return dueReason(findings, { asset, standing }, words);
   }
-  const [status, ...lesser] = new Set(findings.map(({ type }) => type));
-  const pillOf = type => {
-    const alike = ofType(findings, type);
-    const battery = alike[0].position && whichBatteries(t, alike, asset);
-    const word = statusWord(t, type);
-    const label = battery ? t('standing:ofBattery', { battery, word }) : word;
-    return { status: type, label };
-  };
+  const [{ status }, ...more] = findingLabels(t, findings, asset);
   return {
     status,
     detail: findingsText(ofType(findings, status), { asset, standing }, words),
-    more: lesser.map(pillOf),
+    more,
   };
 }

@@ -4,13 +4,14 @@ import {
   clockInDoubt,
   effectiveTime,
   positionOf,
-  previousTest,
   trendUpTo,
 } from '../../rules/history.js';
 import { reportNumber } from '../../rules/reportCode.js';
 import { isSample } from '../../rules/samples.js';
 import {
+  findingsBeside,
   findingsOfTest,
+  previousTest,
   standingAtVisit,
   standingOf,
 } from '../../rules/standing.js';
@@ -30,6 +31,7 @@ import { flowPages, spare } from './pageFlow.js';
 import { onPaper } from './paper.js';
 import { closing } from './parts/closing.js';
 import { reportDocument } from './parts/document.js';
+import { toneOfSign } from './parts/icons.js';
 import { pageHeads } from './parts/masthead.js';
 import { notices, sampleNotice } from './parts/notices.js';
 import { readings } from './parts/readings.js';
@@ -43,7 +45,9 @@ function subjectOf(records) {
     ...records,
     standing: asset && standingAtVisit({ asset, tests }, test.id),
     findings: findingsOfTest(test, { asset, tests }),
+    stillOpen: findingsBeside(test, { asset, tests }),
     life: trendUpTo(test, tests),
+    previous: previousTest(test, { asset, tests }),
   };
 }
 
@@ -56,14 +60,11 @@ function mayEstimate({ test, asset, testsOfAsset: tests, intervalDays }, now) {
 }
 
 function trendOf(subject, context) {
-  const { test, life, testsOfAsset } = subject;
+  const { life, previous } = subject;
   const estimate = forecastBattery(life, context.now);
   const forecast =
     estimate && mayEstimate(subject, context.now) ? estimate : null;
-  return trendOfBattery(
-    { life, previous: previousTest(test, testsOfAsset), forecast },
-    context,
-  );
+  return trendOfBattery({ life, previous, forecast }, context);
 }
 
 function chargeText({ test, asset }, { t, format }) {
@@ -89,6 +90,11 @@ function pagesOf(subject, { words, about }, context) {
       [...(isSample(test) ? [sampleNotice(t)] : []), ...words.cautions],
       context,
     ),
+    words.stillOpen &&
+      notices(
+        [{ ...words.stillOpen, tone: toneOfSign(words.stillOpen.status) }],
+        context,
+      ),
     verdictCard(test, words, context),
     readings({ test, charge: chargeText(subject, context) }, context),
     spare(

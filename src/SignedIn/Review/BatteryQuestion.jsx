@@ -5,7 +5,7 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { positionText } from '../../present/wording.js';
 import { ANOTHER } from './placement.js';
 import QuestionCard from './QuestionCard.jsx';
-import { earlierResultText } from './resultText.js';
+import { earlierResultText } from './earlierResultText.js';
 
 // Asked when this visit already has a test of the same position.
 export default function BatteryQuestion({ form }) {

@@ -9,7 +9,7 @@ import { useLook } from '../../context/LookContext.jsx';
 import { effectiveTime } from '../../../rules/history.js';
 import { positionText } from '../../present/wording.js';
 import QuestionCard from './QuestionCard.jsx';
-import { earlierResultText } from './resultText.js';
+import { earlierResultText } from './earlierResultText.js';
 
 function DateChoices({ form }) {
   const { t } = useTranslation('review');

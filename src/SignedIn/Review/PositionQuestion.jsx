@@ -2,17 +2,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { batteryStatusOf } from '../../../rules/findings.js';
+import { faultsOf } from '../../../rules/findings.js';
 import Chips from '../../components/ui/Chips.jsx';
 import { STATUS_ICONS } from '../../components/ui/icons.js';
 import PickerSheet from '../../components/ui/PickerSheet.jsx';
 import RecordRow from '../../components/ui/RecordRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import { resultText } from '../../present/findings.js';
 import { positionText } from '../../present/wording.js';
 import { ANOTHER } from './placement.js';
 import QuestionCard from './QuestionCard.jsx';
-import { resultText } from './resultText.js';
 
 const MOST_CHIPS = 8;
 
@@ -22,7 +22,7 @@ function PositionChips({ asset, place, ...props }) {
   const options = place.results.map((result, index) => ({
     value: index + 1,
     label: `${index + 1} ${asset.batteryLabels?.[index] ?? ''}`.trim(),
-    icon: result && STATUS_ICONS[batteryStatusOf(result)],
+    icon: result && STATUS_ICONS[faultsOf(result)[0] ?? 'good'],
   }));
   const another = { value: ANOTHER, label: t('which.another'), icon: Plus };
   return (

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { unsavedTest } from '../../../rules/unsavedTest.js';
 import TestResults from '../../components/results/TestResults.jsx';
-import { useToast } from '../../context/ToastContext.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { batteryLabel } from '../../present/wording.js';
 import { saveTest, timeOfSaving } from '../../Store/testEdits.js';
@@ -14,7 +13,6 @@ import { useTestForm } from './useTestForm.js';
 export default function ReviewScreen({ navigation, route }) {
   const { t } = useTranslation('capture');
   const dispatch = useDispatch();
-  const toast = useToast();
   // Timed afresh at each drawing, so that it stays after a teammate's test that arrives meanwhile.
   const test = unsavedTest(route.params, dispatch(timeOfSaving()));
   const form = useTestForm(test);
@@ -39,10 +37,9 @@ export default function ReviewScreen({ navigation, route }) {
       onSave={changes =>
         dispatch(saveTest({ ...changes, rawCode: test.rawCode }))
       }
-      onSaved={saved => {
-        toast({ message: t('review.saved') });
-        navigation.replace('TestDetail', { testId: saved.id });
-      }}
+      onSaved={saved =>
+        navigation.replace('TestDetail', { testId: saved.id, justSaved: true })
+      }
     >
       <TestResults test={form.test} asset={asset}>
         <Attachments form={form} onLayout={attachments.onLayout} />

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { LIST_OF_FINDING } from '../../../rules/findings.js';
+import { isDue, LIST_OF_FINDING } from '../../../rules/findings.js';
 import Batteries from '../../components/results/Batteries.jsx';
 import FindingPill from '../../components/results/FindingPill.jsx';
 import FindingRows from '../../components/results/FindingRows.jsx';
@@ -82,7 +82,7 @@ function Summary({ visit, justFinished, now, navigation }) {
               now={standing.visit.endTime}
               onPress={position => actionFor(batteries[position - 1])?.()}
             />
-            {findings.some(({ type }) => LIST_OF_FINDING[type] !== 'due') && (
+            {findings.some(finding => !isDue(finding)) && (
               <SectionTitle>{t('history:findings')}</SectionTitle>
             )}
             <FindingRows withoutDue asset={asset} standing={standing} now={now}>

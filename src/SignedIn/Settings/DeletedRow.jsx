@@ -3,17 +3,15 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { effectiveTime } from '../../../rules/history.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import Button from '../../components/ui/Button.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import RecordRow from '../../components/ui/RecordRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import {
-  positionText,
-  vehicleText,
-  verdictWord,
-} from '../../present/wording.js';
+import { resultText } from '../../present/findings.js';
+import { positionText, vehicleText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectGroupById } from '../../Store/groups.js';
 
@@ -38,8 +36,8 @@ const LOOKS = {
       title: asset?.name ?? t('battery:noAsset'),
       facts: [
         positionText(t, test, asset),
-        verdictWord(t, test.batteryVerdict),
-        format.when(test.createdAt),
+        resultText(test, { t, format }),
+        format.when(effectiveTime(test)),
       ],
     }),
   },

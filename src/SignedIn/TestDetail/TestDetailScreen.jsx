@@ -25,7 +25,7 @@ import TestNotes from './TestNotes.jsx';
 import TestNotices from './TestNotices.jsx';
 
 export default function TestDetailScreen({ navigation, route }) {
-  const { testId, rescanned, differingScan } = route.params;
+  const { testId, justSaved, rescanned, differingScan } = route.params;
   const { t } = useTranslation('testDetail');
   const dispatch = useDispatch();
   const format = useFormat();
@@ -85,6 +85,8 @@ export default function TestDetailScreen({ navigation, route }) {
     <Screen footer={<ReportActions testId={test.id} />}>
       <TestNotices
         test={test}
+        asset={asset}
+        justSaved={justSaved}
         rescanned={rescanned}
         differingScan={differingScan}
       />

@@ -3,9 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { batteryLives, previousTest } from '../../../rules/history.js';
+import { batteryLives } from '../../../rules/history.js';
 import { reportNumber } from '../../../rules/reportCode.js';
 import { scansOf } from '../../../rules/scans.js';
+import { previousTest } from '../../../rules/standing.js';
 import Card from '../../components/ui/Card.jsx';
 import Facts from '../../components/ui/Facts.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
@@ -32,9 +33,9 @@ function useBatteryOf(test, asset) {
     const holdsTest = life => life.tests.some(({ id }) => id === test.id);
     return {
       life: batteryLives(tests).find(holdsTest)?.tests ?? [test],
-      previous: previousTest(test, tests),
+      previous: previousTest(test, { asset, tests }),
     };
-  }, [test, tests]);
+  }, [test, asset, tests]);
 }
 
 // `ownScan` is the viewer's scan of the code, or else the first.

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { wasCharged } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
+import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { healthText, statusWord } from '../../present/findings.js';
 import { positionText } from '../../present/wording.js';
 import { useAnnouncement } from '../ui/useAnnouncement.js';
@@ -21,7 +22,8 @@ export default function BarsCard({ asset, standing, chosen, onChoose }) {
   const { tw } = useLook();
   const format = useFormat();
   const [stepped, setStepped] = useState(false);
-  const { batteries, lowestPct } = standing;
+  const { lowestPct } = standing;
+  const batteries = batteriesAsFound(standing);
   const count = batteries.length;
   const weakest = batteries.find(
     each => each.test?.sohPct === lowestPct && wasCharged(each.test),

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasFailed, LIST_OF_FINDING } from '../../../rules/findings.js';
+import { hasFailed, isDue } from '../../../rules/findings.js';
 import { effectiveTime } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
@@ -135,9 +135,7 @@ export default function FindingRows({
   const { tw } = useLook();
   const [showsAll, setShowsAll] = useState(false);
   const shared = { asset, standing, now };
-  const found = standing.findings.filter(
-    ({ type }) => LIST_OF_FINDING[type] !== 'due',
-  );
+  const found = standing.findings.filter(finding => !isDue(finding));
   const isFolded = !showsAll && found.length > MOST_UNFOLDED;
   const due = (withoutDue ? [] : DUE_TYPES)
     .map(type => standing.findings.filter(finding => finding.type === type))

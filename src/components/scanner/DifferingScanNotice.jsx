@@ -1,27 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { batteryStatusOf, faultsOf } from '../../../rules/findings.js';
-import { wasCharged } from '../../../rules/history.js';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { judge } from '../../../rules/verdicts.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { statusWord } from '../../present/findings.js';
+import { resultText } from '../../present/findings.js';
 import DiscardDialog from '../ui/DiscardDialog.jsx';
 import Notice from '../ui/Notice.jsx';
 import { useLeaveGuard } from '../ui/useLeaveGuard.js';
-
-// "Good, 87% health, Charging high"
-function resultText(t, format, test) {
-  const status = batteryStatusOf(test);
-  const percent = format.percent(test.sohPct);
-  return [
-    statusWord(t, status),
-    ...(wasCharged(test) ? [t('battery:healthFigure', { percent })] : []),
-    ...faultsOf(test)
-      .filter(type => type !== status)
-      .map(type => statusWord(t, type)),
-  ].join(', ');
-}
 
 // A scan with a saved test's tester and time, and other readings. It is unsaved, so leaving asks first.
 export default function DifferingScanNotice({ scan }) {
@@ -42,7 +27,7 @@ export default function DifferingScanNotice({ scan }) {
         role="alert"
         title={t('duplicate.differsTitle')}
         body={t('duplicate.differsBody', {
-          result: resultText(t, format, { ...reading, ...judge(reading) }),
+          result: resultText({ ...reading, ...judge(reading) }, { t, format }),
         })}
         action={{ label: t('duplicate.saveSeparately'), onPress: review }}
       />

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime, inTimeOrder } from '../../../rules/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
+import { STATUS_TONES } from '../../look/tokens.js';
 import {
+  findingLabels,
   ownerText,
   partTestedText,
   visitSummary,
@@ -17,6 +19,7 @@ import { kindIcon, STATUS_ICONS } from '../ui/icons.js';
 import SummaryRow from './SummaryRow.jsx';
 import { testBadges } from './testBadges.js';
 import TestRow from './TestRow.jsx';
+import { useFindingsBeside } from './useFindingsBeside.js';
 
 // Its section names the day that it was saved, so only a test made on another day needs a date.
 function timeText(test, format) {
@@ -35,6 +38,7 @@ function RecentRow({ row: { test, isVisit }, searched }) {
   const standing = useSelector(
     state => asset?.batteryCount > 1 && selectVisitStanding(state, test.id),
   );
+  const stillOpen = useFindingsBeside(test, isVisit ? null : asset);
   const sharer = useSharerName(test);
   const rowWith = batteries => ({
     icon: kindIcon(asset?.kind),
@@ -53,7 +57,13 @@ function RecentRow({ row: { test, isVisit }, searched }) {
       />
     );
   }
-  const partTested = standing && partTestedText(t, standing);
+  const partTested = standing && !test.addsOnly && partTestedText(t, standing);
+  // What a later test found has a row of its own.
+  const leftOpen = findingLabels(
+    t,
+    stillOpen.filter(finding => inTimeOrder(finding.test, test) <= 0),
+    asset,
+  );
   return (
     <TestRow
       test={test}
@@ -62,6 +72,11 @@ function RecentRow({ row: { test, isVisit }, searched }) {
       {...rowWith(batteryKindText(t, test))}
       badges={[
         partTested && { label: partTested, icon: STATUS_ICONS.untested },
+        ...leftOpen.map(({ status, label }) => ({
+          label: t('stillOpen', { label }),
+          icon: STATUS_ICONS[status],
+          tone: STATUS_TONES[status],
+        })),
       ]}
     />
   );

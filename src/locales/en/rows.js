@@ -3,6 +3,9 @@ export default {
   lowest: 'lowest {{percent}}',
   lesser: '{{word}}: {{figure}}',
   partTested: '{{some}} of {{all}} tested',
+  declined: '{{label}} (declined)',
+  openElsewhere: 'Still open from other tests',
+  stillOpen: 'Still open · {{label}}',
   newBatteries_one: 'New battery',
   newBatteries_other: '{{count}} new batteries',
   battery: {

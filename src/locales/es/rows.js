@@ -3,6 +3,9 @@ export default {
   lowest: 'mínimo {{percent}}',
   lesser: '{{word}}: {{figure}}',
   partTested: 'Probadas: {{some}} de {{all}}',
+  declined: '{{label}} (rechazado)',
+  openElsewhere: 'Otras pruebas dejaron fallos pendientes',
+  stillOpen: 'Pendiente · {{label}}',
   newBatteries_one: 'Batería nueva',
   newBatteries_other: '{{count}} baterías nuevas',
   battery: {

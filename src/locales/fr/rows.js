@@ -3,6 +3,9 @@ export default {
   lowest: 'minimum {{percent}}',
   lesser: '{{word}} : {{figure}}',
   partTested: 'Testées : {{some}} sur {{all}}',
+  declined: '{{label}} (refusé)',
+  openElsewhere: 'D’autres tests ont laissé des points à traiter',
+  stillOpen: 'En suspens · {{label}}',
   newBatteries_one: 'Batterie neuve',
   newBatteries_other: '{{count}} batteries neuves',
   battery: {

@@ -1,4 +1,8 @@
-import { LIST_OF_FINDING, rankOfStatus } from '../../../rules/findings.js';
+import {
+  isDue,
+  LIST_OF_FINDING,
+  rankOfStatus,
+} from '../../../rules/findings.js';
 import { openSince } from '../../../rules/overview/openSince.js';
 import { warrantyText } from '../../present/batteryFacts.js';
 import { describeFinding } from '../../present/findings.js';
@@ -36,7 +40,7 @@ function findingRow(finding, subject, context) {
 // A row for each of an asset's findings. Tests that are due show in the list of assets.
 export const openWorkRows = (subject, context) =>
   subject.standing.findings
-    .filter(({ type }) => LIST_OF_FINDING[type] !== 'due')
+    .filter(finding => !isDue(finding))
     .map(finding => findingRow(finding, subject, context));
 
 export function openWorkTable(rows, context) {

@@ -9,7 +9,7 @@ import { dateOf } from '../resultText.js';
 // The e-mail and the text message of a test's report. Both name every finding.
 export function testMessages(subject, { title, words }, context) {
   const { test, issuer } = subject;
-  const { headline, battery, systems, faults } = words;
+  const { headline, battery, systems, faults, stillOpen } = words;
   const { t, format } = context;
   const origin = [
     isSample(test) && t('report:sample.body'),
@@ -24,6 +24,7 @@ export function testMessages(subject, { title, words }, context) {
     labelled(t, word, reading),
     advice,
   ]);
+  const ofAsset = stillOpen ? [`${stillOpen.title}.`, stillOpen.body] : [];
   // Each leads with what the page's headline does.
   const inOrder = verdict =>
     headline.sign === battery.sign
@@ -37,6 +38,7 @@ export function testMessages(subject, { title, words }, context) {
       paragraphs: [
         [t('report:mail.testAttached', { date }), ...origin],
         ...inOrder([...ofBattery, ...ofSystems, battery.advice]),
+        ofAsset,
       ],
     }),
     text: textOf({
@@ -45,6 +47,7 @@ export function testMessages(subject, { title, words }, context) {
         `${title}, ${dateOf(test, context)}`,
         ...origin,
         ...inOrder([...ofBattery, battery.advice]).flat(),
+        ...ofAsset,
       ],
     }),
   };

@@ -1,6 +1,7 @@
 import { batteryStatusOf, measured } from '../../../rules/findings.js';
 import { DAY_MS, effectiveTime } from '../../../rules/history.js';
 import { describeFinding, statusWord } from '../../present/findings.js';
+import { stillOpenNotice } from '../../present/rowSummaries.js';
 import { verdictWord } from '../../present/wording.js';
 import { customerAdvice } from '../customerAdvice.js';
 import { joined, labelled } from '../labelled.js';
@@ -77,5 +78,6 @@ export function testWords(subject, context) {
         advice: advice.of(finding),
       })),
     cautions: advice.cautions,
+    stillOpen: stillOpenNotice(t, subject.stillOpen, subject.asset),
   };
 }

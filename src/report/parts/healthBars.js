@@ -1,6 +1,7 @@
 import { wasCharged } from '../../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
 import { html } from '../../../rules/markup.js';
+import { batteriesAsFound } from '../../present/batteryFacts.js';
 import {
   chartBlock,
   FIGURE_WIDTH,
@@ -72,7 +73,7 @@ function bar(battery, { width, withFigure, format }) {
 
 // Each battery's health at a standing's last visit, with a dash where it was the visit before.
 export function healthBars({ asset, standing }, context) {
-  const { batteries } = standing;
+  const batteries = batteriesAsFound(standing);
   const { t, format } = context;
   const axis = positionAxis(batteries, context);
   const { plot, pitch, slots } = axis;

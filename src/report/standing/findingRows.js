@@ -1,5 +1,6 @@
 import {
   batteryStatusOf,
+  isDue,
   LIST_OF_FINDING,
   worstFirst,
 } from '../../../rules/findings.js';
@@ -71,8 +72,6 @@ function dueRow({ type, position }, subject, context) {
     note: joined(marks, ' · '),
   };
 }
-
-const isDue = ({ type }) => LIST_OF_FINDING[type] === 'due';
 
 // A visit's report also lists the batteries that it skipped, though they are not yet due.
 function skippedAt({ standing, ofVisit }) {

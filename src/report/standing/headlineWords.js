@@ -93,7 +93,13 @@ function countFigures({ counts }, { t, format }) {
 function figuresOf({ standing, visit }, context) {
   const [first, ...others] = standing.batteries;
   if (others.length === 0) {
-    return first.inLastVisit ? readingFigures(first.test, context) : [];
+    // Our own reading must not stand under what a connection found since.
+    const isDisputed = standing.findings.some(
+      ({ position, test }) => position && test?.addsOnly,
+    );
+    return first.inLastVisit && !isDisputed
+      ? readingFigures(first.test, context)
+      : [];
   }
   return visit ? countFigures(standing, context) : [];
 }

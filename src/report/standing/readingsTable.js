@@ -1,4 +1,5 @@
 import { wasCharged } from '../../../rules/history.js';
+import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { statusWord } from '../../present/findings.js';
 import { testedByText } from '../issuer.js';
 import { joined, labelled } from '../labelled.js';
@@ -117,7 +118,7 @@ export function readingsTable(subject, context) {
         { heading: t('visitReport:result'), width: RESULT_WIDTH },
         ...keys.map(figures),
       ],
-      rows: standing.batteries.map(rowOf),
+      rows: batteriesAsFound(standing).map(rowOf),
       dense: standing.batteries.length > MOST_ROOMY_ROWS,
       keepWhole: true,
     },

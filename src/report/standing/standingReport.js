@@ -29,7 +29,7 @@ export function describeStanding(records, context) {
   const seen = {
     ...records,
     kind: context.t(ofVisit ? 'report:visitTitle' : 'report:assetTitle'),
-    visit: standing.visits.at(-1),
+    visit: standing.lastVisit,
     replacements: replacementsOf(standing),
   };
   const found = { ...seen, rows: findingRows(seen, context) };

@@ -16,7 +16,10 @@ import Sheet from '../../../components/ui/Sheet.jsx';
 import Text from '../../../components/ui/Text.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
-import { identityFacts } from '../../../present/batteryFacts.js';
+import {
+  batteriesAsFound,
+  identityFacts,
+} from '../../../present/batteryFacts.js';
 import { healthChangeText } from '../../../present/healthChange.js';
 import { batteryRatingText, positionText } from '../../../present/wording.js';
 import { selectMember } from '../../../Store/session.js';
@@ -31,7 +34,9 @@ function Tested({ asset, standing, battery, now, open }) {
   // An only battery's tests are listed on the page itself.
   const earlier =
     asset.batteryCount > 1
-      ? testsAt(standing, position).slice(0, -1).reverse()
+      ? testsAt(standing, position)
+          .filter(each => each !== test)
+          .reverse()
       : [];
   const rowOf = each => (
     <DatedTestRow
@@ -95,7 +100,7 @@ export default function BatterySheet({
   const { t } = useTranslation('history');
   const { tw } = useLook();
   const navigation = useNavigation();
-  const battery = standing.batteries[position - 1];
+  const battery = batteriesAsFound(standing)[position - 1];
   const open = (route, params) =>
     closeThen(() => navigation.navigate(route, params));
   const half = tw`min-w-[46%] shrink grow`;

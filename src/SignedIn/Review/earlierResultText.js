@@ -1,14 +1,7 @@
-import { batteryStatusOf } from '../../../rules/findings.js';
-import { effectiveTime, wasCharged } from '../../../rules/history.js';
-import { statusWord } from '../../present/findings.js';
+import { effectiveTime } from '../../../rules/history.js';
+import { resultText } from '../../present/findings.js';
 
 const MINUTE_MS = 60 * 1000;
-
-// "Replace, 44%". A provisional figure is left out.
-export function resultText(test, { t, format }) {
-  const word = statusWord(t, batteryStatusOf(test));
-  return wasCharged(test) ? `${word}, ${format.percent(test.sohPct)}` : word;
-}
 
 // "Truck 22 read Replace, 44%, 2 minutes ago"
 export function earlierResultText(name, test, { t, format }) {
