@@ -58,6 +58,24 @@ test('a skipped battery shows its last result as Not tested, and is tested from 
   expect(await screen.findByText('Test both')).toBeOnTheScreen();
 });
 
+test('a code from before this visit goes into its battery’s history, and leaves it to be tested', async () => {
+  const loose = buildTest({ createdAt: daysAgo(3) });
+  const app = await startRound({ batteryCount: 2 }, () => ({ tests: [loose] }));
+  await app.showCode(loose.rawCode);
+  await app.press('Use it for battery 1');
+  expect(
+    await screen.findByText(/so not counted in this visit/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('0 of 2 tested')).toBeOnTheScreen();
+
+  await app.showCode(codeOf(650));
+  expect(await screen.findByText('Test battery 1')).toBeOnTheScreen();
+  expect(app.saved()).toEqual([
+    [1, 612],
+    [2, 650],
+  ]);
+});
+
 test('a round left on the camera for over 18 hours starts afresh, unless it is resumed on purpose', async () => {
   const app = await startRound();
   await app.showCode(codeOf(650));

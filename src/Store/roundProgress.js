@@ -12,8 +12,9 @@ function nextOpen(batteries, position) {
 export const positionsUpTo = batteryCount =>
   Array.from({ length: batteryCount }, (_, index) => index + 1);
 
-// A round's steps are {testId}, {skip: position} and {goTo: position}.
+// A round's steps are {testId, isOld?}, {skip: position} and {goTo: position}.
 // A scan counts where its test is now, so a failed save, a delete or a move opens that battery again.
+// An old one goes into its battery's history, and leaves that battery skipped at this visit.
 // `position` is the battery to test next, and null when none is left.
 export function roundProgress({ steps, positions }, batteryCount, testOf) {
   const batteries = positionsUpTo(batteryCount)
@@ -22,7 +23,7 @@ export function roundProgress({ steps, positions }, batteryCount, testOf) {
   const batteryAt = new Map(batteries.map(each => [each.position, each]));
   const scans = [];
   let last = { position: 0 };
-  for (const { testId, skip, goTo } of steps) {
+  for (const { testId, isOld, skip, goTo } of steps) {
     const test = testId && testOf(testId);
     const position = test ? positionOf(test) : (skip ?? goTo);
     const battery = batteryAt.get(position);
@@ -30,9 +31,9 @@ export function roundProgress({ steps, positions }, batteryCount, testOf) {
       continue;
     }
     last = { position, goTo };
-    battery.skipped ||= Boolean(skip);
+    battery.skipped ||= Boolean(skip || isOld);
     if (test) {
-      battery.test = test;
+      battery.test = isOld ? battery.test : test;
       scans.push(test);
     }
   }

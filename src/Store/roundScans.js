@@ -1,8 +1,9 @@
 import { v4 as newId } from 'uuid';
 import { mayChangeTest } from '../../rules/accounts/roles.js';
+import { predatesVisit } from '../../rules/history.js';
 import { readReportCode } from '../../rules/reportCode.js';
 import { scanFor } from '../../rules/scans.js';
-import { sameReading } from '../../rules/testerCode.js';
+import { readTesterCode, sameReading } from '../../rules/testerCode.js';
 import { selectAssetById } from './assets.js';
 import { addRoundStep, changeRound } from './roundEdits.js';
 import {
@@ -12,7 +13,7 @@ import {
   selectUntestedFitting,
 } from './rounds.js';
 import { selectMember } from './session.js';
-import { editTest, saveTest } from './testEdits.js';
+import { editTest, saveTest, timeOfSaving } from './testEdits.js';
 import { selectTestsWithSameStamp } from './tests.js';
 
 export function selectMayChange(state, test) {
@@ -38,7 +39,7 @@ function selectNewBatteryFields(state, round, { batteryCount }, position) {
 
 // The step is written before its test, so no restart can leave a saved test out of the round.
 const addTest =
-  (start, testId, write) =>
+  (start, test, write) =>
   async (dispatch, getState, { clock }) => {
     const round = selectLatestOf(getState(), start);
     const progress = selectRoundProgress(getState(), round);
@@ -49,34 +50,45 @@ const addTest =
       return null;
     }
     const asset = selectAssetById(getState(), round.assetId);
-    await dispatch(addRoundStep(round, { testId }));
+    const now = dispatch(timeOfSaving());
+    const isOld = predatesVisit({ createdAt: now, ...test }, Date.parse(now));
+    await dispatch(
+      addRoundStep(round, { testId: test.id, ...(isOld && { isOld }) }),
+    );
     return dispatch(
       write({
         assetId: asset.id,
         position: progress.position,
-        jobNumber: round.jobNumber ?? undefined,
+        jobNumber: (!isOld && round.jobNumber) || undefined,
         ...selectNewBatteryFields(getState(), round, asset, progress.position),
       }),
     );
   };
 
-// A round never asks for a date: the phone's clock dates a live read, and the tester's a code on a report.
-export function saveRoundScan(round, code) {
-  const id = newId();
-  const { rawCode, number } = readReportCode(code);
-  const datedBy = number === null ? 'phone' : 'tester';
-  return addTest(round, id, fields =>
-    saveTest({ ...fields, id, rawCode, datedBy }),
+function addScan(round, rawCode, datedBy) {
+  const scan = { id: newId(), rawCode, datedBy };
+  return addTest(
+    round,
+    { ...readTesterCode(rawCode).reading, ...scan },
+    fields => saveTest({ ...fields, ...scan }),
   );
 }
 
+// A round never asks for a date: the phone's clock dates a live read, and the tester's a code on a report.
+export function saveRoundScan(round, code) {
+  const { rawCode, number } = readReportCode(code);
+  return addScan(round, rawCode, number === null ? 'phone' : 'tester');
+}
+
 // A teammate's test can't be edited, but a second scan of its code shows as one test with it.
-export const takeIntoRound = (round, test) => (dispatch, getState) =>
-  dispatch(
-    selectMayChange(getState(), test)
-      ? addTest(round, test.id, fields => editTest(test.id, fields))
-      : saveRoundScan(round, test.rawCode),
-  );
+// That scan gives the test its date, so an old one must not be dated by the phone.
+export const takeIntoRound = (round, test) => (dispatch, getState) => {
+  if (selectMayChange(getState(), test)) {
+    return dispatch(addTest(round, test, fields => editTest(test.id, fields)));
+  }
+  const isOld = predatesVisit(test, Date.parse(dispatch(timeOfSaving())));
+  return dispatch(addScan(round, test.rawCode, isOld ? 'tester' : 'phone'));
+};
 
 export const setJobNumber =
   (tests, jobNumber) => async (dispatch, getState) => {

@@ -1,7 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { positionOf } from '../../../rules/history.js';
+import {
+  effectiveTime,
+  positionOf,
+  predatesVisit,
+} from '../../../rules/history.js';
 import { useLabelHints } from '../../components/labels/useLabelHints.js';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
@@ -59,7 +63,7 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
 
   function repeatStatus({ test, inRound }) {
     const itsAsset = selectAssetById(store.getState(), test.assetId);
-    const when = format.when(test.createdAt);
+    const when = format.when(effectiveTime(test));
     const { tone, word, lines } = describe(test);
     const detail = [word, ...lines, ...(inRound ? [] : [when])].join(' · ');
     if (itsAsset?.id === asset.id) {
@@ -111,12 +115,17 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
     const { tone, word, lines, needsAttention } = describe(saved.test);
     const battery = positionText(t, saved.test, asset);
     const isUrgent = scan.status?.tone && !scan.status.twin;
-    const shows = saved.fresh ? !isUrgent : needsAttention && !scan.status;
+    const age =
+      predatesVisit(saved.test, Date.now()) &&
+      t('beforeVisit', { date: format.date(effectiveTime(saved.test)) });
+    const shows = saved.fresh
+      ? !isUrgent
+      : (needsAttention || age) && !scan.status;
     return (
       shows && {
-        tone,
+        tone: age && tone === 'good' ? 'info' : tone,
         text: battery ? t('standing:ofBattery', { battery, word }) : word,
-        detail: lines.join(' · '),
+        detail: [...lines, age].filter(Boolean).join(' · '),
       }
     );
   }

@@ -12,6 +12,7 @@ export default {
   savedElsewhere: 'Already saved as another test',
   savedLoose: 'Already saved, with no asset',
   takeIn: 'Use it for battery {{position}}',
+  beforeVisit: 'From {{date}}, so not counted in this visit',
   sameReadings: 'Same readings, next battery',
   retest: 'Retest',
   skip: 'Skip',

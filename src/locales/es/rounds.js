@@ -12,6 +12,7 @@ export default {
   savedElsewhere: 'Ya guardada como otra prueba',
   savedLoose: 'Ya guardada, sin equipo',
   takeIn: 'Usarla como batería {{position}}',
+  beforeVisit: 'Es del {{date}}: no cuenta en esta visita',
   sameReadings: 'Mismas lecturas, otra batería',
   retest: 'Repetir',
   skip: 'Omitir',

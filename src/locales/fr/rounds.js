@@ -12,6 +12,7 @@ export default {
   savedElsewhere: 'Déjà enregistré ailleurs',
   savedLoose: 'Déjà enregistré, sans équipement',
   takeIn: 'L’utiliser pour la batterie {{position}}',
+  beforeVisit: 'Date du {{date}}, et ne compte pas dans cette visite',
   sameReadings: 'Mêmes mesures, autre batterie',
   retest: 'Refaire',
   skip: 'Passer',
