@@ -23,9 +23,8 @@ import {
   wasCharged,
 } from './history.js';
 import { isSample } from './samples.js';
+import { figuresOf } from './standingFigures.js';
 import { comparePeers, reasonsToWatch } from './watch.js';
-
-const SHORTEST_STRING = 8;
 
 // 0 means never.
 export const intervalDaysOf = (asset, group, organization) =>
@@ -158,48 +157,6 @@ function listed(finding, { asset, archived, intervalDays }) {
   return Object.assign(finding, { declined, list: isOff ? null : list });
 }
 
-// The last visit's batteries by result. One that it left out is `untested`, whatever it read before.
-function countLastVisit(batteries) {
-  const counts = { good: 0, watch: 0, retest: 0, replace: 0, untested: 0 };
-  for (const { status, inLastVisit } of batteries) {
-    const list = LIST_OF_FINDING[status];
-    const result = { replace: list, retest: list, check: 'watch' }[list];
-    counts[inLastVisit ? (result ?? 'good') : 'untested'] += 1;
-  }
-  return counts;
-}
-
-const leastOf = values => (values.length > 0 ? Math.min(...values) : null);
-
-function figuresOf({ batteries, findings }, intervalDays, overdueBefore) {
-  const tested = batteries.filter(({ test }) => test);
-  const added = findings.filter(
-    ({ position, test }) => position && test?.addsOnly,
-  );
-  const stalestTime = leastOf(tested.map(({ time }) => time));
-  const failed = batteries.filter(
-    ({ status }) => LIST_OF_FINDING[status] === 'replace',
-  );
-  // A battery with no test is due already, so no later date is given.
-  const hasDueTime =
-    intervalDays &&
-    stalestTime !== null &&
-    (tested.length === batteries.length || stalestTime < overdueBefore);
-  return {
-    counts: countLastVisit(batteries),
-    lowestPct: leastOf(
-      tested
-        .concat(added)
-        .flatMap(({ test }) => (wasCharged(test) ? test.sohPct : [])),
-    ),
-    stalestTime,
-    dueTime: hasDueTime ? stalestTime + intervalDays * DAY_MS : null,
-    stringHasFailed:
-      batteries.length >= SHORTEST_STRING &&
-      4 * failed.length >= batteries.length,
-  };
-}
-
 // A visit of `addsOnly` tests alone can't be said to have tested, or skipped, any battery of ours.
 const lastVisitOf = visits =>
   visits.findLast(({ tests }) => tests.some(test => !test.addsOnly)) ??
@@ -278,6 +235,18 @@ export function standingAtVisit({ asset, tests, intervalDays }, testId) {
     lastVisit: visit,
   };
   return { ...standingAfter(upTo, then), visit, ofSamples };
+}
+
+// Each visit that standingAtVisit would find, with only those tests whose battery is known.
+export function visitsToShow(asset, tests) {
+  const fitted = tests.filter(isOfBatteryIn(asset));
+  return [fitted.filter(test => !isSample(test)), fitted.filter(isSample)]
+    .flatMap(visitsOf)
+    .map(visit => ({
+      ...visit,
+      tests: visit.tests.filter(test => !test.addsOnly),
+    }))
+    .filter(visit => visit.tests.length > 0);
 }
 
 // The findings of one test as they stood at its visit, worst first. It needs no asset.

@@ -6,6 +6,7 @@ import {
   previousTest,
   standingAtVisit,
   standingOf,
+  visitsToShow,
 } from '../../rules/standing.js';
 import { judge } from '../../rules/verdicts.js';
 
@@ -202,6 +203,18 @@ test('a connection that counts other batteries skips none of ours, and its failu
     lowestPct: 44,
     counts: { good: 2, replace: 1, untested: 0 },
   });
+});
+
+test('rows part visits where their summaries do', () => {
+  const tests = [
+    tested(30 * HOUR, { position: 1 }),
+    tested(15 * HOUR, { addsOnly: true }),
+    tested(HOUR, { position: 2 }),
+  ];
+  const { visit } = standingAtVisit({ asset: BOAT, tests }, tests[0].id);
+  expect(visitsToShow(BOAT, tests)).toEqual([
+    { ...visit, tests: [tests[0], tests[2]] },
+  ]);
 });
 
 test('a system’s fault gives the gravest reading of its visit', () => {

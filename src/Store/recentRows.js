@@ -1,11 +1,6 @@
-import {
-  DAY_MS,
-  effectiveTime,
-  positionOf,
-  visitsOf,
-} from '../../rules/history.js';
+import { DAY_MS, effectiveTime, positionOf } from '../../rules/history.js';
 import { memoizeIn } from '../../rules/memoize.js';
-import { isSample } from '../../rules/samples.js';
+import { visitsToShow } from '../../rules/standing.js';
 import { selectAssetById } from './assets.js';
 import { selectRecentTests, selectTestsOfAsset } from './tests.js';
 
@@ -14,13 +9,9 @@ const isOfSeveralBatteries = ({ tests }) =>
 
 // From each test's id to its visit, for visits to several batteries. Samples make visits of their own.
 function indexVisits(tests, batteryCount) {
-  const fitted = tests.filter(
-    test => !test.addsOnly && positionOf(test) <= batteryCount,
+  const visits = visitsToShow({ batteryCount }, tests).filter(
+    isOfSeveralBatteries,
   );
-  const visits = [
-    ...visitsOf(fitted.filter(isSample)),
-    ...visitsOf(fitted.filter(test => !isSample(test))),
-  ].filter(isOfSeveralBatteries);
   return new Map(
     visits.flatMap(visit => visit.tests.map(({ id }) => [id, visit])),
   );

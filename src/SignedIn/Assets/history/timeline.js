@@ -1,5 +1,5 @@
 import { positionOf, visitsOf } from '../../../../rules/history.js';
-import { isSample } from '../../../../rules/samples.js';
+import { visitsToShow } from '../../../../rules/standing.js';
 
 // The tests behind a standing's batteries, or behind one position, oldest first.
 export const testsAt = ({ visits }, position) =>
@@ -11,14 +11,14 @@ export const testsAt = ({ visits }, position) =>
 
 // Rows for an asset's page, newest first: [{id, tests, endTime}], where `id` is the last test's.
 // Several batteries make one row a visit. A test that no visit's summary would show has a row of its own.
-export function timelineOf({ batteryCount }, tests) {
-  const isSummed = test =>
-    batteryCount > 1 && !test.addsOnly && positionOf(test) <= batteryCount;
-  const summed = tests.filter(isSummed);
+export function timelineOf(asset, tests) {
+  const visits = asset.batteryCount > 1 ? visitsToShow(asset, tests) : [];
+  const summed = new Set(visits.flatMap(visit => visit.tests));
   return [
-    ...visitsOf(summed.filter(test => !isSample(test))),
-    ...visitsOf(summed.filter(isSample)),
-    ...tests.filter(test => !isSummed(test)).flatMap(test => visitsOf([test])),
+    ...visits,
+    ...tests
+      .filter(test => !summed.has(test))
+      .flatMap(test => visitsOf([test])),
   ]
     .map(visit => ({ ...visit, id: visit.tests.at(-1).id }))
     .sort((first, second) => second.endTime - first.endTime);
