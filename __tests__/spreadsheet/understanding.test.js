@@ -201,8 +201,8 @@ describe('questions', () => {
     ).toEqual([
       ['kind:k', 2, 'heavy_duty'],
       ['kind:airship', 1, null],
-      ['kind:', 2, null],
       ['kind:leased', 3, 'rowByRow'],
+      ['kind:', 2, null],
       ['count:heavy_duty', 4, null],
       ['count:car', 1, 1],
     ]);

@@ -94,3 +94,24 @@ test('an exported row cannot take another asset’s VIN', async () => {
     withProblems: [{ problems: [{ reason: 'import_vin_taken' }] }],
   });
 });
+
+test.each(['1XPBD49X3LD900506', '1XPBD48X3LD900505', '1XPBD49X3L900505'])(
+  'in a list with no names, correcting %s adds no twin',
+  async slip => {
+    const [{ fields }] = (await plan(`VIN,Year\n${slip},2020`)).added;
+    const assets = [buildAsset(fields)];
+    const { added, changed } = await plan(`VIN,Year\n${TRUCK_VIN},2020`, {
+      assets,
+    });
+    const after = changed[0].changes.map(change => [
+      change.field,
+      change.after,
+    ]);
+    expect(added).toEqual([]);
+    expect({ ...fields, ...Object.fromEntries(after) }).toMatchObject({
+      name: '2020 Peterbilt 900505',
+      vin: TRUCK_VIN,
+      serial: null,
+    });
+  },
+);

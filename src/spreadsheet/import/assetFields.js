@@ -35,11 +35,15 @@ export function fieldsOfNew({ given, inferred }, { kind, batteryCount }) {
 }
 
 // An earlier import kept a mistyped VIN as the serial.
-const isSlipFor = (vin, serial) =>
-  serial.length >= VIN_LIKE_LENGTH.least &&
-  serial.length <= VIN_LIKE_LENGTH.most &&
-  (serial.startsWith(vin.slice(0, SAME_END)) ||
-    serial.endsWith(vin.slice(-SAME_END)));
+export const vinLikeIn = serial =>
+  serial?.length >= VIN_LIKE_LENGTH.least &&
+  serial.length <= VIN_LIKE_LENGTH.most
+    ? serial.toUpperCase()
+    : '';
+
+const isSlipFor = (vin, slip) =>
+  slip.startsWith(vin.slice(0, SAME_END)) ||
+  slip.endsWith(vin.slice(-SAME_END));
 
 // How a row would change its asset, as [{field, before, after}]. A blank cell changes nothing.
 export function changesTo(asset, { given, inferred }, kind) {
@@ -53,8 +57,14 @@ export function changesTo(asset, { given, inferred }, kind) {
     wanted.group = undefined;
   }
   const gainsVin = given.vin && !asset.vin && !given.serial;
-  if (gainsVin && isSlipFor(given.vin, asset.serial?.toUpperCase() ?? '')) {
+  if (gainsVin && isSlipFor(given.vin, vinLikeIn(asset.serial))) {
     wanted.serial = null;
+  }
+  // A name that was made from the old VIN goes with it.
+  const oldVin = asset.vin ?? vinLikeIn(asset.serial);
+  const isCorrected = given.vin && oldVin && given.vin !== oldVin;
+  if (isCorrected && asset.name.endsWith(oldVin.slice(-SAME_END))) {
+    wanted.name = inferred.name;
   }
   if (isGone(given) === !asset.archivedAt) {
     wanted.archivedAt = isGone(given) || null;

@@ -7,13 +7,14 @@ import { readVin } from '../../../rules/vin.js';
 import { splitLabels } from '../textCells.js';
 
 const PLACEHOLDER =
-  /^[([]?(?:[-–—?.*_]+|0000-00-00|#?n[/.]?[ad]\.?|s\/[npi]|#(?:ref!|value!|name\?|div\/0!)|null|nan|nil|none|unknown|unk|tb[acd]|pending|not (?:available|applicable|assigned)|(?:no|sin|sans) (?:vin|plates?|tag|serial|placas?|patente|matr[ií]cula|serie|datos?|aplica|tiene|plaque|objet)|desconocido|pendiente|ninguno|inconnue?|aucune?|n[ée]ant)[)\]]?$/i;
+  /^[([]?(?:[-–—?.*_]+|0000-00-00|#?n[/.]?[ad]\.?|s\/[npi]|#(?:ref!|value!|name\?|div\/0!)|null|nan|nil|none|unknown|unk|tb[acd]|pending|exempt|redacted|confidential|unassigned|unregistered|en tr[aá]mite|en cours|not (?:available|applicable|assigned|registered|required)|(?:no|sin|sans) (?:vin|plates?|tag|serial|placas?|patente|matr[ií]cula|serie|datos?|aplica|tiene|plaque|objet)|desconocido|pendiente|ninguno|inconnue?|aucune?|n[ée]ant)[)\]]?$/i;
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
 const SCIENTIFIC = /^\d(?:[.,]|(?=e))(\d*)e\+?(\d+)$/i;
 const ROUNDED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const SHORTENED_UPC = /^\d{10,11}$/;
 const YEAR_OF_DATE =
   /^(?:(\d{4})[-/.]\d\d?[-/.]\d\d?|(?:\d\d?[-/.]){1,2}(\d{4}))(?:[ T].*)?$/;
+const SHORT_YEAR = /^['’]?(\d\d)$/;
 const DAYS = /\s*(?:d|days?|dias?|j|jours?)$/;
 const NEVER = /^(?:never|nunca|jamais)$/;
 const YES = /^(?:y|yes|true|1|x|si|oui|vrai|verdadero)$/;
@@ -64,6 +65,10 @@ function readVinCell(text) {
 }
 
 function readYear(text) {
+  const [, short] = SHORT_YEAR.exec(text) ?? [];
+  if (short) {
+    return ASSET_FIELDS.year(`${short < 50 ? 20 : 19}${short}`);
+  }
   const [, first, last] = YEAR_OF_DATE.exec(text) ?? [];
   return ASSET_FIELDS.year(first ?? last ?? plainDigits(text));
 }

@@ -12,9 +12,9 @@ export const HEADINGS = {
     carroceria, carrosserie`,
   vin: `vin no, vin sn, vin serial, serial vin, vehicle identification no, chassis no, chassis, niv, chasis, no chasis,
     bastidor, no bastidor, no chassis`,
-  make: 'manufacturer, brand, mfr, mfg, builder, fabricante, constructeur, fabricant',
+  make: 'manufacturer, brand, maker, mfr, mfg, builder, fabricante, constructeur, fabricant',
   model: 'make model, year make model, marca modelo, marque modele',
-  year: `model year, make year, chassis year, yr, year manufacture, manufacture year, mfg year, year built, build year,
+  year: `model year, make year, chassis year, yr, year manufacture, manufacture year, mfg year, year built, build year, built,
     yom, ano modelo, ano fabricacion, anio, millesime, mise circulation, date mise circulation`,
   plate: `license plate, licence plate, no plate, plate no, reg plate, registration, registration no, reg, reg no, rego,
     vrm, vrn, tag no, tag, license, licence, lic, placa, placas, patente, matricula, dominio, ppu, immatriculation,
@@ -23,15 +23,15 @@ export const HEADINGS = {
   group: `depot, site, branch, yard, garage, department, dept, division, location, base, sub company, operation,
     terminal, agency, region, district, station, facility, cost center, business unit, area, fleet, team, building,
     marina, sede, sucursal, deposito, departamento, ubicacion, faena, obra, zona, flota, agence, departement, service,
-    secteur, affectation, emplacement, lieu, unit`,
+    service utilisateur, secteur, affectation, emplacement, lieu, unit`,
   batteryCount: `no batteries, battery count, battery qty, battery quantity, qty batteries, blocks, no blocks, jars,
     cantidad baterias, nb batteries`,
   batteryCode: 'battery barcode, battery upc, upc, ean, upc ean, gtin',
   batteryLabels: 'battery names, battery positions',
-  customerName:
-    'customer, client, owner, company, cliente, propietario, empresa, proprietaire, societe',
+  customerName: `customer, client, owner, customer last name, owner last name, last name, surname, company, cliente,
+    propietario, empresa, proprietaire, societe`,
   customerPhone:
-    'client phone, owner phone, phone, telephone, tel, mobile, cell phone, telefono, celular, portable',
+    'client phone, owner phone, phone, telephone, tel, mobile, cell phone, cell, telefono, celular, portable',
   customerEmail:
     'client email, owner email, email, email address, correo, correo electronico, courriel',
   testIntervalDays:
@@ -39,7 +39,7 @@ export const HEADINGS = {
   status:
     'active, is active, in service, estado, estatus, situacion, activo, statut, etat, actif',
   archived:
-    'sold, retired, inactive, disposed, date sold, sold date, disposal date, vendido, fecha baja, vendu',
+    'sold, retired, inactive, disposed, date sold, sold date, disposal date, vendido, fecha baja, vendu, date sortie',
   notes: `note, comments, comment, remarks, observaciones, comentarios, remarques, commentaires, commentaire,
     observations, description, descripcion`,
   assetId: '',
@@ -51,12 +51,12 @@ export const KEY_WORDS = {
   vin: 'vin, niv',
   plate: 'plate, placa, patente, matricula, immatriculation',
   serial: 'serial',
-  year: 'year, ano, annee',
+  year: 'year, yr, ano, annee, circulation',
   make: 'make, manufacturer, marca, marque',
   model: 'model, modelo, modele',
   kind: 'type, category, class, tipo, categorie',
   group:
-    'group, depot, site, branch, department, dept, division, location, garage, ubicacion, sede, agence',
+    'group, depot, site, branch, department, dept, division, location, garage, ubicacion, sede, adscripcion, agence',
   status: 'status, estado, statut',
   notes: 'notes, comments, remarks',
 };
@@ -70,4 +70,4 @@ export const OTHER_SUBJECTS = `date, fecha, expiry, expiration, expires, exp, re
 
 // These add nothing to a heading: "Vehicle Make Name" is "Make".
 export const PADDING_WORDS = `vehicle, veh, asset, equipment, equip, unit, truck, current, assigned, home, primary, name,
-  no, code, description, desc, vehiculo, equipo, actual, nombre, vehicule, nom`;
+  no, code, description, desc, total, indicator, flag, vehiculo, equipo, actual, nombre, vehicule, nom`;

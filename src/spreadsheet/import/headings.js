@@ -6,6 +6,7 @@ import {
   OTHER_SUBJECTS,
   PADDING_WORDS,
 } from './headingWords.js';
+import { kindInText } from './kindWords.js';
 
 // How surely a heading names a field.
 export const SCORES = { own: 100, listed: 90, padded: 65, keyWord: 40 };
@@ -88,6 +89,12 @@ export const isOfAnotherSubject = heading =>
 export const namesAnIdentifier = heading =>
   wordsOfHeading(heading).some(word => IDENTIFIER_WORD.test(word));
 
+// As "UPS ID" or "Generator #" does.
+const numbersAKind = words =>
+  words.length === 2 &&
+  IDENTIFIER_WORD.test(words[1]) &&
+  kindInText(words[0]).sure;
+
 // The fields that a heading may name, as {field: score}.
 export function fieldsOfHeading(heading) {
   const exact = exactFieldsOf(heading) ?? exactFieldsOf(heading.split('\n')[0]);
@@ -101,6 +108,9 @@ export function fieldsOfHeading(heading) {
   );
   if (padded.length > 0 || isOfAnotherSubject(heading)) {
     return Object.fromEntries(padded);
+  }
+  if (numbersAKind(words)) {
+    return { name: SCORES.keyWord };
   }
   return Object.fromEntries(
     words

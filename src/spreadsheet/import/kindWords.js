@@ -11,7 +11,7 @@ const SURE = {
     fire engine, garbage truck, refuse truck, tow truck, semi truck, truck tractor, tractor unit, day cab, lorry, hgv,
     bus, trolleybus, motorcoach, camion, tractocamion, tracto, volquete, autobus, omnibus, autocar, poids lourd,
     tracteur routier, freightliner, western star, peterbilt, kenworth, mack, scania, gillig`,
-  marine: `boat, sailboat, workboat, vessel, yacht, tugboat, ferry, barge, barco, lancha, embarcacion, velero, yate,
+  marine: `boat, sailboat, workboat, watercraft, vessel, yacht, tugboat, ferry, barge, barco, lancha, embarcacion, velero, yate,
     bateau, voilier, navire`,
   rv: 'rv, recreational vehicle, motorhome, motor home, camper, camper van, travel trailer, autocaravana, camping car',
   equipment: `heavy equipment, machinery, forklift, fork lift, lift truck, scissor lift, boom lift, telehandler,
@@ -26,18 +26,21 @@ const SURE = {
 
 // Words that only lean one way: a truck may be a pickup, and a tractor may pull a trailer or a plough.
 const LIKELY = {
-  car: 'auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, furgon, liviano',
+  car: 'auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, ctte, furgon, liviano',
   heavy_duty: `truck, heavy, hd, semi, tractor, sleeper, coach, minibus, tipper, tanker, dump, pl, porteur, tracteur,
-    mixer, international, benne, pesado`,
-  marine: 'tug, ship, launch, pontoon',
+    mixer, international, benne, pesado, step van, cube van, box van, car hauler, car carrier, pumper, prime mover`,
+  marine: 'tug, ship, launch, pontoon, trawler, sail',
   rv: 'caravan, caravana, caravane',
-  equipment: `trailer, semi trailer, reefer, remolque, semirremolque, semiremolque, remorque, equipment, machine, plant, loader, lift, crane, roller,
+  equipment: `trailer, semi trailer, dry van, reefer van, reefer, remolque, semirremolque, semiremolque, remorque,
+    equipment, machine, plant, loader, lift, crane, roller,
     sweeper, pump, off road, maquina, grua, rodillo, engin, grue, nacelle`,
-  ev: 'electric, ev, electrico, electrique',
+  ev: 'electric, ev, electrico, electrique, club car',
   telecom: 'rectifier',
 };
 
 const LONGEST_TEXT = 120;
+// As in "Car wash" or "Van Dyke".
+const DESCRIBES_ANOTHER_WORD = /\b(?:car|van) [a-z]{3}/i;
 
 const phrasesOf = lists =>
   new Map(
@@ -85,7 +88,13 @@ function kindsIn(words, phrases) {
 export function kindInText(text) {
   const words = wordsOf(text.slice(0, LONGEST_TEXT));
   const { kinds, length } = kindsIn(words, vocabulary().sure);
-  const likely = kindsIn(words, vocabulary().likely).kinds;
+  const { kinds: likely, length: likelyLength } = kindsIn(
+    words,
+    vocabulary().likely,
+  );
+  if (likelyLength > length && kinds[0] === 'car' && !likely.includes('car')) {
+    return { kind: likely.at(-1), sure: false };
+  }
   const [kind = likely.at(-1) ?? null] = kinds;
   // A pickup truck is a pickup, but a boat trailer is no boat.
   const isContradicted =
@@ -93,11 +102,17 @@ export function kindInText(text) {
     likely.some(
       other => other !== kind && !(kind === 'car' && other === 'heavy_duty'),
     );
-  return { kind, sure: kinds.length === 1 && !isContradicted };
+  return {
+    kind,
+    sure:
+      kinds.length === 1 &&
+      !isContradicted &&
+      !(length === 1 && DESCRIBES_ANOTHER_WORD.test(text)),
+  };
 }
 
 // The same for a cell of a type column, where the app's own names for the kinds count too.
 export function kindOfTypeWord(word) {
   const kind = vocabulary().own.get(compact(word));
-  return kind ? { kind, sure: true } : kindInText(word);
+  return kind ? { kind, sure: true, isOurs: true } : kindInText(word);
 }

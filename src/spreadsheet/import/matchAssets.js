@@ -1,6 +1,7 @@
 import { compact } from '../../../rules/search.js';
 import { giveWay, mapInSlices } from '../../../rules/slices.js';
 import { readVin } from '../../../rules/vin.js';
+import { vinLikeIn } from './assetFields.js';
 
 // What a row and an asset may have in common, surest first.
 // A loose key pairs them only where no other row or asset has it.
@@ -14,6 +15,8 @@ const KEYS = [
   { parts: ['plate'], loose: true },
   { parts: ['name', 'group'], loose: true },
   { parts: ['name'], loose: true },
+  { parts: ['vinEnd'], loose: true },
+  { parts: ['vinStart'], loose: true },
 ];
 const MARKS = ['vin', 'serial', 'plate', 'group'];
 const MOST_SLIPS = 3;
@@ -27,6 +30,13 @@ const marksOf = ({ id, name, vin, plate, serial, group }) => ({
   serial: compact(serial),
   group: group?.toLowerCase(),
 });
+
+// A row with no name has only its VIN to find the asset that a slip in it made. One end or the other is whole.
+const endsOf = vin =>
+  vin && { vinStart: vin.slice(0, 11), vinEnd: vin.slice(-6) };
+
+const slipIn = ({ vin, serial }) =>
+  vin ? !readVin(vin).checkDigitValid && vin : vinLikeIn(serial);
 
 async function listsByKey(items, { parts }, slicing) {
   const lists = new Map();
@@ -85,13 +95,19 @@ export async function matchAssets(entries, assets, { signal } = {}) {
     entry => {
       const { given, inferred } = entry;
       const marks = marksOf({ ...given, id: given.assetId, ...inferred });
+      const isNamed = given.name ?? given.plate;
+      Object.assign(marks, !isNamed && endsOf(given.vin));
       return { entry, marks, paired: false };
     },
     { signal },
   );
   const owned = await mapInSlices(
     assets,
-    asset => ({ asset, marks: marksOf(asset), paired: false }),
+    asset => ({
+      asset,
+      marks: { ...marksOf(asset), ...endsOf(slipIn(asset)) },
+      paired: false,
+    }),
     { signal },
   );
 

@@ -1,8 +1,7 @@
-import { memoizeIn } from '../../../rules/memoize.js';
 import { mapInSlices } from '../../../rules/slices.js';
 import { partOf } from '../progress.js';
 import { changesTo, fieldsOfNew } from './assetFields.js';
-import { kindOfTypeWord } from './kindWords.js';
+import { kindReader } from './kindClues.js';
 import { matchAssets } from './matchAssets.js';
 import {
   askBatteryCount,
@@ -23,16 +22,16 @@ function withGroupNames({ assets, groups }, signal) {
 // Gives a function from an entry and its asset to {row, asset, changes, problems}.
 function updatePlanner({ assets, isClosedGroup }) {
   const vins = new Set(assets.map(({ vin }) => vin));
-  const ofWord = memoizeIn(new Map(), kindOfTypeWord);
+  const readKind = kindReader();
   const refusals = {
     // Two assets with one VIN would be merged.
     vin: vin => vins.has(vin) && 'import_vin_taken',
     group: name => isClosedGroup?.(name) && 'import_shared_group',
   };
   return (entry, asset) => {
-    const { kind, sure } = ofWord(entry.given.kind ?? '');
+    const { typed } = readKind(entry);
     const problems = [...entry.problems];
-    const changes = changesTo(asset, entry, sure ? kind : undefined).filter(
+    const changes = changesTo(asset, entry, typed).filter(
       ({ field, after }) => {
         const reason = refusals[field]?.(after);
         if (reason) {

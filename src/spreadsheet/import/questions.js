@@ -1,7 +1,8 @@
 import { memoizeIn } from '../../../rules/memoize.js';
 import { foldText } from '../../../rules/search.js';
 import { mapInSlices } from '../../../rules/slices.js';
-import { kindInText, kindOfTypeWord } from './kindWords.js';
+import { kindReader } from './kindClues.js';
+import { kindOfTypeWord } from './kindWords.js';
 
 // Answers to a question of kind, beside the kinds themselves.
 export const ROW_BY_ROW = 'rowByRow';
@@ -28,9 +29,20 @@ export function createQuestions(answers) {
 
 const onlyOne = values => (values.size === 1 ? [...values][0] : null);
 
-function kindQuestion({ word, ownKinds, hints }) {
-  const isMixed = ownKinds.size > 1;
-  const hint = word ? kindOfTypeWord(word).kind : onlyOne(hints);
+// A word that is sure is asked only of the rows that contradict it, so it suggests nothing.
+function leanOf(word) {
+  const { kind, sure } = kindOfTypeWord(word);
+  return sure ? null : kind;
+}
+
+function kindQuestion({ word, lean, owns, hints, hasVins }) {
+  const known = owns.filter(Boolean);
+  const ownKinds = new Set(known);
+  const hint = lean ?? onlyOne(hints);
+  // A word in the odd row's model doesn't speak for the many that say nothing.
+  const isThin =
+    !hasVins && 2 * known.length < owns.length && known[0] !== hint;
+  const isMixed = ownKinds.size > (isThin ? 0 : 1);
   return {
     type: 'kind',
     word,
@@ -42,47 +54,54 @@ function kindQuestion({ word, ownKinds, hints }) {
 
 // Resolves to each entry's kind: null while it is unanswered, or LEAVE_OUT. Each unknown word is asked once.
 export async function kindsOf(entries, { ask }, slicing) {
-  const inText = memoizeIn(new Map(), kindInText);
+  const readKind = kindReader();
   const topicOf = memoizeIn(new Map(), id => ({
     id: `kind:${id}`,
-    ownKinds: new Set(),
+    owns: [],
     hints: new Set(),
   }));
-  const ofWord = memoizeIn(new Map(), text => {
+  const topicOfWord = memoizeIn(new Map(), text => {
     const word = text.replace(YEAR, '');
     const topic = topicOf(foldText(word));
     topic.word ??= word;
-    return { ...kindOfTypeWord(word), topic };
+    topic.lean = leanOf(word);
+    return topic;
   });
 
-  function evidenceOf({ given, inferred }) {
-    const { kind, sure, topic } = ofWord(given.kind ?? '');
-    if (sure) {
-      return { own: kind };
+  function evidenceOf(entry) {
+    const { typed, own, hint } = readKind(entry);
+    if (typed || (own && !entry.given.kind)) {
+      return { own: typed ?? own };
     }
-    const clues = inferred.kind
-      ? [{ kind: inferred.kind, sure: true }]
-      : [given.model, given.make, given.name].map((text = '') =>
-          inText(text.replace(/\d+/g, '0')),
-        );
-    const own = clues.find(clue => clue.sure)?.kind;
-    if (own && !given.kind) {
-      return { own };
-    }
-    if (own) {
-      topic.ownKinds.add(own);
-    }
-    topic.hints.add(clues.find(clue => clue.kind)?.kind ?? null);
-    return { own, topic };
+    const topic = topicOfWord(entry.given.kind ?? '');
+    topic.owns.push(own);
+    topic.hints.add(hint);
+    topic.hasVins ||= Boolean(entry.inferred.kind);
+    return { own, hint, topic };
   }
 
-  function decide({ own, topic }) {
-    const answer = topic ? ask(topic.id, () => kindQuestion(topic)) : own;
-    return answer === ROW_BY_ROW ? (own ?? decide(ofWord(''))) : answer;
+  const untyped = topicOfWord('');
+  const answerTo = topic => ask(topic.id, () => kindQuestion(topic));
+
+  // Gives ROW_BY_ROW for a row that must join those with no type word.
+  function decideByWord({ own, hint, topic }) {
+    if (topic === untyped) {
+      return ROW_BY_ROW;
+    }
+    const answer = topic ? answerTo(topic) : own;
+    if (answer === ROW_BY_ROW && !own) {
+      untyped.hints.add(topic.lean ?? hint);
+    }
+    return answer === ROW_BY_ROW ? (own ?? answer) : answer;
   }
 
+  const { signal } = slicing;
   const evidence = await mapInSlices(entries, evidenceOf, slicing);
-  return mapInSlices(evidence, decide, { signal: slicing.signal });
+  return mapInSlices(
+    await mapInSlices(evidence, decideByWord, { signal }),
+    kind => (kind === ROW_BY_ROW ? answerTo(untyped) : kind),
+    { signal },
+  );
 }
 
 // What most of the fleet's assets of this kind have. Without any, only a car's is safe to suggest.

@@ -2,10 +2,12 @@ import { refused } from '../../../rules/checkResult.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { suggestFromVin } from '../../../rules/vinHints.js';
 import { CELL_READERS, isPlaceholder } from './cellReaders.js';
+import { kindInText } from './kindWords.js';
 
 // What an earlier program put in place of a letter that it could not read.
 const LOST_LETTER = '\ufffd';
 const VIN_END = 6;
+const DESCRIPTION = /desc|d[ée]signation|libell/i;
 
 // Most of a column's cells repeat, so each different one is read once.
 const columnReader = field =>
@@ -52,13 +54,19 @@ function dropMakeFromModel(given, { make }) {
   }
 }
 
-// Gives a function from a row to {row, cells, given, inferred, problems, zeroRestored}.
+// Gives a function from a row to {row, cells, given, inferred, captions, problems, zeroRestored}.
 // `given` has a value for each cell that holds one, and `problems` an item for each that could not be used.
+// `captions` are further texts that may say what it is: its description, and a heading such as "Boat name".
 export function rowReader(headings, fields, thisYear) {
   const columns = fields.flatMap((field, index) =>
     field ? { field, index, read: columnReader(field) } : [],
   );
   const idIndex = fields.indexOf('assetId');
+  const descriptionIndex = headings.findIndex(
+    (heading, index) => fields[index] === 'notes' && DESCRIPTION.test(heading),
+  );
+  const nameHeading = headings[fields.indexOf('name')] ?? '';
+  const subject = kindInText(nameHeading).sure ? nameHeading : null;
   return ({ row, cells }) => {
     // In our own export, even "n/a" is what someone typed.
     const isExported = Boolean(cells[idIndex]);
@@ -85,6 +93,7 @@ export function rowReader(headings, fields, thisYear) {
       Object.assign(inferred, { make: null, year: null });
     }
     dropMakeFromModel(given, inferred);
-    return { row, cells, given, inferred, problems, zeroRestored };
+    const captions = [cells[descriptionIndex], subject];
+    return { row, cells, given, inferred, captions, problems, zeroRestored };
   };
 }

@@ -1,4 +1,5 @@
-import { CELL_READERS, isPlaceholder, looksLikeVin } from './cellReaders.js';
+import { CELL_READERS, looksLikeVin } from './cellReaders.js';
+import { isRowCount, sampleOf } from './columnSample.js';
 import {
   fieldsOfHeading,
   isOfAnotherSubject,
@@ -7,7 +8,6 @@ import {
 } from './headings.js';
 import { kindOfTypeWord } from './kindWords.js';
 
-const SAMPLED_CELLS = 60;
 // What a column's contents can add to its heading's score.
 const CONTENTS = 40;
 const CERTAIN = 200;
@@ -15,42 +15,38 @@ const LONGEST_UNIT_NAME = 30;
 const COMPANY = /\b(?:llc|inc|corp|co|ltd|limited|gmbh|sarl|s\.?a)\.?$/i;
 const NOT_DAYS = /month|week|year|mile|km|hour|mes|mois|hora|heure/i;
 const DATE_OR_AMOUNT = /^(?:\d+[-/]\d+[-/]\d+|[$€£]|-?\d+[.,]\d+$)/;
+const COORDINATES = /\d\.\d+[ ,]+-?\d+\.\d/;
+const TENURE =
+  /^(?:own(?:ed)?|leased?|rent(?:al|ed)|company|owner operator|propi[oa]|arrendad[oa]|propre|location)$/i;
+const FULL_NAME = /^\D+ \D+$/;
+const ASSET_TAG = /^tag\b/i;
 
-// Filled cells from the top of the column to its foot.
-function sampleOf(rows, index) {
-  const cellsOf = some => some.map(({ cells }) => cells[index]).filter(Boolean);
-  const spread = list => {
-    const step = Math.max(1, list.length / SAMPLED_CELLS);
-    return Array.from(
-      { length: Math.min(list.length, SAMPLED_CELLS) },
-      (_, at) => list[Math.floor(at * step)],
-    );
-  };
-  const sampledRows = spread(rows);
-  const found = cellsOf(sampledRows);
-  const values = (found.length > 0 ? found : spread(cellsOf(rows))).filter(
-    cell => !isPlaceholder(cell),
-  );
-  const different = new Set(values).size;
-  return {
-    values,
-    // 1 when every row has a value of its own.
-    variety: found.length > 0 ? different / sampledRows.length : 0,
-    shareOf: fits => values.filter(fits).length / values.length,
-  };
+// The fields that a column's contents rule out, whatever its heading: "Service" may be a date,
+// "Owner" may say "Leased", and "Serie" may be a range of models.
+function ruledOutBy({ shareOf, repeats }) {
+  const mostly = pattern => shareOf(value => pattern.test(value)) > 0.5;
+  return [
+    'assetId',
+    (mostly(DATE_OR_AMOUNT) || mostly(COORDINATES)) && 'group',
+    mostly(TENURE) && 'customerName',
+    repeats && 'serial',
+  ].filter(Boolean);
 }
 
-// 1, 2, 3 and so on down the column.
-function isRowCount(rows, index) {
-  const top = rows
-    .slice(0, SAMPLED_CELLS)
-    .map(({ cells }) => Number(cells[index]));
-  const steps = top.filter((number, at) => number === (top[at - 1] ?? 0) + 1);
-  return top[0] <= 1 && steps.length >= 0.8 * top.length;
+// A shop's list: cars, with someone's phone or address but no column that is headed as theirs.
+function listsCustomers(headings) {
+  const has = field =>
+    headings.some(heading => fieldsOfHeading(heading)[field]);
+  return (
+    (has('plate') || has('vin')) &&
+    (has('customerPhone') || has('customerEmail')) &&
+    !has('customerName')
+  );
 }
 
 // {field: score} from a column's heading and contents together.
-function scoresOf(heading, { values, variety, shareOf }, isOwnExport) {
+function scoresOf(heading, sample, { isOwnExport, isOfCustomers }) {
+  const { values, variety, shareOf } = sample;
   const scores = { ...fieldsOfHeading(heading) };
   const readable = field =>
     shareOf(value => (CELL_READERS[field](value).value ?? null) !== null);
@@ -74,20 +70,32 @@ function scoresOf(heading, { values, variety, shareOf }, isOwnExport) {
   } else {
     delete scores.kind;
   }
-  if (scores.name && shareOf(value => COMPANY.test(value)) >= 0.5) {
+  const isOwner = value =>
+    COMPANY.test(value) ||
+    (isOfCustomers && own === 'name' && kinds < 0.2 && FULL_NAME.test(value));
+  if (scores.name && shareOf(isOwner) >= 0.5) {
     scores.customerName = SCORES.keyWord;
     delete scores.name;
   } else if (scores.name) {
     scores.name += (2 * variety - 1) * CONTENTS;
   }
+  // Two digits are a year only under a heading that plainly says so.
+  const years = shareOf(
+    value => /\d{3}/.test(value) && CELL_READERS.year(value).ok,
+  );
   for (const field of ['year', 'batteryCount', 'customerEmail']) {
-    if (scores[field] <= SCORES.padded + 10 && readable(field) < 0.5) {
+    const isVague = scores[field] <= SCORES.padded + 10;
+    if (isVague && (field === 'year' ? years : readable(field)) < 0.5) {
       delete scores[field];
     }
   }
   // In Mexico, a vehicle's "modelo" is its year.
-  if ((!heading || /^modelo$/i.test(heading)) && readable('year') > 0.9) {
+  if ((!heading || /^modelo$/i.test(heading)) && years > 0.9) {
     return { year: SCORES.keyWord };
+  }
+  // A department's name goes before its code.
+  if (scores.group) {
+    scores.group -= shareOf(value => /^[\d -]+$/.test(value)) * CONTENTS;
   }
   if (scores.status) {
     scores.status += readable('status') * CONTENTS;
@@ -95,7 +103,7 @@ function scoresOf(heading, { values, variety, shareOf }, isOwnExport) {
   if (NOT_DAYS.test(heading)) {
     delete scores.testIntervalDays;
   }
-  delete scores.assetId;
+  ruledOutBy(sample).forEach(field => delete scores[field]);
   return scores;
 }
 
@@ -105,9 +113,20 @@ const couldName = ({ variety, shareOf }) =>
     value => value.length <= LONGEST_UNIT_NAME && !DATE_OR_AMOUNT.test(value),
   ) >= 0.8;
 
+// Numbers under a heading such as "kVA" or "Hours".
+const isMeasure = (heading, { shareOf }) =>
+  Boolean(heading) &&
+  !namesAnIdentifier(heading) &&
+  shareOf(value => /^[\d\s,.]+$/.test(value)) > 0.5;
+
 // Where no heading says "name", the first free column that tells the rows apart, left of any plate or VIN.
 // A plate makes a good name, so only a column headed like a number or a code goes before it.
+// With no VIN beside it, a "tag" need not be a plate.
 function nameColumnOf({ headings, rows }, fields, samples) {
+  const plateAt = fields.indexOf('plate');
+  if (ASSET_TAG.test(headings[plateAt] ?? '') && !fields.includes('vin')) {
+    return plateAt;
+  }
   const end = fields.findIndex(field => field === 'plate' || field === 'vin');
   return headings
     .slice(0, end < 0 ? undefined : end)
@@ -118,6 +137,7 @@ function nameColumnOf({ headings, rows }, fields, samples) {
         !isOfAnotherSubject(heading) &&
         (!fields.includes('plate') || namesAnIdentifier(heading)) &&
         couldName(samples[at]) &&
+        (at === 0 || !isMeasure(heading, samples[at])) &&
         !isRowCount(rows, at),
     );
 }
@@ -130,8 +150,9 @@ export function suggestColumns({ headings, rows }) {
       fieldsOfHeading(heading).assetId &&
       samples[index].shareOf(value => CELL_READERS.assetId(value).value) >= 0.5,
   );
+  const list = { isOwnExport, isOfCustomers: listsCustomers(headings) };
   const candidates = headings.flatMap((heading, index) =>
-    Object.entries(scoresOf(heading, samples[index], isOwnExport))
+    Object.entries(scoresOf(heading, samples[index], list))
       .filter(([field]) => field in CELL_READERS)
       .map(([field, score]) => ({ index, field, score })),
   );

@@ -1,0 +1,43 @@
+import { isPlaceholder } from './cellReaders.js';
+
+const SAMPLED_CELLS = 60;
+const ENOUGH_TO_JUDGE = 10;
+
+// Filled cells from the top of the column to its foot.
+export function sampleOf(rows, index) {
+  const cellsOf = some => some.map(({ cells }) => cells[index]).filter(Boolean);
+  const spread = list => {
+    const step = Math.max(1, list.length / SAMPLED_CELLS);
+    return Array.from(
+      { length: Math.min(list.length, SAMPLED_CELLS) },
+      (_, at) => list[Math.floor(at * step)],
+    );
+  };
+  const sampledRows = spread(rows);
+  const found = cellsOf(sampledRows);
+  const values = (found.length > 0 ? found : spread(cellsOf(rows))).filter(
+    cell => !isPlaceholder(cell),
+  );
+  const different = new Set(values).size;
+  return {
+    values,
+    // 1 when every row has a value of its own.
+    variety: found.length > 0 ? different / sampledRows.length : 0,
+    repeats:
+      values.length >= ENOUGH_TO_JUDGE && different < 0.7 * values.length,
+    shareOf: fits => values.filter(fits).length / values.length,
+  };
+}
+
+// 1, 2, 3 and so on down the column, or down each of its sections.
+export function isRowCount(rows, index) {
+  const top = rows
+    .slice(0, SAMPLED_CELLS)
+    .filter(({ cells }) => /^\d+\.?$/.test(cells[index]))
+    .map(({ cells }) => Number(cells[index]));
+  const steps = top.filter(
+    (number, at) => number <= 1 || number === top[at - 1] + 1,
+  );
+  const isMostRows = 2 * top.length >= Math.min(rows.length, SAMPLED_CELLS);
+  return isMostRows && top[0] <= 1 && steps.length >= 0.8 * top.length;
+}

@@ -1,0 +1,63 @@
+import { memoizeIn } from '../../../rules/memoize.js';
+import { compact } from '../../../rules/search.js';
+import { MAKERS } from '../../../rules/vinTables/makers.js';
+import { kindInText, kindOfTypeWord } from './kindWords.js';
+
+// Lists with no VINs often call these a truck, or give them no type.
+const LIGHT_MODEL =
+  /\b(?:f-? ?[12]50|(?:silverado|sierra)(?! ?[4-6]500)|tacoma|tundra|hilux|impala|taurus|crown vic(?:toria)?|camry|corolla|prius|civic)\b/i;
+
+// A maker of one kind only suggests it. One that makes no cars, as a trailer's maker, rules a car out.
+function clueInMake(make) {
+  const spelling = compact(make);
+  const kinds = new Set(
+    MAKERS.filter(maker => spelling && compact(maker.make) === spelling).map(
+      ({ kind }) => kind,
+    ),
+  );
+  return {
+    kind: kinds.size === 1 ? [...kinds][0] : null,
+    isNoCar: kinds.size > 0 && !kinds.has('car'),
+  };
+}
+
+// Gives a function from an entry to what it tells of its kind, each a kind or nothing:
+//   typed  what its type word settles
+//   own    what its VIN settles, or else its other cells where they agree
+//   hint   what those cells lean to
+export function kindReader() {
+  const inText = memoizeIn(new Map(), kindInText);
+  const inMake = memoizeIn(new Map(), clueInMake);
+  const ofWord = memoizeIn(new Map(), kindOfTypeWord);
+
+  function cluesIn({ given, inferred, captions }) {
+    if (inferred.kind) {
+      return [{ kind: inferred.kind, sure: true }];
+    }
+    return [
+      ...[given.model, given.make, given.name, ...captions]
+        .filter(Boolean)
+        .map(text => inText(text.replace(/\d+/g, '0'))),
+      LIGHT_MODEL.test(given.model ?? '') ? { kind: 'car', sure: true } : {},
+      inMake(inferred.make),
+    ];
+  }
+
+  return entry => {
+    const { kind, sure, isOurs } = ofWord(entry.given.kind ?? '');
+    if (isOurs || (sure && kind !== 'car')) {
+      return { typed: kind };
+    }
+    const clues = cluesIn(entry);
+    const settled = clues.filter(clue => clue.sure).map(clue => clue.kind);
+    const noCar = settled.find(each => each !== 'car');
+    // A car's words are borrowed: a van may be a trailer, and a sedan a boat.
+    if (sure && !noCar && !clues.some(clue => clue.isNoCar)) {
+      return { typed: kind };
+    }
+    return {
+      own: new Set(settled).size === 1 ? settled[0] : null,
+      hint: noCar ?? clues.find(clue => clue.kind)?.kind ?? null,
+    };
+  };
+}
