@@ -19,6 +19,11 @@ export const LIST_OF_FINDING = {
 export const STATUSES = [...Object.keys(LIST_OF_FINDING), 'good'];
 export const SYSTEMS = ['charging', 'starting'];
 
+// 'charging' or 'starting', or undefined for a finding about a battery.
+export const systemOf = type => SYSTEMS.find(system => type.startsWith(system));
+
+export const isFailure = status => LIST_OF_FINDING[status] === 'replace';
+
 export const isDue = ({ type }) => LIST_OF_FINDING[type] === 'due';
 
 // A standing has one finding for each key.
@@ -35,8 +40,7 @@ export const worstFirst = (first, second) =>
 export const batteryStatusOf = test =>
   settingInDoubt(test) ? 'check_setting' : test.batteryVerdict;
 
-export const hasFailed = test =>
-  LIST_OF_FINDING[batteryStatusOf(test)] === 'replace';
+export const hasFailed = test => isFailure(batteryStatusOf(test));
 
 const VERDICT_OF = { charging: 'chargingVerdict', starting: 'startingVerdict' };
 

@@ -104,7 +104,7 @@ export function trendUpTo(test, testsOfAsset) {
     : [test];
 }
 
-// What a change in health is measured from: the same battery's last charged test of an earlier visit.
+// The baseline for a change in health: the battery's latest test before this visit that found it charged.
 // `life` is that battery's tests, oldest first.
 export const chargedBefore = (visit, life) =>
   life.findLast(

@@ -1,4 +1,4 @@
-import { LIST_OF_FINDING } from './findings.js';
+import { LIST_OF_FINDING, isFailure } from './findings.js';
 import { DAY_MS, wasCharged } from './history.js';
 
 const SHORTEST_STRING = 8;
@@ -27,9 +27,7 @@ export function figuresOf(
     ({ position, test }) => position && test?.addsOnly,
   );
   const stalestTime = leastOf(tested.map(({ time }) => time));
-  const failed = batteries.filter(
-    ({ status }) => LIST_OF_FINDING[status] === 'replace',
-  );
+  const failed = batteries.filter(({ status }) => isFailure(status));
   // A battery with no test is due already, so no later date is given.
   const hasDueTime =
     intervalDays &&

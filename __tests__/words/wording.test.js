@@ -4,7 +4,10 @@ import { createTranslator } from '../../src/locales/index.js';
 import { createFormat } from '../../rules/words/format.js';
 import { gaugesOf } from '../../src/present/gauges.js';
 import { rejectionText } from '../../src/present/rejection.js';
-import { batteryLabel, describeTest } from '../../src/present/wording.js';
+import {
+  assetAndBatteryText,
+  describeTest,
+} from '../../src/present/wording.js';
 
 const BODY =
   'BT|v1|sn=T1|t=2026-05-12T08:30Z|nv=6|ty=agm|rc=800|mc=720|ocv=6.35|ch=7.9';
@@ -74,7 +77,7 @@ test.each([
   [{ position: 1 }, { name: 'Van', batteryCount: 1 }, 'Van'],
   [{ position: 2 }, undefined, 'No asset'],
 ])('a test with %j on %j is called %s', (position, asset, label) => {
-  expect(batteryLabel(english.t, position, asset)).toBe(label);
+  expect(assetAndBatteryText(english.t, position, asset)).toBe(label);
 });
 
 test('numbers and days follow the locale and the time zone', () => {

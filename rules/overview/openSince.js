@@ -1,9 +1,9 @@
 import {
-  batteryStatusOf,
   LIST_OF_FINDING,
+  batteryStatusOf,
   measured,
   systemFaultOf,
-  SYSTEMS,
+  systemOf,
 } from '../findings.js';
 import { effectiveTime } from '../history.js';
 
@@ -21,7 +21,7 @@ function firstWithFault(type, system, visits) {
 
 // When a finding began: the time of the first test in its latest unbroken run.
 export function openSince({ type, position, test }, { batteries, visits }) {
-  const system = SYSTEMS.find(name => type.startsWith(name));
+  const system = systemOf(type);
   const battery = batteries[position - 1];
   const first = system
     ? firstWithFault(type, system, visits)

@@ -1,5 +1,5 @@
 import { advise } from '../../rules/advice.js';
-import { batteryStatusOf, faultsOf, SYSTEMS } from '../../rules/findings.js';
+import { batteryStatusOf, faultsOf, systemOf } from '../../rules/findings.js';
 import { DAY_MS, wasCharged } from '../../rules/history.js';
 import { readingText } from '../../rules/words/findingReading.js';
 import { STATUS_TONES } from '../look/tokens.js';
@@ -42,8 +42,7 @@ export function describeFinding(finding, { asset, standing }, { t, format }) {
   };
 }
 
-const partOf = type =>
-  SYSTEMS.find(system => type.startsWith(system)) ?? 'battery';
+const partOf = type => systemOf(type) ?? 'battery';
 
 // A few words on what to do about a tested finding, or null where its name says it all.
 export function nextStepText({ type, test }, { asset, standing }, { t }) {

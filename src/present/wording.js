@@ -43,6 +43,10 @@ export function positionText(t, test, asset) {
   return label ? `${numbered} (${label})` : numbered;
 }
 
+// The same, but plain "Battery" for an only one.
+export const batteryName = (t, test, asset) =>
+  positionText(t, test, asset) ?? t('battery:battery');
+
 // "Batteries 3, 7", or null where there are too many to name.
 export function positionsText(t, positions) {
   return positions.length <= MOST_POSITIONS_NAMED
@@ -54,7 +58,7 @@ export function positionsText(t, positions) {
 }
 
 // "Truck 14 · Battery 2". A line never breaks before the number.
-export function batteryLabel(t, test, asset) {
+export function assetAndBatteryText(t, test, asset) {
   const position = positionText(t, test, asset)?.replace(' ', '\u00a0');
   return dotted([asset?.name ?? t('battery:noAsset'), position]);
 }

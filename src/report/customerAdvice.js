@@ -1,6 +1,6 @@
 import { advise } from '../../rules/advice.js';
 import { isStandby } from '../../rules/assetKinds.js';
-import { SYSTEMS } from '../../rules/findings.js';
+import { systemOf } from '../../rules/findings.js';
 
 function watchKeys({ test, position, reasons }, { batteries }) {
   const side =
@@ -28,7 +28,7 @@ export function customerAdvice(test, { asset, standing }, t) {
   // Of a finding, or of {type: 'good'}.
   function of(finding) {
     const { type } = finding;
-    const system = SYSTEMS.find(each => type.startsWith(each));
+    const system = systemOf(type);
     if (system) {
       return ofSystem(system);
     }

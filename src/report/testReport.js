@@ -18,7 +18,7 @@ import {
 import { settingInDoubt } from '../../rules/verdicts.js';
 import {
   batteryKindText,
-  batteryLabel,
+  assetAndBatteryText,
   positionText,
 } from '../present/wording.js';
 import { labelled } from './labelled.js';
@@ -127,7 +127,9 @@ export function testReport(records, settings) {
   const subject = subjectOf(records);
   const words = testWords(subject, context);
   const kind = t(isSample(test) ? 'report:sample.title' : 'report:testTitle');
-  const about = asset ? batteryLabel(t, test, asset) : batteryKindText(t, test);
+  const about = asset
+    ? assetAndBatteryText(t, test, asset)
+    : batteryKindText(t, test);
   const title = labelled(t, kind, about);
   const pages = pagesOf(subject, { words, about }, context);
   return {

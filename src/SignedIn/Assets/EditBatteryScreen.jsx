@@ -19,7 +19,7 @@ import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
-import { batteryLabel } from '../../present/wording.js';
+import { assetAndBatteryText } from '../../present/wording.js';
 import { selectStanding } from '../../Store/fleet.js';
 import { selectMember } from '../../Store/session.js';
 import { editTest } from '../../Store/testEdits.js';
@@ -43,7 +43,7 @@ function BatteryForm({ asset, position, navigation }) {
   const open = changeableFacts(battery.life, member);
   useHeader({
     title: t('battery.details'),
-    subtitle: batteryLabel(t, { position }, asset),
+    subtitle: assetAndBatteryText(t, { position }, asset),
   });
 
   const save = useAction(() =>

@@ -7,7 +7,7 @@ import Scanner from '../../components/scanner/Scanner.jsx';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import { useErrorText } from '../../components/ui/useErrorText.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
-import { batteryLabel } from '../../present/wording.js';
+import { assetAndBatteryText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import CaptureControls from './CaptureControls.jsx';
 import { useCodeDestination } from './useCodeDestination.js';
@@ -54,7 +54,9 @@ export default function CaptureScreen({ navigation, route }) {
   // A rejection with a cause was read well, so aiming better can't help.
   const needsTips = useLongWait(!status?.detail);
   const failure = photo.error && { tone: 'bad', text: errorText(photo.error) };
-  const subject = position ? batteryLabel(t, { position }, asset) : asset?.name;
+  const subject = position
+    ? assetAndBatteryText(t, { position }, asset)
+    : asset?.name;
 
   return (
     <Scanner

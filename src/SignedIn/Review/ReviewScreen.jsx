@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { unsavedTest } from '../../../rules/unsavedTest.js';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { batteryLabel } from '../../present/wording.js';
+import { assetAndBatteryText } from '../../present/wording.js';
 import { saveTest, timeOfSaving } from '../../Store/testEdits.js';
 import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
@@ -21,7 +21,7 @@ export default function ReviewScreen({ navigation, route }) {
   useHeader({
     title: t('review.title'),
     subtitle: form.test.position
-      ? batteryLabel(t, form.test, asset)
+      ? assetAndBatteryText(t, form.test, asset)
       : asset?.name,
   });
 

@@ -5,7 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { isDue, LIST_OF_FINDING } from '../../../rules/findings.js';
+import { isDue, isFailure } from '../../../rules/findings.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import Batteries from '../../components/results/Batteries.jsx';
 import FindingPill from '../../components/results/FindingPill.jsx';
 import FindingRows from '../../components/results/FindingRows.jsx';
@@ -20,7 +21,7 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
-import { positionText } from '../../present/wording.js';
+import { batteryName } from '../../present/wording.js';
 import { selectGroupById } from '../../Store/groups.js';
 import { lastResultText } from './summary/leftOut.js';
 import { useFollowUp } from './summary/useFollowUp.js';
@@ -41,7 +42,7 @@ function Summary({ visit, justFinished, now, navigation }) {
   const { batteries, findings } = standing;
   const leftOut = batteries.filter(({ inLastVisit }) => !inLastVisit);
   const failed = batteries
-    .filter(({ status }) => LIST_OF_FINDING[status] === 'replace')
+    .filter(({ status }) => isFailure(status))
     .filter(battery => stillStands(battery) && !standing.ofSamples);
 
   // A battery that was left out is tested, and any other opens its test.
@@ -104,7 +105,7 @@ function Summary({ visit, justFinished, now, navigation }) {
         keyExtractor={({ position }) => String(position)}
         renderItem={({ item }) => (
           <RecordRow
-            title={positionText(t, item, asset) ?? t('battery:battery')}
+            title={batteryName(t, item, asset)}
             detail={lastResultText(item, { t, format })}
             pill={<FindingPill status="untested" />}
             onPress={actionFor(item)}
@@ -144,10 +145,7 @@ export default function VisitSummaryScreen({ route: { params }, navigation }) {
   useHeader({
     title: asset?.name ?? t('summary.title'),
     subtitle:
-      standing &&
-      [group?.name, format.day(standing.visit.endTime)]
-        .filter(Boolean)
-        .join(' · '),
+      standing && dotted([group?.name, format.day(standing.visit.endTime)]),
     action: params.justFinished && {
       icon: Check,
       label: t('common:done'),

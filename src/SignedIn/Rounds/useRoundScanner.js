@@ -6,12 +6,13 @@ import {
   positionOf,
   predatesVisit,
 } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useLabelHints } from '../../components/labels/useLabelHints.js';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { batteryLabel, positionText } from '../../present/wording.js';
+import { assetAndBatteryText, positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { addRoundStep } from '../../Store/roundEdits.js';
 import {
@@ -78,7 +79,7 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
       ? {
           tone: 'warn',
           text: t('savedElsewhere'),
-          detail: `${batteryLabel(t, test, itsAsset)} · ${when}`,
+          detail: `${assetAndBatteryText(t, test, itsAsset)} · ${when}`,
         }
       : {
           tone: 'info',
@@ -125,7 +126,7 @@ export function useRoundScanner({ asset, round, progress, standing, held }) {
       shows && {
         tone: age && tone === 'good' ? 'info' : tone,
         text: battery ? t('standing:ofBattery', { battery, word }) : word,
-        detail: [...lines, age].filter(Boolean).join(' · '),
+        detail: dotted([...lines, age]),
       }
     );
   }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { effectiveTime } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import Button from '../../components/ui/Button.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
@@ -53,7 +54,7 @@ export default function DeletedRow({ kind, record, onRestore }) {
   const what =
     record.mergedInto && related
       ? t('mergedInto', { name: related.name })
-      : facts.filter(Boolean).join(' · ');
+      : dotted(facts);
   const label = t(record.mergedInto ? 'undoMerge' : 'restore');
   const left = t('daysLeft', { count: record.daysLeft });
   const audience = useAudience();

@@ -15,7 +15,7 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { identityFacts } from '../../present/batteryFacts.js';
 import { healthChangeText } from '../../present/healthChange.js';
-import { batteryLabel } from '../../present/wording.js';
+import { assetAndBatteryText } from '../../present/wording.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import AuthorRow from './AuthorRow.jsx';
 
@@ -53,7 +53,7 @@ export default function TestFacts({ test, ownScan, asset, onEdit }) {
         {asset ? (
           <MenuRow
             icon={kindIcon(asset.kind)}
-            title={batteryLabel(t, test, asset)}
+            title={assetAndBatteryText(t, test, asset)}
             subtitle={
               healthChangeText(test, previous, { t, format }) ??
               t(test.newBattery ? 'battery:newBattery' : 'history')

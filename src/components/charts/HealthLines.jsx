@@ -10,7 +10,7 @@ import {
   nearestPoint,
 } from '../../present/chartGeometry.js';
 import { healthText } from '../../present/findings.js';
-import { positionText } from '../../present/wording.js';
+import { batteryName } from '../../present/wording.js';
 import ChartCanvas from './ChartCanvas.jsx';
 import ChartLabel from './ChartLabel.jsx';
 
@@ -75,7 +75,7 @@ function lifeInWords({ position, tests }, asset, { t, format }) {
       date: format.date(effectiveTime(test)),
     }),
   );
-  const battery = positionText(t, { position }, asset) ?? t('battery:battery');
+  const battery = batteryName(t, { position }, asset);
   return t('chart.life', { count: tests.length, battery, first, last });
 }
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { healthText, statusWord } from '../../present/findings.js';
-import { positionText } from '../../present/wording.js';
+import { batteryName } from '../../present/wording.js';
 import BatteryGrid from './BatteryGrid.jsx';
 import BatteryTiles from './BatteryTiles.jsx';
 
@@ -19,7 +19,7 @@ export default function Batteries({ asset, standing, ofVisit, now, onPress }) {
         ? { status: 'untested', test: null }
         : battery;
     const result = t('ofBattery', {
-      battery: positionText(t, battery, asset) ?? t('battery:battery'),
+      battery: batteryName(t, battery, asset),
       word: statusWord(t, status),
     });
     const spoken = test

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasFailed, isDue } from '../../../rules/findings.js';
 import { effectiveTime } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { warrantyText } from '../../present/batteryFacts.js';
@@ -63,7 +64,7 @@ function FindingRow({ finding, asset, standing, now }) {
         )
       }
       title={title}
-      detail={facts.filter(Boolean).join(' · ')}
+      detail={dotted(facts)}
       pill={
         day &&
         !narrow && (

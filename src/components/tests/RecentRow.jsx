@@ -11,7 +11,7 @@ import {
   partTestedText,
   visitSummary,
 } from '../../present/rowSummaries.js';
-import { batteryKindText, batteryLabel } from '../../present/wording.js';
+import { batteryKindText, assetAndBatteryText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectVisitStanding } from '../../Store/fleet.js';
 import { useSharerName } from '../connections/useSharerName.js';
@@ -68,7 +68,7 @@ function RecentRow({ row: { test, isVisit }, searched }) {
     <TestRow
       test={test}
       asset={asset}
-      title={batteryLabel(t, test, asset)}
+      title={assetAndBatteryText(t, test, asset)}
       {...rowWith(batteryKindText(t, test))}
       badges={[
         partTested && { label: partTested, icon: STATUS_ICONS.untested },

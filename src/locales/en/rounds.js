@@ -81,7 +81,6 @@ export default {
     months: 'Months of warranty',
     codes: 'Barcode and serials',
     codesHint: 'Optional. Scan or type them',
-    barcode: 'Battery code',
     barcodeHint: 'One for all of the new batteries.',
     serial: 'Serial',
     serialOf: 'Serial: {{battery}}',

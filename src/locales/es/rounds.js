@@ -81,7 +81,6 @@ export default {
     months: 'Meses de garantía',
     codes: 'Código y números de serie',
     codesHint: 'Opcional. Escanéalos o escríbelos',
-    barcode: 'Código de batería',
     barcodeHint: 'Uno para todas las baterías nuevas.',
     serial: 'Número de serie',
     serialOf: 'Número de serie: {{battery}}',

@@ -81,7 +81,6 @@ export default {
     months: 'Mois de garantie',
     codes: 'Code-barres et numéros de série',
     codesHint: 'Facultatif. À scanner ou à saisir',
-    barcode: 'Code batterie',
     barcodeHint: 'Un seul pour toutes les batteries neuves.',
     serial: 'Numéro de série',
     serialOf: 'Numéro de série : {{battery}}',

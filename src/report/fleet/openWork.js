@@ -1,13 +1,9 @@
-import {
-  isDue,
-  LIST_OF_FINDING,
-  rankOfStatus,
-} from '../../../rules/findings.js';
+import { isDue, isFailure, rankOfStatus } from '../../../rules/findings.js';
 import { openSince } from '../../../rules/overview/openSince.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { warrantyText } from '../../present/batteryFacts.js';
 import { describeFinding } from '../../present/findings.js';
 import { testedByText } from '../issuer.js';
-import { joined } from '../labelled.js';
 import { table } from '../parts/table.js';
 
 function findingRow(finding, subject, context) {
@@ -17,8 +13,7 @@ function findingRow(finding, subject, context) {
   const { word, battery, reading } = describeFinding(finding, subject, context);
   const since = openSince(finding, standing);
   const fitted = standing.batteries[position - 1];
-  const hasFailed =
-    LIST_OF_FINDING[type] === 'replace' && fitted?.test === test;
+  const hasFailed = isFailure(type) && fitted?.test === test;
   const notes = [
     declined && t('standing:declined'),
     hasFailed && warrantyText(fitted.life, time, context),
@@ -32,7 +27,7 @@ function findingRow(finding, subject, context) {
       { sign: type, text: word },
       reading,
       format.date(since),
-      joined(notes, ' · '),
+      dotted(notes),
     ],
   };
 }

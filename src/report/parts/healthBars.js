@@ -1,6 +1,7 @@
 import { wasCharged } from '../../../rules/history.js';
 import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
 import { html } from '../../../rules/markup.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
 import {
   chartBlock,
@@ -91,7 +92,7 @@ export function healthBars({ asset, standing }, context) {
   return chartBlock(
     {
       heading: t('visitReport:bars.heading'),
-      caption: caption.filter(Boolean).join(' · '),
+      caption: dotted(caption),
       drawing: [
         healthGrid({ plot, healthTicks: HEALTH_TICKS }, format),
         slots.map(slot => bar(slot, shape)),

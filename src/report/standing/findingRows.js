@@ -1,15 +1,15 @@
 import {
   batteryStatusOf,
   isDue,
-  LIST_OF_FINDING,
+  isFailure,
   worstFirst,
 } from '../../../rules/findings.js';
 import { effectiveTime } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { warrantyText } from '../../present/batteryFacts.js';
 import { describeFinding, statusWord } from '../../present/findings.js';
 import { customerAdvice } from '../customerAdvice.js';
 import { testedByText } from '../issuer.js';
-import { joined } from '../labelled.js';
 import { dateOf } from '../resultText.js';
 import { alike } from '../runs.js';
 
@@ -17,13 +17,10 @@ import { alike } from '../runs.js';
 export function originText(test, { visit, issuer }, context) {
   const { t } = context;
   const isOlder = effectiveTime(test) < visit.startTime;
-  return joined(
-    [
-      isOlder && t('visitReport:earlier', { date: dateOf(test, context) }),
-      testedByText(t, test, issuer),
-    ],
-    ' · ',
-  );
+  return dotted([
+    isOlder && t('visitReport:earlier', { date: dateOf(test, context) }),
+    testedByText(t, test, issuer),
+  ]);
 }
 
 // Another organization's battery may have tests that it did not share.
@@ -34,8 +31,7 @@ function faultRow(finding, subject, context) {
   const { type, position, test, declined } = finding;
   const { t } = context;
   const battery = subject.standing.batteries[position - 1];
-  const hasFailed =
-    LIST_OF_FINDING[type] === 'replace' && battery?.test === test;
+  const hasFailed = isFailure(type) && battery?.test === test;
   const marks = [
     declined && t('standing:declined'),
     originText(test, subject, context),
@@ -45,7 +41,7 @@ function faultRow(finding, subject, context) {
     type,
     position,
     reading: describeFinding(finding, subject, context).reading,
-    note: joined(marks, ' · '),
+    note: dotted(marks),
     advice: customerAdvice(test, subject, t).of(finding),
   };
 }
@@ -69,7 +65,7 @@ function dueRow({ type, position }, subject, context) {
     type: wasSkipped ? 'untested' : type,
     position,
     reading,
-    note: joined(marks, ' · '),
+    note: dotted(marks),
   };
 }
 

@@ -1,8 +1,9 @@
 import { wasCharged } from '../../../rules/history.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { statusWord } from '../../present/findings.js';
 import { testedByText } from '../issuer.js';
-import { joined, labelled } from '../labelled.js';
+import { labelled } from '../labelled.js';
 import { table } from '../parts/table.js';
 import { batteryResultText, dateOf } from '../resultText.js';
 import { noTestText } from './findingRows.js';
@@ -68,7 +69,7 @@ function testedCells(battery, subject, context) {
     change: changeText(battery, subject, t),
     cca: `${format.integer(test.measuredCca)} / ${format.integer(test.ratedCca)}`,
     volts: format.volts(test.ocv),
-    tested: { text: dateOf(test, context), note: joined(marks, ' · ') },
+    tested: { text: dateOf(test, context), note: dotted(marks) },
   };
   return [
     { sign: status, text: statusWord(t, status) },

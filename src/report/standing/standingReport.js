@@ -1,6 +1,7 @@
 import { replacementsOf } from '../../../rules/replacements.js';
+import { dotted } from '../../../rules/words/dotted.js';
 import { MOST_LINES } from '../../present/chartGeometry.js';
-import { joined, labelled } from '../labelled.js';
+import { labelled } from '../labelled.js';
 import { pdfName } from '../naming.js';
 import { flowPages, spare } from '../pageFlow.js';
 import { reportDocument } from '../parts/document.js';
@@ -63,7 +64,7 @@ export function standingPages(subject, context) {
       format.longDate(time),
       standing.ofSamples && t('report:sample.title'),
     ],
-    about: joined([asset.name, group?.name], ' · '),
+    about: dotted([asset.name, group?.name]),
   };
   const opening = [
     standingFacts(subject, context),

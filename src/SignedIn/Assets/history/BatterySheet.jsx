@@ -21,7 +21,7 @@ import {
   identityFacts,
 } from '../../../present/batteryFacts.js';
 import { healthChangeText } from '../../../present/healthChange.js';
-import { batteryRatingText, positionText } from '../../../present/wording.js';
+import { batteryName, batteryRatingText } from '../../../present/wording.js';
 import { selectMember } from '../../../Store/session.js';
 import { testsAt } from './timeline.js';
 
@@ -107,7 +107,7 @@ export default function BatterySheet({
   return (
     <Sheet
       visible
-      title={positionText(t, { position }, asset) ?? t('battery:battery')}
+      title={batteryName(t, { position }, asset)}
       onClose={() => closeThen()}
       footer={
         !asset.sharedBy && (

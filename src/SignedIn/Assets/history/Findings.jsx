@@ -1,7 +1,7 @@
 import Replace from 'lucide-react-native/icons/replace';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LIST_OF_FINDING } from '../../../../rules/findings.js';
+import { isFailure } from '../../../../rules/findings.js';
 import { declinableTestIds } from '../../../../rules/standing.js';
 import FindingRows from '../../../components/results/FindingRows.jsx';
 import Button from '../../../components/ui/Button.jsx';
@@ -18,7 +18,7 @@ function Answers({ asset, standing, onFitNew }) {
     asset.declinedTestIds?.includes(id),
   ).length;
   const isOfBattery = standing.findings.some(
-    ({ type }) => type === 'watch' || LIST_OF_FINDING[type] === 'replace',
+    ({ type }) => type === 'watch' || isFailure(type),
   );
   const button = {
     variant: 'secondary',

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import TestRow from '../../../components/tests/TestRow.jsx';
 import { kindIcon } from '../../../components/ui/icons.js';
 import { useFormat } from '../../../context/LocaleContext.jsx';
-import { batteryLabel } from '../../../present/wording.js';
+import { assetAndBatteryText } from '../../../present/wording.js';
 import { selectAssetById } from '../../../Store/assets.js';
 import { selectTestById } from '../../../Store/tests.js';
 
@@ -20,7 +20,7 @@ function CountedTestRow({ item: { id, time, months } }) {
       test={test}
       asset={asset}
       icon={kindIcon(asset?.kind)}
-      title={batteryLabel(t, test, asset)}
+      title={assetAndBatteryText(t, test, asset)}
       detail={
         months === undefined
           ? date

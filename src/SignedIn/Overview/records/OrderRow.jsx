@@ -7,7 +7,7 @@ import {
   warrantyText,
 } from '../../../present/batteryFacts.js';
 import { healthFigure, ownerText } from '../../../present/rowSummaries.js';
-import { batteryLabel } from '../../../present/wording.js';
+import { assetAndBatteryText } from '../../../present/wording.js';
 import { useAssetThen } from './useAssetThen.js';
 
 // A battery that has failed, or that is expected to.
@@ -29,7 +29,7 @@ function OrderRow({ item: { asset, position, limitTime }, span }) {
   return (
     <SummaryRow
       {...row}
-      title={batteryLabel(t, { position }, asset)}
+      title={assetAndBatteryText(t, { position }, asset)}
       detail={estimate ?? warrantyText(life, span.asOf, { t, format })}
       owner={ownerText(asset)}
       summary={{ status, note: test && healthFigure(test, { t, format }) }}

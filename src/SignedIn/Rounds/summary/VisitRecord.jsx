@@ -9,7 +9,7 @@ import SectionTitle from '../../../components/ui/SectionTitle.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';
 import { warrantyText } from '../../../present/batteryFacts.js';
 import { healthText } from '../../../present/findings.js';
-import { positionText } from '../../../present/wording.js';
+import { batteryName } from '../../../present/wording.js';
 
 // `rows` is [{test, detail}]. Each opens its test.
 function Section({ title, icon, asset, rows }) {
@@ -24,7 +24,7 @@ function Section({ title, icon, asset, rows }) {
             <RecordRow
               key={test.id}
               icon={icon}
-              title={positionText(t, test, asset) ?? t('battery:battery')}
+              title={batteryName(t, test, asset)}
               detail={detail}
               onPress={() =>
                 navigation.navigate('TestDetail', { testId: test.id })
