@@ -39,7 +39,6 @@ export default function OrganizationScreen() {
         icon={User}
         label={t('organization.yourName')}
         placeholder={t('organization.yourNamePlaceholder')}
-        longLine
         autoComplete="name"
         autoCapitalize="words"
       />
@@ -50,7 +49,6 @@ export default function OrganizationScreen() {
         icon={Building}
         label={t('organization.name')}
         placeholder={t('organization.namePlaceholder')}
-        longLine
         autoCapitalize="words"
       />
       <OneFieldForm

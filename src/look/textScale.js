@@ -14,8 +14,12 @@ export const PINNED_GROWTH = 1.4;
 // Any larger, and a VIN's 17 characters break across lines on a small phone.
 export const CODE_GROWTH = 1.3;
 
-// A field's hint or code can't wrap. It fills a 320 dp screen at its usual size, so it grows only with the screen.
-export const lineGrowth = width => Math.max(1, width / 320);
+const AROUND_A_FIELD = 96;
+const LETTER_WIDTH = 8.2;
+
+// A field's text can't wrap. This is how far so many letters can grow and still fit it.
+export const lineGrowth = (letters, width) =>
+  Math.max(1, (width - AROUND_A_FIELD) / (letters * LETTER_WIDTH));
 
 // Widths in dp, as if the text were its usual size.
 const NARROW_BELOW = 350;

@@ -77,7 +77,6 @@ export default function EditGroupScreen({ navigation, route }) {
         name="name"
         rule={readName}
         label={t('form.name')}
-        longLine
         placeholder={t('form.namePlaceholder')}
         readOnly={isClosed}
         autoFocus={!opened}

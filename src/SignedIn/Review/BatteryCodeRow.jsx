@@ -8,19 +8,20 @@ import RowActions from './RowActions.jsx';
 
 export default function BatteryCodeRow({ form }) {
   const { t } = useTranslation('review');
-  const { narrow } = useLook();
+  const { narrow, cramped } = useLook();
   const [scanning, setScanning] = useState(false);
   const { batteryCode } = form.values;
   const scan = () => setScanning(true);
   const set = code => form.set('batteryCode', code);
+  const name = t('battery:batteryCode');
   const scanLabel = t('capture:barcode.battery.title');
   return (
     <>
       {batteryCode ? (
         <MenuRow
           icon={!narrow && Barcode}
-          title={batteryCode}
-          subtitle={t('battery:batteryCode')}
+          title={cramped ? name : batteryCode}
+          subtitle={cramped ? batteryCode : name}
           trailing={
             <RowActions
               edit={{ label: t('code.change'), onPress: scan }}

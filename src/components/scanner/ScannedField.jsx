@@ -13,7 +13,6 @@ export default function ScannedField({ kind, onScanned, ...props }) {
   return (
     <>
       <FormField
-        longLine
         placeholder={t(`barcode.${kind}.placeholder`)}
         autoCorrect={false}
         autoComplete="off"

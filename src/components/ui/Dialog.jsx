@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
+import Pinned from '../../context/PinnedContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useEntrance } from './useEntrance.js';
 import Button from './Button.jsx';
@@ -43,7 +44,7 @@ function OpenDialog({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={tw`gap-3 px-5 py-6`}
+          contentContainerStyle={tw`gap-3 px-5 pb-2 pt-6`}
         >
           {!cramped && (
             <View style={tw`items-center`}>
@@ -63,27 +64,30 @@ function OpenDialog({
             </Text>
           ) : null}
           {children}
-
-          <ErrorNotice error={confirm.error} />
-          <View style={tw`flex-row flex-wrap gap-3 pt-2`}>
-            <Button
-              variant="secondary"
-              label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
-              disabled={confirm.busy}
-              onPress={onClose}
-              style={tw`min-w-[46%] shrink grow`}
-            />
-            {onConfirm && (
+        </ScrollView>
+        <View style={tw`gap-3 px-5 pb-6 pt-3`}>
+          <Pinned>
+            <ErrorNotice error={confirm.error} />
+            <View style={tw`flex-row flex-wrap gap-3`}>
               <Button
-                variant={tone === 'bad' ? 'danger' : 'primary'}
-                label={confirmLabel}
-                busy={confirm.busy}
-                onPress={confirm.run}
+                variant="secondary"
+                label={cancelLabel ?? t(onConfirm ? 'cancel' : 'close')}
+                disabled={confirm.busy}
+                onPress={onClose}
                 style={tw`min-w-[46%] shrink grow`}
               />
-            )}
-          </View>
-        </ScrollView>
+              {onConfirm && (
+                <Button
+                  variant={tone === 'bad' ? 'danger' : 'primary'}
+                  label={confirmLabel}
+                  busy={confirm.busy}
+                  onPress={confirm.run}
+                  style={tw`min-w-[46%] shrink grow`}
+                />
+              )}
+            </View>
+          </Pinned>
+        </View>
       </Animated.View>
     </Overlay>
   );

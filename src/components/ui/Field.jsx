@@ -28,7 +28,8 @@ const SKINS = {
   },
 };
 
-// `trailing` is a button inside the box. `longLine` is for a hint or code that fills it. Other props go to the TextInput.
+// `trailing` is a button inside the box. Other props go to the TextInput.
+// Large text stops growing where the placeholder, or `fitsLetters` letters, would be cut off.
 export default function Field({
   label,
   hint,
@@ -36,7 +37,7 @@ export default function Field({
   error,
   icon: Icon,
   trailing,
-  longLine = false,
+  fitsLetters,
   skin = 'page',
   style,
   onBlur,
@@ -44,9 +45,11 @@ export default function Field({
 }) {
   const { tw, colors, cramped } = useLook();
   const { width } = useWindowDimensions();
+  const hintLetters =
+    input.value || input.multiline ? 0 : (input.placeholder?.length ?? 0);
   const mostGrowth = Math.min(
     useMostGrowth('md'),
-    longLine ? lineGrowth(width) : Infinity,
+    lineGrowth(fitsLetters ?? hintLetters, width),
   );
   const [focused, setFocused] = useState(false);
   const look = SKINS[skin];

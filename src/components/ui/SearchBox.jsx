@@ -11,7 +11,6 @@ export default function SearchBox({ value, onChangeText, placeholder, style }) {
       role="searchbox"
       aria-label={t('search')}
       icon={Search}
-      longLine={Boolean(placeholder)}
       value={value}
       onChangeText={onChangeText}
       placeholder={placeholder ?? t('search')}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '../../context/LookContext.jsx';
+import Pinned from '../../context/PinnedContext.jsx';
 import { useEntrance } from './useEntrance.js';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
@@ -32,9 +33,11 @@ function OpenSheet({
       >
         <View style={tw`mt-2 h-1 w-12 self-center rounded-full bg-edge`} />
         <View style={tw`flex-row items-center gap-3 px-4 py-2`}>
-          <Text role="heading" size="lg" weight="bold" style={tw`flex-1`}>
-            {title}
-          </Text>
+          <Pinned>
+            <Text role="heading" size="lg" weight="bold" style={tw`flex-1`}>
+              {title}
+            </Text>
+          </Pinned>
           <IconButton
             icon={X}
             label={t('close')}

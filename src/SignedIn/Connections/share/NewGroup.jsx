@@ -46,7 +46,6 @@ export default function NewGroup({ suggestedName = '', onMade }) {
           name="name"
           rule={readName}
           label={t('groups:form.name')}
-          longLine
           placeholder={t('groups:form.namePlaceholder')}
         />
       }

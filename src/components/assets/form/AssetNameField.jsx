@@ -8,7 +8,6 @@ export default function AssetNameField({ form, ...props }) {
     <FormField
       {...form.field('name')}
       label={t('name')}
-      longLine
       placeholder={form.standInName || t('namePlaceholder')}
       autoCorrect={false}
       {...props}

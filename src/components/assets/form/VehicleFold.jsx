@@ -13,6 +13,9 @@ import { VEHICLE_FIELDS } from './assetValues.js';
 import SuggestedField from './SuggestedField.jsx';
 import YearChoice from './YearChoice.jsx';
 
+// Seventeen capitals and the scan button, in ordinary letters.
+const VIN_ROOM = 28;
+
 function VinField({ form, assetId }) {
   const { t } = useTranslation('assetForm');
   const { ok, vin, checkDigitValid } = readVin(form.values.vin);
@@ -25,6 +28,7 @@ function VinField({ form, assetId }) {
     <ScannedField
       {...form.field('vin')}
       kind="vin"
+      fitsLetters={VIN_ROOM}
       label={t('battery:vin')}
       autoCapitalize="characters"
       warning={warnings.filter(Boolean).join(' ')}
