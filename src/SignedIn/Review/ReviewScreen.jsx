@@ -30,6 +30,7 @@ export default function ReviewScreen({ navigation, route }) {
       unsaved
       form={form}
       scrollProps={attachments.scrollProps}
+      onShowQuestion={attachments.show}
       discard={{
         title: t('review.discardTitle'),
         body: t('review.discardBody'),

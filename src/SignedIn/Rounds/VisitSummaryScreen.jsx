@@ -1,6 +1,6 @@
-import BatteryPlus from 'lucide-react-native/icons/battery-plus';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
+import Replace from 'lucide-react-native/icons/replace';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -84,20 +84,20 @@ function Summary({ visit, justFinished, now, navigation }) {
               onPress={position => actionFor(batteries[position - 1])?.()}
             />
             {findings.some(finding => !isDue(finding)) && (
-              <SectionTitle>{t('history:findings')}</SectionTitle>
+              <SectionTitle spaced>{t('history:findings')}</SectionTitle>
             )}
             <FindingRows withoutDue asset={asset} standing={standing} now={now}>
               {failed.length > 0 && (
                 <Button
                   variant="quiet"
-                  icon={BatteryPlus}
+                  icon={Replace}
                   label={t('fit.open')}
                   onPress={() => setFitting(true)}
                 />
               )}
             </FindingRows>
             {leftOut.length > 0 && (
-              <SectionTitle>{t('summary.leftOut')}</SectionTitle>
+              <SectionTitle spaced>{t('summary.leftOut')}</SectionTitle>
             )}
           </>
         }

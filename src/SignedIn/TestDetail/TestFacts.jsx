@@ -7,10 +7,10 @@ import { batteryLives } from '../../../rules/history.js';
 import { reportNumber } from '../../../rules/reportCode.js';
 import { scansOf } from '../../../rules/scans.js';
 import { previousTest } from '../../../rules/standing.js';
-import Card from '../../components/ui/Card.jsx';
 import Facts from '../../components/ui/Facts.jsx';
 import { kindIcon } from '../../components/ui/icons.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
+import Rows from '../../components/ui/Rows.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
 import { identityFacts } from '../../present/batteryFacts.js';
@@ -49,7 +49,7 @@ export default function TestFacts({ test, ownScan, asset, onEdit }) {
   const place = [ownScan, ...scans].map(coordinatesText).find(Boolean);
   return (
     <>
-      <Card flush>
+      <Rows>
         {asset ? (
           <MenuRow
             icon={kindIcon(asset.kind)}
@@ -82,7 +82,7 @@ export default function TestFacts({ test, ownScan, asset, onEdit }) {
         {scans.map((scan, index) => (
           <AuthorRow key={scan.id} scan={scan} isRepeat={index > 0} />
         ))}
-      </Card>
+      </Rows>
       <Facts
         facts={[
           { label: t('jobNumber'), value: test.jobNumber },

@@ -25,9 +25,21 @@ import Text from '../ui/Text.jsx';
 const MOST_UNFOLDED = 6;
 const DUE_TYPES = ['untested', 'overdue'];
 
+// It carries the finding's colour, so large text shrinks it but never drops it.
+function FindingMark({ type, tone }) {
+  const { cramped } = useLook();
+  return (
+    <IconBadge
+      icon={STATUS_ICONS[type]}
+      tone={tone}
+      shape={cramped ? 'small' : 'row'}
+    />
+  );
+}
+
 function FindingRow({ finding, asset, standing, now }) {
   const { t } = useTranslation('history');
-  const { tw, narrow, cramped } = useLook();
+  const { tw, narrow } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
   const { type, position, test, declined } = finding;
@@ -55,14 +67,7 @@ function FindingRow({ finding, asset, standing, now }) {
   const remark = [!declined && step, warranty].filter(Boolean).join('. ');
   return (
     <RecordRow
-      leading={
-        !cramped && (
-          <IconBadge
-            icon={STATUS_ICONS[type]}
-            tone={declined ? 'neutral' : tone}
-          />
-        )
-      }
+      leading={<FindingMark type={type} tone={declined ? 'neutral' : tone} />}
       title={title}
       detail={dotted(facts)}
       pill={
@@ -91,7 +96,6 @@ function FindingRow({ finding, asset, standing, now }) {
 // However many batteries are untested or overdue, they take one row.
 function DueRow({ findings, asset, standing, now }) {
   const { t } = useTranslation('standing');
-  const { cramped } = useLook();
   const format = useFormat();
   const { type } = findings[0];
   const { tone, word, title, reading } = describeFinding(
@@ -116,7 +120,7 @@ function DueRow({ findings, asset, standing, now }) {
   ];
   return (
     <RecordRow
-      leading={!cramped && <IconBadge icon={STATUS_ICONS[type]} tone={tone} />}
+      leading={<FindingMark type={type} tone={tone} />}
       title={findings.length > 1 ? t('ofBattery', { battery, word }) : title}
       detail={overdue ? overdue.join(' · ') : reading}
     />
