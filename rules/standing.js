@@ -249,6 +249,11 @@ export function visitsToShow(asset, tests) {
     .filter(visit => visit.tests.length > 0);
 }
 
+export const watchFindingOf = (test, standing) =>
+  standing?.findings.find(
+    finding => finding.type === 'watch' && finding.test.id === test.id,
+  );
+
 // The findings of one test as they stood at its visit, worst first. It needs no asset.
 export function findingsOfTest(test, { asset, tests = [] } = {}) {
   const position = positionOf(test);
@@ -256,10 +261,7 @@ export function findingsOfTest(test, { asset, tests = [] } = {}) {
     type === batteryStatusOf(test) ? { type, position, test } : { type, test },
   );
   const standing = asset && standingAtVisit({ asset, tests }, test.id);
-  const watch = standing?.findings.filter(
-    finding => finding.type === 'watch' && finding.test.id === test.id,
-  );
-  return [...own, ...(watch ?? [])];
+  return own.concat(watchFindingOf(test, standing) ?? []);
 }
 
 // What is wrong with the asset today that this test doesn't show, so that no test passes for an all-clear.

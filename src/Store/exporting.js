@@ -1,6 +1,7 @@
 import { AppError } from '../../rules/appError.js';
 import { dayOf } from '../../rules/dates.js';
 import { effectiveTime } from '../../rules/history.js';
+import { partOf } from '../../rules/slices.js';
 import { standingOf } from '../../rules/standing.js';
 import { watchedTestIds } from '../../rules/watchedTests.js';
 import { fileStem } from '../report/naming.js';
@@ -8,7 +9,6 @@ import { assetColumns } from '../spreadsheet/export/assetColumns.js';
 import { testColumns } from '../spreadsheet/export/testColumns.js';
 import { writeTable } from '../spreadsheet/export/writeTable.js';
 import { MOST_EXPORTED_SHEET_ROWS } from '../spreadsheet/limits.js';
-import { partOf } from '../spreadsheet/progress.js';
 import { selectAssets } from './assets.js';
 import { selectGroupById, selectGroups } from './groups.js';
 import {

@@ -3,6 +3,7 @@ import {
   batteryIdentity,
   isInWarranty,
 } from '../../rules/batteryIdentity.js';
+import { isFailure } from '../../rules/findings.js';
 
 const SAY_YEARS_FROM_MONTHS = 36;
 
@@ -24,6 +25,19 @@ export function warrantyText(life, now, { t, format }) {
     ? t('history:warranty.until', {
         date: format.date(identity.warrantyEndTime),
       })
+    : null;
+}
+
+// The same for a finding, if it is the failure of a battery that is still fitted.
+export function failureWarrantyText(
+  { type, position, test },
+  { batteries },
+  now,
+  words,
+) {
+  const battery = batteries[position - 1];
+  return isFailure(type) && battery?.test === test
+    ? warrantyText(battery.life, now, words)
     : null;
 }
 

@@ -18,7 +18,7 @@ const POSITION_STEPS = [1, 2, 5, 10, 20, 40, 60, 120];
 const LINE_LABEL_HEIGHT = 12;
 const WIDEST_BAR = 28;
 
-const round = value => Math.round(value * 10) / 10;
+export const tenths = value => Math.round(value * 10) / 10;
 
 function plotOf({ width, height, inset }) {
   const { left, top, right, bottom } = { ...INSET, ...inset };
@@ -27,7 +27,7 @@ function plotOf({ width, height, inset }) {
 
 function healthAxis(plot, floorPct) {
   const yOf = pct =>
-    round(
+    tenths(
       plot.top + ((100 - pct) / (100 - floorPct)) * (plot.bottom - plot.top),
     );
   const healthTicks = (floorPct > 25 ? CLOSE_TICKS : WIDE_TICKS)
@@ -49,7 +49,7 @@ function timeAxis(plot, { from, to }, width) {
   const margin = Math.max(DOT_ROOM, width * TIME_MARGIN_SHARE);
   const span = plot.right - plot.left - 2 * margin;
   const shareOf = time => (to === from ? 0.5 : (time - from) / (to - from));
-  const xOf = time => round(plot.left + margin + shareOf(time) * span);
+  const xOf = time => tenths(plot.left + margin + shareOf(time) * span);
   const most = Math.max(2, span / TIME_LABEL_GAP);
   const ticks = timeTicks(from, to, most).map(tick => {
     const x = xOf(tick.time);
@@ -140,9 +140,9 @@ export function healthBars(batteries, size) {
   const plot = plotOf(size);
   const { yOf, ...health } = healthAxis(plot, 0);
   const slot = (plot.right - plot.left - DOT_ROOM) / batteries.length;
-  const width = round(Math.min(WIDEST_BAR, slot * 0.72));
+  const width = tenths(Math.min(WIDEST_BAR, slot * 0.72));
   const bars = batteries.map(({ position, test, status }, index) => {
-    const centre = round(plot.left + (index + 0.5) * slot);
+    const centre = tenths(plot.left + (index + 0.5) * slot);
     // A dead battery keeps a stub, so that it differs from an untested one.
     const y = test ? Math.min(yOf(test.sohPct), plot.bottom - 2) : plot.bottom;
     return {
@@ -151,10 +151,10 @@ export function healthBars(batteries, size) {
       status,
       provisional: test !== null && !wasCharged(test),
       centre,
-      x: round(centre - width / 2),
+      x: tenths(centre - width / 2),
       y,
       width,
-      height: round(plot.bottom - y),
+      height: tenths(plot.bottom - y),
     };
   });
   const step = POSITION_STEPS.find(each => each * slot >= POSITION_LABEL_GAP);

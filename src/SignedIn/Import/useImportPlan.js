@@ -1,10 +1,9 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
-import { giveWay } from '../../../rules/slices.js';
+import { giveWay, partOf } from '../../../rules/slices.js';
 import { useLongWork } from '../../hooks/useLongWork.js';
 import { planRows } from '../../spreadsheet/import/planRows.js';
 import { readRows } from '../../spreadsheet/import/readRows.js';
-import { partOf } from '../../spreadsheet/progress.js';
 import { fleetToImportInto } from '../../Store/importing.js';
 
 // Plans an import again whenever a choice changes. `refresh` compares the file with the fleet afresh.

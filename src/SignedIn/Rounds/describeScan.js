@@ -1,5 +1,5 @@
 import { batteryStatusOf } from '../../../rules/findings.js';
-import { findingsOfTest } from '../../../rules/standing.js';
+import { findingsOfTest, watchFindingOf } from '../../../rules/standing.js';
 import { STATUS_TONES } from '../../look/tokens.js';
 import {
   describeFinding,
@@ -9,12 +9,8 @@ import {
 import { describeTest } from '../../present/wording.js';
 
 // `standing` is that of the round's visit, worked out once for all of its scans.
-export const findingsOfScan = (test, standing) => [
-  ...findingsOfTest(test),
-  ...(standing?.findings ?? []).filter(
-    finding => finding.type === 'watch' && finding.test.id === test.id,
-  ),
-];
+export const findingsOfScan = (test, standing) =>
+  findingsOfTest(test).concat(watchFindingOf(test, standing) ?? []);
 
 // A round has no Review, so each scan says all that Review would: its worst finding, then the rest in `lines`.
 export function describeScan(test, { asset, standing }, words) {

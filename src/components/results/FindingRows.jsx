@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasFailed, isDue } from '../../../rules/findings.js';
+import { isDue } from '../../../rules/findings.js';
 import { effectiveTime } from '../../../rules/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { warrantyText } from '../../present/batteryFacts.js';
+import { failureWarrantyText } from '../../present/batteryFacts.js';
 import {
   daysLate,
   describeFinding,
@@ -42,19 +42,15 @@ function FindingRow({ finding, asset, standing, now }) {
   const { tw, narrow } = useLook();
   const format = useFormat();
   const navigation = useNavigation();
-  const { type, position, test, declined } = finding;
+  const { type, test, declined } = finding;
   const sharerName = useSharerName(test);
   const { tone, title, reading } = describeFinding(
     finding,
     { asset, standing },
     { t, format },
   );
-  const battery = standing.batteries[position - 1];
   const step = nextStepText(finding, { asset, standing }, { t });
-  const warranty =
-    battery?.test === test &&
-    hasFailed(test) &&
-    warrantyText(battery.life, now, { t, format });
+  const warranty = failureWarrantyText(finding, standing, now, { t, format });
   // A visit's own screen gives its date once.
   const day =
     !standing.visit?.tests.includes(test) &&

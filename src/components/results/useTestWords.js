@@ -4,7 +4,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { systemFaultOf } from '../../../rules/findings.js';
-import { intervalDaysOf, standingAtVisit } from '../../../rules/standing.js';
+import {
+  intervalDaysOf,
+  standingAtVisit,
+  watchFindingOf,
+} from '../../../rules/standing.js';
 import { settingInDoubt } from '../../../rules/verdicts.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { describeFinding } from '../../present/findings.js';
@@ -56,9 +60,7 @@ export function useTestWords(test, asset) {
     assetKind: asset?.kind,
     standing,
   });
-  const watch = standing?.findings.find(
-    finding => finding.type === 'watch' && finding.test.id === test.id,
-  );
+  const watch = watchFindingOf(test, standing);
   // Verdicts from the wrong setting are shown, but nobody should act on them.
   const doubt = settingInDoubt(test) && {
     tone: 'neutral',

@@ -1,8 +1,8 @@
 import { rankOfStatus } from '../../../rules/findings.js';
 import { statusWord } from '../../present/findings.js';
+import { batteriesText } from '../batteriesText.js';
 import { joined, labelled } from '../labelled.js';
 import { alike } from '../runs.js';
-import { batteriesText } from '../standing/visitNotes.js';
 
 const MOST_IN_A_MAIL = 40;
 const MOST_IN_A_TEXT = 5;

@@ -1,22 +1,20 @@
-import { isDue, isFailure, rankOfStatus } from '../../../rules/findings.js';
+import { isDue, rankOfStatus } from '../../../rules/findings.js';
 import { openSince } from '../../../rules/overview/openSince.js';
 import { dotted } from '../../../rules/words/dotted.js';
-import { warrantyText } from '../../present/batteryFacts.js';
+import { failureWarrantyText } from '../../present/batteryFacts.js';
 import { describeFinding } from '../../present/findings.js';
 import { testedByText } from '../issuer.js';
 import { table } from '../parts/table.js';
 
 function findingRow(finding, subject, context) {
-  const { type, position, test, declined } = finding;
+  const { type, test, declined } = finding;
   const { asset, standing, issuer, time } = subject;
   const { t, format } = context;
   const { word, battery, reading } = describeFinding(finding, subject, context);
   const since = openSince(finding, standing);
-  const fitted = standing.batteries[position - 1];
-  const hasFailed = isFailure(type) && fitted?.test === test;
   const notes = [
     declined && t('standing:declined'),
-    hasFailed && warrantyText(fitted.life, time, context),
+    failureWarrantyText(finding, standing, time, context),
     testedByText(t, test, issuer),
   ];
   return {

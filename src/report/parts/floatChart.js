@@ -1,11 +1,12 @@
 import { scaleVolts } from '../../../rules/verdicts.js';
 import { FLOAT_BAND_V, standsApart } from '../../../rules/watch.js';
+import { tenths } from '../../present/chartGeometry.js';
 import { labelled } from '../labelled.js';
 import { html } from '../../../rules/markup.js';
 import { runsOf } from '../runs.js';
 import { band, chartBlock, label, labelBeside, rule } from './chartFrame.js';
 import { colors, tones } from './palette.js';
-import { positionAxis, positionLabels, tenths } from './positionAxis.js';
+import { positionAxis, positionLabels } from './positionAxis.js';
 
 // A dead cell is drawn no further out than this many bands, or it would flatten the rest.
 const FURTHEST_BANDS = 3;

@@ -3,6 +3,7 @@ import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
 import { html } from '../../../rules/markup.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
+import { tenths } from '../../present/chartGeometry.js';
 import {
   chartBlock,
   FIGURE_WIDTH,
@@ -13,7 +14,7 @@ import {
 } from './chartFrame.js';
 import { toneOfSign } from './icons.js';
 import { colors, tones } from './palette.js';
-import { positionAxis, positionLabels, tenths } from './positionAxis.js';
+import { positionAxis, positionLabels } from './positionAxis.js';
 
 const WIDEST_BAR = 44;
 const BAR_SHARE = 0.72;

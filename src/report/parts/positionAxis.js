@@ -1,12 +1,11 @@
 import { dotted } from '../../../rules/words/dotted.js';
+import { tenths } from '../../present/chartGeometry.js';
 import { textWidth } from '../fitText.js';
 import { chartSize, labelBelow, withRoom } from './chartFrame.js';
 
 const LABEL_SIZE = 11;
 const LABEL_WIDTH = 22;
 const STEPS = [1, 5, 10, 20];
-
-export const tenths = value => Math.round(value * 10) / 10;
 
 // A slot across the page for each of a standing's batteries, so that its charts line up.
 export function positionAxis(batteries, context) {

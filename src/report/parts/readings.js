@@ -1,6 +1,7 @@
 import { batteryStatusOf, measured } from '../../../rules/findings.js';
 import { wasCharged } from '../../../rules/history.js';
 import { GAUGE_ZONES } from '../../look/tokens.js';
+import { tenths } from '../../present/chartGeometry.js';
 import { gaugesOf } from '../../present/gauges.js';
 import { css, html } from '../../../rules/markup.js';
 import { signed } from './icons.js';
@@ -54,7 +55,7 @@ export const READINGS_STYLES = css`
   }
 `;
 
-const xOf = share => Math.round(share * GAUGE_WIDTH * 10) / 10;
+const xOf = share => tenths(share * GAUGE_WIDTH);
 
 // The passing zone is thicker and outlined, so that it stands out without colour.
 function zone({ tone, from, to }, tested) {

@@ -1,12 +1,7 @@
-import {
-  batteryStatusOf,
-  isDue,
-  isFailure,
-  worstFirst,
-} from '../../../rules/findings.js';
+import { batteryStatusOf, isDue, worstFirst } from '../../../rules/findings.js';
 import { effectiveTime } from '../../../rules/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
-import { warrantyText } from '../../present/batteryFacts.js';
+import { failureWarrantyText } from '../../present/batteryFacts.js';
 import { describeFinding, statusWord } from '../../present/findings.js';
 import { customerAdvice } from '../customerAdvice.js';
 import { testedByText } from '../issuer.js';
@@ -30,12 +25,10 @@ export const noTestText = (t, asset) =>
 function faultRow(finding, subject, context) {
   const { type, position, test, declined } = finding;
   const { t } = context;
-  const battery = subject.standing.batteries[position - 1];
-  const hasFailed = isFailure(type) && battery?.test === test;
   const marks = [
     declined && t('standing:declined'),
     originText(test, subject, context),
-    hasFailed && warrantyText(battery.life, subject.time, context),
+    failureWarrantyText(finding, subject.standing, subject.time, context),
   ];
   return {
     type,

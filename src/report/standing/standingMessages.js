@@ -1,9 +1,9 @@
 import { dotted } from '../../../rules/words/dotted.js';
+import { batteriesText } from '../batteriesText.js';
 import { joined, labelled } from '../labelled.js';
 import { mailOf, textOf } from '../mail.js';
 import { batteryResultText } from '../resultText.js';
 import { alike, runsOf } from '../runs.js';
-import { batteriesText } from './visitNotes.js';
 
 const BULLET = '- ';
 

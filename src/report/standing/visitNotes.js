@@ -1,20 +1,9 @@
 import { positionOf } from '../../../rules/history.js';
-import { positionText } from '../../present/wording.js';
+import { batteriesText } from '../batteriesText.js';
 import { customerAdvice } from '../customerAdvice.js';
 import { labelled } from '../labelled.js';
 import { paragraphs } from '../parts/paragraphs.js';
-import { alike, rangesText } from '../runs.js';
-
-// "Battery 2 (Starter)" or "Batteries 3, 7–9". Null for no battery, and for an asset's only one.
-export function batteriesText(t, positions, asset) {
-  const count = new Set(positions).size;
-  if (count > 1) {
-    return t('battery:positions', { count, positions: rangesText(positions) });
-  }
-  return count === 1
-    ? positionText(t, { position: positions[0] }, asset)
-    : null;
-}
+import { alike } from '../runs.js';
 
 // The notes and cautions of the last visit's tests, each once.
 export function visitNotes(subject, context) {

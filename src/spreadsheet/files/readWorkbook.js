@@ -1,8 +1,7 @@
 import { AppError } from '../../../rules/appError.js';
-import { giveWay, mapInSlices } from '../../../rules/slices.js';
+import { giveWay, mapInSlices, partOf } from '../../../rules/slices.js';
 import { colToLetter, readXlsx } from '../hucre.js';
 import { MOST_COLUMNS, MOST_SHEET_ROWS, MOST_SHEETS } from '../limits.js';
-import { partOf } from '../progress.js';
 import { hasContent, plainText } from '../textCells.js';
 import { trimWorkbook } from './trimWorkbook.js';
 

@@ -1,5 +1,4 @@
-import { mapInSlices } from '../../../rules/slices.js';
-import { partOf } from '../progress.js';
+import { mapInSlices, partOf } from '../../../rules/slices.js';
 import { changesTo, fieldsOfNew } from './assetFields.js';
 import { kindReader } from './kindClues.js';
 import { matchAssets } from './matchAssets.js';

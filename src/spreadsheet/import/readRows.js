@@ -1,5 +1,4 @@
-import { mapInSlices } from '../../../rules/slices.js';
-import { partOf } from '../progress.js';
+import { mapInSlices, partOf } from '../../../rules/slices.js';
 import { DESCRIBING_FIELDS, NAMING_FIELDS } from './cellReaders.js';
 import { spellingOf } from './headings.js';
 import { rowReader } from './readRow.js';
