@@ -77,21 +77,26 @@ test('the preview shows changes, bad cells and rows left out, and Undo takes it 
 test('an import that failed part-way adds only the rest when repeated', async () => {
   const app = await open();
   await app.setOnline(false);
-  const names = Array.from({ length: 210 }, (_, index) => `Van ${index}`);
+  const names = Array.from({ length: 260 }, (_, index) => `Van ${index}`);
   await app.choose(['name', ...names].join('\n'));
-  await app.goOn('Preview 210 assets');
+  await app.goOn('Preview 260 assets');
   const { setMany } = app.device.storage;
   const store = setMany.getMockImplementation();
-  setMany.mockImplementation(values =>
-    JSON.stringify(values).includes('Van 209')
+  const offered = new Set();
+  // The write that would complete the import fails, in whichever order they are stored.
+  setMany.mockImplementation(values => {
+    for (const [name] of JSON.stringify(values).matchAll(/Van \d+/g)) {
+      offered.add(name);
+    }
+    return offered.size === names.length
       ? Promise.reject(new AppError('storage_failed'))
-      : store(values),
-  );
-  await app.goOn('Import 210 assets');
+      : store(values);
+  });
+  await app.goOn('Import 260 assets');
   await screen.findByRole('button', { name: 'Import 10 assets' });
   setMany.mockImplementation(store);
   await app.goOn('Import 10 assets');
-  await screen.findByText('210 new assets');
+  await screen.findByText('260 new assets');
   expect(app.assets().map(({ name }) => name)).toEqual(names);
 });
 
