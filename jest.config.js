@@ -19,16 +19,20 @@ const MODULE_PACKAGES = [
   'uuid',
 ].join('|');
 
-function onPhone(displayName, suites) {
+const QUICK_TRANSFORMER = '<rootDir>/test/moduleTransformer.cjs';
+
+function onPhone(displayName, suites, transform) {
   return {
     displayName,
     preset: '@react-native/jest-preset',
     roots: ['<rootDir>/__tests__'],
     testMatch: suites.map(name => `**/${name}/**/*.test.js?(x)`),
     setupFiles: ['<rootDir>/test/shortStacks.js'],
+    // A global is slow to look up in Jest's sandbox, and React uses these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
     transform: {
-      [`node_modules/(${MODULE_PACKAGES}).+\\.m?js$`]:
-        '<rootDir>/test/moduleTransformer.cjs',
+      [`node_modules/(${MODULE_PACKAGES}).+\\.m?js$`]: QUICK_TRANSFORMER,
+      ...transform,
       '\\.(jsx?|mjs|tsx?)$': 'babel-jest',
     },
     transformIgnorePatterns: [
@@ -42,6 +46,7 @@ function onPhone(displayName, suites) {
 export default {
   // The stages run side by side, and more workers could use up PostgreSQL's 100 connections.
   maxWorkers: 2,
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   projects: [
     {
@@ -51,8 +56,12 @@ export default {
       testPathIgnorePatterns: PHONE_SUITES.map(name => `/__tests__/${name}/`),
       transform: {},
     },
-    onPhone('phone', PHONE_SUITES),
+    onPhone('phone', PHONE_SUITES, {
+      '^(?!.*(node_modules|__tests__)).*/(src|rules)/.+\\.jsx?$':
+        QUICK_TRANSFORMER,
+    }),
     // The preset resolves iOS files, so the adapters run again with Android's.
+    // Here the app also starts as React Native's own Babel preset compiles it.
     {
       ...onPhone('android', ['device']),
       haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },

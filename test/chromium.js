@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import dotenv from 'dotenv';
-import { chromium } from 'playwright-core';
 
 const PROGRAM_NAMES = [
   'chromium',
@@ -58,6 +57,8 @@ export function chromiumOptions() {
 }
 
 export async function launchChromium(options) {
+  // It takes most of a second to load, and the preview may never need it.
+  const { chromium } = await import('playwright-core');
   return chromium.launch({ ...chromiumOptions(), ...options });
 }
 

@@ -1,5 +1,10 @@
 const { transform } = require('sucrase');
 
-// For packages that need only their imports rewritten, which takes Babel many times as long.
+// For code that needs only its imports and JSX rewritten, which takes Babel many times as long.
 exports.process = source =>
-  transform(source, { transforms: ['imports'], disableESTransforms: true });
+  transform(source, {
+    transforms: ['imports', 'jsx'],
+    jsxRuntime: 'automatic',
+    production: true,
+    disableESTransforms: true,
+  });

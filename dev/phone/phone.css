@@ -137,7 +137,8 @@ body > :not(#workbench) * {
     width: 100%;
     height: 100%;
     object-fit: cover;
-    animation: pull-focus cubic-bezier(0, 0.8, 0.3, 1);
+    /* In steps, because a browser with no GPU is slow to blur each frame. */
+    animation: pull-focus steps(5, jump-start);
   }
 }
 
