@@ -128,18 +128,21 @@ export const undoImport = () => async dispatch => {
   for (const { assets, groupIds } of await dispatch(storedBatches())) {
     madeGroupIds.push(...groupIds);
     await dispatch(
-      write((save, state) => {
-        const live = assets.filter(({ id }) => selectAssetById(state, id));
-        const undone = live.filter(each => mayUndo(state, each));
-        spared += live.length - undone.length;
-        return {
-          assets: undone.flatMap(({ id, was }) =>
-            was
-              ? edit(save, 'assets', { ...was, id })
-              : deletion(save, 'assets', id),
-          ),
-        };
-      }),
+      write(
+        (save, state) => {
+          const live = assets.filter(({ id }) => selectAssetById(state, id));
+          const undone = live.filter(each => mayUndo(state, each));
+          spared += live.length - undone.length;
+          return {
+            assets: undone.flatMap(({ id, was }) =>
+              was
+                ? edit(save, 'assets', { ...was, id })
+                : deletion(save, 'assets', id),
+            ),
+          };
+        },
+        { more: true },
+      ),
     );
     await giveWay();
   }
