@@ -92,7 +92,7 @@ async function createCustomer(server, provider) {
   }
 
   function checkAnswer(text) {
-    const { cursor, ...page } = JSON.parse(text);
+    const { cursor, ahead, ...page } = JSON.parse(text);
     const facts = [...page.assets, ...page.tests].flatMap(
       ({ sharedBy, deletedAt, ...record }) =>
         factsOf(record).filter(
