@@ -73,3 +73,18 @@ test('Undo works after a restart, and spares what anyone has tested or edited si
   expect(named('Van 2', other).notes).toBe('New door');
   expect(phone.keys('/import/')).toEqual([]);
 });
+
+test('a list of several batches is saved and undone whole', async () => {
+  const rows = Array.from({ length: 600 }, (_, at) => `Bus ${at},Car,West`);
+  const plan = await planImport(
+    Buffer.from(['Name,Kind,Depot', ...rows].join('\n')),
+    phone.select(fleetToImportInto),
+  );
+  await phone.dispatch(
+    applyImport(plan, { id: 'second', fileName: 'buses.csv' }),
+  );
+  expect(phone.select(selectAssets)).toHaveLength(605);
+
+  await phone.dispatch(undoImport());
+  expect(phone.select(selectAssets)).toHaveLength(5);
+});

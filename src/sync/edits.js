@@ -48,9 +48,9 @@ export function createEdits({ replica, serverClock }, requestSync) {
             (changes[kind] ?? []).map(change => entryFor(kind, change, time)),
           ),
         );
+      const restores = changes.assets?.some(change => change.restoredAt);
+      await (restores ? keepingTestedBatteries(replica, store) : store());
       if (!more) {
-        const restores = changes.assets?.some(change => change.restoredAt);
-        await (restores ? keepingTestedBatteries(replica, store) : store());
         requestSync();
       }
     });

@@ -5,6 +5,8 @@ import { chunksOf } from './chunks.js';
 import { idOf, packTest } from './testLines.js';
 
 const ROWS_AT_ONCE = LIMITS.pullPage;
+// The store has to find each of these in every index.
+const KNOWN_TESTS_AT_ONCE = 200;
 
 // A replica's rows as the store takes them in: tests packed, and the other kinds as they are.
 export function createFeed({ outbox, cache, rowOf }) {
@@ -25,10 +27,13 @@ export function createFeed({ outbox, cache, rowOf }) {
   function partsOf(changes) {
     const ids = byKind(kind => [...changes[kind].keys()]);
     const count = KINDS.reduce((sum, kind) => sum + ids[kind].length, 0);
-    return count > 0 && count <= ROWS_AT_ONCE
+    const known = [...changes.tests.values()].filter(isNew => !isNew);
+    const most =
+      known.length > KNOWN_TESTS_AT_ONCE ? KNOWN_TESTS_AT_ONCE : ROWS_AT_ONCE;
+    return count > 0 && count <= most
       ? [ids]
       : KINDS.flatMap(kind =>
-          chunksOf(ids[kind], ROWS_AT_ONCE).map(some => ({ [kind]: some })),
+          chunksOf(ids[kind], most).map(some => ({ [kind]: some })),
         );
   }
 
