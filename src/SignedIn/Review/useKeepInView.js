@@ -11,19 +11,23 @@ export function useKeepInView({ waitsFor, attachment }) {
   const seen = useRef({ offset: 0, pageHeight: 0, height: null }).current;
   const endFirst = waitsFor && !attachment.isDraft;
 
+  function target() {
+    const toBottom = seen.y + seen.height + END_MARGIN - seen.pageHeight;
+    return endFirst ? toBottom : Math.min(seen.y, toBottom);
+  }
+  const show = () => scroller.current.scrollTo({ y: target() });
+
   function onLayout({ nativeEvent: { layout } }) {
     const grew = seen.height !== null && layout.height > seen.height;
-    const toBottom = layout.y + layout.height + END_MARGIN - seen.pageHeight;
-    const y = endFirst ? toBottom : Math.min(layout.y, toBottom);
     // The button that adds a battery must stay under the user's finger.
     const isCounting = seen.isDraft && attachment.isDraft && waitsFor;
     Object.assign(seen, {
       height: layout.height,
-      target: y,
+      y: layout.y,
       isDraft: attachment.isDraft,
     });
-    if (grew && y > seen.offset && !isCounting) {
-      scroller.current.scrollTo({ y });
+    if (grew && target() > seen.offset && !isCounting) {
+      show();
     }
   }
 
@@ -37,6 +41,5 @@ export function useKeepInView({ waitsFor, attachment }) {
       seen.pageHeight = nativeEvent.layout.height;
     },
   };
-  const show = () => scroller.current.scrollTo({ y: seen.target });
   return { scrollProps, onLayout, show };
 }
