@@ -6,7 +6,7 @@ import { idOf, packTest } from './testLines.js';
 
 const ROWS_AT_ONCE = LIMITS.pullPage;
 // The store has to find each of these in every index.
-const KNOWN_TESTS_AT_ONCE = 200;
+const KNOWN_TESTS_AT_ONCE = 400;
 
 // A replica's rows as the store takes them in: tests packed, and the other kinds as they are.
 export function createFeed({ outbox, cache, rowOf }) {
