@@ -48,6 +48,21 @@ describe('a heading that misleads', () => {
       { year: null },
     ],
     [
+      'a driver is neither the name nor the customer',
+      ['Device,First Name,Last Name,Plate', 'Van 12,Night,Driver,Z-1'],
+      { name: 'Van 12', customerName: null },
+    ],
+    [
+      'the year that it entered service is not its year',
+      ['ID,Vehicle,In Service Year', 'P-7,Ford Explorer,2017'],
+      { name: 'P-7', year: null },
+    ],
+    [
+      'a database’s key is no name',
+      ['id,Plate', '1,Z-1', '2,Z-2'],
+      { name: 'Z-1' },
+    ],
+    [
       'a range of models is no serial',
       ['VIN,Serie', ...times(12, at => `FR170${at},Farmall`)],
       { serial: 'FR1700' },

@@ -20,7 +20,7 @@ const NEVER = /^(?:never|nunca|jamais)$/;
 const YES = /^(?:y|yes|true|1|x|si|oui|vrai|verdadero)$/;
 const NO = /^(?:n|no|false|0|non|faux|falso)$/;
 const GONE =
-  /\b(?:sold|inactive|not active|retired|disposed|scrapped|archived|decommissioned|deactivated|withdrawn|written off|totaled|auctioned|vendid[oa]|inactiv[oa]|baja|retirad[oa]|archivad[oa]|vendue?|inactif|reformee?|archivee?|cedee?)\b/;
+  /\b(?:sold|inactive|not active|retired|disposed|scrapped|archived|decommissioned|deactivated|withdrawn|written off|totaled|auctioned|vendid[oa]|inactiv[oa]|baja|retirad[oa]|archivad[oa]|vendue?|retiree?|inactif|reformee?|archivee?|cedee?)\b/;
 const NOT_YET = /\b(?:to be|not sold|pending|awaiting|pendiente|por|para)\b/;
 const IN_USE =
   /^(?:active|in service|in use|activ[oa]|actif|en servic(?:e|io))$/;

@@ -62,7 +62,7 @@ function buildVocabulary() {
         wordsOf(list).map(word => [word, field]),
       ),
     ),
-    otherSubjects: new Set(wordsOf(OTHER_SUBJECTS)),
+    otherSubjects: new Set(OTHER_SUBJECTS.split(',').flatMap(wordsOf)),
     padding: new Set(wordsOf(PADDING_WORDS)),
   };
 }

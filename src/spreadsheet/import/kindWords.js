@@ -9,7 +9,7 @@ const SURE = {
     voiture, berline, citadine, camionnette, fourgon, fourgonnette, utilitaire, vehicule leger`,
   heavy_duty: `heavy duty, medium duty, heavy truck, medium truck, box truck, dump truck, straight truck, fire truck,
     fire engine, garbage truck, refuse truck, tow truck, semi truck, truck tractor, tractor unit, day cab, lorry, hgv,
-    bus, trolleybus, motorcoach, camion, tractocamion, tracto, volquete, autobus, omnibus, autocar, poids lourd,
+    bus, trolleybus, motorcoach, camion, tractocamion, tracto, volquete, volqueta, autobus, omnibus, autocar, poids lourd,
     tracteur routier, freightliner, western star, peterbilt, kenworth, mack, scania, gillig`,
   marine: `boat, sailboat, workboat, watercraft, vessel, yacht, tugboat, ferry, barge, barco, lancha, embarcacion, velero, yate,
     bateau, voilier, navire`,
@@ -19,21 +19,21 @@ const SURE = {
     mower, farm tractor, maquinaria, montacargas, carretilla elevadora, generador, excavadora, retroexcavadora,
     cargador frontal, minicargador, motoniveladora, compresor, chariot elevateur, groupe electrogene, pelleteuse,
     tractopelle, chargeuse, tondeuse, compresseur, komatsu, kubota, bobcat, john deere, jcb, jlg, hyster`,
-  ev: 'electric vehicle, electric car, golf cart, golf car, carrito de golf, voiturette',
+  ev: 'electric vehicle, electric car, electric van, golf cart, golf car, carrito de golf, voiturette',
   ups: 'ups, uninterruptible, onduleur',
-  telecom: 'telecom, telecommunications, cell site, cell tower',
+  telecom: 'telecom, telecommunications, cell site, cell tower, dc plant',
 };
 
 // Words that only lean one way: a truck may be a pickup, and a tractor may pull a trailer or a plough.
 const LIKELY = {
-  car: 'auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, ctte, furgon, liviano',
+  car: 'auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, lcv, ctte, furgon, liviano',
   heavy_duty: `truck, heavy, hd, semi, tractor, sleeper, coach, minibus, tipper, tanker, dump, pl, porteur, tracteur,
     mixer, international, benne, pesado, step van, cube van, box van, car hauler, car carrier, pumper, prime mover`,
   marine: 'tug, ship, launch, pontoon, trawler, sail',
   rv: 'caravan, caravana, caravane',
   equipment: `trailer, semi trailer, dry van, reefer van, reefer, remolque, semirremolque, semiremolque, remorque,
     equipment, machine, plant, loader, lift, crane, roller,
-    sweeper, pump, off road, maquina, grua, rodillo, engin, grue, nacelle`,
+    sweeper, pump, off road, maquina, grua, rodillo, equipement, engin, grue, nacelle`,
   ev: 'electric, ev, electrico, electrique, club car',
   telecom: 'rectifier',
 };

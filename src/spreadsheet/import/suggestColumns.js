@@ -19,17 +19,19 @@ const COORDINATES = /\d\.\d+[ ,]+-?\d+\.\d/;
 const TENURE =
   /^(?:own(?:ed)?|leased?|rent(?:al|ed)|company|owner operator|propi[oa]|arrendad[oa]|propre|location)$/i;
 const FULL_NAME = /^\D+ \D+$/;
+const UNIT_CODE = /^(?=.*[a-z]).{1,12}$/i;
 const ASSET_TAG = /^tag\b/i;
 
 // The fields that a column's contents rule out, whatever its heading: "Service" may be a date,
-// "Owner" may say "Leased", and "Serie" may be a range of models.
-function ruledOutBy({ shareOf, repeats }) {
+// "Owner" may say "Leased", "Serie" may be a range of models, and "ID" a database's key.
+function ruledOutBy(heading, { shareOf, repeats }) {
   const mostly = pattern => shareOf(value => pattern.test(value)) > 0.5;
   return [
     'assetId',
     (mostly(DATE_OR_AMOUNT) || mostly(COORDINATES)) && 'group',
     mostly(TENURE) && 'customerName',
     repeats && 'serial',
+    /^id$/i.test(heading) && !mostly(UNIT_CODE) && 'name',
   ].filter(Boolean);
 }
 
@@ -103,7 +105,7 @@ function scoresOf(heading, sample, { isOwnExport, isOfCustomers }) {
   if (NOT_DAYS.test(heading)) {
     delete scores.testIntervalDays;
   }
-  ruledOutBy(sample).forEach(field => delete scores[field]);
+  ruledOutBy(heading, sample).forEach(field => delete scores[field]);
   return scores;
 }
 
