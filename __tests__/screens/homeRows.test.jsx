@@ -102,6 +102,12 @@ test('a connection’s test says who made it', async () => {
   expect(rowOf('Van 3')).toHaveTextContent(/By Quayside Batteries/);
 });
 
+test('a walk-in’s row shows its plate', async () => {
+  const walkIn = buildAsset({ name: 'Car, Jan 8', plate: 'ZZX 4410' });
+  await renderApp({ assets: [walkIn], tests: [testOf(walkIn, 3)] });
+  expect(rowOf('Car, Jan 8')).toHaveTextContent(/ZZX 4410/);
+});
+
 test('a search outlasts a teammate’s test, but not one saved here', async () => {
   const app = await renderApp({ assets: [van], tests: [testOf(van, 3)] });
   await app.type('Search', 'van');

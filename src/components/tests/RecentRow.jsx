@@ -29,6 +29,9 @@ function timeText(test, format) {
     : format.shortDay(time);
 }
 
+// A walk-in's name may be only its kind and a date.
+const isKnownByOwner = asset => asset.customerName || !asset.make;
+
 // A row of useRecentRows. Among a search's results, it names the plate and customer that may have found it.
 function RecentRow({ row: { test, isVisit }, searched }) {
   const { t } = useTranslation('rows');
@@ -43,7 +46,7 @@ function RecentRow({ row: { test, isVisit }, searched }) {
   const rowWith = batteries => ({
     icon: kindIcon(asset?.kind),
     detail: `${sharer ? t('by', { name: sharer }) : batteries} · ${timeText(test, format)}`,
-    owner: searched && asset && ownerText(asset),
+    owner: asset && (searched || isKnownByOwner(asset)) && ownerText(asset),
   });
 
   if (isVisit) {
