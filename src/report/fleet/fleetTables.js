@@ -36,6 +36,7 @@ export function ordersTable({ overview, codes }, context) {
             : '–',
         ],
       })),
+      keepWhole: true,
     },
     context,
   );
