@@ -39,6 +39,11 @@ const LONGEST_QUERY = LIMITS.notes;
 export const wordsOf = text =>
   foldText(text.slice(0, LONGEST_QUERY)).split(SEPARATORS).filter(Boolean);
 
+// Screens and reports print "Job 20417", in each language, and people type it so.
+const JOB_WORD = /^(?:job|orden|intervention)\s+(?=\S*\d)/i;
+
+export const wordsOfQuery = query => wordsOf(query.replace(JOB_WORD, ''));
+
 // "F-150" and "f 150" both become "f150".
 export const compact = text =>
   text ? foldText(text).replace(SEPARATORS, '') : '';

@@ -97,6 +97,7 @@ test.each([
   ['Yard@Example.com', 'coupe'],
   ['honda 004352', 'coupe'],
   ['wo8815', 'coupe'],
+  ['Job WO-8815', 'coupe'],
   ['honda 8815', 'coupe'],
   ['hul77031', 'boat'],
   ['harbour key', 'boat'],

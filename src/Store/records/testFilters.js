@@ -1,6 +1,6 @@
 import { positionOf } from '../../../rules/history.js';
 import { memoizeIn } from '../../../rules/memoize.js';
-import { wordsOf } from '../../../rules/search.js';
+import { wordsOf, wordsOfQuery } from '../../../rules/search.js';
 import en from '../../locales/en/battery.js';
 import es from '../../locales/es/battery.js';
 import fr from '../../locales/fr/battery.js';
@@ -84,7 +84,7 @@ function withTitle(index, words) {
 
 // A test matches a query when it passes any of these. A query with no letter or digit has none.
 export function filtersFor(index, query) {
-  const words = wordsOf(query);
+  const words = wordsOfQuery(query);
   return words.length === 0
     ? NONE
     : [

@@ -6,7 +6,7 @@ import {
   searchTextOfTest,
   matchersFor,
   SHORTEST_CODE_PART,
-  wordsOf,
+  wordsOfQuery,
 } from '../../../rules/search.js';
 import {
   assetKeyOf,
@@ -103,7 +103,7 @@ export function withReportNumber(index, query) {
 
 // The ids of the assets that match by their own fields, or with the help of one of their tests.
 export function matchingAssetIds(index, query) {
-  const words = wordsOf(query);
+  const words = wordsOfQuery(query);
   if (words.length === 0) {
     return new Set();
   }
