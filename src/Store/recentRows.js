@@ -1,5 +1,6 @@
 import { DAY_MS, effectiveTime, positionOf } from '../../rules/history.js';
 import { memoizeIn } from '../../rules/memoize.js';
+import { reportNumber, reportNumberIn } from '../../rules/reportCode.js';
 import { visitsToShow } from '../../rules/standing.js';
 import { selectAssetById } from './assets.js';
 import { selectRecentTests, selectTestsOfAsset } from './tests.js';
@@ -40,12 +41,15 @@ const rowMaker = isVisit =>
 const [testRow, visitRow] = [rowMaker(false), rowMaker(true)];
 
 // A search that finds one test of a visit, as by its battery's serial, leads to that test.
-function rowsOf(state, tests, searched) {
+// A visit's report has its first test's number, so that number leads to the visit.
+function rowsOf(state, tests, query) {
+  const number = query && reportNumberIn(query);
   const rows = new Map();
   for (const test of tests) {
     const visit = visitOf(state, test);
     const first = rows.get(visit)?.test;
-    const isVisit = visit && (first || !searched);
+    const isVisit =
+      visit && (first || !query || reportNumber(visit.tests[0]) === number);
     rows.set(visit ?? test, (isVisit ? visitRow : testRow)(first ?? test));
   }
   return [...rows.values()];
@@ -56,7 +60,7 @@ function rowsOf(state, tests, searched) {
 export function selectRecentRows(state, { limit, ...filter }) {
   for (let most = 4 * limit; ; most *= 4) {
     const tests = selectRecentTests(state, { ...filter, limit: most });
-    const rows = rowsOf(state, tests, Boolean(filter.query));
+    const rows = rowsOf(state, tests, filter.query);
     if (rows.length > limit || tests.length < most) {
       return rows.slice(0, limit);
     }
