@@ -39,7 +39,7 @@ export default {
     not_tested: 'This was not part of the test.',
   },
   charging: {
-    ok: 'The battery is being charged as it should be.',
+    ok: 'The voltage was in range during this test.',
     overcharging:
       'The battery is being overcharged, which will ruin it. Have this repaired soon, and before a new battery is fitted.',
     notCharging:

@@ -39,7 +39,7 @@ export default {
     not_tested: 'No formó parte de la prueba.',
   },
   charging: {
-    ok: 'La batería se carga como es debido.',
+    ok: 'La tensión fue correcta durante esta prueba.',
     overcharging:
       'La batería recibe una sobrecarga que la arruinará. Hay que repararlo pronto, y antes de instalar otra batería.',
     notCharging:

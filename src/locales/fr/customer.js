@@ -39,7 +39,7 @@ export default {
     not_tested: 'Ce point ne faisait pas partie du test.',
   },
   charging: {
-    ok: 'La batterie se recharge normalement.',
+    ok: 'La tension était correcte pendant ce test.',
     overcharging:
       'La batterie subit une surcharge qui la détruira. Faites réparer sans tarder, et avant de poser une batterie neuve.',
     notCharging:
