@@ -7,7 +7,10 @@ import { readVin } from '../../../rules/vin.js';
 import { splitLabels } from '../textCells.js';
 
 const PLACEHOLDER =
-  /^[([]?(?:[-–—?.*_]+|0000-00-00|#?n[/.]?[ad]\.?|s\/[npi]|#(?:ref!|value!|name\?|div\/0!)|null|nan|nil|none|unknown|unk|tb[acd]|pending|exempt|redacted|confidential|unassigned|unregistered|en tr[aá]mite|en cours|not (?:available|applicable|assigned|registered|required)|(?:no|sin|sans) (?:vin|plates?|tag|serial|placas?|patente|matr[ií]cula|serie|datos?|aplica|tiene|plaque|objet)|desconocido|pendiente|ninguno|inconnue?|aucune?|n[ée]ant)[)\]]?$/i;
+  /^[([]?(?:[-–—?.*_]+|0000-00-00|#?n[/.]?[ad]\.?|n\/[cr]|s\/[a-z]+|#(?:ref!|value!|name\?|div\/0!)|null|nan|nil|none|unknown|unk|tb[acd]|pending|exempt|redacted|confidential|unassigned|unregistered|on order|applied for|temp(?:orary)?|en tr[aá]mite|en cours|not (?:available|applicable|assigned|registered|required)|(?:no|sin|sans) (?:vin|plates?|tag|serial|placas?|patente|matr[ií]cula|serie|datos?|aplica|tiene|plaque|objet)|desconocido|pendiente|ninguno|inconnue?|aucune?|n[ée]ant)[)\]]?$/i;
+const NO_NUMBER =
+  /^(?:0+|[x0 -]{3,}|(?:no[nt]?|sin|sans|pas|por|to|en|à|see|awaiting) \D+)$/i;
+const NUMBER_FIELDS = ['plate', 'vin', 'serial'];
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
 const SCIENTIFIC = /^\d(?:[.,]|(?=e))(\d*)e\+?(\d+)$/i;
 const ROUNDED = /^\d(?:[.,]\d+)?e\+\d+$/i;
@@ -26,7 +29,9 @@ const IN_USE =
   /^(?:active|in service|in use|activ[oa]|actif|en servic(?:e|io))$/;
 
 // What people write where they have no value.
-export const isPlaceholder = text => PLACEHOLDER.test(text);
+export const isPlaceholder = (text, field) =>
+  PLACEHOLDER.test(text) ||
+  (NUMBER_FIELDS.includes(field) && NO_NUMBER.test(text));
 
 // 2,021 and 2021.00 and 2.021E+03 all mean 2021.
 // An exponent that hides digits, as in 6.14E+11, stays for the field's rule to refuse.

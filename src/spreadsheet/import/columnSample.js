@@ -1,4 +1,7 @@
-import { isPlaceholder } from './cellReaders.js';
+import { suggestFromVin } from '../../../rules/vinHints.js';
+import { CELL_READERS, isPlaceholder, looksLikeVin } from './cellReaders.js';
+
+export const DATE_OR_AMOUNT = /^(?:\d+[-/]\d+[-/]\d+|[$€£]|-?\d+[.,]\d+$)/;
 
 const SAMPLED_CELLS = 60;
 const ENOUGH_TO_JUDGE = 10;
@@ -23,10 +26,22 @@ export function sampleOf(rows, index) {
     values,
     // 1 when every row has a value of its own.
     variety: found.length > 0 ? different / sampledRows.length : 0,
+    areDistinct: different === values.length,
     repeats:
       values.length >= ENOUGH_TO_JUDGE && different < 0.7 * values.length,
     shareOf: fits => values.filter(fits).length / values.length,
   };
+}
+
+// The share of the top rows whose year in this column is their VIN's.
+export function shareOfVinYears(rows, index) {
+  const top = rows.slice(0, SAMPLED_CELLS);
+  const agreeing = top.filter(({ cells }) => {
+    const year = CELL_READERS.year(cells[index] ?? '').value;
+    const vin = CELL_READERS.vin(cells.find(looksLikeVin) ?? '').value;
+    return year && vin && suggestFromVin(vin, year).year === year;
+  });
+  return agreeing.length / top.length;
 }
 
 // 1, 2, 3 and so on down the column, or down each of its sections.

@@ -14,7 +14,10 @@ export const SCORES = { own: 100, listed: 90, padded: 65, keyWord: 40 };
 const LONGEST_HEADING = 120;
 const REMARK = /[([][^)\]]*[)\]]?/g;
 const NUMBER_WORD = /^(?:number|num|nbr|nr|nro|numero)$/;
-const IDENTIFIER_WORD = /^(?:no|id|code|ref|name|nom|nombre)$/;
+const IDENTIFIER_WORD =
+  /^(?:no|id|code?|codigo|ref|reference|referencia|name|nom|nombre)$/;
+const ASSET_WORD =
+  /^(?:veh|vehicle|asset|equip|equipment|eq|unit|fleet|truck|apparatus|vehiculo|equipo|unidad|vehicule|unite|materiel)$/;
 const SMALL_WORD =
   /^(?:of|the|or|and|de|del|du|des|d|la|le|l|el|en|o|ou|y|et|required|optional|obligatorio|opcional|obligatoire|facultatif)$/;
 
@@ -95,6 +98,10 @@ const numbersAKind = words =>
   IDENTIFIER_WORD.test(words[1]) &&
   kindInText(words[0]).sure;
 
+// As "County Equip. No" does.
+const numbersAnAsset = words =>
+  ASSET_WORD.test(words.at(-2)) && IDENTIFIER_WORD.test(words.at(-1));
+
 // The fields that a heading may name, as {field: score}.
 export function fieldsOfHeading(heading) {
   const exact = exactFieldsOf(heading) ?? exactFieldsOf(heading.split('\n')[0]);
@@ -112,11 +119,11 @@ export function fieldsOfHeading(heading) {
   if (numbersAKind(words)) {
     return { name: SCORES.keyWord };
   }
-  return Object.fromEntries(
-    words
-      .filter(word => keyWords.has(word))
-      .map(word => [keyWords.get(word), SCORES.keyWord]),
-  );
+  const fields = words.flatMap(word => keyWords.get(word) ?? []);
+  if (fields.length === 0 && numbersAnAsset(words)) {
+    fields.push('name');
+  }
+  return Object.fromEntries(fields.map(field => [field, SCORES.keyWord]));
 }
 
 // How many different fields a row would name, were it the headings.

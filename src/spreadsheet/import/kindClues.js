@@ -5,7 +5,8 @@ import { kindInText, kindOfTypeWord } from './kindWords.js';
 
 // Lists with no VINs often call these a truck, or give them no type.
 const LIGHT_MODEL =
-  /\b(?:f-? ?[12]50|(?:silverado|sierra)(?! ?[4-6]500)|tacoma|tundra|hilux|impala|taurus|crown vic(?:toria)?|camry|corolla|prius|civic)\b/i;
+  /\b(?:f-? ?[12]50|(?:silverado|sierra)(?! ?[4-6]500)|ram [12]500|colorado|frontier|dakota|explorer|tahoe|ranger|transit|tacoma|tundra|hilux|impala|taurus|crown vic(?:toria)?|camry|corolla|prius|civic)\b/i;
+const HEAVY_MODEL = /\b(?:f-? ?[67]50|n[pqr]r)\b/i;
 
 // A maker of one kind only suggests it. One that makes no cars, as a trailer's maker, rules a car out.
 function clueInMake(make) {
@@ -39,25 +40,35 @@ export function kindReader() {
         .filter(Boolean)
         .map(text => inText(text.replace(/\d+/g, '0'))),
       LIGHT_MODEL.test(given.model ?? '') ? { kind: 'car', sure: true } : {},
+      HEAVY_MODEL.test(given.model ?? '') ? { kind: 'heavy_duty' } : {},
       inMake(inferred.make),
     ];
   }
 
   return entry => {
     const { kind, sure, isOurs } = ofWord(entry.given.kind ?? '');
-    if (isOurs || (sure && kind !== 'car')) {
+    // A truck may go by the machine that it carries.
+    const isCarried =
+      kind === 'equipment' && entry.inferred.kind === 'heavy_duty';
+    if (isOurs || (sure && kind !== 'car' && !isCarried)) {
       return { typed: kind };
     }
     const clues = cluesIn(entry);
     const settled = clues.filter(clue => clue.sure).map(clue => clue.kind);
     const noCar = settled.find(each => each !== 'car');
     // A car's words are borrowed: a van may be a trailer, and a sedan a boat.
-    if (sure && !noCar && !clues.some(clue => clue.isNoCar)) {
+    const mayBeCar = !clues.some(clue => clue.isNoCar);
+    if (sure && !noCar && mayBeCar) {
       return { typed: kind };
     }
     return {
-      own: new Set(settled).size === 1 ? settled[0] : null,
-      hint: noCar ?? clues.find(clue => clue.kind)?.kind ?? null,
+      own:
+        new Set(settled).size === 1 && (noCar || mayBeCar) ? settled[0] : null,
+      hint:
+        noCar ??
+        clues.find(clue => clue.kind && (mayBeCar || clue.kind !== 'car'))
+          ?.kind ??
+        null,
     };
   };
 }

@@ -5,10 +5,11 @@ import { WORDS } from '../../locales/index.js';
 // Words that settle an asset's kind, wherever in a text they stand.
 const SURE = {
   car: `car, automobile, van, minivan, pickup, pick up, suv, sedan, saloon, hatchback, coupe, crossover, station wagon,
-    sport utility, light duty, light truck, light vehicle, taxi, coche, automovil, turismo, camioneta, furgoneta,
+    sport utility, light duty, light truck, light vehicle, grand caravan, taxi,
+    coche, automovil, turismo, camioneta, furgoneta,
     voiture, berline, citadine, camionnette, fourgon, fourgonnette, utilitaire, vehicule leger`,
   heavy_duty: `heavy duty, medium duty, heavy truck, medium truck, box truck, dump truck, straight truck, fire truck,
-    fire engine, garbage truck, refuse truck, tow truck, semi truck, truck tractor, tractor unit, day cab, lorry, hgv,
+    fire engine, garbage truck, refuse truck, tow truck, semi truck, truck tractor, road tractor, tractor unit, day cab, lorry, hgv,
     bus, trolleybus, motorcoach, camion, tractocamion, tracto, volquete, volqueta, autobus, omnibus, autocar, poids lourd,
     tracteur routier, freightliner, western star, peterbilt, kenworth, mack, scania, gillig`,
   marine: `boat, sailboat, workboat, watercraft, vessel, yacht, tugboat, ferry, barge, barco, lancha, embarcacion, velero, yate,
@@ -16,7 +17,8 @@ const SURE = {
   rv: 'rv, recreational vehicle, motorhome, motor home, camper, camper van, travel trailer, autocaravana, camping car',
   equipment: `heavy equipment, machinery, forklift, fork lift, lift truck, scissor lift, boom lift, telehandler,
     generator, genset, compressor, excavator, backhoe, bulldozer, dozer, wheel loader, skid steer, grader, paver,
-    mower, farm tractor, maquinaria, montacargas, carretilla elevadora, generador, excavadora, retroexcavadora,
+    mower, farm tractor, lawn tractor, light tower, pallet truck, reach truck, ice resurfacer, chipper, trencher, pelle,
+    compacteur, grupo electrogeno, topadora, cargadora, autoelevador, torre de iluminacion, maquinaria, montacargas, carretilla elevadora, generador, excavadora, retroexcavadora,
     cargador frontal, minicargador, motoniveladora, compresor, chariot elevateur, groupe electrogene, pelleteuse,
     tractopelle, chargeuse, tondeuse, compresseur, komatsu, kubota, bobcat, john deere, jcb, jlg, hyster`,
   ev: 'electric vehicle, electric car, electric van, golf cart, golf car, carrito de golf, voiturette',
@@ -24,13 +26,14 @@ const SURE = {
   telecom: 'telecom, telecommunications, cell site, cell tower, dc plant',
 };
 
-// Words that only lean one way: a truck may be a pickup, and a tractor may pull a trailer or a plough.
+// Words that only lean one way: a truck may be a pickup. A tractor leans neither way.
 const LIKELY = {
-  car: 'auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, lcv, ctte, furgon, liviano',
-  heavy_duty: `truck, heavy, hd, semi, tractor, sleeper, coach, minibus, tipper, tanker, dump, pl, porteur, tracteur,
+  car: `auto, passenger, wagon, crew cab, double cab, single cab, light, vl, vp, vul, lcv, ctte, furgon, liviano,
+    half ton, 1/2 ton, 3/4 ton, leger, ligero, camion ligero, camion leger, utilitario, ute`,
+  heavy_duty: `truck, heavy, hd, semi, sleeper, coach, minibus, tipper, tanker, dump, pl, porteur,
     mixer, international, benne, pesado, step van, cube van, box van, car hauler, car carrier, pumper, prime mover`,
   marine: 'tug, ship, launch, pontoon, trawler, sail',
-  rv: 'caravan, caravana, caravane',
+  rv: 'caravana, caravane',
   equipment: `trailer, semi trailer, dry van, reefer van, reefer, remolque, semirremolque, semiremolque, remorque,
     equipment, machine, plant, loader, lift, crane, roller,
     sweeper, pump, off road, maquina, grua, rodillo, equipement, engin, grue, nacelle`,
@@ -39,6 +42,7 @@ const LIKELY = {
 };
 
 const LONGEST_TEXT = 120;
+const TRAILER = /trailer|remolque|remorque/i;
 // As in "Car wash" or "Van Dyke".
 const DESCRIBES_ANOTHER_WORD = /\b(?:car|van) [a-z]{3}/i;
 
@@ -92,7 +96,12 @@ export function kindInText(text) {
     words,
     vocabulary().likely,
   );
-  if (likelyLength > length && kinds[0] === 'car' && !likely.includes('car')) {
+  // A box van is more than a van, and a camión ligero less than a camión.
+  if (
+    length > 0 &&
+    likelyLength > length &&
+    (kinds[0] === 'car') !== likely.includes('car')
+  ) {
     return { kind: likely.at(-1), sure: false };
   }
   const [kind = likely.at(-1) ?? null] = kinds;
@@ -102,6 +111,9 @@ export function kindInText(text) {
     likely.some(
       other => other !== kind && !(kind === 'car' && other === 'heavy_duty'),
     );
+  if (isContradicted && kind !== 'rv' && TRAILER.test(text)) {
+    return { kind: 'equipment', sure: false };
+  }
   return {
     kind,
     sure:

@@ -42,7 +42,8 @@ function kindQuestion({ word, lean, owns, hints, hasVins }) {
   // A word in the odd row's model doesn't speak for the many that say nothing.
   const isThin =
     !hasVins && 2 * known.length < owns.length && known[0] !== hint;
-  const isMixed = ownKinds.size > (isThin ? 0 : 1);
+  const isDisputed = [...hints].some(kind => kind && !ownKinds.has(kind));
+  const isMixed = ownKinds.size > (isThin || isDisputed ? 0 : 1);
   return {
     type: 'kind',
     word,

@@ -2,17 +2,21 @@ import { refused } from '../../../rules/checkResult.js';
 import { memoizeIn } from '../../../rules/memoize.js';
 import { suggestFromVin } from '../../../rules/vinHints.js';
 import { CELL_READERS, isPlaceholder } from './cellReaders.js';
+import { fieldsOfHeading } from './headings.js';
 import { kindInText } from './kindWords.js';
+import { splitYearMakeModel } from './yearMakeModel.js';
 
 // What an earlier program put in place of a letter that it could not read.
 const LOST_LETTER = '\ufffd';
 const VIN_END = 6;
 const DESCRIPTION = /desc|d[ée]signation|libell/i;
+const YEAR_HEADING = /\b(?:year|yr|año|ann[ée]e)/i;
+const WORD = /[a-z]/i;
 
 // Most of a column's cells repeat, so each different one is read once.
 const columnReader = field =>
   memoizeIn(new Map(), cell => ({
-    isBlank: isPlaceholder(cell),
+    isBlank: isPlaceholder(cell, field),
     result: cell.includes(LOST_LETTER)
       ? refused('import_lost_letter')
       : CELL_READERS[field](cell),
@@ -28,35 +32,51 @@ function keepAsSerial(given, problems) {
   }
 }
 
-// What the row implies. It fills blanks, and never replaces a value.
-function inferFrom(given, thisYear) {
-  const fromVin = given.vin ? suggestFromVin(given.vin, thisYear) : {};
-  const { make = fromVin.make, year = fromVin.year, vin, serial } = given;
-  const end = vin?.slice(-VIN_END) ?? serial;
-  const described =
-    !given.name && end && [year, make, end].filter(Boolean).join(' ');
-  return {
-    kind: fromVin.kind ?? null,
-    make: make ?? null,
-    year: year ?? null,
-    name:
-      given.name ??
-      given.plate ??
-      (described ? (CELL_READERS.name(described).value ?? end) : null),
-  };
+// The year and make that begin a model, description or name, as in "2019 Ford F-150". The model keeps the rest.
+// A number alone is a year only under a heading that says so: a 2008 is also a Peugeot.
+function takeYearAndMake(given, description, { split, modelHasYear }) {
+  const inModel = split(given.model ?? '');
+  if (!given.make && (inModel.make || modelHasYear)) {
+    given.model &&= inModel.model || given.model;
+    return inModel;
+  }
+  const inMake = split(given.make ?? '');
+  if (inMake.year) {
+    given.make = given.make.replace(/^\d+\W+/, '');
+    return inMake;
+  }
+  const inName = split(given.name ?? '');
+  const others = [split(description ?? ''), inName.year && inName];
+  return others.find(parts => parts?.make) ?? {};
 }
 
-// "Toyota Corolla", in a list with no make, is the Corolla of the VIN's Toyota.
-function dropMakeFromModel(given, { make }) {
-  const start = `${make} `.toLowerCase();
-  if (make && !given.make && given.model?.toLowerCase().startsWith(start)) {
-    given.model = given.model.slice(start.length);
-  }
+// "2019 Ford 900202", or with no number at all, "2010 Volvo Loader".
+function madeUpName(given, { make, year }, description, isTypeAName) {
+  const end = given.vin?.slice(-VIN_END) ?? given.serial;
+  const what = given.model ?? given.kind ?? description;
+  const parts = end
+    ? [year, make, end]
+    : [given.year, given.make ?? (given.model && make), what];
+  const words = parts.filter(Boolean);
+  const isKnown = make || year || (isTypeAName && given.kind);
+  const isEnough = end || (isKnown && WORD.test(words.join('')));
+  return isEnough ? (CELL_READERS.name(words.join(' ')).value ?? end) : null;
+}
+
+// What the row implies. It fills blanks, and never replaces a value.
+function inferFrom(given, written, thisYear) {
+  const fromVin = given.vin ? suggestFromVin(given.vin, thisYear) : {};
+  const year = written.year <= thisYear + 1 ? written.year : fromVin.year;
+  return {
+    kind: fromVin.kind ?? null,
+    make: given.make ?? written.make ?? fromVin.make ?? null,
+    year: given.year ?? year ?? null,
+  };
 }
 
 // Gives a function from a row to {row, cells, given, inferred, captions, problems, zeroRestored}.
 // `given` has a value for each cell that holds one, and `problems` an item for each that could not be used.
-// `captions` are further texts that may say what it is: its description, and a heading such as "Boat name".
+// `captions` are further texts that may say what it is: its description, its make and a heading such as "Boat name".
 export function rowReader(headings, fields, thisYear) {
   const columns = fields.flatMap((field, index) =>
     field ? { field, index, read: columnReader(field) } : [],
@@ -65,8 +85,15 @@ export function rowReader(headings, fields, thisYear) {
   const descriptionIndex = headings.findIndex(
     (heading, index) => fields[index] === 'notes' && DESCRIPTION.test(heading),
   );
-  const nameHeading = headings[fields.indexOf('name')] ?? '';
+  const headingOf = field => headings[fields.indexOf(field)] ?? '';
+  const nameHeading = headingOf('name');
   const subject = kindInText(nameHeading).sure ? nameHeading : null;
+  // Types under a heading such as "Machine" are what their owner calls the assets.
+  const isTypeAName = !fieldsOfHeading(headingOf('kind')).kind;
+  const splitting = {
+    split: memoizeIn(new Map(), splitYearMakeModel),
+    modelHasYear: YEAR_HEADING.test(headingOf('model')),
+  };
   return ({ row, cells }) => {
     // In our own export, even "n/a" is what someone typed.
     const isExported = Boolean(cells[idIndex]);
@@ -88,12 +115,19 @@ export function rowReader(headings, fields, thisYear) {
       }
     }
     keepAsSerial(given, problems);
-    const inferred = inferFrom(given, thisYear);
+    const description = cells[descriptionIndex];
+    const written = isExported
+      ? {}
+      : takeYearAndMake(given, description, splitting);
+    const inferred = inferFrom(given, written, thisYear);
+    inferred.name =
+      given.name ??
+      given.plate ??
+      madeUpName(given, inferred, description, isTypeAName);
     if (isExported) {
       Object.assign(inferred, { make: null, year: null });
     }
-    dropMakeFromModel(given, inferred);
-    const captions = [cells[descriptionIndex], subject];
+    const captions = [description, subject, written.make];
     return { row, cells, given, inferred, captions, problems, zeroRestored };
   };
 }

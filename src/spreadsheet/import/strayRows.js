@@ -4,9 +4,10 @@ import { exactFieldsOf } from './headings.js';
 import { kindInText } from './kindWords.js';
 
 const TOTAL =
-  /^(?:(?:grand |sub-?|sous-)?tota(?:ls?|les|ux)|sum|suma|somme|count|average)(?:\s*[:=].*|(?: [^\d\s]+){0,3}(?:[:=] ?\d+)?)$|\s(?:sub)?totals?:?$/i;
+  /^(?:(?:grand |sub-?|sous-)?tota(?:ls?|les|ux)|sum|suma|somme|count|average)(?:\s*[:=].*| (?:for|pour|por|-) .*|(?: [^\d\s]+){0,3}(?:[:=] ?\d+)?)$|\s(?:sub)?totals?:?$/i;
 const FOOTER =
   /^(?:(?:page|p[áa]g(?:ina)?\.?) \d+(?: ?(?:of|de|sur|\/) ?\d+)?$|(?:printed|generated|exported|report generated|end of|impreso|generado|imprimé|généré)\s|\(?\d+ (?:rows?|records?|vehicles|units|assets|filas|registros|lignes)\b)/i;
+const EXAMPLE = /^\(?(?:example|e\.g\.|ejemplo|exemple)(?:\)?$| ?:)/i;
 const LONGEST_LABEL = 200;
 
 const shapeOf = name => name.toLowerCase().replace(/\d+/g, '0');
@@ -38,13 +39,16 @@ function marginReason({ cells, given }) {
   const isFooter =
     filled.length <= 4 &&
     filled.some(cell => cell !== given.notes && FOOTER.test(cell));
-  return isFooter ? 'import_label' : null;
+  const isFormLine = filled[0]?.endsWith(':') && filled.length <= 4;
+  return isFooter || isFormLine ? 'import_label' : null;
 }
 
 // Gives a function that names the reason why one of these entries is no asset, or gives null.
 export function strayFinder(entries) {
   const described = entries.filter(isDescribed);
   const mostAreDescribed = described.length >= entries.length / 3;
+  // Where every vehicle has both, a row with no details is more likely its holder's.
+  const isRegister = described.every(({ given }) => given.vin && given.plate);
   let shapes;
 
   // "Truck 15" with nothing beside it is an asset where there is a "Truck 14", and so is "Forklift".
@@ -60,8 +64,16 @@ export function strayFinder(entries) {
     );
   }
 
+  function mayBeAnAsset({ name }) {
+    const { kind } = kindInText(name);
+    return isRegister ? kind && kind !== 'car' : kind || /\d/.test(name);
+  }
+
   return entry => {
     const { cells, given, inferred } = entry;
+    if (!given.assetId && EXAMPLE.test(cells.find(Boolean))) {
+      return 'import_label';
+    }
     if (given.assetId || given.vin) {
       return inferred.name ? null : 'import_no_name';
     }
@@ -70,9 +82,13 @@ export function strayFinder(entries) {
     if (margin || !inferred.name) {
       return margin ?? (isAlone ? 'import_label' : 'import_no_name');
     }
+    // A form's lines are numbered before they are filled.
+    if (isAlone && described.length > 0 && entries[given.name - 1] === entry) {
+      return 'import_no_details';
+    }
     const isBare = isAlone
       ? !/\d/.test(given.plate ?? '')
-      : !isDescribed(entry) && !/\d/.test(inferred.name);
+      : !isDescribed(entry) && !mayBeAnAsset(inferred);
     if (!mostAreDescribed || !isBare || isNamedLikeAnAsset(inferred)) {
       return null;
     }
@@ -83,13 +99,25 @@ export function strayFinder(entries) {
   };
 }
 
+// A name such as "Van" identifies nothing, so then any cell tells two rows apart.
+function marksOf({ cells, given, inferred }) {
+  const { name, vin, plate, serial, group, make } = given;
+  if (vin) {
+    return [vin];
+  }
+  const isIdentified =
+    plate || serial || (name && (/\d/.test(name) || !kindInText(name).kind));
+  return isIdentified ? [inferred.name, plate, serial, group, make] : cells;
+}
+
 // Gives a function that finds the earlier row of the same asset. An exported id tells namesakes apart.
 export function repeatFinder() {
   const firstRows = new Map();
-  return ({ row, given, inferred }) => {
-    const { assetId, vin, plate, serial, group } = given;
-    const marks = vin ? [vin] : [inferred.name, plate, serial, group];
-    const identity = [assetId, ...marks].join('\n').toLowerCase();
+  return entry => {
+    const { row, given } = entry;
+    const identity = [given.assetId, ...marksOf(entry)]
+      .join('\n')
+      .toLowerCase();
     const first = firstRows.get(identity);
     firstRows.set(identity, first ?? row);
     return first;

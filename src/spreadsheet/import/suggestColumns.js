@@ -1,26 +1,29 @@
 import { CELL_READERS, looksLikeVin } from './cellReaders.js';
-import { isRowCount, sampleOf } from './columnSample.js';
-import {
-  fieldsOfHeading,
-  isOfAnotherSubject,
-  namesAnIdentifier,
-  SCORES,
-} from './headings.js';
+import { DATE_OR_AMOUNT, sampleOf, shareOfVinYears } from './columnSample.js';
+import { exactFieldsOf, fieldsOfHeading, SCORES } from './headings.js';
 import { kindOfTypeWord } from './kindWords.js';
+import {
+  listsContacts,
+  listsCustomers,
+  listsPermits,
+  namesAPermit,
+} from './listSubject.js';
+import { nameColumnOf } from './nameColumn.js';
+import { splitYearMakeModel } from './yearMakeModel.js';
 
 // What a column's contents can add to its heading's score.
 const CONTENTS = 40;
 const CERTAIN = 200;
-const LONGEST_UNIT_NAME = 30;
-const COMPANY = /\b(?:llc|inc|corp|co|ltd|limited|gmbh|sarl|s\.?a)\.?$/i;
+const LAST_RESORT = 1;
+const COMPANY =
+  /\b(?:ll[cp]|inc|corp(?:oration)?|co(?:mpany)?|ltda?|limited|plc|gmbh|sarl|sas|srl|s\.?[al]|c\.?v)\.?$/i;
+const COMPANY_HEADING = /^(?:company|empresa|soci[ée]t[ée])$/i;
 const NOT_DAYS = /month|week|year|mile|km|hour|mes|mois|hora|heure/i;
-const DATE_OR_AMOUNT = /^(?:\d+[-/]\d+[-/]\d+|[$€£]|-?\d+[.,]\d+$)/;
 const COORDINATES = /\d\.\d+[ ,]+-?\d+\.\d/;
 const TENURE =
   /^(?:own(?:ed)?|leased?|rent(?:al|ed)|company|owner operator|propi[oa]|arrendad[oa]|propre|location)$/i;
-const FULL_NAME = /^\D+ \D+$/;
+const FULL_NAME = /^\D+[ ,]\D+$/;
 const UNIT_CODE = /^(?=.*[a-z]).{1,12}$/i;
-const ASSET_TAG = /^tag\b/i;
 
 // The fields that a column's contents rule out, whatever its heading: "Service" may be a date,
 // "Owner" may say "Leased", "Serie" may be a range of models, and "ID" a database's key.
@@ -31,24 +34,24 @@ function ruledOutBy(heading, { shareOf, repeats }) {
     (mostly(DATE_OR_AMOUNT) || mostly(COORDINATES)) && 'group',
     mostly(TENURE) && 'customerName',
     repeats && 'serial',
+    !exactFieldsOf(heading) &&
+      shareOf(value => /\d/.test(value)) === 0 &&
+      'plate',
     /^id$/i.test(heading) && !mostly(UNIT_CODE) && 'name',
   ].filter(Boolean);
 }
 
-// A shop's list: cars, with someone's phone or address but no column that is headed as theirs.
-function listsCustomers(headings) {
-  const has = field =>
-    headings.some(heading => fieldsOfHeading(heading)[field]);
-  return (
-    (has('plate') || has('vin')) &&
-    (has('customerPhone') || has('customerEmail')) &&
-    !has('customerName')
-  );
-}
+const isTypeWord = value => !/\d/.test(value) && kindOfTypeWord(value).kind;
+const isModel = value =>
+  splitYearMakeModel(value).make && !/ #?\d\d?$/.test(value);
 
 // {field: score} from a column's heading and contents together.
-function scoresOf(heading, sample, { isOwnExport, isOfCustomers }) {
-  const { values, variety, shareOf } = sample;
+function scoresOf(
+  heading,
+  sample,
+  { isOwnExport, isOfCustomers, isOfPermits, hasContacts },
+) {
+  const { values, variety, areDistinct, shareOf } = sample;
   const scores = { ...fieldsOfHeading(heading) };
   const readable = field =>
     shareOf(value => (CELL_READERS[field](value).value ?? null) !== null);
@@ -74,10 +77,18 @@ function scoresOf(heading, sample, { isOwnExport, isOfCustomers }) {
   }
   const isOwner = value =>
     COMPANY.test(value) ||
-    (isOfCustomers && own === 'name' && kinds < 0.2 && FULL_NAME.test(value));
+    (isOfCustomers &&
+      own === 'name' &&
+      FULL_NAME.test(value) &&
+      !isTypeWord(value.replace(/taxi/gi, '')));
   if (scores.name && shareOf(isOwner) >= 0.5) {
     scores.customerName = SCORES.keyWord;
     delete scores.name;
+  } else if (scores.name && !own && shareOf(isTypeWord) >= 0.6) {
+    // "Equipment" holds types here, and names the rows only if nothing else does.
+    scores.name = LAST_RESORT;
+  } else if (scores.name && !own && !areDistinct && shareOf(isModel) >= 0.6) {
+    Object.assign(scores, { name: LAST_RESORT, model: SCORES.keyWord });
   } else if (scores.name) {
     scores.name += (2 * variety - 1) * CONTENTS;
   }
@@ -97,51 +108,26 @@ function scoresOf(heading, sample, { isOwnExport, isOfCustomers }) {
   }
   // A department's name goes before its code.
   if (scores.group) {
-    scores.group -= shareOf(value => /^[\d -]+$/.test(value)) * CONTENTS;
+    scores.group -= shareOf(value => /^[a-z]?[\d -]+$/i.test(value)) * CONTENTS;
+  }
+  // A few companies that nobody needs to call are the fleet's own branches, unless it has other groups.
+  if (COMPANY_HEADING.test(heading) && !areDistinct && !hasContacts) {
+    Object.assign(scores, {
+      group: LAST_RESORT + 1,
+      customerName: LAST_RESORT,
+    });
   }
   if (scores.status) {
     scores.status += readable('status') * CONTENTS;
+  }
+  if (scores.plate && isOfPermits && namesAPermit(heading)) {
+    scores.plate = LAST_RESORT;
   }
   if (NOT_DAYS.test(heading)) {
     delete scores.testIntervalDays;
   }
   ruledOutBy(heading, sample).forEach(field => delete scores[field]);
   return scores;
-}
-
-const couldName = ({ variety, shareOf }) =>
-  variety >= 0.8 &&
-  shareOf(
-    value => value.length <= LONGEST_UNIT_NAME && !DATE_OR_AMOUNT.test(value),
-  ) >= 0.8;
-
-// Numbers under a heading such as "kVA" or "Hours".
-const isMeasure = (heading, { shareOf }) =>
-  Boolean(heading) &&
-  !namesAnIdentifier(heading) &&
-  shareOf(value => /^[\d\s,.]+$/.test(value)) > 0.5;
-
-// Where no heading says "name", the first free column that tells the rows apart, left of any plate or VIN.
-// A plate makes a good name, so only a column headed like a number or a code goes before it.
-// With no VIN beside it, a "tag" need not be a plate.
-function nameColumnOf({ headings, rows }, fields, samples) {
-  const plateAt = fields.indexOf('plate');
-  if (ASSET_TAG.test(headings[plateAt] ?? '') && !fields.includes('vin')) {
-    return plateAt;
-  }
-  const end = fields.findIndex(field => field === 'plate' || field === 'vin');
-  return headings
-    .slice(0, end < 0 ? undefined : end)
-    .findIndex(
-      (heading, at) =>
-        (!fields[at] ||
-          (fields[at] === 'kind' && !fieldsOfHeading(heading).kind)) &&
-        !isOfAnotherSubject(heading) &&
-        (!fields.includes('plate') || namesAnIdentifier(heading)) &&
-        couldName(samples[at]) &&
-        (at === 0 || !isMeasure(heading, samples[at])) &&
-        !isRowCount(rows, at),
-    );
 }
 
 // Each column's likeliest field, or null. No field is given to two columns.
@@ -152,11 +138,23 @@ export function suggestColumns({ headings, rows }) {
       fieldsOfHeading(heading).assetId &&
       samples[index].shareOf(value => CELL_READERS.assetId(value).value) >= 0.5,
   );
-  const list = { isOwnExport, isOfCustomers: listsCustomers(headings) };
+  const list = {
+    isOwnExport,
+    isOfCustomers: listsCustomers(headings),
+    isOfPermits: listsPermits(headings),
+    hasContacts: listsContacts(headings),
+  };
   const candidates = headings.flatMap((heading, index) =>
     Object.entries(scoresOf(heading, samples[index], list))
       .filter(([field]) => field in CELL_READERS)
-      .map(([field, score]) => ({ index, field, score })),
+      .map(([field, score]) => ({
+        index,
+        field,
+        // A chassis's year goes before its body's.
+        score:
+          score +
+          (field === 'year' ? shareOfVinYears(rows, index) * CONTENTS : 0),
+      })),
   );
   candidates.sort(
     (first, second) => second.score - first.score || first.index - second.index,
