@@ -10,7 +10,7 @@ import LookProvider, { useLook } from './src/context/LookContext.jsx';
 import TapShieldProvider from './src/context/TapShieldContext.jsx';
 import ToastProvider from './src/context/ToastContext.jsx';
 import RootStack from './src/RootStack.jsx';
-import { startApp } from './src/Store/session.js';
+import { startApp } from './src/Store/account/session.js';
 import { createAppStore } from './src/Store/store.js';
 
 function Navigation() {

@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { Provider } from 'react-redux';
 import App from '../App.jsx';
-import { beginSession, startApp } from '../src/Store/session.js';
+import { beginSession, startApp } from '../src/Store/account/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { browserDevice } from './device/index.js';
 import { sendOverRadio } from './device/network.js';

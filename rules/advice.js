@@ -1,7 +1,7 @@
 import { isStandby } from './assetKinds.js';
-import { clockInDoubt, effectiveTime, positionOf } from './history.js';
+import { clockInDoubt, effectiveTime, positionOf } from './standing/history.js';
 import { isSample } from './samples.js';
-import { hasSurfaceCharge, stateOfCharge } from './stateOfCharge.js';
+import { hasSurfaceCharge, stateOfCharge } from './batteries/stateOfCharge.js';
 import { scaleVolts, settingInDoubt } from './verdicts.js';
 
 const AGEING_BELOW_PCT = 80;

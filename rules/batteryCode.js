@@ -1,5 +1,5 @@
-import { barcodeContent, withoutSeparators } from './barcodeText.js';
-import { refused } from './checkResult.js';
+import { barcodeContent, withoutSeparators } from './codes/barcodeText.js';
+import { refused } from './support/checkResult.js';
 
 const LABEL = /^(?:UPC(?:-A)?|EAN(?:-13)?|GTIN)\b ?[:#]?/;
 // First, or after a separator, in brackets or in a web address.

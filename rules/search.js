@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { normalized } from './text.js';
+import { normalized } from './support/text.js';
 
 const NOT_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;

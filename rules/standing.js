@@ -10,7 +10,7 @@ import {
   SYSTEMS,
   WORK_LISTS,
   worstFirst,
-} from './findings.js';
+} from './standing/findings.js';
 import {
   chargedBefore,
   DAY_MS,
@@ -21,10 +21,10 @@ import {
   visitsOf,
   visitWith,
   wasCharged,
-} from './history.js';
+} from './standing/history.js';
 import { isSample } from './samples.js';
-import { figuresOf } from './standingFigures.js';
-import { comparePeers, reasonsToWatch } from './watch.js';
+import { figuresOf } from './standing/standingFigures.js';
+import { comparePeers, reasonsToWatch } from './standing/watch.js';
 
 // 0 means never.
 export const intervalDaysOf = (asset, group, organization) =>

@@ -1,4 +1,4 @@
-import { startsWithRealDate } from './dates.js';
+import { startsWithRealDate } from './support/dates.js';
 
 const PREFIX = 'BT|';
 const VERSION = 'v1';

@@ -1,4 +1,4 @@
-import { barcodeContent, withoutSeparators } from './barcodeText.js';
+import { barcodeContent, withoutSeparators } from './codes/barcodeText.js';
 
 const VIN = '[A-HJ-NPR-Z0-9]{17}';
 // The word itself, a registration card's name for the field, or the import marker.

@@ -1,5 +1,5 @@
-import { makerOf } from './vinTables/makers.js';
-import { plausibleYears } from './vinYears.js';
+import { makerOf } from './vin/makers.js';
+import { plausibleYears } from './vin/years.js';
 
 // What a VIN tells of a new asset, offline. The kind, make and year are each null unless it is sure of them.
 // Where two years are plausible, `yearChoices` has both, the earlier first.

@@ -26,7 +26,11 @@ import OrganizationScreen from './SignedOut/OrganizationScreen.jsx';
 import SignInScreen from './SignedOut/SignInScreen.jsx';
 import VerdictReportScreen from './SignedOut/VerdictReportScreen.jsx';
 import VerdictScreen from './SignedOut/VerdictScreen.jsx';
-import { selectMember, selectStage, startApp } from './Store/session.js';
+import {
+  selectMember,
+  selectStage,
+  startApp,
+} from './Store/account/session.js';
 import TabShell from './TabShell.jsx';
 
 const Stack = createNativeStackNavigator();

@@ -11,7 +11,7 @@ import ConnectionsStack from './ConnectionsStack.jsx';
 import { useLook } from './context/LookContext.jsx';
 import HomeStack from './HomeStack.jsx';
 import SettingsStack from './SettingsStack.jsx';
-import { selectConnectionTaskCount } from './Store/connections.js';
+import { selectConnectionTaskCount } from './Store/connections/connections.js';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 52;

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../rules/history.js';
+import { DAY_MS } from '../rules/standing/history.js';
 import { buildTest } from './records.js';
 
 // A test of the asset made that many days ago, at 90% health unless `measuredCca` (of 1,000) says otherwise.

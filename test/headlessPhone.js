@@ -1,8 +1,8 @@
-import { AppError } from '../rules/appError.js';
-import { beginSession, startApp } from '../src/Store/session.js';
+import { AppError } from '../rules/support/appError.js';
+import { beginSession, startApp } from '../src/Store/account/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { selectSyncStatus, syncNow } from '../src/Store/syncStatus.js';
-import { saveTest } from '../src/Store/testEdits.js';
+import { saveTest } from '../src/Store/edits/testEdits.js';
 import { selectRecentTests, selectTestById } from '../src/Store/tests.js';
 import { networkError, never } from './network.js';
 import { buildCode } from './records.js';

@@ -1,5 +1,5 @@
 import { ASSET_KINDS } from '../rules/assetKinds.js';
-import { DAY_MS } from '../rules/history.js';
+import { DAY_MS } from '../rules/standing/history.js';
 import { createBuilders, seededRandom } from './records.js';
 
 const MINUTE_MS = 60_000;

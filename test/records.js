@@ -1,4 +1,4 @@
-import { DAY_MS } from '../rules/history.js';
+import { DAY_MS } from '../rules/standing/history.js';
 import { writeTesterCode } from '../rules/testerCode.js';
 import { readVin } from '../rules/vin.js';
 

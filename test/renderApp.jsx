@@ -8,7 +8,11 @@ import {
 } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import App from '../App.jsx';
-import { beginSession, startApp, stopApp } from '../src/Store/session.js';
+import {
+  beginSession,
+  startApp,
+  stopApp,
+} from '../src/Store/account/session.js';
 import { createAppStore } from '../src/Store/store.js';
 import { syncNow } from '../src/Store/syncStatus.js';
 import { networkError } from './network.js';

@@ -1,4 +1,4 @@
-import { oldestFirst } from '../rules/history.js';
+import { oldestFirst } from '../rules/standing/history.js';
 import { selectTestsOfAsset } from '../src/Store/tests.js';
 import { buildAsset, buildCode } from './records.js';
 import { renderApp } from './renderApp.jsx';

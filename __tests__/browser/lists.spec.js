@@ -1,4 +1,4 @@
-import { reportNumber } from '../../rules/reportCode.js';
+import { reportNumber } from '../../rules/codes/reportCode.js';
 import { bodyOf } from '../../test/apiClient.js';
 import { expect, test } from './support/fixtures.js';
 import { signInWith, thumbOn } from './support/thumb.js';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { bodyOf } from '../../test/apiClient.js';
 import { readPdf } from '../../test/pdf.js';
 import { expect, test } from './support/fixtures.js';

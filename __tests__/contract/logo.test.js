@@ -1,4 +1,4 @@
-import { LOGO_BYTES } from '../../rules/logo.js';
+import { LOGO_BYTES } from '../../rules/accounts/logo.js';
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
 import { jpegOf, pngOf, turned, uploadLogo } from '../../test/logos.js';

@@ -2,7 +2,7 @@
 import axios from 'axios';
 import { recordsInScope, SHARED_KINDS } from '../../rules/sync/sharing.js';
 import { selectSharedAssets } from '../../src/Store/assets.js';
-import { stopApp } from '../../src/Store/session.js';
+import { stopApp } from '../../src/Store/account/session.js';
 import { bodyOf, times } from '../../test/apiClient.js';
 import { describeBothServers } from '../../test/bothServers.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';

@@ -6,7 +6,7 @@ import {
   TESTER_PRESETS,
 } from '../../dev/workbench/testerPresets.js';
 import { checkRecord } from '../../rules/records/checks.js';
-import { LIST_OF_FINDING } from '../../rules/findings.js';
+import { LIST_OF_FINDING } from '../../rules/standing/findings.js';
 import { intervalDaysOf, standingOf } from '../../rules/standing.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';

@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { NativeModules } from 'react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { startCrashReports } from '../../src/device/crashes.js';
 import LastBoundary from '../../src/device/LastBoundary.js';
 import { scrubError } from '../../src/device/scrubError.js';

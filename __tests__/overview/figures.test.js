@@ -1,5 +1,5 @@
 import { onTimePercent } from '../../rules/overview/condition.js';
-import { periodAround } from '../../rules/periods.js';
+import { periodAround } from '../../rules/overview/periods.js';
 import { periodText } from '../../src/present/periodText.js';
 import { buildAsset, buildId, deleted } from '../../test/records.js';
 import {

@@ -1,10 +1,10 @@
-import { spanOf } from '../../rules/periods.js';
+import { spanOf } from '../../rules/overview/periods.js';
 import { REPORT_KINDS } from '../../src/components/reports/reportKinds.js';
 import { recordsChanged, summingWentOn } from '../../src/Store/actions.js';
 import { loadOverview, selectFleetState } from '../../src/Store/overview.js';
 import { recordsReducer } from '../../src/Store/records/reducer.js';
 import { toRow } from '../../src/sync/rows.js';
-import { packTest } from '../../src/sync/testLines.js';
+import { packTest } from '../../src/sync/cache/testLines.js';
 import { buildTest } from '../../test/records.js';
 import { ISSUER, settingsFor } from '../report/subjects.js';
 

@@ -1,6 +1,6 @@
 // Prints the seeded year's figures. It is a program of its own, because a process has one time zone.
 import { surveyFleet } from '../../src/report/fleet/survey.js';
-import { selectFleetRecords } from '../../src/Store/fleetRecords.js';
+import { selectFleetRecords } from '../../src/Store/files/fleetRecords.js';
 import { overviewIn, stateWith } from './fleetState.js';
 import { NOW as now, PERIODS, seededYear } from './seededYear.js';
 

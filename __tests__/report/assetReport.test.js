@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { assetReport } from '../../src/report/assetReport.js';
 import { testReport } from '../../src/report/testReport.js';
 import { setUpPrinter, wordsOf } from './printing.js';

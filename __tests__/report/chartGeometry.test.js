@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { batteryLives, DAY_MS } from '../../rules/history.js';
+import { batteryLives, DAY_MS } from '../../rules/standing/history.js';
 import { standingOf } from '../../rules/standing.js';
 import {
   healthBars,

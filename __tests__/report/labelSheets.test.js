@@ -1,5 +1,8 @@
 import jsQR from 'jsqr';
-import { readAssetLabel, writeAssetLabel } from '../../rules/assetLabel.js';
+import {
+  readAssetLabel,
+  writeAssetLabel,
+} from '../../rules/codes/assetLabel.js';
 import { createTranslator } from '../../src/locales/index.js';
 import { labelSheets, MOST_LABELS } from '../../src/report/labelSheets.js';
 import { drawPdf } from '../../test/pdf.js';

@@ -1,5 +1,5 @@
-import { withReadings } from '../../rules/acceptedCode.js';
-import { DAY_MS } from '../../rules/history.js';
+import { withReadings } from '../../rules/codes/acceptedCode.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { createTranslator } from '../../src/locales/index.js';
 import { createFormat } from '../../rules/words/format.js';
 import { paperFor } from '../../src/report/paper.js';

@@ -1,5 +1,5 @@
 import jsQR from 'jsqr';
-import { reportNumber, writeReportCode } from '../../rules/reportCode.js';
+import { reportNumber, writeReportCode } from '../../rules/codes/reportCode.js';
 import { PAPER_POINTS } from '../../src/report/paper.js';
 import { testReport } from '../../src/report/testReport.js';
 import { drawPdf } from '../../test/pdf.js';

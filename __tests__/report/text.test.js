@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { fitText, textWidth } from '../../src/report/fitText.js';
-import { html, render } from '../../rules/markup.js';
+import { html, render } from '../../rules/support/markup.js';
 import { pdfName } from '../../src/report/naming.js';
 import { paperFor } from '../../src/report/paper.js';
 import { rangesText } from '../../src/report/runs.js';

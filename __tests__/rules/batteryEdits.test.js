@@ -1,4 +1,7 @@
-import { changeableFacts, editsOfBattery } from '../../rules/batteryEdits.js';
+import {
+  changeableFacts,
+  editsOfBattery,
+} from '../../rules/batteries/batteryEdits.js';
 
 const admin = { id: 'admin', role: 'admin' };
 const technician = { id: 'technician', role: 'technician' };

@@ -2,7 +2,7 @@ import {
   ageInMonths,
   batteryIdentity,
   isInWarranty,
-} from '../../rules/batteryIdentity.js';
+} from '../../rules/batteries/batteryIdentity.js';
 
 const local = text => new Date(text).getTime();
 const savedOn = (day, fields) => ({

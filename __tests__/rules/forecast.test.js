@@ -2,8 +2,8 @@ import {
   forecastBattery,
   forecastOf,
   forecastsOf,
-} from '../../rules/forecast.js';
-import { DAY_MS } from '../../rules/history.js';
+} from '../../rules/batteries/forecast.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { standingOf } from '../../rules/standing.js';
 import { judge } from '../../rules/verdicts.js';
 

@@ -3,7 +3,7 @@ import {
   DAY_MS,
   effectiveTime,
   trendUpTo,
-} from '../../rules/history.js';
+} from '../../rules/standing/history.js';
 
 const START = Date.UTC(2026, 0, 1);
 const onDay = day => new Date(START + day * DAY_MS).toISOString();

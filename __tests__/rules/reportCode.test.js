@@ -3,7 +3,7 @@ import {
   readReportCode,
   reportNumber,
   writeReportCode,
-} from '../../rules/reportCode.js';
+} from '../../rules/codes/reportCode.js';
 import {
   MAX_CODE_LENGTH,
   readTesterCode,

@@ -2,11 +2,11 @@ import {
   firstDatedBy,
   rivalForLatest,
   timesAreApart,
-} from '../../rules/dating.js';
-import { findingsHiddenBy } from '../../rules/fewerBatteries.js';
+} from '../../rules/review/dating.js';
+import { findingsHiddenBy } from '../../rules/review/fewerBatteries.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
-import { batteryDoubt } from '../../rules/whichBattery.js';
+import { batteryDoubt } from '../../rules/review/whichBattery.js';
 import { buildCode, buildId } from '../../test/records.js';
 
 const NOW = Date.parse('2026-06-10T12:00:00Z');

@@ -1,4 +1,8 @@
-import { DAY_MS, effectiveTime, visitsOf } from '../../rules/history.js';
+import {
+  DAY_MS,
+  effectiveTime,
+  visitsOf,
+} from '../../rules/standing/history.js';
 import {
   declinableTestIds,
   findingsOfTest,

@@ -1,6 +1,6 @@
 import { hasValidCheckDigit } from '../../rules/vin.js';
 import { suggestFromVin } from '../../rules/vinHints.js';
-import { MAKERS } from '../../rules/vinTables/makers.js';
+import { MAKERS } from '../../rules/vin/makers.js';
 
 // A valid VIN from its first eight characters, a space and its tenth.
 function vinLike(sketch) {

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { findingsOfTest } from '../../rules/standing.js';
 import { readTesterCode } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
-import { watchedTestIds } from '../../rules/watchedTests.js';
+import { watchedTestIds } from '../../rules/standing/watchedTests.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 
 const anyTest = fc

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { buildAsset, buildTest, deleted, edited } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

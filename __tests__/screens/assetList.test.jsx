@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { testOf } from '../../test/datedTests.js';
 import { buildAsset } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

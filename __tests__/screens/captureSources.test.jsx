@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import QRCode from 'qrcode/lib/server.js';
-import { writeReportCode } from '../../rules/reportCode.js';
+import { writeReportCode } from '../../rules/codes/reportCode.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { createStandInServer } from '../../test/standInServer/index.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { selectConnectionTaskCount } from '../../src/Store/connections.js';
+import { selectConnectionTaskCount } from '../../src/Store/connections/connections.js';
 import { selectStanding } from '../../src/Store/fleet.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { batteryLives, DAY_MS } from '../../rules/history.js';
+import { batteryLives, DAY_MS } from '../../rules/standing/history.js';
 import { selectAssetById } from '../../src/Store/assets.js';
 import { buildTest } from '../../test/records.js';
 import { codeOf, openTruck } from '../../test/rounds.js';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveGroup } from '../../src/Store/groupEdits.js';
+import { saveGroup } from '../../src/Store/edits/groupEdits.js';
 import { selectGroups } from '../../src/Store/groups.js';
 import { testOf } from '../../test/datedTests.js';
 import { buildAsset, buildGroup } from '../../test/records.js';

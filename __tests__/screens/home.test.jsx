@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { beginSession, signOut } from '../../src/Store/session.js';
-import { editTest, saveTest } from '../../src/Store/testEdits.js';
+import { beginSession, signOut } from '../../src/Store/account/session.js';
+import { editTest, saveTest } from '../../src/Store/edits/testEdits.js';
 import { selectTestById } from '../../src/Store/tests.js';
 import {
   buildAsset,

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveTest } from '../../src/Store/testEdits.js';
+import { saveTest } from '../../src/Store/edits/testEdits.js';
 import { testOf } from '../../test/datedTests.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

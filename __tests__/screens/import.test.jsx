@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import { buildAsset, buildGroup } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

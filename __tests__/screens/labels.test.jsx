@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import QRCode from 'qrcode';
-import { writeAssetLabel } from '../../rules/assetLabel.js';
-import { deleteAsset, mergeAssets } from '../../src/Store/assetEdits.js';
+import { writeAssetLabel } from '../../rules/codes/assetLabel.js';
+import { deleteAsset, mergeAssets } from '../../src/Store/edits/assetEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { buildAsset, buildId } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

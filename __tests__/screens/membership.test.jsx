@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveAsset } from '../../src/Store/assetEdits.js';
-import { deleteTest, saveTest } from '../../src/Store/testEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
+import { deleteTest, saveTest } from '../../src/Store/edits/testEdits.js';
 import { bodyOf, times } from '../../test/apiClient.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { SAMPLE_CODES } from '../../rules/samples.js';
-import { saveAsset } from '../../src/Store/assetEdits.js';
-import { saveTest } from '../../src/Store/testEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
+import { saveTest } from '../../src/Store/edits/testEdits.js';
 import { buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { textsLike } from '../../test/screenQueries.js';

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectChosenGroupId } from '../../src/Store/groups.js';
-import { deleteTest } from '../../src/Store/testEdits.js';
+import { deleteTest } from '../../src/Store/edits/testEdits.js';
 import { buildAsset, buildGroup, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { rowOf, textsLike } from '../../test/screenQueries.js';

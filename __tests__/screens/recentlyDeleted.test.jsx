@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { saveTest } from '../../src/Store/testEdits.js';
+import { saveTest } from '../../src/Store/edits/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import {
   buildAsset,

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { LOGO_BOX } from '../../rules/logo.js';
+import { LOGO_BOX } from '../../rules/accounts/logo.js';
 import { selectPreferences } from '../../src/Store/preferences.js';
-import { selectIssuer } from '../../src/Store/reportRecords.js';
+import { selectIssuer } from '../../src/Store/files/reportRecords.js';
 import { addressOf, pngOf } from '../../test/logos.js';
 import { renderApp } from '../../test/renderApp.jsx';
 

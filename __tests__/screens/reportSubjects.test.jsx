@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { REPORT_KINDS } from '../../src/components/reports/reportKinds.js';
 import { buildAsset, buildGroup, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import {
   applyConnection,
   selectMember,
   signOut,
-} from '../../src/Store/session.js';
+} from '../../src/Store/account/session.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';

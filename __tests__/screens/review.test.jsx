@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { buildAsset, buildGroup, buildTest } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
 import { chooseGroup } from '../../src/Store/groups.js';

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
-import { writeReportCode } from '../../rules/reportCode.js';
-import { deleteAsset } from '../../src/Store/assetEdits.js';
-import { deleteTest } from '../../src/Store/testEdits.js';
+import { AppError } from '../../rules/support/appError.js';
+import { writeReportCode } from '../../rules/codes/reportCode.js';
+import { deleteAsset } from '../../src/Store/edits/assetEdits.js';
+import { deleteTest } from '../../src/Store/edits/testEdits.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { codeOf, startRound } from '../../test/rounds.js';
 import { createStandInServer } from '../../test/standInServer/index.js';

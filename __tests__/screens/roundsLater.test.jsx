@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { setMemberValue } from '../../src/Store/preferences.js';
-import { deleteTest } from '../../src/Store/testEdits.js';
+import { deleteTest } from '../../src/Store/edits/testEdits.js';
 import { buildTest } from '../../test/records.js';
 import { codeOf, openTruck, startRound } from '../../test/rounds.js';
 

@@ -5,9 +5,9 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { COLORS } from '../../src/look/tokens.js';
-import { saveTest } from '../../src/Store/testEdits.js';
+import { saveTest } from '../../src/Store/edits/testEdits.js';
 import { buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';
 import { createStandInDevice } from '../../test/standInDevice.jsx';

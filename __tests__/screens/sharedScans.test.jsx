@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { writeReportCode } from '../../rules/reportCode.js';
+import { writeReportCode } from '../../rules/codes/reportCode.js';
 import { selectRecentTests } from '../../src/Store/tests.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { pullAll } from '../../test/syncCalls.js';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { writeAssetLabel } from '../../rules/assetLabel.js';
+import { writeAssetLabel } from '../../rules/codes/assetLabel.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
-import { beginSession } from '../../src/Store/session.js';
-import { endSession } from '../../src/Store/sessionEnd.js';
+import { beginSession } from '../../src/Store/account/session.js';
+import { endSession } from '../../src/Store/account/sessionEnd.js';
 import { selectRecentTests } from '../../src/Store/tests.js';
 import { buildAsset, buildCode, buildTest } from '../../test/records.js';
 import { renderApp } from '../../test/renderApp.jsx';

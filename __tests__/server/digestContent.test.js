@@ -1,9 +1,9 @@
 import { getAdapter } from 'axios';
-import { WORK_LISTS } from '../../rules/findings.js';
+import { WORK_LISTS } from '../../rules/standing/findings.js';
 import { LIMITS } from '../../rules/limits.js';
 import { tallyFleet } from '../../server/services/digests/tally.js';
 import { findOrganization } from '../../server/services/organizationSummary.js';
-import { mergeAssets } from '../../src/Store/assetEdits.js';
+import { mergeAssets } from '../../src/Store/edits/assetEdits.js';
 import { selectWorkList } from '../../src/Store/fleet.js';
 import { bodyOf, times } from '../../test/apiClient.js';
 import {

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import pg from 'pg';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { keepHouse } from '../../server/services/housekeeping.js';
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
 import { createScratchDatabase, dropDatabase } from '../../test/database.js';

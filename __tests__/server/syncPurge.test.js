@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { keepHouse } from '../../server/services/housekeeping.js';
 import { times } from '../../test/apiClient.js';
 import { startRealServer } from '../../test/realServer.js';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { MOST_CSV_ROWS } from '../../src/spreadsheet/limits.js';
 import {
   csv,

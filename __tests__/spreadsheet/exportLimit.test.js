@@ -1,7 +1,7 @@
-import { timesOf } from '../../rules/periods.js';
+import { timesOf } from '../../rules/overview/periods.js';
 import { createTranslator, errorText } from '../../src/locales/index.js';
 import { MOST_EXPORTED_SHEET_ROWS } from '../../src/spreadsheet/limits.js';
-import { exportRecords } from '../../src/Store/exporting.js';
+import { exportRecords } from '../../src/Store/files/exporting.js';
 import { createMemoryFile } from '../../test/memoryFile.js';
 import { DECEMBER, NOW, stateWith, testAt } from '../overview/fleetState.js';
 

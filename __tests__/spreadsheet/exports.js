@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { withReadings } from '../../rules/acceptedCode.js';
+import { withReadings } from '../../rules/codes/acceptedCode.js';
 import { standingOf } from '../../rules/standing.js';
 import { assetColumns } from '../../src/spreadsheet/export/assetColumns.js';
 import { testColumns } from '../../src/spreadsheet/export/testColumns.js';

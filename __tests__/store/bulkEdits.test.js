@@ -2,10 +2,13 @@ import {
   deleteAsset,
   saveAsset,
   saveAssets,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import { selectAssetList, selectAssets } from '../../src/Store/assets.js';
-import { changeAssets, undoBulkChange } from '../../src/Store/bulkEdits.js';
-import { saveGroup } from '../../src/Store/groupEdits.js';
+import {
+  changeAssets,
+  undoBulkChange,
+} from '../../src/Store/edits/bulkEdits.js';
+import { saveGroup } from '../../src/Store/edits/groupEdits.js';
 import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 

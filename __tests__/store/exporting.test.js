@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { createTranslator } from '../../src/locales/index.js';
-import { exportRecords } from '../../src/Store/exporting.js';
+import { exportRecords } from '../../src/Store/files/exporting.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { bytesOfFile, createMemoryFile } from '../../test/memoryFile.js';
 import { buildAsset, buildGroup, buildTest } from '../../test/records.js';

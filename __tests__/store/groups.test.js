@@ -1,11 +1,11 @@
-import { deleteAsset, saveAsset } from '../../src/Store/assetEdits.js';
+import { deleteAsset, saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssetById, selectAssetList } from '../../src/Store/assets.js';
 import { selectIntervalDays } from '../../src/Store/fleet.js';
 import {
   deleteGroup,
   restoreGroup,
   saveGroup,
-} from '../../src/Store/groupEdits.js';
+} from '../../src/Store/edits/groupEdits.js';
 import { chooseGroup, selectChosenGroupId } from '../../src/Store/groups.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 

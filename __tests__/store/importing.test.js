@@ -1,9 +1,15 @@
 import { planImport } from '../../src/spreadsheet/planImport.js';
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import { selectGroups } from '../../src/Store/groups.js';
-import { applyImport, fleetToImportInto } from '../../src/Store/importing.js';
-import { selectLastImport, undoImport } from '../../src/Store/importUndo.js';
+import {
+  applyImport,
+  fleetToImportInto,
+} from '../../src/Store/files/importing.js';
+import {
+  selectLastImport,
+  undoImport,
+} from '../../src/Store/files/importUndo.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 
 const LIST = `Name,Kind,Depot,Notes,Status

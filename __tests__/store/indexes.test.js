@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { WORK_LISTS } from '../../rules/findings.js';
-import { positionOf } from '../../rules/history.js';
+import { WORK_LISTS } from '../../rules/standing/findings.js';
+import { positionOf } from '../../rules/standing/history.js';
 import { intervalDaysOf, standingOf } from '../../rules/standing.js';
 import { recordsChanged } from '../../src/Store/actions.js';
 import { selectAssetList } from '../../src/Store/assets.js';
@@ -15,7 +15,7 @@ import {
   selectTestsOfAsset,
 } from '../../src/Store/tests.js';
 import { toRow } from '../../src/sync/rows.js';
-import { packTest } from '../../src/sync/testLines.js';
+import { packTest } from '../../src/sync/cache/testLines.js';
 import {
   buildFleet,
   buildGroup,

@@ -3,12 +3,12 @@ import {
   mergeAssets,
   restoreAsset,
   saveAsset,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import { selectJoinedAssets } from '../../src/Store/assets.js';
-import { linkAsset } from '../../src/Store/connectionEdits.js';
-import { exportRecords } from '../../src/Store/exporting.js';
+import { linkAsset } from '../../src/Store/connections/connectionEdits.js';
+import { exportRecords } from '../../src/Store/files/exporting.js';
 import { selectStanding, selectWorkCounts } from '../../src/Store/fleet.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';

@@ -1,11 +1,11 @@
-import { saveAssets } from '../../src/Store/assetEdits.js';
+import { saveAssets } from '../../src/Store/edits/assetEdits.js';
 import { selectAssetList } from '../../src/Store/assets.js';
 import { selectStanding, selectWorkCounts } from '../../src/Store/fleet.js';
 import {
   selectReadingProgress,
   selectSummingProgress,
 } from '../../src/Store/readiness.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import { selectTestsWithSameStamp } from '../../src/Store/tests.js';
 import { mapAssets } from '../../src/Store/wholeFleet.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';

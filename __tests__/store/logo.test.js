@@ -1,7 +1,10 @@
-import { saveLogo } from '../../src/Store/logo.js';
-import { leaveOrganization, moveToTeam } from '../../src/Store/membership.js';
-import { selectIssuer } from '../../src/Store/reportRecords.js';
-import { signOut } from '../../src/Store/session.js';
+import { saveLogo } from '../../src/Store/account/logo.js';
+import {
+  leaveOrganization,
+  moveToTeam,
+} from '../../src/Store/account/membership.js';
+import { selectIssuer } from '../../src/Store/files/reportRecords.js';
+import { signOut } from '../../src/Store/account/session.js';
 import { bodyOf } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { addressOf, pngOf, uploadLogo } from '../../test/logos.js';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
-import { isDue, STATUSES, WORK_LISTS } from '../../rules/findings.js';
-import { periodAround, spanOf } from '../../rules/periods.js';
+import { isDue, STATUSES, WORK_LISTS } from '../../rules/standing/findings.js';
+import { periodAround, spanOf } from '../../rules/overview/periods.js';
 import { previousTest } from '../../rules/standing.js';
 import { REPORT_KINDS } from '../../src/components/reports/reportKinds.js';
 import { batteriesAsFound } from '../../src/present/batteryFacts.js';
@@ -9,7 +9,7 @@ import { assetSummary, visitSummary } from '../../src/present/rowSummaries.js';
 import { workReason } from '../../src/present/workReason.js';
 import { timelineOf } from '../../src/SignedIn/Assets/history/timeline.js';
 import { selectAssets } from '../../src/Store/assets.js';
-import { exportRecords } from '../../src/Store/exporting.js';
+import { exportRecords } from '../../src/Store/files/exporting.js';
 import {
   selectStanding,
   selectVisitStanding,

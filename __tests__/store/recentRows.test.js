@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { selectRecentRows } from '../../src/Store/recentRows.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildAsset, buildTest } from '../../test/records.js';

@@ -1,11 +1,11 @@
-import { WORK_LISTS } from '../../rules/findings.js';
-import { DAY_MS } from '../../rules/history.js';
+import { WORK_LISTS } from '../../rules/standing/findings.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { SAMPLE_CODES } from '../../rules/samples.js';
 import {
   deleteAsset,
   saveAsset,
   saveAssets,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import {
   selectAssetCount,
@@ -14,8 +14,8 @@ import {
   selectWorkList,
 } from '../../src/Store/fleet.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
-import { updateOrganization } from '../../src/Store/session.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import { updateOrganization } from '../../src/Store/account/session.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import {
   selectTestsOfAsset,
   selectTestsWithSameStamp,

@@ -1,5 +1,5 @@
-import { saveAsset } from '../../src/Store/assetEdits.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import {
   selectTestsOfAsset,
   selectTestsWithSameStamp,

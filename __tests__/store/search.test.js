@@ -1,7 +1,7 @@
-import { reportNumber } from '../../rules/reportCode.js';
-import { deleteAsset, saveAsset } from '../../src/Store/assetEdits.js';
+import { reportNumber } from '../../rules/codes/reportCode.js';
+import { deleteAsset, saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssetList } from '../../src/Store/assets.js';
-import { saveGroup } from '../../src/Store/groupEdits.js';
+import { saveGroup } from '../../src/Store/edits/groupEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

@@ -1,4 +1,4 @@
-import { reportNumber } from '../../rules/reportCode.js';
+import { reportNumber } from '../../rules/codes/reportCode.js';
 import { selectRecentRows } from '../../src/Store/recentRows.js';
 import { buildAsset } from '../../test/records.js';
 import { stateWith, testAt } from '../overview/fleetState.js';

@@ -1,10 +1,10 @@
 import { setStampLocation } from '../../src/Store/preferences.js';
-import { deleteAccount } from '../../src/Store/membership.js';
+import { deleteAccount } from '../../src/Store/account/membership.js';
 import {
   selectSignOutReason,
   selectStage,
   updateDisplayName,
-} from '../../src/Store/session.js';
+} from '../../src/Store/account/session.js';
 import { saveUnsent } from '../../test/headlessPhone.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 

@@ -1,6 +1,6 @@
-import { openCache } from '../../src/sync/cache.js';
-import { memberKeys } from '../../src/sync/keys.js';
-import { unpackTest } from '../../src/sync/testLines.js';
+import { openCache } from '../../src/sync/cache/cache.js';
+import { memberKeys } from '../../src/sync/storage/keys.js';
+import { unpackTest } from '../../src/sync/cache/testLines.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet, buildTest } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

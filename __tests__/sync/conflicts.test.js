@@ -1,8 +1,11 @@
-import { DAY_MS } from '../../rules/history.js';
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import { DAY_MS } from '../../rules/standing/history.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
-import { applyConnection, selectConnections } from '../../src/Store/session.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import {
+  applyConnection,
+  selectConnections,
+} from '../../src/Store/account/session.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import { bodyOf } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildAsset, buildTest, deleted } from '../../test/records.js';

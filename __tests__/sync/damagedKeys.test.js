@@ -2,7 +2,7 @@ import {
   selectPreferences,
   selectStampLocation,
 } from '../../src/Store/preferences.js';
-import { selectUnfinishedRound } from '../../src/Store/rounds.js';
+import { selectUnfinishedRound } from '../../src/Store/rounds/rounds.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 
 const ANY_DAMAGE = ['{"cut', '', '7', '"text"', '[1]', 'null'];

@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import { recentlyDeleted } from '../../src/Store/deleted.js';
 import { selectGroups } from '../../src/Store/groups.js';
-import { selectPasskeyOfferEnded } from '../../src/Store/passkeys.js';
+import { selectPasskeyOfferEnded } from '../../src/Store/account/passkeys.js';
 import {
   selectPreferences,
   selectStampLocation,
 } from '../../src/Store/preferences.js';
-import { selectUnfinishedRound } from '../../src/Store/rounds.js';
+import { selectUnfinishedRound } from '../../src/Store/rounds/rounds.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { createVirtualTime, settle } from '../../test/virtualTime.js';
 

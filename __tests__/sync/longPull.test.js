@@ -1,6 +1,6 @@
-import { openCache } from '../../src/sync/cache.js';
-import { createDisk } from '../../src/sync/disk.js';
-import { memberKeys } from '../../src/sync/keys.js';
+import { openCache } from '../../src/sync/cache/cache.js';
+import { createDisk } from '../../src/sync/storage/disk.js';
+import { memberKeys } from '../../src/sync/storage/keys.js';
 import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet, buildTest, edited } from '../../test/records.js';

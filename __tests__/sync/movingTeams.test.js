@@ -1,9 +1,15 @@
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssets } from '../../src/Store/assets.js';
-import { loadLeftBehind } from '../../src/Store/leftBehind.js';
-import { leaveOrganization, moveToTeam } from '../../src/Store/membership.js';
-import { selectOrganization, selectStage } from '../../src/Store/session.js';
-import { editTest } from '../../src/Store/testEdits.js';
+import { loadLeftBehind } from '../../src/Store/account/leftBehind.js';
+import {
+  leaveOrganization,
+  moveToTeam,
+} from '../../src/Store/account/membership.js';
+import {
+  selectOrganization,
+  selectStage,
+} from '../../src/Store/account/session.js';
+import { editTest } from '../../src/Store/edits/testEdits.js';
 import { bodyOf } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildAsset, buildCode } from '../../test/records.js';

@@ -1,10 +1,10 @@
-import { saveAssets } from '../../src/Store/assetEdits.js';
+import { saveAssets } from '../../src/Store/edits/assetEdits.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import {
   deleteTest,
   editTest,
   restoreTest,
-} from '../../src/Store/testEdits.js';
+} from '../../src/Store/edits/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { settle } from '../../test/virtualTime.js';
 

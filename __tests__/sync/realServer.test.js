@@ -1,8 +1,11 @@
 import axios from 'axios';
 import { selectAssetById } from '../../src/Store/assets.js';
-import { selectSignOutReason, stopApp } from '../../src/Store/session.js';
-import { editTest } from '../../src/Store/testEdits.js';
-import { systemClock } from '../../src/sync/clock.js';
+import {
+  selectSignOutReason,
+  stopApp,
+} from '../../src/Store/account/session.js';
+import { editTest } from '../../src/Store/edits/testEdits.js';
+import { systemClock } from '../../src/sync/time/clock.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
 import { startRealServer } from '../../test/realServer.js';
 import { buildCode, buildFleet } from '../../test/records.js';

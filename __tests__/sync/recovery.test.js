@@ -2,12 +2,12 @@ import {
   mergeAssets,
   restoreAsset,
   saveAsset,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import {
   deleteTest,
   editTest,
   restoreTest,
-} from '../../src/Store/testEdits.js';
+} from '../../src/Store/edits/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildAsset, buildId, buildTest, deleted } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

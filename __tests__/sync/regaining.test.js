@@ -1,4 +1,4 @@
-import { createOrganization } from '../../src/Store/membership.js';
+import { createOrganization } from '../../src/Store/account/membership.js';
 import { setStampLocation } from '../../src/Store/preferences.js';
 import {
   selectMembers,
@@ -6,7 +6,7 @@ import {
   selectStage,
   signOut,
   updateDisplayName,
-} from '../../src/Store/session.js';
+} from '../../src/Store/account/session.js';
 import { bodyOf, newAddress, outcomeOf } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildCode } from '../../test/records.js';

@@ -1,8 +1,8 @@
-import { saveAssets } from '../../src/Store/assetEdits.js';
-import { stopApp } from '../../src/Store/session.js';
-import { requestCode } from '../../src/Store/signIn.js';
+import { saveAssets } from '../../src/Store/edits/assetEdits.js';
+import { stopApp } from '../../src/Store/account/session.js';
+import { requestCode } from '../../src/Store/account/signIn.js';
 import { discardRefused, retryFailed } from '../../src/Store/syncStatus.js';
-import { deleteTest, editTest } from '../../src/Store/testEdits.js';
+import { deleteTest, editTest } from '../../src/Store/edits/testEdits.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { never } from '../../test/network.js';
 import { buildTest } from '../../test/records.js';

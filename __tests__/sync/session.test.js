@@ -7,7 +7,7 @@ import {
 import {
   createOrganization,
   joinOrganization,
-} from '../../src/Store/membership.js';
+} from '../../src/Store/account/membership.js';
 import {
   beginSession,
   selectAccount,
@@ -20,8 +20,8 @@ import {
   updateDisplayName,
   updateOrganization,
   verifyCode,
-} from '../../src/Store/session.js';
-import { requestCode } from '../../src/Store/signIn.js';
+} from '../../src/Store/account/session.js';
+import { requestCode } from '../../src/Store/account/signIn.js';
 import { bodyOf, newAddress } from '../../test/apiClient.js';
 import { saveUnsent } from '../../test/headlessPhone.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../rules/limits.js';
-import { saveAssets } from '../../src/Store/assetEdits.js';
+import { saveAssets } from '../../src/Store/edits/assetEdits.js';
 import { times } from '../../test/apiClient.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet } from '../../test/records.js';

@@ -1,5 +1,5 @@
-import { selectStage, startApp } from '../../src/Store/session.js';
-import { FORMAT_VERSION } from '../../src/sync/keys.js';
+import { selectStage, startApp } from '../../src/Store/account/session.js';
+import { FORMAT_VERSION } from '../../src/sync/storage/keys.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildFleet, buildTest, edited } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';

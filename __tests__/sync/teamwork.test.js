@@ -3,18 +3,18 @@ import {
   mergeAssets,
   restoreAsset,
   saveAsset,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import { selectAssetById, selectAssets } from '../../src/Store/assets.js';
 import { selectStrandedAssetIds } from '../../src/Store/deleted.js';
 import { selectStanding } from '../../src/Store/fleet.js';
-import { deleteGroup, saveGroup } from '../../src/Store/groupEdits.js';
+import { deleteGroup, saveGroup } from '../../src/Store/edits/groupEdits.js';
 import { selectGroups } from '../../src/Store/groups.js';
-import { loadTotals } from '../../src/Store/membership.js';
+import { loadTotals } from '../../src/Store/account/membership.js';
 import {
   deleteTest,
   editTest,
   restoreTest,
-} from '../../src/Store/testEdits.js';
+} from '../../src/Store/edits/testEdits.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildCode, buildId } from '../../test/records.js';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { readAcceptedCode } from '../../rules/acceptedCode.js';
+import { readAcceptedCode } from '../../rules/codes/acceptedCode.js';
 import { readTesterCode, withChecksum } from '../../rules/testerCode.js';
 import { judge } from '../../rules/verdicts.js';
-import { packTest, unpackTest } from '../../src/sync/testLines.js';
+import { packTest, unpackTest } from '../../src/sync/cache/testLines.js';
 import { buildId, buildTest, deleted } from '../../test/records.js';
 
 const spelled = (key, ...values) =>

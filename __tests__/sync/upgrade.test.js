@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import axios from 'axios';
-import { deleteAsset, restoreAsset } from '../../src/Store/assetEdits.js';
+import { deleteAsset, restoreAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import { recentlyDeleted } from '../../src/Store/deleted.js';
-import { stopApp } from '../../src/Store/session.js';
+import { stopApp } from '../../src/Store/account/session.js';
 import { selectTestsOfAsset } from '../../src/Store/tests.js';
-import { systemClock } from '../../src/sync/clock.js';
+import { systemClock } from '../../src/sync/time/clock.js';
 import { dropDatabase } from '../../test/database.js';
 import { createFirstReleaseDatabase } from '../../test/firstReleaseDatabase.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';

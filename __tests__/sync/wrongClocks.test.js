@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../rules/history.js';
-import { saveAsset } from '../../src/Store/assetEdits.js';
+import { DAY_MS } from '../../rules/standing/history.js';
+import { saveAsset } from '../../src/Store/edits/assetEdits.js';
 import { selectStanding } from '../../src/Store/fleet.js';
 import { createHeadlessTeam } from '../../test/headlessTeam.js';
 import { buildCode } from '../../test/records.js';

@@ -1,4 +1,4 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { createTranslator, errorText, WORDS } from '../../src/locales/index.js';
 
 function flatten(words, path = []) {

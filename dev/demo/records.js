@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isStandby } from '../../rules/assetKinds.js';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { writeTesterCode } from '../../rules/testerCode.js';
 import { seededRandom } from '../../test/records.js';
 

@@ -1,4 +1,4 @@
-import { dayOf, noonOn } from '../../rules/dates.js';
+import { dayOf, noonOn } from '../../rules/support/dates.js';
 
 // Each key press of a year is a change: 0002, 0020, 0202.
 const EARLIEST = '1900-01-01';

@@ -1,4 +1,4 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { WORDS } from '../../src/locales/index.js';
 import { presentSheet } from '../phone/systemSheets.js';
 import { bytesOf, chooseFile } from './chooseFile.js';

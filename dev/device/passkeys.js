@@ -3,7 +3,7 @@ import {
   startAuthentication,
   startRegistration,
 } from '@simplewebauthn/browser';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 
 function cancelledOrFailed(error) {
   if (error.name === 'NotAllowedError' || error.name === 'AbortError') {

@@ -1,4 +1,4 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { PICKER_MAX_SIDE, PICKER_QUALITY } from '../../src/photo/limits.js';
 import { takePicture } from '../scene/feed.js';
 import { world } from '../world.js';

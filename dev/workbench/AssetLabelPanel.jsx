@@ -1,7 +1,7 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { writeAssetLabel } from '../../rules/assetLabel.js';
+import { writeAssetLabel } from '../../rules/codes/assetLabel.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import Entry from './Entry.jsx';
 import Panel from './Panel.jsx';

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../support/refusal.js';
 import { isAdmin } from './roles.js';
 
 // The only reasons for a 401 that make a phone erase its copy of the records.

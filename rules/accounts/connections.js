@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../support/refusal.js';
 import { meantShare, shareFields, sideOf } from './shares.js';
 
 export const OPEN_STATUSES = ['pending', 'accepted'];

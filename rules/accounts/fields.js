@@ -1,6 +1,6 @@
-import { accepted, refused } from '../checkResult.js';
+import { accepted, refused } from '../support/checkResult.js';
 import { LIMITS } from '../limits.js';
-import { cleanLine, isLongerThan, normalized } from '../text.js';
+import { cleanLine, isLongerThan, normalized } from '../support/text.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_MINUTES = 10;

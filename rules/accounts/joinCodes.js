@@ -1,5 +1,5 @@
-import { withoutSeparators } from '../barcodeText.js';
-import { normalized } from '../text.js';
+import { withoutSeparators } from '../codes/barcodeText.js';
+import { normalized } from '../support/text.js';
 
 // No 0, O, 1, I or L: people read these codes aloud and copy them by hand.
 export const JOIN_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';

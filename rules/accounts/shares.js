@@ -1,9 +1,9 @@
 // A share is what one side of a connection lets the other see: 'all', 'none' or {groupIds}.
 // It is null until that side has chosen, and then shares nothing either.
-import { accepted, refused } from '../checkResult.js';
+import { accepted, refused } from '../support/checkResult.js';
 import { LIMITS } from '../limits.js';
 import { checkId } from '../records/valueChecks.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../support/refusal.js';
 
 export const SCOPES = ['groups', 'all', 'none'];
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../support/refusal.js';
 import { checkIsNewcomer } from './access.js';
 import { isActive, isAdmin, isOnlyAdmin, leavingOutcome } from './roles.js';
 

@@ -1,5 +1,5 @@
 import { firstStamp } from '../sync/stamps.js';
-import { onDueAfter } from '../workSummary.js';
+import { onDueAfter } from '../standing/workSummary.js';
 
 // An asset has the first of these that fits it.
 export const CONDITIONS = ['failed', 'check', 'due', 'untested', 'good'];

@@ -1,7 +1,7 @@
-import { DAY_MS } from '../history.js';
-import { median } from '../median.js';
-import { standingsOver } from '../standingThen.js';
-import { summaryOfStanding } from '../workSummary.js';
+import { DAY_MS } from '../standing/history.js';
+import { median } from '../support/median.js';
+import { standingsOver } from '../standing/standingThen.js';
+import { summaryOfStanding } from '../standing/workSummary.js';
 import {
   conditionOf,
   CONDITIONS,

@@ -4,8 +4,8 @@ import {
   measured,
   systemFaultOf,
   systemOf,
-} from '../findings.js';
-import { effectiveTime } from '../history.js';
+} from '../standing/findings.js';
+import { effectiveTime } from '../standing/history.js';
 
 // The first of the items that end a list and all pass.
 const firstOfLastRun = (items, passes) =>

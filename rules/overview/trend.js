@@ -1,4 +1,4 @@
-import { summaryOfLists } from '../workSummary.js';
+import { summaryOfLists } from '../standing/workSummary.js';
 import { onTimePercent, wasInFleet, wasLate } from './condition.js';
 import { looseWorkIn, savedSince, workIn } from './work.js';
 

@@ -1,12 +1,12 @@
-import { ageInMonths, batteryIdentity } from '../batteryIdentity.js';
-import { hasFailed } from '../findings.js';
+import { ageInMonths, batteryIdentity } from '../batteries/batteryIdentity.js';
+import { hasFailed } from '../standing/findings.js';
 import {
   batteryLives,
   effectiveTime,
   positionOf,
   timeline,
   VISIT_GAP_MS,
-} from '../history.js';
+} from '../standing/history.js';
 import { isSample } from '../samples.js';
 import { toStamp } from '../sync/stamps.js';
 

@@ -1,5 +1,5 @@
 import { ASSET_KINDS } from '../assetKinds.js';
-import { refused } from '../checkResult.js';
+import { refused } from '../support/checkResult.js';
 import { LIMITS } from '../limits.js';
 import { readVin } from '../vin.js';
 import { BY_POSITION, byValueUpTo } from './lists.js';

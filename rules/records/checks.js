@@ -1,4 +1,4 @@
-import { accepted } from '../checkResult.js';
+import { accepted } from '../support/checkResult.js';
 import { itemStampNames } from '../sync/itemStamps.js';
 import { byKind, DECLARATIONS, FIELDS, missingField } from './kinds.js';
 import { checkId, checkTime, MALFORMED, optional } from './valueChecks.js';

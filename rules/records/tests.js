@@ -1,5 +1,5 @@
-import { accepted, refused } from '../checkResult.js';
-import { startsWithRealDate } from '../dates.js';
+import { accepted, refused } from '../support/checkResult.js';
+import { startsWithRealDate } from '../support/dates.js';
 import { LIMITS } from '../limits.js';
 import { readTesterCode } from '../testerCode.js';
 import {

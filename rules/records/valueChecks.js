@@ -1,10 +1,10 @@
 // Each check takes a value as typed or stored, and gives {ok, value} or {ok: false, reason}.
 import { readEmail, readTestInterval } from '../accounts/fields.js';
 import { readBatteryCode } from '../batteryCode.js';
-import { accepted, refused } from '../checkResult.js';
-import { startsWithRealDate } from '../dates.js';
+import { accepted, refused } from '../support/checkResult.js';
+import { startsWithRealDate } from '../support/dates.js';
 import { LIMITS } from '../limits.js';
-import { cleanLine, cleanParagraphs, isLongerThan } from '../text.js';
+import { cleanLine, cleanParagraphs, isLongerThan } from '../support/text.js';
 
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const ISO_TIME =

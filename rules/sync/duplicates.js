@@ -1,7 +1,7 @@
 // What a push does about records that stand for one thing.
-import { listsBy } from '../listsBy.js';
+import { listsBy } from '../support/listsBy.js';
 import { uniqueKey } from '../records/kinds.js';
-import { isSameTest } from '../scans.js';
+import { isSameTest } from '../standing/scans.js';
 import { readTesterCode, writeTesterCode } from '../testerCode.js';
 import { withChange } from './changes.js';
 import { completeMerge, olderFirst } from './merges.js';

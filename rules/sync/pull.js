@@ -1,4 +1,4 @@
-import { withFormerIds } from '../joins.js';
+import { withFormerIds } from '../standing/joins.js';
 import { LIMITS } from '../limits.js';
 import { byKind, KINDS } from '../records/kinds.js';
 import { SHARED_KINDS } from './sharing.js';

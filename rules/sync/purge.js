@@ -1,4 +1,4 @@
-import { DAY_MS } from '../history.js';
+import { DAY_MS } from '../standing/history.js';
 import { LIMITS } from '../limits.js';
 import { toStamp } from './stamps.js';
 

@@ -1,7 +1,7 @@
 import { isAdmin } from '../accounts/roles.js';
 import { LIMITS } from '../limits.js';
 import { byKind, DECLARATIONS, KINDS } from '../records/kinds.js';
-import { Refusal } from '../refusal.js';
+import { Refusal } from '../support/refusal.js';
 import { keepEarlierTestsUnshared } from './bringing.js';
 import { carryToOtherScans, mergeTwins } from './duplicates.js';
 import { createDraft } from './draft.js';

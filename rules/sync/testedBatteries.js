@@ -1,6 +1,6 @@
 // Undoing a merge gives back the smaller number of batteries. That must not hide what the asset's
 // own tests have found since at the higher positions.
-import { positionOf } from '../history.js';
+import { positionOf } from '../standing/history.js';
 
 // A number that someone entered in between stays as it is.
 export function countAfterUndo({ before, after }, tests) {

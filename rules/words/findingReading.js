@@ -1,4 +1,4 @@
-import { effectiveTime } from '../history.js';
+import { effectiveTime } from '../standing/history.js';
 
 function watchReading({ test, reasons }, battery, { t, format }) {
   const { previous, change, peers } = battery;

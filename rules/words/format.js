@@ -1,4 +1,4 @@
-import { DAY_MS } from '../history.js';
+import { DAY_MS } from '../standing/history.js';
 
 const NUMBER_STYLES = {
   integer: { maximumFractionDigits: 0 },

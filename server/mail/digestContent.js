@@ -1,6 +1,10 @@
-import { batteryStatusOf, WORK_LISTS } from '../../rules/findings.js';
-import { effectiveTime, inTimeOrder, positionOf } from '../../rules/history.js';
-import { listsBy } from '../../rules/listsBy.js';
+import { batteryStatusOf, WORK_LISTS } from '../../rules/standing/findings.js';
+import {
+  effectiveTime,
+  inTimeOrder,
+  positionOf,
+} from '../../rules/standing/history.js';
+import { listsBy } from '../../rules/support/listsBy.js';
 import { dotted } from '../../rules/words/dotted.js';
 import { readingText } from '../../rules/words/findingReading.js';
 import { createFormat } from '../../rules/words/format.js';

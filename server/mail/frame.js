@@ -1,4 +1,4 @@
-import { html, render } from '../../rules/markup.js';
+import { html, render } from '../../rules/support/markup.js';
 
 const FONT =
   "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";

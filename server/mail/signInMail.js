@@ -1,4 +1,4 @@
-import { html } from '../../rules/markup.js';
+import { html } from '../../rules/support/markup.js';
 import { framed, heading, languageOf } from './frame.js';
 import { SIGN_IN_WORDS } from './signInWords.js';
 

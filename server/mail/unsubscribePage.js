@@ -1,4 +1,4 @@
-import { html } from '../../rules/markup.js';
+import { html } from '../../rules/support/markup.js';
 import { digestWordsFor } from './digestWords.js';
 import { framed, heading } from './frame.js';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 
 export function refuseUnknownRoute() {
   throw new Refusal(404, 'not_found', 'There is no such route.');

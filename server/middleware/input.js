@@ -1,7 +1,7 @@
 import express from 'express';
 import { z } from 'zod';
 import { readDisplayName } from '../../rules/accounts/fields.js';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 
 const SMALL_BODY_BYTES = 32 * 1024;
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { Router } from 'express';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 
 export const healthRoutes = ({ db, log }) =>
   Router()

@@ -1,7 +1,11 @@
 import { Router } from 'express';
 import { z } from 'zod';
 import { describeOrganization } from '../../rules/accounts/views.js';
-import { describeLogo, LOGO_BYTES, readLogo } from '../../rules/logo.js';
+import {
+  describeLogo,
+  LOGO_BYTES,
+  readLogo,
+} from '../../rules/accounts/logo.js';
 import { requireAdmin, requireMember } from '../middleware/guards.js';
 import { byRule, jsonBody } from '../middleware/input.js';
 import { findLogo, replaceLogo } from '../services/logos.js';

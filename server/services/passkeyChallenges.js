@@ -1,5 +1,5 @@
 import { and, eq, gt, isNull } from 'drizzle-orm';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 import { addSeconds, MINUTE } from '../clock.js';
 import { passkeyChallenges } from '../db/schema/accounts.js';
 import { relyingParty } from './relyingParty.js';

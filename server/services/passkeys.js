@@ -10,7 +10,7 @@ import {
   isoUint8Array,
 } from '@simplewebauthn/server/helpers';
 import { and, eq } from 'drizzle-orm';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 import { passkeys } from '../db/schema/accounts.js';
 import {
   CHALLENGE_SECONDS,

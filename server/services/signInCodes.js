@@ -4,7 +4,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MINUTES,
 } from '../../rules/accounts/fields.js';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 import { addSeconds, MINUTE } from '../clock.js';
 import { signInCodes, users } from '../db/schema/accounts.js';
 import { wasAddressRefused } from '../mail/mailer.js';

@@ -1,5 +1,5 @@
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 import { addSeconds } from '../clock.js';
 import { prepared } from '../db/connect.js';
 import { throttles } from '../db/schema/accounts.js';

@@ -7,7 +7,7 @@ import DeleteAccountDialog from '../components/account/DeleteAccountDialog.jsx';
 import SignOutDialog from '../components/account/SignOutDialog.jsx';
 import Text from '../components/ui/Text.jsx';
 import { useLook } from '../context/LookContext.jsx';
-import { selectAccount } from '../Store/session.js';
+import { selectAccount } from '../Store/account/session.js';
 
 export default function AccountExits() {
   const { t } = useTranslation('signIn');

@@ -8,7 +8,7 @@ import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import { useToast } from '../context/ToastContext.jsx';
 import { useAction } from '../hooks/useAction.js';
-import { verifyCode } from '../Store/session.js';
+import { verifyCode } from '../Store/account/session.js';
 import CodeBoxes from './CodeBoxes.jsx';
 import WelcomePage from './WelcomePage.jsx';
 

@@ -11,7 +11,10 @@ import {
 import { readInviteCode } from '../../rules/accounts/joinCodes.js';
 import LeftBehindNotices from '../components/account/LeftBehindNotices.jsx';
 import FormField from '../components/ui/FormField.jsx';
-import { createOrganization, joinOrganization } from '../Store/membership.js';
+import {
+  createOrganization,
+  joinOrganization,
+} from '../Store/account/membership.js';
 import AccountExits from './AccountExits.jsx';
 import OneFieldForm from './OneFieldForm.jsx';
 import WelcomePage from './WelcomePage.jsx';

@@ -5,7 +5,7 @@ import {
   forgetCodeRequest,
   requestCode,
   selectCodeRequest,
-} from '../Store/signIn.js';
+} from '../Store/account/signIn.js';
 import AddressStep from './AddressStep.jsx';
 import CodeStep from './CodeStep.jsx';
 

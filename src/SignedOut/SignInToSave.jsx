@@ -6,7 +6,7 @@ import Button from '../components/ui/Button.jsx';
 import ErrorNotice from '../components/ui/ErrorNotice.jsx';
 import { useLook } from '../context/LookContext.jsx';
 import { useAction } from '../hooks/useAction.js';
-import { keepTests } from '../Store/keptTests.js';
+import { keepTests } from '../Store/account/keptTests.js';
 
 // A footer. Children are buttons that share its row.
 export default function SignInToSave({ scan, children }) {

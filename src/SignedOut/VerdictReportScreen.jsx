@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { unsavedTest } from '../../rules/unsavedTest.js';
+import { unsavedTest } from '../../rules/review/unsavedTest.js';
 import { useReportPaper } from '../components/reports/useReportPaper.js';
 import Screen from '../components/ui/Screen.jsx';
 import { useHeader } from '../components/ui/useHeader.jsx';

@@ -1,9 +1,9 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { positionOf } from '../../rules/history.js';
-import { memoizeIn } from '../../rules/memoize.js';
+import { positionOf } from '../../rules/standing/history.js';
+import { memoizeIn } from '../../rules/support/memoize.js';
 import { isArchived } from '../../rules/standing.js';
 import { isLive } from '../sync/rows.js';
-import { savedAtOf } from '../sync/testLines.js';
+import { savedAtOf } from '../sync/cache/testLines.js';
 import { createListSelector } from './listSelector.js';
 import {
   lastRowOf,

@@ -1,10 +1,10 @@
 // Deleted records are few and seldom wanted, so they are read from the replica and not indexed.
 import { mayChangeTest } from '../../rules/accounts/roles.js';
-import { listsBy } from '../../rules/listsBy.js';
-import { asOneTest, groupScans } from '../../rules/scans.js';
+import { listsBy } from '../../rules/support/listsBy.js';
+import { asOneTest, groupScans } from '../../rules/standing/scans.js';
 import { toRow } from '../sync/rows.js';
-import { selectMember } from './session.js';
-import { engineOf } from './writing.js';
+import { selectMember } from './account/session.js';
+import { engineOf } from './edits/writing.js';
 
 const newestFirst = (first, second) =>
   first.deletedAt + first.id < second.deletedAt + second.id ? 1 : -1;

@@ -1,19 +1,19 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
-import { WORK_LISTS } from '../../rules/findings.js';
+import { WORK_LISTS } from '../../rules/standing/findings.js';
 import {
   intervalDaysOf,
   standingAtVisit,
   standingOf,
 } from '../../rules/standing.js';
-import { dueTimeOf, onDueAfter } from '../../rules/workSummary.js';
+import { dueTimeOf, onDueAfter } from '../../rules/standing/workSummary.js';
 import { selectAssetById } from './assets.js';
 import { createListSelector } from './listSelector.js';
 import { oursIn, ownRows } from './records/assetIndex.js';
 import { inOrder, merged, namedIn } from './records/byName.js';
 import { lookUp, NONE } from './records/table.js';
 import { matchingAssetIds } from './records/testSearch.js';
-import { selectOrganization } from './session.js';
+import { selectOrganization } from './account/session.js';
 import { selectTestById, selectTestsOfAsset } from './tests.js';
 
 const selectRecords = state => state.records;

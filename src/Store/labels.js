@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectAssetById, selectIsAssetDeleted } from './assets.js';
 import { selectGroupById } from './groups.js';
-import { selectIssuer } from './reportRecords.js';
-import { selectMember } from './session.js';
+import { selectIssuer } from './files/reportRecords.js';
+import { selectMember } from './account/session.js';
 
 // What a scanned label stands for: {asset}, or {problem}.
 export function selectLabelled(state, assetId) {

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { overviewOf, reviewAsset } from '../../rules/overview/figures.js';
-import { mapInSlices } from '../../rules/slices.js';
+import { mapInSlices } from '../../rules/support/slices.js';
 import { toStamp } from '../../rules/sync/stamps.js';
-import { storedSummaryAt } from '../../rules/workSummary.js';
-import { savedAtOf, sharedByOf } from '../sync/testLines.js';
+import { storedSummaryAt } from '../../rules/standing/workSummary.js';
+import { savedAtOf, sharedByOf } from '../sync/cache/testLines.js';
 import { intervalOf } from './fleet.js';
 import { assetsInGroup } from './records/assetIndex.js';
 import { summaryOf } from './records/summaries.js';
@@ -15,7 +15,7 @@ import {
   testOf,
   testsOfAsset,
 } from './records/testReader.js';
-import { selectOrganization } from './session.js';
+import { selectOrganization } from './account/session.js';
 
 // The part of the state that work over the whole fleet reads. It keeps its reference while the rest changes.
 export const selectFleetState = createSelector(

@@ -1,13 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { PAPER_POINTS } from '../report/paper.js';
-import { memberKeys, PREFERENCES_KEY } from '../sync/keys.js';
+import { memberKeys, PREFERENCES_KEY } from '../sync/storage/keys.js';
 import {
   isListOf,
   isObject,
   isText,
   readSoundFields,
-} from '../sync/soundFields.js';
+} from '../sync/storage/soundFields.js';
 import { memberClosed } from './actions.js';
 
 export const THEMES = ['system', 'light', 'dark'];

@@ -1,4 +1,4 @@
-import { giveWay } from '../../rules/slices.js';
+import { giveWay } from '../../rules/support/slices.js';
 import { recordsChanged, summingWentOn } from './actions.js';
 import { ownRows } from './records/assetIndex.js';
 

@@ -1,6 +1,10 @@
-import { DAY_MS, effectiveTime, positionOf } from '../../rules/history.js';
-import { memoizeIn } from '../../rules/memoize.js';
-import { reportNumber, reportNumberIn } from '../../rules/reportCode.js';
+import {
+  DAY_MS,
+  effectiveTime,
+  positionOf,
+} from '../../rules/standing/history.js';
+import { memoizeIn } from '../../rules/support/memoize.js';
+import { reportNumber, reportNumberIn } from '../../rules/codes/reportCode.js';
 import { visitsToShow } from '../../rules/standing.js';
 import { selectAssetById } from './assets.js';
 import { selectRecentTests, selectTestsOfAsset } from './tests.js';

@@ -1,15 +1,15 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { createApi } from '../api/client.js';
-import { systemClock } from '../sync/clock.js';
-import { createDisk } from '../sync/disk.js';
+import { systemClock } from '../sync/time/clock.js';
+import { createDisk } from '../sync/storage/disk.js';
 import { createQueue } from '../sync/queue.js';
 import { recordsChanged } from './actions.js';
-import { bulkChangeMade, bulkChangeReducer } from './bulkEdits.js';
-import { keptTestsReducer } from './keptTests.js';
+import { bulkChangeMade, bulkChangeReducer } from './edits/bulkEdits.js';
+import { keptTestsReducer } from './account/keptTests.js';
 import { preferencesSlice } from './preferences.js';
 import { recordsReducer } from './records/reducer.js';
-import { endSession } from './sessionEnd.js';
-import { sessionSlice } from './sessionSlice.js';
+import { endSession } from './account/sessionEnd.js';
+import { sessionSlice } from './account/sessionSlice.js';
 import { syncStatusSlice } from './syncStatus.js';
 
 // The development checks would walk every test on every action. The rest of the state is small,

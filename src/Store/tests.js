@@ -1,4 +1,8 @@
-import { isTombstone, sharedByOf, unpackTest } from '../sync/testLines.js';
+import {
+  isTombstone,
+  sharedByOf,
+  unpackTest,
+} from '../sync/cache/testLines.js';
 import { createListSelector } from './listSelector.js';
 import { survivorOf } from './records/assetIndex.js';
 import { newestFirst, newestTests } from './records/newestTests.js';

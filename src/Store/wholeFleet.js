@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { mapInSlices } from '../../rules/slices.js';
-import { assetKeyOf, sharedByOf } from '../sync/testLines.js';
+import { mapInSlices } from '../../rules/support/slices.js';
+import { assetKeyOf, sharedByOf } from '../sync/cache/testLines.js';
 import { selectAssets } from './assets.js';
 import { selectIntervalDays } from './fleet.js';
 import { homeOfKey, isOurs, ownRows } from './records/assetIndex.js';

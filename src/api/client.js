@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { meansGone } from '../../rules/accounts/access.js';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 
 const TIMEOUT_MS = 10_000;
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];

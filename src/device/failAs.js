@@ -1,4 +1,4 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 
 // Each library rejects in its own shape. The app sees one AppError.
 export async function failAs(code, work) {

@@ -5,7 +5,7 @@ import {
   pick,
   saveDocuments,
 } from '@react-native-documents/picker';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { failAs } from './failAs.js';
 import {
   clearOutgoingFiles,

@@ -1,5 +1,5 @@
 import { Passkey } from 'react-native-passkey';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 
 const PASSKEY_ERRORS = {
   NoCredentials: 'passkey_none',

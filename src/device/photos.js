@@ -1,7 +1,7 @@
 import { CachesDirectoryPath, readDir } from '@dr.pogodin/react-native-fs';
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { PICKER_MAX_SIDE, PICKER_QUALITY } from '../photo/limits.js';
 import { failAs } from './failAs.js';
 import { removeFile, toPath } from './localFiles.js';

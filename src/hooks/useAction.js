@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { useDevice } from '../context/DeviceContext.jsx';
 
 // Runs one call at a time, so a double tap acts once. `run` never rejects: a failure lands in `error`.

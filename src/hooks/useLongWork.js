@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { useDevice } from '../context/DeviceContext.jsx';
 
 // Runs `work({signal, onProgress})`, and stops it when the screen closes or hands in other work.

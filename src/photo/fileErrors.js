@@ -1,4 +1,4 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { MAX_MEGABYTES, MAX_MEGAPIXELS } from './limits.js';
 
 export const damaged = () => new AppError('photo_damaged');

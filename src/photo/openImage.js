@@ -1,5 +1,5 @@
-import { AppError } from '../../rules/appError.js';
-import { imageFormatOf } from '../../rules/imageFiles.js';
+import { AppError } from '../../rules/support/appError.js';
+import { imageFormatOf } from '../../rules/support/imageFiles.js';
 import { damaged, tooLarge, unsupported } from './fileErrors.js';
 import { MAX_MEGABYTES } from './limits.js';
 import { openJpeg } from './openJpeg.js';

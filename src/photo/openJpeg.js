@@ -3,7 +3,7 @@ import {
   HUFFMAN_FRAMES,
   listSegments,
   START_OF_SCAN,
-} from '../../rules/imageFiles.js';
+} from '../../rules/support/imageFiles.js';
 import { checkDimensions, damaged, unsupported } from './fileErrors.js';
 import { MAX_MEGAPIXELS } from './limits.js';
 import { pictureFromRgba } from './picture.js';

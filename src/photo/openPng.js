@@ -1,6 +1,9 @@
 import pako from 'pako';
 import UPNG from 'upng-js';
-import { listChunks, PNG_SIGNATURE_LENGTH } from '../../rules/imageFiles.js';
+import {
+  listChunks,
+  PNG_SIGNATURE_LENGTH,
+} from '../../rules/support/imageFiles.js';
 import { checkDimensions, damaged, unsupported } from './fileErrors.js';
 import { pictureFromRgba } from './picture.js';
 

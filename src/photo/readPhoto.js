@@ -1,4 +1,4 @@
-import { giveWay } from '../../rules/slices.js';
+import { giveWay } from '../../rules/support/slices.js';
 import { openImage } from './openImage.js';
 import { readPicture } from './readPicture.js';
 

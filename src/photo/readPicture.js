@@ -1,4 +1,4 @@
-import { giveWay, WORK_BETWEEN_PAUSES_MS } from '../../rules/slices.js';
+import { giveWay, WORK_BETWEEN_PAUSES_MS } from '../../rules/support/slices.js';
 import { MAX_EFFORT } from './effort.js';
 import { search } from './search.js';
 

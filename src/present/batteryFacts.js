@@ -2,8 +2,8 @@ import {
   ageInMonths,
   batteryIdentity,
   isInWarranty,
-} from '../../rules/batteryIdentity.js';
-import { isFailure } from '../../rules/findings.js';
+} from '../../rules/batteries/batteryIdentity.js';
+import { isFailure } from '../../rules/standing/findings.js';
 
 const SAY_YEARS_FROM_MONTHS = 36;
 

@@ -1,4 +1,8 @@
-import { DAY_MS, effectiveTime, wasCharged } from '../../rules/history.js';
+import {
+  DAY_MS,
+  effectiveTime,
+  wasCharged,
+} from '../../rules/standing/history.js';
 import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
 import { timeTicks } from './timeAxis.js';
 

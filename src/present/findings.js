@@ -1,6 +1,10 @@
 import { advise } from '../../rules/advice.js';
-import { batteryStatusOf, faultsOf, systemOf } from '../../rules/findings.js';
-import { DAY_MS, wasCharged } from '../../rules/history.js';
+import {
+  batteryStatusOf,
+  faultsOf,
+  systemOf,
+} from '../../rules/standing/findings.js';
+import { DAY_MS, wasCharged } from '../../rules/standing/history.js';
 import { readingText } from '../../rules/words/findingReading.js';
 import { STATUS_TONES } from '../look/tokens.js';
 import { positionText } from './wording.js';

@@ -1,4 +1,4 @@
-import { effectiveTime, wasCharged } from '../../rules/history.js';
+import { effectiveTime, wasCharged } from '../../rules/standing/history.js';
 
 // "Down 11 points since 6 Oct 2026". Null with no earlier charged test, or when this figure is provisional.
 export function healthChangeText(test, earlier, { t, format }) {

@@ -1,4 +1,4 @@
-import { readRating } from '../../rules/rating.js';
+import { readRating } from '../../rules/batteries/rating.js';
 import { batteryKindText } from './wording.js';
 
 // "12 V AGM, 700 CCA"

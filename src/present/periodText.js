@@ -1,5 +1,5 @@
-import { noonOn } from '../../rules/dates.js';
-import { unitOf } from '../../rules/periods.js';
+import { noonOn } from '../../rules/support/dates.js';
+import { unitOf } from '../../rules/overview/periods.js';
 
 export const quarterText = (t, date) =>
   t('dates:quarter', { number: Math.floor(date.getMonth() / 3) + 1 });

@@ -1,8 +1,8 @@
 // What a list's row says of a test, a visit or an asset. Each gives {status, label?, note, more}:
 // its pill, the words under the pill, and further pills as [{status, label?}].
-import { isDue } from '../../rules/findings.js';
-import { wasCharged } from '../../rules/history.js';
-import { listsBy } from '../../rules/listsBy.js';
+import { isDue } from '../../rules/standing/findings.js';
+import { wasCharged } from '../../rules/standing/history.js';
+import { listsBy } from '../../rules/support/listsBy.js';
 import { daysLate, healthText, statusWord } from './findings.js';
 import { positionText } from './wording.js';
 

@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 
 const MONTH_MS = 30.44 * DAY_MS;
 const DAY_STEPS = [1, 2, 3, 7, 14, 28, 56];

@@ -1,6 +1,6 @@
 import { advise } from '../../rules/advice.js';
 import { isStandby } from '../../rules/assetKinds.js';
-import { positionOf } from '../../rules/history.js';
+import { positionOf } from '../../rules/standing/history.js';
 import { scaleVolts, voltageLimits } from '../../rules/verdicts.js';
 import { dotted } from '../../rules/words/dotted.js';
 import { VERDICT_TONES } from '../look/tokens.js';

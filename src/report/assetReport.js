@@ -1,5 +1,5 @@
-import { forecastOf } from '../../rules/forecast.js';
-import { replacementsOf } from '../../rules/replacements.js';
+import { forecastOf } from '../../rules/batteries/forecast.js';
+import { replacementsOf } from '../../rules/batteries/replacements.js';
 import { standingOf } from '../../rules/standing.js';
 import { onPaper } from './paper.js';
 import { describeStanding, standingReport } from './standing/standingReport.js';

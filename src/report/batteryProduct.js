@@ -1,4 +1,4 @@
-import { ratingOf } from '../../rules/rating.js';
+import { ratingOf } from '../../rules/batteries/rating.js';
 import { isSample } from '../../rules/samples.js';
 
 // An asset's code names one product, so it says nothing once a battery was replaced, or where they differ.

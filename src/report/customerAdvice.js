@@ -1,6 +1,6 @@
 import { advise } from '../../rules/advice.js';
 import { isStandby } from '../../rules/assetKinds.js';
-import { systemOf } from '../../rules/findings.js';
+import { systemOf } from '../../rules/standing/findings.js';
 
 function watchKeys({ test, position, reasons }, { batteries }) {
   const side =

@@ -1,4 +1,4 @@
-import { cleanLine } from '../../rules/text.js';
+import { cleanLine } from '../../rules/support/text.js';
 
 // The page runs no script, so text is measured here, from generous guesses at its width.
 export const LINE_HEIGHT = 1.3;

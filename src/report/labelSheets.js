@@ -1,9 +1,9 @@
-import { AppError } from '../../rules/appError.js';
-import { writeAssetLabel } from '../../rules/assetLabel.js';
-import { mapInSlices } from '../../rules/slices.js';
+import { AppError } from '../../rules/support/appError.js';
+import { writeAssetLabel } from '../../rules/codes/assetLabel.js';
+import { mapInSlices } from '../../rules/support/slices.js';
 import { chunksOf } from '../sync/chunks.js';
 import { mailOf } from './mail.js';
-import { css, html } from '../../rules/markup.js';
+import { css, html } from '../../rules/support/markup.js';
 import { pdfName } from './naming.js';
 import { sheetOf } from './paper.js';
 import { paperDocument } from './parts/document.js';

@@ -1,4 +1,4 @@
-import { cleanLine } from '../../rules/text.js';
+import { cleanLine } from '../../rules/support/text.js';
 import { joined } from './labelled.js';
 
 // A plain-text summary, signed as the report is. A paragraph is a list of lines.

@@ -1,4 +1,4 @@
-import { cleanLine } from '../../rules/text.js';
+import { cleanLine } from '../../rules/support/text.js';
 
 // Direction marks, and what a file system or a file address gives a meaning to.
 const UNFIT_FOR_FILE_NAMES =

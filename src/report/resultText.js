@@ -1,5 +1,5 @@
-import { batteryStatusOf } from '../../rules/findings.js';
-import { effectiveTime } from '../../rules/history.js';
+import { batteryStatusOf } from '../../rules/standing/findings.js';
+import { effectiveTime } from '../../rules/standing/history.js';
 import { healthText, statusWord } from '../present/findings.js';
 import { verdictWord } from '../present/wording.js';
 

@@ -1,4 +1,4 @@
-import { listsBy } from '../../rules/listsBy.js';
+import { listsBy } from '../../rules/support/listsBy.js';
 
 // Cuts a list wherever an item no longer `continues(item, the one before)`.
 export function runsOf(items, continues) {

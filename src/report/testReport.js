@@ -1,12 +1,12 @@
 import { advise } from '../../rules/advice.js';
-import { forecastBattery } from '../../rules/forecast.js';
+import { forecastBattery } from '../../rules/batteries/forecast.js';
 import {
   clockInDoubt,
   effectiveTime,
   positionOf,
   trendUpTo,
-} from '../../rules/history.js';
-import { reportNumber } from '../../rules/reportCode.js';
+} from '../../rules/standing/history.js';
+import { reportNumber } from '../../rules/codes/reportCode.js';
 import { isSample } from '../../rules/samples.js';
 import {
   findingsBeside,

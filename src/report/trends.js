@@ -1,4 +1,4 @@
-import { batteryLives } from '../../rules/history.js';
+import { batteryLives } from '../../rules/standing/history.js';
 import { GOOD_HEALTH_PCT } from '../../rules/verdicts.js';
 import { healthChart } from '../present/chartGeometry.js';
 import { healthChangeText } from '../present/healthChange.js';

@@ -1,4 +1,4 @@
-import { giveWay } from '../../rules/slices.js';
+import { giveWay } from '../../rules/support/slices.js';
 
 export function chunksOf(list, size) {
   const chunks = [];

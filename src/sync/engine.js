@@ -1,11 +1,11 @@
-import { AppError } from '../../rules/appError.js';
-import { openStoredClock } from './storedClock.js';
-import { createEdits } from './edits.js';
+import { AppError } from '../../rules/support/appError.js';
+import { openStoredClock } from './time/storedClock.js';
+import { createEdits } from './outbox/edits.js';
 import { pull } from './pull.js';
 import { hasEntriesToSend, push, renewTries } from './push.js';
 import { openReplica } from './replica.js';
 import { createScheduler } from './scheduler.js';
-import { latestWaitingMs } from './trueTime.js';
+import { latestWaitingMs } from './time/trueTime.js';
 
 // Keeps one member's records in step with the server. The listener has
 // onRecords({groups, assets, tests, counts}), onStatus(changes), onPage(page), onSyncEnded() and onMembershipLost().

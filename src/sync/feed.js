@@ -1,8 +1,8 @@
 import { LIMITS } from '../../rules/limits.js';
 import { byKind, KINDS } from '../../rules/records/kinds.js';
-import { FORMS } from './cacheFormat.js';
+import { FORMS } from './cache/cacheFormat.js';
 import { chunksOf } from './chunks.js';
-import { idOf, packTest } from './testLines.js';
+import { idOf, packTest } from './cache/testLines.js';
 
 const ROWS_AT_ONCE = LIMITS.pullPage;
 // The store has to find each of these in every index.

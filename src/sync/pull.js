@@ -1,14 +1,14 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { LIMITS } from '../../rules/limits.js';
 import { KINDS } from '../../rules/records/kinds.js';
-import { giveWay } from '../../rules/slices.js';
+import { giveWay } from '../../rules/support/slices.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView } from '../../rules/sync/views.js';
-import { withNewTries } from './outbox.js';
-import { outrankedEdits } from './outboxUpgrade.js';
+import { withNewTries } from './outbox/outbox.js';
+import { outrankedEdits } from './outbox/outboxUpgrade.js';
 import { offerCacheAgain } from './recovery.js';
-import { keepingTestedBatteries } from './testedBatteries.js';
-import { adoptTime } from './trueTime.js';
+import { keepingTestedBatteries } from './outbox/testedBatteries.js';
+import { adoptTime } from './time/trueTime.js';
 
 const SMALLEST_PAGE = 10;
 // A page of twice the size would still arrive well within a request's time.

@@ -1,11 +1,16 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { LIMITS } from '../../rules/limits.js';
-import { listsBy } from '../../rules/listsBy.js';
+import { listsBy } from '../../rules/support/listsBy.js';
 import { byKind, KINDS } from '../../rules/records/kinds.js';
 import { toStamp } from '../../rules/sync/stamps.js';
 import { forEachChunk } from './chunks.js';
-import { hasFailed, isLiveTest, MAX_TRIES, withNewTries } from './outbox.js';
-import { askTime, hasDoubtfulTimes } from './trueTime.js';
+import {
+  hasFailed,
+  isLiveTest,
+  MAX_TRIES,
+  withNewTries,
+} from './outbox/outbox.js';
+import { askTime, hasDoubtfulTimes } from './time/trueTime.js';
 
 // A character takes up to three bytes.
 const BATCH_CHARACTERS = LIMITS.pushBytes / 4;

@@ -2,10 +2,10 @@ import { mayChangeTest } from '../../rules/accounts/roles.js';
 import { DECLARATIONS, FIELDS, KINDS } from '../../rules/records/kinds.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { fromOwnView, isMergedScan, ownView } from '../../rules/sync/views.js';
-import { FORMS } from './cacheFormat.js';
+import { FORMS } from './cache/cacheFormat.js';
 import { forEachChunk } from './chunks.js';
-import { KEYS_PER_CALL } from './disk.js';
-import { newEntry } from './outbox.js';
+import { KEYS_PER_CALL } from './storage/disk.js';
+import { newEntry } from './outbox/outbox.js';
 
 // The record as it was entered: without a row's additions, with null for what was cleared, and
 // under the parent that was chosen.

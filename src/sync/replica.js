@@ -1,18 +1,18 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { byKind, isWhole, KINDS } from '../../rules/records/kinds.js';
-import { giveWay } from '../../rules/slices.js';
+import { giveWay } from '../../rules/support/slices.js';
 import { applyChange } from '../../rules/sync/changes.js';
 import { additionsOf } from '../../rules/sync/merges.js';
 import { fromOwnView, ownView } from '../../rules/sync/views.js';
-import { openCache } from './cache.js';
+import { openCache } from './cache/cache.js';
 import { forEachChunk } from './chunks.js';
 import { createFeed } from './feed.js';
-import { hasFailed, openOutbox, effectiveChange } from './outbox.js';
-import { upgradeOutbox } from './outboxUpgrade.js';
+import { hasFailed, openOutbox, effectiveChange } from './outbox/outbox.js';
+import { upgradeOutbox } from './outbox/outboxUpgrade.js';
 import { createQueue } from './queue.js';
 import { goneRow, toRow } from './rows.js';
-import { openStoredSummaries } from './storedSummaries.js';
-import { openStranded } from './stranded.js';
+import { openStoredSummaries } from './cache/storedSummaries.js';
+import { openStranded } from './outbox/stranded.js';
 
 // Fewer records than this are summed up as quickly as their summaries would be read.
 const FEWEST_WITH_SUMMARIES = 500;

@@ -1,4 +1,4 @@
-import { withReadings } from '../../rules/acceptedCode.js';
+import { withReadings } from '../../rules/codes/acceptedCode.js';
 
 // A row is a record as screens show it: with its sync state, and a test's readings and verdicts.
 export function toRow(kind, record, syncState) {

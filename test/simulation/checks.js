@@ -7,7 +7,7 @@ import {
   KINDS,
   uniqueKey,
 } from '../../rules/records/kinds.js';
-import { scansOf } from '../../rules/scans.js';
+import { scansOf } from '../../rules/standing/scans.js';
 import { fromOwnView } from '../../rules/sync/views.js';
 import { partsOf, SELECT_ALL } from './values.js';
 

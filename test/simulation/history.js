@@ -1,6 +1,6 @@
-import { AppError } from '../../rules/appError.js';
+import { AppError } from '../../rules/support/appError.js';
 import { KINDS } from '../../rules/records/kinds.js';
-import { selectStage } from '../../src/Store/session.js';
+import { selectStage } from '../../src/Store/account/session.js';
 import { createHeadlessTeam } from '../headlessTeam.js';
 import { createBuilders, seededRandom } from '../records.js';
 import { checkConverged, checkOutcome } from './checks.js';

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../rules/history.js';
-import { signOut } from '../../src/Store/session.js';
+import { DAY_MS } from '../../rules/standing/history.js';
+import { signOut } from '../../src/Store/account/session.js';
 import { networkError, never } from '../network.js';
 
 const answer = (status, data) => ({ status, data, headers: {} });

@@ -1,5 +1,5 @@
 import { ASSET_KINDS } from '../../rules/assetKinds.js';
-import { DAY_MS } from '../../rules/history.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { DECLARATIONS, FIELDS } from '../../rules/records/kinds.js';
 import { selectAssets } from '../../src/Store/assets.js';
 import { selectGroups } from '../../src/Store/groups.js';

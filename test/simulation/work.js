@@ -1,24 +1,24 @@
 import { isAdmin, mayChangeTest } from '../../rules/accounts/roles.js';
-import { scanFor, scansOf } from '../../rules/scans.js';
+import { scanFor, scansOf } from '../../rules/standing/scans.js';
 import {
   deleteAsset,
   mergeAssets,
   restoreAsset,
   saveAsset,
-} from '../../src/Store/assetEdits.js';
+} from '../../src/Store/edits/assetEdits.js';
 import { recentlyDeleted } from '../../src/Store/deleted.js';
 import {
   deleteGroup,
   restoreGroup,
   saveGroup,
-} from '../../src/Store/groupEdits.js';
-import { selectMember } from '../../src/Store/session.js';
+} from '../../src/Store/edits/groupEdits.js';
+import { selectMember } from '../../src/Store/account/session.js';
 import { retryFailed } from '../../src/Store/syncStatus.js';
 import {
   deleteTest,
   editTest,
   restoreTest,
-} from '../../src/Store/testEdits.js';
+} from '../../src/Store/edits/testEdits.js';
 import { SELECT_ALL, someValues } from './values.js';
 
 const SAVE = { groups: saveGroup, assets: saveAsset };

@@ -1,5 +1,5 @@
 import { describeOrganization } from '../../rules/accounts/views.js';
-import { describeLogo, readLogo } from '../../rules/logo.js';
+import { describeLogo, readLogo } from '../../rules/accounts/logo.js';
 import { valueOf } from './refusal.js';
 import { organizationOf } from './views.js';
 

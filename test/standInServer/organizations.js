@@ -1,4 +1,4 @@
-import { withReadings } from '../../rules/acceptedCode.js';
+import { withReadings } from '../../rules/codes/acceptedCode.js';
 import { checkIsNewcomer } from '../../rules/accounts/access.js';
 import {
   DEFAULT_TEST_INTERVAL_DAYS,
@@ -18,7 +18,7 @@ import {
   inviteNotFound,
 } from '../../rules/accounts/team.js';
 import { describeOrganization } from '../../rules/accounts/views.js';
-import { groupScans } from '../../rules/scans.js';
+import { groupScans } from '../../rules/standing/scans.js';
 import { bringRecords } from './bringing.js';
 import { fieldsOf, valueOf } from './refusal.js';
 import { endMembership, endOtherSessions, isUsable } from './team.js';

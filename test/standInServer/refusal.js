@@ -1,4 +1,4 @@
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 
 export function refuse(status, code) {
   throw new Refusal(status, code, code);

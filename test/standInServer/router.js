@@ -4,7 +4,7 @@ import {
   signedOut,
 } from '../../rules/accounts/access.js';
 import { isActive } from '../../rules/accounts/roles.js';
-import { Refusal } from '../../rules/refusal.js';
+import { Refusal } from '../../rules/support/refusal.js';
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { CONNECTION_ROUTES } from './connections.js';
 import { DIGEST_ROUTES } from './digest.js';

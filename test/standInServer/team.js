@@ -16,8 +16,8 @@ import {
   describeInvite,
   describeMember,
 } from '../../rules/accounts/views.js';
-import { accepted } from '../../rules/checkResult.js';
-import { DAY_MS } from '../../rules/history.js';
+import { accepted } from '../../rules/support/checkResult.js';
+import { DAY_MS } from '../../rules/standing/history.js';
 import { fieldsOf } from './refusal.js';
 import { store } from './sync.js';
 import { teamOf } from './views.js';

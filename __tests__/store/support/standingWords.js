@@ -1,4 +1,4 @@
-import { STATUSES } from '../../../rules/findings.js';
+import { STATUSES } from '../../../rules/standing/findings.js';
 import english from '../../../rules/words/en.js';
 import { wordsOf } from '../../report/printing.js';
 

@@ -1,8 +1,12 @@
 import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { withReadings } from '../../../rules/acceptedCode.js';
-import { countsDiffer, joinsOf, withFormerIds } from '../../../rules/joins.js';
-import { listsBy } from '../../../rules/listsBy.js';
-import { asOneTest, groupScans } from '../../../rules/scans.js';
+import { withReadings } from '../../../rules/codes/acceptedCode.js';
+import {
+  countsDiffer,
+  joinsOf,
+  withFormerIds,
+} from '../../../rules/standing/joins.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
+import { asOneTest, groupScans } from '../../../rules/standing/scans.js';
 import { sharedView } from '../../../rules/sync/views.js';
 import { isLiveIn } from '../../db/conditions.js';
 import { ledgerEntries } from '../../db/schema/ledger.js';

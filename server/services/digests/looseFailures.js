@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
-import { hasFailed } from '../../../rules/findings.js';
-import { groupScans } from '../../../rules/scans.js';
+import { hasFailed } from '../../../rules/standing/findings.js';
+import { groupScans } from '../../../rules/standing/scans.js';
 import { isLiveIn } from '../../db/conditions.js';
 import { assets, testerMinute, tests } from '../../db/schema/records.js';
 import { recordRows } from '../sync/recordRows.js';

@@ -1,5 +1,5 @@
 import { and, eq, inArray, isNull, lte, or } from 'drizzle-orm';
-import { listsBy } from '../../../rules/listsBy.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
 import { addSeconds, HOUR, MINUTE } from '../../clock.js';
 import { users } from '../../db/schema/accounts.js';
 import { digests } from '../../db/schema/digests.js';

@@ -1,8 +1,8 @@
-import { WORK_LISTS } from '../../../rules/findings.js';
-import { inTimeOrder, positionOf } from '../../../rules/history.js';
+import { WORK_LISTS } from '../../../rules/standing/findings.js';
+import { inTimeOrder, positionOf } from '../../../rules/standing/history.js';
 import { workIn } from '../../../rules/overview/work.js';
 import { intervalDaysOf, standingOf } from '../../../rules/standing.js';
-import { summaryOfLists } from '../../../rules/workSummary.js';
+import { summaryOfLists } from '../../../rules/standing/workSummary.js';
 import { historiesOf } from './histories.js';
 import { looseFailuresOf } from './looseFailures.js';
 

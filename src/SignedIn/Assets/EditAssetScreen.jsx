@@ -18,7 +18,7 @@ import {
   deleteAsset,
   restoreAsset,
   saveAsset,
-} from '../../Store/assetEdits.js';
+} from '../../Store/edits/assetEdits.js';
 import { selectAssetById } from '../../Store/assets.js';
 import DeleteAsset from './form/DeleteAsset.jsx';
 

@@ -3,8 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   changeableFacts,
   editsOfBattery,
-} from '../../../rules/batteryEdits.js';
-import { dayOf } from '../../../rules/dates.js';
+} from '../../../rules/batteries/batteryEdits.js';
+import { dayOf } from '../../../rules/support/dates.js';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import { useAssetOrLeave } from '../../components/assets/useAssetOrLeave.js';
 import DateField from '../../components/dates/DateField.jsx';
@@ -21,8 +21,8 @@ import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
 import { assetAndBatteryText } from '../../present/wording.js';
 import { selectStanding } from '../../Store/fleet.js';
-import { selectMember } from '../../Store/session.js';
-import { editTest } from '../../Store/testEdits.js';
+import { selectMember } from '../../Store/account/session.js';
+import { editTest } from '../../Store/edits/testEdits.js';
 import { useBatteryForm } from './battery/useBatteryForm.js';
 
 // A teammate may take the position away while the form is open.

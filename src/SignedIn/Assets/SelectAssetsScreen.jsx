@@ -6,7 +6,7 @@ import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useNow } from '../../hooks/useNow.js';
-import { selectBulkChange } from '../../Store/bulkEdits.js';
+import { selectBulkChange } from '../../Store/edits/bulkEdits.js';
 import BulkActions from './bulk/BulkActions.jsx';
 import UndoNotice from './bulk/UndoNotice.jsx';
 import AssetFilters from './list/AssetFilters.jsx';

@@ -3,7 +3,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { WORK_LISTS } from '../../../rules/findings.js';
+import { WORK_LISTS } from '../../../rules/standing/findings.js';
 import UntilReady from '../../components/backup/UntilReady.jsx';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
 import MatchesElsewhere from '../../components/groups/MatchesElsewhere.jsx';

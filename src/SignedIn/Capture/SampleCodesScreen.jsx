@@ -7,7 +7,7 @@ import List from '../../components/ui/List.jsx';
 import Screen from '../../components/ui/Screen.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { selectMember } from '../../Store/session.js';
+import { selectMember } from '../../Store/account/session.js';
 import SampleCard from './SampleCard.jsx';
 import { useCodeDestination } from './useCodeDestination.js';
 

@@ -1,5 +1,8 @@
 import { useStore } from 'react-redux';
-import { hasReportNumber, readReportCode } from '../../../rules/reportCode.js';
+import {
+  hasReportNumber,
+  readReportCode,
+} from '../../../rules/codes/reportCode.js';
 import { isSample } from '../../../rules/samples.js';
 import { sameReading } from '../../../rules/testerCode.js';
 import { selectTestsWithSameStamp } from '../../Store/tests.js';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { AppError } from '../../../rules/appError.js';
-import { readAssetLabel } from '../../../rules/assetLabel.js';
+import { AppError } from '../../../rules/support/appError.js';
+import { readAssetLabel } from '../../../rules/codes/assetLabel.js';
 import {
   looksLikeTesterCode,
   readTesterCode,

@@ -9,7 +9,7 @@ import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import RecordRow from '../../components/ui/RecordRow.jsx';
 import Rows from '../../components/ui/Rows.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
-import { selectTheirAssets } from '../../Store/sharing.js';
+import { selectTheirAssets } from '../../Store/connections/sharing.js';
 import ChooseShareSheet from './ChooseShareSheet.jsx';
 import CoveredAssets from './share/CoveredAssets.jsx';
 import { useShareCounts } from './share/useShareCounts.js';

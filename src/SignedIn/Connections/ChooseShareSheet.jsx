@@ -5,7 +5,10 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { acceptConnection, changeShare } from '../../Store/connectionEdits.js';
+import {
+  acceptConnection,
+  changeShare,
+} from '../../Store/connections/connectionEdits.js';
 import ShareSheet from './share/ShareSheet.jsx';
 
 const THUNKS = { accept: acceptConnection, change: changeShare };

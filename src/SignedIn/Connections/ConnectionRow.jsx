@@ -15,7 +15,7 @@ import MenuRow from '../../components/ui/MenuRow.jsx';
 import { useErrorToast } from '../../components/ui/useErrorToast.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { dismissDeclined } from '../../Store/connectionEdits.js';
+import { dismissDeclined } from '../../Store/connections/connectionEdits.js';
 import { useShareTexts } from './useShareTexts.js';
 
 function Accepted({ connection }) {

@@ -21,7 +21,7 @@ import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
 import { useRecentRows } from '../../components/tests/useRecentRows.js';
-import { selectConnectionById } from '../../Store/connections.js';
+import { selectConnectionById } from '../../Store/connections/connections.js';
 import BothShares from './BothShares.jsx';
 import EndDialog from './EndDialog.jsx';
 

@@ -12,7 +12,7 @@ import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useIsAdmin } from '../../components/account/useIsAdmin.js';
 import { usePullToSync } from '../../components/backup/usePullToSync.js';
-import { selectConnectionSections } from '../../Store/connections.js';
+import { selectConnectionSections } from '../../Store/connections/connections.js';
 import { syncNow } from '../../Store/syncStatus.js';
 import ChooseShareSheet from './ChooseShareSheet.jsx';
 import ConnectionRow from './ConnectionRow.jsx';

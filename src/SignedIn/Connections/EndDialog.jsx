@@ -10,8 +10,8 @@ import { useToast } from '../../context/ToastContext.jsx';
 import {
   declineConnection,
   revokeConnection,
-} from '../../Store/connectionEdits.js';
-import { countTheirTests } from '../../Store/sharing.js';
+} from '../../Store/connections/connectionEdits.js';
+import { countTheirTests } from '../../Store/connections/sharing.js';
 
 const THUNKS = {
   decline: declineConnection,

@@ -7,7 +7,7 @@ import JoinCodeCard from '../../components/account/JoinCodeCard.jsx';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { selectOrganization } from '../../Store/session.js';
+import { selectOrganization } from '../../Store/account/session.js';
 
 export default function OurCode() {
   const { t } = useTranslation('connections');

@@ -8,7 +8,7 @@ import FormField from '../../components/ui/FormField.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { requestConnection } from '../../Store/connectionEdits.js';
+import { requestConnection } from '../../Store/connections/connectionEdits.js';
 import ShareSheet from './share/ShareSheet.jsx';
 
 // The form outlives the sheet, so closing it keeps what was typed.

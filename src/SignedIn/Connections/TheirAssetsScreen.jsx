@@ -16,7 +16,7 @@ import Text from '../../components/ui/Text.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
 import { vehicleText } from '../../present/wording.js';
-import { selectTheirAssets } from '../../Store/sharing.js';
+import { selectTheirAssets } from '../../Store/connections/sharing.js';
 
 const SEARCH_FROM_ASSETS = 9;
 

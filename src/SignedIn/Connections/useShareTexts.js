@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { scopeOf } from '../../../rules/accounts/shares.js';
-import { selectGroupsInShare } from '../../Store/sharing.js';
+import { selectGroupsInShare } from '../../Store/connections/sharing.js';
 
 const MOST_NAMED = 3;
 

@@ -7,7 +7,7 @@ import {
 import DeleteButton from '../../components/ui/DeleteButton.jsx';
 import { useUndoToast } from '../../components/ui/useUndoToast.js';
 import { selectAssets } from '../../Store/assets.js';
-import { deleteGroup, restoreGroup } from '../../Store/groupEdits.js';
+import { deleteGroup, restoreGroup } from '../../Store/edits/groupEdits.js';
 
 export default function DeleteGroup({ group, onDeleted }) {
   const { t } = useTranslation('groups');

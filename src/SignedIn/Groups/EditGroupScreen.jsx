@@ -16,9 +16,9 @@ import Screen from '../../components/ui/Screen.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useLeaveGuard } from '../../components/ui/useLeaveGuard.js';
 import { useAction } from '../../hooks/useAction.js';
-import { saveGroup } from '../../Store/groupEdits.js';
+import { saveGroup } from '../../Store/edits/groupEdits.js';
 import { selectGroupById } from '../../Store/groups.js';
-import { selectOrganization } from '../../Store/session.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import DeleteGroup from './DeleteGroup.jsx';
 
 export default function EditGroupScreen({ navigation, route }) {

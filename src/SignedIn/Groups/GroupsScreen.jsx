@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { listsBy } from '../../../rules/listsBy.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import { groupsNamedLike } from '../../components/groups/groupsNamedLike.js';

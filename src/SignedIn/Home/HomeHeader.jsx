@@ -8,7 +8,7 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import Pinned from '../../context/PinnedContext.jsx';
 import { selectNeedsFleetTools } from '../../Store/fleetTools.js';
-import { selectOrganization } from '../../Store/session.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import OverviewButton from './OverviewButton.jsx';
 
 export default function HomeHeader({ now }) {

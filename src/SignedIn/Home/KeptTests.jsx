@@ -12,12 +12,12 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { readingOf, selectKeptTests } from '../../Store/keptTests.js';
+import { readingOf, selectKeptTests } from '../../Store/account/keptTests.js';
 import {
   isJustKept,
   saveKeptTest,
   selectKnowsEveryTest,
-} from '../../Store/keptTestSaving.js';
+} from '../../Store/account/keptTestSaving.js';
 
 // One that was just kept saves itself, and shows only if that fails. An older one asks.
 function KeptTest({ kept }) {

@@ -14,7 +14,10 @@ import Rows from '../../components/ui/Rows.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { hideNextSteps, selectStepsToDo } from '../../Store/firstSteps.js';
+import {
+  hideNextSteps,
+  selectStepsToDo,
+} from '../../Store/account/firstSteps.js';
 
 const STEPS = [
   { name: 'header', icon: FileText, forAdmins: true, to: ['ReportHeader'] },

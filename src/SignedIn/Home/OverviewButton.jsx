@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { periodAround } from '../../../rules/periods.js';
+import { periodAround } from '../../../rules/overview/periods.js';
 import IconButton from '../../components/ui/IconButton.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { selectChosenGroupId } from '../../Store/groups.js';

@@ -6,7 +6,7 @@ import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { restoreAsset } from '../../Store/assetEdits.js';
+import { restoreAsset } from '../../Store/edits/assetEdits.js';
 import {
   deletedAssets,
   forgetStranded,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { WORK_LISTS } from '../../../rules/findings.js';
+import { WORK_LISTS } from '../../../rules/standing/findings.js';
 import UntilReady from '../../components/backup/UntilReady.jsx';
 import { LIST_ICONS } from '../../components/ui/icons.js';
 import StatTile from '../../components/ui/StatTile.jsx';

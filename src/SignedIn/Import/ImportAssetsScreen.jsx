@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { v4 as newId } from 'uuid';
-import { giveWay } from '../../../rules/slices.js';
+import { giveWay } from '../../../rules/support/slices.js';
 import { useAction } from '../../hooks/useAction.js';
 import { readSheets } from '../../spreadsheet/files/readSheets.js';
 import { findTable } from '../../spreadsheet/import/findTable.js';
-import { pickImportFile } from '../../Store/importing.js';
+import { pickImportFile } from '../../Store/files/importing.js';
 import ChooseFile from './ChooseFile.jsx';
 import ImportSteps from './ImportSteps.jsx';
 

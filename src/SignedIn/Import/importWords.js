@@ -1,4 +1,4 @@
-import { cleanLine } from '../../../rules/text.js';
+import { cleanLine } from '../../../rules/support/text.js';
 import { intervalText } from '../../components/groups/intervalText.js';
 
 const LONGEST_QUOTE = 32;

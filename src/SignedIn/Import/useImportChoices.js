@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 import { withPicks } from '../../spreadsheet/import/suggestColumns.js';
-import { selectRememberedChoices } from '../../Store/importing.js';
+import { selectRememberedChoices } from '../../Store/files/importing.js';
 
 // What the user has said about a file: its table, each column's field, the answers, and rows to keep after all.
 export function useImportChoices(firstTable) {

@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
-import { giveWay, partOf } from '../../../rules/slices.js';
+import { giveWay, partOf } from '../../../rules/support/slices.js';
 import { useLongWork } from '../../hooks/useLongWork.js';
 import { planRows } from '../../spreadsheet/import/planRows.js';
 import { readRows } from '../../spreadsheet/import/readRows.js';
-import { fleetToImportInto } from '../../Store/importing.js';
+import { fleetToImportInto } from '../../Store/files/importing.js';
 
 // Plans an import again whenever a choice changes. `refresh` compares the file with the fleet afresh.
 // Meanwhile `plan` is the one before, and `progress` runs from 0 to 1. Otherwise it is null.

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { listsBy } from '../../../rules/listsBy.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
 import { useFewerBatteriesCheck } from '../../components/assets/useFewerBatteriesCheck.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { lastingAnswers } from '../../spreadsheet/import/questions.js';
-import { applyImport, rememberChoices } from '../../Store/importing.js';
+import { applyImport, rememberChoices } from '../../Store/files/importing.js';
 
 // The assets that would have another number of batteries, by that number.
 function recountedAssets({ changed }) {

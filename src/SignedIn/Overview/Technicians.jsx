@@ -11,7 +11,7 @@ import {
   selectConnections,
   selectMember,
   selectMembers,
-} from '../../Store/session.js';
+} from '../../Store/account/session.js';
 import FigureRow from './FigureRow.jsx';
 
 export default function Technicians({ overview, onOpen }) {

@@ -1,6 +1,6 @@
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { spanOf } from '../../../rules/periods.js';
+import { spanOf } from '../../../rules/overview/periods.js';
 import { useLongWork } from '../../hooks/useLongWork.js';
 import { useNow } from '../../hooks/useNow.js';
 import { selectGroupById } from '../../Store/groups.js';

@@ -1,7 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LOGO_BOX, LOGO_BYTES } from '../../../rules/logo.js';
+import { LOGO_BOX, LOGO_BYTES } from '../../../rules/accounts/logo.js';
 import Button from '../../components/ui/Button.jsx';
 import ErrorNotice from '../../components/ui/ErrorNotice.jsx';
 import Text from '../../components/ui/Text.jsx';

@@ -14,7 +14,7 @@ import {
   selectOrganization,
   updateDisplayName,
   updateOrganization,
-} from '../../Store/session.js';
+} from '../../Store/account/session.js';
 import { useLogoChoice } from './useLogoChoice.js';
 
 // In the order of saving. The paper size needs no network, so it waits for the others:

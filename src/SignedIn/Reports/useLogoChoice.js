@@ -6,8 +6,8 @@ import {
   pickLogo,
   saveLogo,
   selectLogoAddress,
-} from '../../Store/logo.js';
-import { selectOrganization } from '../../Store/session.js';
+} from '../../Store/account/logo.js';
+import { selectOrganization } from '../../Store/account/session.js';
 
 // The logo as Report header shows it: the organization's, until an admin picks another or removes it.
 export function useLogoChoice() {

@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { dayOf, noonOn } from '../../../rules/dates.js';
+import { dayOf, noonOn } from '../../../rules/support/dates.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import DateField from '../../components/dates/DateField.jsx';
 import ScannedField from '../../components/scanner/ScannedField.jsx';

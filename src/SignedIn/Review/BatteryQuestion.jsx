@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { hasFailed } from '../../../rules/findings.js';
+import { hasFailed } from '../../../rules/standing/findings.js';
 import ChoiceList from '../../components/ui/ChoiceList.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { positionText } from '../../present/wording.js';

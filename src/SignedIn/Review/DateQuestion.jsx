@@ -6,7 +6,7 @@ import Fold from '../../components/ui/Fold.jsx';
 import Rows from '../../components/ui/Rows.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { positionText } from '../../present/wording.js';
 import QuestionCard from './QuestionCard.jsx';
 import { earlierResultText } from './earlierResultText.js';

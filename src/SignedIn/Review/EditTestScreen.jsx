@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
-import { scanFor } from '../../../rules/scans.js';
+import { scanFor } from '../../../rules/standing/scans.js';
 import Text from '../../components/ui/Text.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
-import { deleteAsset } from '../../Store/assetEdits.js';
-import { selectMember } from '../../Store/session.js';
-import { editTest } from '../../Store/testEdits.js';
+import { deleteAsset } from '../../Store/edits/assetEdits.js';
+import { selectMember } from '../../Store/account/session.js';
+import { editTest } from '../../Store/edits/testEdits.js';
 import { selectTestById } from '../../Store/tests.js';
 import Attachments from './Attachments.jsx';
 import { DateFold } from './DateQuestion.jsx';

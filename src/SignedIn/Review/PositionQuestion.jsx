@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { faultsOf } from '../../../rules/findings.js';
+import { faultsOf } from '../../../rules/standing/findings.js';
 import Chips from '../../components/ui/Chips.jsx';
 import { STATUS_ICONS } from '../../components/ui/icons.js';
 import PickerSheet from '../../components/ui/PickerSheet.jsx';

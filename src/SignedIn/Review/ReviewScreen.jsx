@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { unsavedTest } from '../../../rules/unsavedTest.js';
+import { unsavedTest } from '../../../rules/review/unsavedTest.js';
 import TestResults from '../../components/results/TestResults.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { assetAndBatteryText } from '../../present/wording.js';
-import { saveTest, timeOfSaving } from '../../Store/testEdits.js';
+import { saveTest, timeOfSaving } from '../../Store/edits/testEdits.js';
 import Attachments from './Attachments.jsx';
 import TestFormPage from './TestFormPage.jsx';
 import { useKeepInView } from './useKeepInView.js';

@@ -1,4 +1,4 @@
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { resultText } from '../../present/findings.js';
 
 const MINUTE_MS = 60 * 1000;

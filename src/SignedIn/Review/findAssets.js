@@ -1,7 +1,7 @@
 import {
   barcodeContent,
   withoutSeparators,
-} from '../../../rules/barcodeText.js';
+} from '../../../rules/codes/barcodeText.js';
 import {
   assetsMatching,
   selectAssetById,

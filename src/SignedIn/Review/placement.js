@@ -2,15 +2,18 @@ import {
   firstDatedBy,
   rivalForLatest,
   timesAreApart,
-} from '../../../rules/dating.js';
+} from '../../../rules/review/dating.js';
 import {
   effectiveTime,
   inTimeOrder,
   positionOf,
-} from '../../../rules/history.js';
+} from '../../../rules/standing/history.js';
 import { LIMITS } from '../../../rules/limits.js';
 import { isSample } from '../../../rules/samples.js';
-import { batteryDoubt, visitAround } from '../../../rules/whichBattery.js';
+import {
+  batteryDoubt,
+  visitAround,
+} from '../../../rules/review/whichBattery.js';
 
 // As a position or an answer: a battery that the asset doesn't count yet.
 export const ANOTHER = 'another';

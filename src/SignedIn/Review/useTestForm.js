@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { positionOf } from '../../../rules/history.js';
+import { positionOf } from '../../../rules/standing/history.js';
 import { sameReading } from '../../../rules/testerCode.js';
 import { useCheckedForm } from '../../components/ui/useCheckedForm.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { isDue, isFailure } from '../../../rules/findings.js';
+import { isDue, isFailure } from '../../../rules/standing/findings.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import Batteries from '../../components/results/Batteries.jsx';
 import FindingPill from '../../components/results/FindingPill.jsx';

@@ -1,4 +1,4 @@
-import { batteryStatusOf } from '../../../rules/findings.js';
+import { batteryStatusOf } from '../../../rules/standing/findings.js';
 import { findingsOfTest, watchFindingOf } from '../../../rules/standing.js';
 import { STATUS_TONES } from '../../look/tokens.js';
 import {

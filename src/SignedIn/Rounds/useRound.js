@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { oldestFirst } from '../../../rules/history.js';
+import { oldestFirst } from '../../../rules/standing/history.js';
 import { isSample } from '../../../rules/samples.js';
 import { useIsStale } from '../../components/rounds/useIsStale.js';
 import { selectVisitStanding } from '../../Store/fleet.js';
@@ -10,7 +10,7 @@ import {
   selectRound,
   selectRoundProgress,
   selectRoundToResume,
-} from '../../Store/rounds.js';
+} from '../../Store/rounds/rounds.js';
 
 function roundToOpen(state, { assetId, started }) {
   const now = Date.now();

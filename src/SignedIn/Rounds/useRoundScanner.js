@@ -5,7 +5,7 @@ import {
   effectiveTime,
   positionOf,
   predatesVisit,
-} from '../../../rules/history.js';
+} from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useLabelHints } from '../../components/labels/useLabelHints.js';
 import { useTesterScan } from '../../components/scanner/useTesterScan.js';
@@ -14,12 +14,12 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { assetAndBatteryText, positionText } from '../../present/wording.js';
 import { selectAssetById } from '../../Store/assets.js';
-import { addRoundStep } from '../../Store/roundEdits.js';
+import { addRoundStep } from '../../Store/rounds/roundEdits.js';
 import {
   saveRoundScan,
   selectRepeatOf,
   takeIntoRound,
-} from '../../Store/roundScans.js';
+} from '../../Store/rounds/roundScans.js';
 import { describeScan } from './describeScan.js';
 
 // The saved code is still in view, so its result needs a moment before "Already saved" takes over.

@@ -3,7 +3,7 @@ import Folder from 'lucide-react-native/icons/folder';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useAudience } from '../../components/connections/useAudience.js';
 import Button from '../../components/ui/Button.jsx';

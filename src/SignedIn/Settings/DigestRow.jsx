@@ -14,8 +14,8 @@ import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useServerData } from '../../hooks/useServerData.js';
-import { loadDigest, saveDigest } from '../../Store/digest.js';
-import { selectAccount } from '../../Store/session.js';
+import { loadDigest, saveDigest } from '../../Store/account/digest.js';
+import { selectAccount } from '../../Store/account/session.js';
 
 const OFF = 'off';
 

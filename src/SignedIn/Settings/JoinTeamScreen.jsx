@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { readInviteCode } from '../../../rules/accounts/joinCodes.js';
-import { AppError } from '../../../rules/appError.js';
+import { AppError } from '../../../rules/support/appError.js';
 import { useTotals } from '../../components/account/useTotals.js';
 import AwaitingServer from '../../components/ui/AwaitingServer.jsx';
 import Button from '../../components/ui/Button.jsx';
@@ -20,8 +20,11 @@ import Text from '../../components/ui/Text.jsx';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { moveToTeam, selectLeavingOutcome } from '../../Store/membership.js';
-import { selectOrganization } from '../../Store/session.js';
+import {
+  moveToTeam,
+  selectLeavingOutcome,
+} from '../../Store/account/membership.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import WhatLeavingDoes from './WhatLeavingDoes.jsx';
 
 function RecordsChoice({ name, records, ...choice }) {

@@ -13,8 +13,8 @@ import { useToast } from '../../context/ToastContext.jsx';
 import {
   leaveOrganization,
   selectLeavingOutcome,
-} from '../../Store/membership.js';
-import { selectOrganization } from '../../Store/session.js';
+} from '../../Store/account/membership.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import WhatLeavingDoes from './WhatLeavingDoes.jsx';
 
 export default function MembershipRows() {

@@ -22,7 +22,7 @@ import { useToast } from '../../context/ToastContext.jsx';
 import { useAddPasskey } from '../../components/account/useAddPasskey.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { useServerData } from '../../hooks/useServerData.js';
-import { loadPasskeys, removePasskey } from '../../Store/passkeys.js';
+import { loadPasskeys, removePasskey } from '../../Store/account/passkeys.js';
 
 function PasskeyRow({
   passkey: { provider, createdAt, lastUsedAt },

@@ -10,7 +10,7 @@ import {
   selectAccount,
   selectMember,
   selectOrganization,
-} from '../../Store/session.js';
+} from '../../Store/account/session.js';
 
 export default function ProfileCard() {
   const { t } = useTranslation('account');

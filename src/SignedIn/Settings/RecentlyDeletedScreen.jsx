@@ -12,10 +12,10 @@ import { useErrorToast } from '../../components/ui/useErrorToast.js';
 import { useHeader } from '../../components/ui/useHeader.jsx';
 import { withSectionTitles } from '../../components/ui/withSectionTitles.js';
 import { useToast } from '../../context/ToastContext.jsx';
-import { restoreAsset } from '../../Store/assetEdits.js';
+import { restoreAsset } from '../../Store/edits/assetEdits.js';
 import { recentlyDeleted } from '../../Store/deleted.js';
-import { restoreGroup } from '../../Store/groupEdits.js';
-import { restoreTest } from '../../Store/testEdits.js';
+import { restoreGroup } from '../../Store/edits/groupEdits.js';
+import { restoreTest } from '../../Store/edits/testEdits.js';
 import DeletedRow from './DeletedRow.jsx';
 
 const RESTORE = {

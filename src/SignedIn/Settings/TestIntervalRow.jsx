@@ -11,7 +11,10 @@ import SaveButton from '../../components/ui/SaveButton.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { selectOrganization, updateOrganization } from '../../Store/session.js';
+import {
+  selectOrganization,
+  updateOrganization,
+} from '../../Store/account/session.js';
 
 function IntervalSheet({ saved, onClose }) {
   const { t } = useTranslation('account');

@@ -10,8 +10,8 @@ import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { selectOrganization } from '../../Store/session.js';
-import { cancelInvite } from '../../Store/team.js';
+import { selectOrganization } from '../../Store/account/session.js';
+import { cancelInvite } from '../../Store/account/team.js';
 
 export default function InviteSheet({ invite, onChanged, onClose }) {
   const { t } = useTranslation('team');

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import Pill from '../../components/ui/Pill.jsx';
 import RecordRow from '../../components/ui/RecordRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { selectMember } from '../../Store/session.js';
+import { selectMember } from '../../Store/account/session.js';
 import { ROLE_LOOKS } from './roleLooks.js';
 
 export default function MemberRow({ member, onPress }) {

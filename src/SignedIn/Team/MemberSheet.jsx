@@ -15,8 +15,8 @@ import Sheet from '../../components/ui/Sheet.jsx';
 import Text from '../../components/ui/Text.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useToast } from '../../context/ToastContext.jsx';
-import { selectMember, selectMembers } from '../../Store/session.js';
-import { changeMember, removeMember } from '../../Store/team.js';
+import { selectMember, selectMembers } from '../../Store/account/session.js';
+import { changeMember, removeMember } from '../../Store/account/team.js';
 import NameForm from './NameForm.jsx';
 import { ROLE_LOOKS } from './roleLooks.js';
 

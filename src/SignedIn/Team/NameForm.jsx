@@ -5,7 +5,7 @@ import { readDisplayName } from '../../../rules/accounts/fields.js';
 import FormField from '../../components/ui/FormField.jsx';
 import SaveButton from '../../components/ui/SaveButton.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { changeMember } from '../../Store/team.js';
+import { changeMember } from '../../Store/account/team.js';
 
 export default function NameForm({ member, onSaved }) {
   const { t } = useTranslation('team');

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useAuthorName } from '../../components/tests/useAuthorName.js';
 import MenuRow from '../../components/ui/MenuRow.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
-import { selectMember } from '../../Store/session.js';
+import { selectMember } from '../../Store/account/session.js';
 
 // Who made one scan of a test's code, when, and whether it is backed up.
 export default function AuthorRow({ scan, isRepeat }) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { scansOf } from '../../../rules/scans.js';
+import { scansOf } from '../../../rules/standing/scans.js';
 import { useAuthorName } from '../../components/tests/useAuthorName.js';
 import Card from '../../components/ui/Card.jsx';
 import SectionTitle from '../../components/ui/SectionTitle.jsx';
 import Text from '../../components/ui/Text.jsx';
-import { selectMember } from '../../Store/session.js';
+import { selectMember } from '../../Store/account/session.js';
 
 // When several people scanned the code, each note is signed.
 export default function TestNotes({ test }) {

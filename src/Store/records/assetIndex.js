@@ -1,8 +1,8 @@
-import { listsBy } from '../../../rules/listsBy.js';
-import { joinsOf } from '../../../rules/joins.js';
-import { memoizeIn } from '../../../rules/memoize.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
+import { joinsOf } from '../../../rules/standing/joins.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { isLive } from '../../sync/rows.js';
-import { assetKeyFor } from '../../sync/testLines.js';
+import { assetKeyFor } from '../../sync/cache/testLines.js';
 import { gather, lookUp, NONE, withChanges } from './table.js';
 
 // Groups and assets are tables of rows by id, tombstones included.

@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { memoizeIn } from '../../../rules/memoize.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { foldText } from '../../../rules/search.js';
 import { ofGroupIn } from './assetIndex.js';
 

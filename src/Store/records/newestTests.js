@@ -1,6 +1,6 @@
-import { listsBy } from '../../../rules/listsBy.js';
-import { memoizeIn } from '../../../rules/memoize.js';
-import { savedAtOf, savedDayOf } from '../../sync/testLines.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
+import { savedAtOf, savedDayOf } from '../../sync/cache/testLines.js';
 import { gather, lookUp, NONE } from './table.js';
 import { testOf } from './testReader.js';
 

@@ -1,4 +1,4 @@
-import { idOf, isWaiting } from '../../sync/testLines.js';
+import { idOf, isWaiting } from '../../sync/cache/testLines.js';
 import { memberClosed, recordsChanged, summingWentOn } from '../actions.js';
 import { indexAssets } from './assetIndex.js';
 import {

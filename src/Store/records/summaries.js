@@ -1,7 +1,7 @@
-import { noonOn } from '../../../rules/dates.js';
-import { periodAround, timesOf } from '../../../rules/periods.js';
-import { workSummaryOf } from '../../../rules/workSummary.js';
-import { assetKeyOf, isTombstone } from '../../sync/testLines.js';
+import { noonOn } from '../../../rules/support/dates.js';
+import { periodAround, timesOf } from '../../../rules/overview/periods.js';
+import { workSummaryOf } from '../../../rules/standing/workSummary.js';
+import { assetKeyOf, isTombstone } from '../../sync/cache/testLines.js';
 import {
   homeOf,
   homeOfKey,

@@ -1,4 +1,4 @@
-import { listsBy } from '../../../rules/listsBy.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
 
 const BUCKETS = 64;
 export const NONE = [];

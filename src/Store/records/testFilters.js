@@ -1,5 +1,5 @@
-import { positionOf } from '../../../rules/history.js';
-import { memoizeIn } from '../../../rules/memoize.js';
+import { positionOf } from '../../../rules/standing/history.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { wordsOf, wordsOfQuery } from '../../../rules/search.js';
 import en from '../../locales/en/battery.js';
 import es from '../../locales/es/battery.js';
@@ -10,7 +10,7 @@ import {
   isTombstone,
   isWaiting,
   unpackTest,
-} from '../../sync/testLines.js';
+} from '../../sync/cache/testLines.js';
 import { assetsInGroup, homeOfKey } from './assetIndex.js';
 import { gather, NONE } from './table.js';
 import { lineWithId } from './testIndex.js';

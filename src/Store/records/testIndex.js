@@ -6,7 +6,7 @@ import {
   isWaiting,
   savedDayOf,
   testedDayOf,
-} from '../../sync/testLines.js';
+} from '../../sync/cache/testLines.js';
 import { EMPTY_TABLE, listAt, withItems } from './table.js';
 
 const idKey = id => id.slice(-3);

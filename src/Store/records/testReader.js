@@ -1,8 +1,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { listsBy } from '../../../rules/listsBy.js';
-import { countsDiffer } from '../../../rules/joins.js';
-import { memoizeIn } from '../../../rules/memoize.js';
-import { asOneTest, groupScans } from '../../../rules/scans.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
+import { countsDiffer } from '../../../rules/standing/joins.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
+import { asOneTest, groupScans } from '../../../rules/standing/scans.js';
 import { isLive } from '../../sync/rows.js';
 import {
   assetKeyFor,
@@ -11,7 +11,7 @@ import {
   scanKeyOf,
   testedDayOf,
   unpackTest,
-} from '../../sync/testLines.js';
+} from '../../sync/cache/testLines.js';
 import { sameItems } from '../listSelector.js';
 import { assetKeysOf, homeOf, homeOfKey, partsOf } from './assetIndex.js';
 import { gather, listAt, lookUp, NONE } from './table.js';

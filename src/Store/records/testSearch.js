@@ -1,6 +1,9 @@
-import { listsBy } from '../../../rules/listsBy.js';
-import { memoizeIn } from '../../../rules/memoize.js';
-import { reportNumber, reportNumberIn } from '../../../rules/reportCode.js';
+import { listsBy } from '../../../rules/support/listsBy.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
+import {
+  reportNumber,
+  reportNumberIn,
+} from '../../../rules/codes/reportCode.js';
 import {
   compact,
   searchTextOfTest,
@@ -13,7 +16,7 @@ import {
   idOf,
   isTombstone,
   searchedOf,
-} from '../../sync/testLines.js';
+} from '../../sync/cache/testLines.js';
 import { homeOfKey } from './assetIndex.js';
 import { descriptionOf, matchesIn } from './assetSearch.js';
 import { gather, NONE } from './table.js';

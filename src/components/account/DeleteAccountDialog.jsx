@@ -7,8 +7,11 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useToast } from '../../context/ToastContext.jsx';
-import { deleteAccount, selectLeavingOutcome } from '../../Store/membership.js';
-import { selectOrganization } from '../../Store/session.js';
+import {
+  deleteAccount,
+  selectLeavingOutcome,
+} from '../../Store/account/membership.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import { selectSyncStatus, syncNow } from '../../Store/syncStatus.js';
 import Consequences from '../ui/Consequences.jsx';
 import Dialog from '../ui/Dialog.jsx';

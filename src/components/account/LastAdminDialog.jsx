@@ -1,7 +1,7 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectOrganization } from '../../Store/session.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import Dialog from '../ui/Dialog.jsx';
 
 // For an admin who has to hand the role over before they go.

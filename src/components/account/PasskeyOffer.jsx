@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { useAddPasskey } from './useAddPasskey.js';
-import { selectHasMadeTest } from '../../Store/firstSteps.js';
+import { selectHasMadeTest } from '../../Store/account/firstSteps.js';
 import {
   endPasskeyOffer,
   selectPasskeyOfferEnded,
-} from '../../Store/passkeys.js';
+} from '../../Store/account/passkeys.js';
 import { selectSyncStatus } from '../../Store/syncStatus.js';
 import ErrorNotice from '../ui/ErrorNotice.jsx';
 import Notice from '../ui/Notice.jsx';

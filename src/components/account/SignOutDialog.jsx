@@ -2,7 +2,7 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { signOut } from '../../Store/session.js';
+import { signOut } from '../../Store/account/session.js';
 import { selectSyncStatus } from '../../Store/syncStatus.js';
 import Dialog from '../ui/Dialog.jsx';
 import Notice from '../ui/Notice.jsx';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { discardUnsent, exportUnsent } from '../../Store/leftBehind.js';
+import { discardUnsent, exportUnsent } from '../../Store/account/leftBehind.js';
 import Button from '../ui/Button.jsx';
 import Dialog from '../ui/Dialog.jsx';
 import ErrorNotice from '../ui/ErrorNotice.jsx';

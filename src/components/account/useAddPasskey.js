@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useToast } from '../../context/ToastContext.jsx';
-import { addPasskey } from '../../Store/passkeys.js';
+import { addPasskey } from '../../Store/account/passkeys.js';
 import { useAction } from '../../hooks/useAction.js';
 
 export function useAddPasskey(onAdded) {

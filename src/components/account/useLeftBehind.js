@@ -1,5 +1,5 @@
 import { useServerData } from '../../hooks/useServerData.js';
-import { loadLeftBehind } from '../../Store/leftBehind.js';
+import { loadLeftBehind } from '../../Store/account/leftBehind.js';
 
 export function useLeftBehind() {
   const { data = [], reload } = useServerData(loadLeftBehind);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useServerData } from '../../hooks/useServerData.js';
-import { loadTotals } from '../../Store/membership.js';
+import { loadTotals } from '../../Store/account/membership.js';
 import { selectSyncStatus } from '../../Store/syncStatus.js';
 
 // What the organization holds, on the server and waiting here. `text` has no figures until the server answers.

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { olderFirst } from '../../../rules/sync/merges.js';
 import { useToast } from '../../context/ToastContext.jsx';
-import { mergeAssets, restoreAsset } from '../../Store/assetEdits.js';
+import { mergeAssets, restoreAsset } from '../../Store/edits/assetEdits.js';
 import { selectAssetById } from '../../Store/assets.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import { useAudience } from '../connections/useAudience.js';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { describeFinding } from '../../present/findings.js';
-import { hiddenFindings } from '../../Store/bulkEdits.js';
+import { hiddenFindings } from '../../Store/edits/bulkEdits.js';
 import Dialog from '../ui/Dialog.jsx';
 import { STATUS_ICONS } from '../ui/icons.js';
 import RecordRow from '../ui/RecordRow.jsx';

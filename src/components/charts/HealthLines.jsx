@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path } from 'react-native-svg';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { positionOf, wasCharged } from '../../../rules/history.js';
+import { positionOf, wasCharged } from '../../../rules/standing/history.js';
 import { useLook } from '../../context/LookContext.jsx';
 import { STATUS_TONES } from '../../look/tokens.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';

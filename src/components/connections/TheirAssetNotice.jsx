@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectAssetCount } from '../../Store/fleet.js';
-import { selectTheirAssets } from '../../Store/sharing.js';
+import { selectTheirAssets } from '../../Store/connections/sharing.js';
 import { useIsAdmin } from '../account/useIsAdmin.js';
 import Notice from '../ui/Notice.jsx';
 import LinkSheet from './LinkSheet.jsx';

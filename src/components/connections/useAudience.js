@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { choosersOf, coversGroup } from '../../../rules/accounts/shares.js';
-import { selectOpenConnections } from '../../Store/connections.js';
-import { selectClosedGroupIds } from '../../Store/sharing.js';
+import { selectOpenConnections } from '../../Store/connections/connections.js';
+import { selectClosedGroupIds } from '../../Store/connections/sharing.js';
 
 export const namesOf = connections =>
   connections.map(({ organizationName }) => organizationName).join(', ');

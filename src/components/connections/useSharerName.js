@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectConnections } from '../../Store/session.js';
+import { selectConnections } from '../../Store/account/session.js';
 
 // The connected organization that a record came from, or undefined for our own.
 export function useSharerName({ sharedBy }) {

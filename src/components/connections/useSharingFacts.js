@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectJoinedAssets } from '../../Store/assets.js';
-import { selectConnections } from '../../Store/session.js';
+import { selectConnections } from '../../Store/account/session.js';
 import { namesOf, useAudience } from './useAudience.js';
 
 // For <Facts>: who sees one of our assets, and whose tests count for it.

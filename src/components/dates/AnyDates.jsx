@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf } from '../../../rules/dates.js';
-import { periodAround } from '../../../rules/periods.js';
+import { dayOf } from '../../../rules/support/dates.js';
+import { periodAround } from '../../../rules/overview/periods.js';
 import Button from '../ui/Button.jsx';
 import DateField from './DateField.jsx';
 

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { dayOf, noonOn } from '../../../rules/dates.js';
+import { dayOf, noonOn } from '../../../rules/support/dates.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';

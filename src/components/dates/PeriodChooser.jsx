@@ -2,7 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isSamePeriod, periodAround } from '../../../rules/periods.js';
+import { isSamePeriod, periodAround } from '../../../rules/overview/periods.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { useNow } from '../../hooks/useNow.js';
@@ -13,7 +13,7 @@ import IconButton from '../ui/IconButton.jsx';
 import AnyDates from './AnyDates.jsx';
 import YearGrid from './YearGrid.jsx';
 
-// Chooses a period of rules/periods.js, or null where it `offersAllTime`.
+// Chooses a period of rules/overview/periods.js, or null where it `offersAllTime`.
 // The rarer choices unfold in place, so that it can stand in a sheet.
 export default function PeriodChooser({ value, onChange, offersAllTime }) {
   const { t } = useTranslation('dates');

@@ -3,8 +3,12 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { noonOn } from '../../../rules/dates.js';
-import { isSamePeriod, periodAround, timesOf } from '../../../rules/periods.js';
+import { noonOn } from '../../../rules/support/dates.js';
+import {
+  isSamePeriod,
+  periodAround,
+  timesOf,
+} from '../../../rules/overview/periods.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { periodText, quarterText } from '../../present/periodText.js';

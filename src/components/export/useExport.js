@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
-import { exportRecords } from '../../Store/exporting.js';
+import { exportRecords } from '../../Store/files/exporting.js';
 
 // `run('share')` or `run('save')` writes the file that exportRecords makes of `request`, and hands it over.
 // Meanwhile `work` is {way, progress}. Leaving stops it.

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { foldText } from '../../../rules/search.js';
 import { useAction } from '../../hooks/useAction.js';
-import { saveGroup } from '../../Store/groupEdits.js';
+import { saveGroup } from '../../Store/edits/groupEdits.js';
 import { selectGroups } from '../../Store/groups.js';
 import { useAudience } from '../connections/useAudience.js';
 import ErrorNotice from '../ui/ErrorNotice.jsx';

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { refused } from '../../../rules/checkResult.js';
+import { refused } from '../../../rules/support/checkResult.js';
 import { GROUP_FIELDS } from '../../../rules/records/checks.js';
 import { uniqueKey } from '../../../rules/records/kinds.js';
 import { selectGroups } from '../../Store/groups.js';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { readAssetLabel } from '../../../rules/assetLabel.js';
+import { readAssetLabel } from '../../../rules/codes/assetLabel.js';
 import { selectLabelled } from '../../Store/labels.js';
 
 // For a camera that is already testing `asset`: a label in view is not a tester's code that failed to read.

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
-import { readAssetLabel } from '../../../rules/assetLabel.js';
+import { readAssetLabel } from '../../../rules/codes/assetLabel.js';
 import { readTesterCode } from '../../../rules/testerCode.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { selectLabelled } from '../../Store/labels.js';

@@ -7,12 +7,12 @@ import { visitReport } from '../../report/visitReport.js';
 import {
   selectFleetRecords,
   selectWorkListRecords,
-} from '../../Store/fleetRecords.js';
+} from '../../Store/files/fleetRecords.js';
 import { selectLabelRecords } from '../../Store/labels.js';
 import {
   selectAssetRecords,
   selectTestRecords,
-} from '../../Store/reportRecords.js';
+} from '../../Store/files/reportRecords.js';
 
 // Each kind of report, under the key that names it in a subject such as {testId}.
 //   select(state, value)      its records as a flat object, or null once they are gone

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { hasFailed, LIST_OF_FINDING } from '../../../rules/findings.js';
-import { wasCharged } from '../../../rules/history.js';
+import {
+  hasFailed,
+  LIST_OF_FINDING,
+} from '../../../rules/standing/findings.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { GUTTER, STATUS_TONES } from '../../look/tokens.js';

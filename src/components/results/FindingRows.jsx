@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isDue } from '../../../rules/findings.js';
-import { effectiveTime } from '../../../rules/history.js';
+import { isDue } from '../../../rules/standing/findings.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { wasCharged } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import { healthText } from '../../present/findings.js';

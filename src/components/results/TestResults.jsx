@@ -1,6 +1,6 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useTranslation } from 'react-i18next';
-import { batteryStatusOf } from '../../../rules/findings.js';
+import { batteryStatusOf } from '../../../rules/standing/findings.js';
 import { isSample } from '../../../rules/samples.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { healthText } from '../../present/findings.js';

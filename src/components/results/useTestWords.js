@@ -3,7 +3,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { systemFaultOf } from '../../../rules/findings.js';
+import { systemFaultOf } from '../../../rules/standing/findings.js';
 import {
   intervalDaysOf,
   standingAtVisit,
@@ -14,7 +14,7 @@ import { useFormat } from '../../context/LocaleContext.jsx';
 import { describeFinding } from '../../present/findings.js';
 import { describeTest } from '../../present/wording.js';
 import { selectGroupById } from '../../Store/groups.js';
-import { selectOrganization } from '../../Store/session.js';
+import { selectOrganization } from '../../Store/account/session.js';
 import { selectTestsOfAsset } from '../../Store/tests.js';
 import { STATUS_ICONS } from '../ui/icons.js';
 

@@ -6,12 +6,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useAction } from '../../hooks/useAction.js';
 import { selectAssetById } from '../../Store/assets.js';
-import { dropRound, resumeRound } from '../../Store/roundEdits.js';
+import { dropRound, resumeRound } from '../../Store/rounds/roundEdits.js';
 import {
   selectRoundProgress,
   selectWorkedAt,
   selectUnfinishedRound,
-} from '../../Store/rounds.js';
+} from '../../Store/rounds/rounds.js';
 import Dialog from '../ui/Dialog.jsx';
 import ErrorNotice from '../ui/ErrorNotice.jsx';
 import Notice from '../ui/Notice.jsx';

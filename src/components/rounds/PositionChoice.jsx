@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLook } from '../../context/LookContext.jsx';
 import { positionText } from '../../present/wording.js';
-import { positionsUpTo } from '../../Store/roundProgress.js';
+import { positionsUpTo } from '../../Store/rounds/roundProgress.js';
 import Chip from '../ui/Chip.jsx';
 import Text from '../ui/Text.jsx';
 

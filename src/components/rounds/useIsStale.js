@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { useNow } from '../../hooks/useNow.js';
-import { selectIsStale } from '../../Store/rounds.js';
+import { selectIsStale } from '../../Store/rounds/rounds.js';
 
 // Whether a round has been left for too long to carry on unasked.
 export function useIsStale(round) {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { selectUnfinishedRound } from '../../Store/rounds.js';
+import { selectUnfinishedRound } from '../../Store/rounds/rounds.js';
 import { useIsStale } from './useIsStale.js';
 
 // Testing an asset: the camera for one battery, else a round. `resumes` if it carries on with an unfinished one.

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
-import { isLinear } from '../../../rules/barcodeText.js';
+import { isLinear } from '../../../rules/codes/barcodeText.js';
 import { useDevice } from '../../context/DeviceContext.jsx';
 import { useLook } from '../../context/LookContext.jsx';
 import Pinned from '../../context/PinnedContext.jsx';

@@ -1,5 +1,5 @@
 import { readBatteryCode } from '../../../rules/batteryCode.js';
-import { refused } from '../../../rules/checkResult.js';
+import { refused } from '../../../rules/support/checkResult.js';
 import { TEST_FIELDS } from '../../../rules/records/checks.js';
 import { readVin } from '../../../rules/vin.js';
 

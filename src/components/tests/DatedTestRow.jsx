@@ -1,6 +1,6 @@
 import Link2 from 'lucide-react-native/icons/link-2';
 import { useTranslation } from 'react-i18next';
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { useSharerName } from '../connections/useSharerName.js';
 import TestRow from './TestRow.jsx';

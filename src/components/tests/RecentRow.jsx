@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { effectiveTime, inTimeOrder } from '../../../rules/history.js';
+import { effectiveTime, inTimeOrder } from '../../../rules/standing/history.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { STATUS_TONES } from '../../look/tokens.js';
 import {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { batteryStatusOf } from '../../../rules/findings.js';
+import { batteryStatusOf } from '../../../rules/standing/findings.js';
 import { findingsOfTest } from '../../../rules/standing.js';
 import { useFormat } from '../../context/LocaleContext.jsx';
 import { testSummary } from '../../present/rowSummaries.js';

@@ -1,6 +1,9 @@
 import { useSelector } from 'react-redux';
 import { technicianName } from '../../../rules/accounts/technicianName.js';
-import { selectConnections, selectMembers } from '../../Store/session.js';
+import {
+  selectConnections,
+  selectMembers,
+} from '../../Store/account/session.js';
 
 // Gives a function that names who made a test: a connected organization or a teammate.
 // It gives null for a teammate with no name, and for someone who works alone.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../hooks/useAction.js';
-import { dropKeptTests, keepTests } from '../../Store/keptTests.js';
+import { dropKeptTests, keepTests } from '../../Store/account/keptTests.js';
 import { useUndoToast } from '../ui/useUndoToast.js';
 
 // An action on a list of tests that were kept before signing in.

@@ -1,4 +1,7 @@
-import { LIST_OF_FINDING, rankOfStatus } from '../../../rules/findings.js';
+import {
+  LIST_OF_FINDING,
+  rankOfStatus,
+} from '../../../rules/standing/findings.js';
 import { statusWord } from '../../present/findings.js';
 import { ownerText } from '../../present/rowSummaries.js';
 import { table } from '../parts/table.js';

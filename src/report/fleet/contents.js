@@ -1,4 +1,4 @@
-import { AppError } from '../../../rules/appError.js';
+import { AppError } from '../../../rules/support/appError.js';
 
 // How much a fleet report holds. Each has all that the one before has.
 export const CONTENTS = ['summary', 'assets', 'visits'];

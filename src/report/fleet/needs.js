@@ -1,4 +1,4 @@
-import { rankOfStatus } from '../../../rules/findings.js';
+import { rankOfStatus } from '../../../rules/standing/findings.js';
 import { statusWord } from '../../present/findings.js';
 import { batteriesText } from '../batteriesText.js';
 import { joined, labelled } from '../labelled.js';

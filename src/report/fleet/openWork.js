@@ -1,4 +1,4 @@
-import { isDue, rankOfStatus } from '../../../rules/findings.js';
+import { isDue, rankOfStatus } from '../../../rules/standing/findings.js';
 import { openSince } from '../../../rules/overview/openSince.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { failureWarrantyText } from '../../present/batteryFacts.js';

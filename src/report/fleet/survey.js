@@ -5,9 +5,9 @@ import {
   TREND_MONTHS,
   trendOf,
 } from '../../../rules/overview/trend.js';
-import { monthsUpTo, spanOf } from '../../../rules/periods.js';
-import { standingsOver } from '../../../rules/standingThen.js';
-import { summaryOfStanding } from '../../../rules/workSummary.js';
+import { monthsUpTo, spanOf } from '../../../rules/overview/periods.js';
+import { standingsOver } from '../../../rules/standing/standingThen.js';
+import { summaryOfStanding } from '../../../rules/standing/workSummary.js';
 import { codeOfBattery } from '../batteryProduct.js';
 import { visitPages } from '../visitReport.js';
 import { assetRow } from './assetsTable.js';

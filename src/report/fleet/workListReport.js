@@ -1,5 +1,5 @@
-import { AppError } from '../../../rules/appError.js';
-import { ratingOf } from '../../../rules/rating.js';
+import { AppError } from '../../../rules/support/appError.js';
+import { ratingOf } from '../../../rules/batteries/rating.js';
 import { standingOf } from '../../../rules/standing.js';
 import { statusWord } from '../../present/findings.js';
 import { ratingText } from '../../present/overviewWords.js';

@@ -2,14 +2,14 @@ import {
   ageInMonths,
   batteryIdentity,
   isInWarranty,
-} from '../../../rules/batteryIdentity.js';
-import { measured } from '../../../rules/findings.js';
+} from '../../../rules/batteries/batteryIdentity.js';
+import { measured } from '../../../rules/standing/findings.js';
 import {
   batteryLives,
   DAY_MS,
   effectiveTime,
   positionOf,
-} from '../../../rules/history.js';
+} from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { testedByText } from '../issuer.js';
 import { spare } from '../pageFlow.js';

@@ -1,5 +1,5 @@
-import { positionOf } from '../../../rules/history.js';
-import { reportNumber } from '../../../rules/reportCode.js';
+import { positionOf } from '../../../rules/standing/history.js';
+import { reportNumber } from '../../../rules/codes/reportCode.js';
 import {
   batteryKindText,
   batteryRatingText,

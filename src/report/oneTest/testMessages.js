@@ -1,4 +1,4 @@
-import { effectiveTime } from '../../../rules/history.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { isSample } from '../../../rules/samples.js';
 import { healthText } from '../../present/findings.js';
 import { testedByText } from '../issuer.js';

@@ -1,5 +1,5 @@
-import { batteryStatusOf, measured } from '../../../rules/findings.js';
-import { DAY_MS, effectiveTime } from '../../../rules/history.js';
+import { batteryStatusOf, measured } from '../../../rules/standing/findings.js';
+import { DAY_MS, effectiveTime } from '../../../rules/standing/history.js';
 import { describeFinding, statusWord } from '../../present/findings.js';
 import { stillOpenNotice } from '../../present/rowSummaries.js';
 import { verdictWord } from '../../present/wording.js';

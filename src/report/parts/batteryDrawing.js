@@ -1,7 +1,7 @@
-import { wasCharged } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
 import { GAUGE_ZONES, VERDICT_TONES } from '../../look/tokens.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import { colors } from './palette.js';
 
 const VOLTS_PER_CELL = 2;

@@ -1,4 +1,4 @@
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { colors } from './palette.js';
 
 export const CAPTION_HEIGHT = 19;

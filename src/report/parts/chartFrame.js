@@ -1,5 +1,5 @@
 import { textHeight } from '../fitText.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { CAPTION_HEIGHT, captioned } from './caption.js';
 import { colors } from './palette.js';
 

@@ -1,5 +1,5 @@
-import { writeReportCode } from '../../../rules/reportCode.js';
-import { css, html } from '../../../rules/markup.js';
+import { writeReportCode } from '../../../rules/codes/reportCode.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { colors } from './palette.js';
 import { qrCode } from './qrCode.js';
 import { userText } from './userText.js';

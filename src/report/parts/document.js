@@ -1,5 +1,5 @@
 import { LINE_HEIGHT, textHeight } from '../fitText.js';
-import { css, html, render } from '../../../rules/markup.js';
+import { css, html, render } from '../../../rules/support/markup.js';
 import { PAPER_POINTS } from '../paper.js';
 import { CAPTION_STYLES } from './caption.js';
 import { CHART_STYLES } from './chartFrame.js';

@@ -1,5 +1,5 @@
 import { fitText } from '../fitText.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { colors } from './palette.js';
 import { userText } from './userText.js';
 

@@ -1,8 +1,8 @@
 import { scaleVolts } from '../../../rules/verdicts.js';
-import { FLOAT_BAND_V, standsApart } from '../../../rules/watch.js';
+import { FLOAT_BAND_V, standsApart } from '../../../rules/standing/watch.js';
 import { tenths } from '../../present/chartGeometry.js';
 import { labelled } from '../labelled.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import { runsOf } from '../runs.js';
 import { band, chartBlock, label, labelBeside, rule } from './chartFrame.js';
 import { colors, tones } from './palette.js';

@@ -1,5 +1,5 @@
 import { textHeight } from '../fitText.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { toneOfSign } from './icons.js';
 import { largeTitle } from './largeTitle.js';
 import { colors } from './palette.js';

@@ -1,6 +1,6 @@
-import { wasCharged } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { GOOD_HEALTH_PCT } from '../../../rules/verdicts.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { tenths } from '../../present/chartGeometry.js';

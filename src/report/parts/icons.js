@@ -1,5 +1,5 @@
 import { STATUS_TONES, VERDICT_TONES } from '../../look/tokens.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { colors } from './palette.js';
 
 export const ICON_STYLES = css`

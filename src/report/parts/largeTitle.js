@@ -1,5 +1,5 @@
 import { textHeight, textWidth } from '../fitText.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import { signed } from './icons.js';
 
 const SIGN_EMS = 1.6;

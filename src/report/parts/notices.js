@@ -1,5 +1,5 @@
 import { textHeight } from '../fitText.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { icon } from './icons.js';
 
 const GAP = 8;

@@ -1,4 +1,4 @@
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { CAPTION_HEIGHT, captioned } from './caption.js';
 import { userText } from './userText.js';
 

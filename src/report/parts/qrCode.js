@@ -1,4 +1,4 @@
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import { qrDrawing } from '../../present/qrDrawing.js';
 
 // `side` is in pixels, or a length with its unit. The other options are qrDrawing's.

@@ -1,9 +1,9 @@
-import { batteryStatusOf, measured } from '../../../rules/findings.js';
-import { wasCharged } from '../../../rules/history.js';
+import { batteryStatusOf, measured } from '../../../rules/standing/findings.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { GAUGE_ZONES } from '../../look/tokens.js';
 import { tenths } from '../../present/chartGeometry.js';
 import { gaugesOf } from '../../present/gauges.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { signed } from './icons.js';
 import { colors, tones } from './palette.js';
 

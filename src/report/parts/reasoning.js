@@ -1,5 +1,5 @@
 import { GOOD_HEALTH_PCT, voltageLimits } from '../../../rules/verdicts.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { signed } from './icons.js';
 import { colors } from './palette.js';
 

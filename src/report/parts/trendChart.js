@@ -1,5 +1,5 @@
 import { textWidth } from '../fitText.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 import {
   band,
   chartBlock,

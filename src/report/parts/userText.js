@@ -1,5 +1,5 @@
 import { fitText } from '../fitText.js';
-import { html } from '../../../rules/markup.js';
+import { html } from '../../../rules/support/markup.js';
 
 // A block of text that someone typed, sized to its box. Each line keeps its own writing direction.
 export function userText(text, box) {

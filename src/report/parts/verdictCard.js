@@ -1,5 +1,5 @@
 import { textHeight } from '../fitText.js';
-import { css, html } from '../../../rules/markup.js';
+import { css, html } from '../../../rules/support/markup.js';
 import { batteryDrawing } from './batteryDrawing.js';
 import { signed, toneOfSign } from './icons.js';
 import { largeTitle } from './largeTitle.js';

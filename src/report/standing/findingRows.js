@@ -1,5 +1,9 @@
-import { batteryStatusOf, isDue, worstFirst } from '../../../rules/findings.js';
-import { effectiveTime } from '../../../rules/history.js';
+import {
+  batteryStatusOf,
+  isDue,
+  worstFirst,
+} from '../../../rules/standing/findings.js';
+import { effectiveTime } from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { failureWarrantyText } from '../../present/batteryFacts.js';
 import { describeFinding, statusWord } from '../../present/findings.js';

@@ -1,5 +1,5 @@
 import { isStandby } from '../../../rules/assetKinds.js';
-import { wasCharged } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { statusWord } from '../../present/findings.js';
 import { joined } from '../labelled.js';
 import { alike } from '../runs.js';

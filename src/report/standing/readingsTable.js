@@ -1,4 +1,4 @@
-import { wasCharged } from '../../../rules/history.js';
+import { wasCharged } from '../../../rules/standing/history.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { batteriesAsFound } from '../../present/batteryFacts.js';
 import { statusWord } from '../../present/findings.js';

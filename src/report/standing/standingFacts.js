@@ -1,5 +1,5 @@
-import { reportNumber } from '../../../rules/reportCode.js';
-import { ratingOf } from '../../../rules/rating.js';
+import { reportNumber } from '../../../rules/codes/reportCode.js';
+import { ratingOf } from '../../../rules/batteries/rating.js';
 import { statusWord } from '../../present/findings.js';
 import { batteryRatingText } from '../../present/wording.js';
 import { assetFacts, customerFacts } from '../assetFacts.js';

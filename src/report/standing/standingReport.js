@@ -1,4 +1,4 @@
-import { replacementsOf } from '../../../rules/replacements.js';
+import { replacementsOf } from '../../../rules/batteries/replacements.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { MOST_LINES } from '../../present/chartGeometry.js';
 import { labelled } from '../labelled.js';

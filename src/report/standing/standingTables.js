@@ -1,6 +1,6 @@
 import { isStandby } from '../../../rules/assetKinds.js';
-import { batteryIdentity } from '../../../rules/batteryIdentity.js';
-import { batteryStatusOf } from '../../../rules/findings.js';
+import { batteryIdentity } from '../../../rules/batteries/batteryIdentity.js';
+import { batteryStatusOf } from '../../../rules/standing/findings.js';
 import { dotted } from '../../../rules/words/dotted.js';
 import { warrantyText } from '../../present/batteryFacts.js';
 import { gaugesOf } from '../../present/gauges.js';

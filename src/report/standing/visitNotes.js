@@ -1,4 +1,4 @@
-import { positionOf } from '../../../rules/history.js';
+import { positionOf } from '../../../rules/standing/history.js';
 import { batteriesText } from '../batteriesText.js';
 import { customerAdvice } from '../customerAdvice.js';
 import { labelled } from '../labelled.js';

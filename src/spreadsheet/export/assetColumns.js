@@ -1,4 +1,4 @@
-import { memoizeIn } from '../../../rules/memoize.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { joinLabels } from '../textCells.js';
 import { cellWords } from './cellWords.js';
 

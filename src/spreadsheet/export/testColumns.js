@@ -1,10 +1,10 @@
 import { technicianName } from '../../../rules/accounts/technicianName.js';
-import { faultsOf } from '../../../rules/findings.js';
+import { faultsOf } from '../../../rules/standing/findings.js';
 import {
   effectiveTime,
   positionOf,
   wasCharged,
-} from '../../../rules/history.js';
+} from '../../../rules/standing/history.js';
 import { isSample } from '../../../rules/samples.js';
 import { cellWords } from './cellWords.js';
 

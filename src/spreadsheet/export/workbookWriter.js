@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { Zip, ZipDeflate } from 'fflate';
-import { DAY_MS } from '../../../rules/history.js';
+import { DAY_MS } from '../../../rules/standing/history.js';
 import { colToLetter } from '../hucre.js';
 import { wallClockMs } from './localTime.js';
 import {

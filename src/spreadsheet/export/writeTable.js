@@ -1,4 +1,4 @@
-import { AppError } from '../../../rules/appError.js';
+import { AppError } from '../../../rules/support/appError.js';
 import { csvWriter } from './csvWriter.js';
 import { WORKBOOK_TYPE } from './workbookParts.js';
 import { workbookWriter } from './workbookWriter.js';

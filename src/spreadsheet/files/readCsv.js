@@ -1,7 +1,7 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import Papa from 'papaparse';
-import { AppError } from '../../../rules/appError.js';
-import { mapInSlices } from '../../../rules/slices.js';
+import { AppError } from '../../../rules/support/appError.js';
+import { mapInSlices } from '../../../rules/support/slices.js';
 import { countKnownFields } from '../import/headings.js';
 import { HEADINGS_WITHIN_ROWS, MOST_CSV_ROWS } from '../limits.js';
 import { hasContent, plainText } from '../textCells.js';

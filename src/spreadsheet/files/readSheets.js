@@ -1,4 +1,4 @@
-import { AppError } from '../../../rules/appError.js';
+import { AppError } from '../../../rules/support/appError.js';
 import { readCsv } from './readCsv.js';
 import { readWorkbook } from './readWorkbook.js';
 

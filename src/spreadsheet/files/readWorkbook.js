@@ -1,5 +1,5 @@
-import { AppError } from '../../../rules/appError.js';
-import { giveWay, mapInSlices, partOf } from '../../../rules/slices.js';
+import { AppError } from '../../../rules/support/appError.js';
+import { giveWay, mapInSlices, partOf } from '../../../rules/support/slices.js';
 import { colToLetter, readXlsx } from '../hucre.js';
 import { MOST_COLUMNS, MOST_SHEET_ROWS, MOST_SHEETS } from '../limits.js';
 import { hasContent, plainText } from '../textCells.js';

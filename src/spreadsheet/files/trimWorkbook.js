@@ -1,7 +1,7 @@
 import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
 import { Unzip, UnzipInflate, unzipSync, zipSync } from 'fflate';
-import { AppError } from '../../../rules/appError.js';
-import { mapInSlices } from '../../../rules/slices.js';
+import { AppError } from '../../../rules/support/appError.js';
+import { mapInSlices } from '../../../rules/support/slices.js';
 import {
   MOST_SHEET_ROWS,
   MOST_UNPACKED_BYTES,

@@ -1,8 +1,8 @@
-import { accepted, refused } from '../../../rules/checkResult.js';
+import { accepted, refused } from '../../../rules/support/checkResult.js';
 import { ASSET_FIELDS, GROUP_FIELDS } from '../../../rules/records/checks.js';
 import { checkId } from '../../../rules/records/valueChecks.js';
 import { foldText } from '../../../rules/search.js';
-import { normalized } from '../../../rules/text.js';
+import { normalized } from '../../../rules/support/text.js';
 import { readVin } from '../../../rules/vin.js';
 import { splitLabels } from '../textCells.js';
 

@@ -1,4 +1,4 @@
-import { AppError } from '../../../rules/appError.js';
+import { AppError } from '../../../rules/support/appError.js';
 import { foldText } from '../../../rules/search.js';
 import { HEADINGS_WITHIN_ROWS, MOST_COLUMNS } from '../limits.js';
 import { DESCRIBING_FIELDS, looksLikeVin } from './cellReaders.js';

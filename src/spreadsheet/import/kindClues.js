@@ -1,6 +1,6 @@
-import { memoizeIn } from '../../../rules/memoize.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { compact } from '../../../rules/search.js';
-import { MAKERS } from '../../../rules/vinTables/makers.js';
+import { MAKERS } from '../../../rules/vin/makers.js';
 import { kindInText, kindOfTypeWord } from './kindWords.js';
 
 // Lists with no VINs often call these a truck, or give them no type.

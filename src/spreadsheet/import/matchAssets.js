@@ -1,5 +1,5 @@
 import { compact } from '../../../rules/search.js';
-import { giveWay, mapInSlices } from '../../../rules/slices.js';
+import { giveWay, mapInSlices } from '../../../rules/support/slices.js';
 import { readVin } from '../../../rules/vin.js';
 import { vinLikeIn } from './assetFields.js';
 

@@ -1,4 +1,4 @@
-import { mapInSlices, partOf } from '../../../rules/slices.js';
+import { mapInSlices, partOf } from '../../../rules/support/slices.js';
 import { changesTo, fieldsOfNew } from './assetFields.js';
 import { kindReader } from './kindClues.js';
 import { matchAssets } from './matchAssets.js';

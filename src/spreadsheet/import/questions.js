@@ -1,6 +1,6 @@
-import { memoizeIn } from '../../../rules/memoize.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { foldText } from '../../../rules/search.js';
-import { mapInSlices } from '../../../rules/slices.js';
+import { mapInSlices } from '../../../rules/support/slices.js';
 import { kindReader } from './kindClues.js';
 import { kindOfTypeWord } from './kindWords.js';
 

@@ -1,5 +1,5 @@
-import { refused } from '../../../rules/checkResult.js';
-import { memoizeIn } from '../../../rules/memoize.js';
+import { refused } from '../../../rules/support/checkResult.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { suggestFromVin } from '../../../rules/vinHints.js';
 import { CELL_READERS, isPlaceholder } from './cellReaders.js';
 import { fieldsOfHeading } from './headings.js';

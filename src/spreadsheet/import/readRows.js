@@ -1,4 +1,4 @@
-import { mapInSlices, partOf } from '../../../rules/slices.js';
+import { mapInSlices, partOf } from '../../../rules/support/slices.js';
 import { DESCRIBING_FIELDS, NAMING_FIELDS } from './cellReaders.js';
 import { spellingOf } from './headings.js';
 import { rowReader } from './readRow.js';

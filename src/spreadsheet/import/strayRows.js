@@ -1,4 +1,4 @@
-import { memoizeIn } from '../../../rules/memoize.js';
+import { memoizeIn } from '../../../rules/support/memoize.js';
 import { DESCRIBING_FIELDS } from './cellReaders.js';
 import { exactFieldsOf } from './headings.js';
 import { kindInText } from './kindWords.js';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { batteryIdentity } from '../../../../rules/batteryIdentity.js';
-import { dayOf } from '../../../../rules/dates.js';
+import { batteryIdentity } from '../../../../rules/batteries/batteryIdentity.js';
+import { dayOf } from '../../../../rules/support/dates.js';
 import { TEST_FIELDS } from '../../../../rules/records/checks.js';
 
 function valuesOf(life) {

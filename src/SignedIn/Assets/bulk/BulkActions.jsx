@@ -15,7 +15,7 @@ import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';
 import { useLook } from '../../../context/LookContext.jsx';
 import { useAction } from '../../../hooks/useAction.js';
-import { changeAssets } from '../../../Store/bulkEdits.js';
+import { changeAssets } from '../../../Store/edits/bulkEdits.js';
 import MoreSheet from './MoreSheet.jsx';
 import { VALUE_INPUTS } from './valueInputs.jsx';
 import ValueSheet from './ValueSheet.jsx';

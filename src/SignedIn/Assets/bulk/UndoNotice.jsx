@@ -6,7 +6,7 @@ import {
   forgetBulkChange,
   selectBulkChange,
   undoBulkChange,
-} from '../../../Store/bulkEdits.js';
+} from '../../../Store/edits/bulkEdits.js';
 import { selectGroupById } from '../../../Store/groups.js';
 import UndoableNotice from './UndoableNotice.jsx';
 

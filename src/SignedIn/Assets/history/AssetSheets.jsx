@@ -1,4 +1,4 @@
-import { LIST_OF_FINDING } from '../../../../rules/findings.js';
+import { LIST_OF_FINDING } from '../../../../rules/standing/findings.js';
 import MergeSheet from '../../../components/assets/MergeSheet.jsx';
 import FitNewSheet from '../../../components/rounds/FitNewSheet.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';

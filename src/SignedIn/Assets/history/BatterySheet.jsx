@@ -5,7 +5,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { changeableFacts } from '../../../../rules/batteryEdits.js';
+import { changeableFacts } from '../../../../rules/batteries/batteryEdits.js';
 import DatedTestRow from '../../../components/tests/DatedTestRow.jsx';
 import Button from '../../../components/ui/Button.jsx';
 import Facts from '../../../components/ui/Facts.jsx';
@@ -22,7 +22,7 @@ import {
 } from '../../../present/batteryFacts.js';
 import { healthChangeText } from '../../../present/healthChange.js';
 import { batteryName, batteryRatingText } from '../../../present/wording.js';
-import { selectMember } from '../../../Store/session.js';
+import { selectMember } from '../../../Store/account/session.js';
 import { testsAt } from './timeline.js';
 
 function Tested({ asset, standing, battery, now, open }) {

@@ -1,7 +1,7 @@
 import Replace from 'lucide-react-native/icons/replace';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { isFailure } from '../../../../rules/findings.js';
+import { isFailure } from '../../../../rules/standing/findings.js';
 import { declinableTestIds } from '../../../../rules/standing.js';
 import FindingRows from '../../../components/results/FindingRows.jsx';
 import Button from '../../../components/ui/Button.jsx';

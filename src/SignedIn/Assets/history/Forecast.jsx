@@ -1,7 +1,7 @@
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { forecastOf } from '../../../../rules/forecast.js';
+import { forecastOf } from '../../../../rules/batteries/forecast.js';
 import { GOOD_HEALTH_PCT } from '../../../../rules/verdicts.js';
 import Notice from '../../../components/ui/Notice.jsx';
 import { useFormat } from '../../../context/LocaleContext.jsx';

@@ -1,7 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { rankOfStatus } from '../../../../rules/findings.js';
-import { batteryLives, positionOf } from '../../../../rules/history.js';
+import { rankOfStatus } from '../../../../rules/standing/findings.js';
+import {
+  batteryLives,
+  positionOf,
+} from '../../../../rules/standing/history.js';
 import BarsCard from '../../../components/charts/BarsCard.jsx';
 import TrendCard from '../../../components/charts/TrendCard.jsx';
 import { MOST_LINES } from '../../../present/chartGeometry.js';

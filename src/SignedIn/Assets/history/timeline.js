@@ -1,4 +1,4 @@
-import { positionOf, visitsOf } from '../../../../rules/history.js';
+import { positionOf, visitsOf } from '../../../../rules/standing/history.js';
 import { visitsToShow } from '../../../../rules/standing.js';
 
 // The tests behind a standing's batteries, or behind one position, oldest first.

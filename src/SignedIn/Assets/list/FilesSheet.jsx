@@ -9,7 +9,7 @@ import MenuRow from '../../../components/ui/MenuRow.jsx';
 import { modalGone } from '../../../components/ui/modalGone.js';
 import Rows from '../../../components/ui/Rows.jsx';
 import Sheet from '../../../components/ui/Sheet.jsx';
-import { EXPORT_SUBJECTS } from '../../../Store/exporting.js';
+import { EXPORT_SUBJECTS } from '../../../Store/files/exporting.js';
 import { selectChosenGroupId } from '../../../Store/groups.js';
 
 export default function FilesSheet({ visible, onClose }) {

@@ -5,7 +5,7 @@ import {
   movesBackOfImport,
   selectLastImport,
   undoImport,
-} from '../../../Store/importUndo.js';
+} from '../../../Store/files/importUndo.js';
 import UndoableNotice from '../bulk/UndoableNotice.jsx';
 
 // Tells of the last import, until it is undone or dismissed.

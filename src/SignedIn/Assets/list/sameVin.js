@@ -1,4 +1,4 @@
-import { listsBy } from '../../../../rules/listsBy.js';
+import { listsBy } from '../../../../rules/support/listsBy.js';
 
 export function repeatedVinsOf(assets) {
   const [seen, repeated] = [new Set(), new Set()];

@@ -10,7 +10,7 @@ import FormField from '../../../components/ui/FormField.jsx';
 import { tickBox } from '../../../components/ui/tickBox.jsx';
 import { useLook } from '../../../context/LookContext.jsx';
 import { useAction } from '../../../hooks/useAction.js';
-import { makeGroupOf } from '../../../Store/groupEdits.js';
+import { makeGroupOf } from '../../../Store/edits/groupEdits.js';
 import SheetList from './SheetList.jsx';
 import { useAssetRows } from './useAssetRows.js';
 

@@ -5,7 +5,7 @@ import { groupIdsOf, scopeOf } from '../../../../rules/accounts/shares.js';
 import Button from '../../../components/ui/Button.jsx';
 import ErrorNotice from '../../../components/ui/ErrorNotice.jsx';
 import Sheet from '../../../components/ui/Sheet.jsx';
-import { selectGroupsInShare } from '../../../Store/sharing.js';
+import { selectGroupsInShare } from '../../../Store/connections/sharing.js';
 import CoveredAssets from './CoveredAssets.jsx';
 import GroupChips from './GroupChips.jsx';
 import GroupTicks from './GroupTicks.jsx';

@@ -6,7 +6,7 @@ import { kindIcon } from '../../../components/ui/icons.js';
 import { ownerText } from '../../../present/rowSummaries.js';
 import { vehicleText } from '../../../present/wording.js';
 import { selectGroupById } from '../../../Store/groups.js';
-import { selectAssetsInShare } from '../../../Store/sharing.js';
+import { selectAssetsInShare } from '../../../Store/connections/sharing.js';
 
 // SheetList's props for the assets that a share covers.
 export function useAssetRows(share) {

@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectAssets } from '../../../Store/assets.js';
-import { selectAssetsInShare } from '../../../Store/sharing.js';
+import { selectAssetsInShare } from '../../../Store/connections/sharing.js';
 
 // Of our `count` assets, a share covers `seen`.
 export function useShareCounts(share) {

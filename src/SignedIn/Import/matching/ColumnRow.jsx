@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { cleanLine } from '../../../../rules/text.js';
+import { cleanLine } from '../../../../rules/support/text.js';
 import PickerSheet from '../../../components/ui/PickerSheet.jsx';
 import { colToLetter } from '../../../spreadsheet/hucre.js';
 import { COLUMN_FIELDS } from '../../../spreadsheet/import/cellReaders.js';

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { useAudience } from '../../../components/connections/useAudience.js';
 import WhoWillSee from '../../../components/connections/WhoWillSee.jsx';
 import { selectGroups } from '../../../Store/groups.js';
-import { groupIdsByName } from '../../../Store/importing.js';
+import { groupIdsByName } from '../../../Store/files/importing.js';
 
 // [{from, to, count}]: how many assets go from each group, or from none, to each other.
 function movesIn({ added, changed }, groups) {

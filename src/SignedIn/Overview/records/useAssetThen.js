@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { standingsOver } from '../../../../rules/standingThen.js';
+import { standingsOver } from '../../../../rules/standing/standingThen.js';
 import { kindIcon } from '../../../components/ui/icons.js';
 import { selectIntervalDays } from '../../../Store/fleet.js';
 import { selectTestsOfAsset } from '../../../Store/tests.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BatteryPlus from 'lucide-react-native/icons/battery-plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useTranslation } from 'react-i18next';
-import { replacementsOf } from '../../../../rules/replacements.js';
+import { replacementsOf } from '../../../../rules/batteries/replacements.js';
 import RecordRow from '../../../components/ui/RecordRow.jsx';
 import Rows from '../../../components/ui/Rows.jsx';
 import SectionTitle from '../../../components/ui/SectionTitle.jsx';

@@ -8,7 +8,10 @@ import { kindIcon } from '../../../components/ui/icons.js';
 import { modalGone } from '../../../components/ui/modalGone.js';
 import RecordRow from '../../../components/ui/RecordRow.jsx';
 import Rows from '../../../components/ui/Rows.jsx';
-import { selectMayChange, setJobNumber } from '../../../Store/roundScans.js';
+import {
+  selectMayChange,
+  setJobNumber,
+} from '../../../Store/rounds/roundScans.js';
 import BatteryPicker from '../BatteryPicker.jsx';
 import JobNumberSheet from '../JobNumberSheet.jsx';
 

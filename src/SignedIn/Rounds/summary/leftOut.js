@@ -1,4 +1,4 @@
-import { batteryStatusOf } from '../../../../rules/findings.js';
+import { batteryStatusOf } from '../../../../rules/standing/findings.js';
 import { healthText, statusWord } from '../../../present/findings.js';
 
 const MOST_NAMED = 3;

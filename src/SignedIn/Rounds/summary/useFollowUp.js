@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useAction } from '../../../hooks/useAction.js';
-import { followUp } from '../../../Store/roundEdits.js';
+import { followUp } from '../../../Store/rounds/roundEdits.js';
 
 // `run(positions)` opens the camera for those batteries.
 export function useFollowUp({ id: assetId }) {

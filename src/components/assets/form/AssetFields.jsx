@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { intervalDaysOf } from '../../../../rules/standing.js';
 import { useLook } from '../../../context/LookContext.jsx';
 import { selectGroupById } from '../../../Store/groups.js';
-import { selectOrganization } from '../../../Store/session.js';
+import { selectOrganization } from '../../../Store/account/session.js';
 import IntervalField from '../../groups/IntervalField.jsx';
 import Fold from '../../ui/Fold.jsx';
 import FormField from '../../ui/FormField.jsx';

@@ -1,4 +1,4 @@
-import { MAKERS } from '../../../../rules/vinTables/makers.js';
+import { MAKERS } from '../../../../rules/vin/makers.js';
 
 // Suggestions only: any make or model can be typed.
 const MAKES = {
