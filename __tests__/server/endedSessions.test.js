@@ -35,7 +35,7 @@ test('a token that 1.0.0 ended by a removal stays ended after the upgrade', asyn
     insert into users (email, created_at) values ('bay2@example.com', now());
     insert into sessions select 'old', id, now(), now() from users;
     insert into sessions select 'new', id, now(), null from users`);
-  await migrate('0001_accounts');
+  await migrate('0001_second_release');
 
   expect(await rowsOf('select token_hash from sessions')).toEqual([
     { token_hash: 'new' },
