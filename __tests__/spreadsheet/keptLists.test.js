@@ -138,6 +138,11 @@ test.each([
     'Unit,Make,Model | 1,Ford,Ranger | 2,Polaris,Ranger',
     ['car', null],
   ],
+  [
+    'a van in a list of buses gets no suggestion',
+    'Bus No,Make,Model | V1,Ford,Transit',
+    [null],
+  ],
 ])('%s', async (_, rows, kinds) => {
   expect(await valuesIn('kind', file(rows))).toEqual(kinds);
 });
@@ -150,6 +155,11 @@ test('of two years, the one that the VINs agree with is taken', async () => {
 test('a fleet’s own companies are its groups', async () => {
   const list = file('Unit,Company | T1,North | T2,North');
   expect(await valuesIn('group', list)).toEqual(['North', 'North']);
+});
+
+test('a chassis’s maker is no serial', async () => {
+  const list = file('Apparatus,Chassis | Tanker 42,Kenworth T800');
+  expect(await valuesIn('serial', list)).toEqual([null]);
 });
 
 test('machines with no numbers are found again by a second import', async () => {

@@ -5,7 +5,7 @@ import { kindInText, kindOfTypeWord } from './kindWords.js';
 
 // Lists with no VINs often call these a truck, or give them no type.
 const LIGHT_MODEL =
-  /\b(?:f-? ?[12]50|(?:silverado|sierra)(?! ?[4-6]500)|ram [12]500|colorado|frontier|dakota|explorer|tahoe|ranger|transit|tacoma|tundra|hilux|impala|taurus|crown vic(?:toria)?|camry|corolla|prius|civic)\b/i;
+  /\b(?:f-? ?[12]50|(?:silverado|sierra)(?! ?[4-6]500)|ram [12]500|colorado|frontier|dakota|explorer|tahoe|ford (?:ranger|transit|escape|fusion)|tacoma|tundra|hilux|impala|taurus|crown vic(?:toria)?|camry|corolla|prius|civic)\b/i;
 const HEAVY_MODEL = /\b(?:f-? ?[67]50|n[pqr]r)\b/i;
 
 // A maker of one kind only suggests it. One that makes no cars, as a trailer's maker, rules a car out.
@@ -39,7 +39,9 @@ export function kindReader() {
       ...[given.model, given.make, given.name, ...captions]
         .filter(Boolean)
         .map(text => inText(text.replace(/\d+/g, '0'))),
-      LIGHT_MODEL.test(given.model ?? '') ? { kind: 'car', sure: true } : {},
+      LIGHT_MODEL.test(`${inferred.make} ${given.model}`)
+        ? { kind: 'car', sure: true }
+        : {},
       HEAVY_MODEL.test(given.model ?? '') ? { kind: 'heavy_duty' } : {},
       inMake(inferred.make),
     ];
@@ -60,6 +62,10 @@ export function kindReader() {
     const mayBeCar = !clues.some(clue => clue.isNoCar);
     if (sure && !noCar && mayBeCar) {
       return { typed: kind };
+    }
+    // A Ford Transit in a list of buses could be either.
+    if (!sure && noCar && mayBeCar && settled.includes('car')) {
+      return { own: null, hint: null };
     }
     return {
       own:

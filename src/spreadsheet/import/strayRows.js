@@ -65,8 +65,8 @@ export function strayFinder(entries) {
   }
 
   function mayBeAnAsset({ name }) {
-    const { kind } = kindInText(name);
-    return isRegister ? kind && kind !== 'car' : kind || /\d/.test(name);
+    const { kind, sure } = kindInText(name);
+    return isRegister ? sure && kind !== 'car' : kind || /\d/.test(name);
   }
 
   return entry => {

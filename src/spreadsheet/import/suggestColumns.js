@@ -26,7 +26,7 @@ const FULL_NAME = /^\D+[ ,]\D+$/;
 const UNIT_CODE = /^(?=.*[a-z]).{1,12}$/i;
 
 // The fields that a column's contents rule out, whatever its heading: "Service" may be a date,
-// "Owner" may say "Leased", "Serie" may be a range of models, and "ID" a database's key.
+// "Owner" may say "Leased", "Serie" may be a range of models, "Chassis" a maker, and "ID" a database's key.
 function ruledOutBy(heading, { shareOf, repeats }) {
   const mostly = pattern => shareOf(value => pattern.test(value)) > 0.5;
   return [
@@ -34,6 +34,7 @@ function ruledOutBy(heading, { shareOf, repeats }) {
     (mostly(DATE_OR_AMOUNT) || mostly(COORDINATES)) && 'group',
     mostly(TENURE) && 'customerName',
     repeats && 'serial',
+    shareOf(isModel) > 0.5 && 'vin',
     !exactFieldsOf(heading) &&
       shareOf(value => /\d/.test(value)) === 0 &&
       'plate',
@@ -80,7 +81,7 @@ function scoresOf(
     (isOfCustomers &&
       own === 'name' &&
       FULL_NAME.test(value) &&
-      !isTypeWord(value.replace(/taxi/gi, '')));
+      !isTypeWord(value.replace(/taxi|cars/gi, '')));
   if (scores.name && shareOf(isOwner) >= 0.5) {
     scores.customerName = SCORES.keyWord;
     delete scores.name;
