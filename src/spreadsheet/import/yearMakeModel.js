@@ -1,5 +1,5 @@
 import { compact } from '../../../rules/search.js';
-import { MAKERS } from '../../../rules/vinTables/makers.js';
+import { MAKERS } from '../../../rules/vin/makers.js';
 
 const LEADING_YEAR = /^((?:19|20)\d\d)[\s/,-]+(?=\D)/;
 const SEPARATORS = /^[\s/,-]+/;
