@@ -46,6 +46,18 @@ describe('signing in', () => {
     expect(fresh.select(selectStage)).toBe('signedIn');
   });
 
+  test('a second time, while storage fails, stops with Retry instead of never syncing', async () => {
+    phone.fault = call => (call === 'writeToken' ? 'fail' : null);
+    await phone.signIn(admin.email);
+    expect(phone.select(selectStage)).toBe('storageFailed');
+
+    phone.fault = null;
+    await phone.dispatch(startApp());
+    await phone.save();
+    await phone.sync();
+    expect((await onServer()).tests).toHaveLength(1);
+  });
+
   test('finds the organization whose creation was never answered', async () => {
     const fresh = await phoneOf({ email: newAddress() });
     server.fail('lostAnswer', { only: 'POST /org', times: 1 });

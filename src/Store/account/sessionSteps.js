@@ -136,6 +136,11 @@ const replaceProfile =
     return profile;
   };
 
+const moveTo = (token, answer) => async dispatch => {
+  await dispatch(closeEngine());
+  await dispatch(openProfile(await dispatch(replaceProfile(token, answer))));
+};
+
 export const storeSession =
   (token, answer) =>
   (dispatch, getState, { api, inTurn }) =>
@@ -143,8 +148,12 @@ export const storeSession =
       const { account } = getState().session;
       // A repeated sign-in keeps the cache, which may be the last copy.
       if (account?.id === answer.account.id) {
-        await dispatch(closeEngine());
-      } else if (account) {
+        await dispatch(keepPhoneKey(answer));
+        api.setToken(token);
+        await dispatch(orStorageFailed(moveTo(token, answer)));
+        return;
+      }
+      if (account) {
         await dispatch(clearSession(null));
       }
       await dispatch(keepPhoneKey(answer));
@@ -152,11 +161,6 @@ export const storeSession =
       api.setToken(token);
       await dispatch(orStorageFailed(openProfile(profile)));
     });
-
-const moveTo = (token, answer) => async dispatch => {
-  await dispatch(closeEngine());
-  await dispatch(openProfile(await dispatch(replaceProfile(token, answer))));
-};
 
 export const changeMembership =
   membership =>
