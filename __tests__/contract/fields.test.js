@@ -148,6 +148,21 @@ describeBothServers(server => {
     ).toEqual(['applied']);
   });
 
+  test('technicians’ copies of a lost asset are taken, with or without its links', async () => {
+    const van = { ...buildAsset(), offeredAgain: true };
+    const linked = { ...van, linkedAssetIds: [buildId()] };
+    await pushAssets(technician, linked);
+    await pushAssets(admin, linked);
+
+    expect(await pushAssets(technician, edited(van, { notes: 'x' }))).toEqual([
+      'applied',
+    ]);
+    expect(await pulledAsset()).toMatchObject({
+      notes: 'x',
+      linkedAssetIds: linked.linkedAssetIds,
+    });
+  });
+
   test('a stamp in 2999 counts as now, once, and leaves the record deletable', async () => {
     const van = buildAsset({ updatedAt: FAR_AHEAD });
     await pushAssets(admin, van);

@@ -46,7 +46,7 @@ export function unvetoedPart(kind, change, veto) {
 // They get the earliest stamp, so that an admin's copy still brings them.
 export function withoutAdminFields(kind, change, { member }) {
   const fields = ADMIN_FIELDS[kind].filter(
-    ({ name }) => change[name] || change.stamps?.[name],
+    ({ name }) => change[name] !== undefined,
   );
   if (isAdmin(member) || fields.length === 0) {
     return change;
