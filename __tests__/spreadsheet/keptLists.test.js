@@ -103,6 +103,16 @@ test.each([
     ',Ours,Make,Model | ,51,Ford, | ,52,Ford, | ,N7,Genie, | ,,Toro,Z | ,,Case,580',
     ['51', '52', 'N7', 'Toro Z', 'Case 580'],
   ],
+  [
+    'a row that lacks only its plate is an asset',
+    'Nom,Places,Plaque | Frigo,2,Z1 | Frigo,3,',
+    ['Frigo', 'Frigo'],
+  ],
+  [
+    'a report’s page and section lines are no assets',
+    'Equip,Fuel,Make | Department,200 - Parks, | 201,,Toro | Listing,Page: 2, | 1,units, | ** End of report **,,',
+    ['201'],
+  ],
 ])('%s', async (_, rows, names) => {
   expect(await valuesIn('name', file(rows))).toEqual(names);
 });
@@ -160,6 +170,20 @@ test('a fleet’s own companies are its groups', async () => {
 test('a chassis’s maker is no serial', async () => {
   const list = file('Apparatus,Chassis | Tanker 42,Kenworth T800');
   expect(await valuesIn('serial', list)).toEqual([null]);
+});
+
+test('a ditto mark repeats the cell above', async () => {
+  const list = file('Unit,Make | T1,Ford | T2,"""" | T3,idem');
+  expect(await valuesIn('make', list)).toEqual(['Ford', 'Ford', 'Ford']);
+});
+
+test('an empty column stays empty under repeated headings, and a plate beats a tag', async () => {
+  const headings = 'Unit,Tag,Dept/Div,Placa';
+  const list = file(`${headings} | ,T-1,Roads,Z1 | ${headings} | ,T-2,Parks,`);
+  expect(await fieldsIn(list)).toMatchObject([
+    { name: 'T-1', group: 'Roads', plate: 'Z1' },
+    { name: 'T-2', group: 'Parks', plate: null },
+  ]);
 });
 
 test('machines with no numbers are found again by a second import', async () => {

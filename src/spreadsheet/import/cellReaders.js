@@ -9,7 +9,7 @@ import { splitLabels } from '../textCells.js';
 const PLACEHOLDER =
   /^[([]?(?:[-–—?.*_]+|0000-00-00|#?n[/.]?[ad]\.?|n\/[cr]|s\/[a-z]+|#(?:ref!|value!|name\?|div\/0!)|null|nan|nil|none|unknown|unk|tb[acd]|pending|exempt|redacted|confidential|unassigned|unregistered|on order|applied for|temp(?:orary)?|en tr[aá]mite|en cours|not (?:available|applicable|assigned|registered|required)|(?:no|sin|sans) (?:vin|plates?|tag|serial|placas?|patente|matr[ií]cula|serie|datos?|aplica|tiene|plaque|objet)|desconocido|pendiente|ninguno|inconnue?|aucune?|n[ée]ant)[)\]]?$/i;
 const NO_NUMBER =
-  /^(?:0+|[x0 -]{3,}|s\.?[np]\.?|(?:no[nt]?|sin|sans|pas|por|to|en|à|see|awaiting) \D+)$/i;
+  /^(?:0+|[x0 -]{3,}|s\.?[np]\.?|n[./]?i\.?|(?:no[nt]?|sin|sans|pas|por|to|en|à|see|awaiting) \D+)$/i;
 const NUMBER_FIELDS = ['plate', 'vin', 'serial'];
 const FORMATTED_NUMBER = /^(\d{1,3}(?:[\s,.'’]\d{3})+|\d+)(?:[.,]0{1,2})?$/;
 const SCIENTIFIC = /^\d(?:[.,]|(?=e))(\d*)e\+?(\d+)$/i;

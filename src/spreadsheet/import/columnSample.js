@@ -6,9 +6,12 @@ export const DATE_OR_AMOUNT = /^(?:\d+[-/]\d+[-/]\d+|[$€£]|-?\d+[.,]\d+$)/;
 const SAMPLED_CELLS = 60;
 const ENOUGH_TO_JUDGE = 10;
 
-// Filled cells from the top of the column to its foot.
-export function sampleOf(rows, index) {
-  const cellsOf = some => some.map(({ cells }) => cells[index]).filter(Boolean);
+// Filled cells from the top of the column to its foot, less its heading where each page repeats it.
+export function sampleOf(rows, index, heading) {
+  const cellsOf = some =>
+    some
+      .map(({ cells }) => cells[index])
+      .filter(cell => cell && cell !== heading);
   const spread = list => {
     const step = Math.max(1, list.length / SAMPLED_CELLS);
     return Array.from(
@@ -16,7 +19,9 @@ export function sampleOf(rows, index) {
       (_, at) => list[Math.floor(at * step)],
     );
   };
-  const sampledRows = spread(rows);
+  const sampledRows = spread(rows).filter(
+    ({ cells }) => !heading || cells[index] !== heading,
+  );
   const found = cellsOf(sampledRows);
   const values = (found.length > 0 ? found : spread(cellsOf(rows))).filter(
     cell => !isPlaceholder(cell),

@@ -15,7 +15,7 @@ const LONGEST_HEADING = 120;
 const REMARK = /[([][^)\]]*[)\]]?/g;
 const NUMBER_WORD = /^(?:number|num|nbr|nr|nro|numero)$/;
 const IDENTIFIER_WORD =
-  /^(?:no|id|code?|codigo|ref|reference|referencia|name|nom|nombre)$/;
+  /^(?:no|id|tag|code?|codigo|ref|reference|referencia|name|nom|nombre)$/;
 const ASSET_WORD =
   /^(?:veh|vehicle|asset|equip|equipment|eq|unit|fleet|truck|apparatus|vehiculo|equipo|unidad|vehicule|unite|materiel)$/;
 const SMALL_WORD =

@@ -1,7 +1,7 @@
 import { fieldsOfHeading } from './headings.js';
 
 const PERMIT =
-  /^(?!.*(?:plate|tag|exp|state|date|due|renew|driver)).*(?:permi[st]|licen[cs]|certifica|auth?ori|operator (?:id|n[ou]|#)|holder|decal|badge|concesi|medallion)/i;
+  /^(?!.*(?:plate|tag|exp|state|date|due|renew|driver)).*(?:permi[st]|licen[cs]|certifica|auth?ori|operator (?:id|n[ou]|#)|registration id|account|holder|decal|badge|concesi|medallion)/i;
 
 export const namesAPermit = heading => PERMIT.test(heading);
 

@@ -1,13 +1,14 @@
 import { refused } from '../../../rules/support/checkResult.js';
 import { memoizeIn } from '../../../rules/support/memoize.js';
 import { suggestFromVin } from '../../../rules/vinHints.js';
-import { CELL_READERS, isPlaceholder } from './cellReaders.js';
+import { CELL_READERS, isPlaceholder, NAMING_FIELDS } from './cellReaders.js';
 import { fieldsOfHeading } from './headings.js';
 import { kindInText } from './kindWords.js';
 import { splitYearMakeModel } from './yearMakeModel.js';
 
 // What an earlier program put in place of a letter that it could not read.
 const LOST_LETTER = '\ufffd';
+const DITTO = /^(?:["”〃]|''|ditto|[ií]dem)$/i;
 const VIN_END = 6;
 const DESCRIPTION = /desc|d[ée]signation|libell/i;
 const YEAR_HEADING = /\b(?:year|yr|año|ann[ée]e)/i;
@@ -94,6 +95,7 @@ export function rowReader(headings, fields, thisYear) {
     split: memoizeIn(new Map(), splitYearMakeModel),
     modelHasYear: YEAR_HEADING.test(headingOf('model')),
   };
+  const above = [];
   return ({ row, cells }) => {
     // In our own export, even "n/a" is what someone typed.
     const isExported = Boolean(cells[idIndex]);
@@ -101,7 +103,9 @@ export function rowReader(headings, fields, thisYear) {
     const problems = [];
     let zeroRestored = false;
     for (const { field, index, read } of columns) {
-      const value = cells[index];
+      const isDitto = !isExported && DITTO.test(cells[index]);
+      const value = isDitto ? above[index] : cells[index];
+      above[index] = NAMING_FIELDS.includes(field) ? null : value;
       const { isBlank, result } = value ? read(value) : {};
       if (!result || (isBlank && !(isExported && result.ok))) {
         continue;

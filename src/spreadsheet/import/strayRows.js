@@ -6,7 +6,8 @@ import { kindInText } from './kindWords.js';
 const TOTAL =
   /^(?:(?:grand |sub-?|sous-)?tota(?:ls?|les|ux)|sum|suma|somme|count|average)(?:\s*[:=].*| (?:for|pour|por|-) .*|(?: [^\d\s]+){0,3}(?:[:=] ?\d+)?)$|\s(?:sub)?totals?:?$/i;
 const FOOTER =
-  /^(?:(?:page|p[áa]g(?:ina)?\.?) \d+(?: ?(?:of|de|sur|\/) ?\d+)?$|(?:printed|generated|exported|report generated|end of|impreso|generado|imprimé|généré)\s|\(?\d+ (?:rows?|records?|vehicles|units|assets|filas|registros|lignes)\b)/i;
+  /^[*\s]*(?:(?:page|p[áa]g(?:ina)?\.?):? \d+(?: ?(?:of|de|sur|\/) ?\d+)?$|(?:printed|generated|exported|report generated|end of|impreso|generado|imprimé|généré)\s|\(?\d+ (?:rows?|records?|vehicles|units|assets|filas|registros|lignes)\b)/i;
+const SECTION = /^(?:dept\.?|d[ée]part[ae]?mento?|divisi[oó]n)(?:$| ?:)/i;
 const EXAMPLE = /^\(?(?:example|e\.g\.|ejemplo|exemple)(?:\)?$| ?:)/i;
 const LONGEST_LABEL = 200;
 
@@ -38,9 +39,12 @@ function marginReason({ cells, given }) {
   }
   const isFooter =
     filled.length <= 4 &&
-    filled.some(cell => cell !== given.notes && FOOTER.test(cell));
+    [...filled, filled.join(' ')].some(
+      cell => cell !== given.notes && FOOTER.test(cell),
+    );
   const isFormLine = filled[0]?.endsWith(':') && filled.length <= 4;
-  return isFooter || isFormLine ? 'import_label' : null;
+  const isSection = filled.length <= 2 && SECTION.test(filled[0]);
+  return isFooter || isFormLine || isSection ? 'import_label' : null;
 }
 
 // Gives a function that names the reason why one of these entries is no asset, or gives null.
@@ -49,6 +53,10 @@ export function strayFinder(entries) {
   const mostAreDescribed = described.length >= entries.length / 3;
   // Where every vehicle has both, a row with no details is more likely its holder's.
   const isRegister = described.every(({ given }) => given.vin && given.plate);
+  // Where a plate is the only detail, a row without one lacks little.
+  const hasOnlyPlates = described.every(({ given }) =>
+    DESCRIBING_FIELDS.every(field => field === 'plate' || !(field in given)),
+  );
   let shapes;
 
   // "Truck 15" with nothing beside it is an asset where there is a "Truck 14", and so is "Forklift".
@@ -66,7 +74,9 @@ export function strayFinder(entries) {
 
   function mayBeAnAsset({ name }) {
     const { kind, sure } = kindInText(name);
-    return isRegister ? sure && kind !== 'car' : kind || /\d/.test(name);
+    return isRegister
+      ? sure && kind !== 'car'
+      : hasOnlyPlates || kind || /\d/.test(name);
   }
 
   return entry => {

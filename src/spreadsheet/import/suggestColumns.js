@@ -133,7 +133,9 @@ function scoresOf(
 
 // Each column's likeliest field, or null. No field is given to two columns.
 export function suggestColumns({ headings, rows }) {
-  const samples = headings.map((_, index) => sampleOf(rows, index));
+  const samples = headings.map((heading, index) =>
+    sampleOf(rows, index, heading),
+  );
   const isOwnExport = headings.some(
     (heading, index) =>
       fieldsOfHeading(heading).assetId &&
