@@ -18,7 +18,7 @@ export const HEADINGS = {
     bastidor, no bastidor, no chassis`,
   make: 'manufacturer, brand, maker, mfr, mfg, builder, fabricante, constructeur, fabricant',
   model:
-    'make model, year make model, marca modelo, marque modele, linea, submarca',
+    'make model, make variant, year make model, marca modelo, marque modele, linea, submarca',
   year: `model year, make year, chassis year, yr, year manufacture, manufacture year, mfg year, year built, build year,
     built, yom, ano modelo, ano fabricacion, anio, millesime, mise circulation, date mise circulation,
     date first registration, year first registration, date registered, first registered, registration date,

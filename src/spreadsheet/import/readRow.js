@@ -46,8 +46,8 @@ function takeYearAndMake(given, description, { split, modelHasYear }) {
     given.make = given.make.replace(/^\d+\W+/, '');
     return inMake;
   }
-  const inName = split(given.name ?? '');
-  const others = [split(description ?? ''), inName.year && inName];
+  const inName = /^\d{4} /.test(given.name) && split(given.name);
+  const others = [split(description ?? ''), inName];
   return others.find(parts => parts?.make) ?? {};
 }
 

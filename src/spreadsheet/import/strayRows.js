@@ -93,7 +93,8 @@ export function strayFinder(entries) {
       return margin ?? (isAlone ? 'import_label' : 'import_no_name');
     }
     // A form's lines are numbered before they are filled.
-    if (isAlone && described.length > 0 && entries[given.name - 1] === entry) {
+    const isAtFoot = entry.row > described.at(-1)?.row;
+    if (isAlone && isAtFoot && entries[given.name - 1] === entry) {
       return 'import_no_details';
     }
     const isBare = isAlone
