@@ -103,6 +103,14 @@ describeBothServers(server => {
       ]);
     });
 
+    test('keep a count raised offline, after a smaller one for the merged asset', async () => {
+      await pushBoth();
+      await pushAssets(admin, changeTo(newer, 2, { batteryCount: 3 }));
+      await pushAssets(technician, changeTo(older, 1, { batteryCount: 8 }));
+
+      expect(await live('assets')).toMatchObject([{ batteryCount: 8 }]);
+    });
+
     test('part again when the merge is undone, and stay apart', async () => {
       await pushBoth();
       await undo(newer);

@@ -116,7 +116,10 @@ export async function forwardEdit(draft, kind, merged, change) {
         unseenClearings(field, [change, merged, survivor]),
       );
     } else if (!isBlank(change[name])) {
-      edit[name] = inMerge?.(survivor[name], change[name]) ?? change[name];
+      // A value that loses to the survivor's must not lend it a later stamp.
+      const loses =
+        inMerge && inMerge(survivor[name], change[name]) !== change[name];
+      edit[name] = loses ? undefined : change[name];
     } else if (isSameValue(survivor[name], merged[name])) {
       edit[name] = change[name];
     }
