@@ -70,8 +70,8 @@ test.each([
   ],
   [
     'nor are its numbered, empty lines',
-    'Unit,Make | 1,Ford | 2, | 3, | 4,',
-    ['1'],
+    'Unit,Make | 1,Ford | 2, | 3,Mack | 4, | 5, | ,Total',
+    ['1', '2', '3'],
   ],
   [
     'a type with no plate is still an asset',

@@ -57,6 +57,9 @@ export function strayFinder(entries) {
   const hasOnlyPlates = described.every(({ given }) =>
     DESCRIBING_FIELDS.every(field => field === 'plate' || !(field in given)),
   );
+  const lastFilled = [...described]
+    .reverse()
+    .find(entry => !marginReason(entry));
   let shapes;
 
   // "Truck 15" with nothing beside it is an asset where there is a "Truck 14", and so is "Forklift".
@@ -93,7 +96,7 @@ export function strayFinder(entries) {
       return margin ?? (isAlone ? 'import_label' : 'import_no_name');
     }
     // A form's lines are numbered before they are filled.
-    const isAtFoot = entry.row > described.at(-1)?.row;
+    const isAtFoot = entry.row > lastFilled?.row;
     if (isAlone && isAtFoot && entries[given.name - 1] === entry) {
       return 'import_no_details';
     }
