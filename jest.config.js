@@ -29,7 +29,20 @@ function onPhone(displayName, suites, transform) {
     testMatch: suites.map(name => `**/${name}/**/*.test.js?(x)`),
     setupFiles: ['<rootDir>/test/shortStacks.js'],
     // A global is slow to look up in Jest's sandbox, and React uses these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
+    sandboxInjectedGlobals: [
+      'Array',
+      'Boolean',
+      'Error',
+      'JSON',
+      'Map',
+      'Math',
+      'Number',
+      'Object',
+      'Set',
+      'String',
+      'Symbol',
+      'WeakMap',
+    ],
     transform: {
       [`node_modules/(${MODULE_PACKAGES}).+\\.m?js$`]: QUICK_TRANSFORMER,
       ...transform,
@@ -45,7 +58,7 @@ function onPhone(displayName, suites, transform) {
 
 export default {
   // The stages run side by side, and more workers could use up PostgreSQL's 100 connections.
-  maxWorkers: 2,
+  maxWorkers: 3,
   workerIdleMemoryLimit: '1GB',
   testTimeout: 60_000,
   projects: [
@@ -54,6 +67,7 @@ export default {
       roots: ['<rootDir>/__tests__'],
       testMatch: ['**/*.test.js'],
       testPathIgnorePatterns: PHONE_SUITES.map(name => `/__tests__/${name}/`),
+      testEnvironment: '<rootDir>/test/nodeEnvironment.js',
       transform: {},
     },
     onPhone('phone', PHONE_SUITES, {

@@ -1,4 +1,4 @@
-import { startRealServer } from './realServer.js';
+import { startRealServer } from './loadedServer.js';
 import { createStandInServer } from './standInServer/index.js';
 
 // Runs the same tests on each, so that the stand-in can't drift from the real server.

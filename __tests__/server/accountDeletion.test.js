@@ -1,5 +1,5 @@
 import { bodyOf, outcomeOf, outcomesOf, times } from '../../test/apiClient.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildAsset, buildTest, edited } from '../../test/records.js';
 import {
   addPasskey,

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { bodyOf, outcomeOf } from '../../test/apiClient.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { createProvider } from '../../test/sharingSetup.js';
 import { pullAll } from '../../test/syncCalls.js';
 

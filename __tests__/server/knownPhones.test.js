@@ -1,5 +1,5 @@
 import { bodyOf, outcomeOf, times } from '../../test/apiClient.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 
 let server;
 beforeAll(async () => {

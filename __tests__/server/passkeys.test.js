@@ -5,7 +5,7 @@ import {
   outcomesOf,
   times,
 } from '../../test/apiClient.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import {
   addPasskey,
   signInWithPasskey,

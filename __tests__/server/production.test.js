@@ -7,7 +7,7 @@ import {
 } from '../../test/apiClient.js';
 import { createScratchDatabase, dropDatabase } from '../../test/database.js';
 import { holdTestWrites, until } from '../../test/databaseLocks.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildAsset, buildTest } from '../../test/records.js';
 import { runServer, startServerProcess } from '../../test/serverProcess.js';
 import { pullAll, push, pushTests } from '../../test/syncCalls.js';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { bodyOf } from '../../test/apiClient.js';
 import { dropDatabase } from '../../test/database.js';
 import { createFirstReleaseDatabase } from '../../test/firstReleaseDatabase.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildId } from '../../test/records.js';
 import { pullAll } from '../../test/syncCalls.js';
 

@@ -1,6 +1,6 @@
 import { apiClient, outcomeOf, times } from '../../test/apiClient.js';
 import { holdLock, holdTestWrites, until } from '../../test/databaseLocks.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildAsset, buildTest, edited } from '../../test/records.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 import {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../../rules/limits.js';
 import { MAX_CODE_LENGTH, withChecksum } from '../../rules/testerCode.js';
 import { outcomeOf, times } from '../../test/apiClient.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildCode, buildId, buildTest } from '../../test/records.js';
 import { pushTests } from '../../test/syncCalls.js';
 

@@ -6,7 +6,7 @@ import {
   times,
 } from '../../test/apiClient.js';
 import { holdLock } from '../../test/databaseLocks.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildTest } from '../../test/records.js';
 import { startServerProcess } from '../../test/serverProcess.js';
 

@@ -7,7 +7,7 @@ import {
 import { editTest } from '../../src/Store/edits/testEdits.js';
 import { systemClock } from '../../src/sync/time/clock.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { buildCode, buildFleet } from '../../test/records.js';
 import { uploadRecords } from '../../test/uploadRecords.js';
 

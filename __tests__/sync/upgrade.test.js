@@ -9,7 +9,7 @@ import { systemClock } from '../../src/sync/time/clock.js';
 import { dropDatabase } from '../../test/database.js';
 import { createFirstReleaseDatabase } from '../../test/firstReleaseDatabase.js';
 import { createHeadlessPhone } from '../../test/headlessPhone.js';
-import { startRealServer } from '../../test/realServer.js';
+import { startRealServer } from '../../test/loadedServer.js';
 import { pullAll, push, pushTests } from '../../test/syncCalls.js';
 import { createVirtualTime, settle } from '../../test/virtualTime.js';
 
