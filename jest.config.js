@@ -29,20 +29,7 @@ function onPhone(displayName, suites, transform) {
     testMatch: suites.map(name => `**/${name}/**/*.test.js?(x)`),
     setupFiles: ['<rootDir>/test/shortStacks.js'],
     // A global is slow to look up in Jest's sandbox, and React uses these for every element.
-    sandboxInjectedGlobals: [
-      'Array',
-      'Boolean',
-      'Error',
-      'JSON',
-      'Map',
-      'Math',
-      'Number',
-      'Object',
-      'Set',
-      'String',
-      'Symbol',
-      'WeakMap',
-    ],
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set'],
     transform: {
       [`node_modules/(${MODULE_PACKAGES}).+\\.m?js$`]: QUICK_TRANSFORMER,
       ...transform,

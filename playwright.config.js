@@ -7,7 +7,7 @@ export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './__tests__/browser/support/servePreview.js',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 90_000,
   expect: { timeout: 15_000 },
