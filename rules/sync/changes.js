@@ -43,7 +43,7 @@ function withEdits(kind, record, change) {
     Object.assign(
       parts.stamps,
       field.items
-        ? mergedListStamps(kind, field, record, change)
+        ? mergedListStamps(field, record, change)
         : { [field.stamp]: stampOf(change, field) },
     );
   }

@@ -1,6 +1,5 @@
 // A list's item may have a stamp of its own, such as `batteryLabels.3`, so that two people can edit
 // one list. The list's stamp is that of its other items, and outranks any earlier one.
-import { isWhole } from '../records/kinds.js';
 import { alignItems } from '../records/lists.js';
 import { later, NEVER, stampOf } from './stamps.js';
 
@@ -50,7 +49,7 @@ export function stampsOfListEdit(field, lists, now) {
 }
 
 // A list's stamps once the change is laid over the record. Only the latest items keep their own.
-export function mergedListStamps(kind, field, record, change) {
+export function mergedListStamps(field, record, change) {
   const latestOf = key =>
     later(itemStampOf(record, field, key), itemStampOf(change, field, key));
   const keys = [record, change].flatMap(({ stamps }) =>
@@ -60,8 +59,7 @@ export function mergedListStamps(kind, field, record, change) {
     latestOf(first) < latestOf(second) ? 1 : -1,
   );
   // The record may be an earlier edit to other fields, whose stamp says nothing of this one.
-  const hasList =
-    isWhole(kind, record) || record[field.name] || record.stamps?.[field.name];
+  const hasList = record[field.name] || record.stamps?.[field.name];
   return {
     [field.name]: hasList ? latestOf() : stampOf(change, field),
     ...stampsFor(field, latestFirst, (key, rank) =>
