@@ -56,7 +56,7 @@ test('edits to different items of a list all count, and so does the last to one 
   await meet();
 
   await enter(road, ['', 'A2', '', 'B2'], [third]);
-  await later(bay, saveAsset({ id, notes: 'Cage 4' }));
+  await later(bay, saveAsset({ id, name: 'Cage 4', kind: 'telecom' }));
   await enter(bay, ['A1', 'A2', 'B1'], [first, second]);
   await enter(bay, ['A1', 'A2', 'B1', 'B-2']);
   await meet(bay);
